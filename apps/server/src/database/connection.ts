@@ -1,0 +1,16 @@
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+export interface Connection {
+  orm: PgDatabase<PgQueryResultHKT>;
+  /** One statement, prepared once per connection. A bigint comes back as a number, a date as text. */
+  query<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+}
+
+export interface Database extends Connection {
+  /**
+   * Runs `work` at READ COMMITTED while holding the named locks, which are taken in one fixed
+   * order. Resolves only after the commit, and rolls back if `work` throws. Inside, use only `tx`.
+   */
+  transaction<T>(locks: readonly string[], work: (tx: Connection) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,46 @@
+import { bigint, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+const instant = () => bigint({ mode: "number" });
+
+/** A deleted account keeps its row, without the contact, so that its devices can be told. */
+export const accounts = pgTable("accounts", {
+  id: uuid().primaryKey(),
+  contact: text().unique(),
+  createdAt: instant().notNull(),
+  deletedAt: instant(),
+});
+
+/** The newest code of each contact. Both are hashed: asking for a code stores nobody's address. */
+export const codes = pgTable(
+  "codes",
+  {
+    contactHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+    wrongTries: integer().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
+
+export const tokens = pgTable(
+  "tokens",
+  {
+    tokenHash: text().primaryKey(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    lastUsedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.accountId), index().on(table.lastUsedAt)],
+);
+
+/** Rate limits, kept here so that every process counts alike. */
+export const counters = pgTable(
+  "counters",
+  {
+    key: text().primaryKey(),
+    count: integer().notNull(),
+    resetsAt: instant().notNull(),
+  },
+  (table) => [index().on(table.resetsAt)],
+);

@@ -1,0 +1,64 @@
+import { execFile } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { existsSync, readdirSync } from "node:fs";
+import { chown, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { delimiter, join } from "node:path";
+import { promisify } from "node:util";
+import getPort from "get-port";
+
+const run = promisify(execFile);
+const DEBIAN_VERSIONS = "/usr/lib/postgresql";
+
+function findBinaries(): string {
+  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
+  const folder = [
+    ...(process.env.PATH ?? "").split(delimiter),
+    ...versions.sort((a, b) => +b - +a).map((version) => join(DEBIAN_VERSIONS, version, "bin")),
+  ].find((candidate) => existsSync(join(candidate, "initdb")));
+  if (!folder) throw new Error("Install PostgreSQL 15 or newer, and put its initdb on the PATH.");
+  return folder;
+}
+
+/** PostgreSQL refuses to run as root. */
+async function unprivilegedUser(): Promise<{ uid: number; gid: number } | undefined> {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = async (flag: string) => Number((await run("id", [flag, "nobody"])).stdout);
+  return { uid: await id("-u"), gid: await id("-g") };
+}
+
+/** A throwaway PostgreSQL on loopback. `url` names its `postgres` database. */
+export async function startPostgresCluster({ durable = false } = {}) {
+  const binaries = findBinaries();
+  const user = await unprivilegedUser();
+  const folder = await mkdtemp(join(tmpdir(), "pelada-postgres-"));
+  if (user) await chown(folder, user.uid, user.gid);
+  const tool = (name: string, ...parameters: string[]) =>
+    run(join(binaries, name), ["--pgdata=data", ...parameters], { cwd: folder, ...user });
+
+  const password = randomUUID();
+  await writeFile(join(folder, "password"), password);
+  await tool(
+    "initdb",
+    ...["--username=postgres", "--pwfile=password", "--auth=password"],
+    ...["--encoding=UTF8", "--no-locale", "--no-sync"],
+  );
+  const port = await getPort({ host: "127.0.0.1" });
+  const configuration = [
+    `port = ${port}`,
+    "listen_addresses = '127.0.0.1'",
+    "unix_socket_directories = ''",
+    "max_connections = 300",
+    `fsync = ${durable}`,
+  ];
+  await writeFile(join(folder, "data", "postgresql.auto.conf"), configuration.join("\n"));
+  await tool("pg_ctl", "--log=log", "--wait", "start");
+
+  return {
+    url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    async stop() {
+      await tool("pg_ctl", "--mode=immediate", "--wait", "stop");
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
