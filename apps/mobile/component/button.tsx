@@ -1,0 +1,67 @@
+import { ActivityIndicator, Pressable } from "react-native";
+import { colors, type Color } from "./colors";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+const FILLS = {
+  primary: "border-primary bg-primary",
+  going: "border-going bg-going",
+  danger: "border-danger bg-danger",
+  action: "border-action bg-action",
+};
+
+type Props = {
+  title: string;
+  onPress: () => void;
+  variant?: keyof typeof FILLS | "outline" | "text";
+  /** The colour of an outline or text button; "white" or "sky" on dark grounds. */
+  color?: Color;
+  /** A pill, for a card's or row's own action. */
+  small?: boolean;
+  icon?: IconName;
+  disabled?: boolean;
+  loading?: boolean;
+  /** What a screen reader says when the title alone is ambiguous, as in a list. */
+  label?: string;
+  className?: string;
+};
+
+export function Button({
+  title,
+  onPress,
+  variant = "primary",
+  color = "primary",
+  small = false,
+  icon,
+  disabled = false,
+  loading = false,
+  label,
+  className = "",
+}: Props) {
+  const filled = variant !== "outline" && variant !== "text";
+  const ink = filled ? "white" : color;
+  const shape = small ? "min-h-11 gap-1.5 rounded-full py-1" : "min-h-12 gap-2 rounded-xl py-2";
+  const fill = filled ? FILLS[variant] : variant === "text" ? "border-transparent" : "";
+  return (
+    <Pressable
+      role="button"
+      aria-label={label ?? title}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center border-[1.5px] active:opacity-70 ${shape} ${fill} ${
+        variant === "text" ? "px-2" : "px-4"
+      } ${disabled ? "opacity-40" : ""} ${className}`}
+      style={variant === "outline" ? { borderColor: colors[color] } : undefined}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} color={ink} size={small ? 18 : 20} />
+      )}
+      <Text variant={small ? "label" : "strong"} color={ink} className="shrink text-center">
+        {title}
+      </Text>
+    </Pressable>
+  );
+}

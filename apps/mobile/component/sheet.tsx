@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KEYBOARD_SCROLLS, KeyboardAvoidingView } from "@/services/keyboard";
+import { IconButton } from "./icon-button";
+import { Overlays } from "./overlays";
+import { Text } from "./text";
+import { askToDiscard } from "./use-discard-guard";
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Defaults to true, for a sheet that is mounted only while open. */
+  visible?: boolean;
+  footer?: ReactNode;
+  /** No padding, for a sheet of `ListRow`s. */
+  flush?: boolean;
+  /** Asks before closing. */
+  dirty?: boolean;
+};
+
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  children,
+  visible = true,
+  footer,
+  flush,
+  dirty,
+}: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  const close = () => {
+    if (dirty) void askToDiscard().then((discard) => discard && onClose());
+    else onClose();
+  };
+
+  // Not animated: it must paint on the tap, and iOS cannot present a sheet while one slides away.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <View className="flex-1 bg-navy/60" onAccessibilityEscape={close}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ flex: 1 }}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={close}
+            className="grow"
+            style={{ minHeight: insets.top + 32 }}
+          />
+          <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: insets.bottom }}>
+            <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
+              <View className="flex-1">
+                <Text role="heading" variant="title" numberOfLines={2}>
+                  {title}
+                </Text>
+                {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+              </View>
+              <IconButton icon="close" color="muted" label={t("common.close")} onPress={close} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={KEYBOARD_SCROLLS}
+              contentContainerStyle={
+                flush ? { paddingBottom: 8 } : { gap: 12, padding: 16, paddingTop: 4 }
+              }
+            >
+              {children}
+            </ScrollView>
+            {!!footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+      <Overlays inSheet />
+    </Modal>
+  );
+}

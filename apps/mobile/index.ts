@@ -1,0 +1,8 @@
+import "./app/global.css";
+import "./locales";
+import { registerRootComponent } from "expo";
+import { RootLayout } from "./app/layout";
+import { keepShellOffline } from "./services/offline-shell";
+
+keepShellOffline();
+registerRootComponent(RootLayout);

@@ -1,0 +1,77 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import "intl-pluralrules";
+import { getLocales } from "expo-localization";
+import i18next from "i18next";
+import { initReactI18next } from "react-i18next";
+import { announceLanguage } from "@/services/page-language";
+import * as attendance from "./attendance";
+import * as calendar from "./calendar";
+import * as chat from "./chat";
+import * as common from "./common";
+import * as groups from "./groups";
+import * as hire from "./hire";
+import * as intro from "./intro";
+import * as keepers from "./keepers";
+import * as lists from "./lists";
+import * as members from "./members";
+import * as money from "./money";
+import * as night from "./night";
+import * as notices from "./notices";
+import * as plans from "./plans";
+import * as schedule from "./schedule";
+import * as settings from "./settings";
+import * as signIn from "./sign-in";
+import * as sync from "./sync";
+
+export type Language = "pt" | "en";
+
+const texts = (language: Language) => ({
+  attendance: attendance[language],
+  calendar: calendar[language],
+  chat: chat[language],
+  common: common[language],
+  groups: groups[language],
+  hire: hire[language],
+  intro: intro[language],
+  keepers: keepers[language],
+  lists: lists[language],
+  members: members[language],
+  money: money[language],
+  night: night[language],
+  notices: notices[language],
+  plans: plans[language],
+  schedule: schedule[language],
+  settings: settings[language],
+  signIn: signIn[language],
+  sync: sync[language],
+});
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: ReturnType<typeof texts> };
+  }
+}
+
+function deviceLanguage(): Language {
+  const spoken = getLocales().map((locale) => locale.languageCode);
+  return spoken.find((code) => code === "pt" || code === "en") ?? "pt";
+}
+
+i18next.on("languageChanged", announceLanguage);
+void i18next.use(initReactI18next).init({
+  resources: { pt: { translation: texts("pt") }, en: { translation: texts("en") } },
+  lng: deviceLanguage(),
+  fallbackLng: "pt",
+  initAsync: false,
+  // React never reads text as markup, and a name such as "{{x}}" must not be expanded.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+/** `null` follows the device. */
+export function setLanguage(language: Language | null): void {
+  void i18next.changeLanguage(language ?? deviceLanguage());
+}
+
+export function currentLanguage(): Language {
+  return i18next.language === "en" ? "en" : "pt";
+}
