@@ -1,0 +1,80 @@
+const TESTS = "\\.(test|spec)\\.tsx?$";
+const library = (...names) => `(^|/)node_modules/(${names.join("|")})/`;
+
+/** @type {import("dependency-cruiser").IConfiguration} */
+export default {
+  forbidden: [
+    {
+      name: "no-cycles",
+      comment: "A cycle of types alone is harmless, since it is gone at run time.",
+      from: {},
+      to: { circular: true, viaOnly: { dependencyTypesNot: ["type-only"] } },
+    },
+    {
+      name: "no-unresolved-imports",
+      comment: "An import that cannot be followed would escape every other rule.",
+      from: {},
+      to: { couldNotResolve: true },
+    },
+    {
+      name: "apps-stay-apart",
+      from: { path: "^apps/([^/]+)/" },
+      to: { path: "^(apps|bench|e2e|scripts)/", pathNot: "^apps/$1/" },
+    },
+    {
+      name: "core-only-by-its-exports",
+      comment: "Import @pelada/core, @pelada/core/towns or @pelada/core/testing.",
+      from: { path: "^apps/" },
+      to: { path: "^packages/core/", dependencyTypes: ["local", "aliased-tsconfig"] },
+    },
+    {
+      name: "core-stands-alone",
+      from: { path: "^packages/core/" },
+      to: { path: "^(apps|bench|e2e|scripts)/" },
+    },
+    {
+      name: "no-node-on-the-phone",
+      from: {
+        path: "^(packages/core/src|apps/mobile/(app|component|data|services))/",
+        pathNot: TESTS,
+      },
+      to: { dependencyTypes: ["core"] },
+    },
+    {
+      name: "core-is-pure",
+      comment: "No screens, SQL or network in the rules.",
+      from: { path: "^packages/core/" },
+      to: {
+        path: library(
+          "(@types/)?react[^/]*",
+          "expo[^/]*",
+          "drizzle-orm",
+          "(@types/)?pg",
+          "@electric-sql",
+          "sql\\.js",
+          "fastify",
+          "socket\\.io[^/]*",
+        ),
+      },
+    },
+    {
+      name: "screens-use-hooks",
+      comment: "Screens and components reach data through the hooks in data/.",
+      from: { path: "^apps/mobile/(app|component)/", pathNot: TESTS },
+      to: { path: library("expo-sqlite", "socket\\.io-client") },
+    },
+  ].map((rule) => ({ severity: "error", ...rule })),
+  options: {
+    doNotFollow: { path: "node_modules" },
+    exclude: { path: "^apps/[^/]+/(dist|android|ios|\\.cache|\\.expo)/" },
+    tsPreCompilationDeps: true,
+    // For the app's "@/" alias.
+    tsConfig: { fileName: `${import.meta.dirname}/apps/mobile/tsconfig.json` },
+    enhancedResolveOptions: {
+      exportsFields: ["exports"],
+      conditionNames: ["import", "require", "node", "default", "types"],
+      mainFields: ["module", "main", "types"],
+    },
+    skipAnalysisNotInRules: true,
+  },
+};

@@ -1,0 +1,17 @@
+/** @type {import("knip").KnipConfig} */
+export default {
+  // A type named in the signature of an export is part of that export.
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  workspaces: {
+    ".": {
+      entry: ["bench/*.bench.ts"],
+      playwright: { config: "e2e/playwright.config.ts" },
+    },
+    "packages/core": {},
+    "apps/server": { entry: ["src/cli.ts"] },
+    "apps/mobile": {
+      // Metro picks a .web twin in place of the file that is imported, so nothing names it.
+      entry: ["**/*.web.{ts,tsx}"],
+    },
+  },
+};

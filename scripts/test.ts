@@ -1,0 +1,61 @@
+import { availableParallelism } from "node:os";
+import { stripVTControlCharacters } from "node:util";
+import { ALL_CHECKS } from "./lib/checks";
+import { type Part, printSummary, runParts } from "./lib/parts";
+import { exportPhoneBundles } from "./lib/phone-bundles";
+import { requireProgram } from "./lib/programs";
+import { buildWebApp } from "./lib/web-build";
+import { MOBILE, tool } from "./lib/workspace";
+
+// Much of each part is single-threaded, so parts side by side keep the cores busier than one part
+// with many workers does.
+const lanes = Math.min(availableParallelism(), 4);
+const workers = `--maxWorkers=${Math.ceil(availableParallelism() / lanes)}`;
+
+/** The runner's last "N passed", which in Vitest, Jest and Playwright alike counts the tests. */
+async function counted(run: Promise<{ all: string }>): Promise<string | undefined> {
+  return stripVTControlCharacters((await run).all)
+    .match(/\d+ passed/g)
+    ?.at(-1);
+}
+
+function serverTests(project: string) {
+  return counted(tool`vitest run --root apps/server --project ${project} ${workers}`);
+}
+
+// The longest parts come first, so that the lanes end together.
+const SIDE_BY_SIDE: Part[] = [
+  {
+    name: "Bundles: web, iOS, Android",
+    // One after the other, because NativeWind writes both builds' styles to one folder.
+    run: () => buildWebApp({ quick: true }).then(exportPhoneBundles),
+  },
+  {
+    name: "Screens: iOS, Android",
+    run: () => counted(tool({ cwd: MOBILE })`jest --ci ${workers}`),
+  },
+  { name: "Server: PGlite", run: () => serverTests("pglite") },
+  {
+    name: "Server: PostgreSQL",
+    run: () => requireProgram("PostgreSQL").then(() => serverTests("postgres")),
+  },
+  ...ALL_CHECKS,
+  // The rules go by the group's zone, so the machine's must make no difference.
+  ...["UTC", "America/Manaus", "Asia/Tokyo"].map((TZ) => ({
+    name: `Core: ${TZ}`,
+    run: () => counted(tool({ env: { TZ } })`vitest run --root packages/core ${workers}`),
+  })),
+];
+
+// These wait on real timers and paints, so they get the machine to themselves.
+const BROWSER: Part = {
+  name: "Browser",
+  async run() {
+    await requireProgram("Chromium");
+    await buildWebApp({ quick: true });
+    return counted(tool`playwright test --config e2e --forbid-only`);
+  },
+};
+
+console.log("Running every check and test. Each part reports when it ends.");
+printSummary([...(await runParts(SIDE_BY_SIDE, lanes)), ...(await runParts([BROWSER], 1))]);
