@@ -1,1 +1,13 @@
+export * from "./attendance";
+export * from "./chat";
+export * from "./engine";
 export * from "./input";
+export * from "./keepers";
+export * from "./match";
+export * from "./money";
+export * from "./notices";
+export * from "./people";
+export { commands, timers } from "./rulebook";
+export type { CommandName, InputOf } from "./rulebook";
+export * from "./schedule";
+export * from "./sync";

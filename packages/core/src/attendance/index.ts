@@ -1,0 +1,3 @@
+export { inOrder } from "./places";
+export { attendanceIdOf } from "./rows";
+export type { Attendance, AttendanceStatus } from "./rows";

@@ -1,0 +1,32 @@
+import type { z } from "zod";
+import type { Context } from "./context";
+import type { Query } from "./query";
+
+/** The chat's Socket.IO events, which carry ops to the same handler as `POST /sync`. */
+export const OP_EVENTS = ["message:send", "pixcard:claim", "pixcard:confirm"] as const;
+export type OpEvent = (typeof OP_EVENTS)[number];
+
+export interface Delivery {
+  /** The device makes no guess: the op shows as waiting to send until the server answers. */
+  serverOnly?: boolean;
+  /** Travels by this socket event while the socket is up. */
+  event?: OpEvent;
+  /** Housekeeping that the person did not ask for: never counted as unsent or shown as failed. */
+  quiet?: boolean;
+}
+
+export interface Command<Schema extends z.ZodType = z.ZodType> extends Delivery {
+  input: Schema;
+  /**
+   * The scopes to lock before reading; by default the user's own. Scopes that the command turns
+   * out to write to are locked as well.
+   */
+  scopes?(input: z.output<Schema>, userId: string): string[];
+  /** What to fetch together with the lock. Any other read costs one more round trip. */
+  reads?(input: z.output<Schema>, userId: string): Query[];
+  run(ctx: Context<string>, input: z.output<Schema>): void;
+}
+
+export function command<Schema extends z.ZodType>(definition: Command<Schema>): Command<Schema> {
+  return definition;
+}

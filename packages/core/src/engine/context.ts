@@ -1,0 +1,107 @@
+import { derivedId } from "./ids";
+import { byId, Unloaded } from "./query";
+import type { Query, Reader } from "./query";
+import { refuse } from "./refusal";
+import type { RowSet } from "./row-set";
+import { column } from "./table";
+import type { AnyRow, Match, Rows, TableName, Tables } from "./table";
+
+export interface Occasion<UserId extends string | null = string | null> {
+  /** Unique to this op or sweep step; the ids of appended rows are derived from it. */
+  seed: string;
+  /** Who acts; null for the sweep. */
+  userId: UserId;
+  /** The server's time, for every deadline, fee and mark. */
+  now: number;
+  /** When the person acted, never after `now`. Only check-ins and matches go by it. */
+  actedAt: number;
+  /** True on a device, whose result is a guess from the rows that its user can see. */
+  guessing: boolean;
+}
+
+/** All that a rule can read, write and know. */
+export class Context<UserId extends string | null = string | null> implements Reader {
+  readonly userId: UserId;
+  readonly now: number;
+  readonly actedAt: number;
+  readonly guessing: boolean;
+  private readonly seed: string;
+  private readonly made = new Map<string, number>();
+
+  constructor(
+    private readonly tables: Tables,
+    private readonly rows: RowSet,
+    private readonly isLoaded: (query: Query) => boolean,
+    occasion: Occasion<UserId>,
+  ) {
+    this.userId = occasion.userId;
+    this.now = occasion.now;
+    this.actedAt = occasion.actedAt;
+    this.guessing = occasion.guessing;
+    this.seed = occasion.seed;
+  }
+
+  get<T extends TableName>(table: T, id: string): Rows[T] | undefined {
+    const row = this.rows.get(table, id);
+    if (!row) this.preload([byId(table, id)]);
+    return row;
+  }
+
+  need<T extends TableName>(table: T, id: string): Rows[T] {
+    return this.get(table, id) ?? refuse("not_found");
+  }
+
+  where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][] {
+    const columns = Object.keys(match);
+    const lookups: readonly (readonly string[])[] = this.tables[table].lookups ?? [];
+    const declared = lookups.some(
+      (lookup) => lookup.length === columns.length && lookup.every((name) => name in match),
+    );
+    if (!declared) throw new Error(`${table} declares no lookup by ${columns.join(", ")}`);
+    this.preload([{ table, match }]);
+    return this.rows.where(table, match);
+  }
+
+  /** Has several reads fetched in one round trip, before a loop that would make them singly. */
+  preload(queries: readonly Query[]): void {
+    const missing = queries.filter((query) => !this.isLoaded(query));
+    if (missing.length > 0) throw new Unloaded(missing);
+  }
+
+  /** Creating never overwrites. */
+  insert<T extends TableName>(table: T, row: Rows[T]): Rows[T] {
+    if (this.get(table, row.id)) refuse("already_exists");
+    this.rows.write(table, row.id, row);
+    return row;
+  }
+
+  /** Adds a row whose id nobody needs to know beforehand, such as a notice or a log line. */
+  append<T extends TableName>(table: T, fields: Omit<Rows[T], "id">): Rows[T] {
+    const row: AnyRow = { ...fields, id: this.freshId(table) };
+    this.rows.write(table, row.id, row);
+    return row as Rows[T];
+  }
+
+  /** Writes nothing when the patch changes nothing. */
+  update<T extends TableName>(table: T, id: string, patch: Partial<Rows[T]>): Rows[T] {
+    const before = this.need(table, id);
+    const unchanged = Object.entries(patch).every(
+      ([name, value]) => JSON.stringify(column(before, name)) === JSON.stringify(value),
+    );
+    if (unchanged) return before;
+    const after = { ...before, ...patch };
+    this.rows.write(table, id, after);
+    return after;
+  }
+
+  remove(table: TableName, id: string): void {
+    if (this.get(table, id)) this.rows.write(table, id, undefined);
+  }
+
+  /** An id that only this occasion makes, the same on the device and on the server. */
+  freshId(purpose: string): string {
+    const count = this.made.get(purpose) ?? 0;
+    this.made.set(purpose, count + 1);
+    return derivedId(this.seed, purpose, count);
+  }
+}

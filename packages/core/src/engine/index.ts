@@ -1,0 +1,8 @@
+export { OP_EVENTS } from "./command";
+export type { OpEvent } from "./command";
+export { byId, query } from "./query";
+export type { Query, Reader } from "./query";
+export type { Refusal, RefusalCode } from "./refusal";
+export { tableRow } from "./table";
+export type { AnyRow, Rows, TableName, TableRow } from "./table";
+export * from "./time";

@@ -1,0 +1,31 @@
+import type { Match, Rows, TableName } from "./table";
+
+export interface Query {
+  table: TableName;
+  match: object;
+}
+
+export function query<T extends TableName>(table: T, match: Match<Rows[T]>): Query {
+  return { table, match };
+}
+
+export function byId(table: TableName, id: string): Query {
+  return { table, match: { id } };
+}
+
+export function queryKey({ table, match }: Query): string {
+  return table + JSON.stringify(match, Object.keys(match).sort());
+}
+
+/** What views and commands read from. `where` answers in id order. */
+export interface Reader {
+  get<T extends TableName>(table: T, id: string): Rows[T] | undefined;
+  where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][];
+}
+
+/** Thrown by a read of rows that the server has not fetched: it fetches them and starts again. */
+export class Unloaded extends Error {
+  constructor(readonly queries: readonly Query[]) {
+    super("Rows are not loaded");
+  }
+}

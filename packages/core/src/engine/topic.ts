@@ -1,0 +1,34 @@
+import type { Command } from "./command";
+import type { Context } from "./context";
+import type { AnyRow, Rows, TableName, Tables } from "./table";
+
+/** What follows from a change to a row, whichever command or timer made it. */
+export interface Reaction<Row = AnyRow> {
+  table: TableName;
+  run(ctx: Context, after: Row, before: Row | undefined): void;
+}
+
+export function whenSaved<T extends TableName>(table: T, run: Reaction<Rows[T]>["run"]): Reaction {
+  return { table, run };
+}
+
+/** What the sweep does to a row at a time. Running must move `dueAt` on, or clear it. */
+export interface Timer<Row = AnyRow> {
+  table: TableName;
+  dueAt(row: Row): number | null;
+  run(ctx: Context, row: Row): void;
+}
+
+export function timer<T extends TableName>(
+  table: T,
+  definition: Omit<Timer<Rows[T]>, "table">,
+): Timer {
+  return { table, ...definition };
+}
+
+export interface Topic {
+  tables: Partial<Tables>;
+  commands: Record<string, Command>;
+  reactions: Reaction[];
+  timers: Timer[];
+}

@@ -1,0 +1,1 @@
+export type { Notice, NoticeDetails, NoticeKind } from "./rows";

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { rowId } from "../engine/fields";
+import { refuse } from "../engine/refusal";
+import { notify } from "../notices/notify";
+import { groupCommand } from "./access";
+import { onRoster } from "./members";
+import { needRoomInPlan } from "./plan";
+import { membershipIdOf } from "./rows";
+import type { Group } from "./rows";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    offer_withdrawn: true;
+  }
+}
+
+declare module "../notices/rows" {
+  interface NoticeDetails {
+    group_offered: { groupId: string };
+    group_inherited: { groupId: string };
+  }
+}
+
+/** Null withdraws the offer. */
+export const offerGroup = groupCommand(
+  { membershipId: rowId.nullable() },
+  {
+    rank: "owner",
+    run(ctx, { groupId, membershipId }, { group, me }) {
+      const heir = membershipId ? onRoster(ctx, groupId, membershipId) : null;
+      if (heir && (heir.kind !== "member" || heir.id === me.id)) refuse("not_allowed");
+      if (heir && heir.id !== group.heirId) notify(ctx, [heir], "group_offered", { groupId });
+      ctx.update("groups", groupId, { heirId: heir?.id ?? null });
+    },
+  },
+);
+
+export const answerGroupOffer = groupCommand(
+  { accept: z.boolean() },
+  {
+    rank: "player",
+    locksUser: true,
+    serverOnly: true,
+    run(ctx, { accept }, { group, me }) {
+      if (group.heirId !== me.id) refuse("offer_withdrawn");
+      ctx.update("groups", group.id, { heirId: null });
+      if (!accept) return;
+      needRoomInPlan(ctx);
+      handOver(ctx, group, ctx.userId);
+    },
+  },
+);
+
+/** The former owner stays on as a co-admin. */
+export function handOver(ctx: Context, group: Group, userId: string): void {
+  ctx.update("memberships", membershipIdOf(group.id, group.ownerId), { role: "coadmin" });
+  ctx.update("memberships", membershipIdOf(group.id, userId), { role: "owner" });
+  ctx.update("groups", group.id, { ownerId: userId, heirId: null });
+}

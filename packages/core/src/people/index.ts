@@ -1,0 +1,11 @@
+export { hasRank, roster } from "./access";
+export { capacityOf, GROUP_DEFAULTS, groupFields } from "./group";
+export type { GroupFields } from "./group";
+export type { InvitePreview } from "./invite";
+export { canRemove } from "./members";
+export { canOwnAnotherGroup, isPro } from "./plan";
+export { profileFields, roundCoordinate } from "./profile";
+export { GAME_TYPES, groupIdOf, membershipIdOf, POSITIONS } from "./rows";
+export type { GameType, Group, Language, Membership, Position, Role, User } from "./rows";
+export { isAdmin, selfViewer, viewerOf } from "./viewer";
+export * from "./views";

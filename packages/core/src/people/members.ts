@@ -1,0 +1,112 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { rowId } from "../engine/fields";
+import { byId } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { groupCommand, hasRank, personIn } from "./access";
+import { needRoomOnRoster } from "./invite";
+import type { Membership } from "./rows";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    owner_must_hand_over: true;
+    person_left: true;
+  }
+}
+
+const reads = ({ membershipId }: { membershipId: string }) => [byId("memberships", membershipId)];
+
+/** The person that an op names, who must still be on the roster. */
+export function onRoster(ctx: Context, groupId: string, membershipId: string): Membership {
+  const person = personIn(ctx, groupId, membershipId);
+  return person.active ? person : refuse("person_left");
+}
+
+export const setRole = groupCommand(
+  { membershipId: rowId, role: z.enum(["coadmin", "player"]) },
+  {
+    rank: "owner",
+    reads,
+    run(ctx, { groupId, membershipId, role }) {
+      const person = onRoster(ctx, groupId, membershipId);
+      if (person.kind !== "member" || person.role === "owner") refuse("not_allowed");
+      ctx.update("memberships", person.id, { role });
+    },
+  },
+);
+
+export const setBilling = groupCommand(
+  { membershipId: rowId, billing: z.enum(["monthly", "daily"]) },
+  {
+    rank: "owner",
+    reads,
+    run(ctx, { groupId, membershipId, billing }) {
+      ctx.update("memberships", onRoster(ctx, groupId, membershipId).id, { billing });
+    },
+  },
+);
+
+export const setRating = groupCommand(
+  { membershipId: rowId, rating: z.number().min(1).max(5) },
+  {
+    rank: "admin",
+    reads,
+    run(ctx, { groupId, membershipId, rating }) {
+      const { id } = onRoster(ctx, groupId, membershipId);
+      ctx.update("memberships", id, { rating: Math.round(rating * 10) / 10 });
+    },
+  },
+);
+
+/** Admins remove players; only the owner removes a co-admin. */
+export function canRemove(me: Membership, person: Membership): boolean {
+  if (person.id === me.id || person.role === "owner") return false;
+  return hasRank(me, person.role === "coadmin" ? "owner" : "admin");
+}
+
+export const removeMember = groupCommand(
+  { membershipId: rowId },
+  {
+    rank: "admin",
+    reads,
+    run(ctx, { groupId, membershipId }, { me }) {
+      const person = onRoster(ctx, groupId, membershipId);
+      if (!canRemove(me, person)) refuse("not_allowed");
+      depart(ctx, person);
+      ctx.update("memberships", person.id, { barred: true });
+    },
+  },
+);
+
+/** Lets a removed member use the link again. A name-only member, who has no link, is put back. */
+export const allowBack = groupCommand(
+  { membershipId: rowId },
+  {
+    rank: "admin",
+    reads,
+    run(ctx, { groupId, membershipId }) {
+      const person = personIn(ctx, groupId, membershipId);
+      if (!person.barred) return;
+      if (person.kind === "nameOnly") needRoomOnRoster(ctx, groupId);
+      ctx.update("memberships", person.id, { barred: false, active: person.kind === "nameOnly" });
+    },
+  },
+);
+
+export const leaveGroup = groupCommand(
+  {},
+  {
+    rank: "player",
+    whenArchived: true,
+    run(ctx, _, { me }) {
+      if (me.role === "owner") refuse("owner_must_hand_over");
+      depart(ctx, me);
+    },
+  },
+);
+
+export function depart(ctx: Context, person: Membership): void {
+  ctx.update("memberships", person.id, { active: false, role: "player", billing: "daily" });
+  const { heirId } = ctx.need("groups", person.groupId);
+  if (heirId === person.id) ctx.update("groups", person.groupId, { heirId: null });
+}

@@ -1,0 +1,74 @@
+import { must } from "../testing/play";
+import type { Play, Turn } from "../testing/play";
+import { GROUP_DEFAULTS } from "./group";
+import { POSITIONS } from "./rows";
+import type { people } from "./topic";
+
+const ofGroup = ({ place }: Turn) => place && { groupId: place.group.id };
+
+function ofPerson<Extra extends object>({ place }: Turn, extra: Extra) {
+  return place && { groupId: place.group.id, membershipId: place.person.id, ...extra };
+}
+
+export const peoplePlay: Play<typeof people> = {
+  moves: {
+    saveProfile: ({ db, userId, dice }) => {
+      const user = db.get("users", userId);
+      return (
+        user && {
+          ...user,
+          nickname: dice.pick(["", "Zé", "Tiquinho"]),
+          position: dice.pick(POSITIONS),
+        }
+      );
+    },
+    createGroup: ({ dice, newId }) =>
+      dice.chance(20)
+        ? {
+            ...GROUP_DEFAULTS,
+            key: newId(),
+            name: "Racha",
+            weekday: dice.between(0, 6),
+            startTime: "19:30",
+            venueName: "Campinho",
+            city: "Manaus",
+            state: "AM",
+            zone: "America/Manaus",
+          }
+        : null,
+    editGroup: ({ place, dice }) =>
+      place && {
+        groupId: place.group.id,
+        changes: dice.pick([
+          { capacity: dice.between(2, 6) },
+          { venueName: dice.pick(["Quadra Pompeia", "Arena Lapa"]) },
+          { weekday: dice.between(0, 6) },
+          { startTime: dice.pick(["19:00", "20:00", "23:30"]) },
+          { dailyFeeCents: dice.pick([null, 1000, 1250]) },
+          { monthlyFirstHours: dice.pick([null, 24]) },
+          { guestsAllowed: dice.chance(70), selfCheckIn: dice.chance(70) },
+          { pixKey: dice.pick([null, "caixa@example.com"]) },
+        ]),
+      },
+    archiveGroup: ({ place, dice }) =>
+      place && { groupId: place.group.id, archived: dice.chance(10) },
+    joinGroup: ({ inviteCode }) => ({ code: inviteCode }),
+    replaceInviteLink: (turn) => (turn.dice.chance(20) ? ofGroup(turn) : null),
+    setRole: (turn) => ofPerson(turn, { role: turn.dice.pick(["coadmin", "player"] as const) }),
+    setBilling: (turn) =>
+      ofPerson(turn, { billing: turn.dice.pick(["monthly", "daily"] as const) }),
+    setRating: (turn) => ofPerson(turn, { rating: turn.dice.between(2, 10) / 2 }),
+    removeMember: (turn) => (turn.dice.chance(30) ? ofPerson(turn, {}) : null),
+    allowBack: (turn) => ofPerson(turn, {}),
+    leaveGroup: (turn) => (turn.dice.chance(15) ? ofGroup(turn) : null),
+    offerGroup: (turn) => ofPerson(turn, {}),
+    answerGroupOffer: ({ place, dice }) =>
+      place?.group.heirId ? { groupId: place.group.id, accept: dice.chance(70) } : null,
+  },
+  check(db) {
+    for (const { id, ownerId } of db.where("groups", {})) {
+      const owners = db.where("memberships", { groupId: id, role: "owner" });
+      must(owners.length === 1 && owners[0]?.userId === ownerId, "a group has one owner");
+    }
+  },
+};

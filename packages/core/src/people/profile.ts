@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { command } from "../engine/command";
+import type { Context } from "../engine/context";
+import { latitude, line, longitude } from "../engine/fields";
+import { byId } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { whenSaved } from "../engine/topic";
+import { STATE_CODES } from "../input";
+import { LANGUAGES, POSITIONS } from "./rows";
+import type { Membership, User } from "./rows";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    no_profile: true;
+  }
+}
+
+/** About a kilometre: a neighbourhood, never a home. */
+export const roundCoordinate = (degrees: number) => Math.round(degrees * 100) / 100 + 0;
+
+export const profileFields = z.object({
+  name: line(60),
+  nickname: line(24, 0),
+  position: z.enum(POSITIONS),
+  city: line(60).nullable(),
+  state: z.enum(STATE_CODES).nullable(),
+  lat: latitude.overwrite(roundCoordinate).nullable(),
+  lng: longitude.overwrite(roundCoordinate).nullable(),
+  isGoalkeeperFreelancer: z.boolean(),
+  language: z.enum(LANGUAGES),
+});
+
+export const saveProfile = command({
+  input: profileFields,
+  reads: (_, userId) => [byId("users", userId)],
+  run(ctx, fields) {
+    const id = ctx.userId;
+    if (ctx.get("users", id)) ctx.update("users", profileOf(ctx).id, fields);
+    else
+      ctx.insert("users", { id, ...fields, proUntil: null, createdAt: ctx.now, deletedAt: null });
+  },
+});
+
+export function profileOf(ctx: Context<string>): User {
+  const user = ctx.get("users", ctx.userId);
+  return user && user.deletedAt === null ? user : refuse("no_profile");
+}
+
+/** The part of a profile that a group sees, which its memberships carry. */
+export function publicFace(user: User): Pick<Membership, "name" | "nickname" | "position"> {
+  const { name, nickname, position, deletedAt } = user;
+  return { name: deletedAt === null ? name : null, nickname, position };
+}
+
+export const membershipsFollowProfile = whenSaved("users", (ctx, user, before) => {
+  if (!before) return;
+  for (const { id } of ctx.where("memberships", { userId: user.id })) {
+    ctx.update("memberships", id, publicFace(user));
+  }
+  for (const { id } of ctx.where("memberships", { keeperId: user.id })) {
+    ctx.update("memberships", id, { ...publicFace(user), position: user.position && "GK" });
+  }
+});

@@ -1,0 +1,189 @@
+import { derivedId } from "../engine/ids";
+import { isMember, toSelf } from "../engine/table";
+import type { Table } from "../engine/table";
+import type { StateCode } from "../input";
+
+export const POSITIONS = ["GK", "DEF", "MID", "FWD"] as const;
+export type Position = (typeof POSITIONS)[number];
+
+export const GAME_TYPES = ["five", "futsal", "field", "court"] as const;
+export type GameType = (typeof GAME_TYPES)[number];
+
+export const LANGUAGES = ["pt", "en"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type Role = "owner" | "coadmin" | "player";
+export type Billing = "monthly" | "daily";
+
+export interface User {
+  id: string;
+  name: string;
+  nickname: string;
+  position: Position | null;
+  city: string | null;
+  state: StateCode | null;
+  lat: number | null;
+  lng: number | null;
+  isGoalkeeperFreelancer: boolean;
+  /** For e-mail, SMS and the calendar feed. The app itself follows the device. */
+  language: Language;
+  proUntil: number | null;
+  createdAt: number;
+  /** The row of a deleted account stays, blank, for the rows that point to it. */
+  deletedAt: number | null;
+}
+
+export interface Group {
+  id: string;
+  ownerId: string;
+  name: string;
+  gameType: GameType;
+  /** 0 is Sunday. */
+  weekday: number;
+  startTime: string;
+  durationMin: number;
+  venueName: string;
+  lat: number | null;
+  lng: number | null;
+  city: string;
+  state: StateCode;
+  zone: string;
+  playersPerTeam: number;
+  /** Null means three teams. */
+  capacity: number | null;
+  monthlyFeeCents: number | null;
+  dailyFeeCents: number | null;
+  pixKey: string | null;
+  payeeName: string | null;
+  inviteCode: string;
+  /** Monthly members come first until this many hours before a game; null when off. */
+  monthlyFirstHours: number | null;
+  guestsAllowed: boolean;
+  selfCheckIn: boolean;
+  firstToTwo: boolean;
+  archived: boolean;
+  /** The membership that has been offered the group and has not answered. */
+  heirId: string | null;
+  createdAt: number;
+}
+
+/** Anyone who can step on the court. Only a "member" has an account and access. */
+export interface Membership {
+  id: string;
+  groupId: string;
+  kind: "member" | "nameOnly" | "guest" | "keeper";
+  userId: string | null;
+  /** A hired keeper's account, which gets no access by it. */
+  keeperId: string | null;
+  /** Null once the account is deleted: shown as "Former player". */
+  name: string | null;
+  nickname: string;
+  position: Position | null;
+  role: Role;
+  billing: Billing;
+  /** 1 to 5. Hidden (null) from players. */
+  rating: number | null;
+  /** On the group's roster. Guests and hired keepers never are. */
+  active: boolean;
+  /** Removed by an admin, so the link does not let them back in. */
+  barred: boolean;
+  /** Who brought this guest. */
+  hostId: string | null;
+  /** The member that this person turned out to be. Late ops follow it. */
+  linkedTo: string | null;
+  joinedAt: number;
+}
+
+declare module "../engine/table" {
+  interface Rows {
+    users: User;
+    groups: Group;
+    memberships: Membership;
+  }
+}
+
+/** Derived from its founder, so that nobody can make a group in a scope that is someone else's. */
+export function groupIdOf(founderId: string, key: string): string {
+  return derivedId("group", founderId, key);
+}
+
+export function membershipIdOf(groupId: string, userId: string): string {
+  return derivedId("membership", groupId, userId);
+}
+
+export const DEFAULT_RATING = 3;
+
+/** A daily player of average rating, which is how everyone starts. */
+export function newMembership(
+  fields: Pick<Membership, "id" | "groupId" | "kind" | "name" | "joinedAt"> & Partial<Membership>,
+): Membership {
+  return {
+    userId: null,
+    keeperId: null,
+    nickname: "",
+    position: null,
+    role: "player",
+    billing: "daily",
+    rating: DEFAULT_RATING,
+    active: fields.kind === "member" || fields.kind === "nameOnly",
+    barred: false,
+    hostId: null,
+    linkedTo: null,
+    ...fields,
+  };
+}
+
+export const users: Table<User> = { scopes: ["id"], current: {}, show: toSelf };
+
+export const groups: Table<Group> = {
+  scopes: ["id"],
+  lookups: [["inviteCode"], ["ownerId"]],
+  current: {},
+  show: (group, viewer) => (isMember(viewer) ? group : whatADebtorNeeds(group)),
+};
+
+/** Lists what is kept rather than what is hidden, so that a new field is hidden by default. */
+function whatADebtorNeeds({
+  id,
+  name,
+  city,
+  state,
+  zone,
+  pixKey,
+  payeeName,
+  archived,
+}: Group): Group {
+  return {
+    ...{ id, name, city, state, zone, pixKey, payeeName, archived },
+    ownerId: "",
+    gameType: "five",
+    weekday: 0,
+    startTime: "00:00",
+    durationMin: 0,
+    venueName: "",
+    lat: null,
+    lng: null,
+    playersPerTeam: 0,
+    capacity: null,
+    monthlyFeeCents: null,
+    dailyFeeCents: null,
+    inviteCode: "",
+    monthlyFirstHours: null,
+    guestsAllowed: false,
+    selfCheckIn: false,
+    firstToTwo: false,
+    heirId: null,
+    createdAt: 0,
+  };
+}
+
+export const memberships: Table<Membership> = {
+  scopes: ["groupId"],
+  lookups: [["userId"], ["keeperId"], ["groupId", "active"], ["hostId"], ["linkedTo"]],
+  current: {},
+  show(membership, viewer) {
+    if (viewer.access === "admin") return membership;
+    const theirs = [membership.id, membership.hostId].includes(viewer.membershipId);
+    return isMember(viewer) || theirs ? { ...membership, rating: null } : null;
+  },
+};

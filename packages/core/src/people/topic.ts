@@ -1,0 +1,29 @@
+import type { Topic } from "../engine/topic";
+import { archiveGroup, createGroup, editGroup } from "./group";
+import { answerGroupOffer, offerGroup } from "./handover";
+import { joinGroup, replaceInviteLink } from "./invite";
+import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";
+import { membershipsFollowProfile, saveProfile } from "./profile";
+import { groups, memberships, users } from "./rows";
+
+export const people = {
+  tables: { users, groups, memberships },
+  commands: {
+    saveProfile,
+    createGroup,
+    editGroup,
+    archiveGroup,
+    joinGroup,
+    replaceInviteLink,
+    setRole,
+    setBilling,
+    setRating,
+    removeMember,
+    allowBack,
+    leaveGroup,
+    offerGroup,
+    answerGroupOffer,
+  },
+  reactions: [membershipsFollowProfile],
+  timers: [],
+} satisfies Topic;

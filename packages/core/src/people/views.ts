@@ -1,0 +1,29 @@
+import type { Reader } from "../engine/query";
+import { foldText } from "../input";
+import { membershipIdOf } from "./rows";
+import type { Group, Membership, User } from "./rows";
+
+export function profileView(db: Reader, userId: string): User | null {
+  return db.get("users", userId) ?? null;
+}
+
+/** The group and the user's place in it, also after they left it. */
+export function groupView(
+  db: Reader,
+  userId: string,
+  groupId: string,
+): { group: Group; me: Membership } | null {
+  const group = db.get("groups", groupId);
+  const me = db.get("memberships", membershipIdOf(groupId, userId));
+  return group && me ? { group, me } : null;
+}
+
+/** What the group calls someone; null for a deleted account. */
+export function displayName(person: Pick<Membership, "name" | "nickname">): string | null {
+  return person.nickname || person.name;
+}
+
+export function byName(a: Membership, b: Membership): number {
+  const [first, second] = [foldText(displayName(a) ?? "~"), foldText(displayName(b) ?? "~")];
+  return first === second ? 0 : first < second ? -1 : 1;
+}

@@ -1,0 +1,24 @@
+import { DateTime } from "luxon";
+
+export function instantOf(date: string, time: string, zone: string): number {
+  return DateTime.fromISO(`${date}T${time}`, { zone }).toMillis();
+}
+
+export function localDate(instant: number, zone: string): string {
+  return DateTime.fromMillis(instant, { zone }).toISODate() as string;
+}
+
+export function localTime(instant: number, zone: string): string {
+  return (DateTime.fromMillis(instant, { zone }).toISOTime() as string).slice(0, 5);
+}
+
+const plainDate = (date: string) => DateTime.fromISO(date, { zone: "utc" });
+
+export function addDays(date: string, days: number): string {
+  return plainDate(date).plus({ days }).toISODate() as string;
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: string): number {
+  return plainDate(date).weekday % 7;
+}

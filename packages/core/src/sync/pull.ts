@@ -1,0 +1,110 @@
+import type { Query } from "../engine/query";
+import { tableRow } from "../engine/table";
+import type { TableName, TableRow, Viewer } from "../engine/table";
+import { selfViewer, viewerOf } from "../people/viewer";
+import type { Cursor, Page, SyncResponse } from "./protocol";
+import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
+import type { Head, Store, VersionedRow } from "./store";
+
+type Pulled = Pick<SyncResponse, "pages" | "dropped" | "caughtUp" | "more">;
+
+interface Scope {
+  head: Head;
+  viewer: Viewer;
+  view: string;
+  /** Missing when the device must reload the scope. */
+  cursor: Cursor | undefined;
+}
+
+/** What changed for this user since the cursors. History follows once every scope is current. */
+export async function pull(
+  store: Store,
+  userId: string,
+  cursors: Cursor[],
+  pageRows: number,
+): Promise<Pulled> {
+  const scopes = await scopesFor(store, userId, cursors);
+  const behind = scopes.filter(({ head, cursor }) => cursor?.version !== head.version);
+  const pages: Page[] = [];
+  let room = pageRows;
+  for (const scope of behind.length > 0 ? behind : scopes.filter(lacksHistory)) {
+    if (room <= 0) break;
+    const page = await nextPage(store, scope, room);
+    pages.push(page);
+    scope.cursor = page.cursor;
+    room -= page.rows.length + page.gone.length;
+  }
+  const visible = new Set(scopes.map(({ head }) => head.id));
+  const caughtUp = scopes.every(({ head, cursor }) => cursor?.version === head.version);
+  return {
+    pages,
+    dropped: cursors.map(({ scope }) => scope).filter((scope) => !visible.has(scope)),
+    caughtUp,
+    more: !caughtUp || scopes.some(lacksHistory),
+  };
+}
+
+const lacksHistory = ({ cursor }: Scope) => cursor !== undefined && cursor.history > 0;
+
+async function scopesFor(store: Store, userId: string, cursors: Cursor[]): Promise<Scope[]> {
+  const { epoch, memberships, heads } = await store.standing(userId);
+  const viewers = new Map([[userId, selfViewer(userId)]]);
+  for (const membership of memberships)
+    viewers.set(membership.groupId, viewerOf(userId, membership));
+  return [...viewers].map(([id, viewer]) => {
+    const head = heads.find((each) => each.id === id) ?? { id, version: 0, tables: {} };
+    const view = `${epoch}/${viewer.access}/${viewer.joinedAt}`;
+    const cursor = cursors.find(
+      (each) => each.scope === id && each.view === view && each.version <= head.version,
+    );
+    return { head, viewer, view, cursor };
+  });
+}
+
+async function nextPage(store: Store, scope: Scope, limit: number): Promise<Page> {
+  const { head, viewer, view, cursor } = scope;
+  const shown = (entries: TableRow[]) =>
+    entries.flatMap((entry) => visibleRow(entry, head.id, viewer) ?? []);
+  if (!cursor) {
+    return {
+      cursor: { scope: head.id, view, version: head.version, history: head.version },
+      reload: true,
+      gone: [],
+      rows: shown(await currentRows(store, head)),
+    };
+  }
+  const history = cursor.version === head.version;
+  const [after, upTo] = history ? [0, cursor.history] : [cursor.version, head.version];
+  const tables = touchedAfter(head, after);
+  const found = await store.range({ scope: head.id, tables, after, upTo, limit, history });
+  const cutAt = found.length === limit ? found.at(-1)?.version : undefined;
+  return {
+    cursor: history
+      ? { ...cursor, history: (cutAt ?? 1) - 1 }
+      : { ...cursor, version: cutAt ?? head.version },
+    reload: false,
+    gone: found.filter(({ row }) => !row).map(({ table, id }) => ({ table, id })),
+    rows: shown(found.flatMap(present)),
+  };
+}
+
+const present = ({ table, row }: VersionedRow) => (row ? [tableRow(table, row)] : []);
+
+function touchedAfter(head: Head, version: number): TableName[] {
+  return TABLE_NAMES.filter((table) => (head.tables[table] ?? 0) > version);
+}
+
+async function currentRows(store: Store, head: Head): Promise<TableRow[]> {
+  const tables = touchedAfter(head, 0);
+  const standalone = tables.flatMap((table): Query[] => {
+    const { current } = definitionOf(table);
+    if (typeof current !== "object") return [];
+    return scopeColumns(table).map((name) => ({ table, match: { ...current, [name]: head.id } }));
+  });
+  const { rows } = await store.fetch({ queries: standalone });
+  const games = rows.filter(({ table }) => table === "sessions");
+  const ofGames = tables
+    .filter((table) => definitionOf(table).current === "with its game")
+    .flatMap((table) => games.map(({ row }) => ({ table, match: { sessionId: row.id } })));
+  return [...rows, ...(await store.fetch({ queries: ofGames })).rows];
+}

@@ -1,0 +1,124 @@
+import type { Reader } from "../engine/query";
+import type { Refusal } from "../engine/refusal";
+import { RowSet } from "../engine/row-set";
+import type { TableRow } from "../engine/table";
+import { nextBatch, settleOutbox } from "./outbox";
+import type { QueuedOp } from "./outbox";
+import type { Cursor, Op, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
+import { scopeFor } from "./scopes";
+import { commandOf, runStep, stepOf } from "./step";
+
+export interface SavedReplica {
+  rows: TableRow[];
+  cursors: Cursor[];
+  outbox: QueuedOp[];
+}
+
+/** What a device knows: the server's rows, with its unconfirmed ops replayed on top. */
+export class Replica {
+  private readonly rowSet = new RowSet();
+  private readonly cursors = new Map<string, Cursor>();
+  private queue: readonly QueuedOp[];
+
+  constructor(
+    readonly userId: string,
+    saved: SavedReplica,
+    /** Hears of a rule that threw while guessing. The op is still sent. */
+    private readonly report: (error: unknown) => void,
+  ) {
+    for (const cursor of saved.cursors) this.cursors.set(cursor.scope, cursor);
+    this.queue = saved.outbox;
+    this.restore(saved.rows);
+  }
+
+  get rows(): Reader {
+    return this.rowSet;
+  }
+
+  get outbox(): readonly QueuedOp[] {
+    return this.queue;
+  }
+
+  /** Whether the server has ever answered, so that missing rows mean that there are none. */
+  get hasPulled(): boolean {
+    return this.cursors.has(this.userId);
+  }
+
+  isBehind({ scope, version }: ScopeChanged): boolean {
+    return (this.cursors.get(scope)?.version ?? -1) < version;
+  }
+
+  /** Queues an op and shows its effect, unless the rules refuse it already. */
+  dispatch(op: Op): Refusal | null {
+    const refusal = this.guess(op);
+    if (!refusal) this.queue = [...this.queue, { ...op, state: "waiting", refusal: null }];
+    return refusal;
+  }
+
+  /** Sends a refused op again, as made when it first was, under a new id. */
+  retry(opId: string, newId: string): void {
+    const op = this.queue.find(({ id, state }) => id === opId && state === "refused");
+    if (!op) return;
+    const again: QueuedOp = { ...op, id: newId, state: "waiting", refusal: null };
+    this.queue = [...this.queue.filter((each) => each !== op), again];
+    this.guess(again);
+  }
+
+  discard(opId: string): void {
+    this.queue = this.queue.filter(({ id, state }) => id !== opId || state !== "refused");
+  }
+
+  request(): SyncRequest {
+    return { userId: this.userId, ops: nextBatch(this.queue), cursors: [...this.cursors.values()] };
+  }
+
+  receive(response: SyncResponse): void {
+    this.queue = settleOutbox(this.queue, response);
+    this.rebase(() => {
+      const reloaded = response.pages.flatMap(({ reload, cursor }) => (reload ? cursor.scope : []));
+      this.forget([...response.dropped, ...reloaded]);
+      for (const { cursor, gone, rows } of response.pages) {
+        this.cursors.set(cursor.scope, cursor);
+        for (const { table, id } of gone) this.rowSet.put(table, id, undefined);
+        for (const { table, row } of rows) this.rowSet.put(table, row.id, row);
+      }
+    });
+  }
+
+  /** Takes more of the rows that the device had stored. */
+  restore(rows: TableRow[]): void {
+    this.rebase(() => {
+      for (const { table, row } of rows) this.rowSet.put(table, row.id, row);
+    });
+  }
+
+  private forget(scopes: string[]): void {
+    const held = scopes.filter((scope) => this.cursors.delete(scope));
+    if (held.length === 0) return;
+    for (const entry of this.rowSet.all()) {
+      if (held.some((scope) => scope === scopeFor(this.userId, entry))) {
+        this.rowSet.put(entry.table, entry.row.id, undefined);
+      }
+    }
+  }
+
+  private rebase(learn: () => void): void {
+    this.rowSet.undo();
+    learn();
+    for (const op of this.queue) if (op.state !== "refused") this.guess(op);
+  }
+
+  private guess(op: Op): Refusal | null {
+    const command = commandOf(op);
+    if (command?.serverOnly) {
+      return command.input.safeParse(op.input).success ? null : { code: "invalid" };
+    }
+    try {
+      const step = stepOf(op, this.userId);
+      return runStep(step, this.rowSet, () => true, { now: op.actedAt, guessing: true });
+    } catch (error) {
+      this.report(error);
+      return null;
+    }
+  }
+}

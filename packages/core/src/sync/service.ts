@@ -1,0 +1,133 @@
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import type { Refusal } from "../engine/refusal";
+import { deleteAbandonedGroups, eraseAccount } from "../people/erasure";
+import { invitePreview } from "../people/invite";
+import type { Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
+import { pull } from "./pull";
+import { stepOf } from "./step";
+import type { Step } from "./step";
+import type { Commit, Store } from "./store";
+import { sweep } from "./sweep";
+import { transact } from "./transact";
+
+export interface SyncServiceOptions {
+  store: Store;
+  clock: () => number;
+  /** Hears of every fault in a rule or a write, which the device sees only as "failed". */
+  report: (error: unknown) => void;
+  /** A fault of the database itself: the request fails, and the device sends its ops again. */
+  isOutage?: (error: unknown) => boolean;
+  /** Commands that this server's operator has turned off. */
+  disabled?: readonly string[];
+  pageRows?: number;
+}
+
+export type SyncService = ReturnType<typeof createSyncService>;
+
+/** The one write path, over any store. */
+export function createSyncService(options: SyncServiceOptions) {
+  const { store, clock, report, isOutage, disabled = [], pageRows = 500 } = options;
+  const listeners = new Set<(commit: Commit) => void>();
+
+  async function commit(steps: Step[]) {
+    const outcome = await transact(store, steps, clock);
+    if (outcome.commit.changes.length > 0) for (const listen of listeners) listen(outcome.commit);
+    return outcome;
+  }
+
+  /** No op can jam the queue: a run that throws is redone singly, and the culprit refused. */
+  async function settle(run: Step[]): Promise<(Refusal | null)[]> {
+    try {
+      return (await commit(run)).refusals;
+    } catch (error) {
+      if (isOutage?.(error)) throw error;
+      if (run.length === 1) {
+        report(error);
+        return (await commit(run.map((step) => refused(step, "failed")))).refusals;
+      }
+      const refusals = [];
+      for (const step of run) refusals.push(...(await settle([step])));
+      return refusals;
+    }
+  }
+
+  async function push(userId: string, ops: Op[]): Promise<OpResult[]> {
+    const steps = ops.map((op) =>
+      disabled.includes(op.command)
+        ? refused(stepOf(op, userId), "not_allowed")
+        : stepOf(op, userId),
+    );
+    const refusals: (Refusal | null)[] = [];
+    for (const run of runsOf(steps)) refusals.push(...(await settle(run)));
+    return ops.map(({ id }, index) => ({ id, refusal: refusals[index] ?? null }));
+  }
+
+  /** Work of the server's own, under the same locks, reactions and versions as an op. */
+  async function perform(step: Step): Promise<{ changed: boolean }> {
+    const outcome = await commit([step]);
+    const [refusal] = outcome.refusals;
+    if (refusal) throw new Error(`The server's own step was refused: ${refusal.code}`);
+    return { changed: outcome.commit.changes.length > 0 };
+  }
+
+  return {
+    push,
+    perform,
+
+    async sync({ userId, ops, cursors }: SyncRequest): Promise<SyncResponse> {
+      const results = await push(userId, ops);
+      return { results, ...(await pull(store, userId, cursors, pageRows)), now: clock() };
+    },
+
+    sweep: () =>
+      sweep(store, clock(), (step) =>
+        perform(step).catch((error: unknown) => {
+          if (isOutage?.(error)) throw error;
+          report(error);
+          return { changed: false };
+        }),
+      ),
+
+    eraseAccount: async (userId: string): Promise<void> => {
+      await perform({
+        seed: userId,
+        userId,
+        scopes: [userId],
+        reads: [byId("users", userId)],
+        phases: [(ctx) => eraseAccount(ctx, userId), (ctx) => deleteAbandonedGroups(ctx, userId)],
+      });
+    },
+
+    hasProfile: async (userId: string): Promise<boolean> => {
+      const { rows } = await store.fetch({ queries: [byId("users", userId)] });
+      return rows.length > 0;
+    },
+
+    previewInvite: async (inviteCode: string) => {
+      const [found] = (await store.fetch({ queries: [query("groups", { inviteCode })] })).rows;
+      return found?.table === "groups" ? invitePreview(found.row) : null;
+    },
+
+    /** Calls back after each commit that changed rows. */
+    onCommit(listen: (commit: Commit) => void): () => void {
+      listeners.add(listen);
+      return () => listeners.delete(listen);
+    },
+  };
+}
+
+function refused(step: Step, code: Refusal["code"]): Step {
+  return { ...step, reads: [], phases: [() => refuse(code)] };
+}
+
+/** Consecutive ops for one scope share a transaction. */
+function runsOf(steps: Step[]): Step[][] {
+  const runs: Step[][] = [];
+  for (const step of steps) {
+    const run = runs.at(-1);
+    if (run && run[0]?.scopes[0] === step.scopes[0]) run.push(step);
+    else runs.push([step]);
+  }
+  return runs;
+}

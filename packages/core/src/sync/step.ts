@@ -1,0 +1,83 @@
+import type { Command } from "../engine/command";
+import { Context } from "../engine/context";
+import type { Occasion } from "../engine/context";
+import type { Query } from "../engine/query";
+import { refuse, Refused } from "../engine/refusal";
+import type { Refusal } from "../engine/refusal";
+import type { RowSet } from "../engine/row-set";
+import { commands, reactions, tables } from "../rulebook";
+import type { Op } from "./protocol";
+
+const MAX_REACTION_ROUNDS = 20;
+
+/** One all-or-nothing piece of work: an op, a due row's timers, or an account's erasure. */
+export interface Step {
+  /** Set for an op, whose result is recorded so that a repeat is not run again. */
+  opId?: string;
+  seed: string;
+  userId: string | null;
+  actedAt?: number;
+  scopes: string[];
+  reads: Query[];
+  /** Run in order, each followed by the reactions to what it changed. */
+  phases: ((ctx: Context) => void)[];
+}
+
+const commandsByName = new Map<string, Command>(Object.entries(commands));
+
+export function commandOf(op: Pick<Op, "command">): Command | undefined {
+  return commandsByName.get(op.command);
+}
+
+export function stepOf(op: Op, userId: string): Step {
+  const base = { opId: op.id, seed: `${userId}/${op.id}`, userId, actedAt: op.actedAt };
+  const command = commandOf(op);
+  const parsed = command?.input.safeParse(op.input);
+  if (!command || !parsed?.success) {
+    return { ...base, scopes: [userId], reads: [], phases: [() => refuse("invalid")] };
+  }
+  return {
+    ...base,
+    scopes: command.scopes?.(parsed.data, userId) ?? [userId],
+    reads: command.reads?.(parsed.data, userId) ?? [],
+    phases: [(ctx) => command.run(ctx as Context<string>, parsed.data)],
+  };
+}
+
+/** Applies a step to the rows, or leaves them as they were. The device and the server share it. */
+export function runStep(
+  step: Step,
+  rows: RowSet,
+  isLoaded: (query: Query) => boolean,
+  { now, guessing }: Pick<Occasion, "now" | "guessing">,
+): Refusal | null {
+  const start = rows.mark;
+  const actedAt = Math.min(step.actedAt ?? now, now);
+  const { seed, userId } = step;
+  const ctx = new Context(tables, rows, isLoaded, { seed, userId, now, actedAt, guessing });
+  try {
+    for (const phase of step.phases) {
+      const mark = rows.mark;
+      phase(ctx);
+      react(ctx, rows, mark);
+    }
+    return null;
+  } catch (error) {
+    rows.undo(start);
+    if (error instanceof Refused) return error.refusal;
+    throw error;
+  }
+}
+
+function react(ctx: Context, rows: RowSet, mark: number, round = 0): void {
+  const changes = rows.changes(mark);
+  if (changes.length === 0) return;
+  if (round === MAX_REACTION_ROUNDS) throw new Error("Reactions do not settle");
+  const next = rows.mark;
+  for (const reaction of reactions) {
+    for (const { table, before, after } of changes) {
+      if (table === reaction.table && after) reaction.run(ctx, after, before);
+    }
+  }
+  react(ctx, rows, next, round + 1);
+}

@@ -1,0 +1,79 @@
+import type { Query } from "../engine/query";
+import type { Change } from "../engine/row-set";
+import type { AnyRow, TableName, TableRow } from "../engine/table";
+import type { Membership } from "../people/rows";
+import type { OpResult } from "./protocol";
+
+/** A scope's latest version, and the latest that touched each table. */
+export interface Head {
+  id: string;
+  version: number;
+  tables: Partial<Record<TableName, number>>;
+}
+
+export interface VersionedChange extends Change {
+  /** One for each of the table's scope columns; null where that column is. */
+  versions: (number | null)[];
+  dueAt: number | null;
+}
+
+export interface Commit {
+  changes: VersionedChange[];
+  heads: Head[];
+  userId: string | null;
+  results: OpResult[];
+}
+
+export interface Fetch {
+  queries: Query[];
+  heads?: string[];
+  results?: { userId: string; opIds: string[] };
+}
+
+export interface Fetched {
+  rows: TableRow[];
+  heads: Head[];
+  results: OpResult[];
+}
+
+export interface VersionRange {
+  scope: string;
+  tables: TableName[];
+  after: number;
+  upTo: number;
+  limit: number;
+  /** History comes newest first, and needs no deletions. */
+  history: boolean;
+}
+
+export interface VersionedRow {
+  table: TableName;
+  id: string;
+  version: number;
+  /** Null for a deletion. */
+  row: AnyRow | null;
+}
+
+export interface DueRow {
+  table: TableName;
+  id: string;
+  scope: string;
+}
+
+export interface LockedStore {
+  fetch(fetch: Fetch): Promise<Fetched>;
+  /** Removing a group also removes every row that only its scope carries. */
+  write(commit: Commit): Promise<void>;
+}
+
+/** Where the server's rows live: the database, or memory for the stand-in. */
+export interface Store {
+  /** Runs under the scopes' locks, and resolves only after the commit. */
+  transaction<T>(scopes: string[], work: (store: LockedStore) => Promise<T>): Promise<T>;
+  fetch(fetch: Fetch): Promise<Fetched>;
+  /** The user's memberships and the heads of all their scopes, from one snapshot. */
+  standing(userId: string): Promise<{ epoch: string; memberships: Membership[]; heads: Head[] }>;
+  range(range: VersionRange): Promise<VersionedRow[]>;
+  /** Earliest first. */
+  due(now: number, limit: number): Promise<DueRow[]>;
+}

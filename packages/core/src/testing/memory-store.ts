@@ -1,0 +1,96 @@
+import { RowSet } from "../engine/row-set";
+import type { TableName } from "../engine/table";
+import { tableRow } from "../engine/table";
+import type { OpResult } from "../sync/protocol";
+import { scopesOf } from "../sync/scopes";
+import type {
+  Commit,
+  DueRow,
+  Fetch,
+  Fetched,
+  Head,
+  LockedStore,
+  Store,
+  VersionedRow,
+  VersionRange,
+} from "../sync/store";
+import { scopesOfChange } from "../sync/transact";
+
+/** The server's store in memory. Like the embedded database, it runs one transaction at a time. */
+export class MemoryStore implements Store, LockedStore {
+  readonly rows = new RowSet();
+  epoch = "1";
+  private readonly heads = new Map<string, Head>();
+  private readonly results = new Map<string, OpResult>();
+  private readonly versions = new Map<string, Map<string, VersionedRow>>();
+  private readonly timed = new Map<string, DueRow & { dueAt: number }>();
+  private turn: Promise<unknown> = Promise.resolve();
+
+  transaction<T>(_scopes: string[], work: (store: LockedStore) => Promise<T>): Promise<T> {
+    const done = this.turn.then(() => work(this));
+    this.turn = done.catch(() => null);
+    return done;
+  }
+
+  fetch({ queries, heads = [], results }: Fetch): Promise<Fetched> {
+    return Promise.resolve({
+      rows: queries.flatMap(({ table, match }) =>
+        this.rows.where(table, match).map((row) => tableRow(table, row)),
+      ),
+      heads: heads.flatMap((id) => this.heads.get(id) ?? []),
+      results: results?.opIds.flatMap((id) => this.results.get(results.userId + id) ?? []) ?? [],
+    });
+  }
+
+  write({ changes, heads, userId, results }: Commit): Promise<void> {
+    for (const change of changes) {
+      const { table, id, after, versions, dueAt } = change;
+      this.rows.put(table, id, after);
+      this.timed.delete(table + id);
+      scopesOfChange(change).forEach((scope, index) => {
+        if (!scope) return;
+        const log = this.versions.get(scope) ?? new Map<string, VersionedRow>();
+        log.set(table + id, { table, id, version: versions[index] ?? 0, row: after ?? null });
+        this.versions.set(scope, log);
+        if (dueAt !== null && !this.timed.has(table + id)) {
+          this.timed.set(table + id, { table, id, scope, dueAt });
+        }
+      });
+    }
+    for (const { table, id, after } of changes) if (table === "groups" && !after) this.cascade(id);
+    for (const head of heads) this.heads.set(head.id, head);
+    for (const result of results) this.results.set(`${userId ?? ""}${result.id}`, result);
+    return Promise.resolve();
+  }
+
+  standing(userId: string) {
+    const memberships = [...this.rows.where("memberships", { userId })];
+    const scopes = [userId, ...memberships.map(({ groupId }) => groupId)];
+    const heads = scopes.flatMap((id) => this.heads.get(id) ?? []);
+    return Promise.resolve({ epoch: this.epoch, memberships, heads });
+  }
+
+  range({ scope, tables, after, upTo, limit, history }: VersionRange): Promise<VersionedRow[]> {
+    const found = [...(this.versions.get(scope)?.values() ?? [])]
+      .filter(({ table, version }) => tables.includes(table) && version > after && version <= upTo)
+      .filter(({ row }) => row !== null || !history)
+      .sort((a, b) => (history ? b.version - a.version : a.version - b.version));
+    return Promise.resolve(found.slice(0, limit));
+  }
+
+  due(now: number, limit: number): Promise<DueRow[]> {
+    const due = [...this.timed.values()].filter(({ dueAt }) => dueAt <= now);
+    due.sort((a, b) => a.dueAt - b.dueAt || (a.id < b.id ? -1 : 1));
+    return Promise.resolve(due.slice(0, limit));
+  }
+
+  private cascade(groupId: string): void {
+    const onlyHere = (table: TableName, row: { id: string }) =>
+      scopesOf(table, row).every((scope) => scope === groupId || scope === null);
+    for (const { table, row } of this.rows.all()) {
+      if (!onlyHere(table, row)) continue;
+      this.rows.put(table, row.id, undefined);
+      this.timed.delete(table + row.id);
+    }
+  }
+}
