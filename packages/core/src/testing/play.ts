@@ -18,7 +18,7 @@ export class Dice {
     return this.between(1, 100) <= percent;
   }
 
-  pick<T>(options: readonly [T, ...T[]]): T;
+  pick<const Options extends readonly [unknown, ...unknown[]]>(options: Options): Options[number];
   pick<T>(options: readonly T[]): T | undefined;
   pick<T>(options: readonly T[]): T | undefined {
     return options[this.between(0, Math.max(options.length - 1, 0))];
