@@ -5,7 +5,12 @@ import globals from "globals";
 import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.{test,spec}.{ts,tsx}"];
-const OUTSIDE_ANY_TSCONFIG = [...TESTS, "**/*.{js,cjs,mjs}", "**/*.config.ts"];
+const OUTSIDE_ANY_TSCONFIG = [
+  ...TESTS,
+  "**/*.{js,cjs,mjs}",
+  "**/*.config.ts",
+  "apps/mobile/testing/**/*.{ts,tsx}",
+];
 
 export default defineConfig(
   globalIgnores(["**/{dist,.cache,.data,.demo,.expo,test-results}/", "apps/mobile/{android,ios}/"]),
@@ -46,7 +51,12 @@ export default defineConfig(
   },
   {
     // Metro, Babel, Tailwind and Jest load CommonJS, and a Jest mock's factory cannot import.
-    files: ["**/*.cjs", "apps/mobile/**/*.js", "apps/mobile/**/*.test.{ts,tsx}"],
+    files: [
+      "**/*.cjs",
+      "apps/mobile/**/*.js",
+      "apps/mobile/**/*.test.{ts,tsx}",
+      "apps/mobile/testing/**/*.{ts,tsx}",
+    ],
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },

@@ -45,6 +45,7 @@ const SIDE_BY_SIDE: Part[] = [
     name: `Core: ${TZ}`,
     run: () => counted(tool({ env: { TZ } })`vitest run --root packages/core ${workers}`),
   })),
+  { name: "Scripts", run: () => counted(tool`vitest run --dir scripts ${workers}`) },
 ];
 
 // These wait on real timers and paints, so they get the machine to themselves.

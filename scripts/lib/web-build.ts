@@ -23,7 +23,8 @@ function filesIn(folder: string, skip?: RegExp): string[] {
 }
 
 function hashOfSources(): string {
-  const hash = createHash("sha256");
+  const inlined = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+  const hash = createHash("sha256").update(JSON.stringify(inlined.sort()));
   const sources = SOURCE_FOLDERS.flatMap((folder) => filesIn(folder, NOT_SOURCE));
   for (const file of [join(ROOT, "package-lock.json"), ...sources.sort()]) {
     hash.update(`${relative(ROOT, file)}\0`).update(readFileSync(file));

@@ -5,6 +5,8 @@ const BLANK_LOOKING = /[\u115f\u1160\u2800\u3164\uffa0]/g;
 // Emoji are held together by invisible characters: joiners, and the tags of flags like England's.
 const EMOJI_GLUE_OR_INVISIBLE =
   /(\u{1f3f4}[\u{e0020}-\u{e007e}]{1,7}\u{e007f}|\p{Extended_Pictographic}(?:\ufe0f|\p{Emoji_Modifier})?\u200d(?=\p{Extended_Pictographic}))|\p{Cf}/gu;
+// No writing piles this many accents on a letter, and normalizing a pile takes quadratic time.
+const PILED_MARKS = /([\p{M}\uff9e\uff9f]{8})[\p{M}\uff9e\uff9f]+/gu;
 
 function visible(text: string): string {
   return text
@@ -12,6 +14,7 @@ function visible(text: string): string {
     .replace(UNSTORABLE, "")
     .replace(BLANK_LOOKING, " ")
     .replace(EMOJI_GLUE_OR_INVISIBLE, "$1")
+    .replace(PILED_MARKS, "$1")
     .normalize("NFC");
 }
 

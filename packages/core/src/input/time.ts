@@ -21,7 +21,7 @@ export function parseTime(text: string): string | null {
   const spoken = foldText(text)
     .replace(/^(?:as|ao|a|at) /, "")
     .replace(/^(?:meio[ -]dia|noon)/, "12")
-    .replace(/^(?:meia[ -]noite|midnight)/, "0")
+    .replace(/^(?:meia[ -]noite|midnight|24(?=h?$|[:h]00$))/, "0")
     .replace(/ e meia\b/, " e 30");
   const part = PART_OF_DAY.exec(spoken);
   const clock = CLOCK.exec(spoken.replace(PART_OF_DAY, ""));

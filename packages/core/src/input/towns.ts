@@ -96,8 +96,7 @@ export function searchTowns(text: string, limit: number): Town[] {
   if (towns.size < limit) {
     for (const town of matching(asked, (key, name) => key.includes(name))) towns.add(town);
   }
-  // Halfway through typing the state, as in "Recife - P".
-  const beforeState = /^(.+)[ ,/(-][a-z]$/i.exec(text.trim())?.[1];
-  if (towns.size === 0 && beforeState) return findTowns(beforeState).slice(0, limit);
+  // Halfway through typing the state, as in "Recife - Pern".
+  if (towns.size === 0) return findTowns(text.replace(/[,/(-][^,/(-]*$/, "")).slice(0, limit);
   return [...towns].slice(0, limit);
 }
