@@ -1,0 +1,48 @@
+import { setLanguage } from "@/locales";
+import { resetDevice } from "./device";
+
+jest.mock("expo-sqlite", () => jest.requireActual("./sqlite"));
+jest.mock("expo-secure-store", () => jest.requireActual("./secure-store"));
+jest.mock("@react-native-community/netinfo", () => jest.requireActual("./netinfo"));
+jest.mock("react-native-maps", () => jest.requireActual("./maps"));
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/lib/module/mock"),
+);
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => {
+  const { randomBytes, randomFillSync, randomUUID } = jest.requireActual("node:crypto");
+  return { randomUUID, getRandomBytes: randomBytes, getRandomValues: randomFillSync };
+});
+jest.mock("expo-localization", () => ({
+  getLocales: jest.fn(() => [{ languageCode: "pt", languageTag: "pt-BR" }]),
+  getCalendars: jest.fn(() => [{ timeZone: "America/Sao_Paulo" }]),
+}));
+jest.mock("expo-clipboard", () => {
+  let copied = "";
+  return {
+    getStringAsync: jest.fn(async () => copied),
+    setStringAsync: jest.fn(async (text) => {
+      copied = text;
+      return true;
+    }),
+  };
+});
+jest.mock("expo-location", () => ({
+  Accuracy: { Balanced: 3 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+// Icons would otherwise set state when their font arrives, after a test has ended.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+beforeEach(() => {
+  resetDevice();
+  setLanguage(null);
+});

@@ -1,0 +1,2 @@
+// Stands in for global.css: tests go by roles and text, not by style.
+export {};
