@@ -1,3 +1,138 @@
+CREATE TABLE "attendances" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"status" text NOT NULL,
+	"place" integer,
+	"confirmedAt" bigint,
+	"checkedIn" boolean NOT NULL,
+	"checkInAt" bigint,
+	"checkInBy" uuid,
+	"version" bigint NOT NULL,
+	CONSTRAINT "attendances_status" CHECK ("attendances"."status" in ('none', 'confirmed', 'waitlist', 'declined'))
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"userId" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"details" jsonb NOT NULL,
+	"urgent" boolean NOT NULL,
+	"createdAt" bigint NOT NULL,
+	"seenAt" bigint,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ownerId" uuid NOT NULL,
+	"name" text NOT NULL,
+	"gameType" text NOT NULL,
+	"weekday" integer NOT NULL,
+	"startTime" text NOT NULL,
+	"durationMin" integer NOT NULL,
+	"venueName" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"city" text NOT NULL,
+	"state" text NOT NULL,
+	"zone" text NOT NULL,
+	"playersPerTeam" integer NOT NULL,
+	"capacity" integer,
+	"monthlyFeeCents" integer,
+	"dailyFeeCents" integer,
+	"pixKey" text,
+	"payeeName" text,
+	"inviteCode" text NOT NULL,
+	"monthlyFirstHours" integer,
+	"guestsAllowed" boolean NOT NULL,
+	"selfCheckIn" boolean NOT NULL,
+	"firstToTwo" boolean NOT NULL,
+	"archived" boolean NOT NULL,
+	"heirId" uuid,
+	"createdAt" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "groups_weekday" CHECK ("groups"."weekday" between 0 and 6),
+	CONSTRAINT "groups_fees" CHECK ("groups"."monthlyFeeCents" > 0 and "groups"."dailyFeeCents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"userId" uuid,
+	"keeperId" uuid,
+	"name" text,
+	"nickname" text NOT NULL,
+	"position" text,
+	"role" text NOT NULL,
+	"billing" text NOT NULL,
+	"rating" double precision NOT NULL,
+	"active" boolean NOT NULL,
+	"barred" boolean NOT NULL,
+	"hostId" uuid,
+	"linkedTo" uuid,
+	"joinedAt" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "memberships_role" CHECK ("memberships"."role" in ('owner', 'coadmin', 'player')),
+	CONSTRAINT "memberships_access" CHECK (("memberships"."kind" = 'member') = ("memberships"."userId" is not null)),
+	CONSTRAINT "memberships_rating" CHECK ("memberships"."rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"nickname" text NOT NULL,
+	"position" text,
+	"city" text,
+	"state" text,
+	"lat" double precision,
+	"lng" double precision,
+	"isGoalkeeperFreelancer" boolean NOT NULL,
+	"language" text NOT NULL,
+	"proUntil" bigint,
+	"createdAt" bigint NOT NULL,
+	"deletedAt" bigint,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"nextOrdinal" integer NOT NULL,
+	"nextDate" date NOT NULL,
+	"makeAt" bigint,
+	"version" bigint NOT NULL,
+	"dueAt" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"ordinal" integer,
+	"date" date NOT NULL,
+	"startTime" text NOT NULL,
+	"zone" text NOT NULL,
+	"durationMin" integer NOT NULL,
+	"startsAt" bigint NOT NULL,
+	"endsAt" bigint NOT NULL,
+	"opensAt" bigint NOT NULL,
+	"venueName" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"capacity" integer NOT NULL,
+	"dailyFeeCents" integer,
+	"revision" integer NOT NULL,
+	"cancelledAt" bigint,
+	"finishedAt" bigint,
+	"drawn" boolean NOT NULL,
+	"matchRunning" boolean NOT NULL,
+	"hasResult" boolean NOT NULL,
+	"closed" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"dueAt" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"contact" text,
@@ -25,8 +160,67 @@ CREATE TABLE "tokens" (
 	"lastUsedAt" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deletions" (
+	"scope" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"table" text NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "deletions_scope_version_pk" PRIMARY KEY("scope","version")
+);
+--> statement-breakpoint
+CREATE TABLE "epoch" (
+	"value" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ops" (
+	"userId" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"refusal" jsonb,
+	CONSTRAINT "ops_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "scopes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"tables" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_membershipId_memberships_id_fk" FOREIGN KEY ("membershipId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_ownerId_users_id_fk" FOREIGN KEY ("ownerId") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_id_groups_id_fk" FOREIGN KEY ("id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_accountId_accounts_id_fk" FOREIGN KEY ("accountId") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attendances_groupId_version_index" ON "attendances" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendances_sessionId_membershipId_index" ON "attendances" USING btree ("sessionId","membershipId");--> statement-breakpoint
+CREATE INDEX "attendances_membershipId_index" ON "attendances" USING btree ("membershipId");--> statement-breakpoint
+CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "groups_inviteCode_index" ON "groups" USING btree ("inviteCode");--> statement-breakpoint
+CREATE INDEX "groups_ownerId_index" ON "groups" USING btree ("ownerId");--> statement-breakpoint
+CREATE INDEX "memberships_groupId_version_index" ON "memberships" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_userId_groupId_index" ON "memberships" USING btree ("userId","groupId");--> statement-breakpoint
+CREATE INDEX "memberships_groupId_active_index" ON "memberships" USING btree ("groupId","active");--> statement-breakpoint
+CREATE INDEX "memberships_keeperId_index" ON "memberships" USING btree ("keeperId");--> statement-breakpoint
+CREATE INDEX "memberships_hostId_index" ON "memberships" USING btree ("hostId");--> statement-breakpoint
+CREATE INDEX "memberships_linkedTo_index" ON "memberships" USING btree ("linkedTo");--> statement-breakpoint
+CREATE INDEX "series_dueAt_index" ON "series" USING btree ("dueAt") WHERE "series"."dueAt" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_groupId_version_index" ON "sessions" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "sessions_dueAt_index" ON "sessions" USING btree ("dueAt") WHERE "sessions"."dueAt" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_groupId_closed_index" ON "sessions" USING btree ("groupId","closed");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_groupId_ordinal_index" ON "sessions" USING btree ("groupId","ordinal");--> statement-breakpoint
 CREATE INDEX "codes_expiresAt_index" ON "codes" USING btree ("expiresAt");--> statement-breakpoint
 CREATE INDEX "counters_resetsAt_index" ON "counters" USING btree ("resetsAt");--> statement-breakpoint
 CREATE INDEX "tokens_accountId_index" ON "tokens" USING btree ("accountId");--> statement-breakpoint
-CREATE INDEX "tokens_lastUsedAt_index" ON "tokens" USING btree ("lastUsedAt");
+CREATE INDEX "tokens_lastUsedAt_index" ON "tokens" USING btree ("lastUsedAt");--> statement-breakpoint
+CREATE INDEX "socket_io_attachments_created_at_index" ON "socket_io_attachments" USING btree ("created_at");

@@ -1,0 +1,115 @@
+import { TABLE_NAMES, tableRow } from "@pelada/core";
+import type {
+  AnyRow,
+  DueRow,
+  Fetch,
+  Fetched,
+  Head,
+  Membership,
+  OpResult,
+  Query,
+  TableName,
+  VersionedRow,
+  VersionRange,
+} from "@pelada/core";
+import type { Connection } from "../database/database";
+import { LAYOUTS, quoted } from "./tables";
+
+// Only names from the schema go into these statements' text. Every value is a parameter.
+
+type Sql = Pick<Connection, "query">;
+
+/** Rows, heads and op results, in one round trip. */
+export async function fetchRows(sql: Sql, { queries, heads, results }: Fetch): Promise<Fetched> {
+  const values: unknown[] = [];
+  const bind = (value: unknown) => `$${values.push(value)}`;
+  const parts = [...alike(queries)].map(({ table, columns, matches }) => {
+    const { name, fields } = LAYOUTS[table];
+    const same = columns.map(quoted).map((column) => `t.${column} = wanted.${column}`);
+    // OFFSET 0 keeps this one index probe for each match, whatever the planner thinks of the sizes.
+    return `select '${table}' as source, to_json(found) as row
+      from json_populate_recordset(null::${name}, ${bind(JSON.stringify(matches))}::text::json) wanted,
+      lateral (select ${fields} from ${name} t where ${same.join(" and ")} offset 0) found`;
+  });
+  if (heads) {
+    parts.push(`select '#head' as source, to_json(found) as row from unnest(${bind(heads)}::uuid[]) wanted,
+      lateral (select * from scopes where id = wanted offset 0) found`);
+  }
+  if (results) {
+    parts.push(`select '#result' as source, to_json(found) as row from unnest(${bind(results.opIds)}::uuid[]) wanted,
+      lateral (select id, refusal from ops where "userId" = ${bind(results.userId)}::uuid and id = wanted offset 0) found`);
+  }
+  const fetched: Fetched = { rows: [], heads: [], results: [] };
+  if (parts.length === 0) return fetched;
+  type Found = { source: TableName | "#head" | "#result"; row: AnyRow };
+  for (const { source, row } of await sql.query<Found>(parts.join(" union all "), values)) {
+    if (source === "#head") fetched.heads.push(row as Head);
+    else if (source === "#result") fetched.results.push(row as OpResult);
+    else fetched.rows.push(tableRow(source, row));
+  }
+  return fetched;
+}
+
+/** Queries of one table by the same columns, in a fixed order so that statements repeat. */
+function alike(queries: Query[]) {
+  const shapes = new Map<string, { table: TableName; columns: string[]; matches: object[] }>();
+  for (const { table, match } of queries) {
+    const columns = Object.keys(match).sort();
+    const key = `${table} ${columns.join()}`;
+    const shape = shapes.get(key) ?? { table, columns, matches: [] };
+    shape.matches.push(match);
+    shapes.set(key, shape);
+  }
+  return [...shapes].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, shape]) => shape);
+}
+
+const STANDING = `
+  with mine as (select ${LAYOUTS.memberships.fields} from memberships where "userId" = $1::uuid)
+  select (select value from epoch) as epoch,
+    (select coalesce(json_agg(mine), '[]') from mine) as memberships,
+    (select coalesce(json_agg(found), '[]')
+      from (select "groupId" as id from mine union all select $1::uuid) wanted,
+      lateral (select * from scopes where id = wanted.id offset 0) found) as heads`;
+
+export async function readStanding(sql: Sql, userId: string) {
+  type Standing = { epoch: string; memberships: Membership[]; heads: Head[] };
+  const [standing] = await sql.query<Standing>(STANDING, [userId]);
+  return standing as Standing;
+}
+
+export function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]> {
+  const { scope, tables, after, upTo, limit, history } = range;
+  const order = `order by version ${history ? "desc" : "asc"} limit $4::int`;
+  const within = (scopeColumn: string, version: string) =>
+    `where ${scopeColumn} = $1::uuid and ${version} > $2::bigint and ${version} <= $3::bigint`;
+  const parts = tables.flatMap((table) => {
+    const { name, fields, scopes } = LAYOUTS[table];
+    return scopes.map(
+      (columns) => `(select '${table}' as "table", id, ${columns.version} as version,
+        (select to_json(fields) from (select ${fields}) fields) as row
+        from ${name} ${within(columns.scope, columns.version)} ${order})`,
+    );
+  });
+  if (!history) {
+    parts.push(`(select "table", id, version, null::json as row
+      from deletions ${within("scope", "version")} ${order})`);
+  }
+  return sql.query(`select * from (${parts.join(" union all ")}) found ${order}`, [
+    scope,
+    after,
+    upTo,
+    limit,
+  ]);
+}
+
+const DUE = `select * from (${TABLE_NAMES.filter((table) => LAYOUTS[table].timed)
+  .map((table) => {
+    const { name, scopes } = LAYOUTS[table];
+    return `(select '${table}' as "table", id, coalesce(${scopes.map(({ scope }) => scope).join()}) as scope, "dueAt"
+      from ${name} where "dueAt" <= $1::bigint order by "dueAt" limit $2::int)`;
+  })
+  .join(" union all ")}) due order by "dueAt", id limit $2::int`;
+
+export function readDue(sql: Sql, now: number, limit: number): Promise<DueRow[]> {
+  return sql.query(DUE, [now, limit]);
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+import type { Store } from "@pelada/core";
+import type { Connection, Database } from "../database/database";
+import { fetchRows, readDue, readRange, readStanding } from "./reading";
+import { writeCommit } from "./writing";
+
+/** The database failed, not the op: the device must send it again. */
+export class Outage extends Error {}
+
+/** The SQLSTATE classes of cardinality, bad data, broken constraints and statement limits. */
+const OWN_FAULT = /^(21|22|23|54)\w{3}$/;
+
+function blaming(connection: Connection): Pick<Connection, "query"> {
+  return {
+    query: <Row>(text: string, values?: unknown[]) =>
+      connection.query<Row>(text, values).catch((cause: NodeJS.ErrnoException) => {
+        throw OWN_FAULT.test(cause.code ?? "") ? cause : new Outage("A query failed", { cause });
+      }),
+  };
+}
+
+export async function openStore(database: Database): Promise<Store> {
+  await database.transaction(["epoch"], (tx) =>
+    tx.query("insert into epoch select $1::uuid where not exists (select from epoch)", [
+      randomUUID(),
+    ]),
+  );
+  const sql = blaming(database);
+  return {
+    fetch: (fetch) => fetchRows(sql, fetch),
+    standing: (userId) => readStanding(sql, userId),
+    range: (range) => readRange(sql, range),
+    due: (now, limit) => readDue(sql, now, limit),
+    async transaction(scopes, work) {
+      let thrownByWork: unknown;
+      try {
+        return await database.transaction(scopes, (connection) => {
+          const tx = blaming(connection);
+          return work({
+            fetch: (fetch) => fetchRows(tx, fetch),
+            write: (commit) => writeCommit(tx, commit),
+          }).catch((error: unknown) => {
+            throw (thrownByWork = error);
+          });
+        });
+      } catch (cause) {
+        throw cause === thrownByWork ? cause : new Outage("A transaction failed", { cause });
+      }
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { scopesOfChange, TABLE_NAMES } from "@pelada/core";
+import type { Commit, VersionedChange } from "@pelada/core";
+import type { Connection } from "../database/database";
+import { LAYOUTS } from "./tables";
+
+/** Many tables in one statement: one round trip, and foreign keys are checked at its end. */
+class Statement {
+  private readonly parts: string[] = [];
+  private readonly values: unknown[] = [];
+
+  insert(table: string, columns: string[], rows: object[], onConflict = ""): void {
+    if (rows.length === 0) return;
+    const json = `$${this.values.push(JSON.stringify(rows))}::text::json`;
+    this.parts.push(`insert into ${table} (${columns.join()})
+      select ${columns.join()} from json_populate_recordset(null::${table}, ${json}) ${onConflict}`);
+  }
+
+  /** By upsert, which always goes through the primary key. */
+  replace(table: string, columns: string[], rows: object[]): void {
+    const set = columns
+      .filter((name) => name !== '"id"')
+      .map((name) => `${name} = excluded.${name}`);
+    this.insert(table, columns, rows, `on conflict (id) do update set ${set.join()}`);
+  }
+
+  delete(table: string, ids: string[]): void {
+    if (ids.length === 0) return;
+    this.parts.push(`delete from ${table} where id = any($${this.values.push(ids)}::uuid[])`);
+  }
+
+  async run(sql: Pick<Connection, "query">): Promise<void> {
+    if (this.parts.length === 0) return;
+    const steps = this.parts.map((part, index) => `step${index} as (${part})`);
+    await sql.query(`with ${steps.join()} select`, this.values);
+  }
+}
+
+function stored({ after, versions: [version, secondVersion], dueAt }: VersionedChange): object {
+  return { ...after, version, secondVersion, dueAt };
+}
+
+export async function writeCommit(sql: Pick<Connection, "query">, commit: Commit): Promise<void> {
+  const { changes, heads, userId, results } = commit;
+  const saving = new Statement();
+  const deleting = new Statement();
+  for (const table of TABLE_NAMES) {
+    const { name, columns } = LAYOUTS[table];
+    const own = changes.filter((change) => change.table === table);
+    const saved = own.filter(({ after }) => after);
+    saving.insert(name, columns, saved.filter(({ before }) => !before).map(stored));
+    saving.replace(name, columns, saved.filter(({ before }) => before).map(stored));
+    deleting.delete(
+      name,
+      own.filter(({ after }) => !after).map(({ id }) => id),
+    );
+  }
+  saving.insert("deletions", ["scope", "version", '"table"', "id"], changes.flatMap(tombstones));
+  saving.replace("scopes", ['"id"', "version", "tables"], heads);
+  saving.insert(
+    "ops",
+    ['"userId"', "id", "refusal"],
+    results.map((result) => ({ userId, ...result })),
+  );
+  await saving.run(sql);
+  // Deleting comes last, so that its cascades also reach the rows just saved.
+  await deleting.run(sql);
+}
+
+function tombstones(change: VersionedChange): object[] {
+  const { table, id, after, versions } = change;
+  if (after) return [];
+  return scopesOfChange(change).flatMap((scope, index) =>
+    scope ? { scope, version: versions[index], table, id } : [],
+  );
+}
