@@ -68,8 +68,7 @@ export default {
     doNotFollow: { path: "node_modules" },
     exclude: { path: "^apps/[^/]+/(dist|android|ios|\\.cache|\\.expo)/" },
     tsPreCompilationDeps: true,
-    // For the app's "@/" alias.
-    tsConfig: { fileName: `${import.meta.dirname}/apps/mobile/tsconfig.json` },
+    tsConfig: { fileName: "tsconfig.json" },
     enhancedResolveOptions: {
       exportsFields: ["exports"],
       conditionNames: ["import", "require", "node", "default", "types"],

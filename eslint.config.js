@@ -28,6 +28,8 @@ export default defineConfig(
         "error",
         { checksVoidReturn: { attributes: false } },
       ],
+      // Hermes has no Intl.Segmenter, which the rule would have us use on strings.
+      "@typescript-eslint/no-misused-spread": "off",
       "@typescript-eslint/no-unused-vars": [
         "error",
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },

@@ -5,6 +5,8 @@ export default {
   workspaces: {
     ".": {
       entry: ["bench/*.bench.ts"],
+      // The root's scripts run these inside the workspaces that depend on them.
+      ignoreBinaries: ["drizzle-kit", "jest"],
       playwright: { config: "e2e/playwright.config.ts" },
     },
     "packages/core": {},
