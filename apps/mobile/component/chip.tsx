@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { colors, tones, type Tone } from "./colors";
 import { FieldFrame } from "./field-frame";
@@ -97,7 +97,8 @@ export function ChoiceChips<Value extends string | number>({
   ...frame
 }: ChoiceProps<Value>) {
   const row = useRef<ScrollView>(null);
-  // A long row, such as the hours, opens with its choice in view.
+  // A long row, such as the hours, opens with its choice in view, and then stays put.
+  const [tapped, setTapped] = useState(false);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     row.current?.scrollTo({ x: Math.max(0, layout.x - 140), animated: false });
 
@@ -108,8 +109,11 @@ export function ChoiceChips<Value extends string | number>({
       tone={tone}
       dark={frame.dark}
       selected={option === value}
-      onPress={() => onChange(option)}
-      onLayout={option === value ? reveal : undefined}
+      onPress={() => {
+        setTapped(true);
+        onChange(option);
+      }}
+      onLayout={option === value && !tapped ? reveal : undefined}
       {...chip}
     />
   ));

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 import { shortDate } from "@/locales/dates";
 import type { Days } from "./calendar-day";
 import { FieldFrame, type FrameProps } from "./field-frame";
@@ -39,14 +39,17 @@ export function DateField({ value, onChange, today, marks, min, max, ...frame }:
         </Text>
       </Pressable>
       <Sheet flush visible={open} title={frame.label} onClose={() => setOpen(false)}>
-        <MonthCalendar
-          {...{ today, marks, min, max }}
-          selected={value}
-          onSelect={(date) => {
-            setOpen(false);
-            onChange(date);
-          }}
-        />
+        {/* Six weeks tall in every month, so that the arrows stay under the thumb. */}
+        <View className="min-h-[356px]">
+          <MonthCalendar
+            {...{ today, marks, min, max }}
+            selected={value}
+            onSelect={(date) => {
+              setOpen(false);
+              onChange(date);
+            }}
+          />
+        </View>
       </Sheet>
     </FieldFrame>
   );

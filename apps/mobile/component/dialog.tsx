@@ -51,7 +51,11 @@ export function DialogHost() {
   return (
     <Layer title={title}>
       <View className="flex-1 justify-center bg-navy/70 px-6 py-12">
-        <View className={`max-h-full rounded-3xl ${goodNews ? "bg-mint" : "bg-card"}`}>
+        {/* Takes the focus, or a stray Enter would press the destructive button. */}
+        <View
+          tabIndex={-1}
+          className={`max-h-full rounded-3xl web:outline-none ${goodNews ? "bg-mint" : "bg-card"}`}
+        >
           <ScrollView bounces={false} contentContainerStyle={{ padding: 24, gap: 8 }}>
             {goodNews && (
               <View className="items-center">

@@ -48,7 +48,7 @@ export function Field({
           aria-invalid={!!error}
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors[quiet]}
+          placeholderTextColor={dark ? colors.steel : colors.muted}
           keyboardAppearance={dark ? "dark" : "light"}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? "top" : "center"}

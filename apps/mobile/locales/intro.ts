@@ -1,7 +1,7 @@
 export const pt = {
   list: {
     title: "A lista se fecha sozinha",
-    text: "Marque o dia uma vez e mande o link. Cada um diz se vai, e a lista de espera anda sem você.",
+    text: "Mande o link uma vez. A galera confirma e a lista de espera anda sem você.",
   },
   keeper: {
     title: "Faltou goleiro? Chame um",
@@ -18,7 +18,7 @@ export const pt = {
 export const en: typeof pt = {
   list: {
     title: "The list fills itself",
-    text: "Set the day once and send the link. Everyone answers, and the waitlist moves without you.",
+    text: "Send the link once. Everyone answers, and the waitlist moves without you.",
   },
   keeper: {
     title: "No keeper? Call one in",
