@@ -1,0 +1,25 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { ApiError, type ApiErrorBody } from "../../../../packages/core/src/sign-in";
+import { logFailure } from "../log";
+
+const MAX_DETAIL_LENGTH = 300;
+
+function explain(error: FastifyError): ApiErrorBody {
+  const { statusCode = 500 } = error;
+  if (statusCode >= 500) return { error: "server_error" };
+  if (statusCode === 413) return { error: "too_large" };
+  if (statusCode === 415) return { error: "not_json" };
+  // The file server says 403 of a path that leaves its folder.
+  if (statusCode === 403 || statusCode === 404) return { error: "not_found" };
+  return { error: "invalid_request", detail: error.message.slice(0, MAX_DETAIL_LENGTH) };
+}
+
+/** Every failure leaves as `{error: code}`. What caused a 500 goes only to the log. */
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, body } = error instanceof ApiError ? error : new ApiError(explain(error));
+  if (body.error === "server_error") {
+    logFailure(`${request.method} ${request.routeOptions.url}`, error);
+  }
+  if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
+  void reply.code(status).send(body);
+}

@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { ApiError } from "../../../../packages/core/src/sign-in";
+import type { Database } from "../database/database";
+import { logFailure } from "../log";
+import type { App } from "./app";
+import { answers } from "./openapi";
+
+export function addHealthRoute(app: App, database: Database): void {
+  const schema = {
+    summary: "Whether the server can reach its database",
+    response: answers(z.object({ ok: z.literal(true) })),
+  };
+  app.get("/health", { schema }, async () => {
+    await database.query("select 1").catch((error: unknown) => {
+      logFailure("The health check", error);
+      throw new ApiError({ error: "unavailable" });
+    });
+    return { ok: true } as const;
+  });
+}

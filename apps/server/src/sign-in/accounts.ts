@@ -1,0 +1,80 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { eq, lt } from "drizzle-orm";
+import { ApiError, TOKEN_LIFETIME_MS } from "../../../../packages/core/src/sign-in";
+import type { Connection } from "../database/database";
+import { accounts, codes, counters, tokens } from "../database/schema/sign-in";
+import { digest } from "../digest";
+
+/** A use is recorded only this often, and a token is given as much extra life to make up for it. */
+const RECORD_USE_EVERY_MS = 3_600_000;
+const TOKEN_DIES_AFTER_MS = TOKEN_LIFETIME_MS + RECORD_USE_EVERY_MS;
+
+export interface Session {
+  userId: string;
+  token: string;
+}
+
+/** Gives a new token for the account of a canonical contact, creating the account if need be. */
+export async function openSession(tx: Connection, contact: string, now: number): Promise<Session> {
+  const [account] = await tx.orm
+    .insert(accounts)
+    .values({ id: randomUUID(), contact, createdAt: now })
+    .onConflictDoUpdate({ target: accounts.contact, set: { contact } })
+    .returning({ id: accounts.id });
+  if (!account) throw new Error("An upsert gave no row.");
+  const token = randomBytes(32).toString("base64url");
+  await tx.orm
+    .insert(tokens)
+    .values({ tokenHash: digest(token), accountId: account.id, lastUsedAt: now });
+  return { userId: account.id, token };
+}
+
+/** Whose token this is. Throws `signed_out` or `account_deleted`. */
+export async function findBearer(database: Connection, token: string, now: number) {
+  const [row] = await database.query<{ id: string; lastUsedAt: number; deleted: boolean }>(
+    `select a.id, t."lastUsedAt", a."deletedAt" is not null as deleted
+       from tokens t join accounts a on a.id = t."accountId" where t."tokenHash" = $1`,
+    [digest(token)],
+  );
+  if (row?.deleted) throw new ApiError({ error: "account_deleted" });
+  if (!row || now >= row.lastUsedAt + TOKEN_DIES_AFTER_MS) {
+    throw new ApiError({ error: "signed_out" });
+  }
+  return { userId: row.id, dueForRenewal: now >= row.lastUsedAt + RECORD_USE_EVERY_MS };
+}
+
+export async function renewToken(database: Connection, token: string, now: number): Promise<void> {
+  await database.orm
+    .update(tokens)
+    .set({ lastUsedAt: now })
+    .where(eq(tokens.tokenHash, digest(token)));
+}
+
+/** Gives the id of the account that the token belonged to, if any. */
+export async function revokeToken(database: Connection, token: string) {
+  const [revoked] = await database.orm
+    .delete(tokens)
+    .where(eq(tokens.tokenHash, digest(token)))
+    .returning({ userId: tokens.accountId });
+  return revoked?.userId;
+}
+
+/** Null once the account is deleted. */
+export async function contactOfAccount(database: Connection, id: string): Promise<string | null> {
+  const [account] = await database.orm.select().from(accounts).where(eq(accounts.id, id));
+  return account?.contact ?? null;
+}
+
+/** Frees the contact. The tokens stay, so that each device hears of the deletion and wipes itself. */
+export async function closeAccount(database: Connection, id: string, now: number): Promise<void> {
+  await database.orm
+    .update(accounts)
+    .set({ contact: null, deletedAt: now })
+    .where(eq(accounts.id, id));
+}
+
+export async function forgetExpired(database: Connection, now: number): Promise<void> {
+  await database.orm.delete(codes).where(lt(codes.expiresAt, now));
+  await database.orm.delete(counters).where(lt(counters.resetsAt, now));
+  await database.orm.delete(tokens).where(lt(tokens.lastUsedAt, now - TOKEN_DIES_AFTER_MS));
+}

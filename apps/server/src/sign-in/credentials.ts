@@ -1,0 +1,45 @@
+import type { IncomingHttpHeaders } from "node:http";
+import { fastifyCookie } from "@fastify/cookie";
+import type { FastifyReply } from "fastify";
+import { ApiError } from "../../../../packages/core/src/sign-in";
+import type { Settings } from "../settings";
+
+/** The longest that browsers allow. The token's own lifetime is what counts. */
+const COOKIE_SECONDS = 400 * 24 * 3600;
+
+export type Credentials = ReturnType<typeof createCredentials>;
+
+/** How a token travels: as a Bearer header from a phone, and in a cookie from a browser. */
+export function createCredentials({ publicUrl, port }: Settings) {
+  const secure = publicUrl?.startsWith("https:") ?? false;
+  // Cookies ignore ports, so two local servers would sign each other's users out.
+  const name = secure ? "__Host-pelada" : `pelada-${port}`;
+  const attributes = { path: "/", httpOnly: true, sameSite: "lax", secure } as const;
+
+  /** SameSite alone would let in a sibling subdomain, or another port of this host. */
+  function isFromOwnPages({ origin, host, "sec-fetch-site": site }: IncomingHttpHeaders): boolean {
+    if (site) return site === "same-origin" || site === "none";
+    return !origin || origin === publicUrl || (!!host && URL.parse(origin)?.host === host);
+  }
+
+  return {
+    cookieName: name,
+    /** Throws `cross_site` if another site's page made the browser send its cookie. */
+    read(headers: IncomingHttpHeaders): { token: string; inCookie: boolean } | undefined {
+      if (headers.authorization) {
+        const token = /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1];
+        return token ? { token, inCookie: false } : undefined;
+      }
+      const token = fastifyCookie.parse(headers.cookie ?? "")[name];
+      if (!token) return undefined;
+      if (!isFromOwnPages(headers)) throw new ApiError({ error: "cross_site" });
+      return { token, inCookie: true };
+    },
+    setCookie(reply: FastifyReply, token: string): void {
+      reply.setCookie(name, token, { ...attributes, maxAge: COOKIE_SECONDS });
+    },
+    clearCookie(reply: FastifyReply): void {
+      reply.clearCookie(name, attributes);
+    },
+  };
+}

@@ -1,0 +1,123 @@
+import { z } from "zod";
+import {
+  ApiError,
+  channelsAnswerSchema,
+  codeAnswerSchema,
+  codeRequestSchema,
+  meAnswerSchema,
+  verifyAnswerSchema,
+  verifyRequestSchema,
+} from "../../../../packages/core/src/sign-in";
+import { digest } from "../digest";
+import { addressOf, type App } from "../http/app";
+import { answers, SIGNED_IN } from "../http/openapi";
+import { closeAccount, contactOfAccount, revokeToken } from "./accounts";
+import type { Caller } from "./authentication";
+import { redeemCode, sendCode, type CodeParts } from "./codes";
+import type { Credentials } from "./credentials";
+
+export interface SignInParts extends CodeParts {
+  credentials: Credentials;
+  hasProfile: (userId: string) => Promise<boolean>;
+  /** Erases the person from the game's rows. It must be safe to repeat. */
+  eraseAccount: (userId: string) => Promise<void>;
+  onSignOut?: (caller: Caller) => void;
+}
+
+const done = z.object({ ok: z.literal(true) });
+
+export function addSignInRoutes(app: App, parts: SignInParts): void {
+  const { database, clock, senders, credentials } = parts;
+
+  app.get(
+    "/auth/channels",
+    {
+      schema: {
+        summary: "Which kinds of contact can get a code",
+        response: answers(channelsAnswerSchema),
+      },
+    },
+    () => ({ channels: [...senders.channels] }),
+  );
+
+  app.post(
+    "/auth/code",
+    {
+      schema: {
+        summary: "Send a sign-in code to a Brazilian mobile or an e-mail address",
+        body: codeRequestSchema,
+        response: answers(codeAnswerSchema),
+      },
+    },
+    (request) => sendCode(parts, request.body, addressOf(request)),
+  );
+
+  app.post(
+    "/auth/verify",
+    {
+      schema: {
+        summary: "Exchange a code for a token, which is also set as a cookie",
+        body: verifyRequestSchema,
+        response: answers(verifyAnswerSchema),
+      },
+    },
+    async (request, reply) => {
+      const { token, userId } = await redeemCode(parts, request.body, addressOf(request));
+      const firstTime = !(await parts.hasProfile(userId));
+      credentials.setCookie(reply, token);
+      return { token, firstTime, userId };
+    },
+  );
+
+  app.post(
+    "/auth/sign-out",
+    {
+      schema: {
+        summary: "Revoke this device's token. It succeeds also if that is already done",
+        security: SIGNED_IN,
+        response: answers(done),
+      },
+    },
+    async (request, reply) => {
+      const presented = credentials.read(request.headers);
+      if (presented) {
+        const userId = await revokeToken(database, presented.token);
+        if (userId) parts.onSignOut?.({ userId, sessionId: digest(presented.token) });
+        credentials.clearCookie(reply);
+      }
+      return { ok: true } as const;
+    },
+  );
+
+  app.get(
+    "/me",
+    {
+      onRequest: app.signedIn,
+      schema: {
+        summary: "Who is signed in",
+        security: SIGNED_IN,
+        response: answers(meAnswerSchema),
+      },
+    },
+    async ({ userId }) => {
+      const contact = await contactOfAccount(database, userId);
+      if (contact === null) throw new ApiError({ error: "account_deleted" });
+      return { id: userId, contact };
+    },
+  );
+
+  app.delete(
+    "/me",
+    {
+      onRequest: app.signedIn,
+      schema: { summary: "Delete my account", security: SIGNED_IN, response: answers(done) },
+    },
+    async ({ userId }, reply) => {
+      // In this order, a failure leaves an account that can still ask again.
+      await parts.eraseAccount(userId);
+      await closeAccount(database, userId, clock());
+      credentials.clearCookie(reply);
+      return { ok: true } as const;
+    },
+  );
+}

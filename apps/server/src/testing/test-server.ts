@@ -1,0 +1,66 @@
+import { parseContact, parseSignInCode } from "@pelada/core";
+import type { Message, Senders } from "../senders/senders";
+import { startServer, type ServerOptions } from "../server";
+import { readSettings, type Environment } from "../settings";
+import { redeemCode, sendCode } from "../sign-in/codes";
+import { callerOf, type Call } from "./client";
+import { createTestClock, type TestClock } from "./test-clock";
+import { createTestDatabase, type TestDatabase } from "./test-database";
+
+export interface TestServerOptions extends Pick<ServerOptions, "senders" | "game"> {
+  clock?: TestClock;
+  /** To restart on a database, or share one. Whoever made it removes it. */
+  database?: TestDatabase;
+  env?: Environment;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server on a free loopback port, with a clock to move and messages kept, not sent. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { clock = createTestClock(), game } = options;
+  const place = options.database ?? (await createTestDatabase());
+  const messages: Message[] = [];
+  const keeping: Senders = {
+    channels: ["sms", "email"],
+    send: (message) => Promise.resolve(void messages.push(message)),
+  };
+  const settings = readSettings({ PORT: "0", ...place.env, ...options.env });
+  const server = await startServer({ settings, clock, game, senders: options.senders ?? keeping });
+  const call = callerOf(server.url);
+
+  function lastCode(contact: string): string {
+    const message = messages.findLast(({ address }) => address === parseContact(contact)?.address);
+    const code = parseSignInCode(message?.text ?? "");
+    if (!code) throw new Error(`No code was sent to ${contact}.`);
+    return code;
+  }
+
+  return {
+    ...server,
+    settings,
+    clock,
+    place,
+    messages,
+    call,
+    lastCode,
+    /** Signs in by code, each contact from an address of its own. Its `call` carries the token. */
+    async signIn(contact: string) {
+      const parts = {
+        database: server.database,
+        clock,
+        senders: keeping,
+        dailyCodeLimit: Infinity,
+      };
+      await sendCode(parts, { contact }, contact);
+      const session = await redeemCode(parts, { contact, code: lastCode(contact) }, contact);
+      const callAs: Call = (method, path, rest) =>
+        call(method, path, { token: session.token, ...rest });
+      return { ...session, call: callAs };
+    },
+    async close() {
+      await server.close();
+      if (!options.database) await place.remove();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+/** At most `max` uses in a window that starts with the first of them. */
+export interface RateLimit {
+  max: number;
+  windowMs: number;
+}
+
+export interface RateCounter {
+  count: number;
+  resetsAt: number;
+}
+
+const HOUR = 3_600_000;
+
+export function perDay(max: number): RateLimit {
+  return { max, windowMs: 24 * HOUR };
+}
+
+/** An address is a whole Wi-Fi, or a carrier's gateway, so its limits leave room for a crowd. */
+export const SIGN_IN_LIMITS = {
+  codesPerContactHourly: { max: 10, windowMs: HOUR },
+  codesPerContactDaily: perDay(20),
+  codesPerAddressHourly: { max: 200, windowMs: HOUR },
+  codesPerAddressDaily: perDay(500),
+  wrongTriesPerContact: perDay(20),
+  wrongTriesPerAddress: { max: 300, windowMs: HOUR },
+  unknownInvitesPerAddress: { max: 60, windowMs: HOUR },
+} satisfies Record<string, RateLimit>;
+
+/** Milliseconds until one more use is allowed: 0 if it is allowed now. */
+export function waitForUse(
+  counter: RateCounter | undefined,
+  limit: RateLimit,
+  now: number,
+): number {
+  if (!counter || now >= counter.resetsAt) return limit.max > 0 ? 0 : limit.windowMs;
+  return counter.count < limit.max ? 0 : counter.resetsAt - now;
+}
+
+export function countUse(
+  counter: RateCounter | undefined,
+  limit: RateLimit,
+  now: number,
+): RateCounter {
+  return counter && now < counter.resetsAt
+    ? { count: counter.count + 1, resetsAt: counter.resetsAt }
+    : { count: 1, resetsAt: now + limit.windowMs };
+}
