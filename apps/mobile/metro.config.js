@@ -6,6 +6,12 @@ const { withNativeWind } = require("nativewind/metro");
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
+// These settings are inlined into cached transforms, so a changed one must miss the cache.
+config.cacheVersion += JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .sort(),
+);
 
 module.exports = withNativeWind(config, {
   input: path.join(__dirname, "app/global.css"),

@@ -5,7 +5,8 @@ const SHADES = [tones.done, tones.going, tones.action, tones.warn];
 
 function initials(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  return `${letters[0] ?? "?"}${letters.length > 1 ? letters.at(-1) : ""}`.toUpperCase();
+  const [first = "?", ...others] = letters;
+  return (first + (others.at(-1) ?? "")).toUpperCase();
 }
 
 /** Initials on a colour that stays the same for a name. The name itself belongs beside it. */

@@ -104,7 +104,7 @@ export function FormField<Values extends FieldValues, Output>({
     <Field
       {...rest}
       ref={ref}
-      value={String(value ?? "")}
+      value={value}
       error={error ? inWords(error.message) : rest.error}
       onChangeText={(text) => {
         onChange(text);

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -49,7 +49,7 @@ export function Pane({
   footer,
 }: PaneProps) {
   const insets = useSafeAreaInsets();
-  const tabBar = use(BottomTabBarHeightContext);
+  const tabBar = use(TabBarLayoutContext)?.height;
   const [footerHeight, setFooterHeight] = useState(0);
   // A tab bar already stands clear of the home bar.
   const homeBar = tabBar === undefined ? insets.bottom : 0;

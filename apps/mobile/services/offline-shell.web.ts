@@ -1,10 +1,19 @@
 /** Lets the page reload with no signal, and asks the browser not to evict unsent changes. */
 export function keepShellOffline(): void {
-  // Both calls exist only on HTTPS or localhost, and the development server has no sw.js.
-  if (__DEV__ || !window.isSecureContext) return;
-  // Some in-app and private browsers lack or refuse these; the app still works while online.
-  void Promise.allSettled([
-    navigator.serviceWorker?.register("/sw.js"),
-    navigator.storage?.persist?.(),
-  ]);
+  // The development server has no sw.js.
+  if (__DEV__) return;
+  // Insecure origins, and some in-app and private browsers, lack or refuse these.
+  void Promise.allSettled([installWorker(), askToPersist()]);
+}
+
+async function installWorker() {
+  const { waiting } = await navigator.serviceWorker.register("/sw.js");
+  if (!waiting) return;
+  // A release fetched on an earlier visit takes over now, before anything has been typed.
+  navigator.serviceWorker.addEventListener("controllerchange", () => location.reload());
+  waiting.postMessage({ type: "SKIP_WAITING" });
+}
+
+async function askToPersist() {
+  await navigator.storage.persist();
 }

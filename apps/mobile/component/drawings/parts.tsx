@@ -1,4 +1,4 @@
-import { Circle, Ellipse, G, Path } from "react-native-svg";
+import { Circle, Ellipse, G, Path, Rect, type RectProps } from "react-native-svg";
 import { colors } from "../colors";
 
 /** Brighter than the palette, since no text has to be read against these. */
@@ -50,4 +50,9 @@ export function Ball({ x, y, radius }: { x: number; y: number; radius: number })
       <Circle r={20} fill="none" stroke={colors.mist} strokeWidth={1.2} />
     </G>
   );
+}
+
+/** `Rect`'s own `x` and `y` share their names with deprecated transform props. */
+export function Box({ x, y, ...rect }: Omit<RectProps, "x" | "y"> & { x: number; y: number }) {
+  return <Rect transform={`translate(${x} ${y})`} {...rect} />;
 }

@@ -1,6 +1,6 @@
-import { Circle, Path, Rect } from "react-native-svg";
+import { Circle, Path } from "react-native-svg";
 import { colors } from "../colors";
-import { Backdrop, Ball, Line, paint, Turf } from "./parts";
+import { Backdrop, Ball, Box, Line, paint, Turf } from "./parts";
 
 export function Kick() {
   return (
@@ -37,9 +37,9 @@ const NET =
 export function Keeper() {
   return (
     <>
-      <Rect x={26} y={32} width={188} height={130} fill={colors.outline} opacity={0.18} />
+      <Box x={26} y={32} width={188} height={130} fill={colors.outline} opacity={0.18} />
       <Path d={NET} stroke={colors.outline} strokeWidth={1} opacity={0.45} />
-      <Rect x={8} y={158} width={224} height={14} rx={7} fill={paint.grass} />
+      <Box x={8} y={158} width={224} height={14} rx={7} fill={paint.grass} />
       <Line d="M26 160V32H214V160" color={colors.mist} width={6} />
       <Line d="M96 112 70 113 52 128" color={paint.darkSkin} width={11} />
       <Line d="M65 117 52 128" color={paint.yellow} width={11.5} square />

@@ -1,15 +1,15 @@
-import { Circle, G, Path, Rect } from "react-native-svg";
+import { Circle, G, Path } from "react-native-svg";
 import { colors } from "../colors";
-import { Backdrop, Ball, Line, paint, Turf } from "./parts";
+import { Backdrop, Ball, Box, Line, paint, Turf } from "./parts";
 
 export function List() {
   return (
     <>
       <Backdrop />
       <Turf />
-      <Rect x={62} y={20} width={108} height={144} rx={12} fill={colors.primary} />
-      <Rect x={70} y={30} width={92} height={126} rx={6} fill={colors.white} />
-      <Rect x={95} y={12} width={42} height={22} rx={7} fill={paint.yellow} />
+      <Box x={62} y={20} width={108} height={144} rx={12} fill={colors.primary} />
+      <Box x={70} y={30} width={92} height={126} rx={6} fill={colors.white} />
+      <Box x={95} y={12} width={42} height={22} rx={7} fill={paint.yellow} />
       <Circle cx={116} cy={21} r={3} fill={paint.amber} />
       {[44, 34, 40].map((length, row) => (
         <G key={length} transform={`translate(88 ${56 + row * 27})`}>
@@ -30,7 +30,7 @@ export function Pitch() {
   return (
     <>
       <Backdrop />
-      <Rect x={20} y={42} width={200} height={112} rx={12} fill={paint.grass} />
+      <Box x={20} y={42} width={200} height={112} rx={12} fill={paint.grass} />
       <Path
         d="M48 42h24v112H48ZM96 42h24v112H96ZM144 42h24v112h-24ZM192 42h16v112h-16Z"
         fill={paint.stripe}
@@ -50,7 +50,7 @@ export function Pitch() {
 
 function Stack({ x, coins }: { x: number; coins: number }) {
   return Array.from({ length: coins }, (_, level) => (
-    <Rect
+    <Box
       key={level}
       x={x + (level % 3) * 2}
       y={152 - level * 12}
