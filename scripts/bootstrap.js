@@ -36,4 +36,13 @@ if (!isInstalled()) {
   }
 }
 
+// npm passes a stop signal only to the shell between it and this process, which dies without
+// passing it on. A server left behind would keep its port and its database locked.
+const shell = process.ppid;
+const watch = setInterval(() => {
+  if (process.ppid === shell) return;
+  clearInterval(watch);
+  process.kill(process.pid, "SIGTERM");
+}, 200).unref();
+
 await import("tsx");
