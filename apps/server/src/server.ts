@@ -3,36 +3,24 @@ import { openDatabase, type Database } from "./database/database";
 import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
-import { logFailure } from "./log";
+import { repeat } from "./repeat";
 import { createSenders, type Senders } from "./senders/senders";
 import type { Settings } from "./settings";
 import { forgetExpired } from "./sign-in/accounts";
 import { createAuthentication } from "./sign-in/authentication";
 import { createCredentials } from "./sign-in/credentials";
-import { addSignInRoutes, type SignInParts } from "./sign-in/routes";
+import { addSignInRoutes } from "./sign-in/routes";
+import { createSync } from "./sync/service";
 import { addAppLinkRoutes } from "./web/app-links";
 import { addBrowserBuild } from "./web/browser-build";
-import { addInviteRoutes, type InviteParts } from "./web/invites";
+import { addInviteRoutes } from "./web/invites";
 
 const FORGET_EVERY_MS = 3_600_000;
-
-/** What sign-in and invite links ask of the game. */
-export type Game = Pick<SignInParts, "hasProfile" | "eraseAccount"> &
-  Pick<InviteParts, "previewInvite">;
-
-/** The answers of a server that holds accounts and no game tables. */
-const NO_GAME: Game = {
-  hasProfile: () => Promise.resolve(false),
-  eraseAccount: () => Promise.resolve(),
-  previewInvite: () => Promise.resolve(null),
-};
 
 export interface ServerOptions {
   settings: Settings;
   clock?: Clock;
   senders?: Senders;
-  /** Answers in place of the game's, to test sign-in and invite links alone. */
-  game?: Partial<Game>;
 }
 
 export type RunningServer = Awaited<ReturnType<typeof serve>>;
@@ -45,11 +33,11 @@ async function serve(database: Database, options: ServerOptions) {
   const credentials = createCredentials(settings);
   const { signedIn, authenticate } = createAuthentication(database, clock, credentials);
   const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
-  const game = { ...NO_GAME, ...options.game };
+  const sync = await createSync({ database, clock, settings });
 
   addHealthRoute(app, database);
-  addSignInRoutes(app, { database, clock, senders, credentials, dailyCodeLimit, ...game });
-  addInviteRoutes(app, { database, clock, webDir, origin, ...game });
+  addSignInRoutes(app, { database, clock, senders, credentials, dailyCodeLimit, game: sync });
+  addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
   addAppLinkRoutes(app, settings);
   await addBrowserBuild(app, webDir);
 
@@ -57,18 +45,16 @@ async function serve(database: Database, options: ServerOptions) {
     await app.close();
     throw error;
   });
-  const forgetting = setInterval(() => {
-    forgetExpired(database, clock()).catch((error: unknown) =>
-      logFailure("Forgetting expired sign-ins", error),
-    );
-  }, FORGET_EVERY_MS);
+  const stopForgetting = repeat("Forgetting expired sign-ins", FORGET_EVERY_MS, () =>
+    forgetExpired(database, clock()),
+  );
 
-  let closing: Promise<void> | undefined;
-  function close(): Promise<void> {
-    clearInterval(forgetting);
-    return (closing ??= stopListening(app).finally(() => database.close()));
+  async function shutDown(): Promise<void> {
+    await stopForgetting();
+    await stopListening(app).finally(() => database.close());
   }
-  return { url, database, authenticate, close };
+  let closing: Promise<void> | undefined;
+  return { url, database, sync, authenticate, close: () => (closing ??= shutDown()) };
 }
 
 /** Opens the database and listens. `close` finishes the requests under way, then lets go of both. */

@@ -10,4 +10,5 @@ export * from "./people";
 export { commands, timers } from "./rulebook";
 export type { CommandName, InputOf } from "./rulebook";
 export * from "./schedule";
+export * from "./sign-in";
 export * from "./sync";

@@ -1,10 +1,5 @@
 import { inArray, sql } from "drizzle-orm";
-import {
-  ApiError,
-  countUse,
-  waitForUse,
-  type RateLimit,
-} from "../../../../packages/core/src/sign-in";
+import { ApiError, countUse, waitForUse, type RateLimit } from "@pelada/core";
 import type { Connection } from "./connection";
 import { counters } from "./schema/sign-in";
 

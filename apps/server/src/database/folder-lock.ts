@@ -1,7 +1,7 @@
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import lockfile from "proper-lockfile";
-import { StartupError } from "../startup-error";
+import { reasonOf, StartupError } from "../startup-error";
 
 const STALE_MS = 5000;
 const RETRY_MS = 250;
@@ -25,7 +25,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     throw new StartupError(
       code === "ELOCKED"
         ? `Another Pelada server is using ${folder}. Stop it, or choose another DATA_DIR.`
-        : `Cannot write to DATA_DIR, ${folder} (${code}).`,
+        : `Cannot write to DATA_DIR: ${reasonOf(cause)}.`,
       { cause },
     );
   }

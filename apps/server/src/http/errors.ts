@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { ApiError, type ApiErrorBody } from "../../../../packages/core/src/sign-in";
+import { ApiError, type ApiErrorBody } from "@pelada/core";
 import { logFailure } from "../log";
 
 const MAX_DETAIL_LENGTH = 300;
@@ -18,7 +18,7 @@ function explain(error: FastifyError): ApiErrorBody {
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, body } = error instanceof ApiError ? error : new ApiError(explain(error));
   if (body.error === "server_error") {
-    logFailure(`${request.method} ${request.routeOptions.url}`, error);
+    logFailure(`${request.method} ${request.routeOptions.url ?? "(no route)"}`, error);
   }
   if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
   void reply.code(status).send(body);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ApiError } from "../../../../packages/core/src/sign-in";
+import { ApiError } from "@pelada/core";
 import type { Database } from "../database/database";
 import { logFailure } from "../log";
 import type { App } from "./app";

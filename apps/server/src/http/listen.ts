@@ -1,6 +1,6 @@
 import { networkInterfaces } from "node:os";
 import type { Settings } from "../settings";
-import { StartupError } from "../startup-error";
+import { reasonOf, StartupError } from "../startup-error";
 import type { App } from "./app";
 
 const SHUTDOWN_GRACE_MS = 15_000;
@@ -8,11 +8,11 @@ const SHUTDOWN_GRACE_MS = 15_000;
 /** Gives the server's own address. On every interface, that is the one a phone nearby can reach. */
 export async function listen(app: App, { host, port }: Settings): Promise<string> {
   await app.ready();
-  await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+  await app.listen({ host, port }).catch((cause: unknown) => {
     throw new StartupError(
-      cause.code === "EADDRINUSE"
+      (cause as NodeJS.ErrnoException).code === "EADDRINUSE"
         ? `Port ${port} is in use. Stop what uses it, or choose another PORT.`
-        : `Cannot listen on HOST ${host} and PORT ${port} (${cause.code}).`,
+        : `Cannot listen on HOST ${host} and PORT ${port}: ${reasonOf(cause)}.`,
       { cause },
     );
   });

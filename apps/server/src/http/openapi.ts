@@ -2,8 +2,8 @@ import swagger from "@fastify/swagger";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { z } from "zod";
-import { apiErrorSchema } from "../../../../packages/core/src/sign-in";
-import server from "../../package.json";
+import { apiErrorSchema } from "@pelada/core";
+import server from "../../package.json" with { type: "json" };
 
 /** The `security` of a route that needs a token. */
 export const SIGNED_IN: Record<string, string[]>[] = [{ bearer: [] }, { cookie: [] }];

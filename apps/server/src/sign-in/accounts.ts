@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { eq, lt } from "drizzle-orm";
-import { ApiError, TOKEN_LIFETIME_MS } from "../../../../packages/core/src/sign-in";
+import { ApiError, TOKEN_LIFETIME_MS } from "@pelada/core";
 import type { Connection } from "../database/database";
 import { accounts, codes, counters, tokens } from "../database/schema/sign-in";
 import { digest } from "../digest";
@@ -50,13 +50,13 @@ export async function renewToken(database: Connection, token: string, now: numbe
     .where(eq(tokens.tokenHash, digest(token)));
 }
 
-/** Gives the id of the account that the token belonged to, if any. */
-export async function revokeToken(database: Connection, token: string) {
-  const [revoked] = await database.orm
+/** Gives whether there was such a token. */
+export async function revokeToken(database: Connection, token: string): Promise<boolean> {
+  const revoked = await database.orm
     .delete(tokens)
     .where(eq(tokens.tokenHash, digest(token)))
     .returning({ userId: tokens.accountId });
-  return revoked?.userId;
+  return revoked.length > 0;
 }
 
 /** Null once the account is deleted. */

@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from "node:http";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { ApiError } from "../../../../packages/core/src/sign-in";
+import { ApiError } from "@pelada/core";
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
 import { digest } from "../digest";

@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MS } from "../../../../packages/core/src/sign-in";
+import { CODE_LIFETIME_MS } from "@pelada/core";
 
 const MINUTES = CODE_LIFETIME_MS / 60_000;
 

@@ -1,6 +1,5 @@
 import { randomInt } from "node:crypto";
 import { eq } from "drizzle-orm";
-import { parseContact, parseSignInCode, type Contact } from "@pelada/core";
 import {
   ApiError,
   CODE_DIGITS,
@@ -12,7 +11,10 @@ import {
   type CodeAnswer,
   type CodeRequest,
   type VerifyRequest,
-} from "../../../../packages/core/src/sign-in";
+  parseContact,
+  parseSignInCode,
+  type Contact,
+} from "@pelada/core";
 import type { Clock } from "../clock";
 import { keysOf, readAllowances, refund, type Allowance } from "../database/allowances";
 import type { Database } from "../database/database";

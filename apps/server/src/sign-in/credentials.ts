@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from "node:http";
 import { fastifyCookie } from "@fastify/cookie";
 import type { FastifyReply } from "fastify";
-import { ApiError } from "../../../../packages/core/src/sign-in";
+import { ApiError } from "@pelada/core";
 import type { Settings } from "../settings";
 
 /** The longest that browsers allow. The token's own lifetime is what counts. */

@@ -7,27 +7,26 @@ import {
   meAnswerSchema,
   verifyAnswerSchema,
   verifyRequestSchema,
-} from "../../../../packages/core/src/sign-in";
+  type SyncService,
+} from "@pelada/core";
 import { digest } from "../digest";
 import { addressOf, type App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { closeAccount, contactOfAccount, revokeToken } from "./accounts";
-import type { Caller } from "./authentication";
 import { redeemCode, sendCode, type CodeParts } from "./codes";
 import type { Credentials } from "./credentials";
 
 export interface SignInParts extends CodeParts {
   credentials: Credentials;
-  hasProfile: (userId: string) => Promise<boolean>;
-  /** Erases the person from the game's rows. It must be safe to repeat. */
-  eraseAccount: (userId: string) => Promise<void>;
-  onSignOut?: (caller: Caller) => void;
+  game: Pick<SyncService, "hasProfile" | "eraseAccount">;
+  /** Told the `sessionId` of a token that was revoked, to close its sockets. */
+  onSignedOut?: (sessionId: string) => void;
 }
 
 const done = z.object({ ok: z.literal(true) });
 
 export function addSignInRoutes(app: App, parts: SignInParts): void {
-  const { database, clock, senders, credentials } = parts;
+  const { database, clock, senders, credentials, game } = parts;
 
   app.get(
     "/auth/channels",
@@ -63,7 +62,7 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     },
     async (request, reply) => {
       const { token, userId } = await redeemCode(parts, request.body, addressOf(request));
-      const firstTime = !(await parts.hasProfile(userId));
+      const firstTime = !(await game.hasProfile(userId));
       credentials.setCookie(reply, token);
       return { token, firstTime, userId };
     },
@@ -81,8 +80,8 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     async (request, reply) => {
       const presented = credentials.read(request.headers);
       if (presented) {
-        const userId = await revokeToken(database, presented.token);
-        if (userId) parts.onSignOut?.({ userId, sessionId: digest(presented.token) });
+        if (await revokeToken(database, presented.token))
+          parts.onSignedOut?.(digest(presented.token));
         credentials.clearCookie(reply);
       }
       return { ok: true } as const;
@@ -114,7 +113,7 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     },
     async ({ userId }, reply) => {
       // In this order, a failure leaves an account that can still ask again.
-      await parts.eraseAccount(userId);
+      await game.eraseAccount(userId);
       await closeAccount(database, userId, clock());
       credentials.clearCookie(reply);
       return { ok: true } as const;

@@ -8,21 +8,17 @@ import {
   test,
   vi,
 } from "vitest";
+import { Person } from "@pelada/core/testing";
 import { startTestServer } from "../testing/test-server";
 
 const DAY = 24 * 3_600_000;
 
-const game = { hasProfile: vi.fn(), eraseAccount: vi.fn() };
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ game });
+  server = await startTestServer();
 });
 afterAll(() => server.close());
-beforeEach(() => {
-  server.clock.advance(2 * DAY);
-  game.hasProfile.mockReset().mockResolvedValue(false);
-  game.eraseAccount.mockReset().mockResolvedValue(undefined);
-});
+beforeEach(() => server.clock.advance(2 * DAY));
 
 async function signInByBrowser(contact, on = server) {
   await on.call("POST", "/auth/code", { body: { contact } });
@@ -90,10 +86,10 @@ describe("a token", () => {
 test("it is the first time until there is a profile", async () => {
   expect((await signInByBrowser("rui@example.com")).firstTime).toBe(true);
   expect((await signInByBrowser("rui@example.com")).firstTime).toBe(true);
-  game.hasProfile.mockResolvedValue(true);
+  const rui = await Person.signUp(server.backend, "Rui");
   const { firstTime, userId } = await signInByBrowser("rui@example.com");
   expect(firstTime).toBe(false);
-  expect(game.hasProfile).toHaveBeenLastCalledWith(userId);
+  expect(userId).toBe(rui.userId);
 });
 
 describe("the cookie", () => {
@@ -142,11 +138,14 @@ describe("the cookie", () => {
 
 describe("deleting an account", () => {
   test("erases it, tells every device, and frees the contact", async () => {
+    await Person.signUp(server.backend, "Sai");
     const phone = await server.signIn("sai@example.com");
     const tablet = await server.signIn("sai@example.com");
     const headers = { "content-type": "application/json" };
     expect((await phone.call("DELETE", "/me", { headers })).status).toBe(200);
-    expect(game.eraseAccount).toHaveBeenCalledWith(phone.userId);
+    expect(
+      await server.database.query("select name from users where id = $1", [phone.userId]),
+    ).toEqual([{ name: "" }]);
     expect(JSON.stringify(await server.database.query("select * from accounts"))).not.toContain(
       "sai@",
     );
@@ -165,7 +164,7 @@ describe("deleting an account", () => {
     const log = vi.spyOn(console, "error").mockImplementation(() => undefined);
     onTestFinished(() => log.mockRestore());
     const ze = await server.signIn("ze@example.com");
-    game.eraseAccount.mockRejectedValueOnce(new Error("disk full"));
+    vi.spyOn(server.sync, "eraseAccount").mockRejectedValueOnce(new Error("disk full"));
     const failed = await ze.call("DELETE", "/me");
     expect([failed.status, failed.body]).toEqual([500, { error: "server_error" }]);
     expect(log).toHaveBeenCalledWith(expect.stringContaining("DELETE /me failed"));

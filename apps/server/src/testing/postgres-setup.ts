@@ -15,5 +15,5 @@ export async function setup(project: TestProject) {
     throw error;
   }
   project.provide("template", { driver: "postgres", url: cluster.url });
-  return cluster.stop;
+  return () => cluster.stop();
 }

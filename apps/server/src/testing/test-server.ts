@@ -1,13 +1,16 @@
+import { randomUUID } from "node:crypto";
 import { parseContact, parseSignInCode } from "@pelada/core";
+import type { Backend } from "@pelada/core/testing";
 import type { Message, Senders } from "../senders/senders";
 import { startServer, type ServerOptions } from "../server";
 import { readSettings, type Environment } from "../settings";
+import { openSession } from "../sign-in/accounts";
 import { redeemCode, sendCode } from "../sign-in/codes";
 import { callerOf, type Call } from "./client";
 import { createTestClock, type TestClock } from "./test-clock";
 import { createTestDatabase, type TestDatabase } from "./test-database";
 
-export interface TestServerOptions extends Pick<ServerOptions, "senders" | "game"> {
+export interface TestServerOptions extends Pick<ServerOptions, "senders"> {
   clock?: TestClock;
   /** To restart on a database, or share one. Whoever made it removes it. */
   database?: TestDatabase;
@@ -18,7 +21,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on a free loopback port, with a clock to move and messages kept, not sent. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { clock = createTestClock(), game } = options;
+  const { clock = createTestClock() } = options;
   const place = options.database ?? (await createTestDatabase());
   const messages: Message[] = [];
   const keeping: Senders = {
@@ -26,7 +29,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     send: (message) => Promise.resolve(void messages.push(message)),
   };
   const settings = readSettings({ PORT: "0", ...place.env, ...options.env });
-  const server = await startServer({ settings, clock, game, senders: options.senders ?? keeping });
+  const server = await startServer({ settings, clock, senders: options.senders ?? keeping });
   const call = callerOf(server.url);
 
   function lastCode(contact: string): string {
@@ -36,8 +39,17 @@ export async function startTestServer(options: TestServerOptions = {}) {
     return code;
   }
 
+  /** Lets core's made-up people (`Person`, `foundQuinta`) act on this server. */
+  const backend: Backend = {
+    service: server.sync,
+    clock: { now: clock, set: (instant) => clock.set(instant) },
+    account: async (contact) => (await openSession(server.database, contact, clock())).userId,
+    newId: randomUUID,
+  };
+
   return {
     ...server,
+    backend,
     settings,
     clock,
     place,

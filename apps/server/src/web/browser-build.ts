@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import files from "@fastify/static";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { ApiError } from "../../../../packages/core/src/sign-in";
+import { ApiError } from "@pelada/core";
 import type { App } from "../http/app";
 
 /** Expo puts an MD5 of the content in a file's name. */

@@ -1,5 +1,5 @@
 import escapeHtml from "escape-html";
-import type { InvitePreview } from "../../../../packages/core/src/sign-in";
+import type { InvitePreview } from "@pelada/core";
 
 const EVERY_WEEKDAY = [
   "Todo domingo",
@@ -28,7 +28,7 @@ const SCREEN_STYLE =
  * that the app takes to arrive. React replaces what is inside #root when it starts.
  */
 export function invitePage(indexPage: string, group: InvitePreview, link: URL): string {
-  const when = `${EVERY_WEEKDAY[group.weekday]}, às ${group.startTime}`;
+  const when = `${EVERY_WEEKDAY[group.weekday] ?? "Toda semana"}, às ${group.startTime}`;
   const gameType = GAME_TYPES[group.gameType];
   const card = Object.entries({
     type: "website",

@@ -1,11 +1,11 @@
 import { z } from "zod";
-import { parseInviteLink } from "@pelada/core";
 import {
   ApiError,
   invitePreviewSchema,
   SIGN_IN_LIMITS,
-  type InvitePreview,
-} from "../../../../packages/core/src/sign-in";
+  type SyncService,
+  parseInviteLink,
+} from "@pelada/core";
 import type { Clock } from "../clock";
 import { keysOf, readAllowances } from "../database/allowances";
 import type { Database } from "../database/database";
@@ -21,7 +21,7 @@ export interface InviteParts {
   webDir: string;
   /** Where links to this server start. */
   origin: () => string;
-  previewInvite: (code: string) => Promise<InvitePreview | null>;
+  game: Pick<SyncService, "previewInvite">;
 }
 
 /**
@@ -29,14 +29,14 @@ export interface InviteParts {
  * can tap a good link, or last month's, as often as it likes.
  */
 async function findInvite(parts: InviteParts, typed: string, caller: string) {
-  const { database, clock, previewInvite } = parts;
+  const { database, clock, game } = parts;
   const code = parseInviteLink(typed)?.code;
   if (!code) throw new ApiError({ error: "not_found" });
 
   const limit = SIGN_IN_LIMITS.unknownInvitesPerAddress;
   const guesses = { key: `unknownInvitesPerAddress:${digest(caller)}`, limit };
   (await readAllowances(database, [guesses], clock())).refuseIfSpent();
-  const group = await previewInvite(code);
+  const group = await game.previewInvite(code);
   if (group) return group;
 
   const thisCode = {

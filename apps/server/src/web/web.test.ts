@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { brotliCompressSync, gzipSync } from "node:zlib";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { Person, QUINTA_FC } from "@pelada/core/testing";
 import { startTestServer } from "../testing/test-server";
 
 const INDEX = `<html><head><title>Pelada</title></head><body><div id="root"></div><script src="/app.js"></script></body></html>`;
@@ -10,16 +11,16 @@ const BUNDLE = "/_expo/static/js/web/index-0123456789abcdef0123456789abcdef.js";
 const WASM = "/assets/node_modules/@scope/wa-sqlite.0123456789abcdef0123456789abcdef.wasm";
 const FINGERPRINT = Array(32).fill("AB").join(":");
 const GAME = "0b0e4d5c-1111-4222-8333-444455556666";
-const groups = {
-  QNTA2345: {
-    name: "Pelada de Quinta",
-    gameType: "futsal",
-    weekday: 4,
-    startTime: "20:00",
-    pixKey: "segredo",
-  },
-  SABAD234: { name: `"><b>R$' & cia`, gameType: "five", weekday: 6, startTime: "09:30" },
-};
+
+/** A real group, under a code that the tests can name. */
+async function foundGroup(code, fields) {
+  const owner = await Person.signUp(server.backend, code);
+  await owner.do("createGroup", { ...QUINTA_FC, ...fields, key: server.backend.newId() });
+  await server.database.query(`update groups set "inviteCode" = $1 where "ownerId" = $2`, [
+    code,
+    owner.userId,
+  ]);
+}
 
 let server, folder;
 beforeAll(async () => {
@@ -38,7 +39,6 @@ beforeAll(async () => {
     writeFileSync(join(folder, "dist", path), content);
   }
   server = await startTestServer({
-    game: { previewInvite: async (code) => groups[code] ?? null },
     env: {
       WEB_DIR: join(folder, "dist"),
       TRUST_PROXY: "loopback",
@@ -47,6 +47,8 @@ beforeAll(async () => {
       ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
     },
   });
+  await foundGroup("QNTA2345", { name: "Pelada de Quinta", gameType: "futsal" });
+  await foundGroup("SABAD234", { name: `"><b>R$' & cia`, weekday: 6, startTime: "09:30" });
 });
 afterAll(async () => {
   await server.close();

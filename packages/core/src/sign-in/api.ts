@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { GAME_TYPES } from "../people/rows";
 
 /** Every error that the HTTP API answers with, and its status. The app translates the codes. */
 export const API_ERROR_STATUS = {
@@ -68,7 +69,7 @@ export const meAnswerSchema = z.object({ id: z.uuid(), contact: z.string() });
 /** All that someone who is signed out may learn from an invite link. Weekday 0 is Sunday. */
 export const invitePreviewSchema = z.object({
   name: z.string(),
-  gameType: z.enum(["five", "futsal", "field", "court"]),
+  gameType: z.enum(GAME_TYPES),
   weekday: z.int().min(0).max(6),
   startTime: z.string(),
 });
@@ -79,4 +80,3 @@ export type CodeAnswer = z.infer<typeof codeAnswerSchema>;
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export type VerifyAnswer = z.infer<typeof verifyAnswerSchema>;
 export type MeAnswer = z.infer<typeof meAnswerSchema>;
-export type InvitePreview = z.infer<typeof invitePreviewSchema>;
