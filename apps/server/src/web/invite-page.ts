@@ -44,7 +44,7 @@ export function invitePage(indexPage: string, group: InvitePreview, link: URL): 
   const body = `<main lang="pt-BR" style="${SCREEN_STYLE}">
 <div style="color:#93C5FD">Você foi convidado para</div>
 <h1 style="margin:0;font-size:32px">${escapeHtml(group.name)}</h1>
-<div>${gameType} · ${escapeHtml(when)}</div>
+<div>${escapeHtml(when)}<br>${gameType}</div>
 <div role="status" style="margin-top:24px;color:#D1D5DB;font-size:15px">Abrindo o Pelada…</div>
 </main>`;
 
