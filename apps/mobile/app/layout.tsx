@@ -1,21 +1,54 @@
+import { profileView } from "@pelada/core";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Loading } from "@/component/loading";
 import { Overlays } from "@/component/overlays";
 import { Screen } from "@/component/screen";
-import { Wordmark } from "@/component/wordmark";
+import { startApp } from "@/data/account";
+import { useStatus } from "@/data/status";
+import { queryClient, refreshViews, useView, VIEW_TICK_MS } from "@/data/views";
+import { reportCrash } from "@/services/crash-reports";
 import { KeyboardProvider } from "@/services/keyboard";
+import { Onboarding } from "./onboarding";
+import { SignedIn } from "./signed-in";
+import { SignedOut } from "./signed-out";
+import { StoreTrouble } from "./store-trouble";
 
 export function RootLayout() {
+  useEffect(() => {
+    startApp().catch(reportCrash);
+    const tick = setInterval(refreshViews, VIEW_TICK_MS);
+    return () => clearInterval(tick);
+  }, []);
+
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <Screen ground="navy">
-            <Wordmark large />
-          </Screen>
-          <Overlays />
+          <QueryClientProvider client={queryClient}>
+            <Entrance />
+            <Overlays />
+          </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function Entrance() {
+  const phase = useStatus((status) => status.phase);
+  if (phase === "ready") return <Account />;
+  if (phase === "signedOut") return <SignedOut />;
+  if (phase !== "starting") return <StoreTrouble />;
+  return (
+    <Screen ground="navy">
+      <Loading dark />
+    </Screen>
+  );
+}
+
+function Account() {
+  return useView(profileView) ? <SignedIn /> : <Onboarding />;
 }

@@ -1,4 +1,6 @@
 export const pt = {
+  tabs: { groups: "Grupos", keepers: "Goleiros", inbox: "Avisos", settings: "Ajustes" },
+  formerPlayer: "Ex-jogador",
   back: "Voltar",
   close: "Fechar",
   cancel: "Cancelar",
@@ -44,6 +46,8 @@ export const pt = {
 };
 
 export const en: typeof pt = {
+  tabs: { groups: "Groups", keepers: "Keepers", inbox: "Notices", settings: "Settings" },
+  formerPlayer: "Former player",
   back: "Back",
   close: "Close",
   cancel: "Cancel",

@@ -1,3 +1,69 @@
-export const pt = {};
+export const pt = {
+  refusals: {
+    not_a_member: "Você não faz parte deste grupo.",
+    group_archived: "Este grupo está arquivado.",
+    no_profile: "Complete seu perfil primeiro.",
+    invite_invalid: "Este link não vale mais. Peça um novo a quem organiza.",
+    removed_from_group: "Você foi removido deste grupo. Peça a um admin para liberar sua volta.",
+    group_full: "O grupo chegou ao limite de {{limit}} pessoas.",
+    pro_required: "O plano grátis organiza um grupo. Para mais, assine o Pro.",
+    owner_must_hand_over: "Passe o grupo para alguém antes de sair.",
+    person_left: "Essa pessoa não está mais no grupo.",
+    offer_withdrawn: "A oferta do grupo foi retirada.",
+  },
+  commands: {
+    saveProfile: "Salvar perfil",
+    createGroup: "Criar grupo",
+    editGroup: "Editar grupo",
+    archiveGroup: "Arquivar ou reabrir grupo",
+    joinGroup: "Entrar no grupo",
+    replaceInviteLink: "Trocar link de convite",
+    setRole: "Mudar função",
+    setBilling: "Mensalista ou diarista",
+    setRating: "Mudar nota",
+    removeMember: "Remover do grupo",
+    allowBack: "Liberar a volta",
+    leaveGroup: "Sair do grupo",
+    offerGroup: "Passar o grupo",
+    answerGroupOffer: "Responder à oferta do grupo",
+  },
+  noticeKinds: {
+    group_offered: "Querem passar {{group}} para você organizar.",
+    group_inherited: "Agora é você quem organiza {{group}}.",
+  },
+};
 
-export const en: typeof pt = {};
+export const en: typeof pt = {
+  refusals: {
+    not_a_member: "You are not in this group.",
+    group_archived: "This group is archived.",
+    no_profile: "Finish your profile first.",
+    invite_invalid: "This link no longer works. Ask the organizer for a new one.",
+    removed_from_group: "You were removed from this group. Ask an admin to let you back in.",
+    group_full: "The group has reached its limit of {{limit}} people.",
+    pro_required: "The free plan runs one group. For more, get Pro.",
+    owner_must_hand_over: "Hand the group to someone before you leave.",
+    person_left: "That person is no longer in the group.",
+    offer_withdrawn: "The offer of the group was withdrawn.",
+  },
+  commands: {
+    saveProfile: "Save profile",
+    createGroup: "Create group",
+    editGroup: "Edit group",
+    archiveGroup: "Archive or reopen group",
+    joinGroup: "Join group",
+    replaceInviteLink: "Replace invite link",
+    setRole: "Change role",
+    setBilling: "Monthly or daily",
+    setRating: "Change rating",
+    removeMember: "Remove from group",
+    allowBack: "Allow back",
+    leaveGroup: "Leave group",
+    offerGroup: "Hand over group",
+    answerGroupOffer: "Answer the group's offer",
+  },
+  noticeKinds: {
+    group_offered: "You have been offered {{group}} to run.",
+    group_inherited: "You now run {{group}}.",
+  },
+};

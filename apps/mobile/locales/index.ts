@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import "intl-pluralrules";
+import type { CommandName, NoticeKind, RefusalCode } from "@pelada/core";
 import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
@@ -44,6 +45,46 @@ const texts = (language: Language) => ({
   settings: settings[language],
   signIn: signIn[language],
   sync: sync[language],
+  // The compiler checks that whatever core can say has its words.
+  refusals: {
+    ...sync[language].refusals,
+    ...groups[language].refusals,
+    ...schedule[language].refusals,
+    ...attendance[language].refusals,
+    ...lists[language].refusals,
+    ...money[language].refusals,
+    ...plans[language].refusals,
+    ...keepers[language].refusals,
+    ...chat[language].refusals,
+    ...night[language].refusals,
+    ...notices[language].refusals,
+  } satisfies Record<RefusalCode, string>,
+  commands: {
+    ...sync[language].commands,
+    ...groups[language].commands,
+    ...schedule[language].commands,
+    ...attendance[language].commands,
+    ...lists[language].commands,
+    ...money[language].commands,
+    ...plans[language].commands,
+    ...keepers[language].commands,
+    ...chat[language].commands,
+    ...night[language].commands,
+    ...notices[language].commands,
+  } satisfies Record<CommandName, string>,
+  noticeKinds: {
+    ...sync[language].noticeKinds,
+    ...groups[language].noticeKinds,
+    ...schedule[language].noticeKinds,
+    ...attendance[language].noticeKinds,
+    ...lists[language].noticeKinds,
+    ...money[language].noticeKinds,
+    ...plans[language].noticeKinds,
+    ...keepers[language].noticeKinds,
+    ...chat[language].noticeKinds,
+    ...night[language].noticeKinds,
+    ...notices[language].noticeKinds,
+  } satisfies Record<NoticeKind, string>,
 });
 
 declare module "i18next" {

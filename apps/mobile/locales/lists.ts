@@ -1,3 +1,11 @@
-export const pt = {};
+export const pt = {
+  refusals: {},
+  commands: {},
+  noticeKinds: {},
+};
 
-export const en: typeof pt = {};
+export const en: typeof pt = {
+  refusals: {},
+  commands: {},
+  noticeKinds: {},
+};

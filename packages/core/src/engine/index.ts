@@ -1,7 +1,7 @@
 export { OP_EVENTS } from "./command";
 export type { OpEvent } from "./command";
 export { byId, query } from "./query";
-export type { Query, Reader } from "./query";
+export type { Query, Reader, Sight } from "./query";
 export type { Refusal, RefusalCode } from "./refusal";
 export { tableRow } from "./table";
 export type { AnyRow, Rows, TableName, TableRow } from "./table";

@@ -23,6 +23,13 @@ export interface Reader {
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][];
 }
 
+/** What a view is given: one user's rows, at one moment. */
+export interface Sight {
+  db: Reader;
+  userId: string;
+  now: number;
+}
+
 /** Thrown by a read of rows that the server has not fetched: it fetches them and starts again. */
 export class Unloaded extends Error {
   constructor(readonly queries: readonly Query[]) {

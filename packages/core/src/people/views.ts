@@ -1,16 +1,15 @@
-import type { Reader } from "../engine/query";
+import type { Sight } from "../engine/query";
 import { foldText } from "../input";
 import { membershipIdOf } from "./rows";
 import type { Group, Membership, User } from "./rows";
 
-export function profileView(db: Reader, userId: string): User | null {
+export function profileView({ db, userId }: Sight): User | null {
   return db.get("users", userId) ?? null;
 }
 
 /** The group and the user's place in it, also after they left it. */
 export function groupView(
-  db: Reader,
-  userId: string,
+  { db, userId }: Sight,
   groupId: string,
 ): { group: Group; me: Membership } | null {
   const group = db.get("groups", groupId);

@@ -1,0 +1,2 @@
+// PLACEHOLDER: its owner replaces this file.
+export const SyncBadge: (props: { dark?: boolean }) => React.ReactNode = () => null;

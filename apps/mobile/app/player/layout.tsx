@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { tab, TAB_BAR } from "@/component/tab-bar";
+import { GroupsScreen } from "./groups/groups";
+import { KeepersScreen } from "./hire/keepers";
+import { InboxScreen } from "./inbox/inbox";
+import { useUnreadNotices } from "./inbox/use-unread";
+import { SettingsScreen } from "./settings/settings";
+
+const Tab = createBottomTabNavigator();
+
+export function PlayerTabs() {
+  const { t } = useTranslation();
+  const unread = useUnreadNotices();
+  return (
+    <Tab.Navigator screenOptions={TAB_BAR}>
+      <Tab.Screen
+        name="groups"
+        component={GroupsScreen}
+        options={tab(t("common.tabs.groups"), "football")}
+      />
+      <Tab.Screen
+        name="keepers"
+        component={KeepersScreen}
+        options={tab(t("common.tabs.keepers"), "hand-left")}
+      />
+      <Tab.Screen
+        name="inbox"
+        component={InboxScreen}
+        options={tab(t("common.tabs.inbox"), "notifications", unread)}
+      />
+      <Tab.Screen
+        name="settings"
+        component={SettingsScreen}
+        options={tab(t("common.tabs.settings"), "settings")}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+// PLACEHOLDER: its owner replaces this file.
+export const NightActions: (props: {
+  groupId: string;
+  sessionId: string;
+}) => React.ReactNode = () => null;

@@ -1,0 +1,5 @@
+import { PaywallScreen } from "./paywall";
+
+export const plansRoutes = {
+  Paywall: { screen: PaywallScreen, linking: "pro" },
+};

@@ -1,0 +1,5 @@
+import { ScheduleScreen } from "./schedule";
+
+export const scheduleRoutes = {
+  Schedule: { screen: ScheduleScreen, linking: "g/:groupId/schedule" },
+};

@@ -1,0 +1,77 @@
+import { createStaticNavigation } from "@react-navigation/native";
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Home } from "./home";
+import { keeperRoutes } from "./keeper/routes";
+import { financeRoutes } from "./player/finance/routes";
+import { gameRoutes } from "./player/game/routes";
+import { groupsRoutes } from "./player/groups/routes";
+import { hireRoutes } from "./player/hire/routes";
+import { inboxRoutes } from "./player/inbox/routes";
+import { listsRoutes } from "./player/lists/routes";
+import { membersRoutes } from "./player/members/routes";
+import { nightRoutes } from "./player/night/routes";
+import { plansRoutes } from "./player/plans/routes";
+import { scheduleRoutes } from "./player/schedule/routes";
+import { settingsRoutes } from "./player/settings/routes";
+import { statsRoutes } from "./player/stats/routes";
+import { InviteOpener } from "./player/groups/invite-opener";
+import { NoticeWatcher } from "./player/inbox/notice-watcher";
+
+const TAB_PATHS = {
+  groups: "",
+  keepers: "keepers",
+  inbox: "inbox",
+  settings: "settings",
+  invitations: "keeper",
+  agenda: "keeper/agenda",
+  earnings: "keeper/earnings",
+  profile: "keeper/profile",
+};
+
+const Stack = createNativeStackNavigator({
+  initialRouteName: "Home",
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => (
+    <>
+      {children}
+      <InviteOpener />
+      <NoticeWatcher />
+    </>
+  ),
+  screens: {
+    Home: { screen: Home, linking: { path: "", screens: TAB_PATHS } },
+    ...financeRoutes,
+    ...gameRoutes,
+    ...groupsRoutes,
+    ...hireRoutes,
+    ...inboxRoutes,
+    ...listsRoutes,
+    ...membersRoutes,
+    ...nightRoutes,
+    ...plansRoutes,
+    ...scheduleRoutes,
+    ...settingsRoutes,
+    ...statsRoutes,
+    ...keeperRoutes,
+  },
+});
+
+type Routes = StaticParamList<typeof Stack>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
+
+const Navigation = createStaticNavigation(Stack);
+
+/** Each screen has an address, so that a browser's reload and back button work. */
+const linking = { enabled: true, prefixes: ["pelada://"] };
+
+export function SignedIn() {
+  return <Navigation linking={linking} documentTitle={{ formatter: () => "Pelada" }} />;
+}

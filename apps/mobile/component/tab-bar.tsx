@@ -1,0 +1,25 @@
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { colors } from "./colors";
+import { Icon } from "./icon";
+import type { IconName } from "./icon";
+
+export const TAB_BAR: BottomTabNavigationOptions = {
+  headerShown: false,
+  tabBarActiveTintColor: colors.tab,
+  tabBarInactiveTintColor: colors.muted,
+  tabBarLabelStyle: { fontSize: 12, fontWeight: "600" },
+  tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.white },
+};
+
+type Filled = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
+
+/** The icon is filled when active and outlined when not. */
+export function tab(title: string, icon: Filled, unread = 0): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarBadge: unread || undefined,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? "tab" : "muted"} />
+    ),
+  };
+}

@@ -1,0 +1,153 @@
+import { verifyAnswerSchema } from "@pelada/core";
+import { t } from "i18next";
+import { z } from "zod";
+import { showToast } from "@/component/toast";
+import { reportCrash } from "@/services/crash-reports";
+import { canStore, watchTurns } from "@/services/database";
+import { forget, keepsToken, recall, remember } from "@/services/secrets";
+import { callApi } from "./api";
+import type { Call } from "./api";
+import { Device } from "./device";
+import { refusalText } from "./ops";
+import { prefer, usePreferences } from "./preferences";
+import { NOBODY, useStatus } from "./status";
+import type { Account } from "./status";
+import { queryClient, refreshViews } from "./views";
+
+const ACCOUNT = "account";
+/** A token whose sign-out has yet to reach the server. */
+const TO_REVOKE = "to-revoke";
+/** How long a hidden tab goes on sending before it lets go of the database. */
+const LAST_WORDS_MS = 2_500;
+
+const status = useStatus.getState;
+const setStatus = useStatus.setState;
+
+export async function startApp(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+  if (canStore) await resume();
+  else setStatus({ phase: "insecure" });
+}
+
+/** Opens the stored account. In a browser, another tab may have changed who that is. */
+export async function resume(): Promise<void> {
+  const account = JSON.parse((await recall(ACCOUNT)) ?? "null") as Account | null;
+  if (account?.userId !== status().account?.userId) await closeAccount();
+  if (!account) {
+    setStatus({ phase: "signedOut" });
+    return revoke();
+  }
+  const device = status().device ?? createDevice(account.userId);
+  setStatus({ account, device });
+  try {
+    await device.start(account.token);
+    setStatus({ phase: "ready" });
+  } catch (error) {
+    reportCrash(error);
+    setStatus({ phase: "storeFailed" });
+  }
+}
+
+function createDevice(userId: string): Device {
+  const device: Device = new Device(userId, {
+    changed() {
+      if (status().device !== device) return;
+      const { online, loadingHistory, replica } = device;
+      refreshViews();
+      setStatus({ online, loadingHistory, hasPulled: replica.hasPulled, outbox: replica.outbox });
+    },
+    refused: ({ refusal }) => refusal && showToast({ text: refusalText(refusal), tone: "error" }),
+    saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),
+    turnedAway: (why) =>
+      void (why === "account_deleted" ? clearDevice() : expire()).catch(reportCrash),
+  });
+  return device;
+}
+
+async function expire(): Promise<void> {
+  const { account } = status();
+  if (!account || account.expired) return;
+  setStatus({ account: { ...account, expired: true } });
+  await remember(ACCOUNT, JSON.stringify(status().account));
+}
+
+/** The screens go first, so that none of them reads a device that is gone. */
+async function closeAccount({ wipe = false } = {}): Promise<void> {
+  const { device } = status();
+  if (!device) return;
+  setStatus({ phase: "starting" });
+  await device.stop({ wipe });
+  setStatus(NOBODY);
+  queryClient.clear();
+}
+
+async function clearDevice(): Promise<void> {
+  await forget(ACCOUNT);
+  await closeAccount({ wipe: true });
+  prefer({ mode: "player" });
+  setStatus({ phase: "signedOut" });
+}
+
+/** `contact` is in its canonical form. Unsent ops carry on only if it is the same person. */
+export async function signIn(contact: string, code: string): Promise<void> {
+  const { userId, token } = await callApi("POST", "/auth/verify", verifyAnswerSchema, {
+    body: { contact, code },
+  });
+  const account: Account = { userId, contact, token: keepsToken ? token : null, expired: false };
+  await forget(TO_REVOKE);
+  await remember(ACCOUNT, JSON.stringify(account));
+  await status().device?.stop();
+  await resume();
+}
+
+/** Works offline: the token is then revoked at the next start that has a signal. */
+export async function signOut(): Promise<void> {
+  await remember(TO_REVOKE, status().account?.token ?? "");
+  await clearDevice();
+  await revoke();
+}
+
+async function revoke(): Promise<void> {
+  const token = await recall(TO_REVOKE);
+  if (token === null) return;
+  await callApi("POST", "/auth/sign-out", z.unknown(), { token }).then(
+    () => forget(TO_REVOKE),
+    () => undefined,
+  );
+}
+
+/** Needs the server, and throws as `callApi` does. */
+export async function deleteAccount(): Promise<void> {
+  await callAsUser("DELETE", "/me", z.unknown());
+  await clearDevice();
+}
+
+export function callAsUser<Answer>(
+  method: Parameters<typeof callApi>[0],
+  path: string,
+  schema: z.ZodType<Answer>,
+  body?: Call["body"],
+): Promise<Answer> {
+  return callApi(method, path, schema, { body, token: status().account?.token });
+}
+
+let turn = 0;
+
+async function leave(why: "hidden" | "taken"): Promise<void> {
+  const { device } = status();
+  const mine = ++turn;
+  if (!device) return;
+  if (why === "taken") setStatus({ phase: "otherTab" });
+  // A person taps "Vou" and goes straight back to WhatsApp.
+  else
+    await Promise.race([device.syncNow(), new Promise((done) => setTimeout(done, LAST_WORDS_MS))]);
+  if (turn === mine) await device.stop();
+}
+
+watchTurns({
+  leave: (why) => void leave(why).catch(reportCrash),
+  comeBack() {
+    turn++;
+    resume().catch(reportCrash);
+  },
+});

@@ -1,0 +1,228 @@
+import { ApiError, Replica, settleOutbox } from "@pelada/core";
+import type { Op, QueuedOp, Refusal, ScopeChanged, SyncRequest, SyncResponse } from "@pelada/core";
+import { reportCrash } from "@/services/crash-reports";
+import { newId } from "@/services/ids";
+import { openLine } from "./line";
+import type { Line } from "./line";
+import { LocalStore } from "./local-store";
+import { Sender } from "./sender";
+
+export interface Sent {
+  id: string;
+  /** Set if the rules refuse it already; it is then not queued. */
+  refusal: Refusal | null;
+  /** The server's verdict, which does not come while offline. */
+  verdict: Promise<Refusal | null>;
+}
+
+export interface DeviceEvents {
+  changed(): void;
+  refused(op: QueuedOp): void;
+  saveFailed(): void;
+  turnedAway(why: "signed_out" | "account_deleted"): void;
+}
+
+interface Running {
+  store: LocalStore;
+  line: Line;
+  sender: Sender;
+}
+
+/** One person's replica, kept on disk and in step with the server. */
+export class Device {
+  replica: Replica;
+  /** Whether the last attempt reached the server. */
+  online = true;
+  private historyOn = { disk: true, server: false };
+  private clockOffset = 0;
+  private running: Running | null = null;
+  /** Ops that were on disk when the device stopped. Another tab may have sent them since. */
+  private handedOver = new Set<string>();
+  private tasks: Promise<unknown> = Promise.resolve();
+  private readonly verdicts = new Map<string, (refusal: Refusal | null) => void>();
+
+  constructor(
+    readonly userId: string,
+    private readonly on: DeviceEvents,
+  ) {
+    this.replica = new Replica(userId, { rows: [], cursors: [], outbox: [] }, reportCrash);
+  }
+
+  /** The phone's clock, corrected by its last known distance from the server's. */
+  now(): number {
+    return Date.now() + this.clockOffset;
+  }
+
+  get loadingHistory(): boolean {
+    return this.historyOn.disk || this.historyOn.server;
+  }
+
+  start(token: string | null): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.running) return;
+      const store = await LocalStore.open(this.userId);
+      const saved = await store.loadCurrent();
+      const unsaved = this.replica.outbox.filter(({ id }) => !this.handedOver.has(id));
+      this.replica = new Replica(
+        this.userId,
+        { ...saved, outbox: [...saved.outbox, ...unsaved] },
+        reportCrash,
+      );
+      this.clockOffset = saved.clockOffset;
+      const line = openLine(token, {
+        up: () => void sender.reconnected(),
+        down: () => this.setOnline(false),
+        changed: (change) => void this.catchUp(change),
+      });
+      const sender: Sender = new Sender(() => this.exchange(running));
+      const running = (this.running = { store, line, sender });
+      this.historyOn.disk = true;
+      this.readHistory(running, 0).catch(reportCrash);
+      this.outboxChanged();
+    });
+  }
+
+  stop({ wipe = false } = {}): Promise<void> {
+    return this.inTurn(async () => {
+      const { running, replica } = this;
+      if (!running) return;
+      this.running = null;
+      running.sender.stop();
+      running.line.close();
+      const { outbox } = replica;
+      try {
+        await (wipe ? running.store.wipe() : running.store.save(outbox));
+        this.handedOver = new Set(outbox.map(({ id }) => id));
+      } finally {
+        await running.store.close();
+      }
+    });
+  }
+
+  dispatch(command: string, input: unknown): Sent {
+    // A correction of the clock must not put an act before the one that it follows.
+    const waiting = this.replica.outbox.findLast(({ state }) => state === "waiting");
+    const op: Op = {
+      id: newId(),
+      command,
+      input,
+      actedAt: Math.max(this.now(), waiting?.actedAt ?? 0),
+    };
+    const refusal = this.replica.dispatch(op);
+    if (refusal) return { id: op.id, refusal, verdict: Promise.resolve(refusal) };
+    const verdict = new Promise<Refusal | null>((resolve) => this.verdicts.set(op.id, resolve));
+    this.outboxChanged();
+    return { id: op.id, refusal, verdict };
+  }
+
+  retry(opIds: string[]): void {
+    for (const id of opIds) this.replica.retry(id, newId());
+    this.outboxChanged();
+  }
+
+  discard(opIds: string[]): void {
+    for (const id of opIds) this.replica.discard(id);
+    this.outboxChanged();
+  }
+
+  /** Resolves when there is nothing left to send or fetch, or the attempt has failed. */
+  async syncNow(): Promise<void> {
+    await this.running?.sender.reconnected();
+  }
+
+  private outboxChanged(): void {
+    this.on.changed();
+    this.inTurn(async () => this.running?.store.save(this.replica.outbox)).catch(
+      (error: unknown) => {
+        reportCrash(error);
+        this.on.saveFailed();
+      },
+    );
+    void this.running?.sender.wake();
+  }
+
+  /** The answer under way may already hold the change, above all if it is this device's own. */
+  private async catchUp(change: ScopeChanged): Promise<void> {
+    await this.running?.sender.idle;
+    if (this.replica.isBehind(change)) await this.running?.sender.wake();
+  }
+
+  private async exchange(running: Running): Promise<boolean> {
+    // An op is on disk before it is sent.
+    const request = await this.inTurn(() => Promise.resolve(this.replica.request()));
+    let response: SyncResponse;
+    try {
+      if (!running.line.hasSignal) throw new Error("No signal");
+      response = await this.send(running.line, request);
+    } catch (error) {
+      const code = error instanceof ApiError ? error.body.error : null;
+      if (this.running !== running) return false;
+      if (code === "signed_out" || code === "account_deleted") this.on.turnedAway(code);
+      this.setOnline(false);
+      throw error;
+    }
+    await this.inTurn(async () => {
+      if (this.running === running) await this.take(running.store, response);
+    });
+    return response.more || this.replica.outbox.some(({ state }) => state === "waiting");
+  }
+
+  /** A request that is refused whole is narrowed to its first op, which fails if it is the cause. */
+  private async send(line: Line, request: SyncRequest): Promise<SyncResponse> {
+    try {
+      return await line.exchange(request);
+    } catch (error) {
+      const [head] = request.ops;
+      const code = error instanceof ApiError ? error.body.error : null;
+      if (!head || (code !== "invalid_request" && code !== "too_large")) throw error;
+      if (request.ops.length > 1) return this.send(line, { ...request, ops: [head] });
+      const pulled = await line.exchange({ ...request, ops: [] });
+      return { ...pulled, results: [{ id: head.id, refusal: { code: "invalid" } }] };
+    }
+  }
+
+  /** Disk first: were memory ahead of it, a later cursor would be saved over missing rows. */
+  private async take(store: LocalStore, response: SyncResponse): Promise<void> {
+    const clockOffset = response.now - Date.now();
+    await store.save(settleOutbox(this.replica.outbox, response), { response, clockOffset });
+    this.clockOffset = clockOffset;
+    this.replica.receive(response);
+    this.historyOn.server = response.more;
+    this.online = true;
+    this.on.changed();
+    for (const op of this.replica.outbox) {
+      if (op.state === "refused" && response.results.some(({ id }) => id === op.id))
+        this.on.refused(op);
+    }
+    for (const { id, refusal } of response.results) {
+      this.verdicts.get(id)?.(refusal);
+      this.verdicts.delete(id);
+    }
+  }
+
+  private async readHistory(running: Running, after: number): Promise<void> {
+    const next = await this.inTurn(async () => {
+      if (this.running !== running) return null;
+      const chunk = await running.store.loadHistory(after);
+      this.replica.restore(chunk.rows);
+      // Screens hear of the history once, not once a chunk.
+      this.historyOn.disk = chunk.next !== null;
+      if (!this.historyOn.disk) this.on.changed();
+      return chunk.next;
+    });
+    if (next !== null) await this.readHistory(running, next);
+  }
+
+  private setOnline(online: boolean): void {
+    if (this.online === online) return;
+    this.online = online;
+    this.on.changed();
+  }
+
+  /** Work on the disk and the replica happens one piece at a time. */
+  private inTurn<T>(task: () => Promise<T>): Promise<T> {
+    const done = this.tasks.then(task);
+    this.tasks = done.catch(() => null);
+    return done;
+  }
+}

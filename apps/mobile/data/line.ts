@@ -1,0 +1,72 @@
+import { ApiError, apiErrorSchema, commandOf, syncResponseSchema } from "@pelada/core";
+import type { ScopeChanged, SyncRequest, SyncResponse } from "@pelada/core";
+import { addEventListener as watchNetwork } from "@react-native-community/netinfo";
+import { AppState } from "react-native";
+import { io } from "socket.io-client";
+import { serverAddress } from "@/services/server-address";
+import { callApi, REQUEST_TIMEOUT_MS } from "./api";
+
+export interface LineEvents {
+  /** The signal or the server is back, or the app returned to the foreground. */
+  up(): void;
+  down(): void;
+  changed(change: ScopeChanged): void;
+}
+
+export type Line = ReturnType<typeof openLine>;
+
+/** A signed-in device's connection to the server, by HTTP and by socket. */
+export function openLine(token: string | null, on: LineEvents) {
+  const socket = io(serverAddress, {
+    transports: ["websocket"],
+    auth: token ? { token } : {},
+    forceNew: true,
+    reconnectionDelayMax: 30_000,
+  });
+  socket.on("connect", () => on.up());
+  socket.on("changed", (change: ScopeChanged) => on.changed(change));
+  socket.on("message:new", (change: ScopeChanged) => on.changed(change));
+
+  let hasSignal = true;
+  const stopWatching = watchNetwork(({ isConnected }) => {
+    const had = hasSignal;
+    hasSignal = isConnected !== false;
+    if (hasSignal === had) return;
+    // The old socket would look alive until its heartbeat ran out.
+    socket.disconnect();
+    if (hasSignal) on.up();
+    else on.down();
+    if (hasSignal) socket.connect();
+  });
+  const foreground = AppState.addEventListener("change", (state) => {
+    if (state === "active") on.up();
+  });
+
+  async function bySocket(event: string, request: SyncRequest): Promise<SyncResponse> {
+    const answer: unknown = await socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(event, request);
+    const error = apiErrorSchema.safeParse(answer);
+    if (error.success) throw new ApiError(error.data);
+    return syncResponseSchema.parse(answer);
+  }
+
+  return {
+    get hasSignal() {
+      return hasSignal;
+    },
+    async exchange(request: SyncRequest): Promise<SyncResponse> {
+      const [head] = request.ops;
+      const event = head && commandOf(head)?.event;
+      if (event && socket.connected) return bySocket(event, { ...request, ops: [head] });
+      const response = await callApi("POST", "/sync", syncResponseSchema, { body: request, token });
+      // A handshake that the server turned down is not retried by the socket itself.
+      if (!socket.active && hasSignal) socket.connect();
+      return response;
+    },
+    close(): void {
+      hasSignal = false;
+      stopWatching();
+      foreground.remove();
+      socket.disconnect();
+    },
+  };
+}

@@ -1,0 +1,168 @@
+import { currency, scopeFor } from "@pelada/core";
+import type { Cursor, QueuedOp, SavedReplica, SyncResponse, TableRow } from "@pelada/core";
+import type { SQLiteDatabase } from "expo-sqlite";
+import { openDatabase } from "@/services/database";
+import type { OpenDatabase } from "@/services/database";
+
+const HISTORY_CHUNK = 400;
+
+/** Entry n takes the store from format n to n + 1. Released entries are never edited. */
+const MIGRATIONS = [
+  `CREATE TABLE rows (
+     kind TEXT NOT NULL, id TEXT NOT NULL, scope TEXT NOT NULL,
+     -- 'current', the id of the game that it loads with, or 'history'
+     loads TEXT NOT NULL,
+     json TEXT NOT NULL,
+     UNIQUE (kind, id)
+   );
+   CREATE INDEX rows_by_loads ON rows (loads, kind);
+   CREATE TABLE cursors (scope TEXT PRIMARY KEY, json TEXT NOT NULL);
+   CREATE TABLE outbox (position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, json TEXT NOT NULL);
+   CREATE TABLE owner (userId TEXT NOT NULL, clockOffset INTEGER NOT NULL);`,
+];
+
+const WIPE = "DELETE FROM rows; DELETE FROM cursors; DELETE FROM outbox; DELETE FROM owner";
+
+/** Each read crosses to the database's thread as one string, however many rows it has. */
+const asList = (from: string) =>
+  `SELECT '[' || coalesce(group_concat(json), '') || ']' AS list FROM (${from})`;
+
+const CURRENT_ROWS = asList(`SELECT json FROM rows WHERE loads IN (
+  SELECT 'current' UNION ALL SELECT id FROM rows WHERE loads = 'current' AND kind = 'sessions')`);
+
+/** The device's disk. Its caller makes one call at a time: overlapping transactions are unsafe. */
+export class LocalStore {
+  private readonly sql: SQLiteDatabase;
+  /** The outbox as it is on disk. */
+  private saved = new Map<string, QueuedOp>();
+
+  private constructor(
+    private readonly database: OpenDatabase,
+    private readonly userId: string,
+  ) {
+    this.sql = database.sql;
+  }
+
+  /** Anything that another person left is cleared, so their ops are never sent as this one's. */
+  static async open(userId: string): Promise<LocalStore> {
+    const store = new LocalStore(await openDatabase(), userId);
+    await store.prepare().catch(async (error: unknown) => {
+      await store.close();
+      throw error;
+    });
+    return store;
+  }
+
+  private async prepare(): Promise<void> {
+    const { sql, userId } = this;
+    // Erased names and messages must not linger in the file's free pages.
+    await sql.execAsync("PRAGMA secure_delete = ON");
+    const format = await sql.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index < (format?.user_version ?? 0)) continue;
+      await sql.withTransactionAsync(() =>
+        sql.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
+      );
+    }
+    if (await sql.getFirstAsync("SELECT 1 FROM owner WHERE userId = ?", userId)) return;
+    await sql.withTransactionAsync(async () => {
+      await sql.execAsync(WIPE);
+      await sql.runAsync("INSERT INTO owner VALUES (?, 0)", userId);
+    });
+  }
+
+  /** Enough to show the next game, whatever the size of the history. */
+  async loadCurrent(): Promise<SavedReplica & { clockOffset: number }> {
+    const rows = await this.list<TableRow>(CURRENT_ROWS);
+    const cursors = await this.list<Cursor>(asList("SELECT json FROM cursors"));
+    const queued = await this.sql.getAllAsync<{ json: string }>(
+      "SELECT json FROM outbox ORDER BY position",
+    );
+    const outbox = queued.map(({ json }) => JSON.parse(json) as QueuedOp);
+    const owner = await this.sql.getFirstAsync<{ clockOffset: number }>(
+      "SELECT clockOffset FROM owner",
+    );
+    this.saved = new Map(outbox.map((op) => [op.id, op]));
+    return { rows, cursors, outbox, clockOffset: owner?.clockOffset ?? 0 };
+  }
+
+  /** The rest, in chunks. `next` is null after the last. */
+  async loadHistory(after: number): Promise<{ rows: TableRow[]; next: number | null }> {
+    const chunk = await this.sql.getFirstAsync<{ list: string | null; last: number | null }>(
+      `SELECT group_concat(json) AS list, max(at) AS last FROM (
+         SELECT rowid AS at, json FROM rows WHERE rowid > ? AND loads <> 'current' ORDER BY rowid LIMIT ?)`,
+      after,
+      HISTORY_CHUNK,
+    );
+    return { rows: JSON.parse(`[${chunk?.list ?? ""}]`) as TableRow[], next: chunk?.last ?? null };
+  }
+
+  /** Makes the disk match the outbox, together with the server's answer if there is one. */
+  async save(
+    outbox: readonly QueuedOp[],
+    answer?: { response: SyncResponse; clockOffset: number },
+  ) {
+    const next = new Map(outbox.map((op) => [op.id, op]));
+    const changed = outbox.filter((op) => this.saved.get(op.id) !== op);
+    const gone = [...this.saved.keys()].filter((id) => !next.has(id));
+    if (changed.length + gone.length === 0 && !answer) return;
+    await this.sql.withTransactionAsync(async () => {
+      await this.each(gone, "DELETE FROM outbox WHERE id IN (SELECT value FROM json_each(?))");
+      await this.each(
+        changed.map((op) => [op.id, JSON.stringify(op)]),
+        `INSERT INTO outbox (id, json) SELECT value ->> 0, value ->> 1 FROM json_each(?) ORDER BY key
+         ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
+      );
+      if (!answer) return;
+      await this.savePages(answer.response);
+      await this.sql.runAsync("UPDATE owner SET clockOffset = ?", answer.clockOffset);
+    });
+    this.saved = next;
+  }
+
+  private async savePages({ pages, dropped }: SyncResponse): Promise<void> {
+    const cleared = [
+      ...dropped,
+      ...pages.flatMap(({ reload, cursor }) => (reload ? cursor.scope : [])),
+    ];
+    await this.each(cleared, "DELETE FROM rows WHERE scope IN (SELECT value FROM json_each(?))");
+    await this.each(dropped, "DELETE FROM cursors WHERE scope IN (SELECT value FROM json_each(?))");
+    await this.each(
+      pages.flatMap(({ gone }) => gone.map(({ table, id }) => [table, id])),
+      "DELETE FROM rows WHERE (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))",
+    );
+    await this.each(
+      pages.flatMap(({ rows }) => rows.map((entry) => this.stored(entry))),
+      `INSERT OR REPLACE INTO rows
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?)`,
+    );
+    await this.each(
+      pages.map(({ cursor }) => cursor),
+      "INSERT OR REPLACE INTO cursors SELECT value ->> 'scope', value FROM json_each(?)",
+    );
+  }
+
+  private stored(entry: TableRow): unknown[] {
+    const current = currency(entry);
+    const loads = typeof current === "object" ? current.sessionId : current ? "current" : "history";
+    return [entry.table, entry.row.id, scopeFor(this.userId, entry), loads, entry];
+  }
+
+  wipe(): Promise<void> {
+    return this.sql.withTransactionAsync(() => this.sql.execAsync(WIPE));
+  }
+
+  close(): Promise<void> {
+    return this.database.close();
+  }
+
+  /** One statement for all the items. */
+  private async each(items: unknown[], statement: string): Promise<void> {
+    if (items.length > 0) await this.sql.runAsync(statement, JSON.stringify(items));
+  }
+
+  private async list<T>(query: string): Promise<T[]> {
+    const found = await this.sql.getFirstAsync<{ list: string }>(query);
+    return JSON.parse(found?.list ?? "[]") as T[];
+  }
+}

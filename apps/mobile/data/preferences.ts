@@ -1,0 +1,31 @@
+import type { InviteLink } from "@pelada/core";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { setLanguage } from "@/locales";
+import type { Language } from "@/locales";
+import { forget, recall, remember } from "@/services/secrets";
+
+export interface Preferences {
+  /** Null follows the device. */
+  language: Language | null;
+  introSeen: boolean;
+  mode: "player" | "keeper";
+  /** A link that was opened and is not dealt with yet. It survives sign-in and a restart. */
+  invite: InviteLink | null;
+}
+
+/** Choices of this device, which are needed before anyone has signed in. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ language: null, introSeen: false, mode: "player", invite: null }), {
+    name: "preferences",
+    skipHydration: true,
+    storage: createJSONStorage(() => ({ getItem: recall, setItem: remember, removeItem: forget })),
+  }),
+);
+
+usePreferences.subscribe(({ language }, before) => {
+  if (language !== before.language) setLanguage(language);
+});
+
+export const prefer = (choices: Partial<Preferences>): void =>
+  void usePreferences.setState(choices);

@@ -1,0 +1,42 @@
+import type { QueuedOp } from "@pelada/core";
+import { create } from "zustand";
+import type { Device } from "./device";
+
+export interface Account {
+  userId: string;
+  contact: string;
+  /** Null in a browser, whose token is a cookie. */
+  token: string | null;
+  /** The server no longer takes the token. Unsent ops wait until this person signs in again. */
+  expired: boolean;
+}
+
+export interface Status {
+  phase: "starting" | "signedOut" | "ready" | "otherTab" | "insecure" | "storeFailed";
+  account: Account | null;
+  device: Device | null;
+  online: boolean;
+  /** Whether the server has ever answered, so that no rows means that there are none. */
+  hasPulled: boolean;
+  loadingHistory: boolean;
+  outbox: readonly QueuedOp[];
+}
+
+export const NOBODY = {
+  account: null,
+  device: null,
+  online: true,
+  hasPulled: false,
+  loadingHistory: true,
+  outbox: [],
+} satisfies Partial<Status>;
+
+/** Select what you need: `useStatus((status) => status.online)`. */
+export const useStatus = create<Status>(() => ({ phase: "starting", ...NOBODY }));
+
+/** For code that only runs while someone is signed in. */
+export function currentDevice(): Device {
+  const { device } = useStatus.getState();
+  if (!device) throw new Error("Nobody is signed in");
+  return device;
+}

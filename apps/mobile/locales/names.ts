@@ -1,0 +1,7 @@
+import { displayName } from "@pelada/core";
+import { t } from "i18next";
+
+/** What the group calls someone, also after they deleted their account. */
+export function nameOf(person: Parameters<typeof displayName>[0] | null | undefined): string {
+  return (person && displayName(person)) ?? t("common.formerPlayer");
+}

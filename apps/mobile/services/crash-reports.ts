@@ -1,0 +1,3 @@
+export function reportCrash(error: unknown): void {
+  console.error(error);
+}

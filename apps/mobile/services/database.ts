@@ -1,0 +1,25 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import type { SQLiteDatabase } from "expo-sqlite";
+
+export interface OpenDatabase {
+  sql: SQLiteDatabase;
+  close(): Promise<void>;
+}
+
+/** Browser tabs share one database by turns. */
+export interface Turns {
+  /** The tab was hidden, or a newer one wants the database. It must close it. */
+  leave(why: "hidden" | "taken"): void;
+  comeBack(): void;
+}
+
+export const canStore: boolean = true;
+
+export async function openDatabase(): Promise<OpenDatabase> {
+  const sql = await openDatabaseAsync("pelada.db");
+  await sql.execAsync("PRAGMA journal_mode = WAL");
+  return { sql, close: () => sql.closeAsync() };
+}
+
+/** A phone runs one copy of the app, whose turn never ends. */
+export const watchTurns: (turns: Turns) => void = () => undefined;
