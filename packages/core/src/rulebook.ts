@@ -4,13 +4,14 @@ import { chat } from "./chat/topic";
 import type { Tables } from "./engine/table";
 import type { Topic } from "./engine/topic";
 import { keepers } from "./keepers/topic";
+import { lists } from "./lists/topic";
 import { match } from "./match/topic";
 import { money } from "./money/topic";
 import { notices } from "./notices/topic";
 import { people } from "./people/topic";
 import { schedule } from "./schedule/topic";
 
-const topics: Topic[] = [people, schedule, attendance, money, keepers, match, chat, notices];
+const topics: Topic[] = [people, schedule, attendance, lists, money, keepers, match, chat, notices];
 
 export const tables: Tables = {
   ...people.tables,
@@ -27,6 +28,7 @@ export const commands = {
   ...people.commands,
   ...schedule.commands,
   ...attendance.commands,
+  ...lists.commands,
   ...money.commands,
   ...keepers.commands,
   ...match.commands,

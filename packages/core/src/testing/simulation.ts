@@ -2,6 +2,7 @@ import { attendancePlay } from "../attendance/play";
 import { chatPlay } from "../chat/play";
 import { DAY, HOUR, MINUTE } from "../engine/time";
 import { keepersPlay } from "../keepers/play";
+import { listsPlay } from "../lists/play";
 import { matchPlay } from "../match/play";
 import { moneyPlay } from "../money/play";
 import { noticesPlay } from "../notices/play";
@@ -18,6 +19,7 @@ export const PLAYS = {
   people: peoplePlay,
   schedule: schedulePlay,
   attendance: attendancePlay,
+  lists: listsPlay,
   money: moneyPlay,
   keepers: keepersPlay,
   match: matchPlay,

@@ -1,0 +1,3 @@
+import type { Topic } from "../engine/topic";
+
+export const lists = { tables: {}, commands: {}, reactions: [], timers: [] } satisfies Topic;
