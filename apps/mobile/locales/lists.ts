@@ -1,11 +1,19 @@
 export const pt = {
-  refusals: {},
-  commands: {},
+  refusals: { already_linked: "Este nome já foi vinculado a outra conta." },
+  commands: {
+    addNameOnlyMembers: "Adicionar pelo nome",
+    renamePerson: "Mudar o nome",
+    linkPerson: "Vincular a uma conta",
+  },
   noticeKinds: {},
 };
 
 export const en: typeof pt = {
-  refusals: {},
-  commands: {},
+  refusals: { already_linked: "This name was already linked to another account." },
+  commands: {
+    addNameOnlyMembers: "Add by name",
+    renamePerson: "Rename",
+    linkPerson: "Link to an account",
+  },
   noticeKinds: {},
 };

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { line, newRowId, rowId } from "../engine/fields";
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { groupCommand, personIn } from "../people/access";
+import { needRoomOnRoster } from "../people/invite";
+import { newMembership } from "../people/rows";
+import type { Membership } from "../people/rows";
+import { hasNoAccount } from "./link";
+
+export const MAX_LIST_PEOPLE = 200;
+export const MAX_NAME_LENGTH = 60;
+
+export const personName = line(MAX_NAME_LENGTH);
+
+const newcomer = z.object({ id: newRowId, name: personName, keeper: z.boolean() });
+
+export function addNameOnly(
+  ctx: Context,
+  groupId: string,
+  { id, name, keeper }: z.output<typeof newcomer>,
+): Membership {
+  needRoomOnRoster(ctx, groupId);
+  const position = keeper ? "GK" : null;
+  return ctx.insert(
+    "memberships",
+    newMembership({ id, groupId, kind: "nameOnly", name, position, joinedAt: ctx.now }),
+  );
+}
+
+export const addNameOnlyMembers = groupCommand(
+  { people: z.array(newcomer).min(1).max(MAX_LIST_PEOPLE) },
+  {
+    rank: "admin",
+    reads: ({ groupId, people }) => [
+      query("memberships", { groupId, active: true }),
+      ...people.map(({ id }) => byId("memberships", id)),
+    ],
+    run(ctx, { groupId, people }) {
+      for (const person of people) addNameOnly(ctx, groupId, person);
+    },
+  },
+);
+
+export const renamePerson = groupCommand(
+  { membershipId: rowId, name: personName },
+  {
+    rank: "admin",
+    reads: ({ membershipId }) => [byId("memberships", membershipId)],
+    run(ctx, { groupId, membershipId, name }) {
+      const person = personIn(ctx, groupId, membershipId);
+      if (!hasNoAccount(person)) refuse("not_allowed");
+      ctx.update("memberships", person.id, { name });
+    },
+  },
+);
