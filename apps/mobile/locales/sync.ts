@@ -1,4 +1,18 @@
 export const pt = {
+  offline: "Sem conexão",
+  unsent: "{{count}} para enviar",
+  failed_one: "{{count}} não aceito",
+  failed_other: "{{count}} não aceitos",
+  title: "Envios",
+  offlineText:
+    "Pode continuar usando. Tudo fica guardado no aparelho e segue quando o sinal voltar.",
+  allSent: "Tudo enviado.",
+  failedTitle: "Não aceitos",
+  waitingTitle: "Aguardando envio",
+  more: "e mais {{count}}",
+  retryAll: "Tentar todos de novo",
+  discard: "Descartar",
+  sendNow: "Enviar agora",
   saveFailed: "Não deu para salvar no aparelho. Libere espaço e mantenha o app aberto até enviar.",
   refusals: {
     invalid: "Algum dado não foi aceito. Confira e tente de novo.",
@@ -12,6 +26,19 @@ export const pt = {
 };
 
 export const en: typeof pt = {
+  offline: "Offline",
+  unsent: "{{count}} unsent",
+  failed_one: "{{count}} failed",
+  failed_other: "{{count}} failed",
+  title: "Outbox",
+  offlineText: "Carry on. Everything is kept on this device and goes out when the signal is back.",
+  allSent: "Everything is sent.",
+  failedTitle: "Failed",
+  waitingTitle: "Waiting to send",
+  more: "and {{count}} more",
+  retryAll: "Retry all",
+  discard: "Discard",
+  sendNow: "Send now",
   saveFailed:
     "Could not save on this device. Free some space and keep the app open until it is sent.",
   refusals: {

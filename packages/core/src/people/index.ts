@@ -3,6 +3,7 @@ export { capacityOf, GROUP_DEFAULTS, groupFields } from "./group";
 export type { GroupFields } from "./group";
 export type { InvitePreview } from "./invite";
 export { canRemove } from "./members";
+export * from "./overview";
 export { canOwnAnotherGroup, isPro } from "./plan";
 export { profileFields, roundCoordinate } from "./profile";
 export { GAME_TYPES, groupIdOf, membershipIdOf, POSITIONS } from "./rows";

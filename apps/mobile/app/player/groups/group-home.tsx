@@ -1,4 +1,92 @@
-// PLACEHOLDER: its owner replaces this file.
-export const GroupHomeScreen: (props: {
-  route: { params: { groupId: string; tab?: "game" | "stats" | "finance" | "chat" | "members" } };
-}) => React.ReactNode = () => null;
+import { groupView, nextGameIdView } from "@pelada/core";
+import type { Group } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { Header } from "@/component/header";
+import { Pane, Screen } from "@/component/screen";
+import { Tabs } from "@/component/tabs";
+import { useView } from "@/data/views";
+import { GroupChatPane } from "../chat/group-chat-pane";
+import { useUnreadMessages } from "../chat/use-unread";
+import { FinancePane } from "../finance/finance-pane";
+import { GamePane } from "../game/game-pane";
+import { NoGame } from "../schedule/no-game";
+import { StatsPane } from "../stats/stats-pane";
+import { shareInvite, weeklySlot } from "./invite-message";
+import { NoGroup } from "./no-group";
+import { SyncBadge } from "./sync-badge";
+
+const TABS = ["game", "stats", "finance", "chat", "members"] as const;
+
+type Props = StaticScreenProps<{ groupId: string; tab?: (typeof TABS)[number] }>;
+
+export function GroupHomeScreen({ route: { params } }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { groupId } = params;
+  const place = useView(groupView, groupId);
+  const unread = useUnreadMessages(groupId);
+  if (!place?.me.active) return <NoGroup />;
+
+  const { group } = place;
+  const tab = TABS.find((name) => name === params.tab) ?? "game";
+  return (
+    <Screen
+      panes
+      header={<Header title={group.name} subtitle={weeklySlot(group)} right={<SyncBadge />} />}
+    >
+      <Tabs
+        value={tab}
+        onChange={(chosen) => navigation.setParams({ tab: chosen })}
+        tabs={TABS.map((value) => ({
+          value,
+          label: t(`groups.tabs.${value}`),
+          badge: value === "chat" ? unread : 0,
+        }))}
+      />
+      {tab === "game" && <GameTab group={group} />}
+      {tab === "stats" && <StatsPane groupId={groupId} />}
+      {tab === "finance" && <FinancePane groupId={groupId} />}
+      {tab === "chat" && <GroupChatPane groupId={groupId} />}
+    </Screen>
+  );
+}
+
+function GameTab({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const groupId = group.id;
+  const sessionId = useView(nextGameIdView, groupId);
+  return (
+    <>
+      <View className="flex-row justify-evenly border-b border-line px-2">
+        {!group.archived && (
+          <Button
+            small
+            variant="text"
+            icon="share-social"
+            title={t("groups.invite")}
+            onPress={() => shareInvite(group)}
+          />
+        )}
+        <Button
+          small
+          variant="text"
+          icon="calendar"
+          title={t("groups.schedule")}
+          onPress={() => navigation.navigate("Schedule", { groupId })}
+        />
+      </View>
+      {sessionId ? (
+        <GamePane key={sessionId} groupId={groupId} sessionId={sessionId} />
+      ) : (
+        <Pane>
+          <NoGame groupId={groupId} />
+        </Pane>
+      )}
+    </>
+  );
+}

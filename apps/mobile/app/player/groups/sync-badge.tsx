@@ -1,2 +1,66 @@
-// PLACEHOLDER: its owner replaces this file.
-export const SyncBadge: (props: { dark?: boolean }) => React.ReactNode = () => null;
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Icon } from "@/component/icon";
+import { Text } from "@/component/text";
+import { isUnsent } from "@/data/ops";
+import { useStatus } from "@/data/status";
+import { OutboxSheet } from "./outbox-sheet";
+
+/** With a signal an op is gone well before this, and the badge should not blink at every tap. */
+const PATIENCE_MS = 1_500;
+
+function useLasting(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition]);
+  return lasted;
+}
+
+/** Shows only when there is something to say: no signal, unsent ops, or refused ones. */
+export function SyncBadge({ dark }: { dark?: boolean }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const online = useStatus((status) => status.online);
+  const unsent = useStatus(({ outbox }) => outbox.filter(isUnsent).length);
+  const failed = useStatus(({ outbox }) => outbox.filter((op) => op.state === "refused").length);
+  const slow = useLasting(unsent > 0);
+
+  const words = [
+    !online && t("sync.offline"),
+    unsent > 0 && (slow || !online) && t("sync.unsent", { count: unsent }),
+    failed > 0 && t("sync.failed", { count: failed }),
+  ].filter(Boolean);
+  const icon = failed ? "alert-circle" : online ? "cloud-upload" : "cloud-offline";
+  const color = failed ? "danger" : "warn";
+  const ground = dark ? "bg-card" : failed ? "bg-danger-soft" : "bg-warn-soft";
+
+  return (
+    <>
+      {words.length > 0 && (
+        <Pressable
+          role="button"
+          aria-label={words.join(", ")}
+          onPress={() => setOpen(true)}
+          className="h-11 min-w-11 items-center justify-center active:opacity-60"
+        >
+          <View className={`h-8 flex-row items-center gap-1 rounded-full px-2.5 ${ground}`}>
+            <Icon name={icon} size={18} color={color} />
+            {failed + unsent > 0 && (
+              <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+                {failed || unsent}
+              </Text>
+            )}
+          </View>
+        </Pressable>
+      )}
+      {open && <OutboxSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

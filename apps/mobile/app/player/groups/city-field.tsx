@@ -1,0 +1,121 @@
+import { cleanText, STATES } from "@pelada/core";
+import type { StateCode } from "@pelada/core";
+import type * as TownList from "@pelada/core/towns";
+import { useEffect, useState } from "react";
+import type { Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { TextInput } from "react-native";
+import { Chip, ChipRow, ChoiceChips } from "@/component/chip";
+import { Field } from "@/component/field";
+import { Text } from "@/component/text";
+
+export interface City {
+  city: string;
+  /** Null until the text names one town, or a state is chosen. */
+  state: StateCode | null;
+}
+
+interface Props {
+  value: City;
+  onChange: (value: City) => void;
+  error?: string;
+  hint?: string;
+  dark?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+const SUGGESTIONS = 4;
+const STATE_OPTIONS = STATES.map(({ code }) => code)
+  .sort()
+  .map((code) => ({ value: code, label: code }));
+
+/** Null while the list loads, or if it cannot: the state is then chosen by hand. */
+function useTowns() {
+  const [towns, setTowns] = useState<typeof TownList | null>(null);
+  useEffect(() => {
+    import("@pelada/core/towns").then(setTowns, () => setTowns(null));
+  }, []);
+  return towns;
+}
+
+/** Typed text, completed from the list of Brazil's towns. Its value holds the town's own spelling. */
+export function CityField({ value, onChange, dark, ...field }: Props) {
+  const { t } = useTranslation();
+  const towns = useTowns();
+  // "sao paulo" stays as typed while the value says "São Paulo". Null once a town is settled on.
+  const [typed, setTyped] = useState<string | null>(null);
+  const text = typed ?? value.city;
+
+  const matches = towns?.findTowns(text) ?? [];
+  const [only] = matches.length === 1 ? matches : [];
+  const open = cleanText(text) !== "" && (typed !== null || !value.state);
+  const completions = open && !only ? (towns?.searchTowns(text, SUGGESTIONS) ?? []) : [];
+  const suggestions = open && matches.length > 1 ? matches : completions;
+
+  // Also settles text that was typed before the list had loaded.
+  const unsettled = open && !value.state ? only : undefined;
+  useEffect(() => {
+    if (unsettled) onChange(unsettled);
+  }, [unsettled, onChange]);
+
+  return (
+    <View className="gap-2">
+      <Field
+        {...field}
+        dark={dark}
+        label={t("groups.city.label")}
+        placeholder={t("groups.city.placeholder")}
+        icon="business-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={60}
+        value={text}
+        onChangeText={(city) => {
+          setTyped(city);
+          onChange({ city, state: null });
+        }}
+        right={
+          value.state && (
+            <Text variant="label" color={dark ? "sky" : "going"}>
+              {value.state}
+            </Text>
+          )
+        }
+      />
+      {open && matches.length > 1 && (
+        <Text variant="caption" color={dark ? "mist" : "muted"}>
+          {t("groups.city.whichState")}
+        </Text>
+      )}
+      {suggestions.length > 0 && (
+        <ChipRow wrap>
+          {suggestions.map((town) => (
+            <Chip
+              key={town.city + town.state}
+              dark={dark}
+              tone="done"
+              label={`${town.city}, ${town.state}`}
+              onPress={() => {
+                setTyped(null);
+                onChange(town);
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {open &&
+        matches.length === 0 &&
+        (suggestions.length === 0 || !!field.error || !!value.state) && (
+          <ChoiceChips
+            dark={dark}
+            label={t("groups.city.state")}
+            hint={towns ? t("groups.city.unknown") : undefined}
+            options={STATE_OPTIONS}
+            value={value.state}
+            onChange={(state) => onChange({ city: text, state })}
+          />
+        )}
+    </View>
+  );
+}

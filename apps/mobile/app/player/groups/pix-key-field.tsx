@@ -1,0 +1,58 @@
+import { formatPixKey, parsePixKey, pixKeyReadings } from "@pelada/core";
+import { useController } from "react-hook-form";
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { z } from "zod";
+import { Chip, ChipRow } from "@/component/chip";
+import { FormField } from "@/component/field";
+
+/** A form's rule for the field: the canonical key, or null when left empty. */
+export const typedPixKey = z.string().transform((text, ctx) => {
+  if (!text.trim()) return null;
+  const key = parsePixKey(text);
+  if (key && key !== "ambiguous") return key.canonical;
+  ctx.addIssue(key ? "groups.pix.ambiguous" : "groups.pix.invalid");
+  return z.NEVER;
+});
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** Eleven bare digits can be a CPF and a mobile. Choosing one rewrites them so that they cannot. */
+export function PixKeyField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  const { field } = useController(props);
+  const readings = pixKeyReadings(field.value);
+  const [key, other] = readings;
+  const describe = ({ type, canonical }: NonNullable<typeof key>) =>
+    `${t(`groups.pix.types.${type}`)} ${formatPixKey(canonical)}`;
+
+  return (
+    <View className="gap-2">
+      <FormField
+        {...props}
+        label={t("groups.pix.label")}
+        hint={other ? t("groups.pix.ambiguous") : key ? describe(key) : t("groups.pix.hint")}
+        icon="key-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={120}
+      />
+      {other && (
+        <ChipRow wrap>
+          {readings.map((reading) => (
+            <Chip
+              key={reading.type}
+              tone="done"
+              label={describe(reading)}
+              onPress={() => field.onChange(formatPixKey(reading.canonical))}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
