@@ -13,6 +13,19 @@ CREATE TABLE "attendances" (
 	CONSTRAINT "attendances_status" CHECK ("attendances"."status" in ('none', 'confirmed', 'waitlist', 'declined'))
 );
 --> statement-breakpoint
+CREATE TABLE "noticeClaims" (
+	"noticeId" uuid PRIMARY KEY NOT NULL,
+	"retryAt" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "noticeSettings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"muted" jsonb NOT NULL,
+	"urgentByContact" boolean NOT NULL,
+	"calendarKey" uuid,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"userId" uuid NOT NULL,
@@ -21,7 +34,8 @@ CREATE TABLE "notices" (
 	"urgent" boolean NOT NULL,
 	"createdAt" bigint NOT NULL,
 	"seenAt" bigint,
-	"version" bigint NOT NULL
+	"version" bigint NOT NULL,
+	"dueAt" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "groups" (
@@ -194,6 +208,8 @@ CREATE TABLE "socket_io_attachments" (
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_membershipId_memberships_id_fk" FOREIGN KEY ("membershipId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "noticeClaims" ADD CONSTRAINT "noticeClaims_noticeId_notices_id_fk" FOREIGN KEY ("noticeId") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "noticeSettings" ADD CONSTRAINT "noticeSettings_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_ownerId_users_id_fk" FOREIGN KEY ("ownerId") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -206,6 +222,8 @@ CREATE INDEX "attendances_groupId_version_index" ON "attendances" USING btree ("
 CREATE UNIQUE INDEX "attendances_sessionId_membershipId_index" ON "attendances" USING btree ("sessionId","membershipId");--> statement-breakpoint
 CREATE INDEX "attendances_membershipId_index" ON "attendances" USING btree ("membershipId");--> statement-breakpoint
 CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint
+CREATE INDEX "notices_dueAt_index" ON "notices" USING btree ("dueAt") WHERE "notices"."dueAt" is not null;--> statement-breakpoint
+CREATE INDEX "notices_createdAt_index" ON "notices" USING btree ("createdAt") WHERE "notices"."urgent" and "notices"."seenAt" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "groups_inviteCode_index" ON "groups" USING btree ("inviteCode");--> statement-breakpoint
 CREATE INDEX "groups_ownerId_index" ON "groups" USING btree ("ownerId");--> statement-breakpoint
 CREATE INDEX "memberships_groupId_version_index" ON "memberships" USING btree ("groupId","version");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import type { Reader } from "../engine/query";
 import { toSelf } from "../engine/table";
 import type { Table } from "../engine/table";
 
@@ -10,6 +11,16 @@ export interface NoticeDetails {}
 
 export type NoticeKind = keyof NoticeDetails;
 
+/** The details that the inbox knows by name. Any other is a number or a date for the text. */
+export interface Subject {
+  groupId?: string;
+  sessionId?: string;
+  membershipId?: string;
+  inviteId?: string;
+  cents?: number;
+  tab?: string;
+}
+
 export interface Notice<Kind extends NoticeKind = NoticeKind> {
   id: string;
   userId: string;
@@ -21,10 +32,37 @@ export interface Notice<Kind extends NoticeKind = NoticeKind> {
   seenAt: number | null;
 }
 
+/** One person's choices. Its id is the user's, and most people never have one. */
+export interface NoticeSettings {
+  id: string;
+  /** The kinds of reminder that they do not want. */
+  muted: string[];
+  urgentByContact: boolean;
+  /** The secret in their calendar feed's address; null while they have no feed. */
+  calendarKey: string | null;
+}
+
 declare module "../engine/table" {
   interface Rows {
     notices: Notice;
+    noticeSettings: NoticeSettings;
   }
 }
 
-export const notices: Table<Notice> = { scopes: ["userId"], current: {}, show: toSelf };
+export const notices: Table<Notice> = {
+  scopes: ["userId"],
+  lookups: [["userId"]],
+  current: {},
+  show: toSelf,
+};
+
+export const noticeSettings: Table<NoticeSettings> = { scopes: ["id"], current: {}, show: toSelf };
+
+export const subjectOf = (notice: Pick<Notice, "details">): Subject => notice.details;
+
+export const isReminder = (kind: string) => kind.startsWith("reminder_");
+
+export function settingsOf(db: Reader, userId: string): NoticeSettings {
+  const untouched = { id: userId, muted: [], urgentByContact: true, calendarKey: null };
+  return db.get("noticeSettings", userId) ?? untouched;
+}

@@ -1,9 +1,11 @@
 import type { Topic } from "../engine/topic";
-import { notices as noticesTable } from "./rows";
+import { eraseNotices, expireNotices, seeNotices } from "./inbox";
+import { notices as noticesTable, noticeSettings } from "./rows";
+import { muteReminder, setCalendarKey, setUrgentByContact } from "./settings";
 
 export const notices = {
-  tables: { notices: noticesTable },
-  commands: {},
-  reactions: [],
-  timers: [],
+  tables: { notices: noticesTable, noticeSettings },
+  commands: { seeNotices, muteReminder, setUrgentByContact, setCalendarKey },
+  reactions: [eraseNotices],
+  timers: [expireNotices],
 } satisfies Topic;

@@ -1,6 +1,7 @@
 import type { Notice } from "@pelada/core";
-import { boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { byVersion, instant, partOf, version } from "../columns";
+import { sql } from "drizzle-orm";
+import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { byDueAt, byVersion, dueAt, instant, partOf, version } from "../columns";
 import { users } from "./people";
 
 export const notices = pgTable(
@@ -14,6 +15,28 @@ export const notices = pgTable(
     createdAt: instant().notNull(),
     seenAt: instant(),
     version: version().notNull(),
+    dueAt: dueAt(),
   },
-  (table) => [byVersion(table.userId, table.version)],
+  (table) => [
+    byVersion(table.userId, table.version),
+    byDueAt(table.dueAt),
+    index()
+      .on(table.createdAt)
+      .where(sql`${table.urgent} and ${table.seenAt} is null`),
+  ],
 );
+
+export const noticeSettings = pgTable("noticeSettings", {
+  id: partOf(() => users.id).primaryKey(),
+  muted: jsonb().$type<string[]>().notNull(),
+  urgentByContact: boolean().notNull(),
+  calendarKey: uuid(),
+  version: version().notNull(),
+});
+
+/** An urgent notice that some process has taken on. No device sees this table. */
+export const noticeClaims = pgTable("noticeClaims", {
+  noticeId: partOf(() => notices.id).primaryKey(),
+  /** Set only after the sender failed. */
+  retryAt: instant(),
+});

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { command } from "../engine/command";
+import type { Context } from "../engine/context";
+import { newRowId } from "../engine/fields";
+import { byId } from "../engine/query";
+import { profileOf } from "../people/profile";
+import { isReminder, settingsOf } from "./rows";
+import type { NoticeSettings } from "./rows";
+
+const MAX_MUTED = 20;
+
+const reads = (_: unknown, userId: string) => [
+  byId("users", userId),
+  byId("noticeSettings", userId),
+];
+
+function save(ctx: Context<string>, patch: Partial<NoticeSettings>): void {
+  const { id } = profileOf(ctx);
+  if (ctx.get("noticeSettings", id)) ctx.update("noticeSettings", id, patch);
+  else ctx.insert("noticeSettings", { ...settingsOf(ctx, id), ...patch });
+}
+
+export const muteReminder = command({
+  input: z.object({
+    kind: z.string().max(40).regex(/^\w+$/).refine(isReminder),
+    muted: z.boolean(),
+  }),
+  reads,
+  run(ctx, { kind, muted }) {
+    const others = settingsOf(ctx, ctx.userId).muted.filter((other) => other !== kind);
+    save(ctx, { muted: muted ? [...others, kind].slice(-MAX_MUTED) : others });
+  },
+});
+
+export const setUrgentByContact = command({
+  input: z.object({ on: z.boolean() }),
+  reads,
+  run: (ctx, { on }) => save(ctx, { urgentByContact: on }),
+});
+
+/** A new key revokes the old address, and null revokes it for good. Neither holds until sent. */
+export const setCalendarKey = command({
+  input: z.object({ key: newRowId.nullable() }),
+  serverOnly: true,
+  reads,
+  run: (ctx, { key }) => save(ctx, { calendarKey: key }),
+});
