@@ -1,3 +1,14 @@
+CREATE TABLE "absences" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"firstDate" date NOT NULL,
+	"lastDate" date NOT NULL,
+	"endsAt" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"dueAt" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "attendances" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
@@ -6,11 +17,41 @@ CREATE TABLE "attendances" (
 	"status" text NOT NULL,
 	"place" integer,
 	"confirmedAt" bigint,
+	"away" boolean NOT NULL,
+	"promotionUnseen" boolean NOT NULL,
+	"seenRevision" integer NOT NULL,
+	"droppedLate" boolean NOT NULL,
 	"checkedIn" boolean NOT NULL,
+	"arrivedAt" bigint,
 	"checkInAt" bigint,
 	"checkInBy" uuid,
 	"version" bigint NOT NULL,
-	CONSTRAINT "attendances_status" CHECK ("attendances"."status" in ('none', 'confirmed', 'waitlist', 'declined'))
+	CONSTRAINT "attendances_status" CHECK ("attendances"."status" in ('none', 'confirmed', 'waitlist', 'declined', 'hired'))
+);
+--> statement-breakpoint
+CREATE TABLE "log_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"act" text NOT NULL,
+	"byId" uuid,
+	"at" bigint NOT NULL,
+	"turn" integer NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "log_lines_act" CHECK ("log_lines"."act" in ('confirmed', 'waitlisted', 'declined', 'away', 'cleared', 'left', 'promoted', 'demoted', 'checkedIn', 'checkedOut'))
+);
+--> statement-breakpoint
+CREATE TABLE "roll_calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"remindersDone" integer NOT NULL,
+	"remindAt" bigint,
+	"releaseAt" bigint,
+	"nudgedAt" bigint,
+	"version" bigint NOT NULL,
+	"dueAt" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "noticeClaims" (
@@ -205,9 +246,14 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_membershipId_memberships_id_fk" FOREIGN KEY ("membershipId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_id_sessions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeClaims" ADD CONSTRAINT "noticeClaims_noticeId_notices_id_fk" FOREIGN KEY ("noticeId") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeSettings" ADD CONSTRAINT "noticeSettings_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -218,9 +264,16 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_keeperId_users_id_fk" FORE
 ALTER TABLE "series" ADD CONSTRAINT "series_id_groups_id_fk" FOREIGN KEY ("id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_accountId_accounts_id_fk" FOREIGN KEY ("accountId") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "absences_groupId_version_index" ON "absences" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "absences_dueAt_index" ON "absences" USING btree ("dueAt") WHERE "absences"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "attendances_groupId_version_index" ON "attendances" USING btree ("groupId","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_sessionId_membershipId_index" ON "attendances" USING btree ("sessionId","membershipId");--> statement-breakpoint
 CREATE INDEX "attendances_membershipId_index" ON "attendances" USING btree ("membershipId");--> statement-breakpoint
+CREATE INDEX "log_lines_groupId_version_index" ON "log_lines" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "log_lines_sessionId_index" ON "log_lines" USING btree ("sessionId");--> statement-breakpoint
+CREATE INDEX "roll_calls_groupId_version_index" ON "roll_calls" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "roll_calls_dueAt_index" ON "roll_calls" USING btree ("dueAt") WHERE "roll_calls"."dueAt" is not null;--> statement-breakpoint
+CREATE INDEX "roll_calls_sessionId_index" ON "roll_calls" USING btree ("sessionId");--> statement-breakpoint
 CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint
 CREATE INDEX "notices_dueAt_index" ON "notices" USING btree ("dueAt") WHERE "notices"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "notices_createdAt_index" ON "notices" USING btree ("createdAt") WHERE "notices"."urgent" and "notices"."seenAt" is null;--> statement-breakpoint

@@ -1,40 +1,114 @@
 import { z } from "zod";
+import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
-import { byId, query } from "../engine/query";
+import { byId } from "../engine/query";
+import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { onRoster } from "../people/members";
+import { HOUR } from "../engine/time";
+import { notify } from "../notices/notify";
+import { adminsOf, personIn } from "../people/access";
+import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { gameCommand } from "../schedule/game";
-import { joinList, leaveList } from "./places";
-import { attendanceIdOf, attendanceOf } from "./rows";
+import type { InGame } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import { aboutGame, joinList, leaveList, listReads } from "./places";
+import type { AboutGame } from "./places";
+import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
+import type { Attendance } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
     list_not_open: true;
     list_closed: true;
+    guests_not_allowed: true;
+    one_guest_each: true;
   }
 }
 
+declare module "../notices/rows" {
+  interface NoticeDetails {
+    late_drop_out: AboutGame & { membershipId: string };
+  }
+}
+
+const LATE_WITHIN = 3 * HOUR;
+
+/** Whether giving up a confirmed place now is a late drop-out. */
+export function isLateToDrop(game: Session, now: number): boolean {
+  return game.cancelledAt === null && now > game.startsAt - LATE_WITHIN && now < game.startsAt;
+}
+
+export function decline(
+  ctx: Context,
+  game: Session,
+  attendance: Attendance,
+  how: "declined" | "away",
+): void {
+  const replaced = leaveList(ctx, game, attendance, how);
+  if (attendance.status !== "confirmed" || !isLateToDrop(game, ctx.now)) return;
+  ctx.update("attendances", attendance.id, { droppedLate: true });
+  if (replaced) return;
+  const details = { ...aboutGame(game), membershipId: attendance.membershipId };
+  notify(ctx, adminsOf(ctx, game.groupId), "late_drop_out", details);
+}
+
+/** Sets anyone's answer. The caller has judged who may, and when. */
+export function setAnswer(
+  ctx: Context,
+  game: Session,
+  person: Membership,
+  given: "going" | "declined" | "none",
+): void {
+  if (person.kind === "keeper") refuse("not_allowed");
+  const attendance = attendanceOf(ctx, game, person.id);
+  if (given === "going") joinList(ctx, game, attendance);
+  else if (given === "declined") decline(ctx, game, attendance, "declined");
+  else leaveList(ctx, game, attendance, "cleared");
+}
+
+/** The guests that this member has on the game's list. */
+export function guestsOf(db: Reader, sessionId: string, hostId: string): Membership[] {
+  const listed = db.where("attendances", { sessionId }).filter(isOnList);
+  const ids = new Set(listed.map(({ membershipId }) => membershipId));
+  return db.where("memberships", { hostId }).filter(({ id }) => ids.has(id));
+}
+
+/** Admins may answer at any time; players, while the list takes that answer. */
+export function needListOpen(ctx: Context, { game, me }: InGame, going: boolean): void {
+  if (game.cancelledAt !== null) refuse("game_cancelled");
+  if (isAdmin(me)) return;
+  if (ctx.now >= game.startsAt) refuse("list_closed");
+  if (going && ctx.now < game.opensAt) refuse("list_not_open");
+}
+
+export function needRightToBring(ctx: Context, { group, game, me }: InGame, guestId: string) {
+  if (isAdmin(me)) return;
+  if (!group.guestsAllowed) refuse("guests_not_allowed");
+  if (guestsOf(ctx, game.id, me.id).some(({ id }) => id !== guestId)) refuse("one_guest_each");
+}
+
 export const answer = gameCommand(
-  { membershipId: rowId, going: z.boolean() },
+  // `revision` is the game's as the phone had it, which may be behind by the time this arrives.
+  { membershipId: rowId, going: z.boolean(), revision: z.int().min(0).optional() },
   {
     rank: "player",
     reads: ({ sessionId, membershipId }) => [
       byId("memberships", membershipId),
       byId("attendances", attendanceIdOf(sessionId, membershipId)),
-      query("attendances", { sessionId }),
+      ...listReads(sessionId),
     ],
-    run(ctx, { groupId, membershipId, going }, { game, me }) {
-      const person = onRoster(ctx, groupId, membershipId);
-      if (game.cancelledAt !== null) refuse("game_cancelled");
-      if (!isAdmin(me)) {
-        if (person.id !== me.id) refuse("not_allowed");
-        if (ctx.now >= game.startsAt) refuse("list_closed");
-        if (going && ctx.now < game.opensAt) refuse("list_not_open");
+    run(ctx, { groupId, membershipId, going, revision }, place) {
+      const { game, me } = place;
+      const person = personIn(ctx, groupId, membershipId);
+      if (!isAdmin(me) && ![person.id, person.hostId].includes(me.id)) refuse("not_allowed");
+      if (!person.active && ["member", "nameOnly"].includes(person.kind)) refuse("person_left");
+      needListOpen(ctx, place, going);
+      if (going && person.kind === "guest") needRightToBring(ctx, place, person.id);
+      setAnswer(ctx, game, person, going ? "going" : "declined");
+      if (revision !== undefined && revision < game.revision) {
+        ctx.update("attendances", attendanceIdOf(game.id, person.id), { seenRevision: revision });
       }
-      const attendance = attendanceOf(ctx, game, person.id);
-      if (going) joinList(ctx, game, attendance);
-      else leaveList(ctx, game, attendance, "declined");
     },
   },
 );

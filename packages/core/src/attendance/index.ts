@@ -1,3 +1,20 @@
+export { AWAY_WITHIN_DAYS } from "./away";
+export * from "./check-in-views";
+export { guestName } from "./guests";
+export { keepersComing } from "./hired";
+export {
+  absencesView,
+  displacedBy,
+  earlierGuestsView,
+  listView,
+  logView,
+  newsView,
+  ownAnswerView,
+} from "./list-views";
+export type { GameList, Listed, OwnAnswer } from "./list-views";
 export { inOrder } from "./places";
-export { attendanceIdOf } from "./rows";
+export { recordView } from "./record";
+export { foreseenReminders } from "./reminders";
+export type { ForeseenReminder } from "./reminders";
+export { attendanceIdOf, LOG_ACTS } from "./rows";
 export type { Attendance, AttendanceStatus } from "./rows";

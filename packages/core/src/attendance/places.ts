@@ -1,10 +1,35 @@
 import type { Context } from "../engine/context";
-import type { Reader } from "../engine/query";
-import { whenSaved } from "../engine/topic";
-import { currentGames } from "../schedule/game";
+import { byId, query } from "../engine/query";
+import type { Query, Reader } from "../engine/query";
+import { HOUR } from "../engine/time";
+import { notify } from "../notices/notify";
+import type { Group, Membership } from "../people/rows";
 import type { Session } from "../schedule/rows";
-import { attendanceIdOf } from "./rows";
+import { log } from "./log";
+import { isOnList } from "./rows";
 import type { Attendance, AttendanceStatus } from "./rows";
+
+export interface AboutGame {
+  groupId: string;
+  sessionId: string;
+}
+
+declare module "../notices/rows" {
+  interface NoticeDetails {
+    promoted: AboutGame;
+    demoted: AboutGame;
+    guest_promoted: AboutGame & { membershipId: string };
+    guest_demoted: AboutGame & { membershipId: string };
+  }
+}
+
+export const aboutGame = ({ groupId, id }: Session): AboutGame => ({ groupId, sessionId: id });
+
+/** What nearly every change to a game's list reads. */
+export const listReads = (sessionId: string): Query[] => [
+  query("attendances", { sessionId }),
+  query("logLines", { sessionId }),
+];
 
 export function inOrder(db: Reader, sessionId: string, status: AttendanceStatus): Attendance[] {
   return db
@@ -13,40 +38,108 @@ export function inOrder(db: Reader, sessionId: string, status: AttendanceStatus)
     .sort((a, b) => (a.place ?? 0) - (b.place ?? 0));
 }
 
-/** Promotes the waitlist, in order, into whatever is free. A device never guesses at this. */
-function fillPlaces(ctx: Context, game: Session): void {
-  if (ctx.guessing) return;
-  const free = game.capacity - inOrder(ctx, game.id, "confirmed").length;
-  for (const { id } of inOrder(ctx, game.id, "waitlist").slice(0, Math.max(free, 0))) {
-    ctx.update("attendances", id, { status: "confirmed" });
-  }
+export function preloadPeople(ctx: Context, listed: readonly Attendance[]): void {
+  ctx.preload(listed.map(({ membershipId }) => byId("memberships", membershipId)));
 }
 
-export function joinList(ctx: Context, game: Session, attendance: Attendance): void {
-  if (attendance.place !== null) return;
-  const places = ctx.where("attendances", { sessionId: game.id }).map(({ place }) => place ?? 0);
+/** Until when monthly members come first; null once they no longer do. */
+export function monthlyFirstUntil(group: Group, game: Session, now: number): number | null {
+  if (group.monthlyFirstHours === null) return null;
+  const until = game.startsAt - group.monthlyFirstHours * HOUR;
+  return now < until ? until : null;
+}
+
+/** Those on the waitlist who may take a free place now, in order. */
+export function nextInLine(db: Reader, group: Group, game: Session, now: number): Attendance[] {
+  const waiting = inOrder(db, game.id, "waitlist");
+  if (monthlyFirstUntil(group, game, now) === null) return waiting;
+  return waiting.filter((each) => db.get("memberships", each.membershipId)?.billing === "monthly");
+}
+
+function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number {
+  return (inOrder(db, sessionId, status).at(-1)?.place ?? 0) + 1;
+}
+
+/** A guest's news goes to their host. Nobody is told about a game that is off or over. */
+function tell(ctx: Context, game: Session, person: Membership, news: "promoted" | "demoted") {
+  if (game.cancelledAt !== null || game.finishedAt !== null || ctx.now >= game.endsAt) return;
+  const urgency = { urgent: true };
+  if (person.hostId === null) return notify(ctx, [person], news, aboutGame(game), urgency);
+  const host = ctx.need("memberships", person.hostId);
+  const details = { ...aboutGame(game), membershipId: person.id };
+  if (host.active) notify(ctx, [host], `guest_${news}`, details, urgency);
+}
+
+function promote(ctx: Context, game: Session, attendance: Attendance, isNews: boolean): void {
   ctx.update("attendances", attendance.id, {
-    status: ctx.guessing ? "sending" : "waitlist",
-    place: Math.max(0, ...places) + 1,
-    confirmedAt: ctx.now,
+    status: "confirmed",
+    place: endOf(ctx, game.id, "confirmed"),
+    promotionUnseen: isNews,
+    droppedLate: false,
   });
-  fillPlaces(ctx, game);
+  if (!isNews) return;
+  log(ctx, attendance, "promoted");
+  tell(ctx, game, ctx.need("memberships", attendance.membershipId), "promoted");
 }
 
-export function leaveList(
-  ctx: Context,
-  game: Session,
-  attendance: Attendance,
-  status: "declined" | "none",
-): void {
-  ctx.update("attendances", attendance.id, { status, place: null, confirmedAt: null });
-  fillPlaces(ctx, game);
+function demote(ctx: Context, game: Session, attendance: Attendance): void {
+  const place = (inOrder(ctx, game.id, "waitlist")[0]?.place ?? 1) - 1;
+  ctx.update("attendances", attendance.id, { status: "waitlist", place, promotionUnseen: false });
+  log(ctx, attendance, "demoted");
+  tell(ctx, game, ctx.need("memberships", attendance.membershipId), "demoted");
 }
 
-export const leaversGiveUpPlaces = whenSaved("memberships", (ctx, person, before) => {
-  if (person.active || !before?.active) return;
-  for (const game of currentGames(ctx, person.groupId)) {
-    const attendance = ctx.get("attendances", attendanceIdOf(game.id, person.id));
-    if (attendance && game.startsAt > ctx.now) leaveList(ctx, game, attendance, "none");
+/**
+ * Makes the list fit the capacity: the last confirmed go to the head of the waitlist, or the
+ * waitlist fills what is free. Gives how many were let in. A device never guesses at this.
+ */
+export function settlePlaces(ctx: Context, game: Session, newcomerId?: string): number {
+  if (ctx.guessing) return 0;
+  const confirmed = inOrder(ctx, game.id, "confirmed");
+  const free = game.capacity - confirmed.length;
+  if (free < 0) {
+    const displaced = confirmed.slice(game.capacity).reverse();
+    preloadPeople(ctx, displaced);
+    for (const attendance of displaced) demote(ctx, game, attendance);
   }
-});
+  if (free <= 0) return 0;
+  preloadPeople(ctx, inOrder(ctx, game.id, "waitlist"));
+  const next = nextInLine(ctx, ctx.need("groups", game.groupId), game, ctx.now).slice(0, free);
+  for (const attendance of next) promote(ctx, game, attendance, attendance.id !== newcomerId);
+  return next.length;
+}
+
+/** Confirming again keeps the place, and shows that they know where they stand. */
+export function joinList(ctx: Context, game: Session, attendance: Attendance): void {
+  const { id } = attendance;
+  ctx.update("attendances", id, { promotionUnseen: false, seenRevision: game.revision });
+  if (isOnList(attendance)) return;
+  const status = ctx.guessing ? "sending" : "waitlist";
+  const place = endOf(ctx, game.id, status);
+  ctx.update("attendances", id, { status, place, confirmedAt: ctx.now, away: false });
+  if (ctx.guessing) return;
+  settlePlaces(ctx, game, id);
+  log(ctx, attendance, ctx.need("attendances", id).status === status ? "waitlisted" : "confirmed");
+}
+
+const STATUS_AFTER = {
+  declined: "declined",
+  away: "declined",
+  cleared: "none",
+  left: "none",
+} as const;
+export type WayOut = keyof typeof STATUS_AFTER;
+
+/** Gives whether someone took their place. */
+export function leaveList(ctx: Context, game: Session, attendance: Attendance, how: WayOut) {
+  const status = STATUS_AFTER[how];
+  ctx.update("attendances", attendance.id, {
+    status,
+    place: null,
+    confirmedAt: null,
+    away: how === "away",
+    promotionUnseen: false,
+  });
+  if (status !== attendance.status) log(ctx, attendance, how);
+  return settlePlaces(ctx, game) > 0;
+}

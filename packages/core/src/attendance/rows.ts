@@ -1,11 +1,14 @@
 import type { Context } from "../engine/context";
 import { derivedId } from "../engine/ids";
-import { toMembers } from "../engine/table";
-import type { Table } from "../engine/table";
+import { isMember, toMembers } from "../engine/table";
+import type { Table, Viewer } from "../engine/table";
 import type { Session } from "../schedule/rows";
 
-/** "sending" exists only on a device: a confirmation that the server has not placed yet. */
-export type AttendanceStatus = "none" | "confirmed" | "waitlist" | "declined" | "sending";
+/**
+ * "hired" is a booked keeper, who takes no place. "sending" exists only on a device: a
+ * confirmation that the server has not placed yet.
+ */
+export type AttendanceStatus = "none" | "confirmed" | "waitlist" | "declined" | "hired" | "sending";
 
 export interface Attendance {
   id: string;
@@ -13,24 +16,112 @@ export interface Attendance {
   sessionId: string;
   membershipId: string;
   status: AttendanceStatus;
-  /** Order of arrival at the server, among the confirmed and the waiting. */
+  /** Orders the confirmed among themselves, and the waiting among themselves. */
   place: number | null;
   confirmedAt: number | null;
+  /** Declined by their away dates, not by an answer to this game. */
+  away: boolean;
+  promotionUnseen: boolean;
+  /** The game's `revision` when they last looked at it. */
+  seenRevision: number;
+  /** Hidden from the other players. */
+  droppedLate: boolean;
   checkedIn: boolean;
-  /** When and by whom the check-in, or its undoing, was made. The later one wins. */
+  /** The first check-in since the last undoing. */
+  arrivedAt: number | null;
+  /** When and by whom the last check-in, or its undoing, was made. The later one wins. */
   checkInAt: number | null;
   checkInBy: string | null;
+}
+
+export const LOG_ACTS = [
+  "confirmed",
+  "waitlisted",
+  "declined",
+  "away",
+  "cleared",
+  "left",
+  "promoted",
+  "demoted",
+  "checkedIn",
+  "checkedOut",
+] as const;
+export type LogAct = (typeof LOG_ACTS)[number];
+
+export interface LogLine {
+  id: string;
+  groupId: string;
+  sessionId: string;
+  membershipId: string;
+  act: LogAct;
+  /** The member who did it; null when it followed from the rules. */
+  byId: string | null;
+  at: number;
+  /** Orders the lines of one instant. */
+  turn: number;
+}
+
+/** A range of dates, both included, in which someone will not play. */
+export interface Absence {
+  id: string;
+  groupId: string;
+  membershipId: string;
+  firstDate: string;
+  lastDate: string;
+  endsAt: number;
+}
+
+/** The timed side of one game's list. Its id is the game's. */
+export interface RollCall {
+  id: string;
+  groupId: string;
+  sessionId: string;
+  /** How many of the game's reminders are behind, sent or dropped. */
+  remindersDone: number;
+  remindAt: number | null;
+  /** When monthly members stop coming first. */
+  releaseAt: number | null;
+  nudgedAt: number | null;
 }
 
 declare module "../engine/table" {
   interface Rows {
     attendances: Attendance;
+    logLines: LogLine;
+    absences: Absence;
+    rollCalls: RollCall;
   }
+}
+
+function toOwnerAndAdmins<Row extends { membershipId: string }>(row: Row, viewer: Viewer) {
+  const theirs = isMember(viewer) && row.membershipId === viewer.membershipId;
+  return theirs || viewer.access === "admin" ? row : null;
 }
 
 export const attendances: Table<Attendance> = {
   scopes: ["groupId"],
   lookups: [["sessionId"], ["membershipId"]],
+  current: "with its game",
+  show: (row, viewer) =>
+    toOwnerAndAdmins(row, viewer) ?? toMembers({ ...row, droppedLate: false }, viewer),
+};
+
+export const logLines: Table<LogLine> = {
+  scopes: ["groupId"],
+  lookups: [["sessionId"]],
+  current: "with its game",
+  show: toOwnerAndAdmins,
+};
+
+export const absences: Table<Absence> = {
+  scopes: ["groupId"],
+  lookups: [["groupId"]],
+  current: {},
+  show: toOwnerAndAdmins,
+};
+
+export const rollCalls: Table<RollCall> = {
+  scopes: ["groupId"],
   current: "with its game",
   show: toMembers,
 };
@@ -52,9 +143,18 @@ export function attendanceOf(ctx: Context, game: Session, membershipId: string):
       status: "none",
       place: null,
       confirmedAt: null,
+      away: false,
+      promotionUnseen: false,
+      seenRevision: game.revision,
+      droppedLate: false,
       checkedIn: false,
+      arrivedAt: null,
       checkInAt: null,
       checkInBy: null,
     })
   );
 }
+
+/** Confirmed, waiting, or about to be one of the two. */
+export const isOnList = (attendance: Attendance | undefined) =>
+  attendance !== undefined && attendance.place !== null;

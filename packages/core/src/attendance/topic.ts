@@ -1,12 +1,28 @@
 import type { Topic } from "../engine/topic";
 import { answer } from "./answer";
-import { checkIn } from "./check-in";
-import { leaversGiveUpPlaces } from "./places";
-import { attendances } from "./rows";
+import { cancelAway, forgetPastAbsences, markAway } from "./away";
+import { checkIn, checkInMany } from "./check-in";
+import { addGuest } from "./guests";
+import { historyFollowsLink } from "./linking";
+import {
+  leaversGiveUpPlaces,
+  listsFollowGames,
+  listsFollowMonthlyFirst,
+  newMonthlyStopWaiting,
+} from "./reactions";
+import { callTheRoll, nudgeSilent } from "./reminders";
+import { absences, attendances, logLines, rollCalls } from "./rows";
+import { seeGame } from "./seen";
 
 export const attendance = {
-  tables: { attendances },
-  commands: { answer, checkIn },
-  reactions: [leaversGiveUpPlaces],
-  timers: [],
+  tables: { attendances, logLines, absences, rollCalls },
+  commands: { answer, checkIn, checkInMany, addGuest, seeGame, markAway, cancelAway, nudgeSilent },
+  reactions: [
+    listsFollowGames,
+    listsFollowMonthlyFirst,
+    newMonthlyStopWaiting,
+    leaversGiveUpPlaces,
+    historyFollowsLink,
+  ],
+  timers: [callTheRoll, forgetPastAbsences],
 } satisfies Topic;

@@ -1,6 +1,16 @@
+import { LOG_ACTS } from "@pelada/core";
 import type { Attendance } from "@pelada/core";
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { byVersion, instant, oneOf, partOf, version } from "../columns";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
 import { groups, memberships } from "./people";
 import { sessions } from "./schedule";
 
@@ -14,7 +24,12 @@ export const attendances = pgTable(
     status: text().$type<Attendance["status"]>().notNull(),
     place: integer(),
     confirmedAt: instant(),
+    away: boolean().notNull(),
+    promotionUnseen: boolean().notNull(),
+    seenRevision: integer().notNull(),
+    droppedLate: boolean().notNull(),
     checkedIn: boolean().notNull(),
+    arrivedAt: instant(),
     checkInAt: instant(),
     checkInBy: uuid(),
     version: version().notNull(),
@@ -23,6 +38,67 @@ export const attendances = pgTable(
     byVersion(table.groupId, table.version),
     uniqueIndex().on(table.sessionId, table.membershipId),
     index().on(table.membershipId),
-    oneOf("attendances_status", table.status, ["none", "confirmed", "waitlist", "declined"]),
+    oneOf("attendances_status", table.status, [
+      "none",
+      "confirmed",
+      "waitlist",
+      "declined",
+      "hired",
+    ]),
+  ],
+);
+
+export const logLines = pgTable(
+  "log_lines",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    sessionId: partOf(() => sessions.id).notNull(),
+    membershipId: uuid().notNull(),
+    act: text().notNull(),
+    byId: uuid(),
+    at: instant().notNull(),
+    turn: integer().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [
+    byVersion(table.groupId, table.version),
+    index().on(table.sessionId),
+    oneOf("log_lines_act", table.act, LOG_ACTS),
+  ],
+);
+
+export const absences = pgTable(
+  "absences",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    membershipId: uuid().notNull(),
+    firstDate: date().notNull(),
+    lastDate: date().notNull(),
+    endsAt: instant().notNull(),
+    version: version().notNull(),
+    dueAt: dueAt(),
+  },
+  (table) => [byVersion(table.groupId, table.version), byDueAt(table.dueAt)],
+);
+
+export const rollCalls = pgTable(
+  "roll_calls",
+  {
+    id: partOf(() => sessions.id).primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    sessionId: uuid().notNull(),
+    remindersDone: integer().notNull(),
+    remindAt: instant(),
+    releaseAt: instant(),
+    nudgedAt: instant(),
+    version: version().notNull(),
+    dueAt: dueAt(),
+  },
+  (table) => [
+    byVersion(table.groupId, table.version),
+    byDueAt(table.dueAt),
+    index().on(table.sessionId),
   ],
 );

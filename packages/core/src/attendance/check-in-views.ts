@@ -1,0 +1,94 @@
+import type { Sight } from "../engine/query";
+import { HOUR } from "../engine/time";
+import { foldText } from "../input";
+import { roster } from "../people/access";
+import type { Membership } from "../people/rows";
+import { isAdmin } from "../people/viewer";
+import { isExpected } from "./hired";
+import { gameInSight, hostOf, sortKey } from "./list-views";
+import { playersNeeded } from "./reminders";
+import { isOnList } from "./rows";
+import type { AttendanceStatus } from "./rows";
+
+const EARLY_BEFORE = 3 * HOUR;
+
+export const DOOR_SECTIONS = ["expected", "waiting", "others"] as const;
+
+const SECTION_OF = {
+  confirmed: "expected",
+  hired: "expected",
+  sending: "expected",
+  waitlist: "waiting",
+  declined: "others",
+  none: "others",
+} as const satisfies Record<AttendanceStatus, (typeof DOOR_SECTIONS)[number]>;
+
+export interface AtTheDoor {
+  person: Membership;
+  host: Membership | null;
+  status: AttendanceStatus;
+  section: (typeof DOOR_SECTIONS)[number];
+}
+
+/**
+ * Everyone who could turn up, by name. It says nothing of who has, so that a check-in neither
+ * moves a row nor redraws the list.
+ */
+export function doorView(sight: Sight, groupId: string, sessionId: string) {
+  const place = gameInSight(sight, groupId, sessionId);
+  if (!place || !isAdmin(place.me)) return null;
+  const { db } = sight;
+  const people = new Map<Membership, AttendanceStatus>(
+    roster(db, groupId).map((person) => [person, "none"]),
+  );
+  for (const attendance of db.where("attendances", { sessionId })) {
+    const person = db.get("memberships", attendance.membershipId);
+    const belongs = isOnList(attendance) || isExpected(attendance) || attendance.checkInAt !== null;
+    if (person && (person.active || belongs)) people.set(person, attendance.status);
+  }
+  const rows = [...people]
+    .map(([person, status]) => ({ person, status, key: sortKey(person) + person.id }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ person, status }): AtTheDoor => {
+      return { person, status, host: hostOf(db, person), section: SECTION_OF[status] };
+    });
+  return { group: place.group, game: place.game, rows };
+}
+
+/** Whether each typed word is in the name or nickname, whatever the case and accents. */
+export function answersTo({ name, nickname }: Membership, typed: string): boolean {
+  const names = foldText(`${name ?? ""} ${nickname}`);
+  return foldText(typed)
+    .split(" ")
+    .every((word) => names.includes(word));
+}
+
+/** Null until they are checked in. */
+export function arrivalView({ db }: Sight, attendanceId: string): number | null {
+  return db.get("attendances", attendanceId)?.arrivedAt ?? null;
+}
+
+export function doorProgressView({ db }: Sight, groupId: string, sessionId: string) {
+  const group = db.get("groups", groupId);
+  const all = db.where("attendances", { sessionId });
+  return {
+    present: all.filter(({ checkedIn }) => checkedIn).length,
+    needed: group ? playersNeeded(group) : 0,
+    missingIds: all.flatMap((each) =>
+      each.status === "confirmed" && !each.checkedIn ? each.membershipId : [],
+    ),
+  };
+}
+
+/** What an admin is asked about before checking in this many more people. */
+export function checkInDoubtsView({ db, now }: Sight, sessionId: string, more: number) {
+  const game = db.get("sessions", sessionId);
+  const inPlaces = db
+    .where("attendances", { sessionId })
+    .filter(({ checkedIn, status }) => checkedIn && status !== "hired").length;
+  return {
+    early: !!game && now < game.startsAt - EARLY_BEFORE,
+    overCapacity: !!game && more > 0 && inPlaces + more > game.capacity,
+    capacity: game?.capacity ?? 0,
+  };
+}

@@ -1,0 +1,190 @@
+import type { Reader, Sight } from "../engine/query";
+import { foldText } from "../input";
+import { roster } from "../people/access";
+import type { Membership } from "../people/rows";
+import { isAdmin } from "../people/viewer";
+import { displayName, groupView } from "../people/views";
+import { gameState, nextGame } from "../schedule/game";
+import type { InGame } from "../schedule/game";
+import { guestsOf, isLateToDrop } from "./answer";
+import { absencesOf } from "./away";
+import { isSelfCheckInOpen } from "./check-in";
+import { keepersComing } from "./hired";
+import { logOf } from "./log";
+import { inOrder, monthlyFirstUntil } from "./places";
+import { nudgeRestsUntil } from "./reminders";
+import { attendanceIdOf } from "./rows";
+import type { Attendance, AttendanceStatus } from "./rows";
+import { placesOf, unseenBy } from "./seen";
+
+/** The game, for someone who is in its group. */
+export function gameInSight(sight: Sight, groupId: string, sessionId: string): InGame | null {
+  const place = groupView(sight, groupId);
+  const game = sight.db.get("sessions", sessionId);
+  return place?.me.active && game?.groupId === groupId ? { ...place, game } : null;
+}
+
+export const hostOf = (db: Reader, { hostId }: Membership) =>
+  (hostId === null ? null : db.get("memberships", hostId)) ?? null;
+
+export const sortKey = (person: Membership) => foldText(displayName(person) ?? "~");
+
+export interface Listed {
+  person: Membership;
+  host: Membership | null;
+  status: AttendanceStatus;
+  /** From 1, among the confirmed or among the waiting. */
+  position: number | null;
+  away: boolean;
+  checkedIn: boolean;
+  /** Only admins are shown this. */
+  unseen: "promotion" | "change" | null;
+}
+
+function listsOf(db: Reader, { game, me }: InGame, now: number) {
+  const listed = (person: Membership, attendance?: Attendance, position?: number): Listed => ({
+    person,
+    host: hostOf(db, person),
+    status: attendance?.status ?? "none",
+    position: position ?? null,
+    away: attendance?.away ?? false,
+    checkedIn: attendance?.checkedIn ?? false,
+    unseen: attendance && isAdmin(me) ? unseenBy(attendance, game) : null,
+  });
+  const withStatus = (status: AttendanceStatus, numbered = false) =>
+    inOrder(db, game.id, status).flatMap((attendance, index) => {
+      const person = db.get("memberships", attendance.membershipId);
+      return person ? listed(person, attendance, numbered ? index + 1 : undefined) : [];
+    });
+  const byName = (people: Listed[]) =>
+    people.sort((a, b) => (sortKey(a.person) < sortKey(b.person) ? -1 : 1));
+  const known = new Set(db.where("attendances", { sessionId: game.id }).map((a) => a.membershipId));
+  // Nobody was silent about a game that was over before they joined.
+  const unheard = roster(db, game.groupId).filter(
+    ({ id, joinedAt }) => !known.has(id) && (now < game.endsAt || joinedAt < game.endsAt),
+  );
+  return {
+    confirmed: withStatus("confirmed", true),
+    waitlist: withStatus("waitlist", true),
+    sending: withStatus("sending"),
+    hired: byName(withStatus("hired")),
+    declined: byName(
+      withStatus("declined").filter((a) => a.person.kind !== "guest" || a.checkedIn),
+    ),
+    silent: byName([
+      ...withStatus("none").filter(({ person, checkedIn }) => person.active || checkedIn),
+      ...unheard.map((person) => listed(person)),
+    ]),
+  };
+}
+
+/** A game's list, and what the user can do with it. */
+export function listView(sight: Sight, groupId: string, sessionId: string) {
+  const place = gameInSight(sight, groupId, sessionId);
+  if (!place) return null;
+  const { db, now } = sight;
+  const { group, game, me } = place;
+  const live = game.cancelledAt === null && !group.archived;
+  const manages = live && isAdmin(me);
+  const ahead = now < game.startsAt;
+  const open = live && ahead && now >= game.opensAt;
+  const mayBring = open && group.guestsAllowed && guestsOf(db, sessionId, me.id).length === 0;
+  return {
+    ...place,
+    ...listsOf(db, place, now),
+    state: gameState(game, now),
+    keepers: keepersComing(db, sessionId),
+    monthlyFirstUntil: monthlyFirstUntil(group, game, now),
+    nudgeRestsUntil: nudgeRestsUntil(db, sessionId, now),
+    can: {
+      answerForAll: manages,
+      answerForGuests: live && ahead,
+      addGuest: manages || mayBring,
+      nudge: manages && open,
+      checkIn: manages && (!ahead || nextGame(db, groupId, now)?.id === sessionId),
+    },
+  };
+}
+
+export type GameList = NonNullable<ReturnType<typeof listView>>;
+
+/** Where the user stands in a game, and what they can answer. */
+export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) {
+  const place = gameInSight(sight, groupId, sessionId);
+  if (!place) return null;
+  const { db, now } = sight;
+  const { group, game, me } = place;
+  const attendance = db.get("attendances", attendanceIdOf(sessionId, me.id));
+  const status = attendance?.status ?? "none";
+  const off = game.cancelledAt !== null || group.archived;
+  const canDecline = !off && now < game.startsAt;
+  const waiting = status === "waitlist";
+  return {
+    membershipId: me.id,
+    revision: game.revision,
+    zone: game.zone,
+    status,
+    off,
+    away: attendance?.away ?? false,
+    checkedIn: attendance?.checkedIn ?? false,
+    position: waiting ? inOrder(db, sessionId, status).findIndex((a) => a === attendance) + 1 : 0,
+    heldUntil: waiting && me.billing === "daily" ? monthlyFirstUntil(group, game, now) : null,
+    opensAt: now < game.opensAt ? game.opensAt : null,
+    canConfirm: canDecline && (now >= game.opensAt || isAdmin(me)),
+    canDecline,
+    canCheckIn: !off && !attendance?.checkedIn && isSelfCheckInOpen(group, game, now),
+    /** What "not going" would cost, which confirming again cannot take back. */
+    dropIsLate: status === "confirmed" && isLateToDrop(game, now),
+    losesPlace:
+      waiting || (status === "confirmed" && inOrder(db, sessionId, "waitlist").length > 0),
+  };
+}
+
+export type OwnAnswer = NonNullable<ReturnType<typeof ownAnswerView>>;
+
+/** What opening the game teaches the user, as the input of `seeGame`; null when nothing. */
+export function newsView(sight: Sight, groupId: string, sessionId: string) {
+  const place = gameInSight(sight, groupId, sessionId);
+  if (!place || place.group.archived) return null;
+  const { game, me } = place;
+  const behind = placesOf(sight.db, sessionId, me.id).filter((each) => unseenBy(each, game));
+  if (behind.length === 0 || sight.now >= game.startsAt) return null;
+  const promotedIds = behind.flatMap((each) => (each.promotionUnseen ? each.membershipId : []));
+  return { revision: game.revision, promotedIds, ownPromotion: promotedIds.includes(me.id) };
+}
+
+/** Who would go back to the waitlist if the game had this capacity. */
+export function displacedBy({ db }: Sight, sessionId: string, capacity: number): Membership[] {
+  return inOrder(db, sessionId, "confirmed")
+    .slice(capacity)
+    .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []);
+}
+
+/** Guests of other nights whom the user can put on this list, newest first. */
+export function earlierGuestsView(sight: Sight, groupId: string, sessionId: string) {
+  const me = groupView(sight, groupId)?.me;
+  if (!me) return [];
+  const { db } = sight;
+  const places = db.where("attendances", { sessionId }).filter(({ place }) => place !== null);
+  const listed = new Set(places.map(({ membershipId }) => membershipId));
+  return db
+    .where("memberships", isAdmin(me) ? { groupId, kind: "guest" } : { hostId: me.id })
+    .filter(({ id, linkedTo }) => linkedTo === null && !listed.has(id))
+    .sort((a, b) => b.joinedAt - a.joinedAt)
+    .map((person) => ({ person, host: hostOf(db, person) }));
+}
+
+export function absencesView({ db }: Sight, groupId: string, membershipId: string) {
+  return absencesOf(db, groupId, membershipId).sort((a, b) => (a.firstDate < b.firstDate ? -1 : 1));
+}
+
+/** Newest first. Players get only the lines about themselves. */
+export function logView({ db }: Sight, sessionId: string) {
+  return logOf(db, sessionId)
+    .reverse()
+    .map(({ id, act, at, membershipId, byId }) => ({
+      ...{ id, act, at },
+      person: db.get("memberships", membershipId) ?? null,
+      by: byId === null || byId === membershipId ? null : (db.get("memberships", byId) ?? null),
+    }));
+}

@@ -1,0 +1,19 @@
+import type { Context } from "../engine/context";
+import type { Reader } from "../engine/query";
+import { membershipIdOf } from "../people/rows";
+import type { Attendance, LogAct, LogLine } from "./rows";
+
+const BY_THE_RULES: readonly LogAct[] = ["promoted", "demoted", "away", "left"];
+
+export function log(ctx: Context, attendance: Attendance, act: LogAct, at = ctx.now): void {
+  const { groupId, sessionId, membershipId } = attendance;
+  const actor = BY_THE_RULES.includes(act) ? null : ctx.userId;
+  const byId = actor === null ? null : membershipIdOf(groupId, actor);
+  const turn = ctx.where("logLines", { sessionId }).length;
+  ctx.append("logLines", { groupId, sessionId, membershipId, act, byId, at, turn });
+}
+
+/** Oldest first. An offline check-in stands where it was made, not where it arrived. */
+export function logOf(db: Reader, sessionId: string): LogLine[] {
+  return [...db.where("logLines", { sessionId })].sort((a, b) => a.at - b.at || a.turn - b.turn);
+}

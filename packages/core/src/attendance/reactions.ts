@@ -1,0 +1,60 @@
+import type { Context } from "../engine/context";
+import { byId, query } from "../engine/query";
+import { whenSaved } from "../engine/topic";
+import { currentGames } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import { absencesOf, followAbsences, gamesAhead } from "./away";
+import { leaveList, settlePlaces } from "./places";
+import { planRollCall } from "./reminders";
+import { attendanceIdOf } from "./rows";
+import { placesOf } from "./seen";
+
+const WATCHED = ["capacity", "date", "startsAt", "opensAt", "cancelledAt", "finishedAt"] as const;
+
+/** Games are made and moved eight at a time: this fetches for them all at once. */
+function preloadLists(ctx: Context, groupId: string): Session[] {
+  const games = currentGames(ctx, groupId);
+  ctx.preload([
+    query("absences", { groupId }),
+    ...games.flatMap(({ id }) => [byId("rollCalls", id), query("attendances", { sessionId: id })]),
+  ]);
+  return games;
+}
+
+export const listsFollowGames = whenSaved("sessions", (ctx, after, before) => {
+  if (ctx.guessing || (before && WATCHED.every((name) => before[name] === after[name]))) return;
+  const game = ctx.get("sessions", after.id);
+  if (!game) return;
+  preloadLists(ctx, game.groupId);
+  if (game.date !== before?.date && game.startsAt > ctx.now) followAbsences(ctx, game);
+  settlePlaces(ctx, game);
+  planRollCall(ctx, game);
+});
+
+export const listsFollowMonthlyFirst = whenSaved("groups", (ctx, group, before) => {
+  if (ctx.guessing || !before || before.monthlyFirstHours === group.monthlyFirstHours) return;
+  for (const game of preloadLists(ctx, group.id)) {
+    settlePlaces(ctx, game);
+    planRollCall(ctx, game);
+  }
+});
+
+export const newMonthlyStopWaiting = whenSaved("memberships", (ctx, person, before) => {
+  if (ctx.guessing || person.billing !== "monthly" || before?.billing !== "daily") return;
+  if (ctx.need("groups", person.groupId).monthlyFirstHours === null) return;
+  for (const game of preloadLists(ctx, person.groupId)) settlePlaces(ctx, game);
+});
+
+export const leaversGiveUpPlaces = whenSaved("memberships", (ctx, person, before) => {
+  if (person.active || !before?.active || person.linkedTo !== null) return;
+  for (const { id } of absencesOf(ctx, person.groupId, person.id)) ctx.remove("absences", id);
+  for (const game of gamesAhead(ctx, person.groupId, [person.id])) {
+    // The waiting go first, or a leaver's place could pass to their own guest on the way out.
+    const places = placesOf(ctx, game.id, person.id).sort(
+      (a, b) => Number(b.status === "waitlist") - Number(a.status === "waitlist"),
+    );
+    for (const attendance of places) leaveList(ctx, game, attendance, "left");
+    const own = ctx.get("attendances", attendanceIdOf(game.id, person.id));
+    if (own?.status === "declined") leaveList(ctx, game, own, "left");
+  }
+});

@@ -1,0 +1,174 @@
+import type { Context } from "../engine/context";
+import { byId, query } from "../engine/query";
+import type { Reader, Sight } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { HOUR, MINUTE } from "../engine/time";
+import { timer } from "../engine/topic";
+import { notify } from "../notices/notify";
+import { adminsOf, roster } from "../people/access";
+import type { Group, Membership } from "../people/rows";
+import { currentGames, gameCommand } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import { keepersComing, whoIsComing } from "./hired";
+import { aboutGame, monthlyFirstUntil, preloadPeople, settlePlaces } from "./places";
+import type { AboutGame } from "./places";
+import { attendanceIdOf } from "./rows";
+import type { AttendanceStatus, RollCall } from "./rows";
+
+declare module "../notices/rows" {
+  interface NoticeDetails {
+    reminder_list_open: AboutGame;
+    reminder_still_silent: AboutGame;
+    reminder_game_soon: AboutGame;
+    reminder_nudge: AboutGame;
+    reminder_few_players: AboutGame & { coming: number; needed: number };
+    reminder_few_keepers: AboutGame & { coming: number; needed: number };
+  }
+}
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    nudged_recently: true;
+  }
+}
+
+const KEEPERS_NEEDED = 2;
+const NUDGE_EVERY = 3 * HOUR;
+
+/** Two full teams. */
+export const playersNeeded = (group: Group) => 2 * group.playersPerTeam;
+
+/** A game's reminders, in the order that they go out, and the answer of those who get each. */
+function remindersOf({ opensAt, startsAt }: Session) {
+  return [
+    { kind: "reminder_list_open", at: opensAt, to: "none", alertsAdmins: false },
+    { kind: "reminder_still_silent", at: startsAt - 24 * HOUR, to: "none", alertsAdmins: true },
+    { kind: "reminder_game_soon", at: startsAt - 3 * HOUR, to: "confirmed", alertsAdmins: true },
+  ] as const;
+}
+
+const remindersPast = (game: Session, now: number) =>
+  remindersOf(game).filter(({ at }) => at <= now).length;
+
+const isOn = (game: Session) => game.cancelledAt === null && game.finishedAt === null;
+
+const isQuiet = (db: Reader, group: Group) => group.archived;
+
+export function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
+  const answers = new Map(
+    db.where("attendances", { sessionId: game.id }).map((each) => [each.membershipId, each.status]),
+  );
+  return roster(db, game.groupId).filter(({ id }) => (answers.get(id) ?? "none") === status);
+}
+
+/** Sets the game's timers. A game made at short notice skips the reminders from before it was. */
+export function planRollCall(ctx: Context, game: Session): void {
+  const { id, groupId } = game;
+  const { remindersDone } =
+    ctx.get("rollCalls", id) ??
+    ctx.insert("rollCalls", {
+      ...{ id, groupId, sessionId: id, remindAt: null, releaseAt: null, nudgedAt: null },
+      remindersDone: remindersPast(game, ctx.now),
+    });
+  ctx.update("rollCalls", id, {
+    remindAt: isOn(game) ? (remindersOf(game)[remindersDone]?.at ?? null) : null,
+    releaseAt: monthlyFirstUntil(ctx.need("groups", groupId), game, ctx.now),
+  });
+}
+
+function alertAdmins(ctx: Context, group: Group, game: Session): void {
+  const coming = whoIsComing(ctx, game.id);
+  preloadPeople(ctx, coming);
+  const counts = [
+    ["reminder_few_players", coming.length, playersNeeded(group)],
+    ["reminder_few_keepers", keepersComing(ctx, game.id), KEEPERS_NEEDED],
+  ] as const;
+  for (const [kind, count, needed] of counts) {
+    const details = { ...aboutGame(game), coming: count, needed };
+    if (count < needed) notify(ctx, adminsOf(ctx, group.id), kind, details);
+  }
+}
+
+/** Sends only the latest that is due: the ones before it have been overtaken. */
+function remind(ctx: Context, game: Session, { remindersDone }: RollCall): void {
+  const past = remindersPast(game, ctx.now);
+  const reminder = remindersOf(game)[past - 1];
+  if (!reminder || past <= remindersDone || !isOn(game)) return;
+  ctx.update("rollCalls", game.id, { remindersDone: past });
+  const group = ctx.need("groups", game.groupId);
+  if (ctx.now >= game.startsAt || isQuiet(ctx, group)) return;
+  notify(ctx, whoAnswered(ctx, game, reminder.to), reminder.kind, aboutGame(game));
+  if (reminder.alertsAdmins) alertAdmins(ctx, group, game);
+}
+
+export const callTheRoll = timer("rollCalls", {
+  dueAt: ({ remindAt, releaseAt }) =>
+    remindAt !== null && releaseAt !== null
+      ? Math.min(remindAt, releaseAt)
+      : (remindAt ?? releaseAt),
+  run(ctx, rollCall) {
+    const { id, groupId } = rollCall;
+    ctx.preload([
+      byId("sessions", id),
+      byId("groups", groupId),
+      query("attendances", { sessionId: id }),
+      query("memberships", { groupId, active: true }),
+    ]);
+    const game = ctx.get("sessions", id);
+    if (!game) return ctx.remove("rollCalls", id);
+    // First, so that the admins' count includes the daily players who were just let in.
+    settlePlaces(ctx, game);
+    remind(ctx, game, rollCall);
+    planRollCall(ctx, game);
+  },
+});
+
+/** When the silent can next be nudged; null if they can be now. */
+export function nudgeRestsUntil(db: Reader, sessionId: string, now: number): number | null {
+  const until = (db.get("rollCalls", sessionId)?.nudgedAt ?? -Infinity) + NUDGE_EVERY;
+  return now < until ? until : null;
+}
+
+export const nudgeSilent = gameCommand(
+  {},
+  {
+    rank: "admin",
+    reads: ({ groupId, sessionId }) => [
+      byId("rollCalls", sessionId),
+      query("attendances", { sessionId }),
+      query("memberships", { groupId, active: true }),
+    ],
+    run(ctx, _, { game }) {
+      if (game.cancelledAt !== null) refuse("game_cancelled");
+      if (ctx.now < game.opensAt) refuse("list_not_open");
+      if (ctx.now >= game.startsAt) refuse("list_closed");
+      const until = nudgeRestsUntil(ctx, game.id, ctx.now);
+      if (until) refuse("nudged_recently", { minutes: Math.ceil((until - ctx.now) / MINUTE) });
+      if (ctx.get("rollCalls", game.id)) ctx.update("rollCalls", game.id, { nudgedAt: ctx.now });
+      notify(ctx, whoAnswered(ctx, game, "none"), "reminder_nudge", aboutGame(game));
+    },
+  },
+);
+
+export interface ForeseenReminder extends AboutGame {
+  kind: ReturnType<typeof remindersOf>[number]["kind"];
+  at: number;
+}
+
+/** The reminders that the user will get if nothing changes, earliest first. */
+export function foreseenReminders({ db, userId, now }: Sight): ForeseenReminder[] {
+  const foreseen = db.where("memberships", { userId }).flatMap((me) => {
+    const group = db.get("groups", me.groupId);
+    if (!me.active || !group || isQuiet(db, group)) return [];
+    return currentGames(db, group.id)
+      .filter(isOn)
+      .flatMap((game) => {
+        const status = db.get("attendances", attendanceIdOf(game.id, me.id))?.status ?? "none";
+        return remindersOf(game)
+          .slice(db.get("rollCalls", game.id)?.remindersDone ?? 0)
+          .filter(({ at, to }) => at > now && to === status)
+          .map(({ kind, at }) => ({ ...aboutGame(game), kind, at }));
+      });
+  });
+  return foreseen.sort((a, b) => a.at - b.at);
+}
