@@ -54,6 +54,121 @@ CREATE TABLE "roll_calls" (
 	"dueAt" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"keeperId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"slot" integer NOT NULL,
+	"ownerId" uuid NOT NULL,
+	"ownerRecord" jsonb,
+	"keeperName" text,
+	"groupName" text NOT NULL,
+	"gameType" text NOT NULL,
+	"date" date NOT NULL,
+	"startTime" text NOT NULL,
+	"zone" text NOT NULL,
+	"startsAt" bigint NOT NULL,
+	"endsAt" bigint NOT NULL,
+	"venueName" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"revision" integer NOT NULL,
+	"priceCents" integer NOT NULL,
+	"lateCancelPercent" integer NOT NULL,
+	"sentAt" bigint NOT NULL,
+	"booking" text NOT NULL,
+	"reason" text,
+	"acceptedAt" bigint,
+	"endedAt" bigint,
+	"late" boolean NOT NULL,
+	"change" text,
+	"checkedIn" boolean NOT NULL,
+	"noShowReport" text,
+	"payment" text NOT NULL,
+	"owedCents" integer NOT NULL,
+	"claimedCents" integer NOT NULL,
+	"paidCents" integer NOT NULL,
+	"refundedCents" integer NOT NULL,
+	"inDispute" boolean NOT NULL,
+	"waived" boolean NOT NULL,
+	"pastDue" boolean NOT NULL,
+	"pix" jsonb,
+	"stars" integer,
+	"comment" text,
+	"ratedAt" bigint,
+	"ratedBy" uuid,
+	"reply" text,
+	"blockedByKeeper" boolean NOT NULL,
+	"blockedByGroup" boolean NOT NULL,
+	"history" jsonb NOT NULL,
+	"closed" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"secondVersion" bigint NOT NULL,
+	"dueAt" bigint,
+	CONSTRAINT "invites_booking" CHECK ("invites"."booking" in ('sent', 'accepted', 'declined', 'expired', 'cancelled', 'completed', 'withdrawn', 'noShow')),
+	CONSTRAINT "invites_payment" CHECK ("invites"."payment" in ('open', 'claimed', 'paid', 'disputed', 'waived', 'refundDue', 'refunded')),
+	CONSTRAINT "invites_stars" CHECK ("invites"."stars" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "keeperProfiles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"nickname" text NOT NULL,
+	"priceCents" integer NOT NULL,
+	"city" text NOT NULL,
+	"state" text NOT NULL,
+	"pixKey" text NOT NULL,
+	"payeeName" text NOT NULL,
+	"slots" jsonb NOT NULL,
+	"blockedDates" jsonb NOT NULL,
+	"paused" boolean NOT NULL,
+	"gapMin" integer NOT NULL,
+	"lateCancelPercent" integer NOT NULL,
+	"bio" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"radiusKm" integer NOT NULL,
+	"town" text NOT NULL,
+	"hours" jsonb NOT NULL,
+	"score" integer NOT NULL,
+	"ratingCount" integer NOT NULL,
+	"ratingSum" integer NOT NULL,
+	"raters" integer NOT NULL,
+	"gamesPlayed" integer NOT NULL,
+	"lateWithdrawals" integer NOT NULL,
+	"noShows" integer NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "keeperTies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"keeperId" uuid NOT NULL,
+	"favourite" boolean NOT NULL,
+	"hired" boolean NOT NULL,
+	"blocked" boolean NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ownerBlocks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"keeperId" uuid NOT NULL,
+	"ownerId" uuid NOT NULL,
+	"groupId" uuid NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ownerRecords" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"hired" integer NOT NULL,
+	"paid" integer NOT NULL,
+	"overdue" integer NOT NULL,
+	"disputed" integer NOT NULL,
+	"cancelledLate" integer NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "noticeClaims" (
 	"noticeId" uuid PRIMARY KEY NOT NULL,
 	"retryAt" bigint
@@ -254,6 +369,12 @@ ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_groupId_groups_id_fk" FOREIGN 
 ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_id_sessions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeperProfiles" ADD CONSTRAINT "keeperProfiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeperTies" ADD CONSTRAINT "keeperTies_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeperTies" ADD CONSTRAINT "keeperTies_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownerBlocks" ADD CONSTRAINT "ownerBlocks_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownerRecords" ADD CONSTRAINT "ownerRecords_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeClaims" ADD CONSTRAINT "noticeClaims_noticeId_notices_id_fk" FOREIGN KEY ("noticeId") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeSettings" ADD CONSTRAINT "noticeSettings_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +395,23 @@ CREATE INDEX "log_lines_sessionId_index" ON "log_lines" USING btree ("sessionId"
 CREATE INDEX "roll_calls_groupId_version_index" ON "roll_calls" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "roll_calls_dueAt_index" ON "roll_calls" USING btree ("dueAt") WHERE "roll_calls"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "roll_calls_sessionId_index" ON "roll_calls" USING btree ("sessionId");--> statement-breakpoint
+CREATE INDEX "invites_groupId_version_index" ON "invites" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "invites_keeperId_secondVersion_index" ON "invites" USING btree ("keeperId","secondVersion");--> statement-breakpoint
+CREATE INDEX "invites_dueAt_index" ON "invites" USING btree ("dueAt") WHERE "invites"."dueAt" is not null;--> statement-breakpoint
+CREATE INDEX "invites_sessionId_index" ON "invites" USING btree ("sessionId");--> statement-breakpoint
+CREATE INDEX "invites_keeperId_booking_endsAt_index" ON "invites" USING btree ("keeperId","booking","endsAt");--> statement-breakpoint
+CREATE INDEX "invites_keeperId_closed_index" ON "invites" USING btree ("keeperId","closed");--> statement-breakpoint
+CREATE INDEX "invites_groupId_closed_index" ON "invites" USING btree ("groupId","closed");--> statement-breakpoint
+CREATE INDEX "invites_keeperId_groupId_index" ON "invites" USING btree ("keeperId","groupId");--> statement-breakpoint
+CREATE INDEX "invites_keeperId_ownerId_index" ON "invites" USING btree ("keeperId","ownerId");--> statement-breakpoint
+CREATE INDEX "invites_ownerId_booking_index" ON "invites" USING btree ("ownerId","booking");--> statement-breakpoint
+CREATE INDEX "invites_ratedBy_index" ON "invites" USING btree ("ratedBy");--> statement-breakpoint
+CREATE INDEX "invites_keeperId_ratedAt_index" ON "invites" USING btree ("keeperId","ratedAt");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_keeper_a_slot" ON "invites" USING btree ("sessionId","slot") WHERE "invites"."booking" in ('accepted', 'completed', 'noShow');--> statement-breakpoint
+CREATE INDEX "keeperProfiles_town_priceCents_id_index" ON "keeperProfiles" USING btree ("town","priceCents","id");--> statement-breakpoint
+CREATE INDEX "keeperTies_groupId_version_index" ON "keeperTies" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "keeperTies_keeperId_groupId_index" ON "keeperTies" USING btree ("keeperId","groupId");--> statement-breakpoint
+CREATE INDEX "ownerBlocks_keeperId_version_index" ON "ownerBlocks" USING btree ("keeperId","version");--> statement-breakpoint
 CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint
 CREATE INDEX "notices_dueAt_index" ON "notices" USING btree ("dueAt") WHERE "notices"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "notices_createdAt_index" ON "notices" USING btree ("createdAt") WHERE "notices"."urgent" and "notices"."seenAt" is null;--> statement-breakpoint

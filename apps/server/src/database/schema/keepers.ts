@@ -1,1 +1,171 @@
-export {};
+import { BOOKINGS, PAYMENTS } from "@pelada/core";
+import type { Invite, KeeperProfile } from "@pelada/core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
+import { groups, users } from "./people";
+
+export const keeperProfiles = pgTable(
+  "keeperProfiles",
+  {
+    id: partOf(() => users.id).primaryKey(),
+    name: text().notNull(),
+    nickname: text().notNull(),
+    priceCents: integer().notNull(),
+    city: text().notNull(),
+    state: text().$type<KeeperProfile["state"]>().notNull(),
+    pixKey: text().notNull(),
+    payeeName: text().notNull(),
+    slots: jsonb().$type<KeeperProfile["slots"]>().notNull(),
+    blockedDates: jsonb().$type<string[]>().notNull(),
+    paused: boolean().notNull(),
+    gapMin: integer().notNull(),
+    lateCancelPercent: integer().notNull(),
+    bio: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    radiusKm: integer().notNull(),
+    town: text().notNull(),
+    hours: jsonb().$type<KeeperProfile["hours"]>().notNull(),
+    score: integer().notNull(),
+    ratingCount: integer().notNull(),
+    ratingSum: integer().notNull(),
+    raters: integer().notNull(),
+    gamesPlayed: integer().notNull(),
+    lateWithdrawals: integer().notNull(),
+    noShows: integer().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [index().on(table.town, table.priceCents, table.id)],
+);
+
+export const ownerRecords = pgTable("ownerRecords", {
+  id: partOf(() => users.id).primaryKey(),
+  hired: integer().notNull(),
+  paid: integer().notNull(),
+  overdue: integer().notNull(),
+  disputed: integer().notNull(),
+  cancelledLate: integer().notNull(),
+  version: version().notNull(),
+});
+
+/** No foreign key to the group or its game: a keeper's earnings outlive a deleted group. */
+export const invites = pgTable(
+  "invites",
+  {
+    id: uuid().primaryKey(),
+    groupId: uuid().notNull(),
+    keeperId: partOf(() => users.id).notNull(),
+    sessionId: uuid().notNull(),
+    slot: integer().$type<Invite["slot"]>().notNull(),
+    ownerId: uuid().notNull(),
+    ownerRecord: jsonb().$type<Invite["ownerRecord"]>(),
+    keeperName: text(),
+    groupName: text().notNull(),
+    gameType: text().$type<Invite["gameType"]>().notNull(),
+    date: date().notNull(),
+    startTime: text().notNull(),
+    zone: text().notNull(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    venueName: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    revision: integer().notNull(),
+    priceCents: integer().notNull(),
+    lateCancelPercent: integer().notNull(),
+    sentAt: instant().notNull(),
+    booking: text().$type<Invite["booking"]>().notNull(),
+    reason: text().$type<Invite["reason"]>(),
+    acceptedAt: instant(),
+    endedAt: instant(),
+    late: boolean().notNull(),
+    change: text().$type<Invite["change"]>(),
+    checkedIn: boolean().notNull(),
+    noShowReport: text().$type<Invite["noShowReport"]>(),
+    payment: text().$type<Invite["payment"]>().notNull(),
+    owedCents: integer().notNull(),
+    claimedCents: integer().notNull(),
+    paidCents: integer().notNull(),
+    refundedCents: integer().notNull(),
+    inDispute: boolean().notNull(),
+    waived: boolean().notNull(),
+    pastDue: boolean().notNull(),
+    pix: jsonb().$type<Invite["pix"]>(),
+    stars: integer(),
+    comment: text(),
+    ratedAt: instant(),
+    ratedBy: uuid(),
+    reply: text(),
+    blockedByKeeper: boolean().notNull(),
+    blockedByGroup: boolean().notNull(),
+    history: jsonb().$type<Invite["history"]>().notNull(),
+    closed: boolean().notNull(),
+    version: version().notNull(),
+    secondVersion: version().notNull(),
+    dueAt: dueAt(),
+  },
+  (table) => [
+    byVersion(table.groupId, table.version),
+    byVersion(table.keeperId, table.secondVersion),
+    byDueAt(table.dueAt),
+    index().on(table.sessionId),
+    index().on(table.keeperId, table.booking, table.endsAt),
+    index().on(table.keeperId, table.closed),
+    index().on(table.groupId, table.closed),
+    index().on(table.keeperId, table.groupId),
+    index().on(table.keeperId, table.ownerId),
+    index().on(table.ownerId, table.booking),
+    index().on(table.ratedBy),
+    index().on(table.keeperId, table.ratedAt),
+    // No commit both frees a slot and takes it, so the order of its rows cannot trip this: a held
+    // slot has no open invites, and a new one is accepted by someone other than its sender.
+    uniqueIndex("invites_one_keeper_a_slot")
+      .on(table.sessionId, table.slot)
+      .where(sql`${table.booking} in ('accepted', 'completed', 'noShow')`),
+    oneOf("invites_booking", table.booking, BOOKINGS),
+    oneOf("invites_payment", table.payment, PAYMENTS),
+    check("invites_stars", sql`${table.stars} between 1 and 5`),
+  ],
+);
+
+export const keeperTies = pgTable(
+  "keeperTies",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    keeperId: partOf(() => users.id).notNull(),
+    favourite: boolean().notNull(),
+    hired: boolean().notNull(),
+    blocked: boolean().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [
+    byVersion(table.groupId, table.version),
+    uniqueIndex().on(table.keeperId, table.groupId),
+  ],
+);
+
+export const ownerBlocks = pgTable(
+  "ownerBlocks",
+  {
+    id: uuid().primaryKey(),
+    keeperId: partOf(() => users.id).notNull(),
+    ownerId: uuid().notNull(),
+    groupId: uuid().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [byVersion(table.keeperId, table.version)],
+);

@@ -1,0 +1,266 @@
+import { derivedId } from "../engine/ids";
+import { toSelf } from "../engine/table";
+import type { Table } from "../engine/table";
+import type { StateCode } from "../input";
+import type { GameType } from "../people/rows";
+
+/** 0 is Sunday. It passes midnight when `to` is not after `from`. */
+export interface WeeklySlot {
+  weekday: number;
+  from: string;
+  to: string;
+}
+
+/** Minutes since Sunday 00:00. */
+export interface WeekSpan {
+  from: number;
+  to: number;
+}
+
+export interface KeeperRecord {
+  ratingCount: number;
+  ratingSum: number;
+  /** How many different owners rated. */
+  raters: number;
+  gamesPlayed: number;
+  lateWithdrawals: number;
+  noShows: number;
+}
+
+/** Its id is the keeper's account. */
+export interface KeeperProfile extends KeeperRecord {
+  id: string;
+  name: string;
+  nickname: string;
+  priceCents: number;
+  city: string;
+  state: StateCode;
+  pixKey: string;
+  payeeName: string;
+  slots: WeeklySlot[];
+  blockedDates: string[];
+  paused: boolean;
+  gapMin: number;
+  lateCancelPercent: number;
+  bio: string;
+  lat: number | null;
+  lng: number | null;
+  radiusKm: number;
+  /** Derived, for the search: the city in one spelling, the slots joined up, and "best". */
+  town: string;
+  hours: WeekSpan[];
+  score: number;
+}
+
+/** How an owner has treated keepers, across all their groups. Its id is the owner's account. */
+export interface OwnerRecord {
+  id: string;
+  hired: number;
+  paid: number;
+  overdue: number;
+  disputed: number;
+  cancelledLate: number;
+}
+
+export const BOOKINGS = [
+  "sent",
+  "accepted",
+  "declined",
+  "expired",
+  "cancelled",
+  "completed",
+  "withdrawn",
+  "noShow",
+] as const;
+export type Booking = (typeof BOOKINGS)[number];
+
+export const PAYMENTS = [
+  "open",
+  "claimed",
+  "paid",
+  "disputed",
+  "waived",
+  "refundDue",
+  "refunded",
+] as const;
+export type Payment = (typeof PAYMENTS)[number];
+
+export const KEEPER_SLOTS = [1, 2] as const;
+export type KeeperSlot = (typeof KEEPER_SLOTS)[number];
+
+export type InviteSide = "keeper" | "group";
+
+/** Why a booking is "cancelled". */
+export type CancelReason =
+  "filled" | "unavailable" | "cancelled" | "gameCancelled" | "changeRefused" | "changeUnanswered";
+
+export type InviteEvent =
+  | Booking
+  | CancelReason
+  | "changed"
+  | "acceptedChange"
+  | "contested"
+  | "claimed"
+  | "claimTakenBack"
+  | "received"
+  | "notReceived"
+  | "conceded"
+  | "waived"
+  | "refunded"
+  | "overdue"
+  | "rated"
+  | "replied";
+
+export interface InviteStep {
+  event: InviteEvent;
+  at: number;
+  cents: number | null;
+}
+
+export interface Invite {
+  id: string;
+  groupId: string;
+  keeperId: string;
+  sessionId: string;
+  slot: KeeperSlot;
+  /** Who owned the group when it was sent, and so whose record it goes on. */
+  ownerId: string;
+  /** Shown to the keeper only, and kept fresh until they answer. */
+  ownerRecord: Omit<OwnerRecord, "id"> | null;
+
+  /** Copied, since neither side can read the other's rows. The name is null once erased. */
+  keeperName: string | null;
+  groupName: string;
+  gameType: GameType;
+  date: string;
+  startTime: string;
+  zone: string;
+  startsAt: number;
+  endsAt: number;
+  venueName: string;
+  lat: number | null;
+  lng: number | null;
+  revision: number;
+
+  /** Frozen when it was sent. */
+  priceCents: number;
+  lateCancelPercent: number;
+  sentAt: number;
+
+  booking: Booking;
+  reason: CancelReason | null;
+  acceptedAt: number | null;
+  /** When the booking left "sent" or "accepted" for good. */
+  endedAt: number | null;
+  /** Withdrawn or cancelled under 3 h before the start. */
+  late: boolean;
+  /** Set while the keeper has yet to accept a change: whether that change came late. */
+  change: "early" | "late" | null;
+  checkedIn: boolean;
+  noShowReport: "contestable" | "contested" | "stands" | null;
+
+  /** Follows from the figures below it. */
+  payment: Payment;
+  owedCents: number;
+  claimedCents: number;
+  /** Confirmed by the keeper, less refunds. */
+  paidCents: number;
+  refundedCents: number;
+  /** Outlasts a fresh claim: only the money, or one side giving way, ends a dispute. */
+  inDispute: boolean;
+  waived: boolean;
+  pastDue: boolean;
+  /** Null until the keeper accepts. */
+  pix: { key: string; name: string; city: string; changed: boolean } | null;
+
+  stars: number | null;
+  comment: string | null;
+  ratedAt: number | null;
+  ratedBy: string | null;
+  reply: string | null;
+
+  blockedByKeeper: boolean;
+  blockedByGroup: boolean;
+  history: InviteStep[];
+  /** History: the booking is over and no money is outstanding. */
+  closed: boolean;
+}
+
+/** What a group keeps about a keeper. */
+export interface KeeperTie {
+  id: string;
+  groupId: string;
+  keeperId: string;
+  favourite: boolean;
+  hired: boolean;
+  blocked: boolean;
+}
+
+/** A keeper's block. It covers all that owner's groups, and this group whoever comes to own it. */
+export interface OwnerBlock {
+  id: string;
+  keeperId: string;
+  ownerId: string;
+  groupId: string;
+}
+
+declare module "../engine/table" {
+  interface Rows {
+    keeperProfiles: KeeperProfile;
+    ownerRecords: OwnerRecord;
+    invites: Invite;
+    keeperTies: KeeperTie;
+    ownerBlocks: OwnerBlock;
+  }
+}
+
+export const keeperProfiles: Table<KeeperProfile> = { scopes: ["id"], current: {}, show: toSelf };
+
+export const ownerRecords: Table<OwnerRecord> = { scopes: ["id"], current: {}, show: toSelf };
+
+export const invites: Table<Invite> = {
+  scopes: ["groupId", "keeperId"],
+  lookups: [
+    ["sessionId"],
+    ["keeperId"],
+    ["keeperId", "booking"],
+    ["keeperId", "closed"],
+    ["keeperId", "groupId"],
+    ["keeperId", "ownerId"],
+    ["ownerId", "booking"],
+    ["ratedBy"],
+  ],
+  current: { closed: false },
+  show(invite, viewer) {
+    if (viewer.access === "self") return { ...invite, ratedBy: null };
+    return viewer.access === "admin" ? { ...invite, ownerRecord: null } : null;
+  },
+};
+
+export const keeperTies: Table<KeeperTie> = {
+  scopes: ["groupId"],
+  lookups: [["keeperId"]],
+  current: {},
+  show: (tie, viewer) => (viewer.access === "admin" ? tie : null),
+};
+
+export const ownerBlocks: Table<OwnerBlock> = {
+  scopes: ["keeperId"],
+  lookups: [["keeperId"]],
+  current: {},
+  show: toSelf,
+};
+
+export function keeperTieIdOf(groupId: string, keeperId: string): string {
+  return derivedId("keeper tie", groupId, keeperId);
+}
+
+/** Who the keeper is on the group's check-in list, in its draw and in its statistics. */
+export function hiredMembershipIdOf(groupId: string, keeperId: string): string {
+  return derivedId("hired keeper", groupId, keeperId);
+}
+
+/** Whether either side has blocked the other: no more invites or messages. */
+export function isBlocked(invite: Invite): boolean {
+  return invite.blockedByKeeper || invite.blockedByGroup;
+}
