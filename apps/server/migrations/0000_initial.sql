@@ -272,6 +272,10 @@ CREATE TABLE "series" (
 	"nextOrdinal" integer NOT NULL,
 	"nextDate" date NOT NULL,
 	"makeAt" bigint,
+	"pattern" jsonb NOT NULL,
+	"breaks" jsonb NOT NULL,
+	"openedAt" bigint NOT NULL,
+	"asleep" boolean NOT NULL,
 	"version" bigint NOT NULL,
 	"dueAt" bigint
 );
@@ -280,6 +284,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
 	"ordinal" integer,
+	"weeklyDate" date,
 	"date" date NOT NULL,
 	"startTime" text NOT NULL,
 	"zone" text NOT NULL,
@@ -293,14 +298,19 @@ CREATE TABLE "sessions" (
 	"capacity" integer NOT NULL,
 	"dailyFeeCents" integer,
 	"revision" integer NOT NULL,
+	"own" jsonb NOT NULL,
+	"was" jsonb NOT NULL,
 	"cancelledAt" bigint,
+	"cancelCause" text,
+	"cancelReason" text,
 	"finishedAt" bigint,
 	"drawn" boolean NOT NULL,
 	"matchRunning" boolean NOT NULL,
 	"hasResult" boolean NOT NULL,
 	"closed" boolean NOT NULL,
 	"version" bigint NOT NULL,
-	"dueAt" bigint
+	"dueAt" bigint,
+	CONSTRAINT "sessions_cancel_cause" CHECK ("sessions"."cancelCause" in ('admin', 'break', 'archive', 'overlap'))
 );
 --> statement-breakpoint
 CREATE TABLE "accounts" (

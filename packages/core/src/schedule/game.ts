@@ -1,12 +1,13 @@
 import type { z } from "zod";
+import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
-import { byId } from "../engine/query";
+import { byId, query } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { HOUR } from "../engine/time";
 import { timer } from "../engine/topic";
 import { groupCommand, ofGroup } from "../people/access";
 import type { GroupCommand, InGroup } from "../people/access";
-import type { Session } from "./rows";
+import type { CancelCause, Session } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -25,6 +26,47 @@ export function gameState(game: Session, now: number): GameState {
   if (game.matchRunning || game.hasResult) return "playing";
   if (game.drawn) return "drawn";
   return now >= game.opensAt ? "open" : "scheduled";
+}
+
+export const isLive = (game: Session) => game.cancelledAt === null;
+
+export function hasStarted(game: Session, now: number): boolean {
+  return now >= game.startsAt || game.finishedAt !== null || game.matchRunning || game.hasResult;
+}
+
+/** The game among these that is played at the same time as this one. */
+export function overlapping(game: Session, others: readonly Session[]): Session | undefined {
+  return others.find(
+    (other) =>
+      other.id !== game.id &&
+      isLive(other) &&
+      other.startsAt < game.endsAt &&
+      game.startsAt < other.endsAt,
+  );
+}
+
+export function calledOff(game: Session, cause: CancelCause, now: number): Session {
+  return { ...game, cancelledAt: now, cancelCause: cause };
+}
+
+export function backOn(game: Session): Session {
+  return { ...game, cancelledAt: null, cancelCause: null, cancelReason: null };
+}
+
+export function saveGames(ctx: Context, games: readonly Session[]): void {
+  for (const game of games) ctx.update("sessions", game.id, game);
+}
+
+/** What most changes to a schedule read. */
+export const scheduleReads = ({ groupId }: { groupId: string }) => [
+  byId("series", groupId),
+  query("sessions", { groupId, closed: false }),
+  query("memberships", { groupId, active: true }),
+];
+
+/** Archived or asleep: no new games, charges or reminders. */
+export function isDormant(db: Reader, groupId: string): boolean {
+  return !!db.get("groups", groupId)?.archived || !!db.get("series", groupId)?.asleep;
 }
 
 /** The games that are not history yet, earliest first. */

@@ -1,4 +1,6 @@
-export { currentGames, gameState, nextGame } from "./game";
+export { currentGames, gameState, isDormant, nextGame } from "./game";
 export type { GameState } from "./game";
 export * from "./local-time";
-export type { Session } from "./rows";
+export { CANCEL_CAUSES } from "./rows";
+export type { Break, Session } from "./rows";
+export * from "./views";

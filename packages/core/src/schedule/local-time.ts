@@ -22,3 +22,9 @@ export function addDays(date: string, days: number): string {
 export function weekdayOf(date: string): number {
   return plainDate(date).weekday % 7;
 }
+
+/** The zone's distance from UTC at that moment: -240 and "UTC-4". */
+export function zoneOffset(instant: number, zone: string): { minutes: number; name: string } {
+  const moment = DateTime.fromMillis(instant, { zone });
+  return { minutes: moment.offset, name: `UTC${moment.zone.formatOffset(instant, "narrow")}` };
+}

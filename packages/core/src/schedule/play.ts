@@ -1,4 +1,76 @@
-import type { Play } from "../testing/play";
+import { must } from "../testing/play";
+import type { Play, Turn } from "../testing/play";
+import type { GameChanges } from "./details";
+import { currentGames, isLive, overlapping } from "./game";
+import { addDays, instantOf, localDate, weekdayOf } from "./local-time";
 import type { schedule } from "./topic";
 
-export const schedulePlay: Play<typeof schedule> = { moves: {} };
+const ofGroup = ({ place }: Turn) => place && { groupId: place.group.id };
+
+const ofGame = ({ place }: Turn) =>
+  place?.game && { groupId: place.group.id, sessionId: place.game.id };
+
+const someDay = ({ place, dice, now }: Turn, within: number) =>
+  addDays(localDate(now, place?.group.zone ?? "UTC"), dice.between(0, within));
+
+function changeOf(turn: Turn) {
+  const { dice } = turn;
+  const game = ofGame(turn);
+  const changes: GameChanges = dice.pick([
+    { date: someDay(turn, 6) },
+    { startTime: dice.pick(["19:00", "21:00", "23:30"]) },
+    { durationMin: dice.pick([60, 120]) },
+    { venueName: dice.pick(["Quadra Pompeia", "Arena Lapa"]) },
+    { capacity: dice.between(2, 6) },
+  ]);
+  return game && { ...game, changes };
+}
+
+export const schedulePlay: Play<typeof schedule> = {
+  moves: {
+    cancelGame: (turn) => {
+      const game = turn.dice.chance(50) ? ofGame(turn) : null;
+      return game && { ...game, reason: "Chuva", feeSeenCents: turn.dice.pick([0, 100_000]) };
+    },
+    restoreGame: ({ db, place }) => {
+      const game = place && currentGames(db, place.group.id).find((each) => !isLive(each));
+      return game && { groupId: game.groupId, sessionId: game.id };
+    },
+    changeGame: changeOf,
+    changeFollowing: changeOf,
+    addGame: (turn) =>
+      turn.place && {
+        groupId: turn.place.group.id,
+        id: turn.newId(),
+        date: someDay(turn, 70),
+        startTime: turn.dice.pick(["10:00", "20:30"]),
+      },
+    takeBreak: (turn) => {
+      const from = someDay(turn, 40);
+      const group = ofGroup(turn);
+      return group && { ...group, from, to: addDays(from, turn.dice.between(0, 20)) };
+    },
+    endBreak: ({ db, place, dice }) => {
+      const taken = place && dice.pick(db.get("series", place.group.id)?.breaks ?? []);
+      return taken && { groupId: place.group.id, date: taken.to };
+    },
+    openGroup: ofGroup,
+    wakeGroup: ofGroup,
+  },
+  check(db) {
+    for (const { id, nextOrdinal, nextDate, pattern } of db.where("series", {})) {
+      const games = db.where("sessions", { groupId: id });
+      const weekly = games.filter(({ ordinal }) => ordinal !== null);
+      must(weekly.length === nextOrdinal, "each week has its one game");
+      must(weekdayOf(nextDate) === pattern.weekday, "the series goes on, on the group's weekday");
+      for (const game of currentGames(db, id)) {
+        must(!isLive(game) || !overlapping(game, games), "a group's games never overlap");
+        must(isLive(game) === (game.cancelCause === null), "a cancelled game has a cause");
+        must(
+          game.startsAt === instantOf(game.date, game.startTime, game.zone),
+          "a game starts when it says",
+        );
+      }
+    }
+  },
+};

@@ -1,12 +1,22 @@
 import { toMembers } from "../engine/table";
 import type { Table } from "../engine/table";
 
+/** "admin" is a person's decision about one game; the others follow from something else. */
+export const CANCEL_CAUSES = ["admin", "break", "archive", "overlap"] as const;
+export type CancelCause = (typeof CANCEL_CAUSES)[number];
+
+/** What an admin can change about a game. The pin goes with the venue. */
+export const DETAILS = ["date", "startTime", "durationMin", "venueName", "capacity"] as const;
+export type Detail = (typeof DETAILS)[number];
+
 /** One game. It keeps its own details, so that editing the group never rewrites the past. */
 export interface Session {
   id: string;
   groupId: string;
   /** Its place in the weekly series; null for an extra game. */
   ordinal: number | null;
+  /** The date that the series gives it, even if it was moved singly. */
+  weeklyDate: string | null;
   /** The date and time in `zone`. */
   date: string;
   startTime: string;
@@ -23,7 +33,13 @@ export interface Session {
   dailyFeeCents: number | null;
   /** Counts the changes of date, time or venue, so that each person can be behind or not. */
   revision: number;
+  /** The details that were set for this game alone, which the series leaves as they are. */
+  own: Detail[];
+  /** What the details that changed used to be. */
+  was: Partial<Pick<Session, Detail>>;
   cancelledAt: number | null;
+  cancelCause: CancelCause | null;
+  cancelReason: string | null;
   finishedAt: number | null;
   /** Kept by the match rules: teams exist; a match is under way; a match has ended. */
   drawn: boolean;
@@ -33,6 +49,18 @@ export interface Session {
   closed: boolean;
 }
 
+/** What a group's weekly games are like. */
+export type Pattern = { weekday: number } & Pick<
+  Session,
+  "startTime" | "zone" | "durationMin" | "venueName" | "lat" | "lng" | "capacity" | "dailyFeeCents"
+>;
+
+/** Both ends included. */
+export interface Break {
+  from: string;
+  to: string;
+}
+
 /** How far a group's weekly games have been made. Its id is the group's. */
 export interface Series {
   id: string;
@@ -40,6 +68,13 @@ export interface Series {
   nextDate: string;
   /** When that game comes within eight weeks; null while no games are being made. */
   makeAt: number | null;
+  /** The group's pattern as the games last took it, which tells an edit from its own echo. */
+  pattern: Pattern;
+  /** Earliest first. They never overlap. */
+  breaks: Break[];
+  /** When a member last opened the group, to within a day. */
+  openedAt: number;
+  asleep: boolean;
 }
 
 declare module "../engine/table" {

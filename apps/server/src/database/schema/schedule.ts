@@ -1,15 +1,17 @@
+import { CANCEL_CAUSES } from "@pelada/core";
 import {
   boolean,
   date,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { byDueAt, byVersion, dueAt, instant, partOf, version } from "../columns";
+import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
 import { groups } from "./people";
 
 export const sessions = pgTable(
@@ -18,6 +20,7 @@ export const sessions = pgTable(
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
     ordinal: integer(),
+    weeklyDate: date(),
     date: date().notNull(),
     startTime: text().notNull(),
     zone: text().notNull(),
@@ -31,7 +34,11 @@ export const sessions = pgTable(
     capacity: integer().notNull(),
     dailyFeeCents: integer(),
     revision: integer().notNull(),
+    own: jsonb().notNull(),
+    was: jsonb().notNull(),
     cancelledAt: instant(),
+    cancelCause: text(),
+    cancelReason: text(),
     finishedAt: instant(),
     drawn: boolean().notNull(),
     matchRunning: boolean().notNull(),
@@ -45,6 +52,7 @@ export const sessions = pgTable(
     byDueAt(table.dueAt),
     index().on(table.groupId, table.closed),
     uniqueIndex().on(table.groupId, table.ordinal),
+    oneOf("sessions_cancel_cause", table.cancelCause, CANCEL_CAUSES),
   ],
 );
 
@@ -55,6 +63,10 @@ export const series = pgTable(
     nextOrdinal: integer().notNull(),
     nextDate: date().notNull(),
     makeAt: instant(),
+    pattern: jsonb().notNull(),
+    breaks: jsonb().notNull(),
+    openedAt: instant().notNull(),
+    asleep: boolean().notNull(),
     version: version().notNull(),
     dueAt: dueAt(),
   },

@@ -1,0 +1,47 @@
+import { addDays, zoneOffset } from "@pelada/core";
+import type { Session } from "@pelada/core";
+import { t } from "i18next";
+import { dayAndMonth, duration, longDate, shortDate } from "@/locales/dates";
+
+export function dayTitle(date: string, today: string): string {
+  if (date === today) return t("schedule.glance.today", { date: dayAndMonth(date) });
+  if (date !== addDays(today, 1)) return longDate(date);
+  return t("schedule.glance.tomorrow", { date: dayAndMonth(date) });
+}
+
+/** "qui., 13/05 · 20:00 · Arena Lapa", of whichever details are given. */
+export function detailsText({ date, startTime, durationMin, venueName, capacity }: Session["was"]) {
+  return [
+    date && shortDate(date),
+    startTime,
+    durationMin && duration(durationMin),
+    venueName,
+    capacity && t("schedule.glance.places", { count: capacity }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export function cancelledText({ cancelCause, cancelReason }: Session): string {
+  const automatic = cancelCause !== null && cancelCause !== "admin";
+  const reason = automatic ? t(`schedule.glance.causes.${cancelCause}`) : cancelReason;
+  return reason ? t("schedule.glance.cancelledFor", { reason }) : t("schedule.glance.cancelled");
+}
+
+const ZONE_NAMES: Partial<Record<string, string>> = {
+  Sao_Paulo: "Brasília",
+  Belem: "Belém",
+  Cuiaba: "Cuiabá",
+  Maceio: "Maceió",
+};
+
+/** Null when the phone's clock shows the same hour at that moment. */
+export function zoneText({ startsAt, zone }: Session): string | null {
+  const { minutes, name: offset } = zoneOffset(startsAt, zone);
+  if (minutes + new Date(startsAt).getTimezoneOffset() === 0) return null;
+  const city = zone.slice(zone.lastIndexOf("/") + 1);
+  return t("schedule.glance.zone", {
+    place: ZONE_NAMES[city] ?? city.replaceAll("_", " "),
+    offset,
+  });
+}

@@ -1,0 +1,86 @@
+import { z } from "zod";
+import { line } from "../engine/fields";
+import type { Reader } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { announce } from "./announce";
+import {
+  backOn,
+  calledOff,
+  currentGames,
+  gameCommand,
+  gameState,
+  hasStarted,
+  isLive,
+  overlapping,
+  saveGames,
+  scheduleReads,
+} from "./game";
+import type { Session } from "./rows";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    game_has_result: true;
+  }
+}
+
+export const MAX_REASON_LENGTH = 120;
+
+/** What the admin was shown that the keepers would be owed. */
+export const feeSeenCents = z.int().min(0).default(0);
+
+export function whyNotCancel(game: Session, now: number): "game_has_result" | "game_over" | null {
+  if (game.hasResult) return "game_has_result";
+  return gameState(game, now) === "finished" ? "game_over" : null;
+}
+
+export const cancelGame = gameCommand(
+  { reason: line(MAX_REASON_LENGTH, 0).default(""), feeSeenCents },
+  {
+    rank: "admin",
+    reads: scheduleReads,
+    run(ctx, { groupId, sessionId, reason }, { game }) {
+      if (!isLive(game)) return;
+      const why = whyNotCancel(game, ctx.now);
+      if (why) refuse(why);
+      saveGames(ctx, [{ ...calledOff(game, "admin", ctx.now), cancelReason: reason || null }]);
+      announce(ctx, "game_cancelled", { groupId, sessionId }, [game]);
+    },
+  },
+);
+
+export const restoreGame = gameCommand(
+  {},
+  {
+    rank: "admin",
+    reads: scheduleReads,
+    run(ctx, { groupId, sessionId }, { game }) {
+      if (isLive(game)) return;
+      const restored = backOn(game);
+      if (gameState(restored, ctx.now) === "finished") refuse("game_over");
+      if (overlapping(game, currentGames(ctx, groupId))) refuse("games_overlap");
+      saveGames(ctx, [restored]);
+      announce(ctx, "game_restored", { groupId, sessionId }, [game]);
+    },
+  },
+);
+
+/** The games that are on and have not started. */
+export function gamesAhead(db: Reader, groupId: string, now: number): Session[] {
+  return currentGames(db, groupId).filter((game) => isLive(game) && !hasStarted(game, now));
+}
+
+/** The cancelled games ahead that `returns` picks, back on, but for those whose time was taken. */
+export function gamesBackOn(
+  db: Reader,
+  groupId: string,
+  now: number,
+  returns: (game: Session) => boolean,
+): Session[] {
+  const games = currentGames(db, groupId);
+  const restored: Session[] = [];
+  for (const game of games.filter((each) => returns(each) && !hasStarted(each, now))) {
+    const taken = overlapping(game, [...games, ...restored]);
+    restored.push(taken ? { ...game, cancelCause: "overlap" } : backOn(game));
+  }
+  return restored;
+}

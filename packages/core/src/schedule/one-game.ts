@@ -1,0 +1,118 @@
+import { newRowId } from "../engine/fields";
+import { byId } from "../engine/query";
+import type { Reader } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import type { RefusalCode } from "../engine/refusal";
+import { groupCommand } from "../people/access";
+import { announce } from "./announce";
+import {
+  changedDetails,
+  gameChanges,
+  gameFields,
+  whyNotThen,
+  withDetails,
+  withPin,
+} from "./details";
+import type { GameChanges } from "./details";
+import { currentGames, gameCommand, isLive, overlapping, saveGames, scheduleReads } from "./game";
+import { addDays } from "./local-time";
+import { DETAILS } from "./rows";
+import type { Series, Session } from "./rows";
+import { foreseenGame, newGame } from "./series";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    group_asleep: true;
+  }
+}
+
+/** What a change would do. The form shows it and the command applies it. */
+export interface GamePlan {
+  game: Session;
+  problem: RefusalCode | null;
+}
+
+/** Also looks at the weekly games that are not made yet. */
+function clashes(db: Reader, series: Series, game: Session, now: number): boolean {
+  const foreseen = [-1, 0, 1].flatMap(
+    (days) => foreseenGame(series, addDays(game.date, days), now) ?? [],
+  );
+  return !!overlapping(game, [...currentGames(db, game.groupId), ...foreseen]);
+}
+
+export function whyNotChange(game: Session, now: number): "game_cancelled" | "game_over" | null {
+  if (!isLive(game)) return "game_cancelled";
+  return game.finishedAt !== null || now >= game.endsAt ? "game_over" : null;
+}
+
+export function planChange(
+  db: Reader,
+  series: Series,
+  before: Session,
+  changes: GameChanges,
+  now: number,
+): GamePlan {
+  const after = withDetails(before, withPin(changes, before.venueName, series.pattern), now);
+  const usual = { ...series.pattern, date: before.weeklyDate };
+  const changed = changedDetails(before, after);
+  const own = DETAILS.filter((detail) =>
+    changed.includes(detail) ? after[detail] !== usual[detail] : before.own.includes(detail),
+  );
+  const whyNotMove = () => {
+    if (after.startsAt === before.startsAt) return null;
+    return before.matchRunning || before.hasResult ? "game_started" : whyNotThen(after, now);
+  };
+  const problem =
+    whyNotChange(before, now) ??
+    whyNotMove() ??
+    (clashes(db, series, after, now) ? "games_overlap" : null);
+  return { game: { ...after, own }, problem };
+}
+
+export const changeGame = gameCommand(
+  { changes: gameChanges },
+  {
+    rank: "admin",
+    reads: scheduleReads,
+    run(ctx, { groupId, sessionId, changes }, { game: before }) {
+      const series = ctx.need("series", groupId);
+      const { game, problem } = planChange(ctx, series, before, changes, ctx.now);
+      if (problem) refuse(problem);
+      saveGames(ctx, [game]);
+      if (changedDetails(before, game).length === 0) return;
+      announce(ctx, "game_changed", { groupId, sessionId }, [before, game]);
+    },
+  },
+);
+
+export function planExtra(
+  db: Reader,
+  series: Series,
+  id: string,
+  fields: GameChanges & { date: string },
+  now: number,
+): GamePlan {
+  const { pattern } = series;
+  const details = { ...pattern, ...withPin(fields, pattern.venueName, pattern) };
+  const own = DETAILS.filter((detail) => detail === "date" || details[detail] !== pattern[detail]);
+  const game = { ...newGame(id, series.id, fields.date, details), own };
+  const problem =
+    (series.asleep ? "group_asleep" : whyNotThen(game, now)) ??
+    (clashes(db, series, game, now) ? "games_overlap" : null);
+  return { game, problem };
+}
+
+/** Whatever is left out is as in the weekly games. */
+export const addGame = groupCommand(
+  { ...gameChanges.shape, id: newRowId, date: gameFields.shape.date },
+  {
+    rank: "admin",
+    reads: (input) => [byId("sessions", input.id), ...scheduleReads(input)],
+    run(ctx, { groupId, id, ...fields }) {
+      const { game, problem } = planExtra(ctx, ctx.need("series", groupId), id, fields, ctx.now);
+      if (problem) refuse(problem);
+      ctx.insert("sessions", game);
+      announce(ctx, "game_added", { groupId, sessionId: id });
+    },
+  },
+);

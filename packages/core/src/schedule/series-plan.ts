@@ -1,0 +1,117 @@
+import { breakOn } from "./break-days";
+import { changedDetails, withDetails } from "./details";
+import type { Details } from "./details";
+import { backOn, calledOff, hasStarted, isLive, overlapping } from "./game";
+import { addDays } from "./local-time";
+import type { Detail, Pattern, Series, Session } from "./rows";
+
+/** A change to many games at once, from "this and following" or from editing the group. */
+export interface SeriesChange {
+  details: Omit<Details, "date">;
+  /** The weekly game that takes a new date; those after it follow week by week. */
+  anchor?: { ordinal: number; date: string };
+  reaches: (game: Session) => boolean;
+}
+
+export interface Move {
+  before: Session;
+  after: Session;
+}
+
+export interface SeriesPlan {
+  /** Every game that the change reaches, earliest first, whether it differs or not. */
+  moves: Move[];
+  series: Series;
+}
+
+/** The detail which, once set for one game alone, shields each field from the series. */
+const SHIELDS: Partial<Record<string, Detail[]>> = {
+  date: ["date"],
+  // The usual hour means little on another day.
+  startTime: ["date", "startTime"],
+  durationMin: ["durationMin"],
+  venueName: ["venueName"],
+  lat: ["venueName"],
+  lng: ["venueName"],
+  capacity: ["capacity"],
+};
+
+function dateInSeries({ anchor }: SeriesChange, ordinal: number | null): string | undefined {
+  if (!anchor || ordinal === null || ordinal < anchor.ordinal) return undefined;
+  return addDays(anchor.date, 7 * (ordinal - anchor.ordinal));
+}
+
+function followed(game: Session, change: SeriesChange, now: number): Session {
+  const date = dateInSeries(change, game.ordinal);
+  const details: Details = Object.fromEntries(
+    Object.entries({ ...change.details, ...(date && { date }) }).filter(
+      ([field]) => !SHIELDS[field]?.some((detail) => game.own.includes(detail)),
+    ),
+  );
+  const inSeries = { ...game, weeklyDate: date ?? game.weeklyDate };
+  const after = withDetails(inSeries, details, now);
+  if (after.startsAt > now) return after;
+  // Tonight's game cannot move to an hour that has passed, so it keeps its own.
+  const { startTime, zone } = game;
+  return withDetails(inSeries, { ...details, date: game.date, startTime, zone }, now);
+}
+
+/** A break belongs to its dates, so a game that moves into or out of one is off or on again. */
+function heedingBreaks({ before, after }: Move, series: Series, now: number): Session {
+  const byHand = before.cancelCause === "admin" || before.cancelCause === "archive";
+  if (after.date === before.date || byHand) return after;
+  if (!breakOn(series.breaks, after.date)) return backOn(after);
+  return calledOff(after, "break", after.cancelledAt ?? now);
+}
+
+/** Where two games would share the court, the one that came to it is called off. */
+function withoutOverlaps(moves: Move[], untouched: Session[], now: number): Move[] {
+  const stays = ({ before, after }: Move) =>
+    isLive(before) && before.startsAt === after.startsAt && before.endsAt === after.endsAt;
+  const placed = [...untouched, ...moves.filter(stays).map(({ after }) => after)];
+  return moves.map((move) => {
+    if (stays(move) || !isLive(move.after)) return move;
+    if (overlapping(move.after, placed)) {
+      return { ...move, after: calledOff(move.after, "overlap", move.before.cancelledAt ?? now) };
+    }
+    placed.push(move.after);
+    return move;
+  });
+}
+
+export const isNews = ({ before, after }: Move) =>
+  (isLive(before) || isLive(after)) &&
+  (before.revision !== after.revision || changedDetails(before, after).length > 0);
+
+/** After the first game, the new way is the usual way: only open lists show what it used to be. */
+function markedOnce(moves: Move[], now: number): Move[] {
+  const first = moves.find((move) => isNews(move) && isLive(move.after));
+  return moves.map((move) => {
+    const { before, after } = move;
+    if (move === first || now >= before.opensAt) return move;
+    const was = Object.entries(after.was).filter(([detail]) =>
+      after.own.includes(detail as Detail),
+    );
+    return { before, after: { ...after, was: Object.fromEntries(was) } };
+  });
+}
+
+export function planSeries(
+  games: readonly Session[],
+  series: Series,
+  pattern: Pattern,
+  change: SeriesChange,
+  now: number,
+): SeriesPlan {
+  const reached = games.filter((game) => !hasStarted(game, now) && change.reaches(game));
+  const moves = reached
+    .map((before) => ({ before, after: followed(before, change, now) }))
+    .map((move) => ({ ...move, after: heedingBreaks(move, series, now) }));
+  const untouched = games.filter((game) => !reached.includes(game));
+  const settled = withoutOverlaps(moves, untouched, now);
+  const nextDate = dateInSeries(change, series.nextOrdinal) ?? series.nextDate;
+  return {
+    moves: settled.some(isNews) ? markedOnce(settled, now) : settled,
+    series: { ...series, pattern, nextDate },
+  };
+}
