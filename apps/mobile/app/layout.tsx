@@ -7,20 +7,27 @@ import { Loading } from "@/component/loading";
 import { Overlays } from "@/component/overlays";
 import { Screen } from "@/component/screen";
 import { startApp } from "@/data/account";
+import { captureInvites } from "@/data/sign-in";
 import { useStatus } from "@/data/status";
 import { queryClient, refreshViews, useView, VIEW_TICK_MS } from "@/data/views";
-import { reportCrash } from "@/services/crash-reports";
+import { reportCrash, startCrashReports } from "@/services/crash-reports";
 import { KeyboardProvider } from "@/services/keyboard";
+import { ErrorBoundary } from "./error-boundary";
 import { Onboarding } from "./onboarding";
+import { ExpiredNotice } from "./sign-in/expired-notice";
 import { SignedIn } from "./signed-in";
 import { SignedOut } from "./signed-out";
 import { StoreTrouble } from "./store-trouble";
 
 export function RootLayout() {
   useEffect(() => {
-    startApp().catch(reportCrash);
+    const stopCapturing = captureInvites();
+    startApp().catch(reportCrash).finally(startCrashReports);
     const tick = setInterval(refreshViews, VIEW_TICK_MS);
-    return () => clearInterval(tick);
+    return () => {
+      stopCapturing();
+      clearInterval(tick);
+    };
   }, []);
 
   return (
@@ -28,7 +35,9 @@ export function RootLayout() {
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <Entrance />
+            <ErrorBoundary>
+              <Entrance />
+            </ErrorBoundary>
             <Overlays />
           </QueryClientProvider>
         </KeyboardProvider>
@@ -41,7 +50,7 @@ function Entrance() {
   const phase = useStatus((status) => status.phase);
   if (phase === "ready") return <Account />;
   if (phase === "signedOut") return <SignedOut />;
-  if (phase !== "starting") return <StoreTrouble />;
+  if (phase !== "starting") return <StoreTrouble phase={phase} />;
   return (
     <Screen ground="navy">
       <Loading dark />
@@ -50,5 +59,6 @@ function Entrance() {
 }
 
 function Account() {
-  return useView(profileView) ? <SignedIn /> : <Onboarding />;
+  const profile = useView(profileView);
+  return <ExpiredNotice>{profile ? <SignedIn /> : <Onboarding />}</ExpiredNotice>;
 }

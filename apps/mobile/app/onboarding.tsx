@@ -1,2 +1,79 @@
-// PLACEHOLDER: its owner replaces this file.
-export const Onboarding: (props: object) => React.ReactNode = () => null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { EmptyState } from "@/component/empty-state";
+import { Loading } from "@/component/loading";
+import { Screen } from "@/component/screen";
+import { SwitchRow } from "@/component/switch-row";
+import { Text } from "@/component/text";
+import { act, syncNow } from "@/data/ops";
+import { prefer } from "@/data/preferences";
+import { useStatus } from "@/data/status";
+import { currentLanguage } from "@/locales";
+import { ProfileFields, useProfileForm } from "./player/settings/profile-form";
+import { askToSignOut } from "./player/settings/sign-out";
+
+/** Until the server has answered, a missing profile may only be one that has not arrived yet. */
+export function Onboarding() {
+  const { t } = useTranslation();
+  const hasPulled = useStatus((status) => status.hasPulled);
+  const online = useStatus((status) => status.online);
+  if (hasPulled) return <FirstProfile />;
+  return (
+    <Screen ground="slate">
+      {online ? (
+        <Loading dark />
+      ) : (
+        <EmptyState dark title={t("sync.offline")} text={t("signIn.onboarding.offline")}>
+          <Button title={t("common.retry")} onPress={() => void syncNow()} />
+          <OtherAccount />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+function FirstProfile() {
+  const { t } = useTranslation();
+  const form = useProfileForm(null);
+  const [keeper, setKeeper] = useState(false);
+  const save = form.handleSubmit((fields) => {
+    prefer({ mode: keeper ? "keeper" : "player" });
+    act("saveProfile", { ...fields, isGoalkeeperFreelancer: keeper, language: currentLanguage() });
+  });
+
+  return (
+    <Screen
+      ground="slate"
+      footer={<Button title={t("common.continue")} onPress={() => void save()} />}
+    >
+      <View className="gap-4 px-2 pt-2">
+        <Text role="heading" variant="headline" color="white">
+          {t("signIn.onboarding.title")}
+        </Text>
+        <ProfileFields dark form={form} />
+        <SwitchRow
+          dark
+          label={t("signIn.onboarding.keeper")}
+          hint={t("signIn.onboarding.keeperHint")}
+          value={keeper}
+          onChange={setKeeper}
+        />
+        <OtherAccount />
+      </View>
+    </Screen>
+  );
+}
+
+function OtherAccount() {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="text"
+      color="sky"
+      title={t("signIn.onboarding.otherAccount")}
+      onPress={() => void askToSignOut()}
+    />
+  );
+}

@@ -1,3 +1,47 @@
-export const pt = {};
+export const pt = {
+  positions: { GK: "Goleiro", DEF: "Defesa", MID: "Meio", FWD: "Ataque" },
+  roles: { owner: "Organizador", coadmin: "Admin", player: "Jogador" },
+  billing: { monthly: "Mensalista", daily: "Diarista" },
+  count_one: "{{count}} membro",
+  count_other: "{{count}} membros",
+  you: "{{name}} (você)",
+  noAccount: "Sem conta",
+  alone: "Só tem você por aqui. Mande o convite no WhatsApp da turma.",
+  profile: "Ver números e histórico",
+  pays: "Como paga",
+  coadmin: "Admin do grupo",
+  coadminHint: "Cuida da lista, do check-in, da agenda e dos pagamentos.",
+  rating: "Nota",
+  ratingHint: "Equilibra o sorteio. Só admins veem.",
+  remove: "Remover do grupo",
+  removeTitle: "Remover {{name}}?",
+  removeText:
+    "Perde as vagas nas listas e só volta se um admin liberar. O que deve continua valendo.",
+  removed: "Removidos",
+  allowBack: "Liberar volta",
+  allowedBack: "{{name}} já pode entrar de novo pelo link.",
+};
 
-export const en: typeof pt = {};
+export const en: typeof pt = {
+  positions: { GK: "Keeper", DEF: "Defence", MID: "Midfield", FWD: "Forward" },
+  roles: { owner: "Organizer", coadmin: "Co-admin", player: "Player" },
+  billing: { monthly: "Monthly", daily: "Daily" },
+  count_one: "{{count}} member",
+  count_other: "{{count}} members",
+  you: "{{name}} (you)",
+  noAccount: "No account",
+  alone: "It is only you so far. Send the invite to your crowd's WhatsApp.",
+  profile: "See stats and history",
+  pays: "How they pay",
+  coadmin: "Group co-admin",
+  coadminHint: "Runs the list, check-in, the schedule and payments.",
+  rating: "Rating",
+  ratingHint: "Balances the draw. Only admins see it.",
+  remove: "Remove from group",
+  removeTitle: "Remove {{name}}?",
+  removeText:
+    "They lose their places, and can only come back if an admin allows it. What they owe still stands.",
+  removed: "Removed",
+  allowBack: "Allow back",
+  allowedBack: "{{name}} can join by the link again.",
+};

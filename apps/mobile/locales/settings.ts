@@ -1,3 +1,101 @@
-export const pt = {};
+export const pt = {
+  profile: {
+    title: "Editar perfil",
+    name: "Nome",
+    nameRequired: "Diga como você se chama.",
+    nickname: "Apelido",
+    nicknameHint: "Opcional: é o que sai na lista",
+    position: "Posição",
+    locate: "Usar minha localização",
+    forgetLocation: "Apagar minha localização",
+    located: "Guardamos só a sua região, com cerca de 1 km de folga.",
+    notLocated: "Não conseguimos sua localização. Pode digitar a cidade.",
+  },
+  keeperMode: "Modo goleiro",
+  keeperModeHint: "Convites, agenda e ganhos de goleiro de aluguel.",
+  language: "Idioma",
+  deviceLanguage: "Do aparelho",
+  account: "Conta",
+  signOut: {
+    action: "Sair da conta",
+    title: "Sair da conta?",
+    text: "Seus dados saem deste aparelho. Para voltar, basta pedir um código.",
+    unsent_one: "{{count}} alteração ainda não foi enviada e será perdida.",
+    unsent_other: "{{count}} alterações ainda não foram enviadas e serão perdidas.",
+    confirm: "Sair",
+    anyway: "Sair mesmo assim",
+  },
+  erase: {
+    title: "Excluir minha conta",
+    data: "Seus dados",
+    fates: {
+      left: "Você sai do grupo.",
+      passed: "Passa para {{heir}}, sem a chave Pix.",
+      deleted: "Não há mais ninguém com conta nele: o grupo é apagado.",
+    },
+    erased: {
+      title: "O que é apagado",
+      text: "Nome, contato, localização, chave Pix, perfil de goleiro e o texto das suas mensagens, no servidor e nos aparelhos dos outros.",
+    },
+    kept: { title: "O que fica", text: "Gols, placares e valores, em nome de “Ex-jogador”." },
+    givenUp: {
+      title: "O que é desmarcado",
+      text: "Suas vagas nas listas e os jogos que você aceitou como goleiro.",
+    },
+    sure: "Excluir de vez?",
+    final: "Não dá para desfazer.",
+    confirm: "Excluir de vez",
+    done: "Sua conta foi excluída.",
+  },
+};
 
-export const en: typeof pt = {};
+export const en: typeof pt = {
+  profile: {
+    title: "Edit profile",
+    name: "Name",
+    nameRequired: "Tell us your name.",
+    nickname: "Nickname",
+    nicknameHint: "Optional: what the list shows",
+    position: "Position",
+    locate: "Use my location",
+    forgetLocation: "Forget my location",
+    located: "We keep only your area, to within about 1 km.",
+    notLocated: "We could not get your location. You can type the city.",
+  },
+  keeperMode: "Goalkeeper mode",
+  keeperModeHint: "A freelance keeper's invitations, agenda and earnings.",
+  language: "Language",
+  deviceLanguage: "Device's",
+  account: "Account",
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    text: "Your data leaves this device. To come back, just ask for a code.",
+    unsent_one: "{{count}} change has not been sent and will be lost.",
+    unsent_other: "{{count}} changes have not been sent and will be lost.",
+    confirm: "Sign out",
+    anyway: "Sign out anyway",
+  },
+  erase: {
+    title: "Delete my account",
+    data: "Your data",
+    fates: {
+      left: "You leave the group.",
+      passed: "Passes to {{heir}}, without the Pix key.",
+      deleted: "Nobody else in it has an account: the group is deleted.",
+    },
+    erased: {
+      title: "What is erased",
+      text: "Your name, contact, location, Pix key, keeper profile and the text of your messages, on the server and on other people's devices.",
+    },
+    kept: { title: "What stays", text: "Goals, scores and amounts, under “Former player”." },
+    givenUp: {
+      title: "What is given up",
+      text: "Your places on lists, and the games that you accepted as a keeper.",
+    },
+    sure: "Delete for good?",
+    final: "This cannot be undone.",
+    confirm: "Delete for good",
+    done: "Your account was deleted.",
+  },
+};

@@ -98,6 +98,13 @@ export const createGroup = command({
   },
 });
 
+export function changedFields(before: GroupFields, after: GroupFields): Partial<GroupFields> {
+  const changed = Object.entries(after).filter(
+    ([name, value]) => before[name as keyof GroupFields] !== value,
+  );
+  return Object.fromEntries(changed);
+}
+
 /** Carries only the fields that its user changed, so a late edit undoes nobody else's. */
 export const editGroup = groupCommand(
   { changes: groupFields.partial() },

@@ -1,5 +1,5 @@
 export { hasRank, roster } from "./access";
-export { capacityOf, GROUP_DEFAULTS, groupFields } from "./group";
+export { capacityOf, changedFields, GROUP_DEFAULTS, groupFields } from "./group";
 export type { GroupFields } from "./group";
 export type { InvitePreview } from "./invite";
 export { canRemove } from "./members";

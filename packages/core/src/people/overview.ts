@@ -1,7 +1,11 @@
+import { attendanceIdOf } from "../attendance/rows";
+import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
 import { foldText } from "../input";
 import { nextGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
+import { roster } from "./access";
+import { successorOf } from "./erasure";
 import { canOwnAnotherGroup } from "./plan";
 import type { Group, Membership } from "./rows";
 
@@ -9,17 +13,20 @@ export interface OwnGroup {
   group: Group;
   me: Membership;
   next: Pick<Session, "id" | "date" | "startTime" | "startsAt"> | null;
+  /** The user's own answer for that game. */
+  answer: AttendanceStatus;
 }
 
 /** The groups that the user is in: the one that plays soonest first, then the rest by name. */
 export function ownGroupsView({ db, userId, now }: Sight): OwnGroup[] {
-  const own = db.where("memberships", { userId }).flatMap((me) => {
+  const own = db.where("memberships", { userId }).flatMap((me): OwnGroup | OwnGroup[] => {
     const group = db.get("groups", me.groupId);
     if (!group || !me.active) return [];
     const game = group.archived ? null : nextGame(db, group.id, now);
-    if (!game) return { group, me, next: null };
+    if (!game) return { group, me, next: null, answer: "none" };
     const { id, date, startTime, startsAt } = game;
-    return { group, me, next: { id, date, startTime, startsAt } } as OwnGroup;
+    const answer = db.get("attendances", attendanceIdOf(id, me.id))?.status ?? "none";
+    return { group, me, next: { id, date, startTime, startsAt }, answer };
   });
   const start = ({ next }: OwnGroup) => next?.startsAt ?? Number.MAX_SAFE_INTEGER;
   const name = ({ group }: OwnGroup) => foldText(group.name);
@@ -41,4 +48,13 @@ export function invitedGroupIdView(sight: Sight, code: string, gameId: string | 
     ({ group }) => group.inviteCode === code || group.id === groupOfGame,
   );
   return found?.group.id ?? null;
+}
+
+/** What deleting the account would do to each of the user's groups. */
+export function erasureView(sight: Sight) {
+  return ownGroupsView(sight).map(({ group: { id, name }, me }) => {
+    if (me.role !== "owner") return { id, name, fate: "left", heir: null } as const;
+    const heir = successorOf(roster(sight.db, id)) ?? null;
+    return { id, name, fate: heir ? "passed" : "deleted", heir } as const;
+  });
 }

@@ -37,3 +37,14 @@ export function opSubjectView(
     (name) => name || [],
   );
 }
+
+const RANKS = { owner: 0, coadmin: 1, player: 2 };
+
+/** The roster, admins first, and the removed people whom an admin could let back in. */
+export function membersView({ db }: Sight, groupId: string) {
+  const people = [...db.where("memberships", { groupId })].sort(byName);
+  return {
+    members: people.filter(({ active }) => active).sort((a, b) => RANKS[a.role] - RANKS[b.role]),
+    removed: people.filter(({ barred, name, linkedTo }) => barred && name !== null && !linkedTo),
+  };
+}

@@ -6,11 +6,19 @@ import { Avatar } from "@/component/avatar";
 import { Badge } from "@/component/badge";
 import { Card } from "@/component/card";
 import { Icon } from "@/component/icon";
+import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { shortDate } from "@/locales/dates";
 import { useUnreadMessages } from "../chat/use-unread";
 
-export function GroupCard({ group, next }: OwnGroup) {
+const ANSWERS = {
+  confirmed: { tone: "going", icon: "checkmark-circle" },
+  waitlist: { tone: "warn", icon: "hourglass" },
+  declined: { tone: "danger", icon: "close-circle" },
+  sending: { tone: "pending", icon: "time" },
+} as const;
+
+export function GroupCard({ group, next, answer }: OwnGroup) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unread = useUnreadMessages(group.id);
@@ -25,6 +33,7 @@ export function GroupCard({ group, next }: OwnGroup) {
           <Text variant="caption">
             {next ? `${shortDate(next.date)} · ${next.startTime}` : t("groups.noGame")}
           </Text>
+          {answer !== "none" && <Pill {...ANSWERS[answer]} text={t(`groups.answers.${answer}`)} />}
         </View>
         <Badge count={unread} />
         <Icon name="chevron-forward" color="steel" />

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Header } from "@/component/header";
 import { Pane, Screen } from "@/component/screen";
@@ -13,8 +14,11 @@ import { GroupChatPane } from "../chat/group-chat-pane";
 import { useUnreadMessages } from "../chat/use-unread";
 import { FinancePane } from "../finance/finance-pane";
 import { GamePane } from "../game/game-pane";
+import { MembersPane } from "../members/members-pane";
 import { NoGame } from "../schedule/no-game";
 import { StatsPane } from "../stats/stats-pane";
+import { GroupMenu } from "./group-menu";
+import { GroupOffer } from "./group-offer";
 import { shareInvite, weeklySlot } from "./invite-message";
 import { NoGroup } from "./no-group";
 import { SyncBadge } from "./sync-badge";
@@ -31,12 +35,23 @@ export function GroupHomeScreen({ route: { params } }: Props) {
   const unread = useUnreadMessages(groupId);
   if (!place?.me.active) return <NoGroup />;
 
-  const { group } = place;
+  const { group, me } = place;
   const tab = TABS.find((name) => name === params.tab) ?? "game";
   return (
     <Screen
       panes
-      header={<Header title={group.name} subtitle={weeklySlot(group)} right={<SyncBadge />} />}
+      header={
+        <Header
+          title={group.name}
+          subtitle={weeklySlot(group)}
+          right={
+            <>
+              <SyncBadge />
+              <GroupMenu group={group} me={me} />
+            </>
+          }
+        />
+      }
     >
       <Tabs
         value={tab}
@@ -47,10 +62,21 @@ export function GroupHomeScreen({ route: { params } }: Props) {
           badge: value === "chat" ? unread : 0,
         }))}
       />
+      {group.archived && (
+        <View className="px-4 pt-3">
+          <Banner icon="archive" text={t("groups.archivedText")} />
+        </View>
+      )}
+      {tab === "game" && group.heirId === me.id && (
+        <View className="px-4 pt-3">
+          <GroupOffer group={group} />
+        </View>
+      )}
       {tab === "game" && <GameTab group={group} />}
       {tab === "stats" && <StatsPane groupId={groupId} />}
       {tab === "finance" && <FinancePane groupId={groupId} />}
       {tab === "chat" && <GroupChatPane groupId={groupId} />}
+      {tab === "members" && <MembersPane group={group} me={me} />}
     </Screen>
   );
 }

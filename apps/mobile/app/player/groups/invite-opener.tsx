@@ -1,2 +1,84 @@
-// PLACEHOLDER: its owner replaces this file.
-export const InviteOpener: (props: object) => React.ReactNode = () => null;
+import { invitedGroupIdView } from "@pelada/core";
+import type { InviteLink } from "@pelada/core";
+import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
+import { use, useEffect, useRef, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/component/banner";
+import { Button } from "@/component/button";
+import { Loading } from "@/component/loading";
+import { Sheet } from "@/component/sheet";
+import { Text } from "@/component/text";
+import { discardOps, dispatch, refusalText, syncNow, useOps } from "@/data/ops";
+import { prefer, usePreferences } from "@/data/preferences";
+import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
+import { useOpenGroups } from "./use-open-groups";
+
+const dropInvite = () => prefer({ invite: null });
+
+/** Follows the link that was opened or pasted, joining its group first if need be. */
+export function InviteOpener() {
+  const invite = usePreferences((preferences) => preferences.invite);
+  const root = use(NavigationContainerRefContext);
+  const ready = useSyncExternalStore(
+    (changed) => root?.addListener("ready", changed) ?? changed,
+    () => root?.isReady(),
+  );
+  return invite && ready ? <Following key={invite.code} {...invite} /> : null;
+}
+
+function Following({ code, gameId }: InviteLink) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openGroups = useOpenGroups();
+  const online = useStatus((status) => status.online);
+  const groupId = useView(invitedGroupIdView, code, gameId);
+  // The op is found in the outbox, not remembered, so that a restart does not queue a second.
+  const join = useOps("joinGroup").findLast(({ input }) => input.code === code);
+  const asked = useRef(false);
+
+  useEffect(() => {
+    if (groupId) {
+      dropInvite();
+      if (gameId) navigation.navigate("Game", { groupId, sessionId: gameId }, { pop: true });
+      else navigation.navigate("GroupHome", { groupId }, { pop: true });
+    } else if (!join && !asked.current) {
+      void dispatch("joinGroup", { code });
+    }
+    asked.current = true;
+  }, [groupId, join, code, gameId, navigation]);
+
+  if (groupId) return null;
+  const refusal = join?.refusal;
+  if (!refusal) {
+    return (
+      <Sheet title={t("groups.join.joining")} onClose={dropInvite}>
+        {online ? (
+          <Loading />
+        ) : (
+          <Banner
+            tone="warn"
+            icon="cloud-offline"
+            text={t("groups.join.offline")}
+            action={{ label: t("common.retry"), onPress: () => void syncNow() }}
+          />
+        )}
+      </Sheet>
+    );
+  }
+
+  const leave = () => {
+    dropInvite();
+    discardOps([join.id]);
+    openGroups();
+  };
+  return (
+    <Sheet
+      title={t(refusal.code === "invite_invalid" ? "groups.join.invalid" : "groups.join.refused")}
+      onClose={leave}
+      footer={<Button title={t("common.tabs.groups")} onPress={leave} />}
+    >
+      <Text>{refusalText(refusal)}</Text>
+    </Sheet>
+  );
+}

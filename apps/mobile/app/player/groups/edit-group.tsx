@@ -1,0 +1,49 @@
+import { changedFields, groupView, hasRank } from "@pelada/core";
+import type { Group } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/component/empty-state";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { showToast } from "@/component/toast";
+import { act } from "@/data/ops";
+import { useView } from "@/data/views";
+import { GroupForm } from "./form/group-form";
+import { NoGroup } from "./no-group";
+
+export function EditGroupScreen({ route }: StaticScreenProps<{ groupId: string }>) {
+  const { t } = useTranslation();
+  const place = useView(groupView, route.params.groupId);
+  if (!place?.me.active) return <NoGroup />;
+  if (hasRank(place.me, "owner")) return <Editing group={place.group} owner={place.me.name} />;
+  return (
+    <Screen header={<Header title={t("groups.form.edit")} />}>
+      <EmptyState title={t("groups.form.ownerOnly")} />
+    </Screen>
+  );
+}
+
+function Editing({ group, owner }: { group: Group; owner: string | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Compared with what the form started from, so that what arrives meanwhile is not undone.
+  const [before] = useState(group);
+  return (
+    <GroupForm
+      title={t("groups.form.edit")}
+      action={t("common.save")}
+      draft={{ ...before, payeeName: before.payeeName ?? owner }}
+      onSave={(fields, allowLeaving) => {
+        const changes = changedFields(before, fields);
+        if (Object.keys(changes).length > 0) {
+          if (!act("editGroup", { groupId: group.id, changes })) return;
+          showToast({ text: t("common.saved"), tone: "success" });
+        }
+        allowLeaving();
+        navigation.goBack();
+      }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { parseInviteLink } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Field } from "@/component/field";
+import { Sheet } from "@/component/sheet";
+import { prefer } from "@/data/preferences";
+
+export function PasteLink({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const [unreadable, setUnreadable] = useState(false);
+
+  function join() {
+    const invite = parseInviteLink(text);
+    if (!invite) return setUnreadable(true);
+    onClose();
+    prefer({ invite });
+  }
+
+  return (
+    <Sheet
+      title={t("groups.join.title")}
+      onClose={onClose}
+      footer={<Button title={t("groups.join.action")} onPress={join} />}
+    >
+      <Field
+        autoFocus
+        label={t("groups.join.label")}
+        hint={t("groups.join.hint")}
+        error={unreadable ? t("groups.join.unreadable") : undefined}
+        icon="link"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          setUnreadable(false);
+        }}
+        onSubmitEditing={join}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Membership } from "@pelada/core";
+import { t } from "i18next";
+import { memo } from "react";
+import { View } from "react-native";
+import { Avatar } from "@/component/avatar";
+import { Icon } from "@/component/icon";
+import { ListRow } from "@/component/list-row";
+import { Text } from "@/component/text";
+import { currentLanguage } from "@/locales";
+import { nameOf } from "@/locales/names";
+
+export function ratingText(rating: number): string {
+  return rating.toFixed(1).replace(".", currentLanguage() === "pt" ? "," : ".");
+}
+
+export function standingOf({ kind, role, billing, position }: Membership): string {
+  return [
+    kind === "member" ? t(`members.roles.${role}`) : t("members.noAccount"),
+    t(`members.billing.${billing}`),
+    ...(position ? [t(`members.positions.${position}`)] : []),
+  ].join(" · ");
+}
+
+interface Props {
+  person: Membership;
+  isMe: boolean;
+  onOpen: (membershipId: string) => void;
+}
+
+export const MemberRow = memo(function MemberRow({ person, isMe, onOpen }: Props) {
+  const name = nameOf(person);
+  return (
+    <ListRow
+      left={<Avatar name={name} />}
+      title={isMe ? t("members.you", { name }) : name}
+      subtitle={standingOf(person)}
+      onPress={() => onOpen(person.id)}
+      right={
+        person.rating !== null && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="star" size={14} color="gold" />
+            <Text variant="label">{ratingText(person.rating)}</Text>
+          </View>
+        )
+      }
+    />
+  );
+});

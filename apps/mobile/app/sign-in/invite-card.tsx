@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Avatar } from "@/component/avatar";
+import { Banner } from "@/component/banner";
+import { Card } from "@/component/card";
+import { Text } from "@/component/text";
+import { prefer } from "@/data/preferences";
+import { useInvitePreview } from "@/data/sign-in";
+import { weeklySlot } from "../player/groups/invite-message";
+
+/** All that a link tells someone who has not signed in. */
+export function InviteCard({ code }: { code: string }) {
+  const { t } = useTranslation();
+  const group = useInvitePreview(code);
+  if (group === null) {
+    return (
+      <Banner
+        tone="error"
+        title={t("groups.join.invalid")}
+        text={t("refusals.invite_invalid")}
+        action={{ label: t("common.tabs.groups"), onPress: () => prefer({ invite: null }) }}
+      />
+    );
+  }
+  // The card has its height from the start, so that the form does not move under a thumb.
+  return (
+    <Card outline="blue" className="min-h-28 justify-center">
+      <View className="flex-row items-center gap-3">
+        {group && <Avatar name={group.name} size={48} />}
+        <View className="flex-1">
+          <Text variant="caption">{t("signIn.invited")}</Text>
+          {group && (
+            <>
+              <Text variant="heading">{group.name}</Text>
+              <Text variant="caption" color="ink">
+                {t(`groups.gameTypes.${group.gameType}`)} · {weeklySlot(group)}
+              </Text>
+            </>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

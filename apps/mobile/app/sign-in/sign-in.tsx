@@ -1,0 +1,114 @@
+import { parseContact } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "@/component/banner";
+import { Button } from "@/component/button";
+import { Field } from "@/component/field";
+import { Screen } from "@/component/screen";
+import { Tabs } from "@/component/tabs";
+import { Text } from "@/component/text";
+import { Wordmark } from "@/component/wordmark";
+import { usePreferences } from "@/data/preferences";
+import { requestCode, useChannels } from "@/data/sign-in";
+import { CodeForm } from "./code-form";
+import { InviteCard } from "./invite-card";
+import { useServerCall } from "./use-server-call";
+
+const INPUTS = {
+  sms: { icon: "call-outline", inputMode: "tel", autoComplete: "tel" },
+  email: { icon: "mail-outline", inputMode: "email", autoComplete: "email" },
+} as const;
+
+export function SignIn() {
+  const { t } = useTranslation();
+  const invite = usePreferences((preferences) => preferences.invite);
+  const channels = useChannels();
+  const [chosen, setChosen] = useState<keyof typeof INPUTS>("sms");
+  const [typed, setTyped] = useState({ sms: "", email: "" });
+  const [mistyped, setMistyped] = useState(false);
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const send = useServerCall((contact: string) =>
+    requestCode(contact).then(() => setSentTo(contact)),
+  );
+  const channel = channels.includes(chosen) ? chosen : (channels[0] ?? chosen);
+
+  const withContact = (next: (contact: string) => void) => () => {
+    const contact = parseContact(typed[channel]);
+    setMistyped(!contact);
+    if (contact) next(contact.address);
+  };
+  const askForCode = withContact(send.run);
+
+  return (
+    <Screen ground="slate">
+      <View className={`items-center ${invite ? "py-2" : "pb-4 pt-12"}`}>
+        <Wordmark large />
+      </View>
+      {invite && !sentTo && <InviteCard code={invite.code} />}
+      <View className="gap-4 px-2">
+        <Text role="heading" variant="headline" color="white">
+          {t(sentTo ? "signIn.codeTitle" : "signIn.title")}
+        </Text>
+        {sentTo ? (
+          <>
+            <CodeForm dark contact={sentTo} />
+            <Button
+              variant="text"
+              color="sky"
+              title={t("signIn.change")}
+              onPress={() => setSentTo(null)}
+              className="-mt-3"
+            />
+          </>
+        ) : (
+          <>
+            <Tabs
+              dark
+              tabs={channels.map((value) => ({ value, label: t(`signIn.${value}.tab`) }))}
+              value={channel}
+              onChange={(value) => {
+                setChosen(value);
+                setMistyped(false);
+                send.reset();
+              }}
+            />
+            <Field
+              key={channel}
+              dark
+              {...INPUTS[channel]}
+              label={t(`signIn.${channel}.label`)}
+              placeholder={t(`signIn.${channel}.placeholder`)}
+              hint={t("signIn.private")}
+              error={mistyped ? t(`signIn.${channel}.invalid`) : undefined}
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="send"
+              maxLength={300}
+              value={typed[channel]}
+              onChangeText={(text) => {
+                setTyped({ ...typed, [channel]: text });
+                setMistyped(false);
+              }}
+              onSubmitEditing={askForCode}
+            />
+            {!!send.problem && <Banner tone="error" text={send.problem} />}
+            <Button
+              title={t(send.problem ? "common.retry" : "signIn.getCode")}
+              loading={send.busy}
+              onPress={askForCode}
+            />
+            {/* A cheap phone reloads the page while its owner reads the message. */}
+            <Button
+              variant="text"
+              color="sky"
+              title={t("signIn.haveCode")}
+              onPress={withContact(setSentTo)}
+              className="-mt-2"
+            />
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}

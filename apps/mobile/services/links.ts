@@ -1,0 +1,14 @@
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
+
+/** Hands over the link that started the app, and each later one. Returns how to stop. */
+export function watchLinks(onLink: (url: string) => void): () => void {
+  const first = getLinkingURL();
+  if (first) onLink(first);
+  const subscription = addEventListener("url", ({ url }) => onLink(url));
+  return () => subscription.remove();
+}
+
+/** Keeps the link that opened the app from being followed again. */
+export function forgetLink(): void {
+  clearInitialURL();
+}
