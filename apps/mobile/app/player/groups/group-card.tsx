@@ -33,7 +33,9 @@ export function GroupCard({ group, next, answer }: OwnGroup) {
           <Text variant="caption">
             {next ? `${shortDate(next.date)} · ${next.startTime}` : t("groups.noGame")}
           </Text>
-          {answer !== "none" && <Pill {...ANSWERS[answer]} text={t(`groups.answers.${answer}`)} />}
+          {answer !== "none" && answer !== "hired" && (
+            <Pill {...ANSWERS[answer]} text={t(`groups.answers.${answer}`)} />
+          )}
         </View>
         <Badge count={unread} />
         <Icon name="chevron-forward" color="steel" />

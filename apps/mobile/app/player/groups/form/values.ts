@@ -64,7 +64,7 @@ export type Draft = Pick<GroupFields, keyof typeof GROUP_DEFAULTS> &
   City;
 
 export function useGroupForm({ city, state, lat, lng, zone, ...draft }: Draft) {
-  return useForm({
+  return useForm<z.input<typeof groupForm>, unknown, GroupFields>({
     resolver: zodResolver(groupForm),
     defaultValues: {
       ...draft,
