@@ -1,1 +1,15 @@
-export {};
+export { MAX_ADDED_MIN, msLeftAt, playedMsAt, REGULATION_MIN } from "./clock";
+export type { MatchClock } from "./clock";
+export { drawTeams, redrawTeams, swapPlayers } from "./draw";
+export type { Draw } from "./draw";
+export { entrantsView } from "./form";
+export type { RatedEntrant } from "./form";
+export { liveMatchView } from "./live";
+export type { Goal, Lineup, LiveMatch, Side } from "./live";
+export { isKeeper } from "./people";
+export { advanceQueue } from "./queue";
+export type { Match, MatchEvent } from "./rows";
+export { CATEGORIES, playerHistoryView, rankingView, seasonsView } from "./stats";
+export type { Category, PlayerNight, Ranked, Season } from "./stats";
+export { nightSummaryView, nightView } from "./summary";
+export type { Leaders, Night, NightSummary } from "./summary";

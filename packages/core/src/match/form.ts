@@ -1,0 +1,44 @@
+import type { Reader, Sight } from "../engine/query";
+import { DEFAULT_RATING } from "../people/rows";
+import type { Membership } from "../people/rows";
+import type { Session } from "../schedule/rows";
+import type { Entrant } from "./draw";
+import { arrivals, isKeeper, whoAre } from "./people";
+import { tallyNight } from "./stats";
+
+const FORM_NIGHTS = 8;
+
+export interface RatedEntrant extends Entrant {
+  person: Membership;
+  rating: number;
+}
+
+function lastNights(db: Reader, membershipId: string, before: Session): Session[] {
+  return db
+    .where("attendances", { membershipId })
+    .flatMap(({ checkedIn, sessionId }) => (checkedIn && db.get("sessions", sessionId)) || [])
+    .filter((game) => game.cancelledAt === null && game.startsAt < before.startsAt)
+    .sort((a, b) => b.startsAt - a.startsAt)
+    .slice(0, FORM_NIGHTS);
+}
+
+/** Those who are checked in, in order of arrival, scored 0.6 by rating and 0.4 by form. */
+export function entrantsView({ db }: Sight, sessionId: string): RatedEntrant[] {
+  const game = db.get("sessions", sessionId);
+  if (!game) return [];
+  const tallies = new Map<string, ReturnType<typeof tallyNight>>();
+  function contributions(person: Membership, { id }: Session): number {
+    if (!tallies.has(id)) tallies.set(id, tallyNight(db, id));
+    const tally = tallies.get(id)?.get(person);
+    return tally ? tally.goals + tally.assists : 0;
+  }
+  return whoAre(db, arrivals(db, sessionId)).map((person) => {
+    const rating = person.rating ?? DEFAULT_RATING;
+    const nights = lastNights(db, person.id, game);
+    const total = nights.reduce((sum, night) => sum + contributions(person, night), 0);
+    const form = nights.length === 0 ? rating : Math.min(1 + total / nights.length, 5);
+    // Rounded, so that equal scores are ties whatever the floating point makes of them.
+    const score = Math.round((0.6 * rating + 0.4 * form) * 1e6) / 1e6;
+    return { id: person.id, person, rating, score, keeper: isKeeper(person) };
+  });
+}

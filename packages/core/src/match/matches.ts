@@ -1,0 +1,98 @@
+import { z } from "zod";
+import { query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { personIn } from "../people/access";
+import { MAX_ADDED_MIN, MAX_CLOCK_SEC, REGULATION_MIN } from "./clock";
+import { blowWhistle, matchNumber, nightCommand, preloadPeople, shirt } from "./night";
+import { matchesOf, queueOf } from "./queue";
+import { matchIdOf, MAX_TEAMS } from "./rows";
+import { hasNoRepeats, playerIds } from "./teams";
+
+const lineUp = z.object({ shirt, playerIds });
+
+/** Two admins who kick off the same match make one. */
+export const startMatch = nightCommand(
+  {
+    number: matchNumber,
+    home: lineUp,
+    away: lineUp,
+    regulationMin: z.int().min(REGULATION_MIN.least).max(REGULATION_MIN.most),
+  },
+  {
+    run(ctx, { groupId, sessionId, number, home, away, regulationMin }) {
+      const everyone = [...home.playerIds, ...away.playerIds];
+      if (home.shirt === away.shirt || !hasNoRepeats(everyone)) refuse("invalid");
+      const id = matchIdOf(sessionId, number);
+      if (ctx.get("matches", id)) return;
+      preloadPeople(ctx, everyone);
+      const resolved = (ids: string[]) => ids.map((each) => personIn(ctx, groupId, each).id);
+      ctx.insert("matches", {
+        id,
+        groupId,
+        sessionId,
+        number,
+        homeShirt: home.shirt,
+        awayShirt: away.shirt,
+        homePlayerIds: resolved(home.playerIds),
+        awayPlayerIds: resolved(away.playerIds),
+        regulationSec: regulationMin * 60,
+        addedSec: 0,
+        state: "running",
+        startedAt: ctx.actedAt,
+        endedAt: null,
+        playedMs: 0,
+        clockAt: ctx.actedAt,
+      });
+    },
+  },
+);
+
+/** Pauses or resumes at the reading that the admin saw. The later act wins. */
+export const setMatchClock = nightCommand(
+  {
+    number: matchNumber,
+    running: z.boolean(),
+    playedMs: z
+      .int()
+      .min(0)
+      .max(MAX_CLOCK_SEC * 1000),
+  },
+  {
+    run(ctx, { sessionId, number, running, playedMs }) {
+      const match = ctx.need("matches", matchIdOf(sessionId, number));
+      if (match.state === "ended" || ctx.actedAt < match.clockAt) return;
+      const state = running ? "running" : "paused";
+      ctx.update("matches", match.id, { state, playedMs, clockAt: ctx.actedAt });
+    },
+  },
+);
+
+/** Carries the total, so that two admins who each add the same minute add one. */
+export const setAddedTime = nightCommand(
+  { number: matchNumber, addedMin: z.int().min(1).max(MAX_ADDED_MIN) },
+  {
+    run(ctx, { sessionId, number, addedMin }) {
+      const match = ctx.need("matches", matchIdOf(sessionId, number));
+      ctx.update("matches", match.id, { addedSec: Math.max(match.addedSec, addedMin * 60) });
+    },
+  },
+);
+
+/** The latest end wins, and with it the queue that its admin saw, until the next kick-off. */
+export const endMatch = nightCommand(
+  { number: matchNumber, queue: z.array(shirt).max(MAX_TEAMS) },
+  {
+    reads: ({ sessionId }) => [query("teams", { sessionId })],
+    run(ctx, { sessionId, number, queue }) {
+      const match = ctx.need("matches", matchIdOf(sessionId, number));
+      if (match.endedAt !== null && ctx.actedAt < match.endedAt) return;
+      blowWhistle(ctx, match, ctx.actedAt);
+      if (matchesOf(ctx, sessionId).at(-1)?.id !== match.id) return;
+      // A team that this admin never saw waits behind the others.
+      const turn = (each: number) => (queue.includes(each) ? queue.indexOf(each) : queue.length);
+      queueOf(ctx, sessionId)
+        .sort((a, b) => turn(a.shirt) - turn(b.shirt))
+        .forEach(({ id }, queuePos) => ctx.update("teams", id, { queuePos }));
+    },
+  },
+);

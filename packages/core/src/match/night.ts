@@ -1,0 +1,89 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { whenSaved } from "../engine/topic";
+import type { GroupCommand } from "../people/access";
+import { gameCommand } from "../schedule/game";
+import type { InGame } from "../schedule/game";
+import { playedMsAt } from "./clock";
+import { MAX_TEAMS } from "./rows";
+import type { Match } from "./rows";
+
+export const shirt = z
+  .int()
+  .min(0)
+  .max(MAX_TEAMS - 1);
+export const matchNumber = z.int().min(1).max(200);
+
+type NightInput<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>> & {
+  groupId: string;
+  sessionId: string;
+};
+
+/** For admins. It is taken however late it arrives, unless the game is cancelled. */
+export function nightCommand<Shape extends z.ZodRawShape>(
+  shape: Shape,
+  definition: Pick<GroupCommand<NightInput<Shape>, InGame>, "reads" | "run">,
+) {
+  return gameCommand(shape, {
+    rank: "admin",
+    reads: (input, userId) => [
+      query("matches", { sessionId: input.sessionId }),
+      ...(definition.reads?.(input, userId) ?? []),
+    ],
+    run(ctx, input, place) {
+      if (place.game.cancelledAt !== null) refuse("game_cancelled");
+      definition.run(ctx, input, place);
+    },
+  });
+}
+
+export function preloadPeople(ctx: Context, membershipIds: readonly string[]): void {
+  ctx.preload(membershipIds.map((id) => byId("memberships", id)));
+}
+
+export function blowWhistle(ctx: Context, match: Match, at: number): void {
+  ctx.update("matches", match.id, {
+    state: "ended",
+    endedAt: at,
+    playedMs: playedMsAt(match, at),
+    clockAt: at,
+  });
+}
+
+function unfinished(ctx: Context, sessionId: string): Match[] {
+  return ctx.where("matches", { sessionId }).filter(({ state }) => state !== "ended");
+}
+
+/** Keeps the game's flags, which the schedule reads, true to its matches. */
+function settle(ctx: Context, sessionId: string): void {
+  if (ctx.need("sessions", sessionId).finishedAt !== null) {
+    // At its last known act, so that the real end wins if it is still on its way.
+    for (const match of unfinished(ctx, sessionId)) blowWhistle(ctx, match, match.clockAt);
+  }
+  ctx.update("sessions", sessionId, {
+    matchRunning: unfinished(ctx, sessionId).length > 0,
+    hasResult: ctx.where("matches", { sessionId }).some(({ state }) => state === "ended"),
+  });
+}
+
+export const gameFollowsMatches = whenSaved("matches", (ctx, match, before) => {
+  if (match.state !== before?.state) settle(ctx, match.sessionId);
+});
+
+export const finishedGameEndsMatches = whenSaved("sessions", (ctx, game) => {
+  if (game.finishedAt !== null && game.matchRunning) settle(ctx, game.id);
+});
+
+export const endNight = nightCommand(
+  {},
+  {
+    run(ctx, _, { game }) {
+      for (const match of unfinished(ctx, game.id)) {
+        blowWhistle(ctx, match, Math.max(ctx.actedAt, match.clockAt));
+      }
+      ctx.update("sessions", game.id, { finishedAt: game.finishedAt ?? ctx.actedAt });
+    },
+  },
+);

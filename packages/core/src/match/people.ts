@@ -1,0 +1,25 @@
+import type { Reader } from "../engine/query";
+import type { Membership } from "../people/rows";
+
+/** Rows keep the id that was recorded; history follows a person by resolving it when read. */
+export function whoIs(db: Reader, membershipId: string): Membership | undefined {
+  const person = db.get("memberships", membershipId);
+  return person?.linkedTo ? whoIs(db, person.linkedTo) : person;
+}
+
+/** Each person once, even if two of the ids turned out to be the same one. */
+export function whoAre(db: Reader, membershipIds: readonly string[]): Membership[] {
+  return [...new Set(membershipIds.flatMap((id) => whoIs(db, id) ?? []))];
+}
+
+export const isKeeper = (person: Membership) =>
+  person.kind === "keeper" || person.position === "GK";
+
+/** The ids of those who are checked in, in order of arrival. */
+export function arrivals(db: Reader, sessionId: string): string[] {
+  return db
+    .where("attendances", { sessionId })
+    .filter(({ checkedIn }) => checkedIn)
+    .sort((a, b) => (a.arrivedAt ?? 0) - (b.arrivedAt ?? 0))
+    .map(({ membershipId }) => membershipId);
+}

@@ -1,0 +1,73 @@
+import { derivedId } from "../engine/ids";
+import { toMembers } from "../engine/table";
+import type { Table } from "../engine/table";
+
+export const MAX_TEAMS = 100;
+export const MAX_TEAM_SIZE = 22;
+
+export interface Team {
+  id: string;
+  groupId: string;
+  sessionId: string;
+  /** Which team of the night it is, from 0. Its colour follows from this. */
+  shirt: number;
+  playerIds: string[];
+  /** The two lowest are on court. */
+  queuePos: number;
+}
+
+/** Made at kick-off: until then a match is only the head of the queue. Events hold its score. */
+export interface Match {
+  id: string;
+  groupId: string;
+  sessionId: string;
+  /** From 1, within its night. */
+  number: number;
+  homeShirt: number;
+  awayShirt: number;
+  /** Who played, borrowed players included. Teams change during a night; these do not shrink. */
+  homePlayerIds: string[];
+  awayPlayerIds: string[];
+  regulationSec: number;
+  addedSec: number;
+  state: "running" | "paused" | "ended";
+  startedAt: number;
+  endedAt: number | null;
+  /** The clock read `playedMs` at the instant `clockAt`. */
+  playedMs: number;
+  clockAt: number;
+}
+
+export interface MatchEvent {
+  id: string;
+  groupId: string;
+  sessionId: string;
+  matchId: string;
+  type: "goal" | "assist" | "own_goal";
+  playerId: string;
+  /** The team that the player was on, also for an own goal. */
+  shirt: number;
+  clockSec: number;
+  linkedGoalId: string | null;
+  deleted: boolean;
+  createdAt: number;
+}
+
+declare module "../engine/table" {
+  interface Rows {
+    teams: Team;
+    matches: Match;
+    matchEvents: MatchEvent;
+  }
+}
+
+const ofANight = { scopes: ["groupId"], current: "with its game", show: toMembers } as const;
+
+export const teams: Table<Team> = { ...ofANight, lookups: [["sessionId"]] };
+export const matches: Table<Match> = { ...ofANight, lookups: [["sessionId"]] };
+export const matchEvents: Table<MatchEvent> = { ...ofANight, lookups: [["matchId"]] };
+
+export const teamIdOf = (sessionId: string, shirt: number) => derivedId("team", sessionId, shirt);
+
+export const matchIdOf = (sessionId: string, number: number) =>
+  derivedId("match", sessionId, number);

@@ -1,0 +1,130 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { rowId } from "../engine/fields";
+import { query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { whenSaved } from "../engine/topic";
+import { personIn } from "../people/access";
+import { currentGames } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import { missingForDraw } from "./draw";
+import type { Draw } from "./draw";
+import { nightCommand, preloadPeople } from "./night";
+import { arrivals, whoAre } from "./people";
+import { queueOf } from "./queue";
+import { MAX_TEAM_SIZE, MAX_TEAMS, teamIdOf } from "./rows";
+import type { Team } from "./rows";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    too_few_to_draw: true;
+  }
+}
+
+export const playerIds = z.array(rowId).max(MAX_TEAM_SIZE);
+
+export const hasNoRepeats = (ids: readonly unknown[]) => new Set(ids).size === ids.length;
+
+function addTeam(ctx: Context, game: Session, shirt: number, players: string[]): Team {
+  const last = queueOf(ctx, game.id).at(-1);
+  return ctx.insert("teams", {
+    id: teamIdOf(game.id, shirt),
+    groupId: game.groupId,
+    sessionId: game.id,
+    shirt,
+    playerIds: players,
+    queuePos: (last?.queuePos ?? -1) + 1,
+  });
+}
+
+function replaceTeams(ctx: Context, game: Session, draw: Draw): void {
+  for (const team of queueOf(ctx, game.id)) {
+    if (team.shirt >= draw.length) ctx.remove("teams", team.id);
+  }
+  draw.forEach((players, shirt) => {
+    const known = queueOf(ctx, game.id).find((team) => team.shirt === shirt);
+    const { id } = known ?? addTeam(ctx, game, shirt, players);
+    ctx.update("teams", id, { playerIds: players, queuePos: shirt });
+  });
+}
+
+const underWay = (ctx: Context, sessionId: string) =>
+  ctx.where("matches", { sessionId }).find(({ state }) => state !== "ended");
+
+/** Joins the short team, on court too if it is playing, or starts one at the end of the queue. */
+function seatLatecomer(ctx: Context, game: Session, membershipId: string): void {
+  const { playersPerTeam } = ctx.need("groups", game.groupId);
+  const queue = queueOf(ctx, game.id);
+  const short = queue.find((team) => team.playerIds.length < playersPerTeam);
+  if (!short) {
+    const shirt = Math.max(-1, ...queue.map((team) => team.shirt)) + 1;
+    if (shirt < MAX_TEAMS) addTeam(ctx, game, shirt, [membershipId]);
+    return;
+  }
+  ctx.update("teams", short.id, { playerIds: [...short.playerIds, membershipId] });
+  const match = underWay(ctx, game.id);
+  if (!match || [...match.homePlayerIds, ...match.awayPlayerIds].includes(membershipId)) return;
+  for (const side of ["home", "away"] as const) {
+    if (match[`${side}Shirt`] !== short.shirt) continue;
+    const lineUp = `${side}PlayerIds` as const;
+    ctx.update("matches", match.id, { [lineUp]: [...match[lineUp], membershipId] });
+  }
+}
+
+/** Leaves everyone who is checked in on one team, and nobody else on any. */
+function seatArrivals(ctx: Context, game: Session): void {
+  const unseated = new Set(arrivals(ctx, game.id));
+  const queue = queueOf(ctx, game.id);
+  preloadPeople(
+    ctx,
+    queue.flatMap((team) => team.playerIds),
+  );
+  for (const team of queue) {
+    const present = whoAre(ctx, team.playerIds).filter(({ id }) => unseated.delete(id));
+    ctx.update("teams", team.id, { playerIds: present.map(({ id }) => id) });
+  }
+  for (const id of unseated) seatLatecomer(ctx, game, id);
+
+  const match = underWay(ctx, game.id);
+  for (const { id, shirt, playerIds } of queueOf(ctx, game.id).reverse()) {
+    const needed =
+      [match?.homeShirt, match?.awayShirt].includes(shirt) || queueOf(ctx, game.id).length <= 2;
+    if (playerIds.length === 0 && !needed) ctx.remove("teams", id);
+  }
+}
+
+export const confirmDraw = nightCommand(
+  {
+    teams: z
+      .array(playerIds.min(1))
+      .min(2)
+      .max(MAX_TEAMS)
+      .refine((teams) => hasNoRepeats(teams.flat())),
+  },
+  {
+    reads: ({ sessionId }) => [query("teams", { sessionId }), query("attendances", { sessionId })],
+    run(ctx, { teams }, { group, game }) {
+      preloadPeople(ctx, teams.flat());
+      const draw = teams.map((team) => team.map((id) => personIn(ctx, group.id, id).id));
+      // The group's team size may have grown while the draw waited on an offline phone.
+      const size = Math.min(group.playersPerTeam, Math.max(...draw.map((team) => team.length)));
+      if (missingForDraw(draw.flat().length, size) > 0) refuse("too_few_to_draw");
+      // Another admin's teams are already playing: they stand.
+      if (game.drawn && ctx.where("matches", { sessionId: game.id }).length > 0) return;
+      replaceTeams(ctx, game, draw);
+      seatArrivals(ctx, ctx.update("sessions", game.id, { drawn: true }));
+    },
+  },
+);
+
+export const teamsFollowCheckIns = whenSaved("attendances", (ctx, attendance, before) => {
+  if (attendance.checkedIn === (before?.checkedIn ?? false)) return;
+  const game = ctx.get("sessions", attendance.sessionId);
+  if (game?.drawn) seatArrivals(ctx, game);
+});
+
+/** Two people who turn out to be one keep a single place in tonight's teams. */
+export const teamsFollowLinks = whenSaved("memberships", (ctx, person, before) => {
+  if (person.linkedTo === null || before?.linkedTo !== null) return;
+  for (const game of currentGames(ctx, person.groupId)) if (game.drawn) seatArrivals(ctx, game);
+});
