@@ -169,6 +169,52 @@ CREATE TABLE "ownerRecords" (
 	"version" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "match_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"matchId" uuid NOT NULL,
+	"type" text NOT NULL,
+	"playerId" uuid NOT NULL,
+	"shirt" integer NOT NULL,
+	"clockSec" integer NOT NULL,
+	"linkedGoalId" uuid,
+	"deleted" boolean NOT NULL,
+	"createdAt" bigint NOT NULL,
+	CONSTRAINT "match_events_type" CHECK ("match_events"."type" in ('goal', 'assist', 'own_goal'))
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"number" integer NOT NULL,
+	"homeShirt" integer NOT NULL,
+	"awayShirt" integer NOT NULL,
+	"homePlayerIds" jsonb NOT NULL,
+	"awayPlayerIds" jsonb NOT NULL,
+	"regulationSec" integer NOT NULL,
+	"addedSec" integer NOT NULL,
+	"state" text NOT NULL,
+	"startedAt" bigint NOT NULL,
+	"endedAt" bigint,
+	"playedMs" integer NOT NULL,
+	"clockAt" bigint NOT NULL,
+	CONSTRAINT "matches_state" CHECK ("matches"."state" in ('running', 'paused', 'ended'))
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"sessionId" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"shirt" integer NOT NULL,
+	"playerIds" jsonb NOT NULL,
+	"queuePos" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "noticeClaims" (
 	"noticeId" uuid PRIMARY KEY NOT NULL,
 	"retryAt" bigint
@@ -385,6 +431,14 @@ ALTER TABLE "keeperTies" ADD CONSTRAINT "keeperTies_groupId_groups_id_fk" FOREIG
 ALTER TABLE "keeperTies" ADD CONSTRAINT "keeperTies_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ownerBlocks" ADD CONSTRAINT "ownerBlocks_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ownerRecords" ADD CONSTRAINT "ownerRecords_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_events" ADD CONSTRAINT "match_events_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_events" ADD CONSTRAINT "match_events_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_events" ADD CONSTRAINT "match_events_matchId_matches_id_fk" FOREIGN KEY ("matchId") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_events" ADD CONSTRAINT "match_events_playerId_memberships_id_fk" FOREIGN KEY ("playerId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeClaims" ADD CONSTRAINT "noticeClaims_noticeId_notices_id_fk" FOREIGN KEY ("noticeId") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeSettings" ADD CONSTRAINT "noticeSettings_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -422,6 +476,14 @@ CREATE INDEX "keeperProfiles_town_priceCents_id_index" ON "keeperProfiles" USING
 CREATE INDEX "keeperTies_groupId_version_index" ON "keeperTies" USING btree ("groupId","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "keeperTies_keeperId_groupId_index" ON "keeperTies" USING btree ("keeperId","groupId");--> statement-breakpoint
 CREATE INDEX "ownerBlocks_keeperId_version_index" ON "ownerBlocks" USING btree ("keeperId","version");--> statement-breakpoint
+CREATE INDEX "match_events_groupId_version_index" ON "match_events" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "match_events_sessionId_index" ON "match_events" USING btree ("sessionId");--> statement-breakpoint
+CREATE INDEX "match_events_matchId_index" ON "match_events" USING btree ("matchId");--> statement-breakpoint
+CREATE INDEX "match_events_playerId_index" ON "match_events" USING btree ("playerId");--> statement-breakpoint
+CREATE INDEX "matches_groupId_version_index" ON "matches" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "matches_sessionId_number_index" ON "matches" USING btree ("sessionId","number");--> statement-breakpoint
+CREATE INDEX "teams_groupId_version_index" ON "teams" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "teams_sessionId_shirt_index" ON "teams" USING btree ("sessionId","shirt");--> statement-breakpoint
 CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint
 CREATE INDEX "notices_dueAt_index" ON "notices" USING btree ("dueAt") WHERE "notices"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "notices_createdAt_index" ON "notices" USING btree ("createdAt") WHERE "notices"."urgent" and "notices"."seenAt" is null;--> statement-breakpoint

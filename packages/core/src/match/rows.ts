@@ -53,10 +53,13 @@ export interface MatchEvent {
   createdAt: number;
 }
 
+/** Inside the declaration below, `Match` is the engine's type of that name. */
+type MatchRow = Match;
+
 declare module "../engine/table" {
   interface Rows {
     teams: Team;
-    matches: Match;
+    matches: MatchRow;
     matchEvents: MatchEvent;
   }
 }
