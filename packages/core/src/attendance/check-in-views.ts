@@ -4,8 +4,9 @@ import { foldText } from "../input";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
+import { displayName } from "../people/views";
 import { isExpected } from "./hired";
-import { gameInSight, hostOf, sortKey } from "./list-views";
+import { gameInSight, hostOf } from "./list-views";
 import { playersNeeded } from "./reminders";
 import { isOnList } from "./rows";
 import type { AttendanceStatus } from "./rows";
@@ -47,7 +48,11 @@ export function doorView(sight: Sight, groupId: string, sessionId: string) {
     if (person && (person.active || belongs)) people.set(person, attendance.status);
   }
   const rows = [...people]
-    .map(([person, status]) => ({ person, status, key: sortKey(person) + person.id }))
+    .map(([person, status]) => ({
+      person,
+      status,
+      key: foldText(displayName(person) ?? "~") + person.id,
+    }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ person, status }): AtTheDoor => {
       return { person, status, host: hostOf(db, person), section: SECTION_OF[status] };
@@ -80,15 +85,14 @@ export function doorProgressView({ db }: Sight, groupId: string, sessionId: stri
   };
 }
 
-/** What an admin is asked about before checking in this many more people. */
+/** What an admin is asked about before checking in this many more people, if anything. */
 export function checkInDoubtsView({ db, now }: Sight, sessionId: string, more: number) {
   const game = db.get("sessions", sessionId);
+  if (!game) return null;
   const inPlaces = db
     .where("attendances", { sessionId })
     .filter(({ checkedIn, status }) => checkedIn && status !== "hired").length;
-  return {
-    early: !!game && now < game.startsAt - EARLY_BEFORE,
-    overCapacity: !!game && more > 0 && inPlaces + more > game.capacity,
-    capacity: game?.capacity ?? 0,
-  };
+  const early = now < game.startsAt - EARLY_BEFORE;
+  const overCapacity = more > 0 && inPlaces + more > game.capacity;
+  return early || overCapacity ? { game, early, overCapacity } : null;
 }

@@ -5,7 +5,7 @@ export { keepersComing } from "./hired";
 export {
   absencesView,
   displacedBy,
-  earlierGuestsView,
+  guestChoicesView,
   listView,
   logView,
   newsView,

@@ -1,9 +1,8 @@
 import type { Reader, Sight } from "../engine/query";
-import { foldText } from "../input";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
-import { displayName, groupView } from "../people/views";
+import { byName, groupView } from "../people/views";
 import { gameState, nextGame } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import { guestsOf, isLateToDrop } from "./answer";
@@ -12,7 +11,7 @@ import { isSelfCheckInOpen } from "./check-in";
 import { keepersComing } from "./hired";
 import { logOf } from "./log";
 import { inOrder, monthlyFirstUntil } from "./places";
-import { nudgeRestsUntil } from "./reminders";
+import { KEEPERS_NEEDED, nudgeRestsUntil } from "./reminders";
 import { attendanceIdOf } from "./rows";
 import type { Attendance, AttendanceStatus } from "./rows";
 import { placesOf, unseenBy } from "./seen";
@@ -26,8 +25,6 @@ export function gameInSight(sight: Sight, groupId: string, sessionId: string): I
 
 export const hostOf = (db: Reader, { hostId }: Membership) =>
   (hostId === null ? null : db.get("memberships", hostId)) ?? null;
-
-export const sortKey = (person: Membership) => foldText(displayName(person) ?? "~");
 
 export interface Listed {
   person: Membership;
@@ -56,8 +53,7 @@ function listsOf(db: Reader, { game, me }: InGame, now: number) {
       const person = db.get("memberships", attendance.membershipId);
       return person ? listed(person, attendance, numbered ? index + 1 : undefined) : [];
     });
-  const byName = (people: Listed[]) =>
-    people.sort((a, b) => (sortKey(a.person) < sortKey(b.person) ? -1 : 1));
+  const sorted = (people: Listed[]) => people.sort((a, b) => byName(a.person, b.person));
   const known = new Set(db.where("attendances", { sessionId: game.id }).map((a) => a.membershipId));
   // Nobody was silent about a game that was over before they joined.
   const unheard = roster(db, game.groupId).filter(
@@ -67,11 +63,11 @@ function listsOf(db: Reader, { game, me }: InGame, now: number) {
     confirmed: withStatus("confirmed", true),
     waitlist: withStatus("waitlist", true),
     sending: withStatus("sending"),
-    hired: byName(withStatus("hired")),
-    declined: byName(
+    hired: sorted(withStatus("hired")),
+    declined: sorted(
       withStatus("declined").filter((a) => a.person.kind !== "guest" || a.checkedIn),
     ),
-    silent: byName([
+    silent: sorted([
       ...withStatus("none").filter(({ person, checkedIn }) => person.active || checkedIn),
       ...unheard.map((person) => listed(person)),
     ]),
@@ -88,12 +84,16 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
   const manages = live && isAdmin(me);
   const ahead = now < game.startsAt;
   const open = live && ahead && now >= game.opensAt;
+  const keepers = keepersComing(db, sessionId);
   const mayBring = open && group.guestsAllowed && guestsOf(db, sessionId, me.id).length === 0;
   return {
     ...place,
     ...listsOf(db, place, now),
     state: gameState(game, now),
-    keepers: keepersComing(db, sessionId),
+    underWay:
+      !ahead || game.drawn || db.where("attendances", { sessionId }).some((a) => a.checkedIn),
+    keepers,
+    shortOfKeepers: keepers < KEEPERS_NEEDED,
     monthlyFirstUntil: monthlyFirstUntil(group, game, now),
     nudgeRestsUntil: nudgeRestsUntil(db, sessionId, now),
     can: {
@@ -133,10 +133,7 @@ export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) 
     canConfirm: canDecline && (now >= game.opensAt || isAdmin(me)),
     canDecline,
     canCheckIn: !off && !attendance?.checkedIn && isSelfCheckInOpen(group, game, now),
-    /** What "not going" would cost, which confirming again cannot take back. */
     dropIsLate: status === "confirmed" && isLateToDrop(game, now),
-    losesPlace:
-      waiting || (status === "confirmed" && inOrder(db, sessionId, "waitlist").length > 0),
   };
 }
 
@@ -160,18 +157,19 @@ export function displacedBy({ db }: Sight, sessionId: string, capacity: number):
     .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []);
 }
 
-/** Guests of other nights whom the user can put on this list, newest first. */
-export function earlierGuestsView(sight: Sight, groupId: string, sessionId: string) {
+/** Whom an admin can name as host, and the guests of other nights who can return, newest first. */
+export function guestChoicesView(sight: Sight, groupId: string, sessionId: string) {
   const me = groupView(sight, groupId)?.me;
-  if (!me) return [];
+  if (!me) return { hosts: null, earlier: [] };
   const { db } = sight;
   const places = db.where("attendances", { sessionId }).filter(({ place }) => place !== null);
   const listed = new Set(places.map(({ membershipId }) => membershipId));
-  return db
+  const earlier = db
     .where("memberships", isAdmin(me) ? { groupId, kind: "guest" } : { hostId: me.id })
     .filter(({ id, linkedTo }) => linkedTo === null && !listed.has(id))
     .sort((a, b) => b.joinedAt - a.joinedAt)
     .map((person) => ({ person, host: hostOf(db, person) }));
+  return { hosts: isAdmin(me) ? [...roster(db, groupId)].sort(byName) : null, earlier };
 }
 
 export function absencesView({ db }: Sight, groupId: string, membershipId: string) {

@@ -6,7 +6,7 @@ import type { Session } from "../schedule/rows";
 import type { Attendance } from "./rows";
 import { unseenBy } from "./seen";
 
-export type Mark = "played" | "noShow" | "lateDropOut";
+type Mark = "played" | "noShow" | "lateDropOut";
 
 /** Worked out from the list rather than stored, so that correcting a past game corrects it. */
 function markOf(db: Reader, attendance: Attendance, game: Session, now: number): Mark | null {
@@ -38,6 +38,6 @@ export function recordView(sight: Sight, groupId: string, membershipId: string) 
     noShows: count("noShow"),
     lateDropOuts: count("lateDropOut"),
     /** Newest first. */
-    misses: nights.filter(({ mark }) => mark !== "played"),
+    misses: nights.flatMap(({ mark, ...night }) => (mark === "played" ? [] : { ...night, mark })),
   };
 }

@@ -32,7 +32,7 @@ declare module "../engine/refusal" {
   }
 }
 
-const KEEPERS_NEEDED = 2;
+export const KEEPERS_NEEDED = 2;
 const NUDGE_EVERY = 3 * HOUR;
 
 /** Two full teams. */

@@ -1,6 +1,137 @@
-// PLACEHOLDER: its owner replaces this file.
-export const AnswerButtons: (props: {
+import { ownAnswerView } from "@pelada/core";
+import type { OwnAnswer } from "@pelada/core";
+import { t } from "i18next";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import type { Color } from "@/component/colors";
+import { Icon, type IconName } from "@/component/icon";
+import { Text } from "@/component/text";
+import { showToast } from "@/component/toast";
+import { useAnnouncement } from "@/component/use-announcement";
+import { act, isUnsent, useOps } from "@/data/ops";
+import { useView } from "@/data/views";
+import { momentText } from "./words";
+
+type Standing = { text: string; icon: IconName; color: Color; hint?: string | false };
+
+function standingOf(own: OwnAnswer, unsent: boolean): Standing {
+  const waiting = unsent && t("attendance.own.sending");
+  const opens = own.opensAt !== null && momentText(own.opensAt, own.zone);
+  if (own.checkedIn) {
+    return { text: t("attendance.own.checkedIn"), icon: "football", color: "going", hint: waiting };
+  }
+  switch (own.status) {
+    case "confirmed": {
+      const hint = own.dropIsLate && t("attendance.own.dropLate");
+      return {
+        text: t("attendance.own.confirmed"),
+        icon: "checkmark-circle",
+        color: "going",
+        hint,
+      };
+    }
+    case "waitlist": {
+      const when = own.heldUntil !== null && momentText(own.heldUntil, own.zone);
+      const text = t("attendance.own.waitlist", { position: own.position });
+      const hint = when && t("attendance.own.held", { when });
+      return { text, icon: "hourglass", color: "warn", hint };
+    }
+    case "sending":
+      return { text: t("attendance.own.sending"), icon: "cloud-upload", color: "pending" };
+    case "declined": {
+      const text = t(own.away ? "attendance.own.away" : "attendance.own.declined");
+      const reopens = !own.canConfirm && opens && t("attendance.own.opens", { when: opens });
+      return { text, icon: "close-circle", color: "danger", hint: waiting || reopens };
+    }
+    default: {
+      const ask = t(own.canDecline ? "attendance.own.none" : "attendance.own.closed");
+      const text = opens ? t("attendance.own.opens", { when: opens }) : ask;
+      return { text, icon: opens || !own.canDecline ? "time" : "help-circle", color: "muted" };
+    }
+  }
+}
+
+type Props = {
   groupId: string;
   sessionId: string;
   dark?: boolean;
-}) => React.ReactNode = () => null;
+  /** One more button for the same row. */
+  children?: ReactNode;
+};
+
+export function AnswerButtons({ groupId, sessionId, dark = false, children }: Props) {
+  const { t } = useTranslation();
+  const own = useView(ownAnswerView, groupId, sessionId);
+  const unsent = useOps("answer", "checkIn").some(
+    (op) =>
+      isUnsent(op) &&
+      op.input.sessionId === sessionId &&
+      op.input.membershipId === own?.membershipId,
+  );
+  const standing = own && !own.off ? standingOf(own, unsent) : null;
+  useAnnouncement(own?.status === "none" ? undefined : standing?.text);
+  if (!own || !standing) return null;
+
+  const { membershipId, revision, status } = own;
+  const mine = { groupId, sessionId, membershipId };
+  const answer = (going: boolean) => act("answer", { ...mine, going, revision });
+  const arrive = () => {
+    if (!act("checkIn", { ...mine, checkedIn: true })) return;
+    const onPress = () => act("checkIn", { ...mine, checkedIn: false });
+    showToast({ text: t("attendance.own.arrived"), action: { label: t("common.undo"), onPress } });
+  };
+  const declined = status === "declined";
+  const answers = own.canDecline && !own.checkedIn;
+
+  return (
+    <View className="gap-2">
+      <View aria-live="polite" className="flex-row items-center gap-2">
+        <Icon name={standing.icon} color={dark ? "sky" : standing.color} />
+        <View className="flex-1">
+          <Text variant="strong" color={dark ? "white" : "ink"}>
+            {standing.text}
+          </Text>
+          {!!standing.hint && (
+            <Text variant="caption" color={dark ? "mist" : "muted"}>
+              {standing.hint}
+            </Text>
+          )}
+        </View>
+      </View>
+      {(answers || own.canCheckIn || !!children) && (
+        <View className="flex-row flex-wrap gap-2">
+          {own.canCheckIn && (
+            <Button
+              className="grow"
+              variant="going"
+              title={t("attendance.own.arrive")}
+              onPress={arrive}
+            />
+          )}
+          {answers && !(own.canCheckIn && status === "confirmed") && (
+            <Button
+              className="min-w-[28%] grow"
+              variant={declined ? "outline" : "going"}
+              color={dark ? "white" : "going"}
+              title={t("attendance.going")}
+              disabled={!own.canConfirm}
+              onPress={() => answer(true)}
+            />
+          )}
+          {answers && (
+            <Button
+              className="min-w-[28%] grow"
+              variant={declined ? "danger" : "outline"}
+              color={dark ? "white" : "danger"}
+              title={t("attendance.notGoing")}
+              onPress={() => answer(false)}
+            />
+          )}
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}

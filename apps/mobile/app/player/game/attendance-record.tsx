@@ -1,5 +1,36 @@
-// PLACEHOLDER: its owner replaces this file.
-export const AttendanceRecord: (props: {
-  groupId: string;
-  membershipId: string;
-}) => React.ReactNode = () => null;
+import { recordView } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/component/card";
+import { Text } from "@/component/text";
+import { ValueRow } from "@/component/value-row";
+import { useView } from "@/data/views";
+import { fullDate } from "@/locales/dates";
+
+const RECENT_MISSES = 3;
+
+/** Shows nothing to anyone but this person and the admins. */
+export function AttendanceRecord(props: { groupId: string; membershipId: string }) {
+  const { t } = useTranslation();
+  const record = useView(recordView, props.groupId, props.membershipId);
+  if (!record) return null;
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {t("attendance.record.title")}
+      </Text>
+      {(["played", "noShows", "lateDropOuts"] as const).map((figure) => (
+        <ValueRow
+          key={figure}
+          label={t(`attendance.record.${figure}`)}
+          value={String(record[figure])}
+        />
+      ))}
+      {record.misses.slice(0, RECENT_MISSES).map(({ sessionId, mark, date }) => (
+        <Text key={sessionId} variant="caption" color="warn">
+          {t(`attendance.record.marks.${mark}`, { date: fullDate(date) })}
+        </Text>
+      ))}
+      <Text variant="caption">{t("attendance.record.private")}</Text>
+    </Card>
+  );
+}

@@ -1,3 +1,98 @@
-// PLACEHOLDER: its owner replaces this file.
-export const GamePane: (props: { groupId: string; sessionId: string }) => React.ReactNode = () =>
-  null;
+import { listView } from "@pelada/core";
+import type { GameList } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { ListRow } from "@/component/list-row";
+import { Pane } from "@/component/screen";
+import { useView } from "@/data/views";
+import { GameKeepers } from "../hire/game-keepers";
+import { ListActions } from "../lists/list-actions";
+import { NightActions } from "../night/night-actions";
+import { GameGlance } from "../schedule/game-glance";
+import { AnswerButtons } from "./answer-buttons";
+import { AwaySheet } from "./away-sheet";
+import { GuestSheet } from "./guest-sheet";
+import { LogSheet } from "./log-sheet";
+import { MissingGame } from "./missing-game";
+import { TheList } from "./the-list";
+import { useSeen } from "./use-seen";
+
+type Props = { groupId: string; sessionId: string };
+
+export function GamePane({ groupId, sessionId }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const list = useView(listView, groupId, sessionId);
+  useSeen(groupId, sessionId);
+  if (!list) {
+    return (
+      <Pane>
+        <MissingGame />
+      </Pane>
+    );
+  }
+
+  const ids = { groupId, sessionId };
+  const footer = list.state !== "cancelled" && !list.group.archived && (
+    <AnswerButtons {...ids}>
+      {list.can.checkIn && (
+        <Button
+          className="grow"
+          title={t("attendance.door.title")}
+          onPress={() => navigation.navigate("CheckIn", ids)}
+        />
+      )}
+    </AnswerButtons>
+  );
+  // Once people are at the court, the draw and the match matter more than the list.
+  const night = <NightActions {...ids} />;
+  return (
+    <Pane footer={footer}>
+      <GameGlance {...ids} />
+      {list.underWay && night}
+      <TheList list={list} />
+      <ListActions {...ids} />
+      <GameKeepers {...ids} />
+      {!list.underWay && night}
+      <MoreActions list={list} />
+    </Pane>
+  );
+}
+
+function MoreActions({ list }: { list: GameList }) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<"guest" | "away" | "log" | null>(null);
+  const { group, game, me, can } = list;
+  const close = () => setSheet(null);
+  return (
+    <>
+      <Card flush>
+        {can.addGuest && (
+          <ListRow
+            icon="person-add-outline"
+            title={t(can.answerForAll ? "attendance.guest.add" : "attendance.guest.bring")}
+            onPress={() => setSheet("guest")}
+          />
+        )}
+        {!group.archived && (
+          <ListRow
+            icon="airplane-outline"
+            title={t("attendance.away.open")}
+            onPress={() => setSheet("away")}
+          />
+        )}
+        <ListRow
+          icon="time-outline"
+          title={t("attendance.log.title")}
+          onPress={() => setSheet("log")}
+        />
+      </Card>
+      {sheet === "guest" && <GuestSheet groupId={group.id} sessionId={game.id} onClose={close} />}
+      {sheet === "away" && <AwaySheet group={group} person={me} onClose={close} />}
+      {sheet === "log" && <LogSheet game={game} me={me} onClose={close} />}
+    </>
+  );
+}

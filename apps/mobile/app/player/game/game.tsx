@@ -1,4 +1,19 @@
-// PLACEHOLDER: its owner replaces this file.
-export const GameScreen: (props: {
-  route: { params: { groupId: string; sessionId: string } };
-}) => React.ReactNode = () => null;
+import { groupView } from "@pelada/core";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { useView } from "@/data/views";
+import { NoGroup } from "../groups/no-group";
+import { SyncBadge } from "../groups/sync-badge";
+import { GamePane } from "./game-pane";
+
+export function GameScreen({ route }: StaticScreenProps<{ groupId: string; sessionId: string }>) {
+  const { groupId, sessionId } = route.params;
+  const place = useView(groupView, groupId);
+  if (!place) return <NoGroup />;
+  return (
+    <Screen panes header={<Header title={place.group.name} right={<SyncBadge />} />}>
+      <GamePane groupId={groupId} sessionId={sessionId} />
+    </Screen>
+  );
+}

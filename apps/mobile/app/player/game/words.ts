@@ -1,0 +1,21 @@
+import { localDate, localTime } from "@pelada/core";
+import type { Membership } from "@pelada/core";
+import { t } from "i18next";
+import { shortDate } from "@/locales/dates";
+import { nameOf } from "@/locales/names";
+
+/** "qui., 13/05 às 20:00", in the group's zone. */
+export function momentText(instant: number, zone: string): string {
+  const date = shortDate(localDate(instant, zone));
+  return t("attendance.at", { date, time: localTime(instant, zone) });
+}
+
+/** What sets someone apart on a list, where two guests may both be called Zé. */
+export function traitsOf({ person, host }: { person: Membership; host: Membership | null }) {
+  if (person.kind === "keeper") return [t("attendance.person.hired")];
+  const traits: string[] = [];
+  if (host) traits.push(t("attendance.person.guestOf", { host: nameOf(host) }));
+  else if (person.kind === "guest") traits.push(t("attendance.person.guest"));
+  if (person.position === "GK") traits.push(t("attendance.person.keeper"));
+  return traits;
+}
