@@ -6,7 +6,7 @@ export const pt = {
   create: "Criar grupo",
   pasteLink: "Tem um link? Cole aqui",
   archived: "Arquivados",
-  archivedText: "Grupo arquivado: dá para ver tudo, mas nada muda.",
+  isArchived: "Arquivado",
   reopen: "Reabrir grupo",
   empty: {
     title: "Bora marcar a pelada?",
@@ -199,7 +199,7 @@ export const en: typeof pt = {
   create: "Create group",
   pasteLink: "Have a link? Paste it",
   archived: "Archived",
-  archivedText: "This group is archived: you can see everything, but nothing changes.",
+  isArchived: "Archived",
   reopen: "Reopen group",
   empty: {
     title: "Ready for a game?",

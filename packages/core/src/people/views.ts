@@ -38,6 +38,10 @@ export function opSubjectView(
   );
 }
 
+export function isAloneView({ db }: Sight, groupId: string): boolean {
+  return db.where("memberships", { groupId, active: true }).length === 1;
+}
+
 const RANKS = { owner: 0, coadmin: 1, player: 2 };
 
 /** The roster, admins first, and the removed people whom an admin could let back in. */

@@ -1,12 +1,12 @@
-import { groupView, nextGameIdView } from "@pelada/core";
-import type { Group } from "@pelada/core";
+import { groupView, isAloneView, nextGameIdView } from "@pelada/core";
+import type { Group, Membership } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
-import { Button } from "@/component/button";
 import { Header } from "@/component/header";
+import { IconButton } from "@/component/icon-button";
 import { Pane, Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
 import { useView } from "@/data/views";
@@ -43,11 +43,12 @@ export function GroupHomeScreen({ route: { params } }: Props) {
       header={
         <Header
           title={group.name}
-          subtitle={weeklySlot(group)}
+          subtitle={group.archived ? t("groups.isArchived") : weeklySlot(group)}
           right={
             <>
               <SyncBadge />
-              <GroupMenu group={group} me={me} />
+              <View className="-mr-2 flex-row">{!group.archived && <IconButton icon="share-social" color="primary" label={t("groups.invite")} onPress={() => shareInvite(group)} />}
+<GroupMenu group={group} me={me} /></View>
             </>
           }
         />
@@ -62,17 +63,7 @@ export function GroupHomeScreen({ route: { params } }: Props) {
           badge: value === "chat" ? unread : 0,
         }))}
       />
-      {group.archived && (
-        <View className="px-4 pt-3">
-          <Banner icon="archive" text={t("groups.archivedText")} />
-        </View>
-      )}
-      {tab === "game" && group.heirId === me.id && (
-        <View className="px-4 pt-3">
-          <GroupOffer group={group} />
-        </View>
-      )}
-      {tab === "game" && <GameTab group={group} />}
+      {tab === "game" && <GameTab group={group} me={me} />}
       {tab === "stats" && <StatsPane groupId={groupId} />}
       {tab === "finance" && <FinancePane groupId={groupId} />}
       {tab === "chat" && <GroupChatPane groupId={groupId} />}
@@ -81,31 +72,27 @@ export function GroupHomeScreen({ route: { params } }: Props) {
   );
 }
 
-function GameTab({ group }: { group: Group }) {
+function GameTab({ group, me }: { group: Group; me: Membership }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const groupId = group.id;
   const sessionId = useView(nextGameIdView, groupId);
+  const alone = useView(isAloneView, groupId);
   return (
     <>
-      <View className="flex-row justify-evenly border-b border-line px-2">
-        {!group.archived && (
-          <Button
-            small
-            variant="text"
-            icon="share-social"
-            title={t("groups.invite")}
-            onPress={() => shareInvite(group)}
+      {group.heirId === me.id && (
+        <View className="px-4 pt-3">
+          <GroupOffer group={group} />
+        </View>
+      )}
+      {alone && !group.archived && (
+        <View className="px-4 pt-3">
+          <Banner
+            icon="people"
+            text={t("members.alone")}
+            action={{ label: t("members.sendInvite"), onPress: () => shareInvite(group) }}
           />
-        )}
-        <Button
-          small
-          variant="text"
-          icon="calendar"
-          title={t("groups.schedule")}
-          onPress={() => navigation.navigate("Schedule", { groupId })}
-        />
-      </View>
+        </View>
+      )}
       {sessionId ? (
         <GamePane key={sessionId} groupId={groupId} sessionId={sessionId} />
       ) : (

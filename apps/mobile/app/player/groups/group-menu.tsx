@@ -39,9 +39,9 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
   });
   const archive = afterAsking("archive", () => act("archiveGroup", { groupId, archived: true }));
   const leave = afterAsking("leave", () => act("leaveGroup", { groupId }) && openGroups());
-  const edit = () => {
+  const open = (screen: "Schedule" | "EditGroup") => () => {
     close();
-    navigation.navigate("EditGroup", { groupId });
+    navigation.navigate(screen, { groupId });
   };
   const reopen = () => {
     close();
@@ -67,8 +67,9 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
           <HandOver group={group} />
         ) : (
           <>
+            <ListRow icon="calendar-outline" title={t("groups.schedule")} onPress={open("Schedule")} />
             {live && owner && (
-              <ListRow icon="create-outline" title={t("groups.form.edit")} onPress={edit} />
+              <ListRow icon="create-outline" title={t("groups.form.edit")} onPress={open("EditGroup")} />
             )}
             {live && isAdmin(me) && (
               <ListRow

@@ -10,6 +10,7 @@ import { Text } from "@/component/text";
 import { Wordmark } from "@/component/wordmark";
 import { AnswerButtons } from "../game/answer-buttons";
 import { GameGlance } from "../schedule/game-glance";
+import { NoGame } from "../schedule/no-game";
 import { SyncBadge } from "./sync-badge";
 
 export function HeroBar() {
@@ -50,17 +51,20 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
           <GameGlance dark {...game} />
           <AnswerButtons dark {...game} />
         </>
+      ) : soonest ? (
+        <>
+          <Text role="heading" variant="label" color="sky">{soonest.group.name}</Text>
+          <NoGame dark groupId={soonest.group.id} />
+        </>
       ) : (
         <>
-          <Illustration name="kick" height={soonest ? 110 : 160} />
+          <Illustration name="kick" height={160} />
           <Text role="heading" variant="headline" color="white" className="text-center">
-            {t(soonest ? "groups.noGame" : "groups.empty.title")}
+            {t("groups.empty.title")}
           </Text>
-          {!soonest && (
-            <Text color="mist" className="text-center">
+          <Text color="mist" className="text-center">
               {t("groups.empty.text")}
             </Text>
-          )}
         </>
       )}
     </View>

@@ -4,7 +4,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { ListRow } from "@/component/list-row";
 import { Pane } from "@/component/screen";
@@ -44,13 +43,12 @@ export function MembersPane({ group, me }: { group: Group; me: Membership }) {
                   <Button
                     small
                     icon="share-social"
-                    title={t("groups.invite")}
+                    title={t("members.sendInvite")}
                     onPress={() => shareInvite(group)}
                   />
                 )
               }
             />
-            {live && members.length === 1 && <Banner text={t("members.alone")} />}
             {live && isAdmin(me) && <RosterActions groupId={group.id} />}
           </View>
         }
