@@ -70,7 +70,9 @@ export const removeMember = groupCommand(
     rank: "admin",
     reads,
     run(ctx, { groupId, membershipId }, { me }) {
-      const person = onRoster(ctx, groupId, membershipId);
+      // Also someone who has just left, or leaving would be a way around being removed.
+      const person = personIn(ctx, groupId, membershipId);
+      if (person.kind === "guest" || person.kind === "keeper") refuse("not_allowed");
       if (!canRemove(me, person)) refuse("not_allowed");
       depart(ctx, person);
       ctx.update("memberships", person.id, { barred: true });

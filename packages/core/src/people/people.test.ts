@@ -27,7 +27,11 @@ describe("the link", () => {
   test("a newcomer is a daily player rated 3.0, and joining again changes nothing", async () => {
     const fc = await small();
     const { id } = await fc.admit(await fc.stranger("Ana"));
-    expect(fc.db.get("memberships", id)).toMatchObject({ role: "player", billing: "daily", rating: 3 });
+    expect(fc.db.get("memberships", id)).toMatchObject({
+      role: "player",
+      billing: "daily",
+      rating: 3,
+    });
     const coadmin = fc.db.get("memberships", fc.p(2).id);
     await fc.p(2).do("joinGroup", { code: fc.inviteCode });
     expect(fc.db.get("memberships", fc.p(2).id)).toEqual(coadmin);
@@ -46,7 +50,9 @@ describe("the link", () => {
     const ana = await fc.stranger("Ana");
     expect(await service.previewInvite(fc.inviteCode)).toBeNull();
     expect(await ana.try("joinGroup", { code: fc.inviteCode })).toBe("invite_invalid");
-    expect(await ana.try("joinGroup", { code: fc.db.get("groups", fc.groupId).inviteCode })).toBeNull();
+    expect(
+      await ana.try("joinGroup", { code: fc.db.get("groups", fc.groupId).inviteCode }),
+    ).toBeNull();
   });
 
   test("a link made offline is the one that the server honours", async () => {
@@ -166,7 +172,10 @@ describe("owning", () => {
     expect(await fc.p(1).try("leaveGroup")).toBe("owner_must_hand_over");
     expect(await fc.p(4).try("answerGroupOffer", { accept: true })).toBe("offer_withdrawn");
     await fc.p(3).do("answerGroupOffer", { accept: true });
-    expect(fc.db.get("groups", fc.groupId)).toMatchObject({ ownerId: fc.p(3).userId, heirId: null });
+    expect(fc.db.get("groups", fc.groupId)).toMatchObject({
+      ownerId: fc.p(3).userId,
+      heirId: null,
+    });
     expect(fc.db.get("memberships", fc.p(1).id).role).toBe("coadmin");
     expect(await fc.p(1).try("leaveGroup")).toBeNull();
   });
@@ -186,15 +195,21 @@ describe("owning", () => {
     const changes = changedFields(QUINTA_FC, { ...QUINTA_FC, dailyFeeCents: null });
     await fc.p(1).do("editGroup", { changes: { name: "Sexta FC" } });
     await fc.p(1).do("editGroup", { changes });
-    expect(fc.db.get("groups", fc.groupId)).toMatchObject({ name: "Sexta FC", dailyFeeCents: null });
+    expect(fc.db.get("groups", fc.groupId)).toMatchObject({
+      name: "Sexta FC",
+      dailyFeeCents: null,
+    });
   });
 
-  test.each([{ name: " " }, { startTime: "25:00" }, { zone: "Marte" }, { pixKey: "123" }, { playersPerTeam: 12 }])(
-    "%j is refused",
-    async (changes) => {
-      expect(await (await small()).p(1).try("editGroup", { changes })).toBe("invalid");
-    },
-  );
+  test.each([
+    { name: " " },
+    { startTime: "25:00" },
+    { zone: "Marte" },
+    { pixKey: "123" },
+    { playersPerTeam: 12 },
+  ])("%j is refused", async (changes) => {
+    expect(await (await small()).p(1).try("editGroup", { changes })).toBe("invalid");
+  });
 });
 
 describe("deleting an account", () => {
@@ -202,7 +217,10 @@ describe("deleting an account", () => {
     const fc = await small();
     await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "player" });
     const admins = [];
-    for (const [name, day] of [["Ana", "04/05"], ["Bia", "05/05"]]) {
+    for (const [name, day] of [
+      ["Ana", "04/05"],
+      ["Bia", "05/05"],
+    ]) {
       await fc.at(day);
       admins.unshift(await fc.admit(await fc.stranger(name)));
     }

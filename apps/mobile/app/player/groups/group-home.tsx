@@ -47,8 +47,17 @@ export function GroupHomeScreen({ route: { params } }: Props) {
           right={
             <>
               <SyncBadge />
-              <View className="-mr-2 flex-row">{!group.archived && <IconButton icon="share-social" color="primary" label={t("groups.invite")} onPress={() => shareInvite(group)} />}
-<GroupMenu group={group} me={me} /></View>
+              <View className="-mr-2 flex-row">
+                {!group.archived && (
+                  <IconButton
+                    icon="share-social"
+                    color="primary"
+                    label={t("groups.invite")}
+                    onPress={() => shareInvite(group)}
+                  />
+                )}
+                <GroupMenu group={group} me={me} />
+              </View>
             </>
           }
         />

@@ -67,9 +67,17 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
           <HandOver group={group} />
         ) : (
           <>
-            <ListRow icon="calendar-outline" title={t("groups.schedule")} onPress={open("Schedule")} />
+            <ListRow
+              icon="calendar-outline"
+              title={t("groups.schedule")}
+              onPress={open("Schedule")}
+            />
             {live && owner && (
-              <ListRow icon="create-outline" title={t("groups.form.edit")} onPress={open("EditGroup")} />
+              <ListRow
+                icon="create-outline"
+                title={t("groups.form.edit")}
+                onPress={open("EditGroup")}
+              />
             )}
             {live && isAdmin(me) && (
               <ListRow

@@ -53,7 +53,9 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
         </>
       ) : soonest ? (
         <>
-          <Text role="heading" variant="label" color="sky">{soonest.group.name}</Text>
+          <Text role="heading" variant="label" color="sky">
+            {soonest.group.name}
+          </Text>
           <NoGame dark groupId={soonest.group.id} />
         </>
       ) : (
@@ -63,8 +65,8 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
             {t("groups.empty.title")}
           </Text>
           <Text color="mist" className="text-center">
-              {t("groups.empty.text")}
-            </Text>
+            {t("groups.empty.text")}
+          </Text>
         </>
       )}
     </View>
