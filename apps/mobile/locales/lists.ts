@@ -4,6 +4,7 @@ export const pt = {
     addNameOnlyMembers: "Adicionar pelo nome",
     renamePerson: "Mudar o nome",
     linkPerson: "Vincular a uma conta",
+    applyPastedList: "Colar lista",
   },
   noticeKinds: {},
 };
@@ -14,6 +15,7 @@ export const en: typeof pt = {
     addNameOnlyMembers: "Add by name",
     renamePerson: "Rename",
     linkPerson: "Link to an account",
+    applyPastedList: "Paste a list",
   },
   noticeKinds: {},
 };

@@ -1,1 +1,9 @@
-export {};
+export { acceptedLines, canBeGuest, newAnswerOf } from "./accept";
+export { MAX_LIST_LENGTH, MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
+export { personName } from "./name-only";
+export { parseAttendanceList } from "./parse";
+export type { ListAnswer, ListEntry, ParsedList } from "./parse";
+export { pastePreview } from "./preview";
+export type { Candidate, Choice, Preview, PreviewLine } from "./preview";
+export { sharedListView } from "./share";
+export * from "./views";

@@ -7,14 +7,12 @@ import { groupCommand, personIn } from "../people/access";
 import { needRoomOnRoster } from "../people/invite";
 import { newMembership } from "../people/rows";
 import type { Membership } from "../people/rows";
+import { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
 import { hasNoAccount } from "./link";
-
-export const MAX_LIST_PEOPLE = 200;
-export const MAX_NAME_LENGTH = 60;
 
 export const personName = line(MAX_NAME_LENGTH);
 
-const newcomer = z.object({ id: newRowId, name: personName, keeper: z.boolean() });
+export const newcomer = z.object({ id: newRowId, name: personName, keeper: z.boolean() });
 
 export function addNameOnly(
   ctx: Context,

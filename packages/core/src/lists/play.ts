@@ -1,7 +1,9 @@
 import { roster } from "../people/access";
 import { must } from "../testing/play";
 import type { Play, Turn } from "../testing/play";
+import { acceptedLines } from "./accept";
 import { hasNoAccount } from "./link";
+import { pastePreview } from "./preview";
 import type { lists } from "./topic";
 
 const NAMES = ["Zé", "Tadeu", "Binho", "Pago", "Caio Prado"] as const;
@@ -21,6 +23,16 @@ export const listsPlay: Play<typeof lists> = {
       return (
         person && { groupId: person.groupId, membershipId: person.id, name: turn.dice.pick(NAMES) }
       );
+    },
+    applyPastedList({ db, userId, now, place, dice, newId }) {
+      if (!place?.game) return null;
+      const [groupId, sessionId] = [place.group.id, place.game.id];
+      const text = `1. ${dice.pick(NAMES)}\n2. Ivo (convidado)\nFora\n1. ${place.person.name}`;
+      const { entries } = pastePreview({ db, userId, now }, text, groupId, sessionId);
+      const known = { person: place.person, answered: null };
+      const lines = entries.map((line) => (dice.chance(20) ? { ...line, choice: known } : line));
+      const people = acceptedLines(lines, newId);
+      return people.length > 0 ? { groupId, sessionId, people } : null;
     },
     linkPerson(turn) {
       const person = turn.place && someoneWithNoAccount(turn, turn.place.group.id);

@@ -2,7 +2,7 @@ import type { Notice } from "@pelada/core";
 import { sql } from "drizzle-orm";
 import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { byDueAt, byVersion, dueAt, instant, partOf, version } from "../columns";
-import { users } from "./people";
+import { groups, memberships, users } from "./people";
 
 export const notices = pgTable(
   "notices",
@@ -40,3 +40,15 @@ export const noticeClaims = pgTable("noticeClaims", {
   /** Set only after the sender failed. */
   retryAt: instant(),
 });
+
+export const aliases = pgTable(
+  "aliases",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    membershipId: partOf(() => memberships.id).notNull(),
+    name: text().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [byVersion(table.groupId, table.version), index().on(table.membershipId)],
+);

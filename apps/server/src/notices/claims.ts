@@ -1,0 +1,103 @@
+import { HOUR, MINUTE, perDay } from "@pelada/core";
+import type { Language, NoticeKind } from "@pelada/core";
+import { eq } from "drizzle-orm";
+import { readAllowances, refund } from "../database/allowances";
+import type { Allowance } from "../database/allowances";
+import type { Connection, Database } from "../database/database";
+import { noticeClaims } from "../database/schema/notices";
+import { isInvite } from "./message";
+
+const UNSEEN_FOR = MINUTE;
+/** After downtime, news this old would only confuse. It is still in the inbox. */
+const STALE_AFTER = HOUR;
+const RETRY_AFTER = 5 * MINUTE;
+const BATCH = 100;
+const PER_PERSON = perDay(10);
+const INVITES_PER_PERSON = perDay(5);
+/** One lock covers the claims and every counter of notices. */
+const LOCK = "urgent notices";
+
+interface DueNotice {
+  id: string;
+  userId: string;
+  kind: NoticeKind;
+  language: Language;
+  /** Null when the person turned these off, or has deleted their account. */
+  address: string | null;
+  /** Where the invite that it is about stands now. */
+  booking: string | null;
+}
+
+export interface Claim extends DueNotice {
+  address: string;
+  spent: Allowance[];
+}
+
+function findDue(sql: Connection, now: number): Promise<DueNotice[]> {
+  return sql.query<DueNotice>(
+    `select n.id, n."userId", n.kind, u.language,
+       case when s."urgentByContact" is not false then a.contact end as address,
+       i.booking
+     from notices n
+     join users u on u.id = n."userId"
+     left join accounts a on a.id = n."userId"
+     left join "noticeSettings" s on s.id = n."userId"
+     left join invites i on i.id = (n.details ->> 'inviteId')::uuid
+     left join "noticeClaims" c on c."noticeId" = n.id
+     where n.urgent and n."seenAt" is null and n."createdAt" between $1 and $2
+       and (c."noticeId" is null or c."retryAt" <= $3)
+     order by n."createdAt", n.id limit ${BATCH}`,
+    [now - STALE_AFTER, now - UNSEEN_FOR, now],
+  );
+}
+
+function allowancesOf({ userId, kind }: DueNotice, dailyLimit: number): Allowance[] {
+  return [
+    { key: "notices", limit: perDay(dailyLimit) },
+    { key: `notices:${userId}`, limit: PER_PERSON },
+    ...(isInvite(kind) ? [{ key: `inviteNotices:${userId}`, limit: INVITES_PER_PERSON }] : []),
+  ];
+}
+
+/**
+ * Takes on the notices that are due, so that no other process does, and gives those to send. A
+ * crash after this loses a message rather than repeating it.
+ */
+export async function claimDue(
+  database: Database,
+  now: number,
+  dailyLimit: number,
+  canReach: (address: string) => boolean,
+): Promise<Claim[]> {
+  if ((await findDue(database, now)).length === 0) return [];
+  return database.transaction([LOCK], async (tx) => {
+    const claims: Claim[] = [];
+    const due = await findDue(tx, now);
+    if (due.length === 0) return claims;
+    await tx.orm
+      .insert(noticeClaims)
+      .values(due.map(({ id }) => ({ noticeId: id })))
+      .onConflictDoUpdate({ target: noticeClaims.noticeId, set: { retryAt: null } });
+    for (const notice of due) {
+      const { address, kind, booking } = notice;
+      if (!address || !canReach(address) || (isInvite(kind) && booking !== "sent")) continue;
+      const spent = allowancesOf(notice, dailyLimit);
+      const allowances = await readAllowances(tx, spent, now);
+      if (allowances.waitMs > 0) continue;
+      await allowances.spend();
+      claims.push({ ...notice, address, spent });
+    }
+    return claims;
+  });
+}
+
+/** A message that did not go counts against no limit, and is tried again until it is stale. */
+export function giveBack(database: Database, claim: Claim, now: number): Promise<void> {
+  return database.transaction([LOCK], async (tx) => {
+    await refund(tx, claim.spent);
+    await tx.orm
+      .update(noticeClaims)
+      .set({ retryAt: now + RETRY_AFTER })
+      .where(eq(noticeClaims.noticeId, claim.id));
+  });
+}

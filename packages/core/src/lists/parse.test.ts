@@ -1,0 +1,194 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import cases from "./attendance-lists.json" with { type: "json" };
+import { personName } from "./name-only";
+import { parseAttendanceList, readList } from "./parse";
+
+/** "Caio, Paredes🧤, Rui:out": going unless it says otherwise. */
+const read = (text) =>
+  parseAttendanceList(text)
+    .entries.map(
+      (e) => `${e.name}${e.keeper ? "🧤" : ""}${e.answer === "in" ? "" : `:${e.answer}`}`,
+    )
+    .join(", ");
+
+describe("parseAttendanceList", () => {
+  it.each(cases.lists)("$note", ({ text, expect: entries }) => {
+    expect(parseAttendanceList(text).entries).toEqual(entries);
+  });
+
+  const resaved = {
+    "Windows line ends": (text) => text.replace(/\r?\n/g, "\r\n"),
+    "old Mac line ends": (text) => text.replace(/\r?\n/g, "\r"),
+    "decomposed accents": (text) => text.normalize("NFD"),
+    "no-break spaces": (text) => text.replaceAll(" ", "\u00a0"),
+    "indented lines": (text) => text.replace(/^/gm, " \t"),
+    "direction marks": (text) => text.replace(/^/gm, "\u200e"),
+    "an empty line after each": (text) => text.replaceAll("\n", "\n\n"),
+    "a copied message's stamp": (text) => `[10:02, 11/05/2027] Beto: ${text}`,
+  };
+  it.each(Object.entries(resaved))("reads the same lists with %s", (_, resave) => {
+    for (const { text, expect: entries } of cases.lists) {
+      expect(parseAttendanceList(resave(text)).entries).toEqual(entries);
+    }
+  });
+
+  // Made-up lists, model-labelled.
+  it.each([
+    [
+      "1Caio\n2 .Léo\n3.- Rui\n(4) Ivo\n#5 Zé\n6: Nuno\n7° Vavá\n8 – Tadeu\n9=Binho",
+      "Caio, Léo, Rui, Ivo, Zé, Nuno, Vavá, Tadeu, Binho",
+    ],
+    ["*1.* Caio\n*2 - Léo*\n_3. Rui_\n4. *Ivo*\n*5* Zé", "Caio, Léo, Rui, Ivo, Zé"],
+    ["🔟 Caio\n1️⃣1️⃣ - Léo\n① Rui\n1️⃣2️⃣Ivo", "Caio, Léo, Rui, Ivo"],
+    [
+      "13/05\n13.05.27\n20:00\n20h30\n20 hs\n15 vagas\n12,50 cada\n20 reais\n13 de maio\n5ª feira\n7 x 7\n1. Caio",
+      "Caio",
+    ],
+    ["✅ Caio\n❌ Léo\n❓ Rui\n🧤 Paredes ✅", "Caio, Léo:out, Rui:maybe, Paredes🧤"],
+    ["⚽ Racha de quinta ⚽\n⚽ Caio\n⚽️ Léo\n⚽ Rui", "Caio, Léo, Rui"],
+    ["⚽ Racha de quinta\n1⚽ Caio\n⚽ 2. Léo", "Caio, Léo"],
+    ["👉 Caio\n🔹Léo\n▪️ Rui\n> Ivo\n-Zé", "Caio, Léo, Rui, Ivo, Zé"],
+    ["1. Caio\n2. ~Léo~\n~3. Rui~\n4. Ivo", "Caio, Léo:out, Rui:out, Ivo"],
+    [
+      "1. Caio vou\n2. Léo não vai\n3. Rui\n4. Ivo - não\n5. Zé (fora)\n6. Nuno tô dentro",
+      "Caio, Léo:out, Rui:none, Ivo:out, Zé:out, Nuno",
+    ],
+    [
+      "1. Caio (não pagou)\n2. Léo não pago\n3. Rui (vai atrasar)\n4. Ivo, chega 20h30",
+      "Caio, Léo, Rui, Ivo",
+    ],
+    [
+      "1. Caio?\n2. Léo 🤔\n3. Rui a confirmar\n4. Ivo em dúvida",
+      "Caio:maybe, Léo:maybe, Rui:maybe, Ivo:maybe",
+    ],
+    [
+      "1. Caio PG✅\n2. Léo 12,50\n3. Rui R$15\n4. Ivo mensalista\n5. Zé [pix]\n6. Nuno 💰",
+      "Caio, Léo, Rui, Ivo, Zé, Nuno",
+    ],
+    [
+      "1. Pago\n2. Gol\n3. Fora\n4. Gol pago\n5. Okada\n6. Zé Pagode\n7. Ana Simões",
+      "Pago, Gol, Fora, Gol, Okada, Zé Pagode, Ana Simões",
+    ],
+    [
+      "1. Goleiro: Paredes\n2. Luvas goleiro\n3. Muralha (G)\n4. Dida - GK\n5. (gol) Taffa\nG1 - Jô",
+      "Paredes🧤, Luvas🧤, Muralha🧤, Dida🧤, Taffa🧤, Jô🧤",
+    ],
+    ["Goleiros\n1. Paredes\n2. Luvas\n\n3. Caio", "Paredes🧤, Luvas🧤, Caio"],
+    ["GOLEIROS (2 vagas):\n1- Paredes\n1- Caio\n2- Léo", "Paredes🧤, Caio, Léo"],
+    ["Goleiro 1: Paredes\nGoleiro 2:\nJogadores de linha\n1. Caio", "Paredes🧤, Caio"],
+    ["Goleiros: Paredes e Luvas (chega tarde, avisou)\n1. Caio", "Paredes🧤, Luvas🧤, Caio"],
+    ["Goleiros: 2 vagas\n1. Paredes", "Paredes🧤"],
+    [
+      "Lista - pelada de quinta\nConfirmados: Caio, Léo e Rui\nFora: Ivo",
+      "Caio, Léo, Rui, Ivo:out",
+    ],
+    [
+      "✅ Confirmados (2)\n1. Caio\n2. Léo\n❌ Não vão\n1. Rui ❌\n❓ Dúvida\n1. Ivo",
+      "Caio, Léo, Rui:out, Ivo:maybe",
+    ],
+    [
+      "1. Caio\n--- RESERVAS ---\n2. Léo\nGoleiro reserva\n1. Luvas\nF O R A\n- Rui\nDM 🚑\n- Ivo",
+      "Caio, Léo:waitlist, Luvas🧤:waitlist, Rui:out, Ivo:out",
+    ],
+    [
+      "Ausentes\n1. Rui\nMensalistas\n1. Caio\nAvulsos\n1. Léo (espera)",
+      "Rui:out, Caio, Léo:waitlist",
+    ],
+    [
+      "Regras da pelada:\n1. Sem carrinho\n2. Dez minutos\n\n1. Caio\nObs: tragam colete\n2. Léo",
+      "Caio, Léo",
+    ],
+    [
+      "- Local: Arena Lapa\n- *Valor:* 12,50\n- Pix: caixa@example.com\n- https://example.com/j/ABC\n- Caio",
+      "Caio",
+    ],
+    [
+      "1. Caio\n2. vaga\n3. ______\n4. ?\n5. Quem não pagar até quarta perde a vaga na lista",
+      "Caio",
+    ],
+    [
+      "1. @Caio Prado\n2. Léo Jr.\n3. 𝐑𝐮𝐢\n4. D’Ávila\n5. J. Pedro\n6. CR7",
+      "Caio Prado, Léo Jr, Rui, D'Ávila, J. Pedro, CR7",
+    ],
+    [
+      "Mensalista: R$ 60\nAvulso - 15 reais\nDiaristas: avisem até quarta\n1. Caio\nConvidado: Zé",
+      "Caio, Zé",
+    ],
+    ["11/05/2027 10:02 - Beto: 1. Caio\n2. Léo", "Caio, Léo"],
+    [
+      "Going\n1. Sam\nGoalkeepers\n1. Max\nWaitlist\n1. Tom\nNot going\n1. Ben",
+      "Sam, Max🧤, Tom:waitlist, Ben:out",
+    ],
+  ])("reads %j", (text, people) => {
+    expect(read(text)).toBe(people);
+  });
+
+  it("shows what it skipped, but not headings or free slots", () => {
+    const { skipped } = parseAttendanceList(
+      "Quinta 20h\n\nLinha\n1. Caio +1\n2.\n3. @5511912345678",
+    );
+    expect(skipped).toEqual(["Quinta 20h", "1. Caio +1", "3. @5511912345678"]);
+  });
+
+  it("takes bare names only when asked to", () => {
+    const text = "Caio, Léo e Rui\nParedes (gol)\n+55 11 91234-5678";
+    expect(read(text)).toBe("");
+    const { entries, skipped } = readList(text, { bareNames: true });
+    expect(entries.map(({ name }) => name)).toEqual(["Caio", "Léo", "Rui", "Paredes"]);
+    expect(skipped).toEqual(["+55 11 91234-5678"]);
+  });
+
+  it("refuses past 20,000 characters or 200 people", () => {
+    expect(read("1. Caio".padEnd(20_000))).toBe("Caio");
+    expect(parseAttendanceList("1. Caio".padEnd(20_001))).toEqual({
+      entries: [],
+      skipped: [],
+      refused: "too_long",
+    });
+    expect(parseAttendanceList("- Zé\n".repeat(200)).entries).toHaveLength(200);
+    expect(parseAttendanceList("- Zé\n".repeat(201)).refused).toBe("too_many");
+  });
+
+  const pieces = [
+    ..."\n\n\n .-*~():,+/?1",
+    "1. ",
+    "\n2 - ",
+    "Zé",
+    "pago",
+    "Goleiros",
+    "Espera: ",
+    "Fora",
+    "❌",
+    "🧤",
+    "1️⃣",
+    "\u0301",
+    "\ud83d",
+    "\0",
+    "ﷺ",
+  ];
+
+  it("never throws, and gives only names that can be saved", () => {
+    const piece = fc.oneof(
+      { weight: 5, arbitrary: fc.constantFrom(...pieces) },
+      fc.string({ unit: "binary", maxLength: 4 }),
+    );
+    fc.assert(
+      fc.property(fc.array(piece, { maxLength: 80, size: "max" }), (parts) => {
+        for (const { name } of readList(parts.join(""), { bareNames: true }).entries) {
+          expect(personName.safeParse(name).success).toBe(true);
+        }
+      }),
+      { seed: 4, numRuns: 1500 },
+    );
+  });
+
+  it("gets through the longest run of any piece", () => {
+    for (const start of ["", "1. ", "Espera: "]) {
+      for (const piece of pieces) {
+        const text = start.padEnd(20_000, piece);
+        expect(parseAttendanceList(text).entries.length).toBeLessThanOrEqual(200);
+      }
+    }
+  });
+});

@@ -1,0 +1,248 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { inOrder } from "../attendance/places";
+import { roster } from "../people/access";
+import { quinta } from "../testing/quinta";
+import { acceptedLines } from "./accept";
+import { personName } from "./name-only";
+import { parseAttendanceList } from "./parse";
+import { pastePreview } from "./preview";
+import { sharedListView } from "./share";
+import { linkChoicesView } from "./views";
+
+const PROFILES = [
+  { name: "Roberto Alves", nickname: "Beto" },
+  { name: "Caio Prado" },
+  { name: "José Lima", nickname: "Zé" },
+  { name: "José Maria", nickname: "Zé" },
+  { name: "Leonardo Dias" },
+  { name: "João Pedro Sá" },
+];
+
+async function group(options = {}) {
+  const club = await quinta({ players: 6, profile: (n) => PROFILES[n - 1], ...options });
+  await club.at("11/05 09:00");
+  const { db, groupId, sessionId, backend } = club;
+  const sight = { db, userId: club.p(1).userId, now: backend.clock.now() };
+  const preview = (text) => pastePreview(sight, text, groupId, sessionId);
+  const changes = (lines) => acceptedLines(lines, () => backend.newId());
+  return {
+    ...club,
+    sight,
+    preview,
+    changes,
+    apply: (lines) => club.p(1).do("applyPastedList", { people: changes(lines) }),
+    names: (status) =>
+      inOrder(db, sessionId, status).map((a) => db.get("memberships", a.membershipId).name),
+    share: (language) =>
+      sharedListView(sight, sessionId, {
+        language,
+        when: "13/05 20:00",
+        origin: "https://pelada.example",
+      }),
+  };
+}
+
+const who = ({ choice }) => choice?.person?.name ?? choice;
+
+describe("a pasted list", () => {
+  it("matches names, nicknames and first names whatever the accents, and asks about the rest", async () => {
+    const { preview } = await group();
+    const { entries, skipped } = preview(
+      "Quinta\n1. BETO\n2. caio\n3. Joao Pedro\n4. Ze\n5. Léo\n6. Tadeu\n7. Ivo (amigo do Beto)\n8. Beto",
+    );
+    expect(entries.map((line) => [line.standing, who(line), line.candidates.length])).toEqual([
+      ["unsure", null, 0],
+      ["matched", "Caio Prado", 0],
+      ["matched", "João Pedro Sá", 0],
+      ["unsure", null, 2],
+      ["unsure", null, 1],
+      ["new", "nameOnly", 0],
+      ["new", "guest", 0],
+      ["matched", "Roberto Alves", 0],
+    ]);
+    expect(skipped).toEqual(["Quinta"]);
+  });
+
+  it("frees the absentees' places, confirms in order, the waitlist last, and only once", async () => {
+    const club = await group({ group: { capacity: 4 } });
+    await club.confirm(club.p(6), club.p(5));
+    const text =
+      "Espera: Rui\n1. Tadeu\n2. Caio\n3. Ivo (convidado)\n4. Leonardo - dúvida\n5. Binho talvez\nFora\n1. João Pedro";
+    await club.apply(club.preview(text).entries);
+
+    expect(club.names("confirmed")).toEqual(["Leonardo Dias", "Tadeu", "Caio Prado", "Ivo"]);
+    expect(club.names("waitlist")).toEqual(["Rui"]);
+    expect(club.names("declined")).toEqual(["João Pedro Sá"]);
+    const nameOnly = roster(club.db, club.groupId).filter(({ kind }) => kind === "nameOnly");
+    expect(nameOnly.map(({ name }) => name).sort()).toEqual(["Binho", "Rui", "Tadeu"]);
+    expect(club.changes(club.preview(text).entries)).toEqual([]);
+  });
+
+  it("remembers who a name was, and needs no question answered twice", async () => {
+    const club = await group();
+    const text = "1. Careca\n2. Zé\n3. Nuno\n4. Nuno";
+    const { entries, everyone } = club.preview(text);
+    entries[0].choice = everyone.find(({ person }) => person.id === club.p(2).id);
+    entries[1].choice = entries[1].candidates.find(({ person }) => person.name === "José Maria");
+    await club.apply(entries);
+
+    const again = club.preview(text).entries;
+    expect(again.map(who)).toEqual(["Caio Prado", "José Maria", "Nuno", "Nuno"]);
+    expect(club.changes(again)).toEqual([]);
+    await club.backend.service.eraseAccount(club.p(2).userId);
+    expect(club.db.where("aliases", {})).toEqual([]);
+  });
+
+  it("is for admins, and passes over someone who has left since the preview", async () => {
+    const club = await group();
+    const people = club.changes(club.preview("1. Leonardo\n2. Caio").entries);
+    expect(await club.p(3).try("applyPastedList", { people })).toBe("not_allowed");
+    await club.p(5).do("leaveGroup");
+    await club.p(1).do("applyPastedList", { people });
+    expect(club.names("confirmed")).toEqual(["Caio Prado"]);
+  });
+});
+
+describe("the shared list", () => {
+  it("is numbered text with the game's link", async () => {
+    const club = await group();
+    await club.confirm(club.p(1), club.p(3), club.p(4));
+    await club
+      .p(1)
+      .do("addGuest", {
+        guestId: club.backend.newId(),
+        name: "Ivo",
+        hostId: club.p(1).id,
+        position: "GK",
+      });
+    await club.p(2).do("answer", { going: false });
+    expect(club.share("pt").split("\n")).toEqual([
+      "🏆 *Quinta FC*",
+      "📅 13/05 20:00",
+      "📍 Arena Lapa",
+      "",
+      "✅ *Confirmados* (4/15)",
+      "1. Beto",
+      "2. Zé (José Lima)",
+      "3. Zé (José Maria)",
+      "4. Ivo (conv. de Beto) 🧤",
+      "",
+      "❌ *Não vão* (1)",
+      "1. Caio Prado",
+      "",
+      `🔗 Confirme aqui: https://pelada.example/j/${club.inviteCode}/${club.sessionId}`,
+    ]);
+    expect(parseAttendanceList(club.share("en")).entries.map(({ answer }) => answer)).toEqual([
+      "in",
+      "in",
+      "in",
+      "in",
+      "out",
+    ]);
+  });
+
+  it("pastes back with no change whatever the names are", async () => {
+    const awkward = [
+      "Zé",
+      "Zé",
+      "ze",
+      "Zé (1)",
+      "Zé 🧤",
+      "Pago",
+      "Gol",
+      "Fora",
+      "Goleiros",
+      "Rui ❌",
+      "~Ivo~",
+      "10",
+      "🦁",
+      "vaga",
+      "Espera: A, B",
+      "1. Caio",
+      "Léo?",
+      "- x",
+    ];
+    const name = fc
+      .oneof(
+        { weight: 4, arbitrary: fc.constantFrom(...awkward) },
+        fc.string({ unit: "grapheme", minLength: 1, maxLength: 8 }),
+      )
+      .filter((text) => personName.safeParse(text).success);
+    const person = fc.record({
+      name,
+      keeper: fc.boolean(),
+      kind: fc.constantFrom("nameOnly", "guest"),
+      answer: fc.constantFrom("going", "declined", null),
+    });
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(person, { minLength: 1, maxLength: 14, size: "max" }),
+        fc.constantFrom("pt", "en"),
+        async (people, language) => {
+          const club = await group({
+            players: 3,
+            group: { name: "Espera: A, B", venueName: "1. Caio", capacity: 4 },
+          });
+          await club
+            .p(1)
+            .do("applyPastedList", {
+              people: people.map((each) => ({ ...each, id: club.backend.newId() })),
+            });
+          const { entries } = club.preview(club.share(language));
+          const onList = ["confirmed", "waitlist", "declined"].flatMap((status) =>
+            inOrder(club.db, club.sessionId, status),
+          );
+          expect(entries.map(({ choice }) => choice.person.id)).toEqual(
+            onList.map((a) => a.membershipId),
+          );
+          expect(club.changes(entries)).toEqual([]);
+        },
+      ),
+      { seed: 4, numRuns: 60 },
+    );
+  });
+});
+
+describe("linking", () => {
+  async function withLeo() {
+    const club = await group();
+    const id = club.backend.newId();
+    await club.p(1).do("addNameOnlyMembers", { people: [{ id, name: "Léo", keeper: false }] });
+    return { ...club, leo: { membershipId: id, memberId: club.p(5).id } };
+  }
+
+  it("moves the place, billing and rating to the account, which lists can still call by the old name", async () => {
+    const club = await withLeo();
+    await club.p(1).do("setBilling", { membershipId: club.p(5).id, billing: "daily" });
+    await club.p(1).do("setBilling", { ...club.leo, billing: "monthly" });
+    await club.p(1).do("setRating", { ...club.leo, rating: 4.5 });
+    await club.p(1).do("answer", { ...club.leo, going: true });
+    const [likeliest] = linkChoicesView(club.sight, club.groupId, club.leo.membershipId).choices;
+    expect(likeliest.person.name).toBe("Leonardo Dias");
+
+    await club.p(2).do("linkPerson", club.leo);
+    expect(club.db.get("memberships", club.p(5).id)).toMatchObject({
+      billing: "monthly",
+      rating: 4.5,
+    });
+    expect(roster(club.db, club.groupId)).toHaveLength(6);
+    expect(club.names("confirmed")).toEqual(["Leonardo Dias"]);
+    expect(club.preview("1. Léo").entries.map(who)).toEqual(["Leonardo Dias"]);
+
+    await club.backend.service.eraseAccount(club.p(5).userId);
+    expect(club.db.get("memberships", club.leo.membershipId).name).toBeNull();
+  });
+
+  it("is for admins, once, and never joins two accounts or renames one", async () => {
+    const { p, leo } = await withLeo();
+    expect(await p(3).try("linkPerson", leo)).toBe("not_allowed");
+    expect(await p(1).try("linkPerson", { ...leo, membershipId: p(3).id })).toBe("not_allowed");
+    expect(await p(1).try("renamePerson", { membershipId: p(3).id, name: "X" })).toBe(
+      "not_allowed",
+    );
+    await p(1).do("linkPerson", leo);
+    await p(2).do("linkPerson", leo);
+    expect(await p(2).try("linkPerson", { ...leo, memberId: p(3).id })).toBe("already_linked");
+  });
+});
