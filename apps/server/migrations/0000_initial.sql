@@ -215,6 +215,14 @@ CREATE TABLE "teams" (
 	"queuePos" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "aliases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"name" text NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "noticeClaims" (
 	"noticeId" uuid PRIMARY KEY NOT NULL,
 	"retryAt" bigint
@@ -439,6 +447,8 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_groupId_groups_id_fk" FOREIGN KEY 
 ALTER TABLE "matches" ADD CONSTRAINT "matches_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "aliases" ADD CONSTRAINT "aliases_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "aliases" ADD CONSTRAINT "aliases_membershipId_memberships_id_fk" FOREIGN KEY ("membershipId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeClaims" ADD CONSTRAINT "noticeClaims_noticeId_notices_id_fk" FOREIGN KEY ("noticeId") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeSettings" ADD CONSTRAINT "noticeSettings_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -484,6 +494,8 @@ CREATE INDEX "matches_groupId_version_index" ON "matches" USING btree ("groupId"
 CREATE UNIQUE INDEX "matches_sessionId_number_index" ON "matches" USING btree ("sessionId","number");--> statement-breakpoint
 CREATE INDEX "teams_groupId_version_index" ON "teams" USING btree ("groupId","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_sessionId_shirt_index" ON "teams" USING btree ("sessionId","shirt");--> statement-breakpoint
+CREATE INDEX "aliases_groupId_version_index" ON "aliases" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "aliases_membershipId_index" ON "aliases" USING btree ("membershipId");--> statement-breakpoint
 CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint
 CREATE INDEX "notices_dueAt_index" ON "notices" USING btree ("dueAt") WHERE "notices"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "notices_createdAt_index" ON "notices" USING btree ("createdAt") WHERE "notices"."urgent" and "notices"."seenAt" is null;--> statement-breakpoint

@@ -1,8 +1,10 @@
+import { addCalendarRoutes } from "./calendar/routes";
 import type { Clock } from "./clock";
 import { openDatabase, type Database } from "./database/database";
 import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
+import { addUrgentNotices } from "./notices/urgent";
 import { repeat } from "./repeat";
 import { createSenders, type Senders } from "./senders/senders";
 import type { Settings } from "./settings";
@@ -38,6 +40,8 @@ async function serve(database: Database, options: ServerOptions) {
   addHealthRoute(app, database);
   addSignInRoutes(app, { database, clock, senders, credentials, dailyCodeLimit, game: sync });
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
+  addCalendarRoutes(app, { database, clock, origin });
+  addUrgentNotices(app, { ...settings, database, clock, senders, origin });
   addAppLinkRoutes(app, settings);
   await addBrowserBuild(app, webDir);
 

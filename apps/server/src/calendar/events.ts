@@ -41,7 +41,11 @@ async function gamesOf(sql: Connection, userId: string, which: SQL): Promise<Cal
 }
 
 /** A booking that fell through stays, cancelled, so that calendars which had it drop it. */
-async function bookingsOf(sql: Connection, userId: string, since: number): Promise<CalendarEvent[]> {
+async function bookingsOf(
+  sql: Connection,
+  userId: string,
+  since: number,
+): Promise<CalendarEvent[]> {
   const rows = await sql.orm
     .select()
     .from(invites)
@@ -60,7 +64,9 @@ async function bookingsOf(sql: Connection, userId: string, since: number): Promi
 export async function eventsOf(sql: Connection, userId: string, now: number) {
   const since = now - PAST_KEPT;
   const games = await gamesOf(sql, userId, gte(sessions.endsAt, since));
-  return [...games, ...(await bookingsOf(sql, userId, since))].sort((a, b) => a.startsAt - b.startsAt);
+  return [...games, ...(await bookingsOf(sql, userId, since))].sort(
+    (a, b) => a.startsAt - b.startsAt,
+  );
 }
 
 /** Empty unless the person is in the game's group. */

@@ -34,7 +34,10 @@ export function toICalendar(events: CalendarEvent[], { language, origin, now, fe
         .filter(Boolean)
         .join(": "),
       status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-      location: { title: event.venueName, ...(lat !== null && lng !== null ? { geo: { lat, lon: lng } } : {}) },
+      location: {
+        title: event.venueName,
+        ...(lat !== null && lng !== null ? { geo: { lat, lon: lng } } : {}),
+      },
       url: origin + event.path,
     })),
   }).toString();

@@ -16,6 +16,11 @@ const TEMPLATE_OF: Partial<Record<NoticeKind, keyof typeof TEMPLATES>> = {
   demoted: "list",
   guest_promoted: "list",
   guest_demoted: "list",
+  game_cancelled: "cancelled",
+  break_taken: "cancelled",
+  group_archived: "cancelled",
+  game_changed: "changed",
+  schedule_changed: "changed",
 };
 
 export const isInvite = (kind: NoticeKind) => TEMPLATE_OF[kind] === "invite";
