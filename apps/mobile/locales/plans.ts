@@ -1,11 +1,15 @@
 export const pt = {
+  commands: {
+    grantPro: "Assinar o Pro",
+  },
   refusals: {},
-  commands: {},
   noticeKinds: {},
 };
 
 export const en: typeof pt = {
+  commands: {
+    grantPro: "Subscribe to Pro",
+  },
   refusals: {},
-  commands: {},
   noticeKinds: {},
 };

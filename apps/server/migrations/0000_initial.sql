@@ -215,6 +215,93 @@ CREATE TABLE "teams" (
 	"queuePos" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "books" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"nextPeriod" text NOT NULL,
+	"chargeAt" bigint NOT NULL,
+	"keyVersion" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"dueAt" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"payerId" uuid NOT NULL,
+	"hostId" uuid,
+	"kind" text NOT NULL,
+	"period" text NOT NULL,
+	"date" date NOT NULL,
+	"sessionId" uuid,
+	"amountCents" integer NOT NULL,
+	"paidCents" integer NOT NULL,
+	"state" text NOT NULL,
+	"owed" boolean NOT NULL,
+	"calledOff" boolean NOT NULL,
+	"claimId" uuid,
+	"round" integer NOT NULL,
+	"lateAt" bigint,
+	"paidAt" bigint,
+	"version" bigint NOT NULL,
+	CONSTRAINT "charges_state" CHECK ("charges"."state" in ('open', 'claimed', 'paid', 'waived', 'void')),
+	CONSTRAINT "charges_amount" CHECK ("charges"."amountCents" > 0),
+	CONSTRAINT "charges_paid" CHECK ("charges"."paidCents" between 0 and "charges"."amountCents")
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"description" text NOT NULL,
+	"amountCents" integer NOT NULL,
+	"date" date NOT NULL,
+	"period" text NOT NULL,
+	"createdBy" uuid,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "expenses_amount" CHECK ("expenses"."amountCents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"chargeId" uuid NOT NULL,
+	"cents" integer NOT NULL,
+	"method" text NOT NULL,
+	"period" text NOT NULL,
+	"recordedBy" uuid NOT NULL,
+	"createdAt" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "payments_cents" CHECK ("payments"."cents" <> 0)
+);
+--> statement-breakpoint
+CREATE TABLE "pixCards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"payerId" uuid NOT NULL,
+	"chargeIds" jsonb NOT NULL,
+	"state" text NOT NULL,
+	"claim" jsonb NOT NULL,
+	"keyVersion" integer NOT NULL,
+	"createdAt" bigint NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"groupId" uuid NOT NULL,
+	"membershipId" uuid NOT NULL,
+	"paymentId" uuid NOT NULL,
+	"chargeId" uuid,
+	"spare" boolean NOT NULL,
+	"cents" integer NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "shares_cents" CHECK ("shares"."cents" > 0),
+	CONSTRAINT "shares_spare" CHECK ("shares"."spare" = ("shares"."chargeId" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "aliases" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
@@ -447,6 +534,16 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_groupId_groups_id_fk" FOREIGN KEY 
 ALTER TABLE "matches" ADD CONSTRAINT "matches_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "books" ADD CONSTRAINT "books_id_groups_id_fk" FOREIGN KEY ("id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_membershipId_memberships_id_fk" FOREIGN KEY ("membershipId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_chargeId_charges_id_fk" FOREIGN KEY ("chargeId") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pixCards" ADD CONSTRAINT "pixCards_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_paymentId_payments_id_fk" FOREIGN KEY ("paymentId") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_chargeId_charges_id_fk" FOREIGN KEY ("chargeId") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "aliases" ADD CONSTRAINT "aliases_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "aliases" ADD CONSTRAINT "aliases_membershipId_memberships_id_fk" FOREIGN KEY ("membershipId") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noticeClaims" ADD CONSTRAINT "noticeClaims_noticeId_notices_id_fk" FOREIGN KEY ("noticeId") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -494,6 +591,22 @@ CREATE INDEX "matches_groupId_version_index" ON "matches" USING btree ("groupId"
 CREATE UNIQUE INDEX "matches_sessionId_number_index" ON "matches" USING btree ("sessionId","number");--> statement-breakpoint
 CREATE INDEX "teams_groupId_version_index" ON "teams" USING btree ("groupId","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_sessionId_shirt_index" ON "teams" USING btree ("sessionId","shirt");--> statement-breakpoint
+CREATE INDEX "books_dueAt_index" ON "books" USING btree ("dueAt") WHERE "books"."dueAt" is not null;--> statement-breakpoint
+CREATE INDEX "charges_groupId_version_index" ON "charges" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "charges_sessionId_membershipId_index" ON "charges" USING btree ("sessionId","membershipId");--> statement-breakpoint
+CREATE INDEX "charges_membershipId_owed_index" ON "charges" USING btree ("membershipId","owed");--> statement-breakpoint
+CREATE INDEX "charges_groupId_period_index" ON "charges" USING btree ("groupId","period");--> statement-breakpoint
+CREATE INDEX "charges_groupId_owed_index" ON "charges" USING btree ("groupId","owed");--> statement-breakpoint
+CREATE INDEX "expenses_groupId_version_index" ON "expenses" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "payments_groupId_version_index" ON "payments" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "payments_chargeId_index" ON "payments" USING btree ("chargeId");--> statement-breakpoint
+CREATE INDEX "pixCards_groupId_version_index" ON "pixCards" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "pixCards_groupId_state_index" ON "pixCards" USING btree ("groupId","state");--> statement-breakpoint
+CREATE INDEX "shares_groupId_version_index" ON "shares" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "shares_paymentId_index" ON "shares" USING btree ("paymentId");--> statement-breakpoint
+CREATE INDEX "shares_chargeId_index" ON "shares" USING btree ("chargeId");--> statement-breakpoint
+CREATE INDEX "shares_membershipId_spare_index" ON "shares" USING btree ("membershipId","spare");--> statement-breakpoint
+CREATE INDEX "shares_groupId_spare_index" ON "shares" USING btree ("groupId","spare");--> statement-breakpoint
 CREATE INDEX "aliases_groupId_version_index" ON "aliases" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "aliases_membershipId_index" ON "aliases" USING btree ("membershipId");--> statement-breakpoint
 CREATE INDEX "notices_userId_version_index" ON "notices" USING btree ("userId","version");--> statement-breakpoint

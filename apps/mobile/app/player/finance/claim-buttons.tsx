@@ -1,0 +1,38 @@
+import { formatMoney } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { showGoodNews } from "@/component/dialog";
+import { act } from "@/data/ops";
+
+type Props = { groupId: string; cardId: string; name: string; cents: number };
+
+export function ClaimButtons({ groupId, cardId, name, cents }: Props) {
+  const { t } = useTranslation();
+  function confirm() {
+    if (!act("confirmPixCard", { groupId, cardId })) return;
+    const text = t("money.confirmedText", { name, amount: formatMoney(cents) });
+    showGoodNews({ title: t("money.confirmed"), text });
+  }
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        small
+        variant="outline"
+        color="danger"
+        className="flex-1"
+        title={t("money.reject")}
+        label={t("money.rejectFrom", { name })}
+        onPress={() => act("rejectPixCard", { groupId, cardId })}
+      />
+      <Button
+        small
+        variant="going"
+        className="flex-1"
+        title={t("common.confirm")}
+        label={t("money.confirmFrom", { name })}
+        onPress={confirm}
+      />
+    </View>
+  );
+}

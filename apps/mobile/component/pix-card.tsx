@@ -1,0 +1,86 @@
+import { buildPixCode, formatMoney, formatPixKey, pixText } from "@pelada/core";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { copyText } from "@/services/clipboard";
+import { Button } from "./button";
+import { Card } from "./card";
+import type { Tone } from "./colors";
+import type { IconName } from "./icon";
+import { Pill } from "./pill";
+import { Text } from "./text";
+import { ValueRow } from "./value-row";
+
+type Payee = { key: string; name: string; city: string };
+
+type Props = {
+  cents: number;
+  description: string;
+  /** Null when there is nothing to pay, which leaves out the QR and the code. */
+  payee: Payee | null;
+  state: { text: string; tone?: Tone; icon?: IconName };
+  /** Notes and actions, under the code. */
+  children?: ReactNode;
+};
+
+export function PixCard({ cents, description, payee, state, children }: Props) {
+  return (
+    <Card outline="green">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="title">{cents > 0 ? formatMoney(cents) : "Pix"}</Text>
+        <Pill {...state} />
+      </View>
+      <Text color="muted">{description}</Text>
+      {payee && cents > 0 && <PixCode payee={payee} cents={cents} description={description} />}
+      {children}
+    </Card>
+  );
+}
+
+function PixCode({
+  payee,
+  cents,
+  description,
+}: {
+  payee: Payee;
+  cents: number;
+  description: string;
+}) {
+  const { t } = useTranslation();
+  const { key, name, city } = payee;
+  // A code must have a name and a city, though banks show the key's registered owner instead.
+  const code = useMemo(
+    () =>
+      buildPixCode({
+        key,
+        name: pixText(name) || "Pelada",
+        city: pixText(city) || "Brasil",
+        cents,
+        description,
+      }),
+    [key, name, city, cents, description],
+  );
+  return (
+    <>
+      <ValueRow label={t("money.pix.payee")} value={name} />
+      <Text variant="caption" className="text-right">
+        {formatPixKey(key)}
+      </Text>
+      <View accessible role="img" aria-label={t("money.pix.qr")} className="items-center">
+        <QRCode value={code} size={148} quietZone={12} ecl="L" />
+      </View>
+      <View className="rounded-xl bg-page p-2">
+        <Text variant="caption" selectable testID="pix-code">
+          {code}
+        </Text>
+      </View>
+      <Button
+        variant="outline"
+        icon="copy-outline"
+        title={t("money.pix.copy")}
+        onPress={() => void copyText(code, t("money.pix.copied"))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Context } from "../engine/context";
+import { derivedId } from "../engine/ids";
+import { byId, query } from "../engine/query";
+import type { Query, Reader } from "../engine/query";
+import { whenSaved } from "../engine/topic";
+import type { Membership } from "../people/rows";
+import { creditOf, dropCharge, makeCharge, periodOf, restoreCharge, saveCharge } from "./ledger";
+import { isMerging } from "./merge";
+import type { Charge } from "./rows";
+
+const dailyChargeId = (sessionId: string, membershipId: string) =>
+  derivedId("daily charge", sessionId, membershipId);
+
+/** Not found by its id, which a charge keeps when it follows a guest to their account. */
+export function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
+  return db.where("charges", { sessionId }).find(({ membershipId }) => membershipId === personId);
+}
+
+/** What charging for a check-in reads, for a command that wants it fetched with its own rows. */
+export const chargeReads = (sessionId: string, membershipId: string): Query[] => [
+  query("charges", { sessionId }),
+  byId("charges", dailyChargeId(sessionId, membershipId)),
+  creditOf(membershipId),
+];
+
+const paysByTheGame = ({ kind, billing }: Membership) =>
+  kind === "guest" || (kind !== "keeper" && billing === "daily");
+
+export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before) => {
+  const { sessionId, membershipId, checkedIn } = attendance;
+  if (checkedIn === (before?.checkedIn ?? false) || isMerging(ctx)) return;
+  ctx.preload([
+    ...chargeReads(sessionId, membershipId),
+    byId("sessions", sessionId),
+    byId("memberships", membershipId),
+  ]);
+  const charge = dailyChargeOf(ctx, sessionId, membershipId);
+  if (!checkedIn) {
+    if (charge) dropCharge(ctx, charge.id, "void");
+    return;
+  }
+  const game = ctx.get("sessions", sessionId);
+  const person = ctx.get("memberships", membershipId);
+  if (!game || !person || game.cancelledAt !== null || !paysByTheGame(person)) return;
+  if (charge?.state === "void") restoreCharge(ctx, charge.id);
+  if (charge || game.dailyFeeCents === null) return;
+  makeCharge(ctx, person, {
+    id: dailyChargeId(sessionId, membershipId),
+    kind: "daily",
+    date: game.date,
+    sessionId,
+    amountCents: game.dailyFeeCents,
+    lateAt: null,
+  });
+});
+
+function preloadMoney(ctx: Context, charges: readonly Charge[]): void {
+  ctx.preload(
+    charges.flatMap(({ id, membershipId }) => [
+      byId("memberships", membershipId),
+      query("shares", { chargeId: id }),
+      query("charges", { membershipId, owed: true }),
+      creditOf(membershipId),
+    ]),
+  );
+}
+
+export const chargesFollowGames = whenSaved("sessions", (ctx, game, before) => {
+  const cancelled = game.cancelledAt !== null;
+  if (!before || (cancelled === (before.cancelledAt !== null) && game.date === before.date)) return;
+  const charges = ctx.where("charges", { sessionId: game.id });
+  preloadMoney(ctx, charges);
+  for (const { id, state, calledOff } of charges) {
+    saveCharge(ctx, id, { date: game.date, period: periodOf(game.date) });
+    if (cancelled && state !== "void") dropCharge(ctx, id, "void", true);
+    if (!cancelled && calledOff) restoreCharge(ctx, id);
+  }
+});

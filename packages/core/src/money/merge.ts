@@ -1,0 +1,47 @@
+import type { Context } from "../engine/context";
+import { query } from "../engine/query";
+import { whenSaved } from "../engine/topic";
+import { dropCharge, restoreCharge, saveCharge, spendCredit } from "./ledger";
+import type { Charge } from "./rows";
+
+const merges = new WeakSet<Context>();
+
+/** A merge moves old check-ins to another person. They are not new, so they charge nothing. */
+export const isMerging = (ctx: Context) => merges.has(ctx);
+
+const occasionOf = (charge: Charge) => charge.sessionId ?? charge.period;
+
+/** Both were charged for one game or month. The member's own charge stays, with the money. */
+function keepOne(ctx: Context, own: Charge, other: Charge): void {
+  if (own.state === "void" && other.state !== "void") restoreCharge(ctx, own.id);
+  if (own.state === "void" && other.calledOff) saveCharge(ctx, own.id, { calledOff: true });
+  dropCharge(ctx, other.id, "void");
+  spendCredit(ctx, own.id);
+}
+
+export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) => {
+  const memberId = person.linkedTo;
+  if (!memberId || before?.linkedTo) return;
+  merges.add(ctx);
+  ctx.preload([
+    query("shares", { membershipId: person.id }),
+    query("charges", { membershipId: person.id }),
+    query("charges", { membershipId: memberId }),
+    query("attendances", { membershipId: memberId }),
+  ]);
+  for (const { id } of ctx.where("shares", { membershipId: person.id })) {
+    ctx.update("shares", id, { membershipId: memberId });
+  }
+  const owns = ctx.where("charges", { membershipId: memberId });
+  for (const charge of ctx.where("charges", { membershipId: person.id })) {
+    const own = owns.find((each) => occasionOf(each) === occasionOf(charge));
+    if (own) keepOne(ctx, own, charge);
+    else saveCharge(ctx, charge.id, { membershipId: memberId, payerId: memberId });
+  }
+
+  // Where one of the two had a check-in undone later, the merged attendance is out.
+  const absences = ctx.where("attendances", { membershipId: memberId }).filter((a) => !a.checkedIn);
+  for (const { id, sessionId } of ctx.where("charges", { membershipId: memberId })) {
+    if (absences.some((absence) => absence.sessionId === sessionId)) dropCharge(ctx, id, "void");
+  }
+});

@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { rowId } from "../engine/fields";
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { HOUR } from "../engine/time";
+import { groupCommand, hasRank, ofGroup } from "../people/access";
+import type { Membership } from "../people/rows";
+import { closeAnsweredClaim, MAX_CHARGES, seenCharges } from "./cards";
+import { dropCharge, isReversed, receive, restoreCharge, reverse } from "./ledger";
+import { paymentIdOf, reversalIdOf } from "./rows";
+import type { Payment } from "./rows";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    charge_settled: true;
+  }
+}
+
+export const markPaid = groupCommand(
+  { charges: seenCharges },
+  {
+    rank: "admin",
+    reads: ({ charges }) =>
+      charges.flatMap(({ chargeId, round }) => [
+        byId("charges", chargeId),
+        byId("payments", paymentIdOf(chargeId, round)),
+      ]),
+    run(ctx, { groupId, charges }, place) {
+      for (const { chargeId, round, cents } of charges) {
+        const charge = ofGroup(ctx.get("charges", chargeId), groupId);
+        if (cents > charge.amountCents) refuse("not_allowed");
+        // Another admin has already recorded this very payment.
+        if (round < charge.round) continue;
+        receive(ctx, place, chargeId, { cents, method: charge.claimId ? "pix" : "cash" });
+        if (charge.claimId) closeAnsweredClaim(ctx, charge.claimId, place);
+      }
+    },
+  },
+);
+
+const OWN_SLIP_WINDOW = 12 * HOUR;
+
+/** Co-admins delete nothing, but may take back a wrong tap of their own that same night. */
+export function canUndo(me: Membership, payment: Payment, now: number): boolean {
+  if (hasRank(me, "owner")) return true;
+  return payment.recordedBy === me.id && now < payment.createdAt + OWN_SLIP_WINDOW;
+}
+
+export const undoPayments = groupCommand(
+  { paymentIds: z.array(rowId).min(1).max(MAX_CHARGES) },
+  {
+    rank: "admin",
+    reads: ({ paymentIds }) =>
+      paymentIds.flatMap((paymentId) => [
+        byId("payments", paymentId),
+        byId("payments", reversalIdOf(paymentId)),
+        query("shares", { paymentId }),
+      ]),
+    run(ctx, { groupId, paymentIds }, { me }) {
+      for (const paymentId of paymentIds) {
+        const payment = ofGroup(ctx.get("payments", paymentId), groupId);
+        if (payment.cents < 0 || !canUndo(me, payment, ctx.now)) refuse("not_allowed");
+        if (!isReversed(ctx, paymentId)) reverse(ctx, payment, me);
+      }
+    },
+  },
+);
+
+export const waiveCharge = groupCommand(
+  { chargeId: rowId, waived: z.boolean() },
+  {
+    rank: "owner",
+    reads: ({ chargeId }) => [byId("charges", chargeId)],
+    run(ctx, { groupId, chargeId, waived }) {
+      const charge = ofGroup(ctx.get("charges", chargeId), groupId);
+      if (waived === (charge.state === "waived")) return;
+      if (!waived) restoreCharge(ctx, chargeId);
+      else if (charge.owed) dropCharge(ctx, chargeId, "waived");
+      else refuse("charge_settled");
+    },
+  },
+);
