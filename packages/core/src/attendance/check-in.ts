@@ -4,6 +4,7 @@ import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { MINUTE } from "../engine/time";
+import { chargeReads } from "../money/daily";
 import { personIn } from "../people/access";
 import type { Group, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
@@ -77,6 +78,7 @@ const readsFor = (sessionId: string, membershipIds: string[]) => [
   ...membershipIds.flatMap((id) => [
     byId("memberships", id),
     byId("attendances", attendanceIdOf(sessionId, id)),
+    ...chargeReads(sessionId, id),
   ]),
 ];
 

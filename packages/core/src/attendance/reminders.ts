@@ -7,7 +7,7 @@ import { timer } from "../engine/topic";
 import { notify } from "../notices/notify";
 import { adminsOf, roster } from "../people/access";
 import type { Group, Membership } from "../people/rows";
-import { currentGames, gameCommand } from "../schedule/game";
+import { currentGames, gameCommand, isDormant } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { keepersComing, whoIsComing } from "./hired";
 import { aboutGame, monthlyFirstUntil, preloadPeople, settlePlaces } from "./places";
@@ -52,8 +52,6 @@ const remindersPast = (game: Session, now: number) =>
 
 const isOn = (game: Session) => game.cancelledAt === null && game.finishedAt === null;
 
-const isQuiet = (db: Reader, group: Group) => group.archived;
-
 export function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
   const answers = new Map(
     db.where("attendances", { sessionId: game.id }).map((each) => [each.membershipId, each.status]),
@@ -96,7 +94,7 @@ function remind(ctx: Context, game: Session, { remindersDone }: RollCall): void 
   if (!reminder || past <= remindersDone || !isOn(game)) return;
   ctx.update("rollCalls", game.id, { remindersDone: past });
   const group = ctx.need("groups", game.groupId);
-  if (ctx.now >= game.startsAt || isQuiet(ctx, group)) return;
+  if (ctx.now >= game.startsAt || isDormant(ctx, group.id)) return;
   notify(ctx, whoAnswered(ctx, game, reminder.to), reminder.kind, aboutGame(game));
   if (reminder.alertsAdmins) alertAdmins(ctx, group, game);
 }
@@ -159,7 +157,7 @@ export interface ForeseenReminder extends AboutGame {
 export function foreseenReminders({ db, userId, now }: Sight): ForeseenReminder[] {
   const foreseen = db.where("memberships", { userId }).flatMap((me) => {
     const group = db.get("groups", me.groupId);
-    if (!me.active || !group || isQuiet(db, group)) return [];
+    if (!me.active || !group || isDormant(db, group.id)) return [];
     return currentGames(db, group.id)
       .filter(isOn)
       .flatMap((game) => {
