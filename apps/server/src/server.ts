@@ -12,12 +12,15 @@ import { forgetExpired } from "./sign-in/accounts";
 import { createAuthentication } from "./sign-in/authentication";
 import { createCredentials } from "./sign-in/credentials";
 import { addSignInRoutes } from "./sign-in/routes";
+import { addSyncRoute } from "./sync/route";
 import { createSync } from "./sync/service";
+import { addSockets } from "./sync/sockets";
 import { addAppLinkRoutes } from "./web/app-links";
 import { addBrowserBuild } from "./web/browser-build";
 import { addInviteRoutes } from "./web/invites";
 
 const FORGET_EVERY_MS = 3_600_000;
+const SWEEP_EVERY_MS = 5_000;
 
 export interface ServerOptions {
   settings: Settings;
@@ -37,8 +40,19 @@ async function serve(database: Database, options: ServerOptions) {
   const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
   const sync = await createSync({ database, clock, settings });
 
+  const { onSignedOut } = addSockets(app, { sync, authenticate, settings });
+
   addHealthRoute(app, database);
-  addSignInRoutes(app, { database, clock, senders, credentials, dailyCodeLimit, game: sync });
+  addSyncRoute(app, sync);
+  addSignInRoutes(app, {
+    database,
+    clock,
+    senders,
+    credentials,
+    dailyCodeLimit,
+    game: sync,
+    onSignedOut,
+  });
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
   addCalendarRoutes(app, { database, clock, origin });
   addUrgentNotices(app, { ...settings, database, clock, senders, origin });
@@ -52,8 +66,10 @@ async function serve(database: Database, options: ServerOptions) {
   const stopForgetting = repeat("Forgetting expired sign-ins", FORGET_EVERY_MS, () =>
     forgetExpired(database, clock()),
   );
+  const stopSweeping = repeat("The sweep", SWEEP_EVERY_MS, sync.sweep);
 
   async function shutDown(): Promise<void> {
+    await stopSweeping();
     await stopForgetting();
     await stopListening(app).finally(() => database.close());
   }

@@ -14,7 +14,7 @@ import { answerError } from "./errors";
 import { addOpenApi } from "./openapi";
 import { securityHeaders } from "./security-headers";
 
-const BODY_LIMIT_BYTES = 1024 * 1024;
+export const BODY_LIMIT_BYTES = 1024 * 1024;
 /** Long enough for a full body to arrive over a weak signal. */
 const REQUEST_TIMEOUT_MS = 120_000;
 

@@ -13,8 +13,9 @@ const OWN_FAULT = /^(21|22|23|54)\w{3}$/;
 function blaming(connection: Connection): Pick<Connection, "query"> {
   return {
     query: <Row>(text: string, values?: unknown[]) =>
-      connection.query<Row>(text, values).catch((cause: NodeJS.ErrnoException) => {
-        throw OWN_FAULT.test(cause.code ?? "") ? cause : new Outage("A query failed", { cause });
+      connection.query<Row>(text, values).catch((cause: unknown) => {
+        const { code = "" } = cause as NodeJS.ErrnoException;
+        throw OWN_FAULT.test(code) ? cause : new Outage("A query failed", { cause });
       }),
   };
 }

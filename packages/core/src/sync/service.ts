@@ -3,6 +3,8 @@ import { refuse } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
 import { deleteAbandonedGroups, eraseAccount } from "../people/erasure";
 import { invitePreview } from "../people/invite";
+import { announce, roomsOf } from "./announce";
+import type { Rooms } from "./announce";
 import type { Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
 import { pull } from "./pull";
 import { stepOf } from "./step";
@@ -109,10 +111,11 @@ export function createSyncService(options: SyncServiceOptions) {
       return found?.table === "groups" ? invitePreview(found.row) : null;
     },
 
-    /** Calls back after each commit that changed rows. */
-    onCommit(listen: (commit: Commit) => void): () => void {
-      listeners.add(listen);
-      return () => listeners.delete(listen);
+    roomsOf: (userId: string) => roomsOf(store, userId),
+
+    /** From now on, each commit that changes rows is announced in these rooms. */
+    announceIn(rooms: Rooms): void {
+      listeners.add((commit) => void announce(store, commit, rooms).catch(report));
     },
   };
 }

@@ -1,0 +1,89 @@
+import { ApiError, OP_EVENTS, syncRequestSchema } from "@pelada/core";
+import type { ApiErrorBody, SyncService } from "@pelada/core";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { Server } from "socket.io";
+import type { Socket } from "socket.io";
+import { createPool } from "../database/postgres";
+import { BODY_LIMIT_BYTES } from "../http/app";
+import type { App } from "../http/app";
+import { logFailure } from "../log";
+import type { Settings } from "../settings";
+import type { Authentication } from "../sign-in/authentication";
+import { answerSync } from "./route";
+
+const ADAPTER_POOL_SIZE = 3;
+
+interface SocketParts extends Pick<Authentication, "authenticate"> {
+  sync: SyncService;
+  settings: Pick<Settings, "databaseUrl">;
+}
+
+function explain(error: unknown): ApiErrorBody {
+  if (error instanceof ApiError) return error.body;
+  logFailure("A socket event", error);
+  return { error: "server_error" };
+}
+
+/** The server alone puts sockets in rooms: no event lets a client choose one. */
+export function addSockets(app: App, { sync, authenticate, settings }: SocketParts) {
+  const io = new Server(app.server, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: BODY_LIMIT_BYTES,
+  });
+  const pool = settings.databaseUrl ? createPool(settings.databaseUrl, ADAPTER_POOL_SIZE) : null;
+  if (pool) {
+    io.adapter(
+      createAdapter(pool, { errorHandler: (error) => logFailure("The socket adapter", error) }),
+    );
+  }
+
+  function callerOf({ handshake: { headers, auth } }: Socket) {
+    const token: unknown = auth.token;
+    return authenticate(typeof token === "string" ? { authorization: `Bearer ${token}` } : headers);
+  }
+
+  async function admit(socket: Socket): Promise<void> {
+    const { userId, sessionId } = await callerOf(socket);
+    await socket.join([sessionId, ...(await sync.roomsOf(userId))]);
+  }
+
+  /** The token is checked for every op, since it can be revoked while the socket is open. */
+  async function runOps(socket: Socket, body: unknown) {
+    const { userId } = await callerOf(socket);
+    const request = syncRequestSchema.safeParse(body);
+    if (!request.success) throw new ApiError({ error: "invalid_request" });
+    return answerSync(sync, userId, request.data);
+  }
+
+  io.use((socket, next) => {
+    admit(socket).then(next as () => void, (error: unknown) =>
+      next(new Error(explain(error).error)),
+    );
+  });
+  io.on("connection", (socket) => {
+    for (const event of OP_EVENTS) {
+      socket.on(event, (body: unknown, acknowledge: unknown) => {
+        if (typeof acknowledge !== "function") return;
+        void runOps(socket, body)
+          .catch(explain)
+          .then(acknowledge as (answer: unknown) => void);
+      });
+    }
+  });
+
+  sync.announceIn({
+    emit: (room, event, change) => io.to(room).emit(event, change),
+    setMember: (userId, groupId, isMember) =>
+      isMember ? io.in(userId).socketsJoin(groupId) : io.in(userId).socketsLeave(groupId),
+  });
+
+  // Closing the transports, unlike disconnecting, lets devices reconnect by themselves.
+  app.addHook("preClose", async () => {
+    io.engine.close();
+    await io.of("/").adapter.close();
+  });
+  app.addHook("onClose", async () => pool?.end());
+
+  return { onSignedOut: (sessionId: string) => io.in(sessionId).disconnectSockets(true) };
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from "node:crypto";
+import { parseContact, parseSignInCode } from "@pelada/core";
+import type { Backend } from "@pelada/core/testing";
+import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
+import type { Message } from "../../apps/server/src/senders/senders";
+import { startServer } from "../../apps/server/src/server";
+import { readSettings } from "../../apps/server/src/settings";
+import type { Environment } from "../../apps/server/src/settings";
+import { openSession } from "../../apps/server/src/sign-in/accounts";
+import { createCredentials } from "../../apps/server/src/sign-in/credentials";
+import { SMALL_PHONE } from "../../scripts/lib/chromium";
+
+export type Stage = Awaited<ReturnType<typeof startStage>>;
+
+/** The real server in this process, with a clock that runs on from wherever it is set. */
+export async function startStage(env: Environment, start: number) {
+  let offset = start - Date.now();
+  const now = () => Date.now() + offset;
+  const messages: Message[] = [];
+  const settings = readSettings({ PORT: "0", ...env });
+  const server = await startServer({
+    settings,
+    clock: now,
+    senders: {
+      channels: ["sms", "email"],
+      send: (message) => Promise.resolve(void messages.push(message)),
+    },
+  });
+  const backend: Backend = {
+    service: server.sync,
+    clock: { now, set: (instant) => void (offset = instant - Date.now()) },
+    account: async (contact) => (await openSession(server.database, contact, now())).userId,
+    newId: randomUUID,
+  };
+
+  /** What a browser holds once this person has signed in. */
+  async function signedInState(contact: string): Promise<BrowserContextOptions["storageState"]> {
+    const { userId, token } = await openSession(server.database, contact, now());
+    const account = { userId, contact, token: null, expired: false };
+    const cookie = {
+      name: createCredentials(settings).cookieName,
+      value: token,
+      path: "/",
+      expires: -1,
+    };
+    return {
+      cookies: [
+        {
+          ...cookie,
+          domain: new URL(server.url).hostname,
+          httpOnly: true,
+          secure: false,
+          sameSite: "Lax",
+        },
+      ],
+      origins: [
+        { origin: server.url, localStorage: [{ name: "account", value: JSON.stringify(account) }] },
+      ],
+    };
+  }
+
+  return {
+    ...server,
+    backend,
+    messages,
+    lastCode(contact: string): string {
+      const sent = messages.findLast(({ address }) => address === parseContact(contact)?.address);
+      return parseSignInCode(sent?.text ?? "") ?? "";
+    },
+    /** A blank tab on a phone of its own, signed in as this person if there is one. */
+    async newPhone(
+      browser: Browser,
+      who: { contact: string } | null,
+      options: BrowserContextOptions = {},
+    ): Promise<Page> {
+      const context = await browser.newContext({
+        ...SMALL_PHONE,
+        baseURL: server.url,
+        permissions: ["clipboard-read", "clipboard-write"],
+        storageState: who ? await signedInState(who.contact) : undefined,
+        ...options,
+      });
+      return context.newPage();
+    },
+  };
+}
+
+/** Cuts the signal, once the app has stored what an offline reload needs. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.evaluate("navigator.serviceWorker.ready.then(() => true)");
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page: Page) => page.context().setOffline(false);
