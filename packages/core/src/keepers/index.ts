@@ -1,3 +1,13 @@
+export type { InviteAction } from "./actions";
+export { distanceKm, EARTH_RADIUS_KM, pinOf, townOf, weekSpanOf } from "./availability";
+export { gameCancellationFee } from "./game-fees";
+export * from "./group-views";
+export { inviteDetail, ownKeeperProfile } from "./invite-views";
+export type { InviteDetail, InviteState } from "./invite-views";
+export * from "./keeper-views";
+export { KEEPER_DEFAULTS, keeperProfileFields, LATE_CANCEL_PERCENTS } from "./profile";
+export type { KeeperProfileFields } from "./profile";
+export { MAX_RATING_TEXT } from "./rating";
 export { BOOKINGS, isBlocked, KEEPER_SLOTS, PAYMENTS } from "./rows";
 export type * from "./rows";
 export { sideOf } from "./side";

@@ -1,4 +1,112 @@
-import type { Play } from "../testing/play";
+import { must } from "../testing/play";
+import type { Play, Turn } from "../testing/play";
+import type { InviteAction } from "./actions";
+import { keeperFields, withKeepers } from "./hiring-fixture";
+import { inviteDetail } from "./invite-views";
+import { holdsSlot } from "./lifecycle";
+import { KEEPER_DEFAULTS } from "./profile";
+import { countsForKeeper, countsForOwner, ownerRecordOf } from "./records";
+import { KEEPER_SLOTS } from "./rows";
 import type { keepers } from "./topic";
 
-export const keepersPlay: Play<typeof keepers> = { moves: {} };
+/** Whom the search would have listed. */
+let keeperIds: string[] = [];
+
+/** Takes the action on an invite whose screen offers it. Ways out are taken less often. */
+function offered<Action extends InviteAction>(action: Action, percent = 100) {
+  return (turn: Turn) => {
+    const details = turn.db.where("invites", {}).flatMap(({ id }) => inviteDetail(turn, id) ?? []);
+    const detail = turn.dice.pick(details.filter(({ actions }) => actions.includes(action)));
+    return detail && turn.dice.chance(percent) ? detail.inputs[action] : null;
+  };
+}
+
+const total = (figures: number[]) => figures.reduce((sum, each) => sum + each, 0);
+
+export const keepersPlay: Play<typeof keepers> = {
+  async setUp(fc) {
+    const always = { slots: KEEPER_DEFAULTS.slots, lateCancelPercent: 50 } as const;
+    const { k1, k2, k3, book } = await withKeepers(fc, always);
+    keeperIds = [k1, k2, k3].map(({ userId }) => userId);
+    await book(k1);
+    await book(k2, { slot: 2 });
+    await book(k3, { sessionId: fc.weekly(2) });
+    await fc.p(1).do("editGroup", { changes: { venueName: "Quadra Pompeia" } });
+    return [k1, k2, k3];
+  },
+  moves: {
+    saveKeeperProfile: ({ db, userId, dice }) =>
+      db.get("keeperProfiles", userId) && dice.chance(20)
+        ? keeperFields(dice.pick(["Um", "Dois"]), {
+            slots: KEEPER_DEFAULTS.slots,
+            priceCents: dice.pick([4030, 4591]),
+            lateCancelPercent: dice.pick([0, 50, 100]),
+          })
+        : null,
+    favourKeeper: ({ place, dice }) => {
+      const keeperId = dice.pick(keeperIds);
+      if (!place || !keeperId || dice.chance(80)) return null;
+      return { groupId: place.group.id, keeperId, favourite: dice.chance(60) };
+    },
+    inviteKeepers: ({ place, dice }) => {
+      const chosen = keeperIds.filter(() => dice.chance(60));
+      if (!place?.game || chosen.length === 0) return null;
+      return {
+        groupId: place.group.id,
+        sessionId: place.game.id,
+        slot: dice.pick(KEEPER_SLOTS),
+        keepers: chosen.map((keeperId) => ({ keeperId, priceSeenCents: 5000 })),
+      };
+    },
+    acceptInvite: offered("acceptInvite"),
+    declineInvite: offered("declineInvite", 20),
+    acceptChange: offered("acceptChange"),
+    refuseChange: offered("refuseChange", 10),
+    withdrawBooking: offered("withdrawBooking", 10),
+    cancelInvite: offered("cancelInvite", 10),
+    completeBooking: offered("completeBooking", 50),
+    reportNoShow: offered("reportNoShow"),
+    contestNoShow: offered("contestNoShow"),
+    claimKeeperPayment: offered("claimKeeperPayment"),
+    takeBackKeeperClaim: offered("takeBackKeeperClaim", 20),
+    confirmKeeperPayment: offered("confirmKeeperPayment", 30),
+    disputeKeeperPayment: offered("disputeKeeperPayment"),
+    concedeDispute: offered("concedeDispute"),
+    waiveKeeperPayment: offered("waiveKeeperPayment", 30),
+    confirmKeeperRefund: offered("confirmKeeperRefund"),
+    rateKeeper: (turn) => {
+      const input = offered("rateKeeper")(turn);
+      return input && { ...input, stars: turn.dice.between(1, 5), comment: "Pegou tudo" };
+    },
+    replyToRating: (turn) => {
+      const input = offered("replyToRating")(turn);
+      return input && { ...input, reply: "Valeu!" };
+    },
+    blockOtherSide: offered("blockOtherSide", 5),
+    unblockOtherSide: offered("unblockOtherSide"),
+  },
+  check(db) {
+    const invites = db.where("invites", {});
+    for (const invite of invites) {
+      const { sessionId, slot, ownerId } = invite;
+      const rivals = db.where("invites", { sessionId, slot });
+      const held = rivals.filter(holdsSlot).length;
+      const open = rivals.filter(({ booking }) => booking === "sent").length;
+      must(held <= 1, "one keeper a slot");
+      must(held === 0 || open === 0, "a filled slot has no open invites");
+      must(invite.acceptedAt !== null || invite.pix === null, "the key waits for acceptance");
+      must(invite.paidCents <= invite.priceCents, "never paid past the price");
+      const owed = db.where("invites", { ownerId }).map(countsForOwner);
+      for (const [name, figure] of Object.entries(ownerRecordOf(db, ownerId))) {
+        const counted = total(owed.map((each) => each[name as keyof typeof each]));
+        must(figure === counted, "an owner's record adds up");
+      }
+    }
+    for (const keeper of db.where("keeperProfiles", {})) {
+      const counts = db.where("invites", { keeperId: keeper.id }).map(countsForKeeper);
+      for (const name of ["ratingSum", "gamesPlayed", "lateWithdrawals", "noShows"] as const) {
+        must(keeper[name] === total(counts.map((each) => each[name])), "a keeper's record adds up");
+      }
+    }
+  },
+};

@@ -50,6 +50,8 @@ export interface KeeperProfile extends KeeperRecord {
   town: string;
   hours: WeekSpan[];
   score: number;
+  /** When their latest completed game ends. */
+  playedUntil: number;
 }
 
 /** How an owner has treated keepers, across all their groups. Its id is the owner's account. */
@@ -100,6 +102,7 @@ export type InviteEvent =
   | "changed"
   | "acceptedChange"
   | "contested"
+  | "noShowStands"
   | "claimed"
   | "claimTakenBack"
   | "received"

@@ -1,9 +1,37 @@
 import type { Topic } from "../engine/topic";
+import * as booking from "./booking";
+import { eraseFromMarketplace } from "./erasure";
+import { invitesFollowCheckIn, invitesFollowGame, listFollowsBookings } from "./follow-game";
+import * as payment from "./payment";
+import { cardsFollowPixKey, keeperFollowsUser, saveKeeperProfile } from "./profile";
+import { rateKeeper, replyToRating } from "./rating";
+import { recordsFollowInvites } from "./records";
 import { invites, keeperProfiles, keeperTies, ownerBlocks, ownerRecords } from "./rows";
+import { inviteDeadlines } from "./save";
+import { inviteKeepers } from "./sending";
+import { blockOtherSide, favourKeeper, unblockOtherSide } from "./ties";
 
 export const keepers = {
   tables: { keeperProfiles, ownerRecords, invites, keeperTies, ownerBlocks },
-  commands: {},
-  reactions: [],
-  timers: [],
+  commands: {
+    saveKeeperProfile,
+    favourKeeper,
+    inviteKeepers,
+    ...booking,
+    ...payment,
+    rateKeeper,
+    replyToRating,
+    blockOtherSide,
+    unblockOtherSide,
+  },
+  reactions: [
+    keeperFollowsUser,
+    cardsFollowPixKey,
+    invitesFollowGame,
+    invitesFollowCheckIn,
+    listFollowsBookings,
+    recordsFollowInvites,
+    eraseFromMarketplace,
+  ],
+  timers: [inviteDeadlines],
 } satisfies Topic;

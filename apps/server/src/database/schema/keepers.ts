@@ -40,6 +40,7 @@ export const keeperProfiles = pgTable(
     town: text().notNull(),
     hours: jsonb().$type<KeeperProfile["hours"]>().notNull(),
     score: integer().notNull(),
+    playedUntil: instant().notNull(),
     ratingCount: integer().notNull(),
     ratingSum: integer().notNull(),
     raters: integer().notNull(),

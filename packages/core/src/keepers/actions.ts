@@ -1,0 +1,96 @@
+import { MINUTE } from "../engine/time";
+import { dueCents, isLive } from "./lifecycle";
+import type { Invite, InviteSide } from "./rows";
+
+const NO_SHOW_FROM = 15 * MINUTE;
+
+interface Rule {
+  sides: readonly InviteSide[];
+  when(invite: Invite, now: number, side: InviteSide): boolean;
+}
+
+const keeper = (when: Rule["when"]): Rule => ({ sides: ["keeper"], when });
+const group = (when: Rule["when"]): Rule => ({ sides: ["group"], when });
+const either = (when: Rule["when"]): Rule => ({ sides: ["keeper", "group"], when });
+
+const isBooked = ({ booking, change }: Invite) => booking === "accepted" && change === null;
+const isUnpaid = (invite: Invite) => dueCents(invite) > 0 && invite.payment !== "claimed";
+
+export const hasBlocked = (invite: Invite, side: InviteSide) =>
+  side === "keeper" ? invite.blockedByKeeper : invite.blockedByGroup;
+
+/** Who may do what, and when. Each key is a command: it and the screens both ask this table. */
+const RULES = {
+  acceptInvite: keeper(({ booking }) => booking === "sent"),
+  declineInvite: keeper(({ booking }) => booking === "sent"),
+  acceptChange: keeper(({ change }) => change !== null),
+  refuseChange: keeper(({ change }) => change !== null),
+  withdrawBooking: keeper(
+    (invite, now) => isBooked(invite) && !invite.checkedIn && now < invite.endsAt,
+  ),
+  cancelInvite: group(isLive),
+  completeBooking: either(
+    (invite, now, side) =>
+      isBooked(invite) &&
+      (side === "keeper" ? now >= invite.endsAt : invite.checkedIn || now >= invite.startsAt),
+  ),
+  reportNoShow: group(
+    (invite, now) => isBooked(invite) && !invite.checkedIn && now >= invite.startsAt + NO_SHOW_FROM,
+  ),
+  contestNoShow: keeper(({ noShowReport }) => noShowReport === "contestable"),
+  claimKeeperPayment: group(isUnpaid),
+  takeBackKeeperClaim: group(({ payment }) => payment === "claimed"),
+  confirmKeeperPayment: keeper(
+    (invite) =>
+      invite.payment === "claimed" ||
+      dueCents(invite) > 0 ||
+      (invite.payment === "disputed" && invite.paidCents === 0),
+  ),
+  disputeKeeperPayment: keeper(({ payment }) => payment === "claimed"),
+  concedeDispute: group((invite) => invite.payment === "disputed" && dueCents(invite) === 0),
+  waiveKeeperPayment: keeper(
+    (invite) => !isLive(invite) && (isUnpaid(invite) || invite.payment === "disputed"),
+  ),
+  confirmKeeperRefund: group(({ payment }) => payment === "refundDue"),
+  rateKeeper: group(
+    ({ booking, stars, keeperName }) =>
+      booking === "completed" && stars === null && keeperName !== null,
+  ),
+  replyToRating: keeper(({ stars, reply }) => stars !== null && reply === null),
+  blockOtherSide: either(
+    (invite, _, side) => invite.keeperName !== null && !hasBlocked(invite, side),
+  ),
+  unblockOtherSide: either((invite, _, side) => hasBlocked(invite, side)),
+} satisfies Record<string, Rule>;
+
+export type InviteAction = keyof typeof RULES;
+
+export const INVITE_ACTIONS = Object.keys(RULES) as InviteAction[];
+
+export const isTheirs = (action: InviteAction, side: InviteSide) =>
+  RULES[action].sides.includes(side);
+
+export function allows(invite: Invite, action: InviteAction, side: InviteSide, now: number) {
+  return isTheirs(action, side) && RULES[action].when(invite, now, side);
+}
+
+/** What moves an invite on, most pressing first. The others are ways out. */
+const NEXT_STEPS: [InviteAction, ((invite: Invite) => boolean)?][] = [
+  ["acceptInvite"],
+  ["acceptChange"],
+  ["contestNoShow"],
+  ["confirmKeeperPayment", ({ payment }) => payment === "claimed"],
+  ["completeBooking"],
+  ["claimKeeperPayment", (invite) => !isLive(invite)],
+  ["confirmKeeperRefund"],
+  ["concedeDispute"],
+  ["rateKeeper"],
+  ["replyToRating"],
+];
+
+export function nextStep(invite: Invite, side: InviteSide, now: number): InviteAction | null {
+  const step = NEXT_STEPS.find(
+    ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite) ?? true),
+  );
+  return step?.[0] ?? null;
+}

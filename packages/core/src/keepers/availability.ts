@@ -1,0 +1,102 @@
+import type { Reader } from "../engine/query";
+import { MINUTE } from "../engine/time";
+import { foldText } from "../input";
+import type { Coordinates } from "../input";
+import { membershipIdOf } from "../people/rows";
+import type { Group } from "../people/rows";
+import { isAdmin } from "../people/viewer";
+import { weekdayOf } from "../schedule/local-time";
+import type { Session } from "../schedule/rows";
+import { keeperTieIdOf } from "./rows";
+import type { Invite, KeeperProfile, WeeklySlot, WeekSpan } from "./rows";
+
+const DAY_MIN = 24 * 60;
+const WEEK_MIN = 7 * DAY_MIN;
+export const EARTH_RADIUS_KM = 6371;
+
+const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export function townOf({ city, state }: { city: string; state: string }): string {
+  return `${state}/${foldText(city).replace(/[-' ]+/g, " ")}`;
+}
+
+/**
+ * The slots as unbroken stretches. The week is laid out three times, so that a stretch carries on
+ * across Saturday midnight in either direction.
+ */
+export function hoursOf(slots: readonly WeeklySlot[]): WeekSpan[] {
+  const spans = slots.flatMap(({ weekday, from, to }) => {
+    const length = (minuteOfDay(to) - minuteOfDay(from) + DAY_MIN) % DAY_MIN || DAY_MIN;
+    const start = weekday * DAY_MIN + minuteOfDay(from);
+    return [start - WEEK_MIN, start, start + WEEK_MIN].map((at) => ({ from: at, to: at + length }));
+  });
+  const joined: WeekSpan[] = [];
+  for (const span of spans.sort((a, b) => a.from - b.from)) {
+    const last = joined.at(-1);
+    if (last && span.from <= last.to) last.to = Math.max(last.to, span.to);
+    else joined.push(span);
+  }
+  return joined.filter(({ from, to }) => to > 0 && from < WEEK_MIN);
+}
+
+export function weekSpanOf({ date, startTime, durationMin }: Session): WeekSpan {
+  const from = weekdayOf(date) * DAY_MIN + minuteOfDay(startTime);
+  return { from, to: from + durationMin };
+}
+
+export function pinOf({ lat, lng }: { lat: number | null; lng: number | null }): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function distanceKm(a: Coordinates, b: Coordinates): number {
+  const radians = (degrees: number) => (degrees * Math.PI) / 180;
+  const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
+  const across = Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine(b.lat - a.lat) + across));
+}
+
+type Period = Pick<Invite, "startsAt" | "endsAt">;
+
+export function clash(a: Period, b: Period, gapMin: number): boolean {
+  const gap = gapMin * MINUTE;
+  return a.startsAt < b.endsAt + gap && b.startsAt < a.endsAt + gap;
+}
+
+/**
+ * The bookings that might stand in the way of a game. A booking can be completed from check-in,
+ * with its game still ahead; only then are the completed ones read, since they are many.
+ */
+export function bookingsOf(db: Reader, keeper: KeeperProfile, game: Period): readonly Invite[] {
+  const accepted = db.where("invites", { keeperId: keeper.id, booking: "accepted" });
+  if (game.startsAt >= keeper.playedUntil + keeper.gapMin * MINUTE) return accepted;
+  return [...accepted, ...db.where("invites", { keeperId: keeper.id, booking: "completed" })];
+}
+
+export function eitherBlocks(db: Reader, group: Group, keeperId: string): boolean {
+  const blocks = db.where("ownerBlocks", { keeperId });
+  return (
+    db.get("keeperTies", keeperTieIdOf(group.id, keeperId))?.blocked === true ||
+    blocks.some(({ ownerId, groupId }) => ownerId === group.ownerId || groupId === group.id)
+  );
+}
+
+function reaches(keeper: KeeperProfile, group: Group, game: Session): boolean {
+  const [home, venue] = [pinOf(keeper), pinOf(game)];
+  if (keeper.town === townOf(group)) return true;
+  return home !== null && venue !== null && distanceKm(home, venue) <= keeper.radiusKm;
+}
+
+/** The server's search asks the same in SQL, and a test holds the two together. */
+export function isAvailable(db: Reader, keeper: KeeperProfile, group: Group, game: Session) {
+  const { from, to } = weekSpanOf(game);
+  const inGroup = db.get("memberships", membershipIdOf(group.id, keeper.id));
+  return (
+    !keeper.paused &&
+    reaches(keeper, group, game) &&
+    keeper.hours.some((span) => span.from <= from && to <= span.to) &&
+    !keeper.blockedDates.includes(game.date) &&
+    !(inGroup && isAdmin(inGroup)) &&
+    !eitherBlocks(db, group, keeper.id) &&
+    !bookingsOf(db, keeper, game).some((booked) => clash(booked, game, keeper.gapMin))
+  );
+}

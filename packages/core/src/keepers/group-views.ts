@@ -1,0 +1,130 @@
+import { keepersComing } from "../attendance/hired";
+import type { Sight } from "../engine/query";
+import { WEEK } from "../engine/time";
+import { membershipIdOf } from "../people/rows";
+import type { Group, Membership } from "../people/rows";
+import { isAdmin } from "../people/viewer";
+import { currentGames } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import { detailOf, latestFirst, soonestFirst } from "./invite-views";
+import type { InviteDetail } from "./invite-views";
+import { holdsSlot } from "./lifecycle";
+import { KEEPER_SLOTS } from "./rows";
+import type { Invite, KeeperSlot } from "./rows";
+import { invitesOf, MAX_OPEN_INVITES } from "./sending";
+
+const LOOKS_AHEAD = 2 * WEEK;
+const PAST_SHOWN = 10;
+
+export interface SlotStanding {
+  slot: KeeperSlot;
+  booked: InviteDetail | null;
+  waiting: InviteDetail[];
+  /** How many more invites it can take now. */
+  room: number;
+  /** The keeper who left it, while nobody else is asked. */
+  lost: InviteDetail | null;
+  /** Whom a cancellation, since undone, had called off. */
+  calledOff: Invite[];
+  /** Everyone asked has said no or let it lapse. */
+  nobodyCame: boolean;
+}
+
+export interface GameKeepers {
+  group: Group;
+  game: Session;
+  /** Players get no slots: they see only who is hired. */
+  slots: SlotStanding[];
+  hired: Membership[];
+  /** Hired or the group's own. */
+  coming: number;
+  /** Not worth asking again: they are asked or booked, or have said no to this game. */
+  askedIds: string[];
+}
+
+const leftTheSlot = ({ booking, reason }: Invite) =>
+  booking === "withdrawn" || reason === "changeRefused";
+
+function standingOf(game: Session, all: Invite[], slot: KeeperSlot, now: number): SlotStanding {
+  const invites = all.filter((each) => each.slot === slot);
+  const detail = (invite?: Invite) => (invite ? detailOf(invite, "group", now) : null);
+  const booked = invites.find(holdsSlot);
+  const waiting = invites.filter(({ booking }) => booking === "sent");
+  const fillable = !booked && game.cancelledAt === null && now < game.startsAt;
+  const ended = fillable && waiting.length === 0 ? invites : [];
+  const lastEnd = Math.max(...ended.map(({ endedAt }) => endedAt ?? 0));
+  const last = ended.filter(({ endedAt }) => endedAt === lastEnd);
+  return {
+    slot,
+    booked: detail(booked),
+    waiting: waiting.map((invite) => detailOf(invite, "group", now)),
+    room: fillable ? MAX_OPEN_INVITES - waiting.length : 0,
+    lost: detail(last.find(leftTheSlot)),
+    calledOff: last.filter((each) => each.reason === "gameCancelled" && each.keeperName !== null),
+    nobodyCame: last.some(
+      ({ booking, reason }) =>
+        booking === "declined" || booking === "expired" || reason === "unavailable",
+    ),
+  };
+}
+
+export function gameKeepers({ db, userId, now }: Sight, sessionId: string): GameKeepers | null {
+  const game = db.get("sessions", sessionId);
+  const group = game && db.get("groups", game.groupId);
+  const me = group && db.get("memberships", membershipIdOf(group.id, userId));
+  if (!game || !group || !me) return null;
+  const invites = invitesOf(db, sessionId, now);
+  const isAsked = (invite: Invite) =>
+    ["sent", "declined"].includes(invite.booking) || holdsSlot(invite) || leftTheSlot(invite);
+  return {
+    group,
+    game,
+    slots: isAdmin(me) ? KEEPER_SLOTS.map((slot) => standingOf(game, invites, slot, now)) : [],
+    hired: db
+      .where("attendances", { sessionId })
+      .filter(({ status }) => status === "hired")
+      .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []),
+    coming: keepersComing(db, sessionId),
+    askedIds: invites.filter(isAsked).map(({ keeperId }) => keeperId),
+  };
+}
+
+/** Across the groups that the user runs: the games ahead, and the invites that are under way. */
+export function hiringOverview(sight: Sight) {
+  const { db, userId, now } = sight;
+  const groupIds = db
+    .where("memberships", { userId })
+    .filter(isAdmin)
+    .map(({ groupId }) => groupId);
+  const games = groupIds
+    .flatMap((groupId) =>
+      currentGames(db, groupId)
+        .filter((game) => game.cancelledAt === null && now < game.startsAt)
+        .filter((game, index) => index === 0 || game.startsAt < now + LOOKS_AHEAD),
+    )
+    .sort((a, b) => a.startsAt - b.startsAt)
+    .flatMap((game) => gameKeepers(sight, game.id) ?? []);
+  const ofGroups = (closed: boolean) =>
+    groupIds
+      .flatMap((groupId) => db.where("invites", { groupId, closed }))
+      .filter(({ keeperId }) => keeperId !== userId);
+  const latest = ofGroups(true)
+    .filter(({ acceptedAt }) => acceptedAt !== null)
+    .sort((a, b) => b.startsAt - a.startsAt)
+    .slice(0, PAST_SHOWN);
+  const invites = [...ofGroups(false), ...latest].map((each) => detailOf(each, "group", now));
+  const toDo = invites.filter(({ next }) => next !== null).sort(soonestFirst);
+  const rest = invites.filter(({ next }) => next === null);
+  return {
+    runsAGroup: groupIds.length > 0,
+    games,
+    toDo,
+    debtCents: toDo.reduce((sum, each) => sum + (each.state === "claimed" ? 0 : each.dueCents), 0),
+    underWay: rest.filter(({ invite }) => !invite.closed).sort(soonestFirst),
+    past: rest.filter(({ invite }) => invite.closed).sort(latestFirst),
+  };
+}
+
+export function favouriteKeeperIds({ db }: Sight, groupId: string): string[] {
+  return db.where("keeperTies", { groupId, favourite: true }).map(({ keeperId }) => keeperId);
+}

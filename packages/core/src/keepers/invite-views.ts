@@ -1,0 +1,120 @@
+import type { Sight } from "../engine/query";
+import type { PixCodeInput } from "../input";
+import { allows, hasBlocked, INVITE_ACTIONS, nextStep } from "./actions";
+import type { InviteAction } from "./actions";
+import {
+  asOf,
+  cancellationFee,
+  contestableUntil,
+  dueCents,
+  expiresAt,
+  isLate,
+  isOverdue,
+  refundCents,
+} from "./lifecycle";
+import { isBlocked } from "./rows";
+import type { Booking, Invite, InviteSide, KeeperProfile } from "./rows";
+import { sideOf } from "./side";
+
+export type InviteState =
+  | Booking
+  | "filled"
+  | "unavailable"
+  | "changed"
+  | "claimed"
+  | "paid"
+  | "disputed"
+  | "refundDue"
+  | "overdue";
+
+export interface InviteDetail {
+  invite: Invite;
+  side: InviteSide;
+  /** The booking and its payment in one word: whichever matters more now. */
+  state: InviteState;
+  expiresAt: number | null;
+  contestableUntil: number | null;
+  dueCents: number;
+  refundCents: number;
+  overdue: boolean;
+  /** Null unless there is something to pay. */
+  pix: (PixCodeInput & { changed: boolean }) | null;
+  cancelFeeCents: number;
+  withdrawalIsLate: boolean;
+  blocked: boolean;
+  blockedByMe: boolean;
+  actions: InviteAction[];
+  next: InviteAction | null;
+  /** The other side's next step. */
+  waitingFor: InviteAction | null;
+  /** For each action, its command's input with the figures that this view shows. */
+  inputs: ReturnType<typeof inputsOf>;
+}
+
+function stateOf(invite: Invite): InviteState {
+  const { booking, payment, reason } = invite;
+  if (invite.change) return "changed";
+  if (payment === "claimed" || payment === "disputed" || payment === "refundDue") return payment;
+  if (isOverdue(invite)) return "overdue";
+  if (payment === "paid" && (booking === "accepted" || booking === "completed")) return "paid";
+  return reason === "filled" || reason === "unavailable" ? reason : booking;
+}
+
+function inputsOf(invite: Invite, now: number) {
+  const plain = { inviteId: invite.id };
+  const seen = { ...plain, revision: invite.revision };
+  const lastClaim = invite.history.filter(({ event }) => event === "claimed").at(-1)?.cents ?? 0;
+  return {
+    ...(Object.fromEntries(INVITE_ACTIONS.map((action) => [action, plain])) as Record<
+      InviteAction,
+      typeof plain
+    >),
+    acceptInvite: seen,
+    acceptChange: seen,
+    cancelInvite: { ...plain, feeSeenCents: cancellationFee(invite, now) },
+    claimKeeperPayment: { ...plain, cents: dueCents(invite) },
+    confirmKeeperPayment: { ...plain, cents: invite.claimedCents || dueCents(invite) || lastClaim },
+    confirmKeeperRefund: { ...plain, cents: refundCents(invite) },
+  };
+}
+
+export function detailOf(stored: Invite, side: InviteSide, now: number): InviteDetail {
+  const invite = asOf(stored, now);
+  const cents = dueCents(invite);
+  const description = `Goleiro ${invite.date.slice(8)}/${invite.date.slice(5, 7)}`;
+  return {
+    invite,
+    side,
+    state: stateOf(invite),
+    expiresAt: invite.booking === "sent" ? expiresAt(invite) : null,
+    contestableUntil: invite.noShowReport === "contestable" ? contestableUntil(invite) : null,
+    dueCents: cents,
+    refundCents: refundCents(invite),
+    overdue: isOverdue(invite),
+    pix: invite.pix && cents > 0 ? { ...invite.pix, cents, description } : null,
+    cancelFeeCents: cancellationFee(invite, now),
+    withdrawalIsLate: isLate(invite, now),
+    blocked: isBlocked(invite),
+    blockedByMe: hasBlocked(invite, side),
+    actions: INVITE_ACTIONS.filter((action) => allows(invite, action, side, now)),
+    next: nextStep(invite, side, now),
+    waitingFor: nextStep(invite, side === "keeper" ? "group" : "keeper", now),
+    inputs: inputsOf(invite, now),
+  };
+}
+
+export function inviteDetail({ db, userId, now }: Sight, inviteId: string): InviteDetail | null {
+  const invite = db.get("invites", inviteId);
+  const side = invite && sideOf(db, invite, userId);
+  return invite && side ? detailOf(invite, side, now) : null;
+}
+
+export const soonestFirst = (a: InviteDetail, b: InviteDetail) =>
+  a.invite.startsAt - b.invite.startsAt;
+
+export const latestFirst = (a: InviteDetail, b: InviteDetail) =>
+  b.invite.startsAt - a.invite.startsAt || b.invite.sentAt - a.invite.sentAt;
+
+export function ownKeeperProfile({ db, userId }: Sight): KeeperProfile | null {
+  return db.get("keeperProfiles", userId) ?? null;
+}

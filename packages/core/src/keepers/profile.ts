@@ -1,0 +1,98 @@
+import { z } from "zod";
+import { command } from "../engine/command";
+import type { Context } from "../engine/context";
+import { cents, clockTime, isoDate, latitude, line, longitude } from "../engine/fields";
+import { byId } from "../engine/query";
+import { whenSaved } from "../engine/topic";
+import { isCanonicalPixKey, pixText, STATE_CODES } from "../input";
+import { profileOf, roundCoordinate } from "../people/profile";
+import type { User } from "../people/rows";
+import { hoursOf, townOf } from "./availability";
+import { NEW_KEEPER_RECORD, scoreOf } from "./records";
+import type { KeeperProfile } from "./rows";
+
+export const LATE_CANCEL_PERCENTS = [0, 50, 100] as const;
+
+const fitsInPix = (text: string) => pixText(text) !== "";
+
+export const keeperProfileFields = z.object({
+  priceCents: cents.max(1_000_000),
+  city: line(60).refine(fitsInPix),
+  state: z.enum(STATE_CODES),
+  pixKey: z.string().max(77).refine(isCanonicalPixKey),
+  payeeName: line(60).refine(fitsInPix),
+  slots: z
+    .array(z.object({ weekday: z.int().min(0).max(6), from: clockTime, to: clockTime }))
+    .max(42),
+  blockedDates: z.array(isoDate).max(366),
+  paused: z.boolean(),
+  gapMin: z.int().min(0).max(240),
+  lateCancelPercent: z.literal(LATE_CANCEL_PERCENTS),
+  bio: line(280, 0),
+  lat: latitude.overwrite(roundCoordinate).nullable(),
+  lng: longitude.overwrite(roundCoordinate).nullable(),
+  radiusKm: z.int().min(1).max(100),
+});
+
+export type KeeperProfileFields = z.output<typeof keeperProfileFields>;
+
+export const KEEPER_DEFAULTS = {
+  slots: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, from: "00:00", to: "00:00" })),
+  blockedDates: [] as string[],
+  paused: false,
+  gapMin: 30,
+  lateCancelPercent: 0,
+  bio: "",
+  lat: null,
+  lng: null,
+  radiusKm: 15,
+} satisfies Partial<KeeperProfileFields>;
+
+export function newKeeperProfile(
+  { id, name, nickname }: Pick<User, "id" | "name" | "nickname">,
+  fields: KeeperProfileFields,
+): KeeperProfile {
+  const record = { ...NEW_KEEPER_RECORD, score: scoreOf(NEW_KEEPER_RECORD), playedUntil: 0 };
+  return { id, name, nickname, ...searchable(fields), ...record };
+}
+
+function searchable(fields: KeeperProfileFields) {
+  return { ...fields, town: townOf(fields), hours: hoursOf(fields.slots) };
+}
+
+export const saveKeeperProfile = command({
+  input: keeperProfileFields,
+  reads: (_, userId) => [byId("users", userId), byId("keeperProfiles", userId)],
+  run(ctx, fields) {
+    const user = ctx.update("users", profileOf(ctx).id, { isGoalkeeperFreelancer: true });
+    if (ctx.get("keeperProfiles", user.id)) ctx.update("keeperProfiles", user.id, searchable(fields));
+    else ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
+  },
+});
+
+export const pixOf = ({ pixKey, payeeName, city }: KeeperProfile) => ({
+  key: pixKey,
+  name: payeeName,
+  city,
+});
+
+const unsettled = (ctx: Context, keeperId: string) =>
+  ctx.where("invites", { keeperId, closed: false });
+
+export const keeperFollowsUser = whenSaved("users", (ctx, user, before) => {
+  if (!before || user.deletedAt !== null || !ctx.get("keeperProfiles", user.id)) return;
+  const { name, nickname } = user;
+  const retired = before.isGoalkeeperFreelancer && !user.isGoalkeeperFreelancer;
+  ctx.update("keeperProfiles", user.id, { name, nickname, ...(retired && { paused: true }) });
+  if (name === before.name) return;
+  for (const { id } of unsettled(ctx, user.id)) ctx.update("invites", id, { keeperName: name });
+});
+
+export const cardsFollowPixKey = whenSaved("keeperProfiles", (ctx, keeper, before) => {
+  if (!before || (keeper.pixKey === before.pixKey && keeper.payeeName === before.payeeName)) return;
+  for (const { id, pix } of unsettled(ctx, keeper.id)) {
+    if (!pix) continue;
+    const changed = pix.changed || pix.key !== keeper.pixKey;
+    ctx.update("invites", id, { pix: { ...pixOf(keeper), changed } });
+  }
+});

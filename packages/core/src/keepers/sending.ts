@@ -1,0 +1,121 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { cents, rowId } from "../engine/fields";
+import { byId, query } from "../engine/query";
+import type { Reader } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { membershipIdOf } from "../people/rows";
+import type { Group } from "../people/rows";
+import { gameCommand } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import { isAvailable } from "./availability";
+import { asOf, holdsSlot } from "./lifecycle";
+import { ownerRecordOf } from "./records";
+import { KEEPER_SLOTS, keeperTieIdOf } from "./rows";
+import type { Invite, KeeperProfile, KeeperSlot } from "./rows";
+import { tell } from "./save";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    too_late_to_invite: true;
+    too_many_invites: true;
+    keepers_unavailable: true;
+    keeper_price_rose: true;
+  }
+}
+
+export const MAX_OPEN_INVITES = 5;
+
+export function invitesOf(db: Reader, sessionId: string, now: number): Invite[] {
+  return db.where("invites", { sessionId }).map((invite) => asOf(invite, now));
+}
+
+export function whenAndWhere(game: Session) {
+  const { date, startTime, zone, startsAt, endsAt, venueName, lat, lng, revision } = game;
+  return { date, startTime, zone, startsAt, endsAt, venueName, lat, lng, revision };
+}
+
+function send(ctx: Context, group: Group, game: Session, slot: KeeperSlot, keeper: KeeperProfile) {
+  const sent = { event: "sent", at: ctx.now, cents: keeper.priceCents } as const;
+  const invite = ctx.append("invites", {
+    groupId: group.id,
+    keeperId: keeper.id,
+    sessionId: game.id,
+    slot,
+    ownerId: group.ownerId,
+    ownerRecord: ownerRecordOf(ctx, group.ownerId),
+    keeperName: keeper.name,
+    groupName: group.name,
+    gameType: group.gameType,
+    ...whenAndWhere(game),
+    priceCents: keeper.priceCents,
+    lateCancelPercent: keeper.lateCancelPercent,
+    sentAt: ctx.now,
+    booking: "sent",
+    reason: null,
+    acceptedAt: null,
+    endedAt: null,
+    late: false,
+    change: null,
+    checkedIn: false,
+    noShowReport: null,
+    payment: "open",
+    owedCents: 0,
+    claimedCents: 0,
+    paidCents: 0,
+    refundedCents: 0,
+    inDispute: false,
+    waived: false,
+    pastDue: false,
+    pix: null,
+    stars: null,
+    comment: null,
+    ratedAt: null,
+    ratedBy: null,
+    reply: null,
+    blockedByKeeper: false,
+    blockedByGroup: false,
+    history: [sent],
+    closed: false,
+  });
+  tell(ctx, invite, sent);
+}
+
+const choice = z.object({ keeperId: rowId, priceSeenCents: cents });
+
+/** Skips those who are invited already or no longer free, and refuses only if that is everyone. */
+export const inviteKeepers = gameCommand(
+  { slot: z.literal(KEEPER_SLOTS), keepers: z.array(choice).min(1).max(MAX_OPEN_INVITES) },
+  {
+    rank: "admin",
+    serverOnly: true,
+    reads: ({ groupId, sessionId, keepers }) => [
+      query("invites", { sessionId }),
+      ...keepers.flatMap(({ keeperId }) => [
+        byId("keeperProfiles", keeperId),
+        byId("memberships", membershipIdOf(groupId, keeperId)),
+        byId("keeperTies", keeperTieIdOf(groupId, keeperId)),
+        query("ownerBlocks", { keeperId }),
+        query("invites", { keeperId, booking: "accepted" }),
+      ]),
+    ],
+    run(ctx, { slot, keepers }, { group, game }) {
+      if (game.cancelledAt !== null) refuse("game_cancelled");
+      if (ctx.now >= game.startsAt) refuse("too_late_to_invite");
+      const invites = invitesOf(ctx, game.id, ctx.now);
+      if (invites.some((each) => each.slot === slot && holdsSlot(each))) refuse("slot_filled");
+      const open = invites.filter(({ booking }) => booking === "sent");
+      const asked = new Set([...open, ...invites.filter(holdsSlot)].map((each) => each.keeperId));
+      let room = MAX_OPEN_INVITES - open.filter((each) => each.slot === slot).length;
+      for (const { keeperId, priceSeenCents } of keepers) {
+        const keeper = ctx.get("keeperProfiles", keeperId);
+        if (!keeper || asked.has(keeperId) || !isAvailable(ctx, keeper, group, game)) continue;
+        if (keeper.priceCents > priceSeenCents) refuse("keeper_price_rose");
+        if (room-- === 0) refuse("too_many_invites");
+        send(ctx, group, game, slot, keeper);
+        asked.add(keeperId);
+      }
+      if (!keepers.some(({ keeperId }) => asked.has(keeperId))) refuse("keepers_unavailable");
+    },
+  },
+);
