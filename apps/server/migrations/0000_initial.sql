@@ -132,6 +132,7 @@ CREATE TABLE "keeperProfiles" (
 	"town" text NOT NULL,
 	"hours" jsonb NOT NULL,
 	"score" integer NOT NULL,
+	"playedUntil" bigint NOT NULL,
 	"ratingCount" integer NOT NULL,
 	"ratingSum" integer NOT NULL,
 	"raters" integer NOT NULL,

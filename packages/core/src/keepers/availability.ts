@@ -44,7 +44,13 @@ export function weekSpanOf({ date, startTime, durationMin }: Session): WeekSpan 
   return { from, to: from + durationMin };
 }
 
-export function pinOf({ lat, lng }: { lat: number | null; lng: number | null }): Coordinates | null {
+export function pinOf({
+  lat,
+  lng,
+}: {
+  lat: number | null;
+  lng: number | null;
+}): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 

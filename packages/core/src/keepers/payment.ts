@@ -59,7 +59,10 @@ export const confirmKeeperRefund = inviteCommand(
   { cents },
   (ctx, invite, input) => {
     if (input.cents !== refundCents(invite)) refuse("keeper_amount_changed");
-    const patch = { paidCents: invite.owedCents, refundedCents: invite.refundedCents + input.cents };
+    const patch = {
+      paidCents: invite.owedCents,
+      refundedCents: invite.refundedCents + input.cents,
+    };
     return happen(invite, "refunded", ctx.now, patch, input.cents);
   },
 );

@@ -65,7 +65,8 @@ export const saveKeeperProfile = command({
   reads: (_, userId) => [byId("users", userId), byId("keeperProfiles", userId)],
   run(ctx, fields) {
     const user = ctx.update("users", profileOf(ctx).id, { isGoalkeeperFreelancer: true });
-    if (ctx.get("keeperProfiles", user.id)) ctx.update("keeperProfiles", user.id, searchable(fields));
+    if (ctx.get("keeperProfiles", user.id))
+      ctx.update("keeperProfiles", user.id, searchable(fields));
     else ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
   },
 });

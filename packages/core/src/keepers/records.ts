@@ -1,6 +1,7 @@
 import type { Context } from "../engine/context";
 import type { Reader } from "../engine/query";
 import { whenSaved } from "../engine/topic";
+import { setKeeperExpense } from "../money/expenses";
 import { dueCents, isOverdue } from "./lifecycle";
 import type { Invite, KeeperRecord, OwnerRecord } from "./rows";
 
@@ -58,7 +59,11 @@ export function countsForOwner(invite: Invite): OwnerFigures {
 
 type Figures<Name extends string> = Record<Name, number>;
 
-function moved<Name extends string>(total: Figures<NoInfer<Name>>, was: Figures<Name>, is: Figures<Name>) {
+function moved<Name extends string>(
+  total: Figures<NoInfer<Name>>,
+  was: Figures<Name>,
+  is: Figures<Name>,
+) {
   const names = Object.keys(is) as Name[];
   const entries = names.map((name) => [name, total[name] + is[name] - was[name]]);
   return Object.fromEntries(entries) as Figures<Name>;
@@ -102,4 +107,10 @@ export const recordsFollowInvites = whenSaved("invites", (ctx, invite, before) =
   if (!before || ctx.guessing) return;
   countForKeeper(ctx, invite, before);
   countForOwner(ctx, invite, before);
+});
+
+/** One expense a booking, always worth what the keeper confirmed, less refunds. */
+export const booksFollowPayments = whenSaved("invites", (ctx, invite, before) => {
+  if (!before || invite.paidCents === before.paidCents) return;
+  setKeeperExpense(ctx, { groupId: invite.groupId, inviteId: invite.id, cents: invite.paidCents });
 });

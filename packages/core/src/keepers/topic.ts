@@ -5,7 +5,7 @@ import { invitesFollowCheckIn, invitesFollowGame, listFollowsBookings } from "./
 import * as payment from "./payment";
 import { cardsFollowPixKey, keeperFollowsUser, saveKeeperProfile } from "./profile";
 import { rateKeeper, replyToRating } from "./rating";
-import { recordsFollowInvites } from "./records";
+import { booksFollowPayments, recordsFollowInvites } from "./records";
 import { invites, keeperProfiles, keeperTies, ownerBlocks, ownerRecords } from "./rows";
 import { inviteDeadlines } from "./save";
 import { inviteKeepers } from "./sending";
@@ -31,6 +31,7 @@ export const keepers = {
     invitesFollowCheckIn,
     listFollowsBookings,
     recordsFollowInvites,
+    booksFollowPayments,
     eraseFromMarketplace,
   ],
   timers: [inviteDeadlines],
