@@ -5,6 +5,7 @@ jest.mock("expo-sqlite", () => jest.requireActual("./sqlite"));
 jest.mock("expo-secure-store", () => jest.requireActual("./secure-store"));
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./netinfo"));
 jest.mock("react-native-maps", () => jest.requireActual("./maps"));
+jest.mock("socket.io-client", () => jest.requireActual("./server"));
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );

@@ -6,3 +6,4 @@ export { Dice } from "./play";
 export { foundQuinta, quinta, QUINTA_FC, when } from "./quinta";
 export type { Quinta, QuintaOptions } from "./quinta";
 export { PLAYS, simulate } from "./simulation";
+export { createStandIn } from "./stand-in";

@@ -1,0 +1,45 @@
+import { foundQuinta } from "@pelada/core/testing";
+import { act, cleanup, render, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { RootLayout } from "@/app/layout";
+import { usePreferences } from "@/data/preferences";
+import { useStatus } from "@/data/status";
+import { queryClient } from "@/data/views";
+import { remember } from "@/services/secrets";
+import { startStandIn } from "./server";
+
+/** Quinta FC on the stand-in. `fc.server` is the stand-in itself. */
+export async function standInQuinta(options) {
+  const server = startStandIn();
+  return { ...(await foundQuinta(server.backend, options)), server, db: server.backend.store.rows };
+}
+
+/** Leaves this person's session on the phone, as signing in does. */
+export async function signInAs(fc, { contact }) {
+  await remember(
+    "account",
+    JSON.stringify({ ...fc.server.openSession(contact), contact, expired: false }),
+  );
+}
+
+/** Starts the whole app at a screen's address, signed in as `person` if given, and synced. */
+export async function renderApp(fc, person, path = "") {
+  if (person) await signInAs(fc, person);
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`pelada://${path.replace(/^\//, "")}`);
+  render(<RootLayout />);
+  await waitFor(() => expect(useStatus.getState().phase).not.toBe("starting"), { timeout: 30_000 });
+  await act(async () => useStatus.getState().device?.syncNow());
+}
+
+/** As when the system ends the app: only the disk remains. */
+export async function quitApp() {
+  cleanup();
+  await useStatus.getState().device?.stop();
+  useStatus.setState(useStatus.getInitialState());
+  queryClient.clear();
+}
+
+afterEach(async () => {
+  await quitApp();
+  usePreferences.setState(usePreferences.getInitialState());
+});
