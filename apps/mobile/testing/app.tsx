@@ -1,5 +1,5 @@
 import { foundQuinta } from "@pelada/core/testing";
-import { act, cleanup, render, waitFor } from "@testing-library/react-native";
+import { act, cleanup, render } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { RootLayout } from "@/app/layout";
 import { usePreferences } from "@/data/preferences";
@@ -27,8 +27,10 @@ export async function renderApp(fc, person, path = "") {
   if (person) await signInAs(fc, person);
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`pelada://${path.replace(/^\//, "")}`);
   render(<RootLayout />);
-  await waitFor(() => expect(useStatus.getState().phase).not.toBe("starting"), { timeout: 30_000 });
-  await act(async () => useStatus.getState().device?.syncNow());
+  await act(async () => {
+    while (useStatus.getState().phase === "starting") await new Promise(setImmediate);
+    await useStatus.getState().device?.syncNow();
+  });
 }
 
 /** As when the system ends the app: only the disk remains. */
