@@ -64,7 +64,10 @@ function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number 
 function tell(ctx: Context, game: Session, person: Membership, news: "promoted" | "demoted") {
   if (game.cancelledAt !== null || game.finishedAt !== null || ctx.now >= game.endsAt) return;
   const urgency = { urgent: true };
-  if (person.hostId === null) return notify(ctx, [person], news, aboutGame(game), urgency);
+  if (person.hostId === null) {
+    notify(ctx, [person], news, aboutGame(game), urgency);
+    return;
+  }
   const host = ctx.need("memberships", person.hostId);
   const details = { ...aboutGame(game), membershipId: person.id };
   if (host.active) notify(ctx, [host], `guest_${news}`, details, urgency);

@@ -113,7 +113,10 @@ export const callTheRoll = timer("rollCalls", {
       query("memberships", { groupId, active: true }),
     ]);
     const game = ctx.get("sessions", id);
-    if (!game) return ctx.remove("rollCalls", id);
+    if (!game) {
+      ctx.remove("rollCalls", id);
+      return;
+    }
     // First, so that the admins' count includes the daily players who were just let in.
     settlePlaces(ctx, game);
     remind(ctx, game, rollCall);

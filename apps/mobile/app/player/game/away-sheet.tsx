@@ -30,7 +30,10 @@ export function AwaySheet({ group, person, onClose }: Props) {
   const save = handleSubmit((range) => {
     const ids = { groupId: group.id, membershipId: person.id, absenceId: newId() };
     const { refusal } = dispatch("markAway", { ...ids, ...range });
-    if (refusal) return setError("lastDate", { message: refusalText(refusal) });
+    if (refusal) {
+      setError("lastDate", { message: refusalText(refusal) });
+      return;
+    }
     onClose();
     showToast({ text: t("attendance.away.saved"), tone: "success" });
   });
