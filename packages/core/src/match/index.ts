@@ -1,3 +1,4 @@
+export { archiveView } from "./archive";
 export { MAX_ADDED_MIN, msLeftAt, playedMsAt, REGULATION_MIN } from "./clock";
 export type { MatchClock } from "./clock";
 export { drawTeams, redrawTeams, swapPlayers } from "./draw";

@@ -1,1 +1,9 @@
-export const nightRoutes = {};
+import { DrawScreen } from "./draw";
+import { LiveMatchScreen } from "./live-match";
+import { NightSummaryScreen } from "./night-summary";
+
+export const nightRoutes = {
+  Draw: { screen: DrawScreen, linking: "g/:groupId/night/:sessionId/draw" },
+  LiveMatch: { screen: LiveMatchScreen, linking: "g/:groupId/night/:sessionId/live" },
+  NightSummary: { screen: NightSummaryScreen, linking: "g/:groupId/night/:sessionId/summary" },
+};

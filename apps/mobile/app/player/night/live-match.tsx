@@ -1,0 +1,90 @@
+import { liveMatchView, nightView } from "@pelada/core";
+import type { LiveMatch, Night } from "@pelada/core";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
+import { SyncBadge } from "../groups/sync-badge";
+import type { NightIds } from "./ids";
+import { NightActions } from "./night-actions";
+import { NoNight } from "./no-night";
+import { GoalLog, NextUp, Players } from "./on-court";
+import { BeforeKickOff, ClockButtons, RefereeSheets } from "./referee";
+import { Scoreboard } from "./scoreboard";
+import { useTimeUp } from "./use-clock";
+import { useMatch } from "./use-match";
+
+export function LiveMatchScreen({ route }: StaticScreenProps<NightIds>) {
+  const { t } = useTranslation();
+  const { groupId, sessionId } = route.params;
+  const night = useView(nightView, groupId, sessionId);
+  const live = useView(liveMatchView, groupId, sessionId);
+  const stage = night?.stage ?? "missing";
+
+  if (night && live && (stage === "drawn" || stage === "playing")) {
+    return <Court night={night} live={live} />;
+  }
+  return (
+    <NoNight
+      title={t("night.live.open")}
+      reason={stage === "drawn" || stage === "playing" ? "missing" : stage}
+    >
+      <NightActions groupId={groupId} sessionId={sessionId} />
+    </NoNight>
+  );
+}
+
+function Court({ night: { group, game, admin }, live }: { night: Night; live: LiveMatch }) {
+  const { t } = useTranslation();
+  const ids = { groupId: group.id, sessionId: game.id };
+  const match = useMatch(ids, live);
+  const timeUp = useTimeUp(live.clock);
+  const refused = useStatus(({ outbox }) => outbox.some(({ state }) => state === "refused"));
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const { home, away, clock, court } = match;
+  const { playersPerTeam } = group;
+  const choose = (playerId: string) => court.change({ sheet: { kind: "player", playerId } });
+
+  return (
+    <Screen
+      ground="navy"
+      header={
+        <>
+          <Header
+            dark
+            title={t("night.match", { number: match.number })}
+            right={refused && <SyncBadge dark />}
+          />
+          <Scoreboard home={home} away={away} clock={clock} regulationMin={match.regulationMin} />
+        </>
+      }
+      footer={admin && <ClockButtons match={match} />}
+    >
+      <View className="-mt-2 flex-row gap-2">
+        {(["home", "away"] as const).map((end) => (
+          <View key={end} className="flex-1 gap-1.5">
+            <Players side={match[end]} goals={match.goals} onPress={admin ? choose : undefined} />
+            {admin && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
+              <Button
+                variant="outline"
+                color="sky"
+                title={t("night.live.borrow")}
+                onPress={() => court.change({ sheet: { kind: "borrow", shirt: live[end].shirt } })}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+      <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
+      <GoalLog goals={match.goals} />
+      {admin && !clock && <BeforeKickOff match={match} ids={ids} />}
+      {admin && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { nightSummaryView, nightView } from "@pelada/core";
+import type { Leaders } from "@pelada/core";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { Text } from "@/component/text";
+import { showToast } from "@/component/toast";
+import { Wordmark } from "@/component/wordmark";
+import { useView } from "@/data/views";
+import { fullDate } from "@/locales/dates";
+import { nameOf } from "@/locales/names";
+import { sharePicture } from "@/services/share-picture";
+import { SyncBadge } from "../groups/sync-badge";
+import type { NightIds } from "./ids";
+import { NoNight } from "./no-night";
+import { Shirt } from "./shirt";
+
+function Leader({ of, leaders }: { of: "goals" | "assists"; leaders: Leaders }) {
+  const { t } = useTranslation();
+  const title = t(`night.summary.${of}`);
+  return (
+    <View role="group" aria-label={title} className="flex-1 gap-0.5 rounded-xl bg-slate p-3">
+      <Text variant="label" color="sky">
+        {title}
+      </Text>
+      <Text variant={leaders.people.length > 2 ? "label" : "heading"} color="white">
+        {leaders.people.map(nameOf).join(", ") || t("night.summary.nobody")}
+      </Text>
+      <Text variant="caption" color="mist">
+        {t(`night.${of}`, { count: leaders.count })}
+      </Text>
+    </View>
+  );
+}
+
+export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
+  const { t } = useTranslation();
+  const { groupId, sessionId } = route.params;
+  const night = useView(nightView, groupId, sessionId);
+  const { results, scorers, assisters } = useView(nightSummaryView, sessionId);
+  const picture = useRef<View>(null);
+  const [sharing, setSharing] = useState(false);
+  const title = t("night.summary.title");
+
+  if (!night) return <NoNight title={title} reason="missing" />;
+  if (night.stage === "cancelled") return <NoNight title={title} reason="cancelled" />;
+  if (results.length === 0) return <NoNight title={title} reason="noResults" />;
+  const { group, game } = night;
+
+  function share() {
+    if (!picture.current) return;
+    setSharing(true);
+    sharePicture(picture.current, `pelada-${game.date}`)
+      .catch(() => showToast({ text: t("common.shareFailed"), tone: "error" }))
+      .finally(() => setSharing(false));
+  }
+
+  return (
+    <Screen
+      header={<Header title={title} right={<SyncBadge />} />}
+      footer={
+        <Button
+          icon="share-social"
+          title={t("night.summary.share")}
+          loading={sharing}
+          onPress={share}
+        />
+      }
+    >
+      {/* The picture has square corners; only the screen rounds them. */}
+      <View className="overflow-hidden rounded-2xl">
+        <View ref={picture} collapsable={false} className="gap-3 bg-navy p-4">
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1">
+              <Text variant="title" color="white">
+                {group.name}
+              </Text>
+              <Text variant="caption" color="mist">
+                {`${fullDate(game.date)} · ${game.venueName}`}
+              </Text>
+            </View>
+            <Wordmark />
+          </View>
+          <View className="flex-row gap-2">
+            <Leader of="goals" leaders={scorers} />
+            <Leader of="assists" leaders={assisters} />
+          </View>
+          <Text variant="label" color="sky">
+            {t("night.matches", { count: results.length })}
+          </Text>
+          <View role="list" className="gap-2">
+            {results.map(({ number, homeShirt, awayShirt, score }) => (
+              <View key={number} role="listitem" accessible className="flex-row items-center gap-2">
+                <Shirt shirt={homeShirt} className="flex-1" />
+                <Text variant="title" color="white" className="min-w-20 text-center">
+                  {`${score.home} × ${score.away}`}
+                </Text>
+                <Shirt shirt={awayShirt} className="flex-1" />
+              </View>
+            ))}
+          </View>
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { isKeeper } from "@pelada/core";
+import type { Goal, Lineup, Side } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { colors } from "@/component/colors";
+import { Icon } from "@/component/icon";
+import { SectionTitle } from "@/component/section-title";
+import { Text } from "@/component/text";
+import { nameOf } from "@/locales/names";
+import { Shirt, shirtLook, teamName } from "./shirt";
+import { clockText } from "./use-clock";
+
+type PlayersProps = {
+  side: Side;
+  goals: Goal[];
+  /** Left out for those who only watch. */
+  onPress?: (playerId: string) => void;
+};
+
+export function Players({ side, goals, onPress }: PlayersProps) {
+  const { t } = useTranslation();
+  const Row = onPress ? Pressable : View;
+  return (
+    <View
+      role="group"
+      aria-label={t("night.team", { team: teamName(side.shirt) })}
+      className="gap-1.5"
+    >
+      {side.people.map((person) => {
+        const count = goals.filter(({ own, scorer }) => !own && scorer.id === person.id).length;
+        const notes = [isKeeper(person) && t("night.keeper"), count && t("night.goals", { count })];
+        const label = [nameOf(person), ...notes].filter(Boolean).join(", ");
+        return (
+          <Row
+            key={person.id}
+            {...(onPress && {
+              role: "button",
+              "aria-label": label,
+              onPress: () => onPress(person.id),
+            })}
+            className={`min-h-12 flex-row items-center gap-1 rounded-xl border-l-4 bg-slate px-2 ${onPress ? "active:opacity-60" : ""}`}
+            style={{ borderLeftColor: colors[shirtLook(side.shirt).fill] }}
+          >
+            {isKeeper(person) && <Icon name="hand-left" size={14} color="mist" />}
+            <Text variant="strong" color="white" numberOfLines={2} className="flex-1 leading-5">
+              {nameOf(person)}
+            </Text>
+            {count > 0 && <Icon name="football" size={14} color="sky" />}
+            {count > 0 && (
+              <Text variant="label" color="sky">
+                {count}
+              </Text>
+            )}
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+export function NextUp({ waiting, playersPerTeam }: { waiting: Lineup[]; playersPerTeam: number }) {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t("night.live.queue")} className="gap-2">
+      <SectionTitle dark title={t("night.live.queue")} />
+      {waiting.length === 0 && (
+        <Text variant="caption" color="mist">
+          {t("night.live.noQueue")}
+        </Text>
+      )}
+      {waiting.map(({ shirt, people }, index) => (
+        <View key={shirt} className="flex-row items-center gap-2">
+          <Text variant="label" color="mist">{`${index + 1}.`}</Text>
+          <Shirt shirt={shirt} className="w-24" />
+          <Text variant="caption" color="mist" className="flex-1">
+            {people.map(nameOf).join(", ")}
+            {people.length < playersPerTeam &&
+              ` · ${t("night.short", { count: playersPerTeam - people.length })}`}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function GoalLog({ goals }: { goals: Goal[] }) {
+  const { t } = useTranslation();
+  if (goals.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <SectionTitle dark title={t("night.live.events")} />
+      {[...goals].reverse().map(({ id, own, shirt, clockSec, scorer, assister }) => (
+        <View key={id} className="flex-row gap-2">
+          <Text variant="label" color="sky">
+            {clockText(clockSec)}
+          </Text>
+          <Text variant="caption" color="white" className="flex-1">
+            {t(own ? "night.event.own_goal" : "night.event.goal", { name: nameOf(scorer) })}
+            {` (${teamName(shirt)})`}
+            {assister && ` · ${t("night.event.assist", { name: nameOf(assister) })}`}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,115 @@
+import { REGULATION_MIN } from "@pelada/core";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { askToConfirm } from "@/component/dialog";
+import { Stepper } from "@/component/stepper";
+import { act } from "@/data/ops";
+import { BorrowSheet } from "./borrow-sheet";
+import { EventSheet } from "./event-sheet";
+import type { NightIds } from "./ids";
+import { canAddTime, ResultSheet } from "./result-sheet";
+import type { MatchInHand } from "./use-match";
+
+export function ClockButtons({ match }: { match: MatchInHand }) {
+  const { t } = useTranslation();
+  if (!match.clock) {
+    return (
+      <Button variant="going" icon="play" title={t("night.live.start")} onPress={match.kickOff} />
+    );
+  }
+  const running = match.clock.state === "running";
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant={running ? "primary" : "going"}
+        title={t(running ? "night.live.pause" : "night.live.resume")}
+        onPress={() => match.setRunning(!running)}
+        className="grow"
+      />
+      <Button
+        variant="outline"
+        color="white"
+        title={t("night.live.addMinute")}
+        disabled={!canAddTime(match)}
+        onPress={match.addMinute}
+        className="grow"
+      />
+      <Button
+        variant="outline"
+        color="white"
+        title={t("night.live.end")}
+        onPress={() => match.court.change({ sheet: { kind: "result" } })}
+        className="grow"
+      />
+    </View>
+  );
+}
+
+export function BeforeKickOff({ match, ids }: { match: MatchInHand; ids: NightIds }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function endNight() {
+    const sure = await askToConfirm({
+      title: t("night.live.endNightTitle"),
+      text: t("night.live.endNightText"),
+      confirm: t("night.live.endNight"),
+    });
+    if (sure && act("endNight", ids))
+      navigation.dispatch(StackActions.replace("NightSummary", ids));
+  }
+
+  return (
+    <>
+      <Card>
+        <Stepper
+          label={t("night.live.regulation")}
+          value={match.regulationMin}
+          min={REGULATION_MIN.least}
+          max={REGULATION_MIN.most}
+          format={(minutes) => `${minutes} min`}
+          onChange={(regulationMin) => match.court.change({ regulationMin })}
+        />
+      </Card>
+      {match.number === 1 ? (
+        <Button
+          variant="outline"
+          color="white"
+          icon="shuffle"
+          title={t("night.draw.redraw")}
+          onPress={() => navigation.dispatch(StackActions.replace("Draw", ids))}
+        />
+      ) : (
+        <Button
+          variant="outline"
+          color="white"
+          icon="flag"
+          title={t("night.live.endNight")}
+          onPress={() => void endNight()}
+        />
+      )}
+    </>
+  );
+}
+
+type SheetsProps = { match: MatchInHand; timeUp: boolean; playersPerTeam: number };
+
+/** The result is asked for by itself, once for each reason, when no other sheet is in the way. */
+export function RefereeSheets({ match, timeUp, playersPerTeam }: SheetsProps) {
+  const { sheet, playedOn, change } = match.court;
+  const reasons = [
+    ...(timeUp ? [`time ${match.clock?.addedSec ?? 0}`] : []),
+    ...(match.decided ? [`goal ${match.goals.at(-1)?.id ?? ""}`] : []),
+  ].filter((reason) => !playedOn.includes(reason));
+
+  if (sheet?.kind === "borrow") {
+    return <BorrowSheet match={match} shirt={sheet.shirt} playersPerTeam={playersPerTeam} />;
+  }
+  if (sheet && sheet.kind !== "result") return <EventSheet match={match} sheet={sheet} />;
+  if (!sheet && reasons.length === 0) return null;
+  const playOn = () => change({ sheet: null, playedOn: [...playedOn, ...reasons] });
+  return <ResultSheet match={match} timeUp={timeUp} onPlayOn={playOn} />;
+}

@@ -1,0 +1,19 @@
+import type { View } from "react-native";
+
+/** Opens the share sheet with a PNG of the view, or downloads it where the browser has none. */
+export async function sharePicture(view: View, name: string): Promise<void> {
+  // It brings a whole renderer with it, which few visits need.
+  const { captureRef } = await import("react-native-view-shot");
+  const base64 = await captureRef(view, { format: "png", result: "base64" });
+  const bytes = Uint8Array.from(atob(base64), (char) => char.charCodeAt(0));
+  const file = new File([bytes], `${name}.png`, { type: "image/png" });
+  try {
+    await navigator.share({ files: [file] });
+  } catch (error) {
+    if (error instanceof DOMException && error.name === "AbortError") return;
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(file);
+    link.download = file.name;
+    link.click();
+  }
+}
