@@ -1,4 +1,5 @@
 import "./app/global.css";
+import "./services/validation";
 import "./locales";
 import { registerRootComponent } from "expo";
 import { RootLayout } from "./app/layout";

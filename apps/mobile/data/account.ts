@@ -56,7 +56,11 @@ function createDevice(userId: string): Device {
       refreshViews();
       setStatus({ online, loadingHistory, hasPulled: replica.hasPulled, outbox: replica.outbox });
     },
-    refused: ({ refusal }) => refusal && showToast({ text: refusalText(refusal), tone: "error" }),
+    refused({ command, refusal }) {
+      // A link that fails has a message of its own.
+      if (refusal && command !== "joinGroup")
+        showToast({ text: refusalText(refusal), tone: "error" });
+    },
     saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),
     turnedAway: (why) =>
       void (why === "account_deleted" ? clearDevice() : expire()).catch(reportCrash),

@@ -17,6 +17,7 @@ export const tables: Tables = {
   ...people.tables,
   ...schedule.tables,
   ...attendance.tables,
+  ...lists.tables,
   ...money.tables,
   ...keepers.tables,
   ...match.tables,

@@ -7,3 +7,4 @@ export { foundQuinta, quinta, QUINTA_FC, when } from "./quinta";
 export type { Quinta, QuintaOptions } from "./quinta";
 export { PLAYS, simulate } from "./simulation";
 export { createStandIn } from "./stand-in";
+export { keeperFields, withKeepers } from "../keepers/hiring-fixture";
