@@ -29,7 +29,7 @@ let sentry: Promise<Awaited<ReturnType<typeof startSentry>> | null> | undefined;
 
 /** Without a DSN, Sentry's code is never run. */
 export function startCrashReports(): void {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN as string | undefined;
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   if (dsn) sentry ??= startSentry(dsn).catch(() => null);
 }
 

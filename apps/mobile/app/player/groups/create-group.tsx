@@ -23,11 +23,13 @@ export function CreateGroupScreen() {
       draft={{ ...GROUP_DEFAULTS, city: user.city ?? "", state: user.state, payeeName: user.name }}
       onSave={(fields, allowLeaving) => {
         const { refusal } = dispatch("createGroup", { ...fields, key });
-        if (refusal?.code === "pro_required") return navigation.navigate("Paywall");
-        if (refusal) return showToast({ text: refusalText(refusal), tone: "error" });
-        allowLeaving();
-        const groupId = groupIdOf(user.id, key);
-        navigation.dispatch(StackActions.replace("GroupHome", { groupId }));
+        if (!refusal) {
+          allowLeaving();
+          navigation.dispatch(
+            StackActions.replace("GroupHome", { groupId: groupIdOf(user.id, key) }),
+          );
+        } else if (refusal.code === "pro_required") navigation.navigate("Paywall");
+        else showToast({ text: refusalText(refusal), tone: "error" });
       }}
     />
   );

@@ -13,7 +13,8 @@ export function PasteLink({ onClose }: { onClose: () => void }) {
 
   function join() {
     const invite = parseInviteLink(text);
-    if (!invite) return setUnreadable(true);
+    setUnreadable(!invite);
+    if (!invite) return;
     onClose();
     prefer({ invite });
   }

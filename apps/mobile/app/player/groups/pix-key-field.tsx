@@ -8,13 +8,11 @@ import { Chip, ChipRow } from "@/component/chip";
 import { FormField } from "@/component/field";
 
 /** A form's rule for the field: the canonical key, or null when left empty. */
-export const typedPixKey = z.string().transform((text, ctx) => {
-  if (!text.trim()) return null;
-  const key = parsePixKey(text);
-  if (key && key !== "ambiguous") return key.canonical;
-  ctx.addIssue(key ? "groups.pix.ambiguous" : "groups.pix.invalid");
-  return z.NEVER;
-});
+export const typedPixKey = z
+  .string()
+  .refine((text) => !text.trim() || parsePixKey(text), "groups.pix.invalid")
+  .refine((text) => parsePixKey(text) !== "ambiguous", "groups.pix.ambiguous")
+  .transform((text) => pixKeyReadings(text)[0]?.canonical ?? null);
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -7,12 +7,11 @@ export function typed<Value>(
   message: ParseKeys,
   read: (text: string) => unknown = (text) => text,
 ) {
-  return z.string().transform((text, ctx) => {
-    const result = rule.safeParse(read(text));
-    if (result.success) return result.data;
-    ctx.addIssue(message);
-    return z.NEVER;
-  });
+  return z
+    .string()
+    .transform(read)
+    .refine((value) => rule.safeParse(value).success, message)
+    .pipe(rule);
 }
 
 /** An empty field is null, while text that `parse` cannot read stays an error. */

@@ -29,11 +29,10 @@ const groupForm = groupFields
     name: typed(shape.name, "groups.form.errors.name"),
     startTime: typed(shape.startTime, "groups.form.errors.time", parseTime),
     venueName: typed(shape.venueName, "groups.form.errors.venue"),
-    town: z.custom<City>().transform(({ city, state }, ctx) => {
-      if (state) return { city: cleanText(city), state };
-      ctx.addIssue("groups.city.required");
-      return z.NEVER;
-    }),
+    town: z
+      .custom<City>()
+      .refine(({ state }) => state)
+      .pipe(groupFields.pick({ city: true, state: true })),
     pin: typed(pin, "groups.form.errors.pin", unlessEmpty(parseCoordinates)),
     /** Null follows the state. */
     zone: shape.zone.nullable(),
