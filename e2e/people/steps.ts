@@ -1,0 +1,35 @@
+import type { Page } from "@playwright/test";
+import type { Stage } from "../support/stage";
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+export const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+
+export async function askForCode(page: Page, contact: string): Promise<void> {
+  const byMail = contact.includes("@");
+  if (byMail) await page.getByRole("tab", { name: "E-mail" }).click();
+  await field(page, byMail ? "Seu e-mail" : "Seu celular").fill(contact);
+  await button(page, "Receber código").click();
+}
+
+export async function signIn(page: Page, stage: Stage, contact: string): Promise<void> {
+  await askForCode(page, contact);
+  await field(page, "Código").waitFor();
+  await field(page, "Código").fill(stage.lastCode(contact));
+}
+
+export async function introduce(page: Page, name: string): Promise<void> {
+  await field(page, "Nome").fill(name);
+  await button(page, "Continuar").click();
+}
+
+export async function chooseFromMenu(page: Page, option: RegExp): Promise<void> {
+  await button(page, "Opções do grupo").click();
+  await button(page, option).click();
+}
+
+/** Answers the question on screen, whose button may be named like the one that raised it. */
+export async function confirm(page: Page, question: string, answer: string): Promise<void> {
+  await page.getByRole("dialog", { name: question }).getByRole("button", { name: answer }).click();
+}
