@@ -40,10 +40,10 @@ async function serve(database: Database, options: ServerOptions) {
   const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
   const sync = await createSync({ database, clock, settings });
 
-  const { onSignedOut } = addSockets(app, { sync, authenticate, settings });
+  const { onSignedOut } = addSockets(app, { sync, database, clock, authenticate, settings });
 
   addHealthRoute(app, database);
-  addSyncRoute(app, sync);
+  addSyncRoute(app, { sync, database, clock });
   addSignInRoutes(app, {
     database,
     clock,

@@ -1,26 +1,57 @@
-import { ApiError, syncRequestSchema, syncResponseSchema } from "@pelada/core";
+import { ApiError, SIGN_IN_LIMITS, syncRequestSchema, syncResponseSchema } from "@pelada/core";
 import type { SyncRequest, SyncResponse, SyncService } from "@pelada/core";
+import type { Clock } from "../clock";
+import { keysOf, readAllowances } from "../database/allowances";
+import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { logFailure } from "../log";
 import { Outage } from "./store";
 
+export interface SyncParts {
+  sync: SyncService;
+  database: Database;
+  clock: Clock;
+}
+
 /** The one handler of ops, whether they come by HTTP or by the chat's socket events. */
 export async function answerSync(
-  sync: SyncService,
+  parts: SyncParts,
   userId: string,
   request: SyncRequest,
 ): Promise<SyncResponse> {
   // A browser's cookie may have changed hands: one person's ops are never run as another's.
   if (request.userId !== userId) throw new ApiError({ error: "signed_out" });
-  return sync.sync(request).catch((error: unknown) => {
-    if (!(error instanceof Outage)) throw error;
-    logFailure("Syncing", error);
-    throw new ApiError({ error: "unavailable" });
-  });
+  const joins = request.ops.some(({ command }) => command === "joinGroup");
+  return (joins ? syncCountingGuesses(parts, request) : parts.sync.sync(request)).catch(
+    (error: unknown) => {
+      if (!(error instanceof Outage)) throw error;
+      logFailure("Syncing", error);
+      throw new ApiError({ error: "unavailable" });
+    },
+  );
 }
 
-export function addSyncRoute(app: App, sync: SyncService): void {
+/** An account can guess at invite codes no faster than an address can. */
+async function syncCountingGuesses({ sync, database, clock }: SyncParts, request: SyncRequest) {
+  const guesses = [
+    {
+      key: `unknownInvitesPerUser:${request.userId}`,
+      limit: SIGN_IN_LIMITS.unknownInvitesPerAddress,
+    },
+  ];
+  (await readAllowances(database, guesses, clock())).refuseIfSpent();
+  const response = await sync.sync(request);
+  for (const { refusal } of response.results) {
+    if (refusal?.code !== "invite_invalid") continue;
+    await database.transaction(keysOf(guesses), async (tx) =>
+      (await readAllowances(tx, guesses, clock())).spend(),
+    );
+  }
+  return response;
+}
+
+export function addSyncRoute(app: App, parts: SyncParts): void {
   app.post(
     "/sync",
     {
@@ -34,6 +65,6 @@ export function addSyncRoute(app: App, sync: SyncService): void {
       // The schema documents the answer; checking every row again would only slow the hot path.
       serializerCompiler: () => (answer) => JSON.stringify(answer),
     },
-    (request) => answerSync(sync, request.userId, request.body),
+    (request) => answerSync(parts, request.userId, request.body),
   );
 }

@@ -1,5 +1,5 @@
 import { ApiError, OP_EVENTS, syncRequestSchema } from "@pelada/core";
-import type { ApiErrorBody, SyncService } from "@pelada/core";
+import type { ApiErrorBody } from "@pelada/core";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import type { Socket } from "socket.io";
@@ -10,11 +10,11 @@ import { logFailure } from "../log";
 import type { Settings } from "../settings";
 import type { Authentication } from "../sign-in/authentication";
 import { answerSync } from "./route";
+import type { SyncParts } from "./route";
 
 const ADAPTER_POOL_SIZE = 3;
 
-interface SocketParts extends Pick<Authentication, "authenticate"> {
-  sync: SyncService;
+interface SocketParts extends SyncParts, Pick<Authentication, "authenticate"> {
   settings: Pick<Settings, "databaseUrl">;
 }
 
@@ -25,7 +25,8 @@ function explain(error: unknown): ApiErrorBody {
 }
 
 /** The server alone puts sockets in rooms: no event lets a client choose one. */
-export function addSockets(app: App, { sync, authenticate, settings }: SocketParts) {
+export function addSockets(app: App, parts: SocketParts) {
+  const { sync, authenticate, settings } = parts;
   const io = new Server(app.server, {
     transports: ["websocket"],
     serveClient: false,
@@ -53,7 +54,7 @@ export function addSockets(app: App, { sync, authenticate, settings }: SocketPar
     const { userId } = await callerOf(socket);
     const request = syncRequestSchema.safeParse(body);
     if (!request.success) throw new ApiError({ error: "invalid_request" });
-    return answerSync(sync, userId, request.data);
+    return answerSync(parts, userId, request.data);
   }
 
   io.use((socket, next) => {

@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { HOUR } from "@pelada/core";
+import { foundQuinta } from "@pelada/core/testing";
+import { afterAll, beforeAll, expect, it, vi } from "vitest";
+import { startTestServer } from "../testing/test-server";
+
+let server, fc;
+beforeAll(async () => {
+  server = await startTestServer();
+  fc = await foundQuinta(server.backend, { players: 5 });
+});
+afterAll(() => server.close());
+
+const op = (command, input) => ({ id: randomUUID(), command, input, actedAt: server.clock() });
+
+async function senderFor({ contact, userId }) {
+  const { call } = await server.signIn(contact);
+  return (...ops) => call("POST", "/sync", { body: { userId, ops, cursors: [] } });
+}
+
+const codesOf = ({ body }) => body.results.map(({ refusal }) => refusal?.code ?? null);
+const rate = (n, rating) => op("setRating", { ...fc.p(n).defaults, rating });
+const ratingOf = async (n) => (await fc.p(1).phone()).rows.get("memberships", fc.p(n).id).rating;
+
+it("throttles guessing at invite codes", async () => {
+  const send = await senderFor(await fc.stranger("Guesser"));
+  const join = (code) => op("joinGroup", { code });
+  await send(...Array.from({ length: 60 }, (_, n) => join(`AAAAA${200 + n}`)));
+
+  expect((await send(join(fc.inviteCode))).status).toBe(429);
+  server.clock.advance(HOUR);
+  expect(codesOf(await send(join(fc.inviteCode)))).toEqual([null]);
+});
+
+it("refuses an op that the database rejects, and runs those around it", async () => {
+  const logged = vi.spyOn(console, "error").mockImplementation(() => {});
+  await server.database.query("alter table memberships add constraint fault check (rating <> 4.5)");
+  const send = await senderFor(fc.p(1));
+  const ops = [rate(3, 1), rate(4, 4.5), rate(5, 2)];
+
+  expect(codesOf(await send(...ops))).toEqual([null, "failed", null]);
+  await server.database.query("alter table memberships drop constraint fault");
+  expect(codesOf(await send(...ops))).toEqual([null, "failed", null]);
+  expect([await ratingOf(3), await ratingOf(4), await ratingOf(5)]).toEqual([1, 3, 2]);
+  expect(logged).toHaveBeenCalledOnce();
+  logged.mockRestore();
+});
+
+it("answers 503 while the database is at fault, and takes the same op afterwards", async () => {
+  const logged = vi.spyOn(console, "error").mockImplementation(() => {});
+  const send = await senderFor(fc.p(1));
+  const rating = rate(4, 5);
+
+  await server.database.query("alter table ops rename to away");
+  expect((await send(rating)).status).toBe(503);
+  await server.database.query("alter table away rename to ops");
+  expect(codesOf(await send(rating))).toEqual([null]);
+  expect(await ratingOf(4)).toBe(5);
+  logged.mockRestore();
+});
+
+it("reloads every device when the database's epoch changes", async () => {
+  const phone = await fc.p(3).phone();
+  await server.database.query("update epoch set value = $1", [randomUUID()]);
+  expect((await phone.send()).pages.map(({ reload }) => reload)).toEqual([true, true]);
+});
+
+it("describes /sync in the OpenAPI document", async () => {
+  const { body } = await server.call("GET", "/openapi.json");
+  const { schema } = body.paths["/sync"].post.requestBody.content["application/json"];
+  expect(schema.properties.ops.maxItems).toBe(100);
+});
