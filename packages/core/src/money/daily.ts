@@ -4,7 +4,7 @@ import { byId, query } from "../engine/query";
 import type { Query, Reader } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import type { Membership } from "../people/rows";
-import { creditOf, dropCharge, makeCharge, periodOf, restoreCharge, saveCharge } from "./ledger";
+import { creditRead, dropCharge, makeCharge, periodOf, restoreCharge, saveCharge } from "./ledger";
 import { isMerging } from "./merge";
 import type { Charge } from "./rows";
 
@@ -20,7 +20,7 @@ export function dailyChargeOf(db: Reader, sessionId: string, personId: string): 
 export const chargeReads = (sessionId: string, membershipId: string): Query[] => [
   query("charges", { sessionId }),
   byId("charges", dailyChargeId(sessionId, membershipId)),
-  creditOf(membershipId),
+  creditRead(membershipId),
 ];
 
 const paysByTheGame = ({ kind, billing }: Membership) =>
@@ -60,7 +60,7 @@ function preloadMoney(ctx: Context, charges: readonly Charge[]): void {
       byId("memberships", membershipId),
       query("shares", { chargeId: id }),
       query("charges", { membershipId, owed: true }),
-      creditOf(membershipId),
+      creditRead(membershipId),
     ]),
   );
 }

@@ -3,3 +3,8 @@ export { EXPENSE_DESCRIPTION_MAX, expenseFields } from "./expenses";
 export { addMonths } from "./monthly";
 export { paymentIdOf } from "./rows";
 export type { Charge, Expense, Payment as ChargePayment, PixCard } from "./rows";
+export { csvOf, SHEETS, sheetView } from "./sheets";
+export type { SheetName } from "./sheets";
+export * from "./views";
+export { MAX_CHARGES } from "./cards";
+export { periodOf } from "./ledger";

@@ -42,7 +42,7 @@ export function saveCharge(ctx: Context, id: string, patch: Partial<Charge>): Ch
 
 type Terms = Pick<Charge, "id" | "kind" | "date" | "sessionId" | "amountCents" | "lateAt">;
 
-export const creditOf = (membershipId: string) => query("shares", { membershipId, spare: true });
+export const creditRead = (membershipId: string) => query("shares", { membershipId, spare: true });
 
 export function makeCharge(ctx: Context, person: Membership, terms: Terms): void {
   ctx.insert("charges", {

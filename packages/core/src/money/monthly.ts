@@ -12,7 +12,7 @@ import { onRoster } from "../people/members";
 import type { Group, Membership } from "../people/rows";
 import { isDormant } from "../schedule/game";
 import { instantOf } from "../schedule/local-time";
-import { creditOf, makeCharge, periodAt } from "./ledger";
+import { creditRead, makeCharge, periodAt } from "./ledger";
 
 export const addMonths = (period: string, months: number) =>
   DateTime.fromISO(`${period}-01`, { zone: "utc" }).plus({ months }).toISODate()?.slice(0, 7) ??
@@ -37,7 +37,7 @@ function chargeFor(ctx: Context, group: Group, period: string, people: readonly 
   if (group.monthlyFeeCents === null) return;
   const uncharged = unchargedAmong(ctx, group.id, period, people);
   ctx.preload(
-    uncharged.flatMap(({ id }) => [byId("charges", monthlyChargeId(period, id)), creditOf(id)]),
+    uncharged.flatMap(({ id }) => [byId("charges", monthlyChargeId(period, id)), creditRead(id)]),
   );
   for (const person of uncharged) {
     makeCharge(ctx, person, {

@@ -1,6 +1,59 @@
-// PLACEHOLDER: its owner replaces this file.
-export const DebtAction: (props: {
-  groupId: string;
-  sessionId: string;
-  membershipId: string;
-}) => React.ReactNode = () => null;
+import { doorMoneyView, formatMoney, moneyText } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { Text } from "@/component/text";
+import { useView } from "@/data/views";
+import { nameOf } from "@/locales/names";
+import { AccountSheet } from "./account-sheet";
+import { markPaid } from "./mark-paid";
+
+type Props = { groupId: string; sessionId: string; membershipId: string };
+
+/** Takes tonight's fee in one tap. With none to take, it opens the person's charges instead. */
+export function DebtAction({ groupId, sessionId, membershipId }: Props) {
+  const { t } = useTranslation();
+  const { person, toCollect, paid, earlierCents, period } = useView(
+    doorMoneyView,
+    sessionId,
+    membershipId,
+  );
+  const [open, setOpen] = useState(false);
+  const name = nameOf(person);
+  const debt = earlierCents > 0 && t("money.owes", { amount: formatMoney(earlierCents) });
+  const tonight = toCollect
+    ? t("money.door.collect", { amount: moneyText(toCollect.cents) })
+    : paid && t("money.status.paid");
+  const label = toCollect
+    ? [t("money.door.paidInCash", { name, amount: formatMoney(toCollect.cents) }), debt]
+    : [name, tonight, debt];
+
+  return (
+    <>
+      {!!(tonight || debt) && (
+        <Pressable
+          role="button"
+          aria-label={label.filter(Boolean).join(", ")}
+          onPress={() => (toCollect ? markPaid(groupId, [toCollect]) : setOpen(true))}
+          className={`min-h-11 min-w-16 max-w-36 items-center justify-center rounded-xl border-[1.5px] px-2 active:opacity-70 ${
+            toCollect ? "border-action bg-card" : "border-transparent"
+          }`}
+        >
+          {!!tonight && (
+            <Text variant="label" color={toCollect ? "action" : "going"} numberOfLines={1}>
+              {tonight}
+            </Text>
+          )}
+          {!!debt && (
+            <Text variant="tiny" color="warn" numberOfLines={1}>
+              {debt}
+            </Text>
+          )}
+        </Pressable>
+      )}
+      {open && (
+        <AccountSheet {...{ groupId, membershipId, period }} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
