@@ -1,3 +1,43 @@
-export const pt = {};
+export const pt = {
+  add: "Pôr na agenda",
+  addFailed: "Não deu para pôr na agenda. Tente de novo.",
+  needsSignal: "Sem sinal para baixar o jogo. Tente de novo quando voltar.",
+  needsPermission: "Libere o acesso à agenda nos ajustes do celular.",
+  feed: {
+    title: "Agenda",
+    text: "Seus jogos no Google Agenda, no iPhone ou no Outlook, com as mudanças e os cancelamentos.",
+    create: "Criar endereço da agenda",
+    secret: "Quem tiver este endereço vê onde e quando você joga.",
+    subscribe: "Assinar",
+    copy: "Copiar endereço",
+    copied: "Copiado. Na sua agenda, use “adicionar por URL”.",
+    noApp: "Nenhuma agenda abriu. Copie o endereço e use “adicionar por URL”.",
+    replace: "Trocar endereço",
+    revoke: "Desativar",
+    sure: "O endereço atual para de funcionar",
+    sureText: "As agendas que usam este endereço deixam de receber seus jogos.",
+    waiting: "Aguardando envio. Vale assim que houver sinal.",
+  },
+};
 
-export const en: typeof pt = {};
+export const en: typeof pt = {
+  add: "Add to calendar",
+  addFailed: "Could not add it to the calendar. Try again.",
+  needsSignal: "No signal to download the game. Try again when it is back.",
+  needsPermission: "Allow calendar access in the phone's settings.",
+  feed: {
+    title: "Calendar",
+    text: "Your games in Google Calendar, on the iPhone or in Outlook, with changes and cancellations.",
+    create: "Create a calendar address",
+    secret: "Whoever has this address sees where and when you play.",
+    subscribe: "Subscribe",
+    copy: "Copy address",
+    copied: "Copied. In your calendar, use “add from URL”.",
+    noApp: "No calendar opened. Copy the address and use “add from URL”.",
+    replace: "Replace address",
+    revoke: "Turn off",
+    sure: "The current address will stop working",
+    sureText: "Calendars that use this address will no longer get your games.",
+    waiting: "Waiting to send. It takes effect once there is signal.",
+  },
+};

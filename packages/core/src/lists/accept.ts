@@ -26,9 +26,10 @@ function accept(line: PreviewLine, newId: () => string): AcceptedLine[] {
   return [{ kind: "known", id: choice.person.id, answer, ...(teaches ? { alias: name } : {}) }];
 }
 
+export const changesSomething = (line: PreviewLine) => accept(line, () => "").length > 0;
+
 /** What has to change for the game to agree with the preview: nothing, for a list pasted twice. */
 export function acceptedLines(lines: readonly PreviewLine[], newId: () => string): AcceptedLine[] {
-  // Hermes does not promise a stable sort.
   return [0, 1, 2]
     .flatMap((turn) => lines.filter(({ answer }) => TURN[answer] === turn))
     .flatMap((line) => accept(line, newId));

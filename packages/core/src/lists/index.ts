@@ -1,5 +1,5 @@
-export { acceptedLines, canBeGuest, newAnswerOf } from "./accept";
-export { MAX_LIST_LENGTH, MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
+export { acceptedLines, canBeGuest, changesSomething, newAnswerOf } from "./accept";
+export { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
 export { personName } from "./name-only";
 export { parseAttendanceList } from "./parse";
 export type { ListAnswer, ListEntry, ParsedList } from "./parse";

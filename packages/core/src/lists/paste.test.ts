@@ -108,14 +108,12 @@ describe("the shared list", () => {
   it("is numbered text with the game's link", async () => {
     const club = await group();
     await club.confirm(club.p(1), club.p(3), club.p(4));
-    await club
-      .p(1)
-      .do("addGuest", {
-        guestId: club.backend.newId(),
-        name: "Ivo",
-        hostId: club.p(1).id,
-        position: "GK",
-      });
+    await club.p(1).do("addGuest", {
+      guestId: club.backend.newId(),
+      name: "Ivo",
+      hostId: club.p(1).id,
+      position: "GK",
+    });
     await club.p(2).do("answer", { going: false });
     expect(club.share("pt").split("\n")).toEqual([
       "🏆 *Quinta FC*",
@@ -184,11 +182,9 @@ describe("the shared list", () => {
             players: 3,
             group: { name: "Espera: A, B", venueName: "1. Caio", capacity: 4 },
           });
-          await club
-            .p(1)
-            .do("applyPastedList", {
-              people: people.map((each) => ({ ...each, id: club.backend.newId() })),
-            });
+          await club.p(1).do("applyPastedList", {
+            people: people.map((each) => ({ ...each, id: club.backend.newId() })),
+          });
           const { entries } = club.preview(club.share(language));
           const onList = ["confirmed", "waitlist", "declined"].flatMap((status) =>
             inOrder(club.db, club.sessionId, status),

@@ -1,4 +1,8 @@
+import { foreseenReminders } from "../attendance/reminders";
 import type { Sight } from "../engine/query";
+import { isAdmin } from "../people/viewer";
+import { groupView } from "../people/views";
+import { nextGame } from "../schedule/game";
 import { settingsOf, subjectOf } from "./rows";
 import type { Notice, NoticeSettings, Subject } from "./rows";
 
@@ -15,18 +19,51 @@ export function unseenCountView(sight: Sight): number {
   return unseenNoticesView(sight).length;
 }
 
-/** The unseen notices that someone has as good as read by opening this game or invite. */
-export function noticesAboutView(
-  sight: Sight,
-  { sessionId, inviteId }: Pick<Subject, "sessionId" | "inviteId">,
-): string[] {
-  const isAbout = (subject: Subject) =>
-    subject.inviteId
-      ? subject.inviteId === inviteId
-      : !subject.tab && !!sessionId && subject.sessionId === sessionId;
+/** The unseen notices that someone has as good as read by opening this invite, game or tab. */
+export function noticesAboutView(sight: Sight, opened: Subject): string[] {
+  const { groupId, inviteId, tab } = opened;
+  const showsNextGame = !opened.sessionId && groupId && tab === "game";
+  const sessionId = showsNextGame ? nextGame(sight.db, groupId, sight.now)?.id : opened.sessionId;
+  const isAbout = (subject: Subject) => {
+    if (subject.inviteId) return subject.inviteId === inviteId;
+    if (subject.tab) return subject.groupId === groupId && subject.tab === tab;
+    return !!sessionId && subject.sessionId === sessionId;
+  };
   return unseenNoticesView(sight)
     .filter((notice) => isAbout(subjectOf(notice)))
     .map((notice) => notice.id);
+}
+
+/** The rows that a notice speaks of. Any may be gone, or out of the user's sight by now. */
+export function subjectView(sight: Sight, subject: Subject) {
+  const { db } = sight;
+  const { groupId, sessionId, membershipId, inviteId } = subject;
+  const place = groupId ? groupView(sight, groupId) : null;
+  return {
+    group: place?.group ?? null,
+    isMember: place?.me.active ?? false,
+    game: (sessionId && db.get("sessions", sessionId)) || null,
+    person: (membershipId && db.get("memberships", membershipId)) || null,
+    invite: (inviteId && db.get("invites", inviteId)) || null,
+  };
+}
+
+export type SubjectRows = ReturnType<typeof subjectView>;
+
+/** iOS keeps an app's 64 soonest notifications and drops the rest. */
+const MAX_SCHEDULED = 60;
+
+/** The reminders for the phone to raise by itself, soonest first. */
+export function phoneRemindersView(sight: Sight) {
+  const { muted } = noticeSettingsView(sight);
+  return foreseenReminders(sight)
+    .filter(({ kind }) => !muted.includes(kind))
+    .slice(0, MAX_SCHEDULED)
+    .map((reminder) => ({ ...reminder, rows: subjectView(sight, reminder) }));
+}
+
+export function isAnyAdminView({ db, userId }: Sight): boolean {
+  return db.where("memberships", { userId }).some(isAdmin);
 }
 
 export function noticeSettingsView({ db, userId }: Sight): NoticeSettings {

@@ -1,2 +1,71 @@
-// PLACEHOLDER: its owner replaces this file.
-export const NoticeWatcher: (props: object) => React.ReactNode = () => null;
+import { noticesAboutView, subjectOf, subjectView } from "@pelada/core";
+import type { Subject } from "@pelada/core";
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import type { NavigationContainerRef, ParamListBase } from "@react-navigation/native";
+import { t } from "i18next";
+import { use, useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { showToast } from "@/component/toast";
+import { push } from "@/data/push";
+import { readView, useView } from "@/data/views";
+import { watchReminderTaps } from "@/services/notifications";
+import { destinationOf, markSeen, openNotice } from "./open-notice";
+import { PhoneReminders } from "./phone-reminders";
+import { checkPermission } from "./use-permission";
+import { noticeText } from "./wording";
+
+type Navigation = NavigationContainerRef<ParamListBase>;
+
+/** What the screen on top is about, while someone is there to see it. */
+function onShow(navigation: Navigation): Subject {
+  const route = AppState.currentState === "background" ? undefined : navigation.getCurrentRoute();
+  const { groupId, sessionId, inviteId, tab } = (route?.params ?? {}) as Subject;
+  return { groupId, sessionId, inviteId, tab: route?.name === "GroupHome" ? (tab ?? "game") : tab };
+}
+
+function watch(navigation: Navigation, setOpened: (opened: Subject) => void): (() => void)[] {
+  const look = () => setOpened(onShow(navigation));
+  look();
+  checkPermission();
+  const appState = AppState.addEventListener("change", (state) => {
+    look();
+    if (state === "active") checkPermission();
+  });
+  return [
+    () => appState.remove(),
+    navigation.addListener("state", look),
+    watchReminderTaps((game) => navigation.navigate("Game", game)),
+    push.onNotification((notice) => {
+      // The screen on top says it better.
+      if (readView(noticesAboutView, onShow(navigation)).includes(notice.id)) return;
+      const subject = subjectOf(notice);
+      const rows = readView(subjectView, subject);
+      const action = { label: t("notices.open"), onPress: () => openNotice(navigation, notice) };
+      showToast({
+        text: noticeText(notice.kind, subject, rows),
+        action: destinationOf(subject, rows) ? action : undefined,
+      });
+    }),
+  ];
+}
+
+/** Announces new notices, marks those whose subject is on screen, and looks after reminders. */
+export function NoticeWatcher() {
+  const navigation = use(NavigationContainerRefContext);
+  const [opened, setOpened] = useState<Subject>({});
+  const read = useView(noticesAboutView, opened);
+  useEffect(() => markSeen(read), [read]);
+
+  useEffect(() => {
+    if (!navigation) return;
+    let stops: (() => void)[] = [];
+    // This sits inside the navigator, which takes no action until its own effects have run.
+    const start = setTimeout(() => (stops = watch(navigation, setOpened)));
+    return () => {
+      clearTimeout(start);
+      for (const stop of stops) stop();
+    };
+  }, [navigation]);
+
+  return <PhoneReminders />;
+}

@@ -1,1 +1,5 @@
-export const inboxRoutes = {};
+import { InboxRoute } from "./inbox";
+
+export const inboxRoutes = {
+  Inbox: { screen: InboxRoute, linking: "notices/:open?" },
+};

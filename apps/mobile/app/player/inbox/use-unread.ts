@@ -1,2 +1,4 @@
-// PLACEHOLDER: its owner replaces this file.
-export const useUnreadNotices = (): number => 0;
+import { unseenCountView } from "@pelada/core";
+import { useView } from "@/data/views";
+
+export const useUnreadNotices = (): number => useView(unseenCountView);

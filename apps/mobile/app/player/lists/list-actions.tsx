@@ -1,3 +1,47 @@
-// PLACEHOLDER: its owner replaces this file.
-export const ListActions: (props: { groupId: string; sessionId: string }) => React.ReactNode = () =>
-  null;
+import { keepsListsView, sharedListView, subjectView } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { readView, useView } from "@/data/views";
+import { currentLanguage } from "@/locales";
+import { serverAddress } from "@/services/server-address";
+import { shareText } from "@/services/sharing";
+import { whenText } from "../inbox/wording";
+
+export function ListActions({ groupId, sessionId }: { groupId: string; sessionId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { game } = useView(subjectView, { sessionId });
+  const canPaste = useView(keepsListsView, groupId);
+  if (game?.cancelledAt !== null) return null;
+
+  const share = () => {
+    const wording = { language: currentLanguage(), when: whenText(game), origin: serverAddress };
+    const text = readView(sharedListView, sessionId, wording);
+    if (text) void shareText(text);
+  };
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        small
+        className="grow"
+        variant="outline"
+        color="going"
+        icon="logo-whatsapp"
+        title={t("lists.share")}
+        onPress={share}
+      />
+      {canPaste && (
+        <Button
+          small
+          className="grow"
+          variant="outline"
+          icon="clipboard-outline"
+          title={t("lists.paste.title")}
+          onPress={() => navigation.navigate("PasteList", { groupId, sessionId })}
+        />
+      )}
+    </View>
+  );
+}

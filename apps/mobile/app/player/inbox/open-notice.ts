@@ -1,0 +1,30 @@
+import { MAX_SEEN_AT_ONCE, subjectOf, subjectView } from "@pelada/core";
+import type { Notice, Subject, SubjectRows } from "@pelada/core";
+import { CommonActions } from "@react-navigation/native";
+import { dispatch } from "@/data/ops";
+import { readView } from "@/data/views";
+
+type Action = ReturnType<typeof CommonActions.navigate>;
+
+export function markSeen(ids: readonly string[]): void {
+  for (let from = 0; from < ids.length; from += MAX_SEEN_AT_ONCE) {
+    dispatch("seeNotices", { ids: ids.slice(from, from + MAX_SEEN_AT_ONCE) });
+  }
+}
+
+/** The most exact screen that the user can still open; null if there is none. */
+export function destinationOf({ tab }: Subject, rows: SubjectRows): Action | null {
+  const { invite, game, group, isMember } = rows;
+  if (invite) return CommonActions.navigate("Invite", { inviteId: invite.id });
+  if (!group || !isMember) return null;
+  if (game && !tab)
+    return CommonActions.navigate("Game", { groupId: group.id, sessionId: game.id });
+  return CommonActions.navigate("GroupHome", { groupId: group.id, tab });
+}
+
+export function openNotice(navigation: { dispatch(action: Action): void }, notice: Notice): void {
+  const subject = subjectOf(notice);
+  const destination = destinationOf(subject, readView(subjectView, subject));
+  if (notice.seenAt === null) markSeen([notice.id]);
+  if (destination) navigation.dispatch(destination);
+}

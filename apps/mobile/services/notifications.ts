@@ -1,0 +1,79 @@
+import * as Notifications from "expo-notifications";
+import { t } from "i18next";
+import { Platform } from "react-native";
+import { z } from "zod";
+import type { GameIds, Permission, Reminder } from "./reminder";
+
+const CHANNEL = "reminders";
+const gameIds = z.object({ groupId: z.string(), sessionId: z.string() });
+
+function standingOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) {
+  return granted ? "granted" : canAskAgain ? "askable" : "blocked";
+}
+
+/** Android shows neither a notification nor the permission prompt until a channel exists. */
+async function makeChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t("notices.channel"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export async function readPermission(): Promise<Permission> {
+  return standingOf(await Notifications.getPermissionsAsync());
+}
+
+/** Only on a tap. */
+export async function askPermission(): Promise<Permission> {
+  await makeChannel();
+  return standingOf(await Notifications.requestPermissionsAsync());
+}
+
+const idOf = ({ kind, sessionId, at }: Reminder) => `${kind}/${sessionId}/${at}`;
+
+async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
+  const missing = new Map(reminders.map((reminder) => [idOf(reminder), reminder]));
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    const wanted = missing.get(identifier);
+    if (wanted?.title === content.title && wanted.body === content.body) missing.delete(identifier);
+    else await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  if (missing.size > 0) await makeChannel();
+  for (const [identifier, { title, body, at, groupId, sessionId }] of missing) {
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true, data: { groupId, sessionId } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL,
+      },
+    });
+  }
+}
+
+let latest: Promise<unknown> = Promise.resolve();
+
+/**
+ * Leaves exactly these on the phone, touching only what differs. They do not show while the app is
+ * open, which gets the server's own notice instead.
+ */
+export function scheduleOnly(reminders: readonly Reminder[]): Promise<void> {
+  const run = latest.then(() => replaceWith(reminders));
+  latest = run.catch(() => undefined);
+  return run;
+}
+
+/** Hands over the game of the reminder that started the app, and of each one tapped later. */
+export function watchReminderTaps(onTap: (game: GameIds) => void): () => void {
+  const follow = (response: Notifications.NotificationResponse | null | undefined) => {
+    const game = gameIds.safeParse(response?.notification.request.content.data).data;
+    if (!game) return;
+    Notifications.clearLastNotificationResponse();
+    onTap(game);
+  };
+  follow(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+  return () => subscription.remove();
+}
