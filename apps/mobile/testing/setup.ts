@@ -4,6 +4,11 @@ import { resetDevice } from "./device";
 jest.mock("expo-sqlite", () => jest.requireActual("./sqlite"));
 jest.mock("expo-secure-store", () => jest.requireActual("./secure-store"));
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./netinfo"));
+jest.mock("expo-notifications", () => jest.requireActual("./notifications"));
+jest.mock("expo-calendar/legacy", () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 jest.mock("react-native-maps", () => jest.requireActual("./maps"));
 jest.mock("socket.io-client", () => jest.requireActual("./server"));
 jest.mock("react-native-worklets", () =>

@@ -21,6 +21,12 @@ const TEMPLATE_OF: Partial<Record<NoticeKind, keyof typeof TEMPLATES>> = {
   group_archived: "cancelled",
   game_changed: "changed",
   schedule_changed: "changed",
+  keeper_invited: "invite",
+  keeper_cancelled: "cancelled",
+  keeper_game_cancelled: "cancelled",
+  keeper_game_changed: "changed",
+  keeper_withdrew: "withdrawal",
+  keeper_refused_change: "withdrawal",
 };
 
 export const isInvite = (kind: NoticeKind) => TEMPLATE_OF[kind] === "invite";

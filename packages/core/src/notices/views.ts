@@ -19,32 +19,41 @@ export function unseenCountView(sight: Sight): number {
   return unseenNoticesView(sight).length;
 }
 
+/** These lead to the game, where one tap invites others, rather than to the ended invite. */
+export const callsForAnotherKeeper = ({ kind }: Notice) =>
+  kind === "keeper_withdrew" || kind === "keeper_refused_change";
+
 /** The unseen notices that someone has as good as read by opening this invite, game or tab. */
 export function noticesAboutView(sight: Sight, opened: Subject): string[] {
   const { groupId, inviteId, tab } = opened;
   const showsNextGame = !opened.sessionId && groupId && tab === "game";
   const sessionId = showsNextGame ? nextGame(sight.db, groupId, sight.now)?.id : opened.sessionId;
-  const isAbout = (subject: Subject) => {
-    if (subject.inviteId) return subject.inviteId === inviteId;
+  const isAbout = (notice: Notice) => {
+    const subject = subjectOf(notice);
+    if (subject.inviteId) {
+      const invite = callsForAnotherKeeper(notice) && sight.db.get("invites", subject.inviteId);
+      return subject.inviteId === inviteId || (!!invite && invite.sessionId === sessionId);
+    }
     if (subject.tab) return subject.groupId === groupId && subject.tab === tab;
     return !!sessionId && subject.sessionId === sessionId;
   };
   return unseenNoticesView(sight)
-    .filter((notice) => isAbout(subjectOf(notice)))
+    .filter(isAbout)
     .map((notice) => notice.id);
 }
 
 /** The rows that a notice speaks of. Any may be gone, or out of the user's sight by now. */
 export function subjectView(sight: Sight, subject: Subject) {
   const { db } = sight;
-  const { groupId, sessionId, membershipId, inviteId } = subject;
+  const invite = (subject.inviteId && db.get("invites", subject.inviteId)) || null;
+  const { groupId = invite?.groupId, sessionId = invite?.sessionId, membershipId } = subject;
   const place = groupId ? groupView(sight, groupId) : null;
   return {
     group: place?.group ?? null,
     isMember: place?.me.active ?? false,
     game: (sessionId && db.get("sessions", sessionId)) || null,
     person: (membershipId && db.get("memberships", membershipId)) || null,
-    invite: (inviteId && db.get("invites", inviteId)) || null,
+    invite,
   };
 }
 

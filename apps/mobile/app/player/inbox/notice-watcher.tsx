@@ -26,7 +26,6 @@ function onShow(navigation: Navigation): Subject {
 function watch(navigation: Navigation, setOpened: (opened: Subject) => void): (() => void)[] {
   const look = () => setOpened(onShow(navigation));
   look();
-  checkPermission();
   const appState = AppState.addEventListener("change", (state) => {
     look();
     if (state === "active") checkPermission();
@@ -43,7 +42,7 @@ function watch(navigation: Navigation, setOpened: (opened: Subject) => void): ((
       const action = { label: t("notices.open"), onPress: () => openNotice(navigation, notice) };
       showToast({
         text: noticeText(notice.kind, subject, rows),
-        action: destinationOf(subject, rows) ? action : undefined,
+        action: destinationOf(notice) ? action : undefined,
       });
     }),
   ];

@@ -1,5 +1,5 @@
-import { MAX_SEEN_AT_ONCE, subjectOf, subjectView } from "@pelada/core";
-import type { Notice, Subject, SubjectRows } from "@pelada/core";
+import { callsForAnotherKeeper, MAX_SEEN_AT_ONCE, subjectOf, subjectView } from "@pelada/core";
+import type { Notice } from "@pelada/core";
 import { CommonActions } from "@react-navigation/native";
 import { dispatch } from "@/data/ops";
 import { readView } from "@/data/views";
@@ -13,9 +13,11 @@ export function markSeen(ids: readonly string[]): void {
 }
 
 /** The most exact screen that the user can still open; null if there is none. */
-export function destinationOf({ tab }: Subject, rows: SubjectRows): Action | null {
-  const { invite, game, group, isMember } = rows;
-  if (invite) return CommonActions.navigate("Invite", { inviteId: invite.id });
+export function destinationOf(notice: Notice): Action | null {
+  const { tab } = subjectOf(notice);
+  const { invite, game, group, isMember } = readView(subjectView, subjectOf(notice));
+  if (invite && !callsForAnotherKeeper(notice))
+    return CommonActions.navigate("Invite", { inviteId: invite.id });
   if (!group || !isMember) return null;
   if (game && !tab)
     return CommonActions.navigate("Game", { groupId: group.id, sessionId: game.id });
@@ -23,8 +25,7 @@ export function destinationOf({ tab }: Subject, rows: SubjectRows): Action | nul
 }
 
 export function openNotice(navigation: { dispatch(action: Action): void }, notice: Notice): void {
-  const subject = subjectOf(notice);
-  const destination = destinationOf(subject, readView(subjectView, subject));
+  const destination = destinationOf(notice);
   if (notice.seenAt === null) markSeen([notice.id]);
   if (destination) navigation.dispatch(destination);
 }

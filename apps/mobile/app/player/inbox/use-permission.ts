@@ -1,16 +1,15 @@
-import { create } from "zustand";
+import { useQuery } from "@tanstack/react-query";
 import { push } from "@/data/push";
+import { queryClient } from "@/data/views";
 import { reportCrash } from "@/services/crash-reports";
 import { readPermission } from "@/services/notifications";
-import type { Permission } from "@/services/reminder";
 
-const usePermissionStore = create<{ permission: Permission }>(() => ({ permission: "none" }));
+const queryKey = ["notification permission"];
 
-const keep = (permission: Permission) => usePermissionStore.setState({ permission });
+/** Whether the phone lets the app notify; undefined until it has said. */
+export const usePermission = () =>
+  useQuery({ queryKey, queryFn: readPermission, networkMode: "always", gcTime: 0 }).data;
 
-/** Whether the phone lets the app notify. */
-export const usePermission = () => usePermissionStore(({ permission }) => permission);
+export const checkPermission = () => void queryClient.invalidateQueries({ queryKey });
 
-export const checkPermission = () => void readPermission().then(keep, reportCrash);
-
-export const requestPermission = () => void push.register().then(keep, reportCrash);
+export const requestPermission = () => void push.register().then(checkPermission, reportCrash);
