@@ -111,7 +111,7 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_stars" CHECK ("invites"."stars" between 1 and 5)
 );
 --> statement-breakpoint
-CREATE TABLE "keeperProfiles" (
+CREATE TABLE "keeper_profiles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"nickname" text NOT NULL,
@@ -142,7 +142,7 @@ CREATE TABLE "keeperProfiles" (
 	"version" bigint NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "keeperTies" (
+CREATE TABLE "keeper_ties" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
 	"keeperId" uuid NOT NULL,
@@ -152,7 +152,7 @@ CREATE TABLE "keeperTies" (
 	"version" bigint NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "ownerBlocks" (
+CREATE TABLE "owner_blocks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"keeperId" uuid NOT NULL,
 	"ownerId" uuid NOT NULL,
@@ -160,7 +160,7 @@ CREATE TABLE "ownerBlocks" (
 	"version" bigint NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "ownerRecords" (
+CREATE TABLE "owner_records" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"hired" integer NOT NULL,
 	"paid" integer NOT NULL,
@@ -522,11 +522,11 @@ ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_sessionId_sessions_id_fk" FORE
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_id_sessions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "keeperProfiles" ADD CONSTRAINT "keeperProfiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "keeperTies" ADD CONSTRAINT "keeperTies_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "keeperTies" ADD CONSTRAINT "keeperTies_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "ownerBlocks" ADD CONSTRAINT "ownerBlocks_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "ownerRecords" ADD CONSTRAINT "ownerRecords_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeper_profiles" ADD CONSTRAINT "keeper_profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeper_ties" ADD CONSTRAINT "keeper_ties_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeper_ties" ADD CONSTRAINT "keeper_ties_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "owner_blocks" ADD CONSTRAINT "owner_blocks_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "owner_records" ADD CONSTRAINT "owner_records_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_events" ADD CONSTRAINT "match_events_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_events" ADD CONSTRAINT "match_events_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_events" ADD CONSTRAINT "match_events_matchId_matches_id_fk" FOREIGN KEY ("matchId") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -580,10 +580,14 @@ CREATE INDEX "invites_ownerId_booking_index" ON "invites" USING btree ("ownerId"
 CREATE INDEX "invites_ratedBy_index" ON "invites" USING btree ("ratedBy");--> statement-breakpoint
 CREATE INDEX "invites_keeperId_ratedAt_index" ON "invites" USING btree ("keeperId","ratedAt");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_keeper_a_slot" ON "invites" USING btree ("sessionId","slot") WHERE "invites"."booking" in ('accepted', 'completed', 'noShow');--> statement-breakpoint
-CREATE INDEX "keeperProfiles_town_priceCents_id_index" ON "keeperProfiles" USING btree ("town","priceCents","id");--> statement-breakpoint
-CREATE INDEX "keeperTies_groupId_version_index" ON "keeperTies" USING btree ("groupId","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "keeperTies_keeperId_groupId_index" ON "keeperTies" USING btree ("keeperId","groupId");--> statement-breakpoint
-CREATE INDEX "ownerBlocks_keeperId_version_index" ON "ownerBlocks" USING btree ("keeperId","version");--> statement-breakpoint
+CREATE INDEX "keepers_by_best" ON "keeper_profiles" USING btree ("town","score" DESC NULLS FIRST,"id");--> statement-breakpoint
+CREATE INDEX "keepers_by_price" ON "keeper_profiles" USING btree ("town","priceCents","id");--> statement-breakpoint
+CREATE INDEX "keepers_with_no_position" ON "keeper_profiles" USING btree ("town","id") WHERE "keeper_profiles"."lat" is null;--> statement-breakpoint
+CREATE INDEX "keepers_by_home" ON "keeper_profiles" USING gist (int8range(hashtextextended(town, 0), hashtextextended(town, 0), '[]'),(point(radians(lng), asinh(tan(radians(lat)))))) WHERE "keeper_profiles"."lat" is not null;--> statement-breakpoint
+CREATE INDEX "keepers_by_reach" ON "keeper_profiles" USING gist (int8range(hashtextextended(town, 0), hashtextextended(town, 0), '[]'),box(point(lng - (("radiusKm" / 110.0::float8) / greatest(cos(radians(lat)), 0.01::float8)), lat - ("radiusKm" / 110.0::float8)), point(lng + (("radiusKm" / 110.0::float8) / greatest(cos(radians(lat)), 0.01::float8)), lat + ("radiusKm" / 110.0::float8)))) WHERE "keeper_profiles"."lat" is not null;--> statement-breakpoint
+CREATE INDEX "keeper_ties_groupId_version_index" ON "keeper_ties" USING btree ("groupId","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "keeper_ties_keeperId_groupId_index" ON "keeper_ties" USING btree ("keeperId","groupId");--> statement-breakpoint
+CREATE INDEX "owner_blocks_keeperId_version_index" ON "owner_blocks" USING btree ("keeperId","version");--> statement-breakpoint
 CREATE INDEX "match_events_groupId_version_index" ON "match_events" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "match_events_sessionId_index" ON "match_events" USING btree ("sessionId");--> statement-breakpoint
 CREATE INDEX "match_events_matchId_index" ON "match_events" USING btree ("matchId");--> statement-breakpoint

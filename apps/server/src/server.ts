@@ -4,6 +4,7 @@ import { openDatabase, type Database } from "./database/database";
 import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
+import { addKeeperRoutes } from "./keepers/routes";
 import { addUrgentNotices } from "./notices/urgent";
 import { repeat } from "./repeat";
 import { createSenders, type Senders } from "./senders/senders";
@@ -56,6 +57,7 @@ async function serve(database: Database, options: ServerOptions) {
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
   addCalendarRoutes(app, { database, clock, origin });
   addUrgentNotices(app, { ...settings, database, clock, senders, origin });
+  addKeeperRoutes(app, database);
   addAppLinkRoutes(app, settings);
   await addBrowserBuild(app, webDir);
 

@@ -1,3 +1,4 @@
+import haversine from "haversine-distance";
 import type { Reader } from "../engine/query";
 import { MINUTE } from "../engine/time";
 import { foldText } from "../input";
@@ -12,7 +13,6 @@ import type { Invite, KeeperProfile, WeeklySlot, WeekSpan } from "./rows";
 
 const DAY_MIN = 24 * 60;
 const WEEK_MIN = 7 * DAY_MIN;
-export const EARTH_RADIUS_KM = 6371;
 
 const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
@@ -54,12 +54,7 @@ export function pinOf({
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-export function distanceKm(a: Coordinates, b: Coordinates): number {
-  const radians = (degrees: number) => (degrees * Math.PI) / 180;
-  const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
-  const across = Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine(b.lat - a.lat) + across));
-}
+export const distanceKm = (a: Coordinates, b: Coordinates) => haversine(a, b) / 1000;
 
 type Period = Pick<Invite, "startsAt" | "endsAt">;
 

@@ -1,5 +1,5 @@
 export type { InviteAction } from "./actions";
-export { distanceKm, EARTH_RADIUS_KM, pinOf, townOf, weekSpanOf } from "./availability";
+export { distanceKm, pinOf, townOf, weekSpanOf } from "./availability";
 export { gameCancellationFee } from "./game-fees";
 export * from "./group-views";
 export { inviteDetail, ownKeeperProfile } from "./invite-views";
@@ -10,4 +10,5 @@ export type { KeeperProfileFields } from "./profile";
 export { MAX_RATING_TEXT } from "./rating";
 export { BOOKINGS, isBlocked, KEEPER_SLOTS, PAYMENTS } from "./rows";
 export type * from "./rows";
+export * from "./search";
 export { sideOf } from "./side";

@@ -8,3 +8,5 @@ export type { Quinta, QuintaOptions } from "./quinta";
 export { PLAYS, simulate } from "./simulation";
 export { createStandIn } from "./stand-in";
 export { keeperFields, withKeepers } from "../keepers/hiring-fixture";
+export { newKeeperProfile } from "../keepers/profile";
+export { searchKeepers } from "../keepers/search-in-memory";

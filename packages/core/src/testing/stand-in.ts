@@ -2,6 +2,7 @@ import type { z } from "zod";
 import type { OpEvent } from "../engine/command";
 import type { Reader } from "../engine/query";
 import { parseContact, parseInviteLink, parseSignInCode } from "../input";
+import { marketplaceRoutes } from "../keepers/search-in-memory";
 import {
   ApiError,
   CODE_DIGITS,
@@ -25,7 +26,7 @@ export type StandInRoute = (request: {
   path: string;
 }) => unknown;
 
-const TOPIC_ROUTES: StandInRoute[] = [];
+const TOPIC_ROUTES: StandInRoute[] = [marketplaceRoutes];
 
 interface Request {
   token?: string | null;

@@ -15,10 +15,11 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
+import { HOME, REACH, townRange } from "../keeper-geometry";
 import { groups, users } from "./people";
 
 export const keeperProfiles = pgTable(
-  "keeperProfiles",
+  "keeper_profiles",
   {
     id: partOf(() => users.id).primaryKey(),
     name: text().notNull(),
@@ -49,10 +50,22 @@ export const keeperProfiles = pgTable(
     noShows: integer().notNull(),
     version: version().notNull(),
   },
-  (table) => [index().on(table.town, table.priceCents, table.id)],
+  (table) => [
+    index("keepers_by_best").on(table.town, table.score.desc().nullsFirst(), table.id),
+    index("keepers_by_price").on(table.town, table.priceCents, table.id),
+    index("keepers_with_no_position")
+      .on(table.town, table.id)
+      .where(sql`${table.lat} is null`),
+    index("keepers_by_home")
+      .using("gist", sql.raw(townRange("town")), sql.raw(`(${HOME})`))
+      .where(sql`${table.lat} is not null`),
+    index("keepers_by_reach")
+      .using("gist", sql.raw(townRange("town")), sql.raw(REACH))
+      .where(sql`${table.lat} is not null`),
+  ],
 );
 
-export const ownerRecords = pgTable("ownerRecords", {
+export const ownerRecords = pgTable("owner_records", {
   id: partOf(() => users.id).primaryKey(),
   hired: integer().notNull(),
   paid: integer().notNull(),
@@ -143,7 +156,7 @@ export const invites = pgTable(
 );
 
 export const keeperTies = pgTable(
-  "keeperTies",
+  "keeper_ties",
   {
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
@@ -160,7 +173,7 @@ export const keeperTies = pgTable(
 );
 
 export const ownerBlocks = pgTable(
-  "ownerBlocks",
+  "owner_blocks",
   {
     id: uuid().primaryKey(),
     keeperId: partOf(() => users.id).notNull(),

@@ -1,0 +1,41 @@
+import { formatMoney } from "@pelada/core";
+import type { GameKeepers, SlotStanding } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Text } from "@/component/text";
+import { useKeeperSearch } from "@/data/keeper-search";
+import { askKeepers } from "./ask-keepers";
+
+/** One tap invites the best who are free. They are fetched first, so that it shows their prices. */
+export function Replacement({
+  keepers,
+  standing,
+}: {
+  keepers: GameKeepers;
+  standing: SlotStanding;
+}) {
+  const { t } = useTranslation();
+  const { game, askedIds } = keepers;
+  const search = useKeeperSearch(game, "best");
+  if (search.isLoading) {
+    const title = t("hire.game.best", { count: standing.room });
+    return <Button title={title} variant="going" loading onPress={() => undefined} />;
+  }
+  if (!search.data) return null;
+  const best = search.data.filter(({ id }) => !askedIds.includes(id)).slice(0, standing.room);
+  if (best.length === 0) return <Text variant="caption">{t("hire.game.nobodyFree")}</Text>;
+  const cents = best.map(({ priceCents }) => priceCents);
+  const [from, to] = [formatMoney(Math.min(...cents)), formatMoney(Math.max(...cents))];
+  const prices = from === to ? from : t("hire.game.priceRange", { from, to });
+  return (
+    <>
+      <Button
+        title={t("hire.game.best", { count: best.length })}
+        variant="going"
+        icon="flash"
+        onPress={() => askKeepers(game, standing.slot, best)}
+      />
+      <Text variant="caption">{t("hire.game.bestPrices", { prices })}</Text>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  ApiError,
+  keeperPage,
+  keeperReviews,
+  keeperSearchQuery,
+  RATINGS_SHOWN,
+} from "@pelada/core";
+import type { Group, KeeperReviews, Session } from "@pelada/core";
+import { z } from "zod";
+import type { Database } from "../database/database";
+import type { App } from "../http/app";
+import { answers, SIGNED_IN } from "../http/openapi";
+import { findKeepers, PUBLIC_COLUMNS } from "./search";
+
+const runs = (groupId: string) => `exists (select from memberships
+  where "userId" = $1::uuid and "groupId" = ${groupId} and active and role <> 'player')`;
+
+const GAME = `select to_json(s) as game, to_json(g) as "group"
+  from sessions s join groups g on g.id = s."groupId" where s.id = $2::uuid and ${runs("g.id")}`;
+
+const REVIEWS = `select to_json(keeper) as keeper, (
+    select coalesce(json_agg(rating), '[]') from (
+      select to_char(date, 'YYYY-MM') as month, stars, comment, reply, "inDispute" as disputed
+      from invites where "keeperId" = keeper.id and "ratedAt" is not null
+      order by "ratedAt" desc limit ${RATINGS_SHOWN}
+    ) rating) as ratings
+  from (select ${PUBLIC_COLUMNS} from keeper_profiles k where id = $3::uuid) keeper
+  where ${runs("$2::uuid")}`;
+
+/** To anyone but the group's admins, the game or keeper does not exist. */
+function only<Row>([row]: Row[]): Row {
+  if (!row) throw new ApiError({ error: "not_found" });
+  return row;
+}
+
+export function addKeeperRoutes(app: App, database: Database): void {
+  app.get(
+    "/marketplace/keepers",
+    {
+      onRequest: app.signedIn,
+      schema: {
+        summary: "The goalkeepers who are free for a game. For its group's admins.",
+        security: SIGNED_IN,
+        querystring: keeperSearchQuery,
+        response: answers(keeperPage),
+      },
+    },
+    async ({ userId, query }) => {
+      const { group, game } = only(
+        await database.query<{ group: Group; game: Session }>(GAME, [userId, query.sessionId]),
+      );
+      return findKeepers(database, group, game, query);
+    },
+  );
+
+  app.get(
+    "/marketplace/reviews",
+    {
+      onRequest: app.signedIn,
+      schema: {
+        summary: "A goalkeeper's public profile and latest ratings. For a group's admins.",
+        security: SIGNED_IN,
+        querystring: z.object({ groupId: z.uuid(), keeperId: z.uuid() }),
+        response: answers(keeperReviews),
+      },
+    },
+    async ({ userId, query }) =>
+      only(await database.query<KeeperReviews>(REVIEWS, [userId, query.groupId, query.keeperId])),
+  );
+}

@@ -1,0 +1,73 @@
+import { z } from "zod";
+import { rowId } from "../engine/fields";
+import type { KeeperProfile } from "./rows";
+
+export const KEEPER_SORTS = ["best", "price", "distance"] as const;
+export type KeeperSort = (typeof KEEPER_SORTS)[number];
+
+export const KEEPERS_PER_PAGE = 20;
+export const LAST_KEEPER_PAGE = 49;
+export const RATINGS_SHOWN = 30;
+
+export const keeperSearchQuery = z.object({
+  sessionId: rowId,
+  sort: z.enum(KEEPER_SORTS).default("best"),
+  page: z.coerce.number().int().min(0).max(LAST_KEEPER_PAGE).default(0),
+});
+
+export type KeeperSearch = z.output<typeof keeperSearchQuery>;
+
+/** All of a profile that leaves the server. Parsing drops whatever is not listed here. */
+export const publicKeeper = z.object({
+  id: z.string(),
+  name: z.string(),
+  nickname: z.string(),
+  city: z.string(),
+  state: z.string(),
+  bio: z.string(),
+  priceCents: z.number(),
+  lateCancelPercent: z.number(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  ratingCount: z.number(),
+  ratingSum: z.number(),
+  raters: z.number(),
+  gamesPlayed: z.number(),
+  lateWithdrawals: z.number(),
+  noShows: z.number(),
+} satisfies { [Field in keyof KeeperProfile]?: z.ZodType });
+
+export const keeperPage = z.object({
+  keepers: z.array(publicKeeper.extend({ hiredBefore: z.boolean() })),
+  more: z.boolean(),
+});
+
+export type KeeperPage = z.output<typeof keeperPage>;
+export type FoundKeeper = KeeperPage["keepers"][number];
+
+export const keeperReviews = z.object({
+  keeper: publicKeeper,
+  /** The latest. They name no group and no day, which would tell where the keeper is each week. */
+  ratings: z.array(
+    z.object({
+      month: z.string(),
+      stars: z.number(),
+      comment: z.string().nullable(),
+      reply: z.string().nullable(),
+      disputed: z.boolean(),
+    }),
+  ),
+});
+
+export type KeeperReviews = z.output<typeof keeperReviews>;
+
+/** From the ranked keepers up to one past the end of the page. */
+export function pageOf(ranked: readonly object[], page: number): KeeperPage {
+  const end = (page + 1) * KEEPERS_PER_PAGE;
+  const more = ranked.length > end && page < LAST_KEEPER_PAGE;
+  return keeperPage.parse({ keepers: ranked.slice(end - KEEPERS_PER_PAGE, end), more });
+}
+
+export function averageStars(keeper: { ratingSum: number; ratingCount: number }): number | null {
+  return keeper.ratingCount === 0 ? null : keeper.ratingSum / keeper.ratingCount;
+}
