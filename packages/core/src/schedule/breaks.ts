@@ -2,10 +2,11 @@ import { isoDate } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
+import { needFeeSeen } from "../keepers/game-fees";
 import { groupCommand } from "../people/access";
 import { announce } from "./announce";
 import { breakOn } from "./break-days";
-import { feeSeenCents, gamesAhead, gamesBackOn } from "./cancel";
+import { feeSeen, gamesAhead, gamesBackOn } from "./cancel";
 import { lastDate } from "./details";
 import { calledOff, saveGames, scheduleReads } from "./game";
 import { addDays, localDate } from "./local-time";
@@ -44,14 +45,15 @@ export function planBreak(db: Reader, series: Series, { from, to }: Break, now: 
 }
 
 export const takeBreak = groupCommand(
-  { from: isoDate, to: isoDate, feeSeenCents },
+  { from: isoDate, to: isoDate, feeSeenCents: feeSeen },
   {
     rank: "admin",
     reads: scheduleReads,
-    run(ctx, { groupId, from, to }, { group }) {
+    run(ctx, { groupId, from, to, feeSeenCents }, { group }) {
       const series = ctx.need("series", groupId);
       const { taken, games, problem } = planBreak(ctx, series, { from, to }, ctx.now);
       if (problem) refuse(problem);
+      needFeeSeen(ctx, games.map(({ id }) => id), feeSeenCents);
       const forgotten = addDays(localDate(ctx.now, group.zone), -REMEMBERED_DAYS);
       const breaks = [...series.breaks.filter((each) => each.to > forgotten), taken];
       breaks.sort((a, b) => (a.from < b.from ? -1 : 1));

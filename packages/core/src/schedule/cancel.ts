@@ -2,6 +2,7 @@ import { z } from "zod";
 import { line } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
+import { needFeeSeen } from "../keepers/game-fees";
 import { announce } from "./announce";
 import {
   backOn,
@@ -26,7 +27,7 @@ declare module "../engine/refusal" {
 export const MAX_REASON_LENGTH = 120;
 
 /** What the admin was shown that the keepers would be owed. */
-export const feeSeenCents = z.int().min(0).default(0);
+export const feeSeen = z.int().min(0).default(0);
 
 export function whyNotCancel(game: Session, now: number): "game_has_result" | "game_over" | null {
   if (game.hasResult) return "game_has_result";
@@ -34,19 +35,24 @@ export function whyNotCancel(game: Session, now: number): "game_has_result" | "g
 }
 
 export const cancelGame = gameCommand(
-  { reason: line(MAX_REASON_LENGTH, 0).default(""), feeSeenCents },
+  { reason: line(MAX_REASON_LENGTH, 0).default(""), feeSeenCents: feeSeen },
   {
     rank: "admin",
     reads: scheduleReads,
-    run(ctx, { groupId, sessionId, reason }, { game }) {
+    run(ctx, { groupId, sessionId, reason, feeSeenCents }, { game }) {
       if (!isLive(game)) return;
       const why = whyNotCancel(game, ctx.now);
       if (why) refuse(why);
+      needFeeSeen(ctx, [sessionId], feeSeenCents);
       saveGames(ctx, [{ ...calledOff(game, "admin", ctx.now), cancelReason: reason || null }]);
       announce(ctx, "game_cancelled", { groupId, sessionId }, [game]);
     },
   },
 );
+
+export function whyNotRestore(game: Session, now: number): "game_over" | null {
+  return gameState(backOn(game), now) === "finished" ? "game_over" : null;
+}
 
 export const restoreGame = gameCommand(
   {},
@@ -55,10 +61,10 @@ export const restoreGame = gameCommand(
     reads: scheduleReads,
     run(ctx, { groupId, sessionId }, { game }) {
       if (isLive(game)) return;
-      const restored = backOn(game);
-      if (gameState(restored, ctx.now) === "finished") refuse("game_over");
+      const why = whyNotRestore(game, ctx.now);
+      if (why) refuse(why);
       if (overlapping(game, currentGames(ctx, groupId))) refuse("games_overlap");
-      saveGames(ctx, [restored]);
+      saveGames(ctx, [backOn(game)]);
       announce(ctx, "game_restored", { groupId, sessionId }, [game]);
     },
   },

@@ -4,3 +4,8 @@ export * from "./local-time";
 export { CANCEL_CAUSES } from "./rows";
 export type { Break, Session } from "./rows";
 export * from "./views";
+export * from "./calendar";
+export { MAX_REASON_LENGTH } from "./cancel";
+export { gameFields } from "./details";
+export type { GameChanges } from "./details";
+export * from "./previews";

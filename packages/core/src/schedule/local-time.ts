@@ -28,3 +28,9 @@ export function zoneOffset(instant: number, zone: string): { minutes: number; na
   const moment = DateTime.fromMillis(instant, { zone });
   return { minutes: moment.offset, name: `UTC${moment.zone.formatOffset(instant, "narrow")}` };
 }
+
+/** Every date of "2027-05". */
+export function datesOfMonth(month: string): string[] {
+  const length = plainDate(month).daysInMonth ?? 0;
+  return Array.from({ length }, (_, day) => `${month}-${String(day + 1).padStart(2, "0")}`);
+}

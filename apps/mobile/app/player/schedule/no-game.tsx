@@ -8,8 +8,8 @@ import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
-import { dayAndMonth } from "@/locales/dates";
 import { useOpening } from "./use-opening";
+import { breakDates } from "./wording";
 
 type Props = { groupId: string; dark?: boolean };
 
@@ -27,7 +27,7 @@ export function NoGame({ groupId, dark }: Props) {
   }
   if (lull.asleep) return <Asleep groupId={groupId} dark={dark} />;
   const { onBreak } = lull;
-  const dates = onBreak && { from: dayAndMonth(onBreak.from), to: dayAndMonth(onBreak.to) };
+  const dates = onBreak && breakDates(onBreak);
   return (
     <Lull
       icon={dates ? "pause-circle" : "calendar-clear"}

@@ -1,4 +1,132 @@
-// PLACEHOLDER: its owner replaces this file.
-export const ScheduleScreen: (props: {
-  route: { params: { groupId: string; sessionId?: string } };
-}) => React.ReactNode = () => null;
+import { dayView, scheduleView } from "@pelada/core";
+import type { ScheduleFrame } from "@pelada/core";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/component/card";
+import { ChoiceChips } from "@/component/chip";
+import { Header } from "@/component/header";
+import { ListRow } from "@/component/list-row";
+import { Loading } from "@/component/loading";
+import { Screen } from "@/component/screen";
+import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
+import { NoGroup } from "../groups/no-group";
+import { SyncBadge } from "../groups/sync-badge";
+import { BreakSheet } from "./break-sheet";
+import { CancelSheet } from "./cancel-sheet";
+import { ChangeSheet } from "./change-sheet";
+import { DayActions } from "./day-actions";
+import { BreakCard, EmptyDayCard, GameCard } from "./day-cards";
+import { ExtraSheet } from "./extra-sheet";
+import { MarkedMonth } from "./marked-month";
+import { NewsSheet } from "./news-sheet";
+import { RisenFees } from "./risen-fees";
+import { endBreak, restoreGame, type News } from "./news";
+
+type Props = StaticScreenProps<{ groupId: string; sessionId?: string }>;
+
+export function ScheduleScreen({ route: { params } }: Props) {
+  const { t } = useTranslation();
+  const frame = useView(scheduleView, params.groupId, params.sessionId);
+  const hasPulled = useStatus((status) => status.hasPulled);
+  if (frame) return <Schedule key={params.sessionId} frame={frame} sessionId={params.sessionId} />;
+  if (hasPulled) return <NoGroup />;
+  return (
+    <Screen header={<Header title={t("schedule.title")} />}>
+      <Loading />
+    </Screen>
+  );
+}
+
+function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: string }) {
+  const { t } = useTranslation();
+  const { group, mayChange, today } = frame;
+  const [date, setDate] = useState(frame.opensOn);
+  const [chosenId, setChosenId] = useState(sessionId);
+  const [form, setForm] = useState<"cancel" | "change" | "extra" | "break" | null>(null);
+  const [news, setNews] = useState<News | null>(null);
+  const day = useView(dayView, group.id, date);
+  const { onBreak } = day;
+  const chosen =
+    day.games.find(({ game }) => game.id === chosenId) ??
+    day.games.find(({ kind }) => kind !== "cancelled") ??
+    day.games[0];
+
+  function tell(done: News | null) {
+    setForm(null);
+    setNews(done);
+    if (!done) return;
+    if (done.game) setChosenId(done.game.id);
+    setDate(done.date);
+    // What the server turns down is no longer news to pass on.
+    void done.verdict.then((refusal) => {
+      if (refusal) setNews((shown) => (shown === done ? null : shown));
+    });
+  }
+
+  const sheet = { frame, onClose: () => setForm(null), onDone: tell };
+  const actions = chosen && (chosen.mayCancel || chosen.mayChange || chosen.mayRestore) && (
+    <DayActions
+      chosen={chosen}
+      onCancel={() => setForm("cancel")}
+      onChange={() => setForm("change")}
+      onRestore={() => tell(restoreGame(group, chosen.game))}
+    />
+  );
+
+  return (
+    <Screen
+      header={<Header title={t("schedule.title")} subtitle={group.name} right={<SyncBadge />} />}
+      footer={mayChange ? actions : undefined}
+    >
+      <RisenFees groupId={group.id} />
+      <MarkedMonth groupId={group.id} today={today} selected={date} onSelect={setDate} />
+      {day.games.length > 1 && (
+        <ChoiceChips
+          hideLabel
+          label={t("schedule.gamesOfDay")}
+          options={day.games.map(({ game, kind }) => ({
+            value: game.id,
+            label: game.startTime,
+            icon: kind === "cancelled" ? "close" : "football",
+          }))}
+          value={chosen?.game.id}
+          onChange={setChosenId}
+        />
+      )}
+      {chosen ? <GameCard chosen={chosen} /> : <EmptyDayCard date={date} today={today} day={day} />}
+      {onBreak && (
+        <BreakCard
+          dates={onBreak}
+          onEnd={
+            mayChange && onBreak.to >= today ? () => tell(endBreak(group, date)) : undefined
+          }
+        />
+      )}
+      {mayChange && (
+        <Card flush>
+          <ListRow
+            icon="add-circle-outline"
+            title={t("schedule.extra.title")}
+            subtitle={t("schedule.extra.hint")}
+            onPress={() => setForm("extra")}
+          />
+          <ListRow
+            icon="pause-circle-outline"
+            title={t("schedule.pause.title")}
+            subtitle={t("schedule.pause.hint")}
+            onPress={() => setForm("break")}
+          />
+        </Card>
+      )}
+      {form === "cancel" && chosen && (
+        <CancelSheet {...sheet} game={chosen.game} holiday={day.holiday} />
+      )}
+      {form === "change" && chosen && <ChangeSheet {...sheet} chosen={chosen} />}
+      {form === "extra" && <ExtraSheet {...sheet} date={date < today ? today : date} />}
+      {form === "break" && <BreakSheet {...sheet} date={date < today ? today : date} />}
+      {news && <NewsSheet news={news} onUndone={tell} onClose={() => setNews(null)} />}
+    </Screen>
+  );
+}

@@ -1,7 +1,8 @@
 import { addDays, zoneOffset } from "@pelada/core";
-import type { Session } from "@pelada/core";
+import type { Break, Membership, Session } from "@pelada/core";
 import { t } from "i18next";
 import { dayAndMonth, duration, longDate, shortDate } from "@/locales/dates";
+import { nameOf } from "@/locales/names";
 
 export function dayTitle(date: string, today: string): string {
   if (date === today) return t("schedule.glance.today", { date: dayAndMonth(date) });
@@ -43,5 +44,24 @@ export function zoneText({ startsAt, zone }: Session): string | null {
   return t("schedule.glance.zone", {
     place: ZONE_NAMES[city] ?? city.replaceAll("_", " "),
     offset,
+  });
+}
+
+export const whenText = ({ date, startTime }: Session) => detailsText({ date, startTime });
+
+export const breakDates = ({ from, to }: Break) => ({
+  from: dayAndMonth(from),
+  to: dayAndMonth(to),
+});
+
+/** These of the game's details, as text. */
+export function someDetails(game: Session, details: readonly (keyof Session["was"])[]): string {
+  return detailsText(Object.fromEntries(details.map((detail) => [detail, game[detail]])));
+}
+
+export function displacedText(people: Membership[]): string {
+  return t("schedule.change.displaced", {
+    count: people.length,
+    names: people.map(nameOf).join(", "),
   });
 }

@@ -1,0 +1,92 @@
+import { changePreview } from "@pelada/core";
+import type { ChangePreview, DayGame, GameChanges } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { ChoiceChips } from "@/component/chip";
+import { Sheet } from "@/component/sheet";
+import { showToast } from "@/component/toast";
+import { readView } from "@/data/views";
+import { GameFields } from "./game-fields";
+import { changesIn, showProblem, useGameForm } from "./game-form";
+import { MovesPreview } from "./moves-preview";
+import { changeFollowing, changeGame } from "./news";
+import type { ChangeProps } from "./news";
+import { whenText } from "./wording";
+
+type Draft = ChangePreview & { changes: GameChanges };
+
+export function ChangeSheet({ frame, chosen, onClose, onDone }: ChangeProps & { chosen: DayGame }) {
+  const { t } = useTranslation();
+  const [game] = useState(chosen.game);
+  const [reach, setReach] = useState<"one" | "following">("one");
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const form = useGameForm(game);
+  const following = reach === "following";
+
+  function save({ moves, changes }: Draft) {
+    const move = moves.find(({ after }) => after.id === game.id);
+    const news = move && (following ? changeFollowing : changeGame)(frame.group, move, changes);
+    if (news) onDone(news);
+  }
+
+  const submit = form.handleSubmit((filled) => {
+    // For good, what the form shows counts as a change wherever it differs from the usual.
+    const usual = { ...frame.usual, date: game.weeklyDate ?? game.date };
+    const changes = { ...(following && changesIn(filled, usual)), ...changesIn(filled, game) };
+    if (Object.keys(changes).length === 0) return showToast({ text: t("schedule.change.nothing") });
+    const preview = readView(changePreview, game.id, changes, following);
+    if (preview.problem) return showProblem(form, preview.problem, frame.today);
+    const displaces = preview.moves.some(({ displaced }) => displaced.length > 0);
+    return (following || displaces ? setDraft : save)({ ...preview, changes });
+  });
+
+  const footer = draft ? (
+    <View className="flex-row gap-2">
+      <Button variant="outline" title={t("common.back")} onPress={() => setDraft(null)} />
+      <Button className="flex-1" title={t("schedule.change.confirm")} onPress={() => save(draft)} />
+    </View>
+  ) : (
+    <Button
+      title={t(following ? "schedule.change.preview" : "schedule.change.confirm")}
+      onPress={() => void submit()}
+    />
+  );
+
+  return (
+    <Sheet
+      title={t(draft ? "schedule.change.result" : "schedule.change.title")}
+      subtitle={draft ? t("schedule.change.listsKept") : whenText(game)}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      {draft ? (
+        <MovesPreview moves={draft.moves} />
+      ) : (
+        <>
+          {chosen.mayChangeFollowing && (
+            <ChoiceChips
+              wrap
+              hideLabel
+              tone="done"
+              label={t("schedule.change.reach")}
+              options={[
+                { value: "one", label: t("schedule.change.one") },
+                { value: "following", label: t("schedule.change.following") },
+              ]}
+              value={reach}
+              onChange={setReach}
+            />
+          )}
+          <GameFields
+            {...{ form, frame }}
+            shown={game}
+            dateLabel={t(following ? "schedule.form.firstDate" : "schedule.form.date")}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

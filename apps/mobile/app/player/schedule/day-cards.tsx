@@ -1,0 +1,64 @@
+import type { Break, Day, DayGame } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/component/banner";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { Pill } from "@/component/pill";
+import { Text } from "@/component/text";
+import { AddToCalendar } from "../inbox/add-to-calendar";
+import { GameGlance } from "./game-glance";
+import { breakDates, dayTitle } from "./wording";
+
+export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ids = { groupId: game.groupId, sessionId: game.id };
+  const ahead = kind === "game" || kind === "changed";
+  const open = (
+    <Button
+      small
+      variant="action"
+      title={t("schedule.open")}
+      label={t("schedule.openGame")}
+      onPress={() => navigation.navigate("Game", ids)}
+    />
+  );
+
+  return (
+    <Card outline={ahead ? "green" : "plain"}>
+      <GameGlance {...ids} corner={open} />
+      {ahead && <AddToCalendar {...ids} />}
+    </Card>
+  );
+}
+
+export function EmptyDayCard({ date, today, day }: { date: string; today: string; day: Day }) {
+  const { t } = useTranslation();
+  const { foreseen, holiday } = day;
+  return (
+    <Card outline="plain">
+      <Text variant="heading">{dayTitle(date, today)}</Text>
+      <Text variant="caption">
+        {foreseen
+          ? t("schedule.foreseen", { time: foreseen.startTime, venue: foreseen.venueName })
+          : t("schedule.noGame")}
+      </Text>
+      {!!holiday && (
+        <Pill tone="action" icon="star" text={t("schedule.glance.holiday", { name: holiday })} />
+      )}
+    </Card>
+  );
+}
+
+export function BreakCard({ dates, onEnd }: { dates: Break; onEnd?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="pause-circle"
+      title={t("schedule.lull.onBreak")}
+      text={t("schedule.lull.breakDates", breakDates(dates))}
+      action={onEnd && { label: t("schedule.pause.end"), onPress: onEnd }}
+    />
+  );
+}

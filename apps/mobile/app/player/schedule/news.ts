@@ -1,0 +1,171 @@
+import { lostKeepersView, weekdayOf } from "@pelada/core";
+import type {
+  Break,
+  ChangePreview,
+  CommandName,
+  GameChanges,
+  Group,
+  InputOf,
+  Refusal,
+  ScheduleFrame,
+  Session,
+} from "@pelada/core";
+import { t } from "i18next";
+import { showToast } from "@/component/toast";
+import { dispatch, refusalText } from "@/data/ops";
+import { readView } from "@/data/views";
+import { weekdayName } from "@/locales/dates";
+import { serverAddress } from "@/services/server-address";
+import { breakDates, detailsText, someDetails, whenText } from "./wording";
+
+/** A change that was just made, with the message that passes it on. */
+export interface News {
+  title: string;
+  message: string;
+  /** The day to show on the calendar. */
+  date: string;
+  game?: Session;
+  /** The keepers whose invites a cancellation closed. */
+  lostKeepers?: string[];
+  undo?: () => News | null;
+  verdict: Promise<Refusal | null>;
+}
+
+/** What each of the schedule's forms is given. */
+export interface ChangeProps {
+  frame: ScheduleFrame;
+  onClose: () => void;
+  onDone: (news: News) => void;
+}
+
+type Told = Omit<News, "verdict" | "message"> & { lines: (string | false)[] };
+
+/** Null, after a toast, if the rules refuse it. */
+function send<Name extends CommandName>(
+  group: Group,
+  command: Name,
+  input: InputOf<Name>,
+  { lines, ...news }: Told,
+): News | null {
+  const { refusal, verdict } = dispatch(command, input);
+  if (refusal) {
+    showToast({ text: refusalText(refusal), tone: "error" });
+    return null;
+  }
+  const link = `${serverAddress}/j/${group.inviteCode}${news.game ? `/${news.game.id}` : ""}`;
+  const message = [`*${group.name}*`, ...lines, link].filter(Boolean).join("\n");
+  return { ...news, message, verdict };
+}
+
+const idsOf = ({ groupId, id }: Session) => ({ groupId, sessionId: id });
+
+const whenAndWhere = (game: Session) => someDetails(game, ["date", "startTime", "venueName"]);
+
+export function cancelGame(group: Group, game: Session, reason: string, feeSeenCents: number) {
+  return send(
+    group,
+    "cancelGame",
+    { ...idsOf(game), reason, feeSeenCents },
+    {
+      title: t("schedule.news.cancelled"),
+      lines: [
+        t("schedule.message.cancelled", { when: whenText(game) }),
+        reason && t("schedule.message.reason", { reason }),
+      ],
+      date: game.date,
+      undo: () => restoreGame(group, game),
+    },
+  );
+}
+
+export function restoreGame(group: Group, game: Session): News | null {
+  return send(group, "restoreGame", idsOf(game), {
+    title: t("schedule.news.restored"),
+    lines: [t("schedule.message.restored", { details: whenAndWhere(game) })],
+    date: game.date,
+    game,
+    lostKeepers: readView(lostKeepersView, game.id),
+  });
+}
+
+type Move = ChangePreview["moves"][number];
+
+function differences({ before, after, changed }: Move): Told["lines"] {
+  const others = changed.filter((detail) => detail === "durationMin" || detail === "capacity");
+  return [
+    someDetails(after, others),
+    changed.length > 0 && t("schedule.message.was", { details: someDetails(before, changed) }),
+  ];
+}
+
+export function changeGame(group: Group, move: Move, changes: GameChanges) {
+  const { after: game } = move;
+  return send(
+    group,
+    "changeGame",
+    { ...idsOf(game), changes },
+    {
+      title: t("schedule.news.changed"),
+      lines: [t("schedule.message.changed", { details: whenAndWhere(game) }), ...differences(move)],
+      date: game.date,
+      game,
+    },
+  );
+}
+
+export function changeFollowing(group: Group, { after: game }: Move, changes: GameChanges) {
+  const { date, startTime = group.startTime, venueName = group.venueName, ...others } = changes;
+  const weekday = weekdayName(date ? weekdayOf(date) : group.weekday);
+  return send(
+    group,
+    "changeFollowing",
+    { ...idsOf(game), changes },
+    {
+      title: t("schedule.news.following"),
+      lines: [
+        t("schedule.message.following", { date: detailsText({ date: game.date }) }),
+        `${weekday} · ${detailsText({ startTime, venueName, ...others })}`,
+      ],
+      date: game.date,
+      game,
+    },
+  );
+}
+
+export function addGame(group: Group, game: Session) {
+  const { id, groupId, date, startTime, durationMin, venueName, lat, lng, capacity } = game;
+  return send(
+    group,
+    "addGame",
+    { id, groupId, date, startTime, durationMin, venueName, lat, lng, capacity },
+    {
+      title: t("schedule.news.added"),
+      lines: [t("schedule.message.added", { details: whenAndWhere(game) })],
+      date,
+      game,
+    },
+  );
+}
+
+export function takeBreak(group: Group, dates: Break, feeSeenCents: number) {
+  return send(
+    group,
+    "takeBreak",
+    { groupId: group.id, ...dates, feeSeenCents },
+    {
+      title: t("schedule.news.paused"),
+      lines: [t("schedule.message.paused", breakDates(dates))],
+      date: dates.from,
+      undo: () => endBreak(group, dates.from),
+    },
+  );
+}
+
+export function endBreak(group: Group, date: string): News | null {
+  return send(
+    group,
+    "endBreak",
+    { groupId: group.id, date },
+    { title: t("schedule.news.resumed"), lines: [t("schedule.message.resumed")], date },
+  );
+}

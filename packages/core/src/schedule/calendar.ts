@@ -1,0 +1,88 @@
+import type { Sight } from "../engine/query";
+import { isAdmin } from "../people/viewer";
+import { groupView } from "../people/views";
+import { breakOn } from "./break-days";
+import { whyNotCancel, whyNotRestore } from "./cancel";
+import { lastDate } from "./details";
+import { currentGames, gameState, hasStarted, isLive, nextGame } from "./game";
+import { holidayOn } from "./holidays";
+import { datesOfMonth, localDate } from "./local-time";
+import { whyNotChange } from "./one-game";
+import type { Session } from "./rows";
+import { foreseenGame } from "./series";
+
+/** The frame of the Schedule screen, which opens on the named game or else the next. */
+export function scheduleView(sight: Sight, groupId: string, sessionId?: string) {
+  const { db, now } = sight;
+  const place = groupView(sight, groupId);
+  const series = db.get("series", groupId);
+  if (!place?.me.active || !series) return null;
+  const { group, me } = place;
+  const today = localDate(now, group.zone);
+  const named = sessionId ? db.get("sessions", sessionId) : undefined;
+  const first = named?.groupId === groupId ? named : nextGame(db, groupId, now);
+  const ahead = currentGames(db, groupId).find(({ date }) => date >= today);
+  return {
+    group,
+    usual: series.pattern,
+    mayChange: isAdmin(me) && !group.archived,
+    today,
+    lastDate: lastDate(now, group.zone),
+    opensOn: (first ?? ahead)?.date ?? today,
+  };
+}
+
+export type ScheduleFrame = NonNullable<ReturnType<typeof scheduleView>>;
+
+export type DayKind =
+  | "game"
+  | "changed"
+  | "cancelled"
+  | "played"
+  | "foreseen"
+  | "break"
+  | "holiday";
+
+function kindOf(game: Session, now: number): DayKind {
+  if (!isLive(game)) return "cancelled";
+  if (gameState(game, now) === "finished") return "played";
+  return Object.keys(game.was).length > 0 ? "changed" : "game";
+}
+
+export function dayView({ db, now }: Sight, groupId: string, date: string) {
+  const group = db.get("groups", groupId);
+  const series = db.get("series", groupId);
+  const foreseen = series && foreseenGame(series, date, now);
+  const games = [...db.where("sessions", { groupId, date })]
+    .sort((a, b) => a.startsAt - b.startsAt)
+    .map((game) => ({
+      game,
+      kind: kindOf(game, now),
+      mayCancel: isLive(game) && !whyNotCancel(game, now),
+      mayRestore: !isLive(game) && !whyNotRestore(game, now),
+      mayChange: !whyNotChange(game, now),
+      mayChangeFollowing: game.ordinal !== null && !hasStarted(game, now),
+    }));
+  return {
+    games,
+    /** A weekly game more than eight weeks away, which does not exist yet. */
+    foreseen: foreseen && isLive(foreseen) ? foreseen : null,
+    onBreak: breakOn(series?.breaks ?? [], date) ?? null,
+    holiday: group ? holidayOn(date, group.state) : null,
+  };
+}
+
+export type Day = ReturnType<typeof dayView>;
+export type DayGame = Day["games"][number];
+
+/** What marks each day of a month ("2027-05"). Plain days are left out. */
+export function monthView(sight: Sight, groupId: string, month: string) {
+  return datesOfMonth(month).flatMap((date) => {
+    const { games, foreseen, onBreak, holiday } = dayView(sight, groupId, date);
+    const kinds = games.map(({ kind }) => kind);
+    if (foreseen) kinds.push("foreseen");
+    if (holiday) kinds.push("holiday");
+    if (onBreak) kinds.push("break");
+    return kinds.length > 0 ? { date, kinds } : [];
+  });
+}

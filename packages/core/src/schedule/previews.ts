@@ -1,0 +1,76 @@
+import { displacedBy } from "../attendance/list-views";
+import type { Sight } from "../engine/query";
+import type { RefusalCode } from "../engine/refusal";
+import { keeperFeeFor } from "../keepers/game-fees";
+import type { GroupFields } from "../people/group";
+import { planBreak } from "./breaks";
+import { changedDetails } from "./details";
+import type { GameChanges } from "./details";
+import { planFollowing, planGroupEdit } from "./following";
+import { isLive } from "./game";
+import { planChange, planExtra } from "./one-game";
+import type { Break } from "./rows";
+import { isNews } from "./series-plan";
+import type { Move } from "./series-plan";
+
+// Each preview is the very plan that its command applies.
+
+function previewOf(sight: Sight, moves: Move[], problem: RefusalCode | null = null) {
+  return {
+    problem,
+    moves: moves.map(({ before, after }) => ({
+      before,
+      after,
+      changed: changedDetails(before, after),
+      news: isNews({ before, after }),
+      displaced: isLive(after) ? displacedBy(sight, after.id, after.capacity) : [],
+    })),
+  };
+}
+
+export type ChangePreview = ReturnType<typeof previewOf>;
+
+export function changePreview(
+  sight: Sight,
+  sessionId: string,
+  changes: GameChanges,
+  following: boolean,
+): ChangePreview {
+  const { db, now } = sight;
+  const before = db.get("sessions", sessionId);
+  const group = before && db.get("groups", before.groupId);
+  const series = group && db.get("series", group.id);
+  if (!before || !group || !series) return previewOf(sight, [], "not_found");
+  if (following) {
+    const { moves, problem } = planFollowing(db, { group, series }, before, changes, now);
+    return previewOf(sight, moves, problem);
+  }
+  const { game: after, problem } = planChange(db, series, before, changes, now);
+  return previewOf(sight, [{ before, after }], problem);
+}
+
+export function groupEditPreview(sight: Sight, groupId: string, changes: Partial<GroupFields>) {
+  const { db, now } = sight;
+  const group = db.get("groups", groupId);
+  const series = db.get("series", groupId);
+  const plan = group && series && planGroupEdit(db, series, { ...group, ...changes }, now);
+  return previewOf(sight, plan?.moves ?? []);
+}
+
+export function extraPreview(
+  { db, now }: Sight,
+  groupId: string,
+  id: string,
+  fields: GameChanges & { date: string },
+) {
+  const series = db.get("series", groupId);
+  return series ? planExtra(db, series, id, fields, now) : null;
+}
+
+export function breakPreview({ db, now }: Sight, groupId: string, dates: Break) {
+  const series = db.get("series", groupId);
+  if (!series) return null;
+  const plan = planBreak(db, series, dates, now);
+  const feeCents = plan.games.reduce((sum, { id }) => sum + keeperFeeFor(db, id, now), 0);
+  return { ...plan, feeCents };
+}
