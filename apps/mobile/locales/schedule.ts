@@ -7,14 +7,21 @@ export const pt = {
   foreseen: "Jogo previsto: {{time}}, {{venue}}. Ele entra na agenda oito semanas antes.",
   restore: "Desfazer cancelamento",
   marks: {
-    game: "Jogo", changed: "Mudou", cancelled: "Cancelado", played: "Jogado", foreseen: "Previsto", break: "Pausa", holiday: "Feriado",
+    game: "Jogo",
+    changed: "Mudou",
+    cancelled: "Cancelado",
+    played: "Jogado",
+    foreseen: "Previsto",
+    break: "Pausa",
+    holiday: "Feriado",
   },
   cancel: {
     title: "Cancelar jogo",
     reason: "Motivo",
     usualReasons: "Motivos comuns",
     reasons: { rain: "Chuva", holiday: "Feriado", court: "Sem quadra", few: "Pouca gente" },
-    effects: "As diárias do jogo são anuladas e os convites a goleiros, cancelados. A lista fica guardada, caso você desfaça.",
+    effects:
+      "As diárias do jogo são anuladas e os convites a goleiros, cancelados. A lista fica guardada, caso você desfaça.",
     fee: "Cancelando agora, o grupo deve {{amount}} de multa a goleiro contratado.",
     feeRose: "O jogo não foi cancelado: a multa subiu",
     decide: "Decidir",
@@ -40,7 +47,11 @@ export const pt = {
     title: "Mudar os próximos jogos?",
     first: "O primeiro fica assim: {{details}}. Cada jogo leva a sua lista, e todos são avisados.",
   },
-  extra: { title: "Jogo extra", hint: "Reposição, amistoso ou feriado", confirm: "Marcar e avisar" },
+  extra: {
+    title: "Jogo extra",
+    hint: "Reposição, amistoso ou feriado",
+    confirm: "Marcar e avisar",
+  },
   pause: {
     title: "Fazer uma pausa",
     hint: "Férias, fim de ano ou reforma da quadra",
@@ -172,14 +183,21 @@ export const en: typeof pt = {
   foreseen: "Expected game: {{time}}, {{venue}}. It joins the schedule eight weeks before.",
   restore: "Undo the cancellation",
   marks: {
-    game: "Game", changed: "Changed", cancelled: "Cancelled", played: "Played", foreseen: "Expected", break: "Break", holiday: "Holiday",
+    game: "Game",
+    changed: "Changed",
+    cancelled: "Cancelled",
+    played: "Played",
+    foreseen: "Expected",
+    break: "Break",
+    holiday: "Holiday",
   },
   cancel: {
     title: "Cancel game",
     reason: "Reason",
     usualReasons: "Common reasons",
     reasons: { rain: "Rain", holiday: "Holiday", court: "No court", few: "Too few players" },
-    effects: "The game's daily charges are voided and its keeper invites cancelled. The list is kept, in case you undo this.",
+    effects:
+      "The game's daily charges are voided and its keeper invites cancelled. The list is kept, in case you undo this.",
     fee: "Cancelling now, the group owes {{amount}} in keepers' late fees.",
     feeRose: "The game was not cancelled: the fee went up",
     decide: "Decide",
@@ -205,7 +223,11 @@ export const en: typeof pt = {
     title: "Change the coming games?",
     first: "The first will be: {{details}}. Each game keeps its list, and everyone is told.",
   },
-  extra: { title: "Extra game", hint: "A make-up game, a friendly or a holiday", confirm: "Add and notify" },
+  extra: {
+    title: "Extra game",
+    hint: "A make-up game, a friendly or a holiday",
+    confirm: "Add and notify",
+  },
   pause: {
     title: "Take a break",
     hint: "Holidays, the year's end or work on the court",

@@ -53,7 +53,11 @@ export const takeBreak = groupCommand(
       const series = ctx.need("series", groupId);
       const { taken, games, problem } = planBreak(ctx, series, { from, to }, ctx.now);
       if (problem) refuse(problem);
-      needFeeSeen(ctx, games.map(({ id }) => id), feeSeenCents);
+      needFeeSeen(
+        ctx,
+        games.map(({ id }) => id),
+        feeSeenCents,
+      );
       const forgotten = addDays(localDate(ctx.now, group.zone), -REMEMBERED_DAYS);
       const breaks = [...series.breaks.filter((each) => each.to > forgotten), taken];
       breaks.sort((a, b) => (a.from < b.from ? -1 : 1));

@@ -35,13 +35,7 @@ export function scheduleView(sight: Sight, groupId: string, sessionId?: string) 
 export type ScheduleFrame = NonNullable<ReturnType<typeof scheduleView>>;
 
 export type DayKind =
-  | "game"
-  | "changed"
-  | "cancelled"
-  | "played"
-  | "foreseen"
-  | "break"
-  | "holiday";
+  "game" | "changed" | "cancelled" | "played" | "foreseen" | "break" | "holiday";
 
 function kindOf(game: Session, now: number): DayKind {
   if (!isLive(game)) return "cancelled";

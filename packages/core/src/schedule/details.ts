@@ -61,6 +61,13 @@ export function withPin(changes: GameChanges, venueName: string, usual: Pattern)
   return { ...rest, lat: null, lng: null };
 }
 
+/** For "this and following": what the game had of its own, and the form showed, goes along. */
+export function forGood(game: Session, changes: GameChanges): GameChanges {
+  const own: GameChanges = Object.fromEntries(game.own.map((detail) => [detail, game[detail]]));
+  const keepsVenue = own.venueName && !changes.venueName;
+  return { ...own, ...(keepsVenue && { lat: game.lat, lng: game.lng }), ...changes };
+}
+
 export function changedDetails(before: Session, after: Session): Detail[] {
   return DETAILS.filter((detail) => before[detail] !== after[detail]);
 }

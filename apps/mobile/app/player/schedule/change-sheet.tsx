@@ -1,4 +1,4 @@
-import { changePreview } from "@pelada/core";
+import { changePreview, forGood } from "@pelada/core";
 import type { ChangePreview, DayGame, GameChanges } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,9 +32,8 @@ export function ChangeSheet({ frame, chosen, onClose, onDone }: ChangeProps & { 
   }
 
   const submit = form.handleSubmit((filled) => {
-    // For good, what the form shows counts as a change wherever it differs from the usual.
-    const usual = { ...frame.usual, date: game.weeklyDate ?? game.date };
-    const changes = { ...(following && changesIn(filled, usual)), ...changesIn(filled, game) };
+    const typed = changesIn(filled, game);
+    const changes = following ? forGood(game, typed) : typed;
     if (Object.keys(changes).length === 0) return showToast({ text: t("schedule.change.nothing") });
     const preview = readView(changePreview, game.id, changes, following);
     if (preview.problem) return showProblem(form, preview.problem, frame.today);

@@ -1,3 +1,5 @@
+import { gameKeepers } from "@pelada/core";
+import type { Session } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +8,7 @@ import { Button } from "@/component/button";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
 import { shareText } from "@/services/sharing";
 import type { News } from "./news";
 
@@ -14,9 +17,8 @@ type Props = { news: News; onUndone: (news: News | null) => void; onClose: () =>
 /** After a change: the message for the group's WhatsApp, and the way back. */
 export function NewsSheet({ news, onUndone, onClose }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const online = useStatus((status) => status.online);
-  const { game, undo, lostKeepers = [] } = news;
+  const { game, undo } = news;
 
   const footer = (
     <>
@@ -53,19 +55,27 @@ export function NewsSheet({ news, onUndone, onClose }: Props) {
           {news.message}
         </Text>
       </View>
-      {game && lostKeepers.length > 0 && (
-        <Banner
-          tone="warn"
-          text={t("schedule.news.lostKeepers", { names: lostKeepers.join(", ") })}
-          action={{
-            label: t("schedule.news.inviteAgain"),
-            onPress: () => {
-              onClose();
-              navigation.navigate("Game", { groupId: game.groupId, sessionId: game.id });
-            },
-          }}
-        />
-      )}
+      {game && <InviteAgain game={game} onLeave={onClose} />}
     </Sheet>
+  );
+}
+
+/** Undoing a cancellation does not bring back its keepers. */
+function InviteAgain({ game, onLeave }: { game: Session; onLeave: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lost = useView(gameKeepers, game.id)?.slots.flatMap(({ calledOff }) => calledOff) ?? [];
+  if (lost.length === 0) return null;
+  const names = lost.map(({ keeperName }) => keeperName).join(", ");
+  const open = () => {
+    onLeave();
+    navigation.navigate("Game", { groupId: game.groupId, sessionId: game.id });
+  };
+  return (
+    <Banner
+      tone="warn"
+      text={t("schedule.news.lostKeepers", { names })}
+      action={{ label: t("schedule.news.inviteAgain"), onPress: open }}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { lostKeepersView, weekdayOf } from "@pelada/core";
+import { weekdayOf } from "@pelada/core";
 import type {
   Break,
   ChangePreview,
@@ -13,7 +13,6 @@ import type {
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
 import { dispatch, refusalText } from "@/data/ops";
-import { readView } from "@/data/views";
 import { weekdayName } from "@/locales/dates";
 import { serverAddress } from "@/services/server-address";
 import { breakDates, detailsText, someDetails, whenText } from "./wording";
@@ -25,8 +24,6 @@ export interface News {
   /** The day to show on the calendar. */
   date: string;
   game?: Session;
-  /** The keepers whose invites a cancellation closed. */
-  lostKeepers?: string[];
   undo?: () => News | null;
   verdict: Promise<Refusal | null>;
 }
@@ -84,7 +81,6 @@ export function restoreGame(group: Group, game: Session): News | null {
     lines: [t("schedule.message.restored", { details: whenAndWhere(game) })],
     date: game.date,
     game,
-    lostKeepers: readView(lostKeepersView, game.id),
   });
 }
 

@@ -99,9 +99,7 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
       {onBreak && (
         <BreakCard
           dates={onBreak}
-          onEnd={
-            mayChange && onBreak.to >= today ? () => tell(endBreak(group, date)) : undefined
-          }
+          onEnd={mayChange && onBreak.to >= today ? () => tell(endBreak(group, date)) : undefined}
         />
       )}
       {mayChange && (

@@ -1,4 +1,5 @@
 import { CANCEL_CAUSES } from "@pelada/core";
+import type { Series, Session } from "@pelada/core";
 import {
   boolean,
   date,
@@ -34,10 +35,10 @@ export const sessions = pgTable(
     capacity: integer().notNull(),
     dailyFeeCents: integer(),
     revision: integer().notNull(),
-    own: jsonb().notNull(),
-    was: jsonb().notNull(),
+    own: jsonb().$type<Session["own"]>().notNull(),
+    was: jsonb().$type<Session["was"]>().notNull(),
     cancelledAt: instant(),
-    cancelCause: text(),
+    cancelCause: text({ enum: CANCEL_CAUSES }),
     cancelReason: text(),
     finishedAt: instant(),
     drawn: boolean().notNull(),
@@ -63,8 +64,8 @@ export const series = pgTable(
     nextOrdinal: integer().notNull(),
     nextDate: date().notNull(),
     makeAt: instant(),
-    pattern: jsonb().notNull(),
-    breaks: jsonb().notNull(),
+    pattern: jsonb().$type<Series["pattern"]>().notNull(),
+    breaks: jsonb().$type<Series["breaks"]>().notNull(),
     openedAt: instant().notNull(),
     asleep: boolean().notNull(),
     version: version().notNull(),
