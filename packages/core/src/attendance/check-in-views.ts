@@ -1,17 +1,15 @@
 import type { Sight } from "../engine/query";
-import { HOUR } from "../engine/time";
 import { foldText } from "../input";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { displayName } from "../people/views";
+import { isEarlyToCheckIn } from "./check-in";
 import { isExpected } from "./hired";
 import { gameInSight, hostOf } from "./list-views";
 import { playersNeeded } from "./reminders";
 import { isOnList } from "./rows";
 import type { AttendanceStatus } from "./rows";
-
-const EARLY_BEFORE = 3 * HOUR;
 
 export const DOOR_SECTIONS = ["expected", "waiting", "others"] as const;
 
@@ -92,7 +90,7 @@ export function checkInDoubtsView({ db, now }: Sight, sessionId: string, more: n
   const inPlaces = db
     .where("attendances", { sessionId })
     .filter(({ checkedIn, status }) => checkedIn && status !== "hired").length;
-  const early = now < game.startsAt - EARLY_BEFORE;
+  const early = isEarlyToCheckIn(game, now);
   const overCapacity = more > 0 && inPlaces + more > game.capacity;
   return early || overCapacity ? { game, early, overCapacity } : null;
 }

@@ -3,7 +3,7 @@ import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { MINUTE } from "../engine/time";
+import { HOUR, MINUTE } from "../engine/time";
 import { chargeReads } from "../money/daily";
 import { personIn } from "../people/access";
 import type { Group, Membership } from "../people/rows";
@@ -24,7 +24,10 @@ declare module "../engine/refusal" {
 const SELF_CHECK_IN_FROM = 30 * MINUTE;
 /** Long enough to take back a slip, too short to play and then dodge the fee. */
 const SELF_UNDO_WITHIN = 5 * MINUTE;
+const EARLY_BEFORE = 3 * HOUR;
 const MAX_AT_ONCE = 300;
+
+export const isEarlyToCheckIn = (game: Session, now: number) => now < game.startsAt - EARLY_BEFORE;
 
 export function isSelfCheckInOpen(group: Group, game: Session, at: number): boolean {
   const playable = game.cancelledAt === null && game.finishedAt === null;

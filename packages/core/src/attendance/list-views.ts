@@ -7,7 +7,7 @@ import { gameState, nextGame } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import { guestsOf, isLateToDrop } from "./answer";
 import { absencesOf } from "./away";
-import { isSelfCheckInOpen } from "./check-in";
+import { isEarlyToCheckIn, isSelfCheckInOpen } from "./check-in";
 import { keepersComing } from "./hired";
 import { logOf } from "./log";
 import { inOrder, monthlyFirstUntil } from "./places";
@@ -92,6 +92,8 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
     state: gameState(game, now),
     underWay:
       !ahead || game.drawn || db.where("attendances", { sessionId }).some((a) => a.checkedIn),
+    early: isEarlyToCheckIn(game, now),
+    freePlaces: game.capacity - inOrder(db, sessionId, "confirmed").length,
     keepers,
     shortOfKeepers: keepers < KEEPERS_NEEDED,
     monthlyFirstUntil: monthlyFirstUntil(group, game, now),

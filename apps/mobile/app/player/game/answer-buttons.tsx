@@ -116,6 +116,7 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
               variant={declined ? "outline" : "going"}
               color={dark ? "white" : "going"}
               title={t("attendance.going")}
+              icon={status === "confirmed" ? "checkmark" : undefined}
               disabled={!own.canConfirm}
               onPress={() => answer(true)}
             />

@@ -13,9 +13,9 @@ type Props = { groupId: string; sessionId: string };
 
 export function CheckInFooter(ids: Props) {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="min-h-[72px] flex-row items-center gap-4">
       <Progress {...ids} />
-      <View className="max-w-[55%]">
+      <View className="max-w-[60%]">
         <NightActions {...ids} />
       </View>
     </View>
@@ -35,9 +35,6 @@ function Progress({ groupId, sessionId }: Props) {
         <View className="bg-going" style={{ flex: present }} />
         <View style={{ flex: Math.max(short, 0) }} />
       </View>
-      <Text variant="tiny" color={short > 0 ? "muted" : "going"} numberOfLines={1}>
-        {short > 0 ? t("attendance.door.short", { count: short }) : t("attendance.door.enough")}
-      </Text>
     </View>
   );
 }

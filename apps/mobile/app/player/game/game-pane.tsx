@@ -41,6 +41,7 @@ export function GamePane({ groupId, sessionId }: Props) {
       {list.can.checkIn && (
         <Button
           className="grow"
+          variant={list.early ? "outline" : "primary"}
           title={t("attendance.door.title")}
           onPress={() => navigation.navigate("CheckIn", ids)}
         />

@@ -8,6 +8,7 @@ import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
+import { Icon } from "@/component/icon";
 import { ListRow } from "@/component/list-row";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
@@ -62,10 +63,7 @@ export function TheList({ list }: { list: GameList }) {
         {filter === "confirmed" && (
           <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2.5">
             <Text variant="label" color="muted">
-              {t("attendance.list.places", {
-                taken: list.confirmed.length,
-                capacity: game.capacity,
-              })}
+              {t("attendance.list.places", { count: list.freePlaces })}
             </Text>
             <Pill
               icon="hand-left"
@@ -124,13 +122,14 @@ const PersonRow = memo(function PersonRow({ listed, own, onChoose }: RowProps) {
     ...traitsOf(listed),
     person.kind === "nameOnly" && t("attendance.person.nameOnly"),
     listed.away && t("attendance.person.away"),
+    unseen && t(`attendance.person.unseen.${unseen}`),
   ];
   const flag = listed.checkedIn ? (
     <Pill tone="going" icon="checkmark" text={t("attendance.person.present")} />
   ) : status === "sending" ? (
     <Pill text={t("attendance.person.status.sending")} />
   ) : (
-    unseen && <Pill tone="warn" icon="eye-off" text={t(`attendance.person.unseen.${unseen}`)} />
+    unseen && <Icon name="eye-off" color="warn" />
   );
   return (
     <ListRow

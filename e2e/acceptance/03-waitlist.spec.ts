@@ -1,0 +1,25 @@
+import { button, filter, gamePath } from "../attendance/screens";
+import { expect, test } from "../support/fixtures";
+
+test("the 16th to confirm waits, and is confirmed when someone declines", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 16 });
+  await fc.at("11/05 09:00");
+  await fc.confirm(...fc.range(1, 15));
+
+  const sixteenth = await open(fc.p(16), gamePath(fc));
+  await button(sixteenth, "Vou").click();
+  await expect(sixteenth.getByText("Você é o 1º da espera")).toBeVisible();
+
+  const third = await open(fc.p(3), gamePath(fc));
+  await expect(filter(third, "Confirmados 15")).toBeVisible();
+  await filter(third, "Espera 1").click();
+  await expect(third.getByText("P16", { exact: true })).toBeVisible();
+  await button(third, "Não vou").click();
+
+  await expect(sixteenth.getByText("Você está confirmado", { exact: true })).toBeVisible();
+  await expect(filter(third, "Espera 0")).toBeVisible();
+  await expect(filter(third, "Confirmados 15")).toBeVisible();
+});

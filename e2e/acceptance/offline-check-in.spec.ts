@@ -1,0 +1,30 @@
+import { button, checkInPath, gamePath, row } from "../attendance/screens";
+import { expect, goOffline, goOnline, test } from "../support/fixtures";
+
+test("check-ins made offline survive a reload and reach a second device", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 6 });
+  await fc.at("13/05 19:50");
+  await fc.confirm(...fc.people);
+  const second = await open(fc.p(2), checkInPath(fc));
+  const court = await open(fc.p(1), gamePath(fc));
+  await button(court, "Check-in").click();
+  await expect(row(court, "P03")).toBeVisible();
+
+  await goOffline(court);
+  const arrivals = ["P03", "P04", "P06"];
+  for (const name of arrivals) await row(court, name).click();
+  await expect(court.getByText("3 presentes")).toBeVisible();
+  // A tap is painted before its write ends, and nothing on screen marks that end.
+  await court.waitForTimeout(1000);
+  await court.reload();
+  for (const name of arrivals) await expect(row(court, name)).toBeChecked();
+  await expect(second.getByText("Ninguém chegou")).toBeVisible();
+
+  await goOnline(court);
+  for (const name of arrivals) await expect(row(second, name)).toBeChecked();
+  await expect(row(second, "P05")).not.toBeChecked();
+  await expect(row(second, "P03")).toContainText(/Chegou às 19:5\d/);
+});
