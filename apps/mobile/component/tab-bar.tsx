@@ -7,7 +7,8 @@ export const TAB_BAR: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarActiveTintColor: colors.tab,
   tabBarInactiveTintColor: colors.muted,
-  tabBarLabelStyle: { fontSize: 12, fontWeight: "600" },
+  tabBarLabelStyle: { fontSize: 11, lineHeight: 14, flexShrink: 0, fontWeight: "600" },
+  tabBarIconStyle: { height: 26 },
   tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.white },
 };
 

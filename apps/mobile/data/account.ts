@@ -1,4 +1,5 @@
 import { verifyAnswerSchema } from "@pelada/core";
+import type { QueuedOp } from "@pelada/core";
 import { t } from "i18next";
 import { z } from "zod";
 import { showToast } from "@/component/toast";
@@ -20,6 +21,8 @@ const TO_REVOKE = "to-revoke";
 /** How long a hidden tab goes on sending before it lets go of the database. */
 const LAST_WORDS_MS = 2_500;
 
+const unsavedKey = ({ userId }: Device) => `unsaved-${userId}`;
+
 const status = useStatus.getState;
 const setStatus = useStatus.setState;
 
@@ -40,7 +43,9 @@ export async function resume(): Promise<void> {
   const device = status().device ?? createDevice(account.userId);
   setStatus({ account, device });
   try {
-    await device.start(account.token);
+    const rescued = await recall(unsavedKey(device));
+    await device.start(account.token, JSON.parse(rescued ?? "[]") as QueuedOp[]);
+    if (rescued) await forget(unsavedKey(device));
     setStatus({ phase: "ready" });
   } catch (error) {
     reportCrash(error);
@@ -141,6 +146,8 @@ async function leave(why: "hidden" | "taken"): Promise<void> {
   const { device } = status();
   const mine = ++turn;
   if (!device) return;
+  // The page may be unloading, and only this write is done before it has gone.
+  if (device.unsaved.length > 0) await remember(unsavedKey(device), JSON.stringify(device.unsaved));
   if (why === "taken") setStatus({ phase: "otherTab" });
   // A person taps "Vou" and goes straight back to WhatsApp.
   else

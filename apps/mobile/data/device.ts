@@ -36,8 +36,7 @@ export class Device {
   private historyOn = { disk: true, server: false };
   private clockOffset = 0;
   private running: Running | null = null;
-  /** Ops that were on disk when the device stopped. Another tab may have sent them since. */
-  private handedOver = new Set<string>();
+  private savedOps = new Set<string>();
   private tasks: Promise<unknown> = Promise.resolve();
   private readonly verdicts = new Map<string, (refusal: Refusal | null) => void>();
 
@@ -57,17 +56,20 @@ export class Device {
     return this.historyOn.disk || this.historyOn.server;
   }
 
-  start(token: string | null): Promise<void> {
+  /** Ops that are on screen and not on disk yet, which lasts some milliseconds after a tap. */
+  get unsaved(): QueuedOp[] {
+    return this.replica.outbox.filter(({ id }) => !this.savedOps.has(id));
+  }
+
+  /** Reads the disk afresh, as another tab may have used it. `rescued` is a closed tab's `unsaved`. */
+  start(token: string | null, rescued: QueuedOp[] = []): Promise<void> {
     return this.inTurn(async () => {
       if (this.running) return;
       const store = await LocalStore.open(this.userId);
       const saved = await store.loadCurrent();
-      const unsaved = this.replica.outbox.filter(({ id }) => !this.handedOver.has(id));
-      this.replica = new Replica(
-        this.userId,
-        { ...saved, outbox: [...saved.outbox, ...unsaved] },
-        reportCrash,
-      );
+      const ops = [...saved.outbox, ...rescued, ...this.unsaved];
+      const outbox = [...new Map(ops.map((op) => [op.id, op])).values()];
+      this.replica = new Replica(this.userId, { ...saved, outbox }, reportCrash);
       this.clockOffset = saved.clockOffset;
       const line = openLine(token, {
         up: () => void sender.reconnected(),
@@ -84,15 +86,13 @@ export class Device {
 
   stop({ wipe = false } = {}): Promise<void> {
     return this.inTurn(async () => {
-      const { running, replica } = this;
+      const { running } = this;
       if (!running) return;
       this.running = null;
       running.sender.stop();
       running.line.close();
-      const { outbox } = replica;
       try {
-        await (wipe ? running.store.wipe() : running.store.save(outbox));
-        this.handedOver = new Set(outbox.map(({ id }) => id));
+        await (wipe ? running.store.wipe() : this.saveOutbox(running.store));
       } finally {
         await running.store.close();
       }
@@ -130,9 +130,15 @@ export class Device {
     await this.running?.sender.reconnected();
   }
 
+  private async saveOutbox(store: LocalStore): Promise<void> {
+    const { outbox } = this.replica;
+    await store.save(outbox);
+    this.savedOps = new Set(outbox.map(({ id }) => id));
+  }
+
   private outboxChanged(): void {
     this.on.changed();
-    this.inTurn(async () => this.running?.store.save(this.replica.outbox)).catch(
+    this.inTurn(async () => this.running && this.saveOutbox(this.running.store)).catch(
       (error: unknown) => {
         reportCrash(error);
         this.on.saveFailed();

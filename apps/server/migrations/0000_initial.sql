@@ -491,7 +491,8 @@ CREATE TABLE "deletions" (
 );
 --> statement-breakpoint
 CREATE TABLE "epoch" (
-	"value" uuid PRIMARY KEY NOT NULL
+	"value" uuid PRIMARY KEY NOT NULL,
+	"backedUpAt" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "ops" (

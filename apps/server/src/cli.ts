@@ -1,11 +1,26 @@
 #!/usr/bin/env node
+import { createInterface } from "node:readline/promises";
+import { backUp } from "./backup/backup";
+import { restore } from "./backup/restore";
 import { startServer } from "./server";
 import { readSettings } from "./settings";
 import { StartupError } from "./startup-error";
 
-const USAGE = `Usage: pelada serve
+const USAGE = `Usage:
+  pelada serve         Run the server and the browser app
+  pelada backup FILE   Save the embedded database of a stopped server
+  pelada restore FILE  Go back to a backup; with DATABASE_URL, copy it into an empty PostgreSQL
 
-Runs the server and the browser app. Settings are environment variables: see docs/settings.md.`;
+Settings are environment variables: see docs/settings.md.`;
+
+/** Asks at a terminal. A script that names the file has already decided. */
+async function confirm(warning: string): Promise<boolean> {
+  console.log(warning);
+  if (!process.stdin.isTTY) return true;
+  const terminal = createInterface({ input: process.stdin, output: process.stdout });
+  const answer = await terminal.question("Go on? [y/N] ").finally(() => terminal.close());
+  return /^\s*y(es)?\s*$/i.test(answer);
+}
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -22,9 +37,14 @@ async function serve(): Promise<void> {
   await server.close();
 }
 
-const command = process.argv.slice(2).join(" ");
+const [command = "", file, ...rest] = process.argv.slice(2);
 try {
-  if (command === "serve") await serve();
+  const withFile = file !== undefined && rest.length === 0;
+  if (command === "serve" && file === undefined) await serve();
+  else if (command === "backup" && withFile)
+    console.log(await backUp(readSettings(process.env), file, Date.now()));
+  else if (command === "restore" && withFile)
+    console.log(await restore(readSettings(process.env), file, confirm));
   else if (["help", "--help", "-h"].includes(command)) console.log(USAGE);
   else throw new StartupError(USAGE);
 } catch (error) {

@@ -1,7 +1,12 @@
 import { logFailure } from "./log";
 
-/** Runs now and then at intervals, never twice at once. Stopping waits for the run under way. */
-export function repeat(what: string, everyMs: number, work: () => Promise<unknown>) {
+/** Runs at intervals, never twice at once. Stopping waits for the run under way. */
+export function repeat(
+  what: string,
+  everyMs: number,
+  work: () => Promise<unknown>,
+  { firstAfterMs = 0 } = {},
+) {
   let running: Promise<unknown> | null = null;
   const run = () => {
     running ??= work()
@@ -9,8 +14,9 @@ export function repeat(what: string, everyMs: number, work: () => Promise<unknow
       .finally(() => (running = null));
   };
   const interval = setInterval(run, everyMs);
-  run();
+  const first = setTimeout(run, firstAfterMs);
   return async (): Promise<void> => {
+    clearTimeout(first);
     clearInterval(interval);
     await running;
   };

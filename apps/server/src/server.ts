@@ -1,4 +1,5 @@
 import { addCalendarRoutes } from "./calendar/routes";
+import { keepDailySnapshot } from "./backup/snapshots";
 import type { Clock } from "./clock";
 import { openDatabase, type Database } from "./database/database";
 import { createApp } from "./http/app";
@@ -21,6 +22,9 @@ import { addBrowserBuild } from "./web/browser-build";
 import { addInviteRoutes } from "./web/invites";
 
 const FORGET_EVERY_MS = 3_600_000;
+const SNAPSHOT_CHECK_EVERY_MS = 3_600_000;
+/** A snapshot pauses the server for a moment, so it is kept away from the start. */
+const FIRST_SNAPSHOT_AFTER_MS = 600_000;
 const SWEEP_EVERY_MS = 5_000;
 
 export interface ServerOptions {
@@ -69,8 +73,15 @@ async function serve(database: Database, options: ServerOptions) {
     forgetExpired(database, clock()),
   );
   const stopSweeping = repeat("The sweep", SWEEP_EVERY_MS, sync.sweep);
+  const stopSnapshots = repeat(
+    "The daily snapshot",
+    SNAPSHOT_CHECK_EVERY_MS,
+    () => keepDailySnapshot(database, settings.dataDir, clock()),
+    { firstAfterMs: FIRST_SNAPSHOT_AFTER_MS },
+  );
 
   async function shutDown(): Promise<void> {
+    await stopSnapshots();
     await stopSweeping();
     await stopForgetting();
     await stopListening(app).finally(() => database.close());

@@ -12,5 +12,7 @@ export interface Database extends Connection {
    * order. Resolves only after the commit, and rolls back if `work` throws. Inside, use only `tx`.
    */
   transaction<T>(locks: readonly string[], work: (tx: Connection) => Promise<T>): Promise<T>;
+  /** The embedded database's files, as a .tar.gz. PostgreSQL has its own tools for this. */
+  dump?: () => Promise<Blob>;
   close(): Promise<void>;
 }

@@ -1,18 +1,15 @@
 import { ApiError, OP_EVENTS, syncRequestSchema } from "@pelada/core";
 import type { ApiErrorBody } from "@pelada/core";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import type { Socket } from "socket.io";
-import { createPool } from "../database/postgres";
 import { BODY_LIMIT_BYTES } from "../http/app";
 import type { App } from "../http/app";
 import { logFailure } from "../log";
 import type { Settings } from "../settings";
 import type { Authentication } from "../sign-in/authentication";
+import { postgresAdapter } from "./adapter";
 import { answerSync } from "./route";
 import type { SyncParts } from "./route";
-
-const ADAPTER_POOL_SIZE = 3;
 
 interface SocketParts extends SyncParts, Pick<Authentication, "authenticate"> {
   settings: Pick<Settings, "databaseUrl">;
@@ -32,12 +29,8 @@ export function addSockets(app: App, parts: SocketParts) {
     serveClient: false,
     maxHttpBufferSize: BODY_LIMIT_BYTES,
   });
-  const pool = settings.databaseUrl ? createPool(settings.databaseUrl, ADAPTER_POOL_SIZE) : null;
-  if (pool) {
-    io.adapter(
-      createAdapter(pool, { errorHandler: (error) => logFailure("The socket adapter", error) }),
-    );
-  }
+  const shared = settings.databaseUrl ? postgresAdapter(settings.databaseUrl) : null;
+  if (shared) io.adapter(shared.adapter);
 
   function callerOf({ handshake: { headers, auth } }: Socket) {
     const token: unknown = auth.token;
@@ -84,7 +77,7 @@ export function addSockets(app: App, parts: SocketParts) {
     io.engine.close();
     await io.of("/").adapter.close();
   });
-  app.addHook("onClose", async () => pool?.end());
+  app.addHook("onClose", async () => shared?.close());
 
   return { onSignedOut: (sessionId: string) => io.in(sessionId).disconnectSockets(true) };
 }

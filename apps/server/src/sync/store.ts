@@ -22,7 +22,7 @@ function blaming(connection: Connection): Pick<Connection, "query"> {
 
 export async function openStore(database: Database): Promise<Store> {
   await database.transaction(["epoch"], (tx) =>
-    tx.query("insert into epoch select $1::uuid where not exists (select from epoch)", [
+    tx.query("insert into epoch (value) select $1::uuid where not exists (select from epoch)", [
       randomUUID(),
     ]),
   );

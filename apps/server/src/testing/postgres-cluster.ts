@@ -56,6 +56,8 @@ export async function startPostgresCluster({ durable = false } = {}) {
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    /** As after a power cut: no clean shutdown. */
+    crashAndRestart: () => tool("pg_ctl", "--mode=immediate", "--log=log", "--wait", "restart"),
     async stop() {
       await tool("pg_ctl", "--mode=immediate", "--wait", "stop");
       await rm(folder, { recursive: true, force: true });

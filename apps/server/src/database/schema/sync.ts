@@ -9,10 +9,14 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
-import { version } from "../columns";
+import { instant, version } from "../columns";
 
 /** One row. A restore replaces it, and every device then reloads. */
-export const epoch = pgTable("epoch", { value: uuid().primaryKey() });
+export const epoch = pgTable("epoch", {
+  value: uuid().primaryKey(),
+  /** Set just before each backup, so that a backup knows its own time. */
+  backedUpAt: instant(),
+});
 
 export const scopes = pgTable("scopes", {
   id: uuid().primaryKey(),
