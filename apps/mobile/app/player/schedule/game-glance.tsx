@@ -29,7 +29,7 @@ export function GameGlance({ groupId, sessionId, dark, corner }: Props) {
   const glance = useView(glanceView, sessionId);
   useOpening(groupId);
   if (!glance) return null;
-  const { game, today, endTime, state } = glance;
+  const { game, today, endTime, state, skipped } = glance;
   const zone = zoneText(game);
 
   return (
@@ -60,6 +60,15 @@ export function GameGlance({ groupId, sessionId, dark, corner }: Props) {
       </View>
       <VenueLink glance={glance} dark={dark} />
       <Status glance={glance} />
+      {skipped && corner === undefined && (
+        <View className="mt-1.5">
+          <Pill
+            tone="danger"
+            icon="close-circle"
+            text={`${shortDate(skipped.date)} · ${cancelledText(skipped)}`}
+          />
+        </View>
+      )}
       <Asleep groupId={groupId} dark={dark} />
     </View>
   );
