@@ -48,7 +48,7 @@ function FirstProfile() {
       ground="slate"
       footer={<Button title={t("common.continue")} onPress={() => void save()} />}
     >
-      <View className="gap-4 px-2 pt-2">
+      <View className="gap-4 pt-2">
         <Text role="heading" variant="headline" color="white">
           {t("signIn.onboarding.title")}
         </Text>

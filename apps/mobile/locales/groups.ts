@@ -63,6 +63,7 @@ export const pt = {
   },
   menu: {
     title: "Opções do grupo",
+    keeperFee: "O grupo fica devendo {{amount}} de cancelamento a quem ia no gol.",
     linkReplaced: "Link trocado. Toque em Convidar para mandar o novo.",
     replaceLink: {
       action: "Trocar o link",
@@ -139,6 +140,7 @@ export const pt = {
     },
     map: "Mapa: toque onde fica a quadra",
     pin: "Ponto no mapa",
+    pinExample: "Ex.: -23.5226, -46.7029",
     pinHint: "Cole as coordenadas ou o link do mapa.",
     notLocated: "Não conseguimos sua localização. Cole as coordenadas.",
     here: "Estou na quadra agora",
@@ -253,6 +255,7 @@ export const en: typeof pt = {
   },
   menu: {
     title: "Group options",
+    keeperFee: "The group will owe {{amount}} for cancelling its booked keepers.",
     linkReplaced: "Link replaced. Tap Share invite to send the new one.",
     replaceLink: {
       action: "Replace the link",
@@ -326,6 +329,7 @@ export const en: typeof pt = {
     firstToTwo: { label: "First to 2", hint: "A match ends at two goals or at full time." },
     map: "Map: tap where the court is",
     pin: "Map pin",
+    pinExample: "E.g. -23.5226, -46.7029",
     pinHint: "Paste the coordinates or the map's link.",
     notLocated: "We could not get your location. Paste the coordinates.",
     here: "I am at the court now",

@@ -45,6 +45,11 @@ jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getCurrentPositionAsync: jest.fn(),
 }));
+jest.mock("expo-linking", () => ({
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 // Icons would otherwise set state when their font arrives, after a test has ended.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 

@@ -46,7 +46,7 @@ export function SignIn() {
         <Wordmark large />
       </View>
       {invite && !sentTo && <InviteCard code={invite.code} />}
-      <View className="gap-4 px-2">
+      <View className="gap-4 pt-1">
         <Text role="heading" variant="headline" color="white">
           {t(sentTo ? "signIn.codeTitle" : "signIn.title")}
         </Text>

@@ -3,7 +3,10 @@ import { z } from "zod";
 import { command } from "../engine/command";
 import { cents, clockTime, latitude, line, longitude, newRowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
+import type { Reader } from "../engine/query";
 import { isCanonicalPixKey, STATE_CODES } from "../input";
+import { needFeeSeen } from "../keepers/game-fees";
+import { currentGames } from "../schedule/game";
 import { groupCommand } from "./access";
 import { newInviteCode } from "./invite";
 import { needRoomInPlan } from "./plan";
@@ -116,13 +119,19 @@ export const editGroup = groupCommand(
   },
 );
 
+/** The games that archiving would call off. */
+export function gamesAhead(db: Reader, groupId: string, now: number): string[] {
+  return currentGames(db, groupId).flatMap(({ id, startsAt }) => (startsAt > now ? id : []));
+}
+
 export const archiveGroup = groupCommand(
-  { archived: z.boolean() },
+  { archived: z.boolean(), feeSeenCents: z.int().min(0).default(0) },
   {
     rank: "owner",
     whenArchived: true,
     locksUser: true,
-    run(ctx, { archived }, { group }) {
+    run(ctx, { archived, feeSeenCents }, { group }) {
+      if (archived) needFeeSeen(ctx, gamesAhead(ctx, group.id, ctx.now), feeSeenCents);
       if (group.archived && !archived) needRoomInPlan(ctx);
       ctx.update("groups", group.id, { archived, heirId: null });
     },

@@ -30,31 +30,34 @@ const STATE_OPTIONS = STATES.map(({ code }) => code)
   .sort()
   .map((code) => ({ value: code, label: code }));
 
-/** Null while the list loads, or if it cannot: the state is then chosen by hand. */
-function useTowns() {
-  const [towns, setTowns] = useState<typeof TownList | null>(null);
+/** Undefined until the list has loaded. Null if it cannot: the state is then chosen by hand. */
+function useTowns(wanted: boolean) {
+  const [towns, setTowns] = useState<typeof TownList | null>();
   useEffect(() => {
-    import("@pelada/core/towns").then(setTowns, () => setTowns(null));
-  }, []);
+    if (wanted) import("@pelada/core/towns").then(setTowns, () => setTowns(null));
+  }, [wanted]);
   return towns;
 }
 
 /** Typed text, completed from the list of Brazil's towns. Its value holds the town's own spelling. */
 export function CityField({ value, onChange, dark, ...field }: Props) {
   const { t } = useTranslation();
-  const towns = useTowns();
   // "sao paulo" stays as typed while the value says "São Paulo". Null once a town is settled on.
   const [typed, setTyped] = useState<string | null>(null);
   const text = typed ?? value.city;
 
-  const matches = towns?.findTowns(text) ?? [];
-  const [only] = matches.length === 1 ? matches : [];
   const open = cleanText(text) !== "" && (typed !== null || !value.state);
+  const towns = useTowns(open);
+
+  const matches = open ? (towns?.findTowns(text) ?? []) : [];
+  const [only] = matches.length === 1 ? matches : [];
   const completions = open && !only ? (towns?.searchTowns(text, SUGGESTIONS) ?? []) : [];
-  const suggestions = open && matches.length > 1 ? matches : completions;
+  const suggestions = matches.length > 1 ? matches : completions;
+  const unknown = open && towns !== undefined && matches.length === 0;
+  const asksState = unknown && (suggestions.length === 0 || !!field.error || !!value.state);
 
   // Also settles text that was typed before the list had loaded.
-  const unsettled = open && !value.state ? only : undefined;
+  const unsettled = value.state ? undefined : only;
   useEffect(() => {
     if (unsettled) onChange(unsettled);
   }, [unsettled, onChange]);
@@ -83,7 +86,7 @@ export function CityField({ value, onChange, dark, ...field }: Props) {
           )
         }
       />
-      {open && matches.length > 1 && (
+      {matches.length > 1 && !field.error && (
         <Text variant="caption" color={dark ? "mist" : "muted"}>
           {t("groups.city.whichState")}
         </Text>
@@ -104,18 +107,16 @@ export function CityField({ value, onChange, dark, ...field }: Props) {
           ))}
         </ChipRow>
       )}
-      {open &&
-        matches.length === 0 &&
-        (suggestions.length === 0 || !!field.error || !!value.state) && (
-          <ChoiceChips
-            dark={dark}
-            label={t("groups.city.state")}
-            hint={towns ? t("groups.city.unknown") : undefined}
-            options={STATE_OPTIONS}
-            value={value.state}
-            onChange={(state) => onChange({ city: text, state })}
-          />
-        )}
+      {asksState && (
+        <ChoiceChips
+          dark={dark}
+          label={t("groups.city.state")}
+          hint={towns ? t("groups.city.unknown") : undefined}
+          options={STATE_OPTIONS}
+          value={value.state}
+          onChange={(state) => onChange({ city: text, state })}
+        />
+      )}
     </View>
   );
 }

@@ -1,19 +1,16 @@
-import { hasRank, isAdmin, membersView, roomInPlanView } from "@pelada/core";
+import { archiveFeeView, formatMoney, hasRank, isAdmin, roomInPlanView } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Avatar } from "@/component/avatar";
-import { Banner } from "@/component/banner";
 import { askToConfirm } from "@/component/dialog";
 import { IconButton } from "@/component/icon-button";
 import { ListRow } from "@/component/list-row";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
-import { readView, useView } from "@/data/views";
-import { nameOf } from "@/locales/names";
+import { readView } from "@/data/views";
+import { HandOver } from "./hand-over";
 import { useOpenGroups } from "./use-open-groups";
 
 export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
@@ -25,20 +22,27 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
   const owner = hasRank(me, "owner");
   const close = () => setPage(null);
 
-  const afterAsking = (what: "replaceLink" | "archive" | "leave", then: () => void) => () => {
+  const ask = (what: "replaceLink" | "archive" | "leave", then: () => void, warning = "") => {
     close();
     void askToConfirm({
       title: t(`groups.menu.${what}.question`),
-      text: t(`groups.menu.${what}.text`),
+      text: `${t(`groups.menu.${what}.text`)} ${warning}`.trim(),
       confirm: t(`groups.menu.${what}.action`),
       danger: true,
     }).then((confirmed) => confirmed && then());
   };
-  const replaceLink = afterAsking("replaceLink", () => {
-    if (act("replaceInviteLink", { groupId })) showToast({ text: t("groups.menu.linkReplaced") });
-  });
-  const archive = afterAsking("archive", () => act("archiveGroup", { groupId, archived: true }));
-  const leave = afterAsking("leave", () => act("leaveGroup", { groupId }) && openGroups());
+  const replaceLink = () =>
+    ask("replaceLink", () => {
+      if (act("replaceInviteLink", { groupId })) showToast({ text: t("groups.menu.linkReplaced") });
+    });
+  const archive = () => {
+    const feeSeenCents = readView(archiveFeeView, groupId);
+    const fee = feeSeenCents
+      ? t("groups.menu.keeperFee", { amount: formatMoney(feeSeenCents) })
+      : "";
+    ask("archive", () => act("archiveGroup", { groupId, archived: true, feeSeenCents }), fee);
+  };
+  const leave = () => ask("leave", () => act("leaveGroup", { groupId }) && openGroups());
   const open = (screen: "Schedule" | "EditGroup") => () => {
     close();
     navigation.navigate(screen, { groupId });
@@ -114,54 +118,6 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
           </>
         )}
       </Sheet>
-    </>
-  );
-}
-
-function HandOver({ group: { id: groupId, heirId } }: { group: Group }) {
-  const { t } = useTranslation();
-  const candidates = useView(membersView, groupId).members.filter(
-    ({ kind, role }) => kind === "member" && role !== "owner",
-  );
-
-  async function offer(person: Membership) {
-    const confirmed = await askToConfirm({
-      title: t("groups.handOver.question", { name: nameOf(person) }),
-      text: t("groups.handOver.text"),
-      confirm: t("groups.handOver.offer"),
-    });
-    if (confirmed) act("offerGroup", { groupId, membershipId: person.id });
-  }
-
-  const heir = candidates.find(({ id }) => id === heirId);
-  return (
-    <>
-      <View className="px-4 pb-3">
-        {heir ? (
-          <Banner
-            icon="time"
-            text={t("groups.handOver.waitingFor", { name: nameOf(heir) })}
-            action={{
-              label: t("groups.handOver.withdraw"),
-              onPress: () => act("offerGroup", { groupId, membershipId: null }),
-            }}
-          />
-        ) : (
-          <Banner
-            text={t(candidates.length ? "groups.handOver.choose" : "groups.handOver.nobody")}
-          />
-        )}
-      </View>
-      {!heir &&
-        candidates.map((person) => (
-          <ListRow
-            key={person.id}
-            left={<Avatar name={nameOf(person)} />}
-            title={nameOf(person)}
-            subtitle={t(`members.roles.${person.role}`)}
-            onPress={() => void offer(person)}
-          />
-        ))}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from "@/component/button";
 import { Loading } from "@/component/loading";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
-import { discardOps, dispatch, refusalText, syncNow, useOps } from "@/data/ops";
+import { discardOps, dispatch, refusalText, retryOps, syncNow, useOps } from "@/data/ops";
 import { prefer, usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
@@ -42,8 +42,10 @@ function Following({ code, gameId }: InviteLink) {
       dropInvite();
       if (gameId) navigation.navigate("Game", { groupId, sessionId: gameId }, { pop: true });
       else navigation.navigate("GroupHome", { groupId }, { pop: true });
-    } else if (!join && !asked.current) {
-      void dispatch("joinGroup", { code });
+    } else if (!asked.current) {
+      // An earlier refusal may no longer hold: the person may have been allowed back since.
+      if (join?.refusal) retryOps([join.id]);
+      if (!join) dispatch("joinGroup", { code });
     }
     asked.current = true;
   }, [groupId, join, code, gameId, navigation]);

@@ -89,7 +89,7 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
           navigation.navigate("PlayerProfile", who);
         }}
       />
-      {admin && person.kind === "nameOnly" && <LinkPerson {...who} />}
+      {admin && <LinkPerson {...who} />}
       {admin && canRemove(me, person) && (
         <Button
           variant="text"

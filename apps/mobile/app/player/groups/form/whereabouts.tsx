@@ -45,7 +45,7 @@ export function Whereabouts({ control }: Part) {
         name="pin"
         label={t("groups.form.pin")}
         hint={t(fix === "refused" ? "groups.form.notLocated" : "groups.form.pinHint")}
-        placeholder="-23.5226, -46.7029"
+        placeholder={t("groups.form.pinExample")}
         icon="pin-outline"
         autoCapitalize="none"
         autoCorrect={false}

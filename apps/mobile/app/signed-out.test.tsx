@@ -1,0 +1,39 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { addEventListener, getLinkingURL } from "expo-linking";
+import { requestForegroundPermissionsAsync } from "expo-location";
+import { quitApp, renderApp, standInQuinta } from "@/testing/app";
+
+const press = (name) => userEvent.press(screen.getByRole("button", { name }));
+
+test("a link that starts the app skips the slides, and survives a restart and Onboarding", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  jest.mocked(getLinkingURL).mockReturnValueOnce(`pelada://j/${fc.inviteCode}`);
+  await renderApp(fc, null);
+  expect(await screen.findByText("Society · Quinta-feira, 20:00")).toBeOnTheScreen();
+
+  await quitApp();
+  await renderApp(fc, { contact: "ana@example.com" });
+  await userEvent.paste(await screen.findByLabelText("Nome"), "Ana");
+  await press("Continuar");
+  expect(await screen.findByRole("tab", { name: "Membros" })).toBeOnTheScreen();
+  expect(fc.db.where("memberships", { name: "Ana" })).toMatchObject([{ role: "player" }]);
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("a link tapped while the app is open is followed too", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  await renderApp(fc, await fc.stranger("Ana"));
+  const [, onLink] = jest.mocked(addEventListener).mock.lastCall;
+  await act(async () => onLink({ url: "https://pelada.example/j/ABCDEFGH" }));
+  expect(await screen.findByText("Link inválido ou vencido")).toBeOnTheScreen();
+});
+
+test("only the kinds of contact that the server can reach are offered", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  fc.server.intercept = (path) =>
+    path === "/auth/channels" ? { status: 200, body: { channels: ["email"] } } : undefined;
+  await renderApp(fc, null);
+  await press("Começar");
+  expect(await screen.findByLabelText("Seu e-mail")).toBeOnTheScreen();
+  expect(screen.queryByRole("tab", { name: "Celular" })).toBeNull();
+});
