@@ -1,7 +1,7 @@
 import type { ErrorEvent } from "@sentry/react-native";
 
 /** Only the kind of error and where in the code it arose: its message could quote a person. */
-function withoutPersonalData(event: ErrorEvent): ErrorEvent {
+export function withoutPersonalData(event: ErrorEvent): ErrorEvent {
   const { type, event_id, timestamp, platform, level, release, dist, sdk, debug_meta } = event;
   const values = event.exception?.values?.map(({ type, stacktrace }) => ({ type, stacktrace }));
   return {

@@ -50,6 +50,10 @@ jest.mock("expo-linking", () => ({
   clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
+// Jest cannot run a dynamic import.
+jest.mock("@/services/towns", () => ({
+  loadTowns: async () => jest.requireActual("@pelada/core/towns"),
+}));
 // Icons would otherwise set state when their font arrives, after a test has ended.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 

@@ -9,6 +9,7 @@ import type { TextInput } from "react-native";
 import { Chip, ChipRow, ChoiceChips } from "@/component/chip";
 import { Field } from "@/component/field";
 import { Text } from "@/component/text";
+import { loadTowns } from "@/services/towns";
 
 export interface City {
   city: string;
@@ -34,7 +35,7 @@ const STATE_OPTIONS = STATES.map(({ code }) => code)
 function useTowns(wanted: boolean) {
   const [towns, setTowns] = useState<typeof TownList | null>();
   useEffect(() => {
-    if (wanted) import("@pelada/core/towns").then(setTowns, () => setTowns(null));
+    if (wanted) loadTowns().then(setTowns, () => setTowns(null));
   }, [wanted]);
   return towns;
 }

@@ -10,6 +10,7 @@ import { Screen } from "@/component/screen";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
+import { confirmGroupEdit } from "../schedule/confirm-group-edit";
 import { GroupForm } from "./form/group-form";
 import { NoGroup } from "./no-group";
 
@@ -35,9 +36,10 @@ function Editing({ group, owner }: { group: Group; owner: string | null }) {
       title={t("groups.form.edit")}
       action={t("common.save")}
       draft={{ ...before, payeeName: before.payeeName ?? owner }}
-      onSave={(fields, allowLeaving) => {
+      onSave={async (fields, allowLeaving) => {
         const changes = changedFields(before, fields);
         if (Object.keys(changes).length > 0) {
+          if (!(await confirmGroupEdit(group.id, changes))) return;
           if (!act("editGroup", { groupId: group.id, changes })) return;
           showToast({ text: t("common.saved"), tone: "success" });
         }

@@ -1,4 +1,4 @@
-import { BRAZIL_ZONES, parseCoordinates, zoneOfState } from "@pelada/core";
+import { BRAZIL_ZONES, foldText, parseCoordinates, zoneOfState } from "@pelada/core";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,12 @@ import type { Part } from "./values";
 
 const BRAZIL = { center: { lat: -14.2, lng: -51.9 }, spanKm: 4000 };
 
-const zoneName = (zone: string) => zone.replace(/^.*\//, "").replaceAll("_", " ");
+const ACCENTED = ["São Paulo", "Belém", "Cuiabá", "Maceió", "Araguaína", "Eirunepé", "Santarém"];
+
+function zoneName(zone: string): string {
+  const town = zone.replace(/^.*\//, "").replaceAll("_", " ");
+  return ACCENTED.find((name) => foldText(name) === foldText(town)) ?? town;
+}
 
 /** The map, the phone's position and pasted text all fill the same field. */
 export function Whereabouts({ control }: Part) {
