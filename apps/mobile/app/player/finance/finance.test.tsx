@@ -1,0 +1,33 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderApp, standInQuinta } from "@/testing/app";
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+it("takes a payment and an expense into the month's balance", async () => {
+  const fc = await standInQuinta({ players: 2 });
+  await fc.at("02/06 09:00");
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}?tab=finance`);
+
+  await press(/^P02/);
+  await press("Marcar como pago");
+  await press("Fechar");
+  await press("Adicionar despesa");
+  fireEvent.changeText(screen.getByLabelText("Descrição"), "Bola");
+  fireEvent.changeText(screen.getByLabelText("Valor"), "45,90");
+  await press("Salvar");
+
+  expect(await screen.findByText("R$ 14,10")).toBeOnTheScreen();
+});
+
+it("leaves the free plan when a purchase is cancelled", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  await renderApp(fc, fc.p(1), "/pro");
+
+  await screen.findByRole("radio", { name: /^Anual/ });
+  await press("Assinar o Pro");
+  await press("Cancelar");
+  await press("Restaurar compras");
+
+  expect(await screen.findByText("Não há compra para restaurar.")).toBeOnTheScreen();
+  expect(fc.db.get("users", fc.p(1).userId).proUntil).toBeNull();
+});
