@@ -10,7 +10,6 @@ import type { Tone } from "./colors";
 import type { IconName } from "./icon";
 import { Pill } from "./pill";
 import { Text } from "./text";
-import { ValueRow } from "./value-row";
 
 type Payee = { key: string; name: string; city: string };
 
@@ -31,7 +30,7 @@ export function PixCard({ cents, description, payee, state, children }: Props) {
         <Text variant="title">{cents > 0 ? formatMoney(cents) : "Pix"}</Text>
         <Pill {...state} />
       </View>
-      <Text color="muted">{description}</Text>
+      <Text variant="label">{description}</Text>
       {payee && cents > 0 && <PixCode payee={payee} cents={cents} description={description} />}
       {children}
     </Card>
@@ -63,19 +62,17 @@ function PixCode({
   );
   return (
     <>
-      <ValueRow label={t("money.pix.payee")} value={name} />
-      <Text variant="caption" className="text-right">
-        {formatPixKey(key)}
-      </Text>
+      <Text variant="caption">{t("money.pix.payee", { name, key: formatPixKey(key) })}</Text>
       <View accessible role="img" aria-label={t("money.pix.qr")} className="items-center">
-        <QRCode value={code} size={148} quietZone={12} ecl="L" />
+        <QRCode value={code} size={132} quietZone={8} ecl="L" />
       </View>
       <View className="rounded-xl bg-page p-2">
-        <Text variant="caption" selectable testID="pix-code">
+        <Text variant="tiny" color="muted" selectable testID="pix-code">
           {code}
         </Text>
       </View>
       <Button
+        small
         variant="outline"
         icon="copy-outline"
         title={t("money.pix.copy")}

@@ -2,7 +2,7 @@ export const pt = {
   dailyOf: "Diária {{date}}",
   monthlyOf: "Mensalidade {{month}}",
   pix: {
-    payee: "Para",
+    payee: "Para {{name}} · {{key}}",
     qr: "QR code do Pix",
     copy: "Copiar código Pix",
     copied: "Código copiado. Cole no Pix Copia e Cola do seu banco.",
@@ -119,7 +119,7 @@ export const en: typeof pt = {
   dailyOf: "Game fee {{date}}",
   monthlyOf: "Monthly fee {{month}}",
   pix: {
-    payee: "To",
+    payee: "To {{name}} · {{key}}",
     qr: "Pix QR code",
     copy: "Copy Pix code",
     copied: "Code copied. Paste it into your bank's Pix Copia e Cola.",

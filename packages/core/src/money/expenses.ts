@@ -46,7 +46,7 @@ export const deleteExpense = groupCommand(
   },
 );
 
-export const keeperExpenseId = (inviteId: string) => derivedId("keeper expense", inviteId);
+const keeperExpenseId = (inviteId: string) => derivedId("keeper expense", inviteId);
 
 /** Sets a booking's one expense, dated the day on which it is first set. Zero removes it. */
 export function setKeeperExpense(
