@@ -71,7 +71,7 @@ describe("monthly charges", () => {
   it("cover a name-only member's nights, also once they are linked to a daily account", async () => {
     const fc = await quintaWithBooks();
     const tiao = { id: fc.backend.newId() };
-    await fc.p(1).do("addNameOnlyMembers", { people: [{ ...tiao, name: "Tião", position: null }] });
+    await fc.p(1).do("addNameOnlyMembers", { people: [{ ...tiao, name: "Tião", keeper: false }] });
     await fc.p(1).do("setBilling", { membershipId: tiao.id, billing: "monthly" });
     await fc.checkIn(tiao);
     await fc.p(1).do("setBilling", { membershipId: tiao.id, billing: "daily" });

@@ -1,7 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp, standInQuinta } from "@/testing/app";
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
 
 it("takes a payment and an expense into the month's balance", async () => {
   const fc = await standInQuinta({ players: 2 });

@@ -1,0 +1,65 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+import { Dice } from "../testing";
+import { moneyPlay } from "./play";
+import { quintaWithBooks } from "./quinta-with-books";
+
+const { moves, check } = moneyPlay;
+const OWN_MOVES = ["markPaid", "undoPayments", "waiveCharge", "confirmPixCard", "rejectPixCard"];
+
+// The shared simulation spreads over every topic. This one keeps three people's money busy.
+it("holds the books to the cent in any order of check-ins, claims, cancellations and repeats", async () => {
+  const seen = new Set();
+  const property = fc.asyncProperty(
+    fc.noShrink(fc.noBias(fc.infiniteStream(fc.nat()))),
+    async (numbers) => {
+      const dice = new Dice(() => numbers.next().value);
+      const club = await quintaWithBooks({ players: 4 });
+      const { newId } = club.backend;
+      const [guestId, payers] = [newId(), club.range(3, 4)];
+      for (const { id } of payers)
+        await club.p(1).do("setBilling", { membershipId: id, billing: "daily" });
+      await club.p(1).do("addGuest", { guestId, name: "Zé", hostId: club.p(3).id });
+      const phones = await Promise.all(club.people.map((person) => person.phone()));
+
+      for (let turn = 0; turn < 150; turn++) {
+        const n = dice.pick([1, 1, 1, 2, 2, 3, 4]);
+        const phone = phones[n - 1];
+        const move = (name) => [
+          name,
+          moves[name]({ db: phone.rows, dice, newId, place: { me: club.p(n) } }),
+        ];
+        const sessionId = club.weekly(dice.between(1, 3));
+        const membershipId = dice.pick([guestId, ...payers.map(({ id }) => id)]);
+        const checkIn = ["checkIn", { sessionId, membershipId, checkedIn: dice.chance(75) }];
+        const [name, input] =
+          n > 2
+            ? move(dice.pick(["postPixCard", "claimPixCard"]))
+            : dice.pick([
+                ...[checkIn, checkIn, checkIn, ...OWN_MOVES.map(move)],
+                [dice.pick(["cancelGame", "restoreGame", "restoreGame"]), { sessionId }],
+                ["linkPerson", turn > 100 && { membershipId: guestId, memberId: club.p(4).id }],
+              ]);
+        if (input) phone.tap(name, input);
+        if (dice.chance(20)) await phone.send();
+        if (dice.chance(60)) await phone.sync();
+        club.backend.clock.set(club.backend.clock.now() + 1000);
+        check(club.db);
+        for (const { state } of club.db.where("charges", {})) seen.add(state);
+      }
+
+      for (const phone of phones) await phone.sync();
+      check(club.db);
+      for (const { sessionId, membershipId } of club.db.where("attendances", { checkedIn: true })) {
+        const standing = club.db
+          .where("charges", { sessionId, membershipId })
+          .filter(({ state }) => state !== "void");
+        expect(standing).toHaveLength(
+          club.db.get("sessions", sessionId).cancelledAt === null ? 1 : 0,
+        );
+      }
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 25 });
+  expect([...seen].sort()).toEqual(["claimed", "open", "paid", "void", "waived"]);
+}, 120_000);
