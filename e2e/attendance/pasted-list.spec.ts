@@ -1,0 +1,106 @@
+import { inOrder, roster } from "@pelada/core";
+import { expect, goOffline, goOnline, test } from "../support/fixtures";
+
+const PROFILES = [
+  { name: "Roberto Alves", nickname: "Beto" },
+  { name: "Caio Prado" },
+  { name: "José Lima", nickname: "Zé" },
+  { name: "José Maria", nickname: "Zé" },
+  { name: "Leonardo Dias" },
+];
+const NAMED = { players: PROFILES.length, profile: (n) => PROFILES[n - 1] };
+
+const LIST = `⚽ *FUT DE QUINTA* ⚽
+Pix: caixa@example.com
+1 - beto ✅
+2 - Caio pg
+3 - Ze
+4 - Paredes 🧤
+5 - Ivo (amigo do Caio)
+6 -
+Espera: Tadeu
+FORA
+1 - Leonardo (viajando)`;
+
+const button = (page, name) => page.getByRole("button", { name });
+
+async function paste(page, text) {
+  await page.getByLabel("Lista do WhatsApp").fill(text);
+  await button(page, "Conferir").click();
+}
+
+async function namesIn(fc, status) {
+  const { rows } = await fc.p(1).phone();
+  return inOrder(rows, fc.sessionId, status).map(
+    (a) => rows.get("memberships", a.membershipId).name,
+  );
+}
+
+test("a pasted list is checked, applied with no signal, and changes nothing again", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta(NAMED);
+  await fc.at("11/05 09:00");
+  const page = await open(fc.p(1), `/g/${fc.groupId}/game/${fc.sessionId}`);
+  await button(page, "Colar lista").click();
+  await goOffline(page);
+
+  await paste(page, "Bom dia pessoal");
+  await expect(page.getByText(/Não achei nomes/)).toBeVisible();
+  await paste(page, "- Zé\n".repeat(201));
+  await expect(page.getByText(/passa de 200 pessoas/)).toBeVisible();
+  await paste(page, LIST);
+  await expect(page.getByText(/Pix: caixa@example.com/)).toBeVisible();
+  await button(page, "Resolver 1 nome").click();
+  await button(page, /José Maria/).click();
+  await button(page, "Aplicar 7 mudanças").click();
+  await goOnline(page);
+
+  await expect
+    .poll(() => namesIn(fc, "confirmed"))
+    .toEqual(["Roberto Alves", "Caio Prado", "José Maria", "Paredes", "Ivo", "Tadeu"]);
+  expect(await namesIn(fc, "declined")).toEqual(["Leonardo Dias"]);
+  await expect(page.getByRole("radio", { name: "Confirmados 6" })).toBeVisible();
+
+  await button(page, "Colar lista").click();
+  await paste(page, LIST);
+  await expect(page.getByText(/Nada para mudar/)).toBeVisible();
+  await button(page, "Pronto").click();
+
+  await button(page, "Enviar lista").click();
+  await expect(page.getByText(/^Copiado/)).toBeVisible();
+  expect(await page.evaluate("navigator.clipboard.readText()")).toContain("3. Zé (José Maria)");
+  await button(page, "Colar lista").click();
+  await button(page, "Colar o que copiei").click();
+  await expect(page.getByText("Já no grupo (7)")).toBeVisible();
+  await expect(page.getByText(/Nada para mudar/)).toBeVisible();
+});
+
+test("an organizer brings in the group by name, and links one name to its account", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta(NAMED);
+  const nameOnly = async () =>
+    roster((await fc.p(1).phone()).rows, fc.groupId)
+      .flatMap(({ kind, name }) => (kind === "nameOnly" ? name : []))
+      .sort();
+  const page = await open(fc.p(1), `/g/${fc.groupId}?tab=members`);
+  await button(page, "Colar nomes").click();
+  await paste(page, "Caio\nTadeu, Binho e Careca");
+  await button(page, "Adicionar 3 pessoas").click();
+  await button(page, "Adicionar pelo nome").click();
+  await page.getByRole("textbox", { name: "Nome" }).fill("Vavá");
+  await page.keyboard.press("Enter");
+  await expect.poll(nameOnly).toEqual(["Binho", "Careca", "Tadeu", "Vavá"]);
+
+  await button(page, /Careca/).click();
+  await button(page, "Vincular a uma conta").click();
+  await button(page, /Leonardo Dias/)
+    .last()
+    .click();
+  await page.getByRole("button", { name: "Vincular", exact: true }).click();
+  await expect.poll(nameOnly).toEqual(["Binho", "Tadeu", "Vavá"]);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

@@ -1,0 +1,79 @@
+import { readFile } from "node:fs/promises";
+import { noticePath } from "@pelada/core";
+import { expect, test } from "../support/fixtures";
+
+const unseen = async (person) =>
+  (await person.phone()).rows.where("notices", {}).filter(({ seenAt }) => seenAt === null);
+
+test("a change arrives live, counts as unread, and a tap opens its game", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 3 });
+  const page = await open(fc.p(3), "/inbox");
+  await expect(page.getByText("Nenhum aviso")).toBeVisible();
+
+  await fc.p(1).do("cancelGame", { sessionId: fc.weekly(2) });
+  await fc.p(1).do("changeGame", { changes: { venueName: "Quadra do Zé" } });
+  await expect(page.getByText("2 avisos novos")).toBeVisible();
+  await expect(page.getByRole("status").filter({ hasText: "O jogo mudou" })).toBeVisible();
+
+  await page
+    .getByRole("button", { name: /O jogo mudou: qui\., 13\/05 às 20:00, Quadra do Zé/ })
+    .click();
+  await expect(page).toHaveURL(new RegExp(`/game/${fc.sessionId}`));
+  await page.getByRole("button", { name: "Voltar" }).click();
+  await expect(page.getByText("1 aviso novo")).toBeVisible();
+  await page.getByRole("button", { name: "Marcar como lidos" }).click();
+  await expect.poll(() => unseen(fc.p(3))).toEqual([]);
+});
+
+test("opening the game, or an urgent message's link, marks the notice as seen", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 3 });
+  await fc.p(1).do("changeGame", { changes: { startTime: "21:00" } });
+  const [notice] = await unseen(fc.p(3));
+
+  const linked = await open(fc.p(3), noticePath(notice.id));
+  await expect(linked).toHaveURL(new RegExp(`/game/${fc.sessionId}`));
+  await expect.poll(() => unseen(fc.p(3))).toEqual([]);
+
+  expect(await unseen(fc.p(2))).toHaveLength(1);
+  await open(fc.p(2), `/g/${fc.groupId}/game/${fc.sessionId}`);
+  await expect.poll(() => unseen(fc.p(2))).toEqual([]);
+});
+
+test("Settings mutes a reminder, and makes and revokes the calendar's address", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 3 });
+  const page = await open(fc.p(3), "/settings");
+  await page.getByRole("switch", { name: "Quando a lista abre" }).click();
+  await page.getByRole("switch", { name: "Urgentes por SMS ou e-mail" }).click();
+  await page.getByRole("button", { name: "Criar endereço da agenda" }).click();
+  await page.getByRole("button", { name: "Copiar endereço" }).click();
+  await expect(page.getByText(/^Copiado/)).toBeVisible();
+  const address = await page.evaluate("navigator.clipboard.readText()");
+  expect(await (await fetch(address)).text()).toContain("SUMMARY:Quinta FC");
+  expect((await fc.p(3).phone()).rows.where("noticeSettings", {})).toMatchObject([
+    { muted: ["reminder_list_open"], urgentByContact: false },
+  ]);
+
+  await page.getByRole("button", { name: "Desativar" }).click();
+  await page.getByRole("button", { name: "Desativar" }).last().click();
+  await expect(page.getByRole("button", { name: "Criar endereço da agenda" })).toBeVisible();
+  expect((await fetch(address)).status).toBe(404);
+});
+
+test("one game downloads as a calendar file", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 3 });
+  const page = await open(fc.p(3), `/g/${fc.groupId}/schedule`);
+  const downloading = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Pôr na agenda" }).click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe("pelada-2027-05-06.ics");
+  expect(await readFile(await download.path(), "utf8")).toContain("DTSTART:20270506T230000Z");
+});
