@@ -50,7 +50,11 @@ const config: ExpoConfig = {
             action: "VIEW",
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
-            data: [{ scheme: "https", host: linkHost, pathPrefix: "/j/" }],
+            data: ["/j/", "/notices/"].map((pathPrefix) => ({
+              scheme: "https",
+              host: linkHost,
+              pathPrefix,
+            })),
           },
         ]
       : [],

@@ -1,6 +1,7 @@
 import { createStaticNavigation } from "@react-navigation/native";
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { serverAddress } from "@/services/server-address";
 import { Home } from "./home";
 import { keeperRoutes } from "./keeper/routes";
 import { financeRoutes } from "./player/finance/routes";
@@ -70,7 +71,7 @@ declare global {
 const Navigation = createStaticNavigation(Stack);
 
 /** Each screen has an address, so that a browser's reload and back button work. */
-const linking = { enabled: true, prefixes: ["pelada://"] };
+const linking = { enabled: true, prefixes: ["pelada://", serverAddress] };
 
 export function SignedIn() {
   return <Navigation linking={linking} documentTitle={{ formatter: () => "Pelada" }} />;

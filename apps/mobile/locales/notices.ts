@@ -18,6 +18,7 @@ export const pt = {
   when: "{{date}} às {{time}}",
   settings: {
     title: "Avisos",
+    reminders: "Lembretes",
     urgent: "Urgentes por SMS ou e-mail",
     urgentHint:
       "Vaga liberada, jogo cancelado ou mudado, convite de goleiro: vão para o seu contato se você não vir no app em 1 minuto.",
@@ -66,6 +67,7 @@ export const en: typeof pt = {
   when: "{{date}} at {{time}}",
   settings: {
     title: "Notices",
+    reminders: "Reminders",
     urgent: "Urgent ones by SMS or e-mail",
     urgentHint:
       "A freed place, a cancelled or changed game, a keeper invite: they go to your contact if you have not seen them in the app within a minute.",

@@ -3,12 +3,14 @@ import type { Settings } from "../settings";
 
 const hidden = { schema: { hide: true } };
 
-/** The files by which iOS and Android learn that an invite link may open the installed app. */
+/** The files by which iOS and Android learn that an invite or a notice may open the installed app. */
 export function addAppLinkRoutes(app: App, settings: Settings): void {
   const { appleAppId, androidPackage, androidFingerprints } = settings;
   if (appleAppId) {
     app.get("/.well-known/apple-app-site-association", hidden, () => ({
-      applinks: { details: [{ appIDs: [appleAppId], components: [{ "/": "/j/*" }] }] },
+      applinks: {
+        details: [{ appIDs: [appleAppId], components: [{ "/": "/j/*" }, { "/": "/notices/*" }] }],
+      },
     }));
   }
   if (androidPackage) {

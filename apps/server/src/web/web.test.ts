@@ -189,7 +189,7 @@ describe("an invite link", () => {
 
   test("may open the installed app", async () => {
     expect((await get("/.well-known/apple-app-site-association")).body.applinks.details).toEqual([
-      { appIDs: ["ABCDE12345.app.pelada"], components: [{ "/": "/j/*" }] },
+      { appIDs: ["ABCDE12345.app.pelada"], components: [{ "/": "/j/*" }, { "/": "/notices/*" }] },
     ]);
     expect((await get("/.well-known/assetlinks.json")).body).toMatchObject([
       { target: { package_name: "app.pelada", sha256_cert_fingerprints: [FINGERPRINT] } },

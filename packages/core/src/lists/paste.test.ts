@@ -94,6 +94,12 @@ describe("a pasted list", () => {
     expect(club.db.where("aliases", {})).toEqual([]);
   });
 
+  it("asks before taking a guest for the member of the same name", async () => {
+    const { preview } = await group();
+    const [line] = preview("1. Beto (convidado do Caio)").entries;
+    expect(line).toMatchObject({ standing: "unsure", choice: null });
+  });
+
   it("is for admins, and passes over someone who has left since the preview", async () => {
     const club = await group();
     const people = club.changes(club.preview("1. Leonardo\n2. Caio").entries);

@@ -54,7 +54,7 @@ function describe(db: Reader, person: Membership, sessionId?: string): Known {
   const names = [person.nickname, person.name, ...earlier.map(({ name }) => name)];
   return {
     person,
-    answered: person.kind === "keeper" ? "going" : (answered ?? null),
+    answered: attendance?.status === "hired" ? "going" : (answered ?? null),
     names: names.flatMap((name) => (name ? [wordsOf(name)] : [])),
   };
 }
@@ -96,7 +96,10 @@ export function pastePreview(
   }
   const list = readList(text, { isLabel: (label) => labelled.has(label), bareNames: !sessionId });
 
-  const current = present.filter(({ person }) => person.active || person.kind !== "member");
+  const current = present.filter(
+    ({ person, answered }) => person.active || person.kind === "guest" || answered === "going",
+  );
+  const guests = current.filter(({ person }) => person.kind === "guest");
   const named = (among: Known[], { name }: ReadEntry, fits: typeof isSameName) => {
     const words = wordsOf(name);
     return among.filter(({ names }) => names.some((known) => fits(words, known)));
@@ -111,10 +114,10 @@ export function pastePreview(
   };
   const { taken, matched, unsure } = match(list.entries, [
     (entry) => present.filter((known) => entry.verbatim && labelled.get(entry.name) === known),
-    (entry) => named(current, entry, isSameName),
+    // "Caio (amigo do Beto)" is not the group's own Caio.
+    (entry) => named(entry.guest && sessionId ? guests : current, entry, isSameName),
     byAlias,
-    // "Caio (amigo do Beto)" is not the group's Caio Prado.
-    (entry) => (entry.guest ? [] : named(current, entry, isPartOf)),
+    (entry) => named(entry.guest ? guests : current, entry, isPartOf),
   ]);
 
   const isFree = (known: Known) => !taken.has(known);

@@ -1,11 +1,11 @@
 import type { Topic } from "../engine/topic";
-import { eraseOtherNames } from "./aliases";
+import { aliases, eraseOtherNames } from "./aliases";
 import { applyPastedList } from "./apply";
 import { linkPerson } from "./link";
 import { addNameOnlyMembers, renamePerson } from "./name-only";
 
 export const lists = {
-  tables: {},
+  tables: { aliases },
   commands: { addNameOnlyMembers, renamePerson, linkPerson, applyPastedList },
   reactions: [eraseOtherNames],
   timers: [],

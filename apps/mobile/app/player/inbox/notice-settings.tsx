@@ -32,6 +32,9 @@ export function NoticeSettings() {
           value={urgentByContact}
           onChange={(on) => act("setUrgentByContact", { on })}
         />
+      </Card>
+      <SectionTitle title={t("notices.settings.reminders")} />
+      <Card>
         {kinds.map((kind) => (
           <SwitchRow
             key={kind}
