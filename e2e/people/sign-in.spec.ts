@@ -83,3 +83,17 @@ test("the goalkeeper toggle leads to Goalkeeper mode, and Settings leads back", 
   await page.getByRole("switch", { name: "Modo goleiro" }).click();
   await expect(button(page, "Criar grupo")).toBeVisible();
 });
+
+test("a tap on “use my location” stores a rounded position in place of the city", async ({
+  open,
+}) => {
+  const geolocation = { latitude: -3.10194, longitude: -60.02481 };
+  const page = await open({ contact: ANA }, "/", { geolocation, permissions: ["geolocation"] });
+  await button(page, "Usar minha localização").click();
+  await expect(page.getByText("Guardamos só a sua região")).toBeVisible();
+  const sent = page.waitForRequest((request) => !!request.postData()?.includes("saveProfile"));
+  await introduce(page, "Ana");
+  expect((await sent).postDataJSON()).toMatchObject({
+    ops: [{ input: { city: null, lat: -3.1, lng: -60.02 } }],
+  });
+});
