@@ -278,7 +278,7 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_cents" CHECK ("payments"."cents" <> 0)
 );
 --> statement-breakpoint
-CREATE TABLE "pixCards" (
+CREATE TABLE "pix_cards" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
 	"payerId" uuid NOT NULL,
@@ -542,7 +542,7 @@ ALTER TABLE "charges" ADD CONSTRAINT "charges_membershipId_memberships_id_fk" FO
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_chargeId_charges_id_fk" FOREIGN KEY ("chargeId") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "pixCards" ADD CONSTRAINT "pixCards_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pix_cards" ADD CONSTRAINT "pix_cards_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_paymentId_payments_id_fk" FOREIGN KEY ("paymentId") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_chargeId_charges_id_fk" FOREIGN KEY ("chargeId") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -606,8 +606,8 @@ CREATE INDEX "charges_groupId_owed_index" ON "charges" USING btree ("groupId","o
 CREATE INDEX "expenses_groupId_version_index" ON "expenses" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "payments_groupId_version_index" ON "payments" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "payments_chargeId_index" ON "payments" USING btree ("chargeId");--> statement-breakpoint
-CREATE INDEX "pixCards_groupId_version_index" ON "pixCards" USING btree ("groupId","version");--> statement-breakpoint
-CREATE INDEX "pixCards_groupId_state_index" ON "pixCards" USING btree ("groupId","state");--> statement-breakpoint
+CREATE INDEX "pix_cards_groupId_version_index" ON "pix_cards" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "pix_cards_groupId_state_index" ON "pix_cards" USING btree ("groupId","state");--> statement-breakpoint
 CREATE INDEX "shares_groupId_version_index" ON "shares" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "shares_paymentId_index" ON "shares" USING btree ("paymentId");--> statement-breakpoint
 CREATE INDEX "shares_chargeId_index" ON "shares" USING btree ("chargeId");--> statement-breakpoint

@@ -12,7 +12,7 @@ const dailyChargeId = (sessionId: string, membershipId: string) =>
   derivedId("daily charge", sessionId, membershipId);
 
 /** Not found by its id, which a charge keeps when it follows a guest to their account. */
-export function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
+function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
   return db.where("charges", { sessionId }).find(({ membershipId }) => membershipId === personId);
 }
 

@@ -108,7 +108,7 @@ export const shares = pgTable(
 );
 
 export const pixCards = pgTable(
-  "pixCards",
+  "pix_cards",
   {
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
