@@ -18,7 +18,7 @@ export interface Push {
 const NEWS_FOR = MINUTE;
 
 /** With no vendor, a notification is a notice that reaches the app while it is open. */
-const localPush: Push = {
+export const push: Push = {
   register: askPermission,
   onNotification(listener) {
     const unseen = () => (useStatus.getState().device ? readView(unseenNoticesView) : []);
@@ -32,5 +32,3 @@ const localPush: Push = {
     });
   },
 };
-
-export const push: Push = localPush;

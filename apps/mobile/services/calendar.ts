@@ -11,7 +11,8 @@ const needsPermission = () => Platform.OS === "ios" && parseInt(Platform.Version
 export async function addToCalendar(game: Session, title: string): Promise<void> {
   try {
     if (needsPermission() && !(await requestCalendarPermissionsAsync()).granted) {
-      return showToast({ text: t("calendar.needsPermission") });
+      showToast({ text: t("calendar.needsPermission") });
+      return;
     }
     await createEventInCalendarAsync({
       title,

@@ -10,10 +10,11 @@ export const addToCalendar: typeof Phone.addToCalendar = async (game) => {
   const response = await fetch(gameFilePath(game.id)).catch(() => null);
   const file = response?.ok ? await response.blob().catch(() => null) : null;
   if (!file) {
-    return showToast({
+    showToast({
       text: t(response ? "calendar.addFailed" : "calendar.needsSignal"),
       tone: "error",
     });
+    return;
   }
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement("a"), { href, download: `pelada-${game.date}.ics` }).click();

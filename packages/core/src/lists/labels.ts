@@ -44,7 +44,7 @@ export function labelsOf(
   for (const person of people) {
     const shared = uses.get(foldText(short(person))) !== 1;
     const hasFullName = !!person.nickname && !!person.name && person.name !== person.nickname;
-    const name = shared && hasFullName ? `${short(person)} (${person.name})` : short(person);
+    const name = shared && hasFullName ? `${short(person)} (${person.name ?? ""})` : short(person);
     const glove = person.kind === "keeper" || person.position === "GK" ? " 🧤" : "";
     const numbered = (count: number) => (count ? `${name} (${count})` : name);
     let count = shared && !hasFullName ? 1 : 0;

@@ -27,7 +27,7 @@ export const listsPlay: Play<typeof lists> = {
     applyPastedList({ db, userId, now, place, dice, newId }) {
       if (!place?.game) return null;
       const [groupId, sessionId] = [place.group.id, place.game.id];
-      const text = `1. ${dice.pick(NAMES)}\n2. Ivo (convidado)\nFora\n1. ${place.person.name}`;
+      const text = `1. ${dice.pick(NAMES)}\n2. Ivo (convidado)\nFora\n1. ${place.person.name ?? ""}`;
       const { entries } = pastePreview({ db, userId, now }, text, groupId, sessionId);
       const known = { person: place.person, answered: null };
       const lines = entries.map((line) => (dice.chance(20) ? { ...line, choice: known } : line));

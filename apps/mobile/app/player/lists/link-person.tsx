@@ -63,7 +63,7 @@ export function LinkPerson({ groupId, membershipId }: { groupId: string; members
           options={choices}
           describe={({ person: other, host }) =>
             other.kind === "guest"
-              ? `${whoIs(other, host)} · ${dayAndMonth(localDate(other.joinedAt, zone))}`
+              ? `${whoIs(other, host) ?? ""} · ${dayAndMonth(localDate(other.joinedAt, zone))}`
               : whoIs(other)
           }
           onPick={({ person: other }) => void link(other)}

@@ -49,7 +49,10 @@ export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>
   };
   const fromClipboard = async () => {
     const copied = await getStringAsync().catch(() => "");
-    if (!copied.trim()) return setError(t("lists.paste.errors.clipboard"));
+    if (!copied.trim()) {
+      setError(t("lists.paste.errors.clipboard"));
+      return;
+    }
     setText(copied);
     read(copied);
   };

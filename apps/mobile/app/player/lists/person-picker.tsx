@@ -32,7 +32,7 @@ export function PersonPicker<Option extends { person: Membership }>(props: Props
   const [search, setSearch] = useState("");
   const wanted = foldText(search);
   const found = options.filter(({ person }) =>
-    foldText(`${person.name} ${person.nickname}`).includes(wanted),
+    foldText(`${person.name ?? ""} ${person.nickname}`).includes(wanted),
   );
   return (
     <Sheet flush {...sheet}>
