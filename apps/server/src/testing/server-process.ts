@@ -26,6 +26,7 @@ export async function startServerProcess(options: {
 
   return {
     url,
+    pid: child.pid,
     call: callerOf(url),
     async setClock(now: number) {
       child.send(now);
