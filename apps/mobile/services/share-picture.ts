@@ -1,9 +1,10 @@
 import { shareAsync } from "expo-sharing";
+import type { RefObject } from "react";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 /** Opens the share sheet with a PNG of the view, which must not be collapsable. */
-export async function sharePicture(view: View, name: string): Promise<void> {
+export async function sharePicture(view: RefObject<View | null>, name: string): Promise<void> {
   const uri = await captureRef(view, { format: "png", result: "tmpfile", fileName: name });
   await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
 }

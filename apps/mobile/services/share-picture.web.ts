@@ -1,7 +1,8 @@
+import type { RefObject } from "react";
 import type { View } from "react-native";
 
 /** Opens the share sheet with a PNG of the view, or downloads it where the browser has none. */
-export async function sharePicture(view: View, name: string): Promise<void> {
+export async function sharePicture(view: RefObject<View | null>, name: string): Promise<void> {
   // It brings a whole renderer with it, which few visits need.
   const { captureRef } = await import("react-native-view-shot");
   const base64 = await captureRef(view, { format: "png", result: "base64" });

@@ -52,9 +52,8 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
   const { group, game } = night;
 
   function share() {
-    if (!picture.current) return;
     setSharing(true);
-    sharePicture(picture.current, `pelada-${game.date}`)
+    sharePicture(picture, `pelada-${game.date}`)
       .catch(() => showToast({ text: t("common.shareFailed"), tone: "error" }))
       .finally(() => setSharing(false));
   }

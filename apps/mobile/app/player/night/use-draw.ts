@@ -32,16 +32,16 @@ export function useDraw(entrants: RatedEntrant[], playersPerTeam: number) {
     locked,
     picked,
     swap,
-    tap(this: void, id: string) {
+    tap: (id: string) => {
       if (picked !== null && shirtOf(picked) !== shirtOf(id)) swap(picked, id);
       else setPicked(picked === id ? null : id);
     },
     /** A team has one locked keeper. */
-    toggleLock(this: void, id: string) {
+    toggleLock: (id: string) => {
       const others = locked.filter((each) => shirtOf(each) !== shirtOf(id));
       setLocked(locked.includes(id) ? others : [...others, id]);
     },
-    redraw(this: void) {
+    redraw: () => {
       const locks = Object.fromEntries(locked.map((id) => [id, shirtOf(id)]));
       const request = { entrants, playersPerTeam, locks };
       setDraw({ drawn: entrants, teams: redrawTeams(request, teams, Math.random) });

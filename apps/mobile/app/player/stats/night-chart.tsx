@@ -2,7 +2,7 @@ import type { PlayerNight } from "@pelada/core";
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Line, Rect } from "react-native-svg";
+import Svg, { Line, Path } from "react-native-svg";
 import { Card } from "@/component/card";
 import { colors } from "@/component/colors";
 import { IconButton } from "@/component/icon-button";
@@ -17,6 +17,9 @@ const SERIES = [
   { of: "goals", color: "primary" },
   { of: "assists", color: "gold" },
 ] as const;
+
+const bar = (left: number, share: number) =>
+  `M${left} ${HEIGHT}v${-HEIGHT * share}h${BAR - 1}V${HEIGHT}z`;
 
 /** Goals and assists by night, a few nights at a time, with the figures under the bars. */
 export function NightChart({ nights }: { nights: PlayerNight[] }) {
@@ -80,13 +83,9 @@ export function NightChart({ nights }: { nights: PlayerNight[] }) {
             {shown.map((night, slot) => (
               <Fragment key={night.sessionId}>
                 {SERIES.map(({ of, color }, index) => (
-                  <Rect
+                  <Path
                     key={of}
-                    x={(slot + 0.5) * SLOT + (index - 1) * BAR}
-                    y={HEIGHT * (1 - night[of] / top)}
-                    width={BAR - 1}
-                    height={(HEIGHT * night[of]) / top}
-                    rx={2}
+                    d={bar((slot + 0.5) * SLOT + (index - 1) * BAR, night[of] / top)}
                     fill={colors[color]}
                   />
                 ))}
