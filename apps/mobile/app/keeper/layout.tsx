@@ -1,2 +1,42 @@
-// PLACEHOLDER: its owner replaces this file.
-export const KeeperTabs: (props: object) => React.ReactNode = () => null;
+import { keeperInvitations } from "@pelada/core";
+import type { Sight } from "@pelada/core";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { tab, TAB_BAR } from "@/component/tab-bar";
+import { useView } from "@/data/views";
+import { AgendaScreen } from "./agenda/agenda";
+import { EarningsScreen } from "./earnings/earnings";
+import { InvitationsScreen } from "./invites/invitations";
+import { KeeperProfileScreen } from "./profile/profile";
+
+const Tab = createBottomTabNavigator();
+const waitingCount = (sight: Sight) => keeperInvitations(sight).waiting.length;
+
+export function KeeperTabs() {
+  const { t } = useTranslation();
+  const waiting = useView(waitingCount);
+  return (
+    <Tab.Navigator screenOptions={TAB_BAR}>
+      <Tab.Screen
+        name="invitations"
+        component={InvitationsScreen}
+        options={tab(t("keepers.invites.title"), "mail", waiting)}
+      />
+      <Tab.Screen
+        name="agenda"
+        component={AgendaScreen}
+        options={tab(t("keepers.agenda.title"), "calendar")}
+      />
+      <Tab.Screen
+        name="earnings"
+        component={EarningsScreen}
+        options={tab(t("keepers.earnings.title"), "wallet")}
+      />
+      <Tab.Screen
+        name="profile"
+        component={KeeperProfileScreen}
+        options={tab(t("keepers.profile.title"), "person")}
+      />
+    </Tab.Navigator>
+  );
+}

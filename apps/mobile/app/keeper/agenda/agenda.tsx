@@ -1,0 +1,86 @@
+import { keeperAgenda, localDate, ownKeeperProfile, zoneOfState } from "@pelada/core";
+import type { KeeperProfile, Sight } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/component/card";
+import { CalendarLegend, MonthCalendar } from "@/component/month-calendar";
+import type { DayMark } from "@/component/month-calendar";
+import { SectionTitle } from "@/component/section-title";
+import { SwitchRow } from "@/component/switch-row";
+import { useView } from "@/data/views";
+import { longDate } from "@/locales/dates";
+import { BookingList } from "../booking-list";
+import { KeeperScreen } from "../keeper-screen";
+import { changeKeeperProfile } from "../profile/change-profile";
+import { NoProfile } from "../profile/no-profile";
+
+const todayIn = ({ now }: Sight, zone: string) => localDate(now, zone);
+
+export function AgendaScreen() {
+  const { t } = useTranslation();
+  const profile = useView(ownKeeperProfile);
+  return (
+    <KeeperScreen title={t("keepers.agenda.title")}>
+      {profile ? <Agenda profile={profile} /> : <NoProfile />}
+    </KeeperScreen>
+  );
+}
+
+function Agenda({ profile: { state, blockedDates } }: { profile: KeeperProfile }) {
+  const { t } = useTranslation();
+  const today = useView(todayIn, zoneOfState(state));
+  const [day, setDay] = useState(today);
+  const [month, setMonth] = useState(today.slice(0, 7));
+  const inMonth = useView(keeperAgenda, month);
+  const onDay = useView(keeperAgenda, day.slice(0, 7)).filter(({ invite }) => invite.date === day);
+  const ahead = useView(keeperAgenda).filter(({ invite }) => invite.date !== day);
+
+  const booked: DayMark = { tone: "going", icon: "football", label: t("keepers.agenda.booked") };
+  const blocked: DayMark = {
+    tone: "danger",
+    icon: "close-circle",
+    label: t("keepers.agenda.blocked"),
+  };
+  const marks: Record<string, DayMark[]> = Object.fromEntries(
+    inMonth.map(({ invite }) => [invite.date, [booked]]),
+  );
+  for (const date of blockedDates) (marks[date] ??= []).push(blocked);
+
+  function block(on: boolean) {
+    const others = blockedDates.filter((date) => date !== day && date >= today);
+    changeKeeperProfile({ blockedDates: on ? [...others, day] : others });
+  }
+
+  return (
+    <>
+      <Card flush>
+        <MonthCalendar
+          selected={day}
+          today={today}
+          marks={marks}
+          onSelect={setDay}
+          onMonthChange={setMonth}
+        />
+      </Card>
+      <CalendarLegend marks={[booked, blocked]} />
+      <SectionTitle title={longDate(day)} />
+      {onDay.length > 0 && <BookingList details={onDay} />}
+      {day >= today && (
+        <Card>
+          <SwitchRow
+            label={t("keepers.agenda.block")}
+            hint={t("keepers.agenda.blockHint")}
+            value={blockedDates.includes(day)}
+            onChange={block}
+          />
+        </Card>
+      )}
+      {ahead.length > 0 && (
+        <>
+          <SectionTitle title={t("keepers.agenda.ahead")} />
+          <BookingList details={ahead} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { cleanText, ownKeeperProfile, profileView } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { FormField } from "@/component/field";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { SectionTitle } from "@/component/section-title";
+import { useDiscardGuard } from "@/component/use-discard-guard";
+import { useView } from "@/data/views";
+import { CityField } from "../../player/groups/city-field";
+import { PixKeyField } from "../../player/groups/pix-key-field";
+import { changeKeeperProfile } from "./change-profile";
+import { Hours } from "./hours";
+import { Terms } from "./terms";
+import { keeperForm, typedFrom } from "./values";
+
+export function EditKeeperProfileScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const defaultValues = typedFrom(useView(ownKeeperProfile), useView(profileView));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(keeperForm),
+    defaultValues,
+  });
+  const { field: place, fieldState } = useController({ control, name: "place" });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const save = handleSubmit((fields) => {
+    if (!changeKeeperProfile(fields)) return;
+    allowLeaving();
+    navigation.goBack();
+  });
+  const cityError =
+    fieldState.error &&
+    t(cleanText(place.value.city) ? "groups.city.needsState" : "groups.city.required");
+
+  return (
+    <Screen
+      header={<Header title={t("keepers.form.title")} />}
+      footer={<Button title={t("common.save")} onPress={() => void save()} />}
+    >
+      <Card className="gap-4">
+        <FormField
+          control={control}
+          name="priceCents"
+          label={t("hire.profile.price")}
+          prefix="R$"
+          inputMode="decimal"
+          maxLength={20}
+        />
+        <CityField
+          ref={place.ref}
+          value={place.value}
+          onChange={place.onChange}
+          error={cityError}
+        />
+        <PixKeyField control={control} name="pixKey" />
+        <FormField
+          control={control}
+          name="payeeName"
+          label={t("keepers.form.payee")}
+          hint={t("keepers.form.payeeHint")}
+          maxLength={60}
+        />
+      </Card>
+      <SectionTitle title={t("keepers.form.when")} />
+      <Hours control={control} />
+      <SectionTitle title={t("keepers.form.terms")} />
+      <Terms control={control} />
+    </Screen>
+  );
+}

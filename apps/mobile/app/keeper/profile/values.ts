@@ -1,0 +1,76 @@
+import {
+  formatPixKey,
+  KEEPER_DEFAULTS,
+  keeperProfileFields,
+  moneyText,
+  parseMoney,
+  parseTime,
+} from "@pelada/core";
+import type { KeeperProfile, User, WeeklySlot } from "@pelada/core";
+import type { Control } from "react-hook-form";
+import { z } from "zod";
+import type { City } from "../../player/groups/city-field";
+import { typedPixKey } from "../../player/groups/pix-key-field";
+import { typed } from "../../player/groups/typed";
+
+const rules = keeperProfileFields.shape;
+const time = typed(rules.slots.element.shape.from, "keepers.form.badTime", parseTime);
+const place = keeperProfileFields.pick({ city: true, state: true });
+
+export const MAX_STRETCHES = 6;
+
+/** The profile as it is typed. A stretch is the same hours on several weekdays. */
+export const keeperForm = keeperProfileFields
+  .pick({ gapMin: true, lateCancelPercent: true, lat: true, lng: true, radiusKm: true })
+  .extend({
+    priceCents: typed(rules.priceCents, "keepers.form.badPrice", parseMoney),
+    place: z
+      .custom<City>()
+      .refine((value) => place.safeParse(value).success)
+      .pipe(place),
+    pixKey: typedPixKey.pipe(z.string("keepers.form.needsKey")),
+    payeeName: typed(rules.payeeName, "keepers.form.needsPayee"),
+    bio: typed(rules.bio, "keepers.form.longBio"),
+    stretches: z.array(
+      z.object({
+        weekdays: z.array(z.int()).min(1, "keepers.form.needsDay"),
+        from: time,
+        to: time,
+      }),
+    ),
+  })
+  .transform(({ place: where, stretches, ...fields }) => ({
+    ...fields,
+    ...where,
+    slots: stretches.flatMap(({ weekdays, from, to }) =>
+      weekdays.map((weekday) => ({ weekday, from, to })),
+    ),
+  }));
+
+export type Typed = z.input<typeof keeperForm>;
+export type KeeperControl = Control<Typed, unknown, z.output<typeof keeperForm>>;
+
+function stretchesOf(slots: WeeklySlot[]): Typed["stretches"] {
+  const stretches: Typed["stretches"] = [];
+  for (const { weekday, from, to } of slots) {
+    const same = stretches.find((stretch) => stretch.from === from && stretch.to === to);
+    if (same) same.weekdays.push(weekday);
+    else stretches.push({ weekdays: [weekday], from, to });
+  }
+  return stretches;
+}
+
+/** A first profile starts from what Onboarding was told. */
+export function typedFrom(profile: KeeperProfile | null, user: User | null): Typed {
+  const { gapMin, lateCancelPercent, radiusKm, bio, slots } = profile ?? KEEPER_DEFAULTS;
+  const known = profile ?? user;
+  return {
+    ...{ gapMin, radiusKm, bio, lat: known?.lat ?? null, lng: known?.lng ?? null },
+    lateCancelPercent: rules.lateCancelPercent.parse(lateCancelPercent),
+    priceCents: profile ? moneyText(profile.priceCents) : "",
+    place: { city: known?.city ?? "", state: known?.state ?? null },
+    pixKey: profile ? formatPixKey(profile.pixKey) : "",
+    payeeName: profile?.payeeName ?? user?.name ?? "",
+    stretches: stretchesOf(slots),
+  };
+}
