@@ -28,7 +28,10 @@ const RULES = {
   withdrawBooking: keeper(
     (invite, now) => isBooked(invite) && !invite.checkedIn && now < invite.endsAt,
   ),
-  cancelInvite: group(isLive),
+  // Once the keeper has played, cancelling would only be a way not to pay.
+  cancelInvite: group(
+    (invite, now) => isLive(invite) && now < (invite.checkedIn ? invite.startsAt : invite.endsAt),
+  ),
   completeBooking: either(
     (invite, now, side) =>
       isBooked(invite) &&
