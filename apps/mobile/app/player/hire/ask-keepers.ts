@@ -1,18 +1,27 @@
 import type { KeeperSlot, Session } from "@pelada/core";
-import { dispatch, useOps } from "@/data/ops";
+import { t } from "i18next";
+import { showToast } from "@/component/toast";
+import { dispatch, refusalText, useOps } from "@/data/ops";
 
-/** Gives the server's verdict, which offline comes only when the signal does. */
+/** Tells the server's verdict, which offline comes only when the signal does. */
 export function askKeepers(
   game: Session,
   slot: KeeperSlot,
   keepers: readonly { id: string; priceCents: number }[],
-) {
-  return dispatch("inviteKeepers", {
+): void {
+  const { verdict } = dispatch("inviteKeepers", {
     groupId: game.groupId,
     sessionId: game.id,
     slot,
     keepers: keepers.map(({ id, priceCents }) => ({ keeperId: id, priceSeenCents: priceCents })),
   });
+  void verdict.then((refusal) =>
+    showToast(
+      refusal
+        ? { text: refusalText(refusal), tone: "error" }
+        : { text: t("hire.find.sent", { count: keepers.length }), tone: "success" },
+    ),
+  );
 }
 
 /** The slots whose invites have not come back from the server yet. */

@@ -16,7 +16,7 @@ import { Loading } from "@/component/loading";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
-import { act, refusalText } from "@/data/ops";
+import { act } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
@@ -59,12 +59,7 @@ function Search({ keepers, open }: SearchProps) {
   }
 
   function invite() {
-    const sent = t("hire.find.sent", { count: chosen.length });
-    void askKeepers(game, slot, chosen).verdict.then((refusal) =>
-      showToast(
-        refusal ? { text: refusalText(refusal), tone: "error" } : { text: sent, tone: "success" },
-      ),
-    );
+    askKeepers(game, slot, chosen);
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.navigate("Game", { groupId: group.id, sessionId: game.id });
   }
@@ -102,7 +97,7 @@ function Search({ keepers, open }: SearchProps) {
           options={open.map((each) => ({
             value: String(each.slot),
             label: t("hire.find.slotName", { slot: each.slot }),
-            count: each.waiting.length || undefined,
+            icon: each.waiting.length > 0 ? "time-outline" : undefined,
           }))}
           value={String(slot)}
           onChange={setWantedSlot}

@@ -33,7 +33,9 @@ function Slot({ keepers, standing, sending }: SlotProps) {
   }
   if (calledOff.length > 0) {
     const same = calledOff.map(({ keeperId, priceCents }) => ({ id: keeperId, priceCents }));
-    const names = calledOff.map((each) => `${each.keeperName} (${formatMoney(each.priceCents)})`);
+    const names = calledOff.map(
+      (each) => `${each.keeperName ?? ""} (${formatMoney(each.priceCents)})`,
+    );
     return (
       <Banner
         tone="warn"
@@ -93,9 +95,9 @@ export function KeeperSlots({ keepers }: { keepers: Keepers }) {
   );
 }
 
-export function GameKeepers({ sessionId }: { groupId: string; sessionId: string }) {
+export function GameKeepers({ groupId, sessionId }: { groupId: string; sessionId: string }) {
   const keepers = useView(gameKeepers, sessionId);
-  if (!keepers || keepers.game.cancelledAt !== null) return null;
+  if (keepers?.group.id !== groupId || keepers.game.cancelledAt !== null) return null;
   return (
     <Card>
       <KeeperSlots keepers={keepers} />
