@@ -93,7 +93,7 @@ test("this and following move to Fridays, after a preview", async ({ quinta, ope
 
 test("an extra game is added, but not on top of another", async ({ quinta, open }) => {
   const { admin, player } = await onTuesday(quinta, open);
-  await button(admin, /^Jogo extra/).click();
+  await button(admin, "Jogo extra").click();
   await button(admin, "Marcar e avisar").click();
   await expect(admin.getByText("O grupo já tem outro jogo nesse horário.")).toBeVisible();
   await pickDate(admin, "Data", "12 de maio");
@@ -106,7 +106,7 @@ test("an extra game is added, but not on top of another", async ({ quinta, open 
 
 test("a break cancels its games until it is ended", async ({ quinta, open }) => {
   const { admin, player } = await onTuesday(quinta, open);
-  await button(admin, /^Fazer uma pausa/).click();
+  await button(admin, "Pausa").click();
   await pickDate(admin, "Último dia", "12 de maio");
   await expect(admin.getByText("A pausa termina antes de começar.")).toBeVisible();
   await pickDate(admin, "Último dia", "31 de maio");

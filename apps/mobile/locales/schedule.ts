@@ -49,12 +49,11 @@ export const pt = {
   },
   extra: {
     title: "Jogo extra",
-    hint: "Reposição, amistoso ou feriado",
     confirm: "Marcar e avisar",
   },
   pause: {
     title: "Fazer uma pausa",
-    hint: "Férias, fim de ano ou reforma da quadra",
+    action: "Pausa",
     from: "Primeiro dia",
     to: "Último dia",
     cancels_zero: "Os jogos desses dias já entram na agenda como cancelados.",
@@ -225,12 +224,11 @@ export const en: typeof pt = {
   },
   extra: {
     title: "Extra game",
-    hint: "A make-up game, a friendly or a holiday",
     confirm: "Add and notify",
   },
   pause: {
     title: "Take a break",
-    hint: "Holidays, the year's end or work on the court",
+    action: "Break",
     from: "First day",
     to: "Last day",
     cancels_zero: "The games of those days will join the schedule as cancelled.",

@@ -20,7 +20,8 @@ function holidaysOf(year: number, stateCode: StateCode): Map<string, string> {
 /** The name of the national, state or optional holiday on this date. */
 export function holidayOn(date: string, state: StateCode): string | null {
   const year = Number(date.slice(0, 4));
-  const names = years.get(state + year) ?? holidaysOf(year, state);
-  years.set(state + year, names);
+  const key = `${state} ${year}`;
+  const names = years.get(key) ?? holidaysOf(year, state);
+  years.set(key, names);
   return names.get(date) ?? null;
 }

@@ -34,11 +34,12 @@ export function ChangeSheet({ frame, chosen, onClose, onDone }: ChangeProps & { 
   const submit = form.handleSubmit((filled) => {
     const typed = changesIn(filled, game);
     const changes = following ? forGood(game, typed) : typed;
-    if (Object.keys(changes).length === 0) return showToast({ text: t("schedule.change.nothing") });
     const preview = readView(changePreview, game.id, changes, following);
-    if (preview.problem) return showProblem(form, preview.problem, frame.today);
     const displaces = preview.moves.some(({ displaced }) => displaced.length > 0);
-    return (following || displaces ? setDraft : save)({ ...preview, changes });
+    if (Object.keys(changes).length === 0) showToast({ text: t("schedule.change.nothing") });
+    else if (preview.problem) showProblem(form, preview.problem, frame.today);
+    else if (following || displaces) setDraft({ ...preview, changes });
+    else save({ ...preview, changes });
   });
 
   const footer = draft ? (

@@ -3,9 +3,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 
-type Props = { chosen: DayGame; onCancel: () => void; onChange: () => void; onRestore: () => void };
+export type Form = "cancel" | "change" | "extra" | "break";
 
-export function DayActions({ chosen, onCancel, onChange, onRestore }: Props) {
+type Props = { onOpen: (form: Form) => void };
+
+export function GameActions({
+  chosen,
+  onOpen,
+  onRestore,
+}: Props & { chosen: DayGame; onRestore: () => void }) {
   const { t } = useTranslation();
   if (chosen.mayRestore) {
     return <Button icon="arrow-undo" title={t("schedule.restore")} onPress={onRestore} />;
@@ -18,12 +24,39 @@ export function DayActions({ chosen, onCancel, onChange, onRestore }: Props) {
           variant="outline"
           color="danger"
           title={t("schedule.cancel.title")}
-          onPress={onCancel}
+          onPress={() => onOpen("cancel")}
         />
       )}
       {chosen.mayChange && (
-        <Button className="flex-1" title={t("schedule.change.title")} onPress={onChange} />
+        <Button
+          className="flex-1"
+          title={t("schedule.change.title")}
+          onPress={() => onOpen("change")}
+        />
       )}
+    </View>
+  );
+}
+
+/** Under the thumb on a day with no game to change; otherwise below the game's card. */
+export function DayActions({ onOpen }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        className="flex-1"
+        variant="outline"
+        icon="pause"
+        title={t("schedule.pause.action")}
+        onPress={() => onOpen("break")}
+      />
+      <Button
+        className="flex-1"
+        variant="outline"
+        icon="add"
+        title={t("schedule.extra.title")}
+        onPress={() => onOpen("extra")}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { glanceView } from "@pelada/core";
 import type { Break, Day, DayGame } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -6,13 +7,15 @@ import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
+import { useView } from "@/data/views";
 import { AddToCalendar } from "../inbox/add-to-calendar";
-import { GameGlance } from "./game-glance";
+import { GameFacts } from "./game-facts";
 import { breakDates, dayTitle } from "./wording";
 
 export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const glance = useView(glanceView, game.id);
   const ids = { groupId: game.groupId, sessionId: game.id };
   const ahead = kind === "game" || kind === "changed";
   const open = (
@@ -27,7 +30,7 @@ export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
 
   return (
     <Card outline={ahead ? "green" : "plain"}>
-      <GameGlance {...ids} corner={open} />
+      {glance && <GameFacts glance={glance} corner={open} />}
       {ahead && <AddToCalendar {...ids} />}
     </Card>
   );

@@ -17,8 +17,8 @@ export function ExtraSheet({ frame, date, onClose, onDone }: ChangeProps & { dat
   const submit = form.handleSubmit((filled) => {
     const fields = { ...changesIn(filled, shown), date: filled.date };
     const plan = readView(extraPreview, frame.group.id, newId(), fields);
-    if (plan?.problem) return showProblem(form, plan.problem, frame.today);
-    const news = plan && addGame(frame.group, plan.game);
+    if (plan?.problem) showProblem(form, plan.problem, frame.today);
+    const news = plan && !plan.problem && addGame(frame.group, plan.game);
     if (news) onDone(news);
   });
 

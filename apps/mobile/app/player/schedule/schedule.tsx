@@ -3,10 +3,8 @@ import type { ScheduleFrame } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
 import { Header } from "@/component/header";
-import { ListRow } from "@/component/list-row";
 import { Loading } from "@/component/loading";
 import { Screen } from "@/component/screen";
 import { useStatus } from "@/data/status";
@@ -16,11 +14,12 @@ import { SyncBadge } from "../groups/sync-badge";
 import { BreakSheet } from "./break-sheet";
 import { CancelSheet } from "./cancel-sheet";
 import { ChangeSheet } from "./change-sheet";
-import { DayActions } from "./day-actions";
+import { DayActions, GameActions, type Form } from "./day-actions";
 import { BreakCard, EmptyDayCard, GameCard } from "./day-cards";
 import { ExtraSheet } from "./extra-sheet";
 import { MarkedMonth } from "./marked-month";
 import { NewsSheet } from "./news-sheet";
+import { Asleep } from "./no-game";
 import { RisenFees } from "./risen-fees";
 import { endBreak, restoreGame, type News } from "./news";
 
@@ -44,7 +43,7 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
   const { group, mayChange, today } = frame;
   const [date, setDate] = useState(frame.opensOn);
   const [chosenId, setChosenId] = useState(sessionId);
-  const [form, setForm] = useState<"cancel" | "change" | "extra" | "break" | null>(null);
+  const [form, setForm] = useState<Form | null>(null);
   const [news, setNews] = useState<News | null>(null);
   const day = useView(dayView, group.id, date);
   const { onBreak } = day;
@@ -66,21 +65,22 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
   }
 
   const sheet = { frame, onClose: () => setForm(null), onDone: tell };
-  const actions = chosen && (chosen.mayCancel || chosen.mayChange || chosen.mayRestore) && (
-    <DayActions
+  const gameActions = chosen && (chosen.mayCancel || chosen.mayChange || chosen.mayRestore) && (
+    <GameActions
       chosen={chosen}
-      onCancel={() => setForm("cancel")}
-      onChange={() => setForm("change")}
+      onOpen={setForm}
       onRestore={() => tell(restoreGame(group, chosen.game))}
     />
   );
+  const dayActions = <DayActions onOpen={setForm} />;
 
   return (
     <Screen
       header={<Header title={t("schedule.title")} subtitle={group.name} right={<SyncBadge />} />}
-      footer={mayChange ? actions : undefined}
+      footer={mayChange ? gameActions || dayActions : undefined}
     >
       <RisenFees groupId={group.id} />
+      <Asleep groupId={group.id} />
       <MarkedMonth groupId={group.id} today={today} selected={date} onSelect={setDate} />
       {day.games.length > 1 && (
         <ChoiceChips
@@ -102,22 +102,7 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
           onEnd={mayChange && onBreak.to >= today ? () => tell(endBreak(group, date)) : undefined}
         />
       )}
-      {mayChange && (
-        <Card flush>
-          <ListRow
-            icon="add-circle-outline"
-            title={t("schedule.extra.title")}
-            subtitle={t("schedule.extra.hint")}
-            onPress={() => setForm("extra")}
-          />
-          <ListRow
-            icon="pause-circle-outline"
-            title={t("schedule.pause.title")}
-            subtitle={t("schedule.pause.hint")}
-            onPress={() => setForm("break")}
-          />
-        </Card>
-      )}
+      {mayChange && gameActions && dayActions}
       {form === "cancel" && chosen && (
         <CancelSheet {...sheet} game={chosen.game} holiday={day.holiday} />
       )}
