@@ -5,8 +5,14 @@ import { syncNow } from "@/data/ops";
 import { renderApp, standInQuinta } from "@/testing/app";
 import { confirmGroupEdit } from "./confirm-group-edit";
 
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+    await new Promise(setImmediate);
+  });
+}
+
 const sync = () => act(syncNow);
 
 test("a cancellation whose keeper fee rose on the way is asked again, and can be undone", async () => {
