@@ -5,7 +5,7 @@ import { notify } from "../notices/notify";
 import { roster } from "./access";
 import { handOver } from "./handover";
 import { depart } from "./members";
-import type { Group, Membership } from "./rows";
+import type { Group, Membership, User } from "./rows";
 import { isAdmin } from "./viewer";
 
 /** The longest-serving co-admin, else member. */
@@ -15,22 +15,29 @@ export function successorOf(members: readonly Membership[]): Membership | undefi
     .sort((a, b) => Number(isAdmin(b)) - Number(isAdmin(a)) || a.joinedAt - b.joinedAt)[0];
 }
 
+const BLANK = {
+  name: "",
+  nickname: "",
+  position: null,
+  city: null,
+  state: null,
+  lat: null,
+  lng: null,
+  isGoalkeeperFreelancer: false,
+  proUntil: null,
+} satisfies Partial<User>;
+
 export function eraseAccount(ctx: Context, userId: string): void {
-  if (ctx.get("users", userId)?.deletedAt !== null) return;
-  for (const group of ctx.where("groups", { ownerId: userId })) passOn(ctx, group);
-  for (const membership of ctx.where("memberships", { userId })) depart(ctx, membership);
-  ctx.update("users", userId, {
-    name: "",
-    nickname: "",
-    position: null,
-    city: null,
-    state: null,
-    lat: null,
-    lng: null,
-    isGoalkeeperFreelancer: false,
-    proUntil: null,
-    deletedAt: ctx.now,
-  });
+  const user = ctx.get("users", userId);
+  const erased = { ...BLANK, deletedAt: ctx.now };
+  if (!user) {
+    // The blank row refuses a first profile that is still on its way from another device.
+    ctx.insert("users", { ...erased, id: userId, language: "pt", createdAt: ctx.now });
+  } else if (user.deletedAt === null) {
+    for (const group of ctx.where("groups", { ownerId: userId })) passOn(ctx, group);
+    for (const membership of ctx.where("memberships", { userId })) depart(ctx, membership);
+    ctx.update("users", userId, erased);
+  }
 }
 
 function passOn(ctx: Context, group: Group): void {

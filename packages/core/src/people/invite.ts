@@ -17,7 +17,7 @@ declare module "../engine/refusal" {
   }
 }
 
-export const MAX_ROSTER = 300;
+const MAX_ROSTER = 300;
 
 export type InvitePreview = Pick<Group, "name" | "gameType" | "weekday" | "startTime">;
 

@@ -235,6 +235,21 @@ describe("deleting an account", () => {
     expect(gone).toMatchObject({ name: null, position: null, active: false });
   });
 
+  test("a first profile that arrives after the deletion is refused", async () => {
+    const { backend } = await quinta({ players: 1 });
+    const userId = await backend.account("ana@example.com");
+    await backend.service.eraseAccount(userId);
+    const op = {
+      id: backend.newId(),
+      command: "saveProfile",
+      input: { ...PROFILE, name: "Ana" },
+      actedAt: 0,
+    };
+    expect(await backend.service.push(userId, [op])).toMatchObject([
+      { refusal: { code: "no_profile" } },
+    ]);
+  });
+
   test("a group with nobody left is deleted", async () => {
     const fc = await quinta({ players: 1 });
     await fc.backend.service.eraseAccount(fc.p(1).userId);
