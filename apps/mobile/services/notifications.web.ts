@@ -2,6 +2,6 @@ import type * as Phone from "./notifications";
 
 // A page cannot schedule a notification for when it is closed, so it never asks for permission.
 export const readPermission: typeof Phone.readPermission = () => Promise.resolve("none");
-export const askPermission = readPermission;
+export const askPermission: typeof Phone.askPermission = () => Promise.resolve("none");
 export const scheduleOnly: typeof Phone.scheduleOnly = () => Promise.resolve();
 export const watchReminderTaps: typeof Phone.watchReminderTaps = () => () => undefined;
