@@ -12,6 +12,7 @@ import * as common from "./common";
 import * as groups from "./groups";
 import * as hire from "./hire";
 import * as intro from "./intro";
+import * as invite from "./invite";
 import * as keepers from "./keepers";
 import * as lists from "./lists";
 import * as members from "./members";
@@ -34,6 +35,7 @@ const texts = (language: Language) => ({
   groups: groups[language],
   hire: hire[language],
   intro: intro[language],
+  invite: invite[language],
   keepers: keepers[language],
   lists: lists[language],
   members: members[language],

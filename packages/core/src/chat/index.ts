@@ -1,1 +1,2 @@
-export {};
+export { MAX_MESSAGE_LENGTH } from "./send";
+export * from "./views";

@@ -35,7 +35,7 @@ export async function announce(store: Store, commit: Commit, rooms: Rooms): Prom
   for (const { id } of commit.heads) rooms.emit(id, "changed", changeOf(id));
 
   const messages = commit.changes.flatMap(({ table, before, after }) =>
-    String(table) === "messages" && after && !before ? tableRow(table, after) : [],
+    table === "messages" && after && !before ? tableRow(table, after) : [],
   );
   for (const [userId, scope] of await readersOf(store, messages)) {
     rooms.emit(userId, "message:new", changeOf(scope));

@@ -18,7 +18,8 @@ const WHO_MAY = {
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
     takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent endMatch endNight`,
-  player: `leaveGroup answerGroupOffer openGroup answer checkIn addGuest seeGame markAway cancelAway`,
+  player: `leaveGroup answerGroupOffer openGroup answer checkIn addGuest seeGame markAway cancelAway
+    sendMessage readChat`,
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow
     confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating`,

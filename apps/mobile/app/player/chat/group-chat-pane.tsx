@@ -1,2 +1,29 @@
-// PLACEHOLDER: its owner replaces this file.
-export const GroupChatPane: (props: { groupId: string }) => React.ReactNode = () => null;
+import { groupView, pixCardsView } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { useView } from "@/data/views";
+import { ChargeCard } from "../finance/charge-card";
+import { Conversation } from "./conversation";
+
+/** Each card draws a QR code, and all of them stay in Finance. */
+const CARDS_SHOWN = 12;
+
+export function GroupChatPane({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const group = useView(groupView, groupId)?.group;
+  const cards = useView(pixCardsView, groupId).slice(-CARDS_SHOWN);
+  if (!group) return null;
+  return (
+    <Conversation
+      groupId={groupId}
+      channelId={groupId}
+      zone={group.zone}
+      cards={cards.map(({ id, createdAt }) => ({
+        id,
+        createdAt,
+        node: <ChargeCard groupId={groupId} cardId={id} />,
+      }))}
+      closed={group.archived ? t("refusals.group_archived") : undefined}
+      empty={t("chat.emptyGroup")}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { cleanMultilineText, MAX_MESSAGE_LENGTH } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+import { create } from "zustand";
+import { Chip, ChipRow } from "@/component/chip";
+import { colors } from "@/component/colors";
+import { IconButton } from "@/component/icon-button";
+import { Text } from "@/component/text";
+import { act } from "@/data/ops";
+import { useStatus } from "@/data/status";
+import { newId } from "@/services/ids";
+
+export interface ChannelProps {
+  groupId: string;
+  channelId: string;
+  quickReplies?: string[];
+}
+
+/** By person and channel, so that a look at another tab loses no half-written message. */
+const useDrafts = create<Record<string, string>>(() => ({}));
+
+export function Composer({ groupId, channelId, quickReplies = [] }: ChannelProps) {
+  const { t } = useTranslation();
+  const key = `${useStatus((status) => status.account?.userId)}/${channelId}`;
+  const draft = useDrafts((drafts) => drafts[key] ?? "");
+  const write = (text: string) => useDrafts.setState({ [key]: text });
+  const send = (text: string) => act("sendMessage", { id: newId(), groupId, channelId, text });
+  const text = cleanMultilineText(draft);
+  const excess = text.length - MAX_MESSAGE_LENGTH;
+
+  return (
+    <>
+      {draft === "" && quickReplies.length > 0 && (
+        <ChipRow>
+          {quickReplies.map((reply) => (
+            <Chip key={reply} tone="done" label={reply} onPress={() => send(reply)} />
+          ))}
+        </ChipRow>
+      )}
+      {excess > 0 && (
+        <Text role="alert" variant="label" color="danger">
+          {t("chat.tooLong", { count: excess })}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          multiline
+          aria-label={t("chat.message")}
+          placeholder={t("chat.message")}
+          placeholderTextColor={colors.muted}
+          value={draft}
+          onChangeText={write}
+          numberOfLines={draft.length > 30 || draft.includes("\n") ? 4 : 1}
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border border-steel px-4 py-2.5 text-[16px] text-ink"
+        />
+        <IconButton
+          variant="filled"
+          icon="send"
+          label={t("chat.send")}
+          disabled={text === "" || excess > 0}
+          onPress={() => send(text) && write("")}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { InviteAction, InviteDetail } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { PixCard } from "@/component/pix-card";
+import { Text } from "@/component/text";
+import { dayAndMonth } from "@/locales/dates";
+import { ActionButton } from "./invite-actions";
+
+/** The actions that live on the Pix card. */
+export const PAYMENT_ACTIONS: InviteAction[] = [
+  "claimKeeperPayment",
+  "confirmKeeperPayment",
+  "confirmKeeperRefund",
+  "disputeKeeperPayment",
+  "takeBackKeeperClaim",
+  "concedeDispute",
+  "waiveKeeperPayment",
+];
+
+const TONES = {
+  open: "pending",
+  claimed: "action",
+  paid: "going",
+  disputed: "danger",
+  waived: "done",
+  refundDue: "warn",
+  refunded: "done",
+} as const;
+
+export const hasPayment = ({ invite, dueCents }: InviteDetail) =>
+  dueCents > 0 || invite.payment !== "open";
+
+/** `without` is an action that the screen already offers elsewhere. */
+export function InvitePayment({
+  detail,
+  without,
+}: {
+  detail: InviteDetail;
+  without?: InviteAction[];
+}) {
+  const { t } = useTranslation();
+  const { invite, pix, side, actions, refundCents, dueCents } = detail;
+  const paying = side === "group" && invite.payment !== "claimed";
+  return (
+    <PixCard
+      cents={refundCents || dueCents || invite.claimedCents || invite.paidCents}
+      description={pix?.description ?? t("invite.paymentOf", { date: dayAndMonth(invite.date) })}
+      payee={paying ? pix : null}
+      state={{ text: t(`invite.payment.${invite.payment}`), tone: TONES[invite.payment] }}
+    >
+      {paying && pix?.changed && (
+        <Text variant="label" color="warn">
+          {t("invite.keyChanged")}
+        </Text>
+      )}
+      {PAYMENT_ACTIONS.filter(
+        (action) => actions.includes(action) && !without?.includes(action),
+      ).map((action, index) => (
+        <ActionButton
+          key={action}
+          action={action}
+          detail={detail}
+          variant={index === 0 && PAYMENT_ACTIONS.indexOf(action) < 3 ? "going" : "text"}
+        />
+      ))}
+      <Text variant="caption">{t("invite.noGuarantee")}</Text>
+    </PixCard>
+  );
+}

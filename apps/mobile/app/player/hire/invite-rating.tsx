@@ -1,0 +1,99 @@
+import { cleanText, MAX_RATING_TEXT } from "@pelada/core";
+import type { Invite } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { Field } from "@/component/field";
+import { Sheet } from "@/component/sheet";
+import { Stars, StarsInput } from "@/component/stars";
+import { Text } from "@/component/text";
+import { act } from "@/data/ops";
+
+interface Props {
+  invite: Invite;
+  onClose: () => void;
+}
+
+function ShortText({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}) {
+  const { t } = useTranslation();
+  const excess = cleanText(value).length - MAX_RATING_TEXT;
+  return (
+    <Field
+      multiline
+      label={label}
+      value={value}
+      onChangeText={onChange}
+      hint={t("invite.public")}
+      error={excess > 0 ? t("chat.tooLong", { count: excess }) : undefined}
+    />
+  );
+}
+
+const fits = (text: string) => cleanText(text).length <= MAX_RATING_TEXT;
+
+export function RatingSheet({ invite, onClose }: Props) {
+  const { t } = useTranslation();
+  const [stars, setStars] = useState(0);
+  const [comment, setComment] = useState("");
+  const send = () => act("rateKeeper", { inviteId: invite.id, stars, comment }) && onClose();
+  return (
+    <Sheet
+      title={t("invite.rateTitle", { name: invite.keeperName })}
+      onClose={onClose}
+      dirty={comment !== ""}
+      footer={
+        <Button
+          title={t("invite.sendRating")}
+          disabled={stars === 0 || !fits(comment)}
+          onPress={send}
+        />
+      }
+    >
+      <StarsInput label={t("invite.stars")} value={stars} onChange={setStars} />
+      <ShortText label={t("invite.comment")} value={comment} onChange={setComment} />
+    </Sheet>
+  );
+}
+
+export function ReplySheet({ invite, onClose }: Props) {
+  const { t } = useTranslation();
+  const [reply, setReply] = useState("");
+  const send = () => act("replyToRating", { inviteId: invite.id, reply }) && onClose();
+  return (
+    <Sheet
+      title={t("hire.commands.replyToRating")}
+      onClose={onClose}
+      dirty={reply !== ""}
+      footer={
+        <Button
+          title={t("invite.sendReply")}
+          disabled={cleanText(reply) === "" || !fits(reply)}
+          onPress={send}
+        />
+      }
+    >
+      <ShortText label={t("invite.reply")} value={reply} onChange={setReply} />
+    </Sheet>
+  );
+}
+
+export function GivenRating({ invite: { stars, comment, reply } }: Pick<Props, "invite">) {
+  const { t } = useTranslation();
+  if (stars === null) return null;
+  return (
+    <Card>
+      <Stars value={stars} />
+      {!!comment && <Text>{comment}</Text>}
+      {!!reply && <Text variant="caption">{t("hire.profile.reply", { reply })}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { expect, it } from "vitest";
+import { MINUTE } from "../engine";
+import { Replica } from "../sync";
+import { quinta, withKeepers } from "../testing";
+import { conversationView, unreadView } from "./views";
+
+const sightOf = ({ rows, userId }) => ({ db: rows, userId, now: 0 });
+
+async function chatting() {
+  const fc = await quinta({ players: 4 });
+  await fc.at("12/05 09:00");
+  const hiring = await withKeepers(fc);
+  const inviteId = await hiring.invite(hiring.k1);
+  const message = (channelId, text) => ({ id: fc.backend.newId(), channelId, text });
+  const say = (person, channelId, text) => person.try("sendMessage", message(channelId, text));
+  const view = async (person, channelId, pages = 9) =>
+    conversationView(sightOf(await person.phone()), channelId, pages);
+  const read = async (person, channelId) =>
+    (await view(person, channelId)).lines.map(({ author, text }) => `${author}: ${text}`);
+  return { ...fc, ...hiring, inviteId, message, say, view, read };
+}
+
+it("chat on a bad line: two offline messages, a restart and a lost answer give both admins exactly two", async () => {
+  const { k1, k2, p, inviteId, message, read, backend } = await chatting();
+  const phone = await k1.phone();
+  phone.tap("sendMessage", message(inviteId, "Tem vestiário?"));
+  phone.tap("sendMessage", message(inviteId, "Levo luva"));
+
+  const restarted = new Replica(
+    k1.userId,
+    { rows: [], cursors: [], outbox: [...phone.outbox] },
+    expect.unreachable,
+  );
+  await backend.service.sync({ ...restarted.request(), ops: restarted.request().ops.slice(0, 1) });
+  restarted.receive(await backend.service.sync(restarted.request()));
+
+  expect(restarted.outbox).toEqual([]);
+  for (const admin of [p(1), p(2)])
+    expect(await read(admin, inviteId)).toEqual(["K1: Tem vestiário?", "K1: Levo luva"]);
+  for (const other of [p(3), k2])
+    expect((await other.phone()).rows.where("messages", {})).toEqual([]);
+});
+
+it("keeps players out of an invite's chat, and keepers out of the group's", async () => {
+  const { k1, k2, p, inviteId, groupId, say, read } = await chatting();
+  expect([
+    await say(p(3), inviteId, "Oi"),
+    await say(k2, inviteId, "Oi"),
+    await say(k1, groupId, "Oi"),
+  ]).toEqual(["not_found", "not_found", "not_a_member"]);
+  await say(p(2), inviteId, "Vem?");
+  await say(p(2), groupId, "Chamei o goleiro");
+  expect(await read(k1, inviteId)).toEqual(["Quinta FC: Vem?"]);
+  expect(await read(k1, groupId)).toEqual([]);
+});
+
+it("shows a newcomer no earlier chat", async () => {
+  const { p, groupId, say, read, at, admit, stranger } = await chatting();
+  await say(p(3), groupId, "Antes");
+  await at("12/05 10:00");
+  const newcomer = await admit(await stranger("Nina"));
+  await say(p(3), groupId, "Depois");
+  expect(await read(newcomer, groupId)).toEqual(["P03: Depois"]);
+});
+
+it("stops both sides' messages while one has blocked the other", async () => {
+  const { k1, p, inviteId, say, tap } = await chatting();
+  await tap(k1, "blockOtherSide", inviteId);
+  expect([await say(p(1), inviteId, "Oi"), await say(k1, inviteId, "Oi")]).toEqual([
+    "chat_blocked",
+    "chat_blocked",
+  ]);
+  await tap(k1, "unblockOtherSide", inviteId);
+  expect(await say(p(1), inviteId, "Oi")).toBeNull();
+});
+
+it("takes 2,000 characters and 100 messages in five minutes, and pages them", async () => {
+  const { p, groupId, say, view, at, backend } = await chatting();
+  expect([await say(p(4), groupId, "a".repeat(2001)), await say(p(4), groupId, " \n ")]).toEqual([
+    "invalid",
+    "invalid",
+  ]);
+  for (let n = 1; n <= 100; n++) expect(await say(p(3), groupId, `${n}`)).toBeNull();
+  expect(await say(p(3), groupId, "101")).toBe("chat_too_fast");
+  await at(backend.clock.now() + 5 * MINUTE);
+  expect(await say(p(3), groupId, "a".repeat(2000))).toBeNull();
+
+  const [recent, all] = [await view(p(1), groupId, 2), await view(p(1), groupId, 3)];
+  expect([recent.lines[0].text, recent.hasEarlier, all.lines.length, all.hasEarlier]).toEqual([
+    "41",
+    true,
+    101,
+    false,
+  ]);
+});
+
+it("counts as unread what others wrote after the mark, on every phone of the reader's", async () => {
+  const { p, groupId, say } = await chatting();
+  for (const n of [3, 1, 4]) await say(p(n), groupId, "Bora");
+  const unread = async () => unreadView(sightOf(await p(1).phone()), groupId).count;
+  expect(await unread()).toBe(2);
+  await p(1).do("readChat", { channelId: groupId, upTo: 999 });
+  await say(p(3), groupId, "E aí?");
+  expect(await unread()).toBe(1);
+});
