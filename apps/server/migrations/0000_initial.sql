@@ -54,6 +54,39 @@ CREATE TABLE "roll_calls" (
 	"dueAt" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"groupId" uuid NOT NULL,
+	"keeperId" uuid,
+	"goesWith" uuid GENERATED ALWAYS AS (case when "keeperId" is null then "groupId" end) STORED,
+	"version" bigint NOT NULL,
+	"secondVersion" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "chatMarks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"userId" uuid NOT NULL,
+	"readUpTo" integer NOT NULL,
+	"burstFrom" bigint NOT NULL,
+	"burstCount" integer NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"channelId" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"page" integer NOT NULL,
+	"authorId" uuid NOT NULL,
+	"text" text,
+	"createdAt" bigint NOT NULL,
+	"groupId" uuid NOT NULL,
+	"keeperId" uuid,
+	"version" bigint NOT NULL,
+	"secondVersion" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
@@ -522,6 +555,12 @@ ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_groupId_groups_id_fk" FOREIGN 
 ALTER TABLE "log_lines" ADD CONSTRAINT "log_lines_sessionId_sessions_id_fk" FOREIGN KEY ("sessionId") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_id_sessions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_goesWith_groups_id_fk" FOREIGN KEY ("goesWith") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chatMarks" ADD CONSTRAINT "chatMarks_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_channelId_channels_id_fk" FOREIGN KEY ("channelId") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_authorId_users_id_fk" FOREIGN KEY ("authorId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_keeperId_users_id_fk" FOREIGN KEY ("keeperId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keeper_profiles" ADD CONSTRAINT "keeper_profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keeper_ties" ADD CONSTRAINT "keeper_ties_groupId_groups_id_fk" FOREIGN KEY ("groupId") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -568,6 +607,14 @@ CREATE INDEX "log_lines_sessionId_index" ON "log_lines" USING btree ("sessionId"
 CREATE INDEX "roll_calls_groupId_version_index" ON "roll_calls" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "roll_calls_dueAt_index" ON "roll_calls" USING btree ("dueAt") WHERE "roll_calls"."dueAt" is not null;--> statement-breakpoint
 CREATE INDEX "roll_calls_sessionId_index" ON "roll_calls" USING btree ("sessionId");--> statement-breakpoint
+CREATE INDEX "channels_groupId_version_index" ON "channels" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "channels_keeperId_secondVersion_index" ON "channels" USING btree ("keeperId","secondVersion");--> statement-breakpoint
+CREATE INDEX "channels_goesWith_index" ON "channels" USING btree ("goesWith");--> statement-breakpoint
+CREATE INDEX "chatMarks_userId_version_index" ON "chatMarks" USING btree ("userId","version");--> statement-breakpoint
+CREATE INDEX "messages_groupId_version_index" ON "messages" USING btree ("groupId","version");--> statement-breakpoint
+CREATE INDEX "messages_keeperId_secondVersion_index" ON "messages" USING btree ("keeperId","secondVersion");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_channelId_number_index" ON "messages" USING btree ("channelId","number");--> statement-breakpoint
+CREATE INDEX "messages_authorId_index" ON "messages" USING btree ("authorId");--> statement-breakpoint
 CREATE INDEX "invites_groupId_version_index" ON "invites" USING btree ("groupId","version");--> statement-breakpoint
 CREATE INDEX "invites_keeperId_secondVersion_index" ON "invites" USING btree ("keeperId","secondVersion");--> statement-breakpoint
 CREATE INDEX "invites_dueAt_index" ON "invites" USING btree ("dueAt") WHERE "invites"."dueAt" is not null;--> statement-breakpoint

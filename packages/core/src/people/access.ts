@@ -31,7 +31,7 @@ export function hasRank(me: Membership, rank: Rank): boolean {
 }
 
 /** A stranger learns nothing, not even that the group exists. */
-function enterGroup(ctx: Context<string>, groupId: string, rank: Rank): InGroup {
+export function enterGroup(ctx: Context<string>, groupId: string, rank: Rank): InGroup {
   const me = ctx.get("memberships", membershipIdOf(groupId, ctx.userId));
   if (!me || (!me.active && rank !== "former")) refuse("not_a_member");
   if (!hasRank(me, rank)) refuse("not_allowed");
