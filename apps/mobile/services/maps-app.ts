@@ -8,7 +8,7 @@ export interface Venue {
 }
 
 /** The pin if there is one, else a search for the name in its city. */
-export function mapsLink({ name, city, lat, lng }: Venue): string {
+function mapsLink({ name, city, lat, lng }: Venue): string {
   const pin = lat === null || lng === null ? null : `${lat},${lng}`;
   const search = pin ?? encodeURIComponent(`${name}, ${city}`);
   return Platform.select({

@@ -2,7 +2,7 @@ import { WEEK } from "../engine/time";
 import { addDays, instantOf } from "./local-time";
 import type { Break, Series } from "./rows";
 
-export const SLEEPS_AFTER = 8 * WEEK;
+const SLEEPS_AFTER = 8 * WEEK;
 
 export function breakOn(breaks: readonly Break[], date: string): Break | undefined {
   return breaks.find(({ from, to }) => from <= date && date <= to);

@@ -6,7 +6,7 @@ import type { Session } from "./rows";
 type InMemory = Awaited<ReturnType<typeof quinta>>;
 
 /** "13/05 20:00", with an "x" before a cancelled game. */
-export const entryOf = ({ date, startTime, cancelledAt }: Session) =>
+const entryOf = ({ date, startTime, cancelledAt }: Session) =>
   `${cancelledAt === null ? "" : "x "}${date.slice(8)}/${date.slice(5, 7)} ${startTime}`;
 
 /** For tests: the schedule as the server has it. */
