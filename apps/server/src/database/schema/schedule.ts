@@ -6,7 +6,7 @@ import {
   doublePrecision,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   text,
   uniqueIndex,
@@ -15,6 +15,7 @@ import {
 import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
 import { groups } from "./people";
 
+// json rather than jsonb, which reorders keys: an unchanged row would be written again.
 export const sessions = pgTable(
   "sessions",
   {
@@ -35,8 +36,8 @@ export const sessions = pgTable(
     capacity: integer().notNull(),
     dailyFeeCents: integer(),
     revision: integer().notNull(),
-    own: jsonb().$type<Session["own"]>().notNull(),
-    was: jsonb().$type<Session["was"]>().notNull(),
+    own: json().$type<Session["own"]>().notNull(),
+    was: json().$type<Session["was"]>().notNull(),
     cancelledAt: instant(),
     cancelCause: text({ enum: CANCEL_CAUSES }),
     cancelReason: text(),
@@ -64,8 +65,8 @@ export const series = pgTable(
     nextOrdinal: integer().notNull(),
     nextDate: date().notNull(),
     makeAt: instant(),
-    pattern: jsonb().$type<Series["pattern"]>().notNull(),
-    breaks: jsonb().$type<Series["breaks"]>().notNull(),
+    pattern: json().$type<Series["pattern"]>().notNull(),
+    breaks: json().$type<Series["breaks"]>().notNull(),
     openedAt: instant().notNull(),
     asleep: boolean().notNull(),
     version: version().notNull(),
