@@ -73,7 +73,7 @@ export function bookingsOf(db: Reader, keeper: KeeperProfile, game: Period): rea
   return [...accepted, ...db.where("invites", { keeperId: keeper.id, booking: "completed" })];
 }
 
-export function eitherBlocks(db: Reader, group: Group, keeperId: string): boolean {
+function eitherBlocks(db: Reader, group: Group, keeperId: string): boolean {
   const blocks = db.where("ownerBlocks", { keeperId });
   return (
     db.get("keeperTies", keeperTieIdOf(group.id, keeperId))?.blocked === true ||

@@ -28,7 +28,7 @@ export const refundCents = (invite: Invite) => Math.max(invite.paidCents - invit
 export const isOverdue = (invite: Invite) =>
   invite.pastDue && dueCents(invite) > 0 && invite.payment !== "claimed";
 
-export const lateFee = (invite: Invite) =>
+const lateFee = (invite: Invite) =>
   Math.floor((invite.priceCents * invite.lateCancelPercent) / 100);
 
 /** Moving a game at the last minute and then cancelling it is still a late cancellation. */
