@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { OP_EVENTS } from "@pelada/core";
 import { foundQuinta, withKeepers } from "@pelada/core/testing";
 import { io } from "socket.io-client";
@@ -45,7 +46,7 @@ async function listener(server, fc, person, keeperIds) {
   return { person, askForAll, text: () => JSON.stringify(heard) };
 }
 
-it("tells nobody a contact, an exact position or an unrevealed key", async () => {
+it("tells nobody a contact, an exact position, an unrevealed key or someone else's chat", async () => {
   const server = await startTestServer();
   cleanUps.push(server.close);
   const fc = await foundQuinta(server.backend, { players: 3 });
@@ -58,15 +59,20 @@ it("tells nobody a contact, an exact position or an unrevealed key", async () =>
   }
   const [stranger, player, declined, admin] = listeners;
   const askAll = () => Promise.all(listeners.map((each) => each.askForAll()));
+  const say = (who, channelId, text) =>
+    who.do("sendMessage", { id: randomUUID(), channelId, text });
 
   await fc.at("13/05 09:00");
   await askAll();
   const [hired, refused] = [await invite(k1), await invite(k2), await invite(k3)];
+  await say(fc.p(1), refused, "só para o K2");
+  await say(fc.p(1), fc.groupId, "só para o grupo");
   await tap(k2, "declineInvite", refused);
   await askAll();
   expect(admin.text()).not.toContain("pix.k1");
 
   await tap(k1, "acceptInvite", hired);
+  await say(k1, hired, "só entre nós");
   await askAll();
   await fc.at("14/05 10:00");
   await tap(fc.p(1), "claimKeeperPayment", hired);
@@ -75,9 +81,11 @@ it("tells nobody a contact, an exact position or an unrevealed key", async () =>
   await askAll();
 
   // Each does hear what is theirs, so the silences below mean something.
-  expect(admin.text()).toContain("pix.k1@example.com");
-  expect(declined.text()).toContain(refused);
-  expect(player.text()).toContain("tesoureiro@");
+  expect(admin.text()).toMatch(
+    /pix\.k1@example\.com.*só entre nós|só entre nós.*pix\.k1@example\.com/,
+  );
+  expect(declined.text()).toContain("só para o K2");
+  expect(player.text()).toContain("só para o grupo");
   await vi.waitFor(() => expect(declined.text()).toContain('["changed"'));
 
   for (const { person, text } of listeners) {
@@ -85,8 +93,10 @@ it("tells nobody a contact, an exact position or an unrevealed key", async () =>
     for (const { contact } of others) expect(text()).not.toContain(`"${contact}`);
     expect(text()).not.toMatch(/23\.511|46\.724|pix\.k3/);
   }
-  for (const { text } of [stranger, player, declined]) expect(text()).not.toContain("pix.k1");
-  for (const { text } of [stranger, player]) expect(text()).not.toContain(refused);
+  for (const { text } of [stranger, player, declined])
+    expect(text()).not.toMatch(/pix\.k1|só entre nós/);
+  for (const { text } of [stranger, player]) expect(text()).not.toContain("só para o K2");
   for (const { text } of [stranger, player, admin]) expect(text()).not.toContain("pix.k2");
-  for (const { text } of [stranger, declined]) expect(text()).not.toContain("tesoureiro@");
+  for (const { text } of [stranger, declined])
+    expect(text()).not.toMatch(/só para o grupo|tesoureiro@/);
 }, 120_000);
