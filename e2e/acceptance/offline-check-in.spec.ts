@@ -17,8 +17,6 @@ test("check-ins made offline survive a reload and reach a second device", async 
   const arrivals = ["P03", "P04", "P06"];
   for (const name of arrivals) await row(court, name).click();
   await expect(court.getByText("3 presentes")).toBeVisible();
-  // A tap is painted before its write ends, and nothing on screen marks that end.
-  await court.waitForTimeout(1000);
   await court.reload();
   for (const name of arrivals) await expect(row(court, name)).toBeChecked();
   await expect(second.getByText("Ninguém chegou")).toBeVisible();

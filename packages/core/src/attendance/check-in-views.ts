@@ -22,6 +22,15 @@ const SECTION_OF = {
   none: "others",
 } as const satisfies Record<AttendanceStatus, (typeof DOOR_SECTIONS)[number]>;
 
+const sortKeys = new WeakMap<Membership, string>();
+
+/** Remembered, since the list is worked out again at every tap. The id keeps namesakes in order. */
+function sortKey(person: Membership): string {
+  const key = sortKeys.get(person) ?? `${foldText(displayName(person) ?? "~")}\n${person.id}`;
+  sortKeys.set(person, key);
+  return key;
+}
+
 export interface AtTheDoor {
   person: Membership;
   host: Membership | null;
@@ -45,16 +54,13 @@ export function doorView(sight: Sight, groupId: string, sessionId: string) {
     const belongs = isOnList(attendance) || isExpected(attendance) || attendance.checkInAt !== null;
     if (person && (person.active || belongs)) people.set(person, attendance.status);
   }
-  const rows = [...people]
-    .map(([person, status]) => ({
-      person,
-      status,
-      key: foldText(displayName(person) ?? "~") + person.id,
-    }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ person, status }): AtTheDoor => {
-      return { person, status, host: hostOf(db, person), section: SECTION_OF[status] };
-    });
+  const rows = [...people].map(([person, status]): AtTheDoor => ({
+    person,
+    status,
+    host: hostOf(db, person),
+    section: SECTION_OF[status],
+  }));
+  rows.sort((a, b) => (sortKey(a.person) < sortKey(b.person) ? -1 : 1));
   return { group: place.group, game: place.game, rows };
 }
 
@@ -73,15 +79,21 @@ export function arrivalView({ db }: Sight, attendanceId: string): number | null 
 
 export function doorProgressView({ db }: Sight, groupId: string, sessionId: string) {
   const group = db.get("groups", groupId);
-  const all = db.where("attendances", { sessionId });
   return {
-    present: all.filter(({ checkedIn }) => checkedIn).length,
+    present: db.where("attendances", { sessionId, checkedIn: true }).length,
     needed: group ? playersNeeded(group) : 0,
-    missingIds: all.flatMap((each) =>
-      each.status === "confirmed" && !each.checkedIn ? each.membershipId : [],
-    ),
   };
 }
+
+/** The confirmed who are not checked in. */
+export function awaitedView({ db }: Sight, sessionId: string): string[] {
+  return db
+    .where("attendances", { sessionId, status: "confirmed", checkedIn: false })
+    .map(({ membershipId }) => membershipId);
+}
+
+export const anyAwaitedView = (sight: Sight, sessionId: string) =>
+  awaitedView(sight, sessionId).length > 0;
 
 /** What an admin is asked about before checking in this many more people, if anything. */
 export function checkInDoubtsView({ db, now }: Sight, sessionId: string, more: number) {

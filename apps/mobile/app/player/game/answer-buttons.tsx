@@ -1,5 +1,5 @@
 import { ownAnswerView } from "@pelada/core";
-import type { OwnAnswer } from "@pelada/core";
+import type { OwnAnswer, QueuedOp } from "@pelada/core";
 import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +10,9 @@ import { Icon, type IconName } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { useAnnouncement } from "@/component/use-announcement";
-import { act, isUnsent, useOps } from "@/data/ops";
+import { act, isUnsent } from "@/data/ops";
+import type { OpOf } from "@/data/ops";
+import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { momentText } from "./words";
 
@@ -53,6 +55,12 @@ function standingOf(own: OwnAnswer, unsent: boolean): Standing {
   }
 }
 
+function isAbout(op: QueuedOp, sessionId: string, membershipId: string | undefined): boolean {
+  if (op.command !== "answer" && op.command !== "checkIn") return false;
+  const { input } = op as OpOf<"answer" | "checkIn">;
+  return input.sessionId === sessionId && input.membershipId === membershipId;
+}
+
 type Props = {
   groupId: string;
   sessionId: string;
@@ -64,11 +72,8 @@ type Props = {
 export function AnswerButtons({ groupId, sessionId, dark = false, children }: Props) {
   const { t } = useTranslation();
   const own = useView(ownAnswerView, groupId, sessionId);
-  const unsent = useOps("answer", "checkIn").some(
-    (op) =>
-      isUnsent(op) &&
-      op.input.sessionId === sessionId &&
-      op.input.membershipId === own?.membershipId,
+  const unsent = useStatus(({ outbox }) =>
+    outbox.some((op) => isUnsent(op) && isAbout(op, sessionId, own?.membershipId)),
   );
   const standing = own && !own.off ? standingOf(own, unsent) : null;
   useAnnouncement(own?.status === "none" ? undefined : standing?.text);

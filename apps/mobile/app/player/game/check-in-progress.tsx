@@ -1,11 +1,11 @@
-import { doorProgressView } from "@pelada/core";
+import { anyAwaitedView, awaitedView, doorProgressView } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
-import { useView } from "@/data/views";
+import { readView, useView } from "@/data/views";
 import { NightActions } from "../night/night-actions";
 import { mayCheckIn } from "./may-check-in";
 
@@ -42,11 +42,12 @@ function Progress({ groupId, sessionId }: Props) {
 /** Stays on screen with nobody left to check in, or the rows under it would jump. */
 export function CheckInAll({ groupId, sessionId }: Props) {
   const { t } = useTranslation();
-  const { missingIds: membershipIds } = useView(doorProgressView, groupId, sessionId);
-  const count = membershipIds.length;
-  const set = (checkedIn: boolean) =>
-    act("checkInMany", { groupId, sessionId, membershipIds, checkedIn });
+  const anyAwaited = useView(anyAwaitedView, sessionId);
   const checkInAll = async () => {
+    const membershipIds = readView(awaitedView, sessionId);
+    const count = membershipIds.length;
+    const set = (checkedIn: boolean) =>
+      act("checkInMany", { groupId, sessionId, membershipIds, checkedIn });
     if (!(await mayCheckIn(sessionId, count)) || !set(true)) return;
     const action = { label: t("common.undo"), onPress: () => set(false) };
     showToast({ text: t("attendance.door.allDone", { count }), action });
@@ -57,7 +58,7 @@ export function CheckInAll({ groupId, sessionId }: Props) {
       variant="text"
       icon="checkmark-done"
       title={t("attendance.door.all")}
-      disabled={count === 0}
+      disabled={!anyAwaited}
       onPress={() => void checkInAll()}
     />
   );

@@ -41,7 +41,9 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
 
   // One line of detail in either state keeps the height, so the rows below never move.
   return (
-    <View className={`flex-row items-center border-b border-line ${here ? "bg-mint" : "bg-card"}`}>
+    <View
+      className={`flex-row items-center border-b border-line web:[contain:content] ${here ? "bg-mint" : "bg-card"}`}
+    >
       <Pressable
         role="checkbox"
         aria-checked={here}

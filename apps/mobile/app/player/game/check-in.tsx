@@ -78,7 +78,11 @@ export function CheckInScreen({ route: { params } }: Props) {
           onPress={() => setAdding(true)}
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      <ScrollView
+        className="flex-1 web:[contain:strict]"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      >
         {DOOR_SECTIONS.map((section) => {
           const rows = found.filter((row) => row.section === section);
           if (rows.length === 0) return null;

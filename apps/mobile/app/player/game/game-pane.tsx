@@ -1,7 +1,7 @@
 import { listView } from "@pelada/core";
-import type { GameList } from "@pelada/core";
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import type { GameList, Sight } from "@pelada/core";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
@@ -23,19 +23,28 @@ import { useSeen } from "./use-seen";
 type Props = { groupId: string; sessionId: string };
 
 export function GamePane({ groupId, sessionId }: Props) {
+  const covered = !useIsFocused();
+  const list = useView(listWhileShown, groupId, sessionId, covered);
+  useSeen(groupId, sessionId);
+  return <StillWhileCovered list={list} covered={covered} />;
+}
+
+// Under the check-in screen or a match, every tap would otherwise work out and redraw a list that
+// nobody sees. It stays as it was until it is uncovered.
+const listWhileShown = (sight: Sight, groupId: string, sessionId: string, covered: boolean) =>
+  covered ? null : listView(sight, groupId, sessionId);
+
+const StillWhileCovered = memo<{ list: GameList | null; covered: boolean }>(
+  function StillWhileCovered({ list, covered }) {
+    return list ? <Game list={list} /> : <Pane>{!covered && <MissingGame />}</Pane>;
+  },
+  (_, after) => after.covered,
+);
+
+function Game({ list }: { list: GameList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const list = useView(listView, groupId, sessionId);
-  useSeen(groupId, sessionId);
-  if (!list) {
-    return (
-      <Pane>
-        <MissingGame />
-      </Pane>
-    );
-  }
-
-  const ids = { groupId, sessionId };
+  const ids = { groupId: list.group.id, sessionId: list.game.id };
   const footer = list.state !== "cancelled" && !list.group.archived && (
     <AnswerButtons {...ids}>
       {list.can.checkIn && (
