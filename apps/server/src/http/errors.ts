@@ -17,7 +17,8 @@ function explain(error: FastifyError): ApiErrorBody {
 /** Every failure leaves as `{error: code}`. What caused a 500 goes only to the log. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, body } = error instanceof ApiError ? error : new ApiError(explain(error));
-  if (body.error === "server_error") {
+  // A phone that loses its signal in mid-answer is no fault of the server's.
+  if (body.error === "server_error" && error.code !== "ERR_STREAM_PREMATURE_CLOSE") {
     logFailure(`${request.method} ${request.routeOptions.url ?? "(no route)"}`, error);
   }
   if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
