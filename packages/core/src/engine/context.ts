@@ -85,8 +85,8 @@ export class Context<UserId extends string | null = string | null> implements Re
   /** Writes nothing when the patch changes nothing. */
   update<T extends TableName>(table: T, id: string, patch: Partial<Rows[T]>): Rows[T] {
     const before = this.need(table, id);
-    const unchanged = Object.entries(patch).every(
-      ([name, value]) => JSON.stringify(column(before, name)) === JSON.stringify(value),
+    const unchanged = Object.entries(patch).every(([name, value]) =>
+      isSame(column(before, name), value),
     );
     if (unchanged) return before;
     const after = { ...before, ...patch };
@@ -104,4 +104,14 @@ export class Context<UserId extends string | null = string | null> implements Re
     this.made.set(purpose, count + 1);
     return derivedId(this.seed, purpose, count);
   }
+}
+
+/** Whatever the order of an object's keys, which the database does not keep. */
+function isSame(a: unknown, b: unknown): boolean {
+  if (typeof a !== "object" || typeof b !== "object" || !a || !b) return a === b;
+  const keys = Object.keys(a);
+  return (
+    keys.length === Object.keys(b).length &&
+    keys.every((key) => isSame(column(a, key), column(b, key)))
+  );
 }
