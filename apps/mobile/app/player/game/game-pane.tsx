@@ -1,4 +1,4 @@
-import { listView } from "@pelada/core";
+import { gameKeepers, listView } from "@pelada/core";
 import type { GameList, Sight } from "@pelada/core";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
@@ -41,10 +41,15 @@ const StillWhileCovered = memo<{ list: GameList | null; covered: boolean }>(
   (_, after) => after.covered,
 );
 
+/** A keeper's withdrawal needs an answer in minutes, so it goes above the list. */
+const keeperLostView = (sight: Sight, sessionId: string) =>
+  gameKeepers(sight, sessionId)?.slots.some(({ lost }) => lost) ?? false;
+
 function Game({ list }: { list: GameList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ids = { groupId: list.group.id, sessionId: list.game.id };
+  const keeperLost = useView(keeperLostView, ids.sessionId);
   const footer = list.state !== "cancelled" && !list.group.archived && (
     <AnswerButtons {...ids}>
       {list.can.checkIn && (
@@ -63,9 +68,10 @@ function Game({ list }: { list: GameList }) {
     <Pane footer={footer}>
       <GameGlance {...ids} />
       {list.underWay && night}
+      {keeperLost && <GameKeepers {...ids} />}
       <TheList list={list} />
       <ListActions {...ids} />
-      <GameKeepers {...ids} />
+      {!keeperLost && <GameKeepers {...ids} />}
       {!list.underWay && night}
       <MoreActions list={list} />
     </Pane>
