@@ -23,7 +23,7 @@ export const Bubble = memo(function Bubble({
   return (
     <View
       testID="message"
-      className={`max-w-[85%] rounded-2xl px-3 py-2 ${mine ? "self-end bg-primary-soft" : "self-start bg-card"}`}
+      className={`max-w-[85%] rounded-2xl border px-3 py-1.5 ${mine ? "self-end rounded-br-md border-outline bg-primary-soft" : "self-start rounded-tl-md border-line bg-card"}`}
     >
       {!mine && (
         <Text variant="label" color="done">

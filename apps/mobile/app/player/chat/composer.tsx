@@ -21,7 +21,7 @@ const useDrafts = create<Record<string, string>>(() => ({}));
 
 export function Composer({ groupId, channelId, quickReplies = [] }: ChannelProps) {
   const { t } = useTranslation();
-  const key = `${useStatus((status) => status.account?.userId)}/${channelId}`;
+  const key = `${useStatus((status) => status.account?.userId ?? "")}/${channelId}`;
   const draft = useDrafts((drafts) => drafts[key] ?? "");
   const write = (text: string) => useDrafts.setState({ [key]: text });
   const send = (text: string) => act("sendMessage", { id: newId(), groupId, channelId, text });
@@ -50,8 +50,11 @@ export function Composer({ groupId, channelId, quickReplies = [] }: ChannelProps
           placeholderTextColor={colors.muted}
           value={draft}
           onChangeText={write}
-          numberOfLines={draft.length > 30 || draft.includes("\n") ? 4 : 1}
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border border-steel px-4 py-2.5 text-[16px] text-ink"
+          maxFontSizeMultiplier={2}
+          // A phone's field grows with its text; a browser's has to be told.
+          className={`max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border border-steel px-4 py-2.5 text-[16px] text-ink web:placeholder:text-muted ${
+            draft.length > 26 || draft.includes("\n") ? "web:h-24" : "web:h-11"
+          }`}
         />
         <IconButton
           variant="filled"

@@ -3,7 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { Fragment, useEffect, useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { AppState, ScrollView } from "react-native";
 import { Button } from "@/component/button";
 import { EmptyState } from "@/component/empty-state";
 import { Loading } from "@/component/loading";
@@ -66,6 +66,20 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
   const list = useRef<ScrollView>(null);
   const atEnd = useRef(true);
   const follow = () => atEnd.current && list.current?.scrollToEnd({ animated: false });
+  const height = useRef(0);
+  const heightBeforePaging = useRef<number | null>(null);
+  function showEarlier() {
+    heightBeforePaging.current = height.current;
+    setPages(pages + 1);
+  }
+  // An earlier page goes above what is being read, without moving it.
+  function resized(_: number, newHeight: number) {
+    const before = heightBeforePaging.current;
+    if (before === null) follow();
+    else list.current?.scrollTo({ y: newHeight - before, animated: false });
+    heightBeforePaging.current = null;
+    height.current = newHeight;
+  }
   const lastOwn = lines.findLast(({ mine }) => mine)?.id;
   useEffect(() => {
     atEnd.current = true;
@@ -90,7 +104,7 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
         tabIndex={KEYBOARD_SCROLLS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", gap: 8, padding: 12 }}
-        onContentSizeChange={follow}
+        onContentSizeChange={resized}
         onLayout={follow}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
@@ -98,10 +112,8 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
             contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_THE_END;
         }}
       >
-        {hasEarlier && (
-          <Button variant="text" title={t("chat.earlier")} onPress={() => setPages(pages + 1)} />
-        )}
-        {entries.length === 0 &&
+        {hasEarlier && <Button variant="text" title={t("chat.earlier")} onPress={showEarlier} />}
+        {entries.length + ops.length === 0 &&
           (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
         {entries.map(({ id, node }, index) => (
           <Fragment key={id}>
@@ -123,6 +135,14 @@ function useReadMark(groupId: string, channelId: string): void {
   const { count, upTo } = useView(unreadView, channelId);
   const unseen = useIsFocused() && count > 0;
   useEffect(() => {
-    if (unseen) dispatch("readChat", { groupId, channelId, upTo });
+    if (!unseen) return;
+    // What arrives while the phone is in a pocket has not been read.
+    const read = () => {
+      if (AppState.currentState !== "background")
+        dispatch("readChat", { groupId, channelId, upTo });
+    };
+    read();
+    const returning = AppState.addEventListener("change", read);
+    return () => returning.remove();
   }, [unseen, groupId, channelId, upTo]);
 }

@@ -22,6 +22,9 @@ const OPPOSITE: Partial<Record<InviteAction, InviteAction>> = {
   confirmKeeperPayment: "disputeKeeperPayment",
 };
 
+/** Open besides the next step, and no way out: they are offered in plain sight, not in red. */
+const FRIENDLY: InviteAction[] = ["rateKeeper", "replyToRating", "unblockOtherSide"];
+
 export function NextStep({ detail }: { detail: InviteDetail }) {
   const sending = useSending(detail);
   const { next } = detail;
@@ -49,9 +52,10 @@ export function InvitePane({ detail, title }: { detail: InviteDetail; title: str
   const { invite, side, actions, next, waitingFor } = detail;
   const sending = useSending(detail);
   const inFooter = next ? [next, OPPOSITE[next] ?? next] : [];
-  const waysOut = actions.filter(
+  const others = actions.filter(
     (action) => !inFooter.includes(action) && !PAYMENT_ACTIONS.includes(action),
   );
+  const waysOut = others.filter((action) => !FRIENDLY.includes(action));
   const { venueName: name, lat, lng, zone, lateCancelPercent: percent } = invite;
   const live = invite.booking === "sent" || invite.booking === "accepted";
 
@@ -77,6 +81,9 @@ export function InvitePane({ detail, title }: { detail: InviteDetail; title: str
       )}
       {hasPayment(detail) && <InvitePayment detail={detail} without={inFooter} />}
       <GivenRating invite={invite} />
+      {FRIENDLY.filter((action) => others.includes(action)).map((action) => (
+        <ActionButton key={action} action={action} detail={detail} variant="outline" />
+      ))}
       <SectionTitle title={t("invite.history")} />
       <Card>
         {invite.history.map(({ event, at, cents }, index) => (

@@ -10,6 +10,7 @@ import { Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
+import { shortDate } from "@/locales/dates";
 import { Conversation } from "../chat/conversation";
 import { useUnreadMessages } from "../chat/use-unread";
 import { SyncBadge } from "../groups/sync-badge";
@@ -26,15 +27,17 @@ export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string }>)
   const unread = useUnreadMessages(inviteId);
   const [tab, setTab] = useState<"invite" | "chat">("invite");
 
-  const header = <Header title={t("invite.title")} right={<SyncBadge />} />;
+  const header = (subtitle?: string) => (
+    <Header title={t("invite.title")} subtitle={subtitle} right={<SyncBadge />} />
+  );
   if (!detail) {
     return (
-      <Screen header={header}>
+      <Screen header={header()}>
         {loading ? <Loading /> : <EmptyState picture="keeper" title={t("invite.missing")} />}
       </Screen>
     );
   }
-  const { groupName, keeperName } = detail.invite;
+  const { groupName, keeperName, date } = detail.invite;
   const otherSide =
     detail.side === "keeper" ? groupName : (keeperName ?? t("hire.game.formerKeeper"));
   const tabs = [
@@ -42,7 +45,7 @@ export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string }>)
     { value: "chat" as const, label: t("invite.chat"), badge: unread },
   ];
   return (
-    <Screen panes header={header}>
+    <Screen panes header={header(`${otherSide} · ${shortDate(date)}`)}>
       <Tabs tabs={tabs} value={tab} onChange={setTab} />
       {tab === "invite" ? (
         <InvitePane detail={detail} title={otherSide} />
