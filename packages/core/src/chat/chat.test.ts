@@ -103,3 +103,29 @@ it("counts as unread what others wrote after the mark, on every phone of the rea
   await say(p(3), groupId, "E aí?");
   expect(await unread()).toBe(1);
 });
+
+it("orders messages by their arrival, whatever a phone's clock says", async () => {
+  const { p, groupId, message, say, read } = await chatting();
+  const phone = await p(3).phone();
+  phone.skew = -60 * MINUTE;
+  phone.tap("sendMessage", message(groupId, "Escrita antes"));
+  await say(p(4), groupId, "Chegou antes");
+  await phone.sync();
+  expect(await read(p(1), groupId)).toEqual(["P04: Chegou antes", "P03: Escrita antes"]);
+});
+
+it("takes the chat from someone who left", async () => {
+  const { p, groupId, say, read } = await chatting();
+  await say(p(3), groupId, "Bora");
+  await p(4).do("leaveGroup");
+  expect([await read(p(4), groupId), await say(p(4), groupId, "Oi")]).toEqual([[], "not_a_member"]);
+});
+
+it("erases a deleted account's texts and name, also on other phones", async () => {
+  const { p, groupId, say, backend } = await chatting();
+  await say(p(3), groupId, "Meu segredo");
+  const phone = await p(4).phone();
+  await backend.service.eraseAccount(p(3).userId);
+  const { lines } = conversationView(sightOf(await phone.sync()), groupId, 1);
+  expect(lines).toMatchObject([{ text: null, author: null }]);
+});

@@ -1,0 +1,39 @@
+import AxeBuilder from "@axe-core/playwright";
+import { button, openTab, write } from "../keepers/steps";
+import { expect, test } from "../support/fixtures";
+
+test("members talk live, with an unread count, and a long chat opens at its end", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 4 });
+  await fc.at("11/05 09:00");
+  for (let n = 1; n <= 85; n++) {
+    const message = { id: fc.backend.newId(), channelId: fc.groupId, text: `Resenha ${n}` };
+    await fc.p(n % 3 ? 1 : 2).do("sendMessage", message);
+  }
+  await fc.at("12/05 09:00");
+  const writer = await open(fc.p(3), `/g/${fc.groupId}?tab=chat`);
+  const reader = await open(fc.p(4), `/g/${fc.groupId}`);
+  const said = (text) => writer.getByText(text, { exact: true });
+  await expect(said("Resenha 85")).toBeInViewport();
+  await expect(said("Resenha 1")).toHaveCount(0);
+
+  await write(writer, "Quem leva a bola? <b>⚽</b>\nA minha furou");
+  await expect(reader.getByRole("tab", { name: /Chat.*86/ })).toBeVisible();
+  await openTab(reader, "Chat");
+  await expect(reader.getByText("Quem leva a bola? <b>⚽</b>")).toBeInViewport();
+  await expect(reader.getByRole("tab", { name: /Chat.*\d/ })).toHaveCount(0);
+  await write(reader, "Eu levo");
+  await expect(said("Eu levo")).toBeInViewport();
+  const audit = await new AxeBuilder({ page: writer }).withTags(["wcag2a", "wcag2aa"]).analyze();
+  expect(audit.violations).toEqual([]);
+
+  await button(writer, "Ver mensagens anteriores").click();
+  await expect(said("Resenha 1")).toBeAttached();
+  await expect(said("Resenha 41")).toBeInViewport();
+
+  await writer.getByRole("textbox").fill("a".repeat(2003));
+  await expect(writer.getByText("Passou 3 caracteres do limite.")).toBeVisible();
+  await expect(button(writer, "Enviar")).toBeDisabled();
+});

@@ -1,0 +1,40 @@
+import { withKeepers } from "@pelada/core/testing";
+import { expect, test } from "../support/fixtures";
+import { button } from "./steps";
+
+test("“I paid”, nothing came: only the keeper's word settles it", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 2 });
+  const { k1, book } = await withKeepers(fc);
+  await fc.at("12/05 09:00");
+  const path = `/invite/${await book(k1)}`;
+  await fc.at("14/05 10:00");
+  const [admin, keeper] = [await open(fc.p(1), path), await open(k1, path)];
+  const expenses = async () => (await fc.p(1).phone()).rows.where("expenses", {});
+
+  await button(admin, "Já paguei").click();
+  await button(keeper, "Não recebi").click();
+
+  await expect(admin.getByText("O goleiro não recebeu")).toBeVisible();
+  await expect(button(admin, "Recebi")).toHaveCount(0);
+  expect(await expenses()).toEqual([]);
+
+  await button(keeper, "Recebi").click();
+  await expect(admin.getByText("O goleiro recebeu · R$ 45,90")).toBeVisible();
+  expect(await expenses()).toMatchObject([{ amountCents: 4590 }]);
+});
+
+test("a late cancellation shows its fee first, and then asks for it", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 2 });
+  const { k1, book } = await withKeepers(fc, { lateCancelPercent: 50 });
+  await fc.at("12/05 09:00");
+  const inviteId = await book(k1);
+  await fc.at("13/05 19:40");
+  const admin = await open(fc.p(1), `/invite/${inviteId}`);
+
+  await button(admin, "Cancelar convite").click();
+  await expect(admin.getByText(/R\$ 22,95/)).toBeVisible();
+  await button(admin, "Cancelar convite").last().click();
+
+  await expect(admin.getByTestId("pix-code")).toContainText("540522.95");
+  await expect(button(admin, "Avaliar")).toHaveCount(0);
+});
