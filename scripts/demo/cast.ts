@@ -37,6 +37,6 @@ export const KEEPER_NAMES = ["Gil Paredão", "Nando Luvas", "Kléber Muralha"];
 /** Player n, from 1. Past the 28th, names repeat with a number. */
 export function profileOfPlayer(n: number) {
   const round = Math.floor((n - 1) / NAMES.length);
-  const name = `${NAMES[(n - 1) % NAMES.length]}${round > 0 ? ` ${round + 1}` : ""}`;
+  const name = `${NAMES[(n - 1) % NAMES.length] ?? ""}${round > 0 ? ` ${round + 1}` : ""}`;
   return { name, position: n % 9 === 4 ? "GK" : POSITIONS[1 + (n % 3)] };
 }

@@ -99,6 +99,7 @@ async function clearDevice(): Promise<void> {
 
 /** `contact` is in its canonical form. Unsent ops carry on only if it is the same person. */
 export async function signIn(contact: string, code: string): Promise<void> {
+  await revoke();
   const { userId, token } = await callApi("POST", "/auth/verify", verifyAnswerSchema, {
     body: { contact, code },
   });

@@ -5,6 +5,8 @@ import { openDatabase } from "@/services/database";
 import type { OpenDatabase } from "@/services/database";
 
 const HISTORY_CHUNK = 400;
+/** Each chunk has the outbox replayed on top, so a long outbox gets fewer, larger chunks. */
+const ROWS_PER_QUEUED_OP = 40;
 
 /** Entry n takes the store from format n to n + 1. Released entries are never edited. */
 const MIGRATIONS = [
@@ -92,7 +94,7 @@ export class LocalStore {
       `SELECT group_concat(json) AS list, max(at) AS last FROM (
          SELECT rowid AS at, json FROM rows WHERE rowid > ? AND loads <> 'current' ORDER BY rowid LIMIT ?)`,
       after,
-      HISTORY_CHUNK,
+      HISTORY_CHUNK + ROWS_PER_QUEUED_OP * this.saved.size,
     );
     return { rows: JSON.parse(`[${chunk?.list ?? ""}]`) as TableRow[], next: chunk?.last ?? null };
   }

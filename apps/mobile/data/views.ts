@@ -80,7 +80,7 @@ export function useView<Args extends Argument[], Value>(
     staleTime: Infinity,
     gcTime: 0,
     networkMode: "always",
-  }).data as Value;
+  }).data;
 }
 
 /** A view's value at this moment, for a handler that needs it once. */

@@ -12,6 +12,8 @@ export const pt = {
   more: "e mais {{count}}",
   retryAll: "Tentar todos de novo",
   discard: "Descartar",
+  discardAll: "Descartar todos",
+  discardQuestion: "Descartar {{count}} alterações de vez?",
   sendNow: "Enviar agora",
   saveFailed: "Não deu para salvar no aparelho. Libere espaço e mantenha o app aberto até enviar.",
   refusals: {
@@ -38,6 +40,8 @@ export const en: typeof pt = {
   more: "and {{count}} more",
   retryAll: "Retry all",
   discard: "Discard",
+  discardAll: "Discard all",
+  discardQuestion: "Discard {{count}} changes for good?",
   sendNow: "Send now",
   saveFailed:
     "Could not save on this device. Free some space and keep the app open until it is sent.",

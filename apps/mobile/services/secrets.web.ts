@@ -2,6 +2,13 @@
 export const keepsToken = false;
 
 export const recall = (key: string) => Promise.resolve(localStorage.getItem(key));
-export const remember = (key: string, value: string) =>
-  Promise.resolve(localStorage.setItem(key, value));
-export const forget = (key: string) => Promise.resolve(localStorage.removeItem(key));
+
+export function remember(key: string, value: string): Promise<void> {
+  localStorage.setItem(key, value);
+  return Promise.resolve();
+}
+
+export function forget(key: string): Promise<void> {
+  localStorage.removeItem(key);
+  return Promise.resolve();
+}

@@ -1,4 +1,5 @@
 /** Set when the app is built. The default reaches a server on a simulator's own machine. */
-export const serverAddress: string = (
-  (process.env.EXPO_PUBLIC_API_URL as string | undefined) ?? "http://localhost:3000"
-).replace(/\/+$/, "");
+export const serverAddress = (process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:3000").replace(
+  /\/+$/,
+  "",
+);

@@ -15,7 +15,7 @@ export async function standInQuinta(options) {
 }
 
 /** Leaves this person's session on the phone, as signing in does. */
-export async function signInAs(fc, { contact }) {
+async function signInAs(fc, { contact }) {
   await remember(
     "account",
     JSON.stringify({ ...fc.server.openSession(contact), contact, expired: false }),

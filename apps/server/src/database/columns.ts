@@ -13,7 +13,7 @@ export const partOf = (parent: () => AnyPgColumn) =>
 export const version = () => bigint({ mode: "number" });
 
 /** For a table with timers: when the sweep next needs the row. */
-export const dueAt = instant;
+export const dueAt = () => instant();
 
 /** Serves pulls. Every synced table has one for each of its scope columns. */
 export const byVersion = (scope: ExtraConfigColumn, itsVersion: ExtraConfigColumn) =>

@@ -17,8 +17,6 @@ export interface TestServerOptions extends Pick<ServerOptions, "senders"> {
   env?: Environment;
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 /** The real server on a free loopback port, with a clock to move and messages kept, not sent. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { clock = createTestClock() } = options;

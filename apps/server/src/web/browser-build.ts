@@ -7,7 +7,8 @@ import type { App } from "../http/app";
 
 /** Expo puts an MD5 of the content in a file's name. */
 const HASHED_NAME = /[.-][\da-f]{32}[.@][^/\\]+$/;
-const NOT_A_SCREEN = /^\/(auth|me|sync|invites|calendar|marketplace|health|socket\.io|assets|_expo)(\/|$)|\./;
+const NOT_A_SCREEN =
+  /^\/(auth|me|sync|invites|calendar|marketplace|health|socket\.io|assets|_expo)(\/|$)|\./;
 
 export async function readIndexPage(webDir: string): Promise<string> {
   return readFile(join(webDir, "index.html"), "utf8").catch(() => {

@@ -27,7 +27,7 @@ declare module "../engine/refusal" {
 export const AWAY_WITHIN_DAYS = 366;
 const MAX_ABSENCES = 10;
 
-export const covers = (range: Pick<Absence, "firstDate" | "lastDate">, game: Session) =>
+const covers = (range: Pick<Absence, "firstDate" | "lastDate">, game: Session) =>
   range.firstDate <= game.date && game.date <= range.lastDate;
 
 export function absencesOf(db: Reader, groupId: string, membershipId: string): Absence[] {

@@ -15,6 +15,8 @@ export interface Viewer {
   access: "self" | "former" | "player" | "admin";
   membershipId: string | null;
   joinedAt: number;
+  /** Of a former member: whether they still have something to pay. */
+  owes: boolean;
 }
 
 export interface Table<Row> {

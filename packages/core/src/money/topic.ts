@@ -1,4 +1,5 @@
 import type { Topic } from "../engine/topic";
+import { debtsOfLeavers } from "./debtors";
 import { claimPixCard, confirmPixCard, postPixCard, rejectPixCard } from "./cards";
 import { chargeCheckIns, chargesFollowGames } from "./daily";
 import { addExpense, deleteExpense } from "./expenses";
@@ -23,6 +24,12 @@ export const money = {
     deleteExpense,
     grantPro,
   },
-  reactions: [booksFollowGroup, moneyFollowsLinks, chargeCheckIns, chargesFollowGames],
+  reactions: [
+    ...debtsOfLeavers,
+    booksFollowGroup,
+    moneyFollowsLinks,
+    chargeCheckIns,
+    chargesFollowGames,
+  ],
   timers: [chargeOnTheFirst],
 } satisfies Topic;

@@ -52,9 +52,9 @@ export const answerGroupOffer = groupCommand(
   },
 );
 
-/** The former owner stays on as a co-admin. */
+/** The former owner stays on as a co-admin. The Pix key is likely theirs, so it does not stay. */
 export function handOver(ctx: Context, group: Group, userId: string): void {
   ctx.update("memberships", membershipIdOf(group.id, group.ownerId), { role: "coadmin" });
   ctx.update("memberships", membershipIdOf(group.id, userId), { role: "owner" });
-  ctx.update("groups", group.id, { ownerId: userId, heirId: null });
+  ctx.update("groups", group.id, { ownerId: userId, heirId: null, pixKey: null, payeeName: null });
 }

@@ -87,6 +87,8 @@ export interface Membership {
   active: boolean;
   /** Removed by an admin, so the link does not let them back in. */
   barred: boolean;
+  /** Kept by the money rules for someone who left. Hidden (false) from other players. */
+  leftOwing: boolean;
   /** Who brought this guest. */
   hostId: string | null;
   /** The member that this person turned out to be. Late ops follow it. */
@@ -127,6 +129,7 @@ export function newMembership(
     rating: DEFAULT_RATING,
     active: fields.kind === "member" || fields.kind === "nameOnly",
     barred: false,
+    leftOwing: false,
     hostId: null,
     linkedTo: null,
     ...fields,
@@ -139,7 +142,10 @@ export const groups: Table<Group> = {
   scopes: ["id"],
   lookups: [["inviteCode"], ["ownerId"]],
   current: {},
-  show: (group, viewer) => (isMember(viewer) ? group : whatADebtorNeeds(group)),
+  show: (group, viewer) =>
+    isMember(viewer)
+      ? group
+      : whatADebtorNeeds(viewer.owes ? group : { ...group, pixKey: null, payeeName: null }),
 };
 
 /** Lists what is kept rather than what is hidden, so that a new field is hidden by default. */
@@ -184,6 +190,8 @@ export const memberships: Table<Membership> = {
   show(membership, viewer) {
     if (viewer.access === "admin") return membership;
     const theirs = [membership.id, membership.hostId].includes(viewer.membershipId);
-    return isMember(viewer) || theirs ? { ...membership, rating: null } : null;
+    return isMember(viewer) || theirs
+      ? { ...membership, rating: null, leftOwing: theirs && membership.leftOwing }
+      : null;
   },
 };

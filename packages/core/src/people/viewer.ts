@@ -5,10 +5,16 @@ export const isAdmin = (membership: Membership) =>
   membership.active && membership.role !== "player";
 
 export function selfViewer(userId: string): Viewer {
-  return { userId, access: "self", membershipId: null, joinedAt: 0 };
+  return { userId, access: "self", membershipId: null, joinedAt: 0, owes: false };
 }
 
 export function viewerOf(userId: string, membership: Membership): Viewer {
   const access = isAdmin(membership) ? "admin" : membership.active ? "player" : "former";
-  return { userId, access, membershipId: membership.id, joinedAt: membership.joinedAt };
+  return {
+    userId,
+    access,
+    membershipId: membership.id,
+    joinedAt: membership.joinedAt,
+    owes: !membership.active && membership.leftOwing,
+  };
 }

@@ -53,7 +53,7 @@ async function scopesFor(store: Store, userId: string, cursors: Cursor[]): Promi
     viewers.set(membership.groupId, viewerOf(userId, membership));
   return [...viewers].map(([id, viewer]) => {
     const head = heads.find((each) => each.id === id) ?? { id, version: 0, tables: {} };
-    const view = `${epoch}/${viewer.access}/${viewer.joinedAt}`;
+    const view = `${epoch}/${viewer.access}/${viewer.joinedAt}/${viewer.owes}`;
     const cursor = cursors.find(
       (each) => each.scope === id && each.view === view && each.version <= head.version,
     );

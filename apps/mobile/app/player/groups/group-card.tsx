@@ -1,7 +1,7 @@
 import type { OwnGroup } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Avatar } from "@/component/avatar";
 import { Badge } from "@/component/badge";
 import { Card } from "@/component/card";
@@ -10,6 +10,8 @@ import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { shortDate } from "@/locales/dates";
 import { useUnreadMessages } from "../chat/use-unread";
+import { AnswerButtons } from "../game/answer-buttons";
+import { GameGlance } from "../schedule/game-glance";
 
 const ANSWERS = {
   confirmed: { tone: "going", icon: "checkmark-circle" },
@@ -18,28 +20,38 @@ const ANSWERS = {
   sending: { tone: "pending", icon: "time" },
 } as const;
 
-export function GroupCard({ group, next, answer }: OwnGroup) {
+export function GroupCard({ group, next, answer, inHero }: OwnGroup & { inHero: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unread = useUnreadMessages(group.id);
+  // The hero already has the soonest game and its answer buttons.
+  const game = next && !inHero ? { groupId: group.id, sessionId: next.id } : null;
   return (
-    <Card outline="blue" onPress={() => navigation.navigate("GroupHome", { groupId: group.id })}>
-      <View className="flex-row items-center gap-3">
+    <Card outline="blue">
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate("GroupHome", { groupId: group.id })}
+        className="flex-row items-center gap-3 active:opacity-60"
+      >
         <Avatar name={group.name} size={48} />
         <View className="flex-1 gap-1">
           <Text variant="heading" numberOfLines={2}>
             {group.name}
           </Text>
-          <Text variant="caption">
-            {next ? `${shortDate(next.date)} · ${next.startTime}` : t("groups.noGame")}
-          </Text>
-          {answer !== "none" && answer !== "hired" && (
+          {!game && (
+            <Text variant="caption">
+              {next ? `${shortDate(next.date)} · ${next.startTime}` : t("groups.noGame")}
+            </Text>
+          )}
+          {!game && answer !== "none" && answer !== "hired" && (
             <Pill {...ANSWERS[answer]} text={t(`groups.answers.${answer}`)} />
           )}
         </View>
         <Badge count={unread} />
         <Icon name="chevron-forward" color="steel" />
-      </View>
+      </Pressable>
+      {game && <GameGlance {...game} />}
+      {game && <AnswerButtons {...game} />}
     </Card>
   );
 }

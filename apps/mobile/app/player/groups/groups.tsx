@@ -33,8 +33,8 @@ export function GroupsScreen() {
         ))}
         <OwnDebts />
         {current.length > 0 && <SectionTitle title={t("groups.title")} />}
-        {current.map((own) => (
-          <GroupCard key={own.group.id} {...own} />
+        {current.map((own, index) => (
+          <GroupCard key={own.group.id} {...own} inHero={index === 0} />
         ))}
         <Button
           variant={current.length > 0 ? "outline" : "primary"}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
+import { askToConfirm } from "@/component/dialog";
 import { SectionTitle } from "@/component/section-title";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
@@ -23,6 +24,13 @@ export function OutboxSheet({ onClose }: { onClose: () => void }) {
   const outbox = useStatus((status) => status.outbox);
   const failed = outbox.filter(({ state }) => state === "refused");
   const waiting = outbox.filter(isUnsent).map(labelOf);
+  const failedIds = failed.map(({ id }) => id);
+
+  async function discardAll() {
+    const title = t("sync.discardQuestion", { count: failed.length });
+    if (await askToConfirm({ title, confirm: t("sync.discard"), danger: true }))
+      discardOps(failedIds);
+  }
 
   return (
     <Sheet
@@ -30,7 +38,15 @@ export function OutboxSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={
         failed.length > 1 ? (
-          <Button title={t("sync.retryAll")} onPress={() => retryOps(failed.map(({ id }) => id))} />
+          <>
+            <Button title={t("sync.retryAll")} onPress={() => retryOps(failedIds)} />
+            <Button
+              variant="text"
+              color="danger"
+              title={t("sync.discardAll")}
+              onPress={() => void discardAll()}
+            />
+          </>
         ) : (
           waiting.length > 0 && <Button title={t("sync.sendNow")} onPress={() => void syncNow()} />
         )

@@ -55,7 +55,7 @@ export const logLines = pgTable(
     groupId: partOf(() => groups.id).notNull(),
     sessionId: partOf(() => sessions.id).notNull(),
     membershipId: uuid().notNull(),
-    act: text().notNull(),
+    act: text({ enum: LOG_ACTS }).notNull(),
     byId: uuid(),
     at: instant().notNull(),
     turn: integer().notNull(),

@@ -88,6 +88,7 @@ export const memberships = pgTable(
     rating: doublePrecision().notNull(),
     active: boolean().notNull(),
     barred: boolean().notNull(),
+    leftOwing: boolean().notNull(),
     hostId: uuid(),
     linkedTo: uuid(),
     joinedAt: instant().notNull(),

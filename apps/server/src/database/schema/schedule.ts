@@ -15,7 +15,6 @@ import {
 import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
 import { groups } from "./people";
 
-// json rather than jsonb, which reorders keys: an unchanged row would be written again.
 export const sessions = pgTable(
   "sessions",
   {
