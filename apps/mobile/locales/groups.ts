@@ -57,7 +57,7 @@ export const pt = {
   },
   offer: {
     title: "Quer organizar {{name}}?",
-    text: "Quem organiza quer passar o grupo para você. Ao aceitar, confira a chave Pix em Editar grupo. Depois, cadastre a sua chave Pix.",
+    text: "Quem organiza quer passar o grupo para você. Ao aceitar, cadastre a sua chave Pix em Editar grupo.",
     accept: "Assumir o grupo",
     decline: "Recusar",
   },
@@ -249,7 +249,7 @@ export const en: typeof pt = {
   },
   offer: {
     title: "Want to run {{name}}?",
-    text: "The organizer wants to hand the group to you. If you accept, check the Pix key in Edit group. Then set your own Pix key.",
+    text: "The organizer wants to hand the group to you. If you accept, set your own Pix key in Edit group.",
     accept: "Take over",
     decline: "Decline",
   },

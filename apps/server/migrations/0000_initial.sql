@@ -416,6 +416,7 @@ CREATE TABLE "memberships" (
 	"rating" double precision NOT NULL,
 	"active" boolean NOT NULL,
 	"barred" boolean NOT NULL,
+	"leftOwing" boolean NOT NULL,
 	"hostId" uuid,
 	"linkedTo" uuid,
 	"joinedAt" bigint NOT NULL,
