@@ -62,8 +62,8 @@ function createDevice(userId: string): Device {
       setStatus({ online, loadingHistory, hasPulled: replica.hasPulled, outbox: replica.outbox });
     },
     refused({ command, refusal }) {
-      // A link that fails has a message of its own.
-      if (refusal && command !== "joinGroup")
+      // A link and a chat message that fail each say so in their own place.
+      if (refusal && command !== "joinGroup" && command !== "sendMessage")
         showToast({ text: refusalText(refusal), tone: "error" });
     },
     saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),
