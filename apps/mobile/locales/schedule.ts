@@ -144,6 +144,8 @@ export const pt = {
     too_far_ahead: "Escolha uma data dentro de um ano.",
     not_weekly: "Um jogo extra só muda sozinho.",
     before_previous_game: "Escolha uma data depois do jogo anterior.",
+    cancels_booked_game:
+      "Essa mudança cancelaria um jogo com taxa de cancelamento do goleiro. Cancele esse jogo primeiro, para ver o valor.",
     break_backwards: "A pausa termina antes de começar.",
     breaks_overlap: "Já existe uma pausa nesses dias.",
     group_asleep: "O grupo adormeceu. Reative-o primeiro.",
@@ -319,6 +321,8 @@ export const en: typeof pt = {
     too_far_ahead: "Choose a date within a year.",
     not_weekly: "An extra game can only be changed on its own.",
     before_previous_game: "Choose a date after the previous game.",
+    cancels_booked_game:
+      "This change would cancel a game and owe its keeper a late fee. Cancel that game first, to see the amount.",
     break_backwards: "The break ends before it starts.",
     breaks_overlap: "There is a break on those days already.",
     group_asleep: "The group is asleep. Wake it first.",

@@ -108,17 +108,6 @@ export function changedFields(before: GroupFields, after: GroupFields): Partial<
   return Object.fromEntries(changed);
 }
 
-/** Carries only the fields that its user changed, so a late edit undoes nobody else's. */
-export const editGroup = groupCommand(
-  { changes: groupFields.partial() },
-  {
-    rank: "owner",
-    run(ctx, { groupId, changes }) {
-      ctx.update("groups", groupId, changes);
-    },
-  },
-);
-
 /** The games that archiving would call off. */
 export function gamesAhead(db: Reader, groupId: string, now: number): string[] {
   return currentGames(db, groupId).flatMap(({ id, startsAt }) => (startsAt > now ? id : []));

@@ -1,5 +1,6 @@
 import type { Topic } from "../engine/topic";
-import { archiveGroup, createGroup, editGroup } from "./group";
+import { editGroup } from "./edit-group";
+import { archiveGroup, createGroup } from "./group";
 import { answerGroupOffer, offerGroup } from "./handover";
 import { joinGroup, replaceInviteLink } from "./invite";
 import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";

@@ -74,6 +74,7 @@ describe("cancelling", () => {
   it.each([
     ["cancelGame", {}],
     ["takeBreak", { from: "2027-05-13", to: "2027-05-20" }],
+    ["archiveGroup", { archived: true }],
   ])("by %s asks again if the keeper's fee rose on the way", async (command, input) => {
     const fc = await quinta({ players: 2 });
     await fc.at("12/05 09:00");
@@ -88,6 +89,26 @@ describe("cancelling", () => {
     expect(diaryOf(fc).next()).toBe("13/05 20:00");
     await fc.p(1).do(command, { ...input, feeSeenCents: 2295 });
     expect(diaryOf(fc).games()[0]).toBe("x 13/05 20:00");
+  });
+
+  it.each([
+    ["changeFollowing", { date: "2027-05-14" }],
+    ["editGroup", { weekday: 5 }],
+  ])("by %s into a break is refused once it would owe a keeper's fee", async (command, changes) => {
+    const fc = await quinta({ players: 2 });
+    await fc.at("12/05 09:00");
+    const { k1, book } = await withKeepers(fc, { lateCancelPercent: 50 });
+    await book(k1);
+    await fc.p(1).do("takeBreak", { from: "2027-05-14", to: "2027-05-15" });
+    await fc.at("13/05 16:59");
+    const phone = await fc.p(1).phone();
+    expect(phone.tap(command, { changes })).toBeNull();
+    await fc.at("13/05 19:40");
+    await phone.sync();
+    expect(phone.failed[0].refusal.code).toBe("cancels_booked_game");
+    expect(diaryOf(fc).next()).toBe("13/05 20:00");
+    await fc.p(1).do("cancelGame", { feeSeenCents: 2295 });
+    expect(await fc.p(1).try(command, { changes })).toBeNull();
   });
 
   it("cannot be undone once another game has the time", async () => {
