@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
@@ -80,10 +81,12 @@ function FinalTable({ groupId, seasons, season, onChange }: Props) {
       {honours.length > 0 && (
         <Card outline="blue">
           {honours.map(({ category, count, names }) => (
-            <Text key={category}>
-              <Text variant="strong">{`${t(`night.summary.${category}`)}: `}</Text>
-              {`${names.join(", ")} (${t(`night.${category}`, { count })})`}
-            </Text>
+            <View key={category}>
+              <Text variant="caption">
+                {`${t(`night.summary.${category}`)} · ${t(`night.${category}`, { count })}`}
+              </Text>
+              <Text variant="strong">{names.join(", ")}</Text>
+            </View>
           ))}
         </Card>
       )}
