@@ -36,6 +36,7 @@ const TIMES = {
 const TEXTS = { stars: 5, comment: "", reply: "Valeu" };
 
 // How an invite gets there | the booking and payment | what the keeper may do | what an admin may.
+// A fifth cell is what an admin is not offered, but is taken if it arrives late.
 // Either side may always block. The keeper's term is 50%.
 const TABLE = `
   | sent open | accept decline | cancel
@@ -51,17 +52,17 @@ const TABLE = `
   accept claim | accepted claimed | withdraw receive dispute | cancel takeBack
   accept claim dispute | accepted disputed | withdraw receive | cancel claim
   accept receive | accepted paid | withdraw | cancel
-  accept withdraw | withdrawn open | |
+  accept withdraw | withdrawn open | | | claim
   accept claim withdraw | withdrawn claimed | receive dispute | takeBack
-  accept claim withdraw dispute | withdrawn disputed | receive waive | concede
-  accept claim withdraw dispute waive | withdrawn waived | |
+  accept claim withdraw dispute | withdrawn disputed | receive waive | concede | claim
+  accept claim withdraw dispute waive | withdrawn waived | | | claim
   accept receive withdraw | withdrawn refundDue | | refund
   accept receive withdraw refund | withdrawn refunded | |
   accept late cancel | cancelled open | receive waive | claim
   accept late cancel claim | cancelled claimed | receive dispute | takeBack
   accept late cancel claim dispute | cancelled disputed | receive waive | claim
   accept late cancel receive | cancelled paid | |
-  accept late cancel waive | cancelled waived | |
+  accept late cancel waive | cancelled waived | | | claim
   accept receive late cancel | cancelled refundDue | | refund
   accept receive late cancel refund | cancelled refunded | |
   accept later | completed open | receive waive | claim rate
@@ -70,19 +71,19 @@ const TABLE = `
   accept later receive | completed paid | | rate
   accept later receive rate | completed paid | reply |
   accept later receive rate reply | completed paid | |
-  accept later waive | completed waived | | rate
-  accept started noShow | noShow open | contest |
-  accept started noShow later | noShow open | |
+  accept later waive | completed waived | | rate | claim
+  accept started noShow | noShow open | contest | | claim
+  accept started noShow later | noShow open | | | claim
   accept claim started noShow | noShow claimed | contest receive dispute | takeBack
   accept started noShow contest | noShow disputed | receive waive | claim
   accept started noShow contest receive | noShow paid | |
-  accept started noShow contest waive | noShow waived | |
+  accept started noShow contest waive | noShow waived | | | claim
   accept receive started noShow | noShow refundDue | contest | refund
   accept receive started noShow contest | noShow disputed | waive | concede
   accept receive started noShow refund | noShow refunded | contest |`
   .trim()
   .split("\n")
-  .map((line) => line.split("|").map((cell) => cell.trim()));
+  .map((line) => `${line}|`.split("|", 5).map((cell) => cell.trim()));
 
 const words = (cell) => cell.split(" ").filter(Boolean);
 
@@ -93,7 +94,7 @@ it("covers every state of a booking and of a payment", () => {
 
 it.each(TABLE)(
   "after '%s', %s allows the keeper [%s] and admins [%s]",
-  async (path, state, keeperMay, adminMay) => {
+  async (path, state, keeperMay, adminMay, takenLate) => {
     const fc = await quinta({ players: 3 });
     const { k1, k2, invite, attempt, tap } = await withKeepers(fc, { lateCancelPercent: 50 });
     await fc.at("12/05 09:00");
@@ -101,12 +102,10 @@ it.each(TABLE)(
     for (const word of words(path)) {
       if (word in TIMES) await fc.at(TIMES[word]);
       else if (word === "checkIn")
-        await fc
-          .p(1)
-          .do("checkIn", {
-            membershipId: hiredMembershipIdOf(fc.groupId, k1.userId),
-            checkedIn: true,
-          });
+        await fc.p(1).do("checkIn", {
+          membershipId: hiredMembershipIdOf(fc.groupId, k1.userId),
+          checkedIn: true,
+        });
       else if (word === "move")
         await fc.p(1).do("changeGame", { changes: { venueName: "Pompeia" } });
       else if (await attempt(k1, WORDS[word], id, TEXTS))
@@ -132,13 +131,13 @@ it.each(TABLE)(
 
     const actors = [
       [k1, may(keeperMay)],
-      [fc.p(1), may(adminMay)],
-      [fc.p(2), may(adminMay)],
+      [fc.p(1), may(adminMay), may(`${adminMay} ${takenLate}`)],
+      [fc.p(2), may(adminMay), may(`${adminMay} ${takenLate}`)],
       [fc.p(3), []],
       [k2, []],
     ];
-    for (const [{ userId }, allowed] of actors) {
-      expect(INVITE_ACTIONS.filter((action) => isTaken(userId, action)).sort()).toEqual(allowed);
+    for (const [{ userId }, allowed, taken = allowed] of actors) {
+      expect(INVITE_ACTIONS.filter((action) => isTaken(userId, action)).sort()).toEqual(taken);
       expect(detail(userId)?.actions.toSorted() ?? []).toEqual(allowed);
     }
   },

@@ -77,6 +77,13 @@ export function allows(invite: Invite, action: InviteAction, side: InviteSide, n
   return isTheirs(action, side) && RULES[action].when(invite, now, side);
 }
 
+/** "I paid" may arrive after the debt has gone. It is no longer offered, but the money has left. */
+export const isTakenLate = (invite: Invite, action: InviteAction) =>
+  action === "claimKeeperPayment" &&
+  invite.acceptedAt !== null &&
+  invite.keeperName !== null &&
+  invite.paidCents + invite.claimedCents + invite.refundedCents === 0;
+
 /** What moves an invite on, most pressing first. The others are ways out. */
 const NEXT_STEPS: [InviteAction, ((invite: Invite) => boolean)?][] = [
   ["acceptInvite"],

@@ -1,10 +1,12 @@
 import { z } from "zod";
+import { attendanceIdOf } from "../attendance/rows";
 import type { Context } from "../engine/context";
 import { refuse } from "../engine/refusal";
 import { bookingsOf, clash } from "./availability";
 import { inviteCommand } from "./invite-command";
 import { asOf, cancel, cancellationFee, end, happen, isLate } from "./lifecycle";
 import { pixOf } from "./profile";
+import { hiredMembershipIdOf } from "./rows";
 import type { CancelReason, Invite } from "./rows";
 import { saveInvite } from "./save";
 
@@ -47,9 +49,13 @@ export const acceptInvite = inviteCommand(
       .where("invites", { sessionId: invite.sessionId })
       .filter(({ id, slot }) => id !== invite.id && slot === invite.slot);
     closeUnanswered(ctx, rivals, "filled");
+    // A check-in outlasts an earlier booking for the same game.
+    const hiredId = hiredMembershipIdOf(invite.groupId, invite.keeperId);
+    const attendance = ctx.get("attendances", attendanceIdOf(invite.sessionId, hiredId));
     return happen(invite, "accepted", ctx.now, {
       booking: "accepted",
       acceptedAt: ctx.now,
+      checkedIn: attendance?.checkedIn ?? false,
       owedCents: invite.priceCents,
       pix: { ...pixOf(ctx.need("keeperProfiles", invite.keeperId)), changed: false },
     });

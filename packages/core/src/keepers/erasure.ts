@@ -1,6 +1,6 @@
 import type { Context } from "../engine/context";
 import { whenErased } from "../people/erasure";
-import { asOf, end } from "./lifecycle";
+import { asOf, dueCents, end, happen } from "./lifecycle";
 import type { Invite } from "./rows";
 import { saveInvite } from "./save";
 
@@ -10,10 +10,18 @@ function givenUp(invite: Invite, now: number): Invite {
   return end(invite, invite.checkedIn || now >= invite.endsAt ? "completed" : "withdrawn", now);
 }
 
+/** Nobody is left to say "received", so what was open is waived. A refund due stays due. */
+function settled(invite: Invite, now: number): Invite {
+  const due = dueCents(invite);
+  if (due === 0 && invite.claimedCents === 0 && !invite.inDispute) return invite;
+  const patch = { owedCents: invite.owedCents - due, claimedCents: 0, inDispute: false };
+  return happen(invite, "waived", now, { ...patch, waived: true }, due || invite.claimedCents);
+}
+
 function eraseKeeper(ctx: Context, keeperId: string): void {
   for (const invite of ctx.where("invites", { keeperId })) {
     const blank = { keeperName: null, pix: null, comment: null, reply: null };
-    saveInvite(ctx, { ...givenUp(asOf(invite, ctx.now), ctx.now), ...blank });
+    saveInvite(ctx, { ...settled(givenUp(asOf(invite, ctx.now), ctx.now), ctx.now), ...blank });
   }
   for (const { id } of ctx.where("ownerBlocks", { keeperId })) ctx.remove("ownerBlocks", id);
   for (const { id } of ctx.where("keeperTies", { keeperId })) ctx.remove("keeperTies", id);

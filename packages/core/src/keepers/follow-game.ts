@@ -1,8 +1,11 @@
+import { setCheckIn } from "../attendance/check-in";
 import { setHired } from "../attendance/hired";
+import { leaveList } from "../attendance/places";
+import { attendanceIdOf, isOnList } from "../attendance/rows";
 import type { Context } from "../engine/context";
 import { whenSaved } from "../engine/topic";
 import { publicFace } from "../people/profile";
-import { newMembership } from "../people/rows";
+import { membershipIdOf, newMembership } from "../people/rows";
 import type { Session } from "../schedule/rows";
 import { asOf, cancel, end, happen, holdsSlot, isLate, isLive } from "./lifecycle";
 import { hiredMembershipIdOf } from "./rows";
@@ -15,9 +18,10 @@ function following(invite: Invite, game: Session, now: number): Invite {
   if (game.cancelledAt !== null) return cancel(invite, "gameCancelled", now);
   const moved = { ...invite, ...whenAndWhere(game) };
   if (game.revision === invite.revision) return moved;
-  const mustAccept = invite.booking === "accepted" && !invite.checkedIn;
+  const isThere = invite.checkedIn && game.date === invite.date;
+  const mustAccept = invite.booking === "accepted" && !isThere && now < game.startsAt;
   const lateness = invite.change === "late" || isLate(invite, now) ? "late" : "early";
-  return happen(moved, "changed", now, { change: mustAccept ? lateness : null });
+  return happen(moved, "changed", now, { change: mustAccept ? lateness : invite.change });
 }
 
 const whatKeepersSee = (game: Session) => JSON.stringify([whenAndWhere(game), game.cancelledAt]);
@@ -29,12 +33,38 @@ export const invitesFollowGame = whenSaved("sessions", (ctx, game, before) => {
   }
 });
 
+const isWrittenOff = ({ waived, keeperName }: Invite) => waived || keeperName === null;
+
 /** Turning up accepts a change, and overturns a no-show that was reported before it synced. */
 function arrived(invite: Invite, now: number): Invite {
   if (invite.change) return happen(invite, "acceptedChange", now, { change: null });
-  if (invite.booking !== "noShow" || invite.waived) return invite;
+  if (invite.booking !== "noShow" || isWrittenOff(invite)) return invite;
   const inDispute = invite.inDispute && invite.noShowReport !== "contested";
   return end(invite, "completed", now, { noShowReport: null, inDispute });
+}
+
+/** A check-in that syncs after the start still answers a change, unless the slot has been taken. */
+function reinstate(ctx: Context, sessionId: string, keeperId: string): void {
+  const invites = invitesOf(ctx, sessionId, ctx.now);
+  const [last] = invites
+    .filter((each) => each.keeperId === keeperId && each.acceptedAt !== null)
+    .sort((a, b) => b.sentAt - a.sentAt);
+  if (last?.reason !== "changeUnanswered" || isWrittenOff(last)) return;
+  const rivals = ctx
+    .where("invites", { sessionId })
+    .filter(
+      (each) => each.id !== last.id && (each.slot === last.slot || each.keeperId === keeperId),
+    );
+  if (rivals.some(holdsSlot)) return;
+  for (const rival of rivals.map((each) => asOf(each, ctx.now))) {
+    if (rival.booking === "sent") saveInvite(ctx, cancel(rival, "filled", ctx.now));
+  }
+  const moved = { ...last, ...whenAndWhere(ctx.need("sessions", sessionId)) };
+  const patch = { booking: "accepted", reason: null, endedAt: null, late: false } as const;
+  saveInvite(
+    ctx,
+    happen(moved, "acceptedChange", ctx.now, { ...patch, owedCents: last.priceCents }),
+  );
 }
 
 export const invitesFollowCheckIn = whenSaved("attendances", (ctx, attendance, before) => {
@@ -42,6 +72,7 @@ export const invitesFollowCheckIn = whenSaved("attendances", (ctx, attendance, b
   if (checkedIn === (before?.checkedIn ?? false)) return;
   const keeperId = ctx.get("memberships", membershipId)?.keeperId;
   if (!keeperId) return;
+  if (checkedIn) reinstate(ctx, sessionId, keeperId);
   for (const stored of ctx.where("invites", { sessionId })) {
     const invite = asOf(stored, ctx.now);
     if (invite.keeperId !== keeperId || !holdsSlot(invite)) continue;
@@ -59,12 +90,27 @@ function enrol(ctx: Context, { groupId, keeperId }: Invite): void {
   );
 }
 
+/** A member who is hired plays as the keeper: their place is freed and their check-in moves over. */
+function giveUpOwnPlace(ctx: Context, game: Session, { groupId, keeperId }: Invite): void {
+  const me = ctx.get("memberships", membershipIdOf(groupId, keeperId));
+  const own = me && ctx.get("attendances", attendanceIdOf(game.id, me.id));
+  if (!me || !own) return;
+  if (isOnList(own)) leaveList(ctx, game, own, "cleared");
+  if (!own.checkedIn) return;
+  const place = { group: ctx.need("groups", groupId), game, me };
+  setCheckIn(ctx, place, me, false);
+  setCheckIn(ctx, place, ctx.need("memberships", hiredMembershipIdOf(groupId, keeperId)), true);
+}
+
 export const listFollowsBookings = whenSaved("invites", (ctx, invite, before) => {
   if (!before || invite.booking === before.booking || ctx.guessing) return;
   const game = ctx.get("sessions", invite.sessionId);
   if (!game) return;
   if (invite.booking === "completed") tie(ctx, invite.groupId, invite.keeperId, { hired: true });
   if (holdsSlot(invite) === holdsSlot(before)) return;
-  if (holdsSlot(invite)) enrol(ctx, invite);
+  if (holdsSlot(invite)) {
+    enrol(ctx, invite);
+    giveUpOwnPlace(ctx, game, invite);
+  }
   setHired(ctx, game, hiredMembershipIdOf(invite.groupId, invite.keeperId), holdsSlot(invite));
 });

@@ -67,13 +67,7 @@ export const saveKeeperProfile = command({
     const user = ctx.update("users", profileOf(ctx).id, { isGoalkeeperFreelancer: true });
     const before = ctx.get("keeperProfiles", user.id);
     if (!before) return void ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
-    // The database reorders JSON keys, so equal slots would otherwise be written as a change.
-    const spelt = (slots: object) => JSON.stringify(slots, ["weekday", "from", "to"]);
-    const kept = spelt(before.slots) === spelt(fields.slots) && {
-      slots: before.slots,
-      hours: before.hours,
-    };
-    ctx.update("keeperProfiles", user.id, { ...searchable(fields), ...kept });
+    ctx.update("keeperProfiles", user.id, searchable(fields));
   },
 });
 

@@ -1,0 +1,113 @@
+import { expect, it } from "vitest";
+import { attendanceIdOf } from "../attendance/rows";
+import { quinta } from "../testing";
+import { keeperFields, withKeepers } from "./hiring-fixture";
+import { hiredMembershipIdOf } from "./rows";
+
+async function booked(lateCancelPercent = 50) {
+  const fc = await quinta({ players: 14 });
+  const hiring = await withKeepers(fc, { lateCancelPercent });
+  await fc.at("12/05 09:00");
+  const id = await hiring.book(hiring.k1);
+  return {
+    ...fc,
+    ...hiring,
+    id,
+    arrival: { membershipId: hiredMembershipIdOf(fc.groupId, hiring.k1.userId), checkedIn: true },
+    row: () => fc.db.get("invites", id),
+    ownerRecord: () => fc.db.get("ownerRecords", fc.p(1).userId),
+    change: (changes) => fc.p(1).do("changeGame", { changes }),
+  };
+}
+
+it("asks a checked-in keeper again when the date changes, but not the venue", async () => {
+  const fc = await booked();
+  await fc.at("13/05 19:40");
+  await fc.p(1).do("checkIn", fc.arrival);
+  await fc.change({ venueName: "Pompeia" });
+  expect(fc.row().change).toBeNull();
+  await fc.change({ date: "2027-05-15" });
+  expect(fc.row().change).toBe("late");
+  expect(await fc.attempt(fc.k1, "refuseChange", fc.id)).toBeNull();
+});
+
+it("asks nothing of the keeper once the game has started", async () => {
+  const fc = await booked();
+  await fc.at("13/05 20:02");
+  await fc.change({ venueName: "Quadra 2" });
+  await fc.at("13/05 20:03");
+  expect(fc.row()).toMatchObject({ booking: "accepted", change: null, venueName: "Quadra 2" });
+});
+
+it("takes an 'I paid' that arrives after a withdrawal, and makes it a refund due", async () => {
+  const fc = await booked();
+  const phone = await fc.p(1).phone();
+  phone.tap("claimKeeperPayment", { inviteId: fc.id, cents: 4590 });
+  await fc.tap(fc.k1, "withdrawBooking", fc.id);
+  expect(await fc.seenBy(fc.p(2), fc.id)).toMatchObject({ next: null, pix: null });
+  await phone.sync();
+  await fc.tap(fc.k1, "confirmKeeperPayment", fc.id);
+  expect(await fc.seenBy(fc.p(1), fc.id)).toMatchObject({ state: "refundDue", refundCents: 4590 });
+});
+
+it("restores a booking whose change was answered by an offline check-in", async () => {
+  const fc = await booked();
+  await fc.at("13/05 19:00");
+  await fc.change({ venueName: "Pompeia" });
+  const phone = await fc.p(2).phone();
+  phone.tap("checkIn", fc.arrival);
+  await fc.at("13/05 21:45");
+  expect(fc.ownerRecord().cancelledLate).toBe(1);
+  await phone.sync();
+  await fc.at("14/05 10:00");
+  expect(fc.row()).toMatchObject({ booking: "completed", reason: null, owedCents: 4590 });
+  expect(fc.ownerRecord()).toMatchObject({ hired: 1, cancelledLate: 0 });
+});
+
+it("does not restore it once another keeper has the slot", async () => {
+  const fc = await booked();
+  await fc.change({ venueName: "Pompeia" });
+  await fc.at("13/05 20:05");
+  await fc.change({ startTime: "21:00" });
+  await fc.book(fc.k2);
+  await fc.p(1).do("checkIn", fc.arrival);
+  expect(fc.row().reason).toBe("changeUnanswered");
+});
+
+it.each(["overdue", "disputed"])("settles what is %s when the keeper is erased", async (mark) => {
+  const fc = await booked();
+  await fc.at("16/05 10:00");
+  if (mark === "disputed") {
+    await fc.tap(fc.p(1), "claimKeeperPayment", fc.id);
+    await fc.tap(fc.k1, "disputeKeeperPayment", fc.id);
+  }
+  expect(fc.ownerRecord()[mark]).toBe(1);
+  await fc.backend.service.eraseAccount(fc.k1.userId);
+  expect(fc.row()).toMatchObject({ payment: "waived", closed: true });
+  expect(fc.ownerRecord()).toMatchObject({ overdue: 0, disputed: 0 });
+});
+
+it("keeps a check-in when the keeper is booked again for a restored game", async () => {
+  const fc = await booked(0);
+  await fc.at("13/05 19:30");
+  await fc.p(1).do("checkIn", fc.arrival);
+  await fc.p(1).do("cancelGame");
+  await fc.p(1).do("restoreGame");
+  const again = await fc.book(fc.k1);
+  await fc.at("13/05 20:20");
+  expect(await fc.attempt(fc.p(1), "reportNoShow", again)).toBe("invite_moved_on");
+});
+
+it.each([false, true])("frees a hired member's own place (checked in: %s)", async (checkedIn) => {
+  const fc = await booked();
+  const member = fc.p(13);
+  await member.do("saveKeeperProfile", keeperFields("P13"));
+  await member.do("answer", { going: true });
+  await fc.at("13/05 19:30");
+  if (checkedIn) await fc.p(1).do("checkIn", { membershipId: member.id, checkedIn });
+  const id = await fc.book(member, { slot: 2 });
+  const own = fc.db.get("attendances", attendanceIdOf(fc.sessionId, member.id));
+  expect(own).toMatchObject({ status: "none", checkedIn: false });
+  expect(fc.db.get("invites", id).checkedIn).toBe(checkedIn);
+  expect(fc.db.where("charges", { sessionId: fc.sessionId, state: "open" })).toEqual([]);
+});
