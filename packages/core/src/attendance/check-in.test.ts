@@ -150,6 +150,21 @@ describe("checking oneself in", () => {
     expect(await fc.p(3).try("checkIn", arrive(fc.p(9)))).toBe("not_allowed");
   });
 
+  it("cannot be taken back next day by a clock set back, but can with its offline slip", async () => {
+    const fc = await quintaWithLists({ group: { selfCheckIn: true } });
+    await fc.at("13/05 19:50");
+    const [dodger, slipped] = [await fc.p(13).phone(), await fc.p(14).phone()];
+    dodger.tap("checkIn", { checkedIn: true });
+    await dodger.sync();
+    for (const checkedIn of [true, false]) slipped.tap("checkIn", { checkedIn });
+    await fc.at("13/05 19:52");
+    dodger.tap("checkIn", { checkedIn: false });
+    await fc.at("14/05 08:00");
+    for (const phone of [dodger, slipped]) await phone.sync();
+    expect([dodger.failed.length, slipped.failed.length]).toEqual([1, 0]);
+    expect(fc.present()).toEqual(["P13"]);
+  });
+
   it("can be taken back at once, but not after playing", async () => {
     const fc = await quintaWithLists({ group: { selfCheckIn: true } });
     await fc.at("13/05 19:50");

@@ -4,7 +4,7 @@ import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR, MINUTE } from "../engine/time";
-import { chargeReads } from "../money/daily";
+import { chargeReads, dailyChargeOf } from "../money/daily";
 import { personIn } from "../people/access";
 import type { Group, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
@@ -73,7 +73,10 @@ function needRightToCheckSelf(ctx: Context, { group, game, me }: InGame, checked
   if (checkedIn) return;
   const { arrivedAt, checkInBy } = attendanceOf(ctx, game, me.id);
   const recent = arrivedAt !== null && ctx.actedAt - arrivedAt <= SELF_UNDO_WITHIN;
-  if (checkInBy !== me.id || !recent) refuse("not_allowed");
+  // A phone's clock can be set back, so a fee's window runs from when the server made it.
+  const chargedAt = dailyChargeOf(ctx, game.id, me.id)?.chargedAt ?? ctx.now;
+  const feeIsFirm = ctx.now - chargedAt > SELF_UNDO_WITHIN;
+  if (checkInBy !== me.id || !recent || feeIsFirm) refuse("not_allowed");
 }
 
 const readsFor = (sessionId: string, membershipIds: string[]) => [

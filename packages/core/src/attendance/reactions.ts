@@ -4,8 +4,9 @@ import { whenSaved } from "../engine/topic";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { absencesOf, followAbsences, gamesAhead } from "./away";
+import { log } from "./log";
 import { leaveList, settlePlaces } from "./places";
-import { planRollCall } from "./reminders";
+import { planRollCall, rewindReminders } from "./reminders";
 import { attendanceIdOf } from "./rows";
 import { placesOf } from "./seen";
 
@@ -26,9 +27,23 @@ export const listsFollowGames = whenSaved("sessions", (ctx, after, before) => {
   const game = ctx.get("sessions", after.id);
   if (!game) return;
   preloadLists(ctx, game.groupId);
-  if (game.date !== before?.date && game.startsAt > ctx.now) followAbsences(ctx, game);
+  if (game.date !== before?.date && game.startsAt > ctx.now) {
+    followAbsences(ctx, game);
+    rewindReminders(ctx, game);
+  }
   settlePlaces(ctx, game);
   planRollCall(ctx, game);
+});
+
+/** Having turned up on the old date says nothing of the new one. */
+export const postponingUndoesCheckIns = whenSaved("sessions", (ctx, game, before) => {
+  if (!before || game.date === before.date || game.startsAt <= ctx.now || game.hasResult) return;
+  for (const attendance of ctx.where("attendances", { sessionId: game.id })) {
+    if (!attendance.checkedIn) continue;
+    log(ctx, attendance, "checkedOut");
+    const undone = { checkedIn: false, arrivedAt: null, checkInAt: ctx.now, checkInBy: null };
+    ctx.update("attendances", attendance.id, undone);
+  }
 });
 
 export const listsFollowMonthlyFirst = whenSaved("groups", (ctx, group, before) => {

@@ -19,6 +19,18 @@ describe("reminders", () => {
     expect(fc.told("reminder_few_players")).toEqual(["P01", "P01", "P02", "P02"]);
   });
 
+  it("go again for a new date, without opening the list twice", async () => {
+    const fc = await quintaWithLists({ players: 3 });
+    await fc.at("10/05 20:00");
+    await fc.confirm(fc.p(1), fc.p(3));
+    await fc.at("13/05 18:00");
+    await fc.p(1).do("changeGame", { changes: { date: "2027-05-16" } });
+    for (const time of ["13/05 20:01", "15/05 20:01", "16/05 17:01"]) await fc.at(time);
+    expect(fc.told("reminder_list_open")).toEqual(fc.span(1, 3));
+    expect(fc.told("reminder_still_silent")).toEqual(["P02"]);
+    expect(fc.told("reminder_game_soon")).toEqual(["P01", "P01", "P03", "P03"]);
+  });
+
   it("alert the admins only to what is short", async () => {
     const fc = await quintaWithLists({
       profile: (n) => ([3, 20].includes(n) ? { position: "GK" } : {}),

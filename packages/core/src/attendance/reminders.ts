@@ -74,6 +74,15 @@ export function planRollCall(ctx: Context, game: Session): void {
   });
 }
 
+/** On a new date the reminders still ahead are due again, but a list opens only once. */
+export function rewindReminders(ctx: Context, game: Session): void {
+  const rollCall = ctx.get("rollCalls", game.id);
+  const behind = Math.max(1, remindersPast(game, ctx.now));
+  if (rollCall && rollCall.remindersDone > behind) {
+    ctx.update("rollCalls", game.id, { remindersDone: behind });
+  }
+}
+
 function alertAdmins(ctx: Context, group: Group, game: Session): void {
   const coming = whoIsComing(ctx, game.id);
   preloadPeople(ctx, coming);

@@ -9,6 +9,7 @@ import {
   listsFollowGames,
   listsFollowMonthlyFirst,
   newMonthlyStopWaiting,
+  postponingUndoesCheckIns,
 } from "./reactions";
 import { callTheRoll, nudgeSilent } from "./reminders";
 import { absences, attendances, logLines, rollCalls } from "./rows";
@@ -19,6 +20,7 @@ export const attendance = {
   commands: { answer, checkIn, checkInMany, addGuest, seeGame, markAway, cancelAway, nudgeSilent },
   reactions: [
     listsFollowGames,
+    postponingUndoesCheckIns,
     listsFollowMonthlyFirst,
     newMonthlyStopWaiting,
     leaversGiveUpPlaces,

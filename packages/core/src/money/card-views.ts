@@ -11,6 +11,9 @@ export const asSeen = (charge: Charge): SeenCharge => ({
   chargeId: charge.id,
   round: charge.round,
   cents: dueOn(charge),
+  ...(charge.sessionId && {
+    daily: { sessionId: charge.sessionId, membershipId: charge.membershipId },
+  }),
 });
 
 /** The cards that the user may see in the group's chat, oldest first. */

@@ -7,8 +7,7 @@ import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
 import type { InGroup } from "../people/access";
-import { isReversed, receive, saveCharge, sumOf } from "./ledger";
-import { paymentIdOf } from "./rows";
+import { isPaidSince, receive, saveCharge, sumOf } from "./ledger";
 import type { CardLine, PixCard } from "./rows";
 
 declare module "../engine/refusal" {
@@ -31,7 +30,15 @@ export const MAX_CHARGES = 100;
 
 /** Charges as their user saw them, which may be older than what the server has. */
 export const seenCharges = z
-  .array(z.object({ chargeId: rowId, round: z.int().min(0).max(1_000_000), cents }))
+  .array(
+    z.object({
+      chargeId: rowId,
+      round: z.int().min(0).max(1_000_000),
+      cents,
+      /** Whose daily charge it is, since the server may have made it under another id. */
+      daily: z.object({ sessionId: rowId, membershipId: rowId }).optional(),
+    }),
+  )
   .min(1)
   .max(MAX_CHARGES);
 
@@ -103,9 +110,7 @@ export const claimPixCard = groupCommand(
         if (!card.chargeIds.includes(chargeId)) refuse("not_found");
         const charge = ctx.need("charges", chargeId);
         if (cents > charge.amountCents) refuse("not_allowed");
-        const counted =
-          round < charge.round && !isReversed(ctx, paymentIdOf(chargeId, charge.round - 1));
-        if (counted || charge.claimId) continue;
+        if (isPaidSince(ctx, charge, round) || charge.claimId) continue;
         saveCharge(ctx, chargeId, { claimId: cardId });
         claim.push({ chargeId, cents });
       }

@@ -1,10 +1,19 @@
+import { attendanceIdOf } from "../attendance/rows";
 import type { Context } from "../engine/context";
 import { derivedId } from "../engine/ids";
 import { byId, query } from "../engine/query";
 import type { Query, Reader } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import type { Membership } from "../people/rows";
-import { creditRead, dropCharge, makeCharge, periodOf, restoreCharge, saveCharge } from "./ledger";
+import {
+  creditRead,
+  dropCharge,
+  makeCharge,
+  periodOf,
+  restoreCharge,
+  saveCharge,
+  voidUnlessWaived,
+} from "./ledger";
 import { isMerging } from "./merge";
 import type { Charge } from "./rows";
 
@@ -12,7 +21,7 @@ const dailyChargeId = (sessionId: string, membershipId: string) =>
   derivedId("daily charge", sessionId, membershipId);
 
 /** Not found by its id, which a charge keeps when it follows a guest to their account. */
-function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
+export function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
   return db.where("charges", { sessionId }).find(({ membershipId }) => membershipId === personId);
 }
 
@@ -36,13 +45,16 @@ export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before)
   ]);
   const charge = dailyChargeOf(ctx, sessionId, membershipId);
   if (!checkedIn) {
-    if (charge) dropCharge(ctx, charge.id, "void");
+    if (charge) voidUnlessWaived(ctx, charge.id);
     return;
   }
   const game = ctx.get("sessions", sessionId);
   const person = ctx.get("memberships", membershipId);
   if (!game || !person || game.cancelledAt !== null || !paysByTheGame(person)) return;
-  if (charge?.state === "void") restoreCharge(ctx, charge.id);
+  if (charge?.state === "void") {
+    saveCharge(ctx, charge.id, { chargedAt: ctx.now });
+    restoreCharge(ctx, charge.id);
+  }
   if (charge || game.dailyFeeCents === null) return;
   makeCharge(ctx, person, {
     id: dailyChargeId(sessionId, membershipId),
@@ -53,6 +65,15 @@ export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before)
     lateAt: null,
   });
 });
+
+/** The charge becomes what it would be had it never been waived. */
+export function liftWaiver(ctx: Context, { id, sessionId, membershipId }: Charge): void {
+  if (sessionId && !ctx.get("attendances", attendanceIdOf(sessionId, membershipId))?.checkedIn) {
+    dropCharge(ctx, id, "void");
+  } else if (sessionId && ctx.need("sessions", sessionId).cancelledAt !== null) {
+    dropCharge(ctx, id, "void", true);
+  } else restoreCharge(ctx, id);
+}
 
 function preloadMoney(ctx: Context, charges: readonly Charge[]): void {
   ctx.preload(
@@ -72,7 +93,7 @@ export const chargesFollowGames = whenSaved("sessions", (ctx, game, before) => {
   preloadMoney(ctx, charges);
   for (const { id, state, calledOff } of charges) {
     saveCharge(ctx, id, { date: game.date, period: periodOf(game.date) });
-    if (cancelled && state !== "void") dropCharge(ctx, id, "void", true);
+    if (cancelled && state !== "void") voidUnlessWaived(ctx, id, true);
     if (!cancelled && calledOff) restoreCharge(ctx, id);
   }
 });

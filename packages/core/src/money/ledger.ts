@@ -58,6 +58,7 @@ export function makeCharge(ctx: Context, person: Membership, terms: Terms): void
     calledOff: false,
     claimId: null,
     round: 0,
+    chargedAt: ctx.now,
     paidAt: null,
   });
   spendCredit(ctx, terms.id);
@@ -103,6 +104,11 @@ export function dropCharge(
   passCreditOn(ctx, charge);
 }
 
+/** A waiver is the owner's decision, which no cancellation or undone check-in overrides. */
+export function voidUnlessWaived(ctx: Context, id: string, calledOff = false): void {
+  if (ctx.need("charges", id).state !== "waived") dropCharge(ctx, id, "void", calledOff);
+}
+
 export function restoreCharge(ctx: Context, id: string): void {
   saveCharge(ctx, id, { state: "open", calledOff: false });
   spendCredit(ctx, id);
@@ -142,6 +148,10 @@ export function receive(
 
 export const isReversed = (db: Reader, paymentId: string) =>
   db.get("payments", reversalIdOf(paymentId)) !== undefined;
+
+/** Whether a payment was recorded since someone saw the charge at that round, and still counts. */
+export const isPaidSince = (db: Reader, charge: Charge, round: number) =>
+  round < charge.round && !isReversed(db, paymentIdOf(charge.id, charge.round - 1));
 
 /** Takes a payment's cents back from wherever they are now. */
 export function reverse(ctx: Context, payment: Payment, by: Membership): void {

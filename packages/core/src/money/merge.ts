@@ -1,7 +1,7 @@
 import type { Context } from "../engine/context";
 import { query } from "../engine/query";
 import { whenSaved } from "../engine/topic";
-import { dropCharge, restoreCharge, saveCharge, spendCredit } from "./ledger";
+import { dropCharge, restoreCharge, saveCharge, spendCredit, voidUnlessWaived } from "./ledger";
 import type { Charge } from "./rows";
 
 const merges = new WeakSet<Context>();
@@ -13,10 +13,22 @@ const occasionOf = (charge: Charge) => charge.sessionId ?? charge.period;
 
 /** Both were charged for one game or month. The member's own charge stays, with the money. */
 function keepOne(ctx: Context, own: Charge, other: Charge): void {
-  if (own.state === "void" && other.state !== "void") restoreCharge(ctx, own.id);
+  if (other.state === "waived" && own.state !== "paid") dropCharge(ctx, own.id, "waived");
+  else if (own.state === "void" && other.state !== "void") restoreCharge(ctx, own.id);
   if (own.state === "void" && other.calledOff) saveCharge(ctx, own.id, { calledOff: true });
   dropCharge(ctx, other.id, "void");
   spendCredit(ctx, own.id);
+}
+
+function passGuestsOn(ctx: Context, oldId: string, memberId: string): void {
+  // The guests themselves may have followed their host already.
+  const guests = [oldId, memberId].flatMap((hostId) => ctx.where("memberships", { hostId }));
+  ctx.preload(guests.map(({ id }) => query("charges", { membershipId: id })));
+  for (const guest of guests) {
+    for (const { id, hostId } of ctx.where("charges", { membershipId: guest.id })) {
+      if (hostId === oldId) saveCharge(ctx, id, { hostId: memberId, payerId: memberId });
+    }
+  }
 }
 
 export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) => {
@@ -32,6 +44,7 @@ export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) 
   for (const { id } of ctx.where("shares", { membershipId: person.id })) {
     ctx.update("shares", id, { membershipId: memberId });
   }
+  passGuestsOn(ctx, person.id, memberId);
   const owns = ctx.where("charges", { membershipId: memberId });
   for (const charge of ctx.where("charges", { membershipId: person.id })) {
     const own = owns.find((each) => occasionOf(each) === occasionOf(charge));
@@ -42,6 +55,6 @@ export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) 
   // Where one of the two had a check-in undone later, the merged attendance is out.
   const absences = ctx.where("attendances", { membershipId: memberId }).filter((a) => !a.checkedIn);
   for (const { id, sessionId } of ctx.where("charges", { membershipId: memberId })) {
-    if (absences.some((absence) => absence.sessionId === sessionId)) dropCharge(ctx, id, "void");
+    if (absences.some((absence) => absence.sessionId === sessionId)) voidUnlessWaived(ctx, id);
   }
 });

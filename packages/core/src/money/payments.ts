@@ -1,19 +1,30 @@
 import { z } from "zod";
 import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
+import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR } from "../engine/time";
-import { groupCommand, hasRank, ofGroup } from "../people/access";
+import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
 import type { Membership } from "../people/rows";
 import { closeAnsweredClaim, MAX_CHARGES, seenCharges } from "./cards";
-import { dropCharge, isReversed, receive, restoreCharge, reverse } from "./ledger";
+import type { SeenCharge } from "./cards";
+import { dailyChargeOf, liftWaiver } from "./daily";
+import { dropCharge, isPaidSince, isReversed, receive, reverse } from "./ledger";
 import { paymentIdOf, reversalIdOf } from "./rows";
-import type { Payment } from "./rows";
+import type { Charge, Payment } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
     charge_settled: true;
   }
+}
+
+/** A phone that had not heard of a link guessed the id from the person's old membership. */
+function chargeMeant(db: Reader, groupId: string, { chargeId, daily }: SeenCharge): Charge {
+  const charge = db.get("charges", chargeId);
+  if (charge || !daily) return ofGroup(charge, groupId);
+  const person = personIn(db, groupId, daily.membershipId);
+  return ofGroup(dailyChargeOf(db, daily.sessionId, person.id), groupId);
 }
 
 export const markPaid = groupCommand(
@@ -26,12 +37,13 @@ export const markPaid = groupCommand(
         byId("payments", paymentIdOf(chargeId, round)),
       ]),
     run(ctx, { groupId, charges }, place) {
-      for (const { chargeId, round, cents } of charges) {
-        const charge = ofGroup(ctx.get("charges", chargeId), groupId);
+      for (const seen of charges) {
+        const { round, cents } = seen;
+        const charge = chargeMeant(ctx, groupId, seen);
         if (cents > charge.amountCents) refuse("not_allowed");
         // Another admin has already recorded this very payment.
-        if (round < charge.round) continue;
-        receive(ctx, place, chargeId, { cents, method: charge.claimId ? "pix" : "cash" });
+        if (isPaidSince(ctx, charge, round)) continue;
+        receive(ctx, place, charge.id, { cents, method: charge.claimId ? "pix" : "cash" });
         if (charge.claimId) closeAnsweredClaim(ctx, charge.claimId, place);
       }
     },
@@ -74,7 +86,7 @@ export const waiveCharge = groupCommand(
     run(ctx, { groupId, chargeId, waived }) {
       const charge = ofGroup(ctx.get("charges", chargeId), groupId);
       if (waived === (charge.state === "waived")) return;
-      if (!waived) restoreCharge(ctx, chargeId);
+      if (!waived) liftWaiver(ctx, charge);
       else if (charge.owed) dropCharge(ctx, chargeId, "waived");
       else refuse("charge_settled");
     },

@@ -27,7 +27,7 @@ function checkCharge(db: Reader, charge: Charge): void {
   const occasion = sessionId ? { sessionId } : { period: charge.period, kind: charge.kind };
   must(db.where("charges", { membershipId, ...occasion }).length === 1, "one charge an occasion");
   must(db.get("memberships", membershipId)?.kind !== "keeper", "a hired keeper is never charged");
-  if (!sessionId || state === "void") return;
+  if (!sessionId || !stands(charge)) return;
   must(db.get("sessions", sessionId)?.cancelledAt === null, "a cancelled game charges nothing");
   const [attendance] = db.where("attendances", { sessionId, membershipId });
   must(attendance?.checkedIn === true, "only a check-in is charged");

@@ -29,6 +29,8 @@ export interface Charge {
   claimId: string | null;
   /** How many payments were made for it. Two admins who saw the same number mean one payment. */
   round: number;
+  /** When the server made it, or took the check-in that brought it back. */
+  chargedAt: number;
   lateAt: number | null;
   paidAt: number | null;
 }

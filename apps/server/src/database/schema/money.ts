@@ -47,6 +47,7 @@ export const charges = pgTable(
     calledOff: boolean().notNull(),
     claimId: uuid(),
     round: integer().notNull(),
+    chargedAt: instant().notNull(),
     lateAt: instant(),
     paidAt: instant(),
     version: version().notNull(),

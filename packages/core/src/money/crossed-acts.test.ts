@@ -1,0 +1,72 @@
+import { expect, it } from "vitest";
+import { withKeepers } from "../keepers/hiring-fixture";
+import { hiredMembershipIdOf } from "../keepers/rows";
+import { asSeen } from "./card-views";
+import { quintaWithBooks } from "./quinta-with-books";
+
+async function withZe() {
+  const fc = await quintaWithBooks();
+  const ze = fc.backend.newId();
+  await fc.p(1).do("addNameOnlyMembers", { people: [{ id: ze, name: "Zé", keeper: false }] });
+  const link = () => fc.p(1).do("linkPerson", { membershipId: ze, memberId: fc.p(13).id });
+  return { fc, ze, link };
+}
+
+it("records cash taken offline after another admin's slip was undone", async () => {
+  const fc = await quintaWithBooks();
+  await fc.checkIn(fc.p(13));
+  const phone = await fc.p(2).phone();
+  await fc.payCash(fc.p(13));
+  await fc.p(1).do("undoPayments", { paymentIds: fc.db.where("payments", {}).map(({ id }) => id) });
+  phone.tap("markPaid", { charges: phone.rows.where("charges", {}).map(asSeen) });
+  await phone.sync();
+  expect([fc.statesOf(fc.p(13)), fc.month().received]).toEqual([["paid"], 1250]);
+});
+
+it("records cash taken offline from someone who was linked meanwhile", async () => {
+  const { fc, ze, link } = await withZe();
+  const phone = await fc.p(2).phone();
+  await link();
+  phone.tap("checkIn", { membershipId: ze, checkedIn: true });
+  phone.tap("markPaid", { charges: phone.rows.where("charges", {}).map(asSeen) });
+  await phone.sync();
+  expect([phone.failed, fc.statesOf(fc.p(13))]).toEqual([[], ["paid"]]);
+});
+
+it("gives a guest's charge to the account that their host is linked to", async () => {
+  const { fc, ze, link } = await withZe();
+  const guest = { guestId: fc.backend.newId(), name: "Gil", hostId: ze, checkedIn: true };
+  await fc.p(1).do("addGuest", guest);
+  await link();
+  const { rows } = await fc.p(13).phone();
+  expect(rows.where("charges", {})).toMatchObject([{ payerId: fc.p(13).id, state: "open" }]);
+});
+
+it("holds a waiver until the owner lifts it", async () => {
+  const fc = await quintaWithBooks();
+  await fc.checkIn(fc.p(13));
+  const chargeId = fc.chargesOf(fc.p(13))[0].id;
+  await fc.p(1).do("waiveCharge", { chargeId, waived: true });
+  for (const command of ["cancelGame", "restoreGame"]) await fc.p(2).do(command);
+  for (const checkedIn of [false, true]) await fc.checkIn(fc.p(13), { checkedIn });
+  expect(fc.statesOf(fc.p(13))).toEqual(["waived"]);
+
+  await fc.p(2).do("cancelGame");
+  await fc.p(1).do("waiveCharge", { chargeId, waived: false });
+  expect(fc.statesOf(fc.p(13))).toEqual(["void"]);
+  await fc.p(2).do("restoreGame");
+  expect(fc.statesOf(fc.p(13))).toEqual(["open"]);
+});
+
+it("undoes a postponed game's check-ins, and keeps what was paid as credit", async () => {
+  const fc = await quintaWithBooks();
+  const keepers = await withKeepers(fc);
+  await keepers.book(keepers.k1);
+  await fc.checkIn({ id: hiredMembershipIdOf(fc.groupId, keepers.k1.userId) });
+  await fc.checkIn(fc.p(13));
+  await fc.payCash(fc.p(13));
+  await fc.p(1).do("changeGame", { changes: { date: "2027-05-15" } });
+  expect(fc.db.where("attendances", { checkedIn: true })).toEqual([]);
+  expect(fc.db.where("logLines", { act: "checkedOut" })).toHaveLength(2);
+  expect([fc.statesOf(fc.p(13)), fc.creditOf(fc.p(13))]).toEqual([["void"], 1250]);
+});
