@@ -275,6 +275,7 @@ CREATE TABLE "charges" (
 	"calledOff" boolean NOT NULL,
 	"claimId" uuid,
 	"round" integer NOT NULL,
+	"chargedAt" bigint NOT NULL,
 	"lateAt" bigint,
 	"paidAt" bigint,
 	"version" bigint NOT NULL,

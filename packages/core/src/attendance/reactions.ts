@@ -1,6 +1,7 @@
 import type { Context } from "../engine/context";
 import { byId, query } from "../engine/query";
 import { whenSaved } from "../engine/topic";
+import { membershipIdOf } from "../people/rows";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { absencesOf, followAbsences, gamesAhead } from "./away";
@@ -38,10 +39,11 @@ export const listsFollowGames = whenSaved("sessions", (ctx, after, before) => {
 /** Having turned up on the old date says nothing of the new one. */
 export const postponingUndoesCheckIns = whenSaved("sessions", (ctx, game, before) => {
   if (!before || game.date === before.date || game.startsAt <= ctx.now || game.hasResult) return;
+  const checkInBy = ctx.userId && membershipIdOf(game.groupId, ctx.userId);
   for (const attendance of ctx.where("attendances", { sessionId: game.id })) {
     if (!attendance.checkedIn) continue;
     log(ctx, attendance, "checkedOut");
-    const undone = { checkedIn: false, arrivedAt: null, checkInAt: ctx.now, checkInBy: null };
+    const undone = { checkedIn: false, arrivedAt: null, checkInAt: ctx.now, checkInBy };
     ctx.update("attendances", attendance.id, undone);
   }
 });

@@ -68,6 +68,8 @@ describe("daily charges", () => {
     const fc = await quintaWithBooks({ game: 3 });
     await fc.checkIn(fc.p(13));
     await fc.p(1).do("changeGame", { changes: { date: "2027-06-01" } });
+    expect(fc.chargesOf(fc.p(13))).toMatchObject([{ state: "void", period: "2027-06" }]);
+    await fc.checkIn(fc.p(13));
     expect([fc.month().expected, fc.month("2027-06").expected]).toEqual([0, 1250]);
   });
 
