@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { use, type ReactNode } from "react";
+import { memo, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +20,14 @@ type Props = {
   right?: ReactNode;
 };
 
-export function Header({ title, subtitle, variant = "back", dark = false, onBack, right }: Props) {
+export const Header = memo(function Header({
+  title,
+  subtitle,
+  variant = "back",
+  dark = false,
+  onBack,
+  right,
+}: Props) {
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const { top } = useSafeAreaInsets();
@@ -69,4 +76,4 @@ export function Header({ title, subtitle, variant = "back", dark = false, onBack
       </View>
     </View>
   );
-}
+});

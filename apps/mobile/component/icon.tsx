@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { View } from "react-native";
 import { colors, type Color } from "./colors";
 
@@ -7,11 +8,11 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type Props = { name: IconName; size?: number; color?: Color };
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = "ink" }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, color = "ink" }: Props) {
   // The box holds the icon's place while its font loads.
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Ionicons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
     </View>
   );
-}
+});

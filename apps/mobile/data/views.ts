@@ -8,8 +8,8 @@ export const VIEW_TICK_MS = 10_000;
 
 export const queryClient = new QueryClient();
 
-// A tap's effect is painted in the same frame, not after a timer.
-notifyManager.setScheduler(queueMicrotask);
+// A tap's effect is rendered once, with the tap's other updates, and not after a timer.
+notifyManager.setScheduler((notify) => notify());
 
 type Argument = string | number | boolean | null | undefined | object;
 type View<Args extends Argument[], Value> = (sight: Sight, ...args: Args) => Value;

@@ -1,5 +1,5 @@
 import { doorMoneyView, formatMoney, moneyText } from "@pelada/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { Text } from "@/component/text";
@@ -11,7 +11,7 @@ import { markPaid } from "./mark-paid";
 type Props = { groupId: string; sessionId: string; membershipId: string };
 
 /** Takes tonight's fee in one tap. With none to take, it opens the person's charges instead. */
-export function DebtAction({ groupId, sessionId, membershipId }: Props) {
+export const DebtAction = memo(function DebtAction({ groupId, sessionId, membershipId }: Props) {
   const { t } = useTranslation();
   const { person, toCollect, paid, earlierCents, period } = useView(
     doorMoneyView,
@@ -56,4 +56,4 @@ export function DebtAction({ groupId, sessionId, membershipId }: Props) {
       )}
     </>
   );
-}
+});

@@ -2,6 +2,7 @@ import { liveMatchView, nightView } from "@pelada/core";
 import type { LiveMatch, Night } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
+import { useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -49,7 +50,13 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
 
   const { home, away, clock, court } = match;
   const { playersPerTeam } = group;
-  const choose = (playerId: string) => court.change({ sheet: { kind: "player", playerId } });
+  const { change } = court;
+  const choose = useCallback(
+    (playerId: string) => change({ sheet: { kind: "player", playerId } }),
+    [change],
+  );
+  // The score and the sheet answer the tap. What lies under the sheet can follow a frame later.
+  const goals = useDeferredValue(match.goals);
 
   return (
     <Screen
@@ -69,7 +76,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
       <View className="-mt-2 flex-row gap-2">
         {(["home", "away"] as const).map((end) => (
           <View key={end} className="flex-1 gap-1.5">
-            <Players side={match[end]} goals={match.goals} onPress={admin ? choose : undefined} />
+            <Players side={match[end]} goals={goals} onPress={admin ? choose : undefined} />
             {admin && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
               <Button
                 variant="outline"
@@ -82,7 +89,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
         ))}
       </View>
       <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
-      <GoalLog goals={match.goals} />
+      <GoalLog goals={goals} />
       {admin && !clock && <BeforeKickOff match={match} ids={ids} />}
       {admin && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
     </Screen>

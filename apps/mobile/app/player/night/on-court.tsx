@@ -1,5 +1,6 @@
 import { isKeeper } from "@pelada/core";
-import type { Goal, Lineup, Side } from "@pelada/core";
+import type { Goal, Lineup, Membership, Side } from "@pelada/core";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { colors } from "@/component/colors";
@@ -10,55 +11,62 @@ import { nameOf } from "@/locales/names";
 import { Shirt, shirtLook, teamName } from "./shirt";
 import { clockText } from "./use-clock";
 
-type PlayersProps = {
-  side: Side;
-  goals: Goal[];
+type PlayerProps = {
+  person: Membership;
+  shirt: number;
+  /** How many goals they have in this match. */
+  count: number;
   /** Left out for those who only watch. */
   onPress?: (playerId: string) => void;
 };
 
-export function Players({ side, goals, onPress }: PlayersProps) {
+// Each row is memoized, so that a goal redraws its scorer and adds one line to the log.
+const Player = memo(function Player({ person, shirt, count, onPress }: PlayerProps) {
   const { t } = useTranslation();
   const Row = onPress ? Pressable : View;
+  const notes = [isKeeper(person) && t("night.keeper"), count && t("night.goals", { count })];
+  const label = [nameOf(person), ...notes].filter(Boolean).join(", ");
   return (
-    <View
-      role="group"
-      aria-label={t("night.team", { team: teamName(side.shirt) })}
-      className="gap-1.5"
+    <Row
+      {...(onPress && { role: "button", "aria-label": label, onPress: () => onPress(person.id) })}
+      className={`min-h-12 flex-row items-center gap-1 rounded-xl border-l-4 bg-slate px-2 ${onPress ? "active:opacity-60" : ""}`}
+      style={{ borderLeftColor: colors[shirtLook(shirt).fill] }}
     >
-      {side.people.map((person) => {
+      {isKeeper(person) && <Icon name="hand-left" size={14} color="mist" />}
+      <Text variant="strong" color="white" numberOfLines={2} className="flex-1 leading-5">
+        {nameOf(person)}
+      </Text>
+      {count > 0 && <Icon name="football" size={14} color="sky" />}
+      {count > 0 && (
+        <Text variant="label" color="sky">
+          {count}
+        </Text>
+      )}
+    </Row>
+  );
+});
+
+type PlayersProps = { side: Side; goals: Goal[] } & Pick<PlayerProps, "onPress">;
+
+export function Players({ side: { shirt, people }, goals, onPress }: PlayersProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t("night.team", { team: teamName(shirt) })} className="gap-1.5">
+      {people.map((person) => {
         const count = goals.filter(({ own, scorer }) => !own && scorer.id === person.id).length;
-        const notes = [isKeeper(person) && t("night.keeper"), count && t("night.goals", { count })];
-        const label = [nameOf(person), ...notes].filter(Boolean).join(", ");
-        return (
-          <Row
-            key={person.id}
-            {...(onPress && {
-              role: "button",
-              "aria-label": label,
-              onPress: () => onPress(person.id),
-            })}
-            className={`min-h-12 flex-row items-center gap-1 rounded-xl border-l-4 bg-slate px-2 ${onPress ? "active:opacity-60" : ""}`}
-            style={{ borderLeftColor: colors[shirtLook(side.shirt).fill] }}
-          >
-            {isKeeper(person) && <Icon name="hand-left" size={14} color="mist" />}
-            <Text variant="strong" color="white" numberOfLines={2} className="flex-1 leading-5">
-              {nameOf(person)}
-            </Text>
-            {count > 0 && <Icon name="football" size={14} color="sky" />}
-            {count > 0 && (
-              <Text variant="label" color="sky">
-                {count}
-              </Text>
-            )}
-          </Row>
-        );
+        return <Player key={person.id} {...{ person, shirt, count, onPress }} />;
       })}
     </View>
   );
 }
 
-export function NextUp({ waiting, playersPerTeam }: { waiting: Lineup[]; playersPerTeam: number }) {
+export const NextUp = memo(function NextUp({
+  waiting,
+  playersPerTeam,
+}: {
+  waiting: Lineup[];
+  playersPerTeam: number;
+}) {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t("night.live.queue")} className="gap-2">
@@ -81,26 +89,33 @@ export function NextUp({ waiting, playersPerTeam }: { waiting: Lineup[]; players
       ))}
     </View>
   );
-}
+});
 
-export function GoalLog({ goals }: { goals: Goal[] }) {
+const GoalLine = memo(function GoalLine({ own, shirt, clockSec, scorer, assister }: Goal) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-2">
+      <Text variant="label" color="sky">
+        {clockText(clockSec)}
+      </Text>
+      <Text variant="caption" color="white" className="flex-1">
+        {t(own ? "night.event.own_goal" : "night.event.goal", { name: nameOf(scorer) })}
+        {` (${teamName(shirt)})`}
+        {assister && ` · ${t("night.event.assist", { name: nameOf(assister) })}`}
+      </Text>
+    </View>
+  );
+});
+
+export const GoalLog = memo(function GoalLog({ goals }: { goals: Goal[] }) {
   const { t } = useTranslation();
   if (goals.length === 0) return null;
   return (
     <View className="gap-2">
       <SectionTitle dark title={t("night.live.events")} />
-      {[...goals].reverse().map(({ id, own, shirt, clockSec, scorer, assister }) => (
-        <View key={id} className="flex-row gap-2">
-          <Text variant="label" color="sky">
-            {clockText(clockSec)}
-          </Text>
-          <Text variant="caption" color="white" className="flex-1">
-            {t(own ? "night.event.own_goal" : "night.event.goal", { name: nameOf(scorer) })}
-            {` (${teamName(shirt)})`}
-            {assister && ` · ${t("night.event.assist", { name: nameOf(assister) })}`}
-          </Text>
-        </View>
+      {[...goals].reverse().map((goal) => (
+        <GoalLine key={goal.id} {...goal} />
       ))}
     </View>
   );
-}
+});

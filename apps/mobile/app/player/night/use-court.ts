@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { create } from "zustand";
 
 export type CourtSheet =
@@ -24,11 +25,20 @@ const FRESH: Court = { sheet: null, regulationMin: null, loans: {}, playedOn: []
 
 const useLatestCourt = create<{ match: string; court: Court }>(() => ({ match: "", court: FRESH }));
 
+const courtOf = (latest: { match: string; court: Court }, match: string) =>
+  latest.match === match ? latest.court : FRESH;
+
 /** Each match starts afresh, also when another phone ends the one before. */
 export function useCourt(sessionId: string, number: number) {
   const match = `${sessionId}/${number}`;
-  const court = useLatestCourt((latest) => (latest.match === match ? latest.court : FRESH));
-  const change = (patch: Partial<Court>) =>
-    useLatestCourt.setState({ match, court: { ...court, ...patch } });
+  const court = useLatestCourt((latest) => courtOf(latest, match));
+  const change = useCallback(
+    (patch: Partial<Court>) =>
+      useLatestCourt.setState((latest) => ({
+        match,
+        court: { ...courtOf(latest, match), ...patch },
+      })),
+    [match],
+  );
   return { ...court, change };
 }
