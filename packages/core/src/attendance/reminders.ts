@@ -52,7 +52,7 @@ const remindersPast = (game: Session, now: number) =>
 
 const isOn = (game: Session) => game.cancelledAt === null && game.finishedAt === null;
 
-export function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
+function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
   const answers = new Map(
     db.where("attendances", { sessionId: game.id }).map((each) => [each.membershipId, each.status]),
   );
