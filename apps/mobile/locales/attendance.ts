@@ -148,6 +148,7 @@ export const pt = {
   at: "{{date}} às {{time}}",
   refusals: {
     list_not_open: "A lista ainda não abriu.",
+    already_hired: "Já está neste jogo como goleiro contratado.",
     list_closed: "A lista fechou: o jogo já começou.",
     list_too_long: "Um jogo comporta até {{limit}} nomes.",
     guests_not_allowed: "Neste grupo, só quem organiza adiciona convidados.",
@@ -336,6 +337,7 @@ export const en: typeof pt = {
   at: "{{date}} at {{time}}",
   refusals: {
     list_not_open: "The list is not open yet.",
+    already_hired: "Already in this game as its hired keeper.",
     list_closed: "The list is closed: the game has started.",
     list_too_long: "A game holds up to {{limit}} names.",
     guests_not_allowed: "In this group only admins add guests.",

@@ -12,7 +12,7 @@ import { isAdmin } from "../people/viewer";
 import { gameCommand } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
-import { aboutGame, joinList, leaveList, listReads } from "./places";
+import { aboutGame, inOrder, joinList, leaveList, listReads } from "./places";
 import type { AboutGame } from "./places";
 import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
 import type { Attendance } from "./rows";
@@ -23,6 +23,7 @@ declare module "../engine/refusal" {
     list_closed: true;
     guests_not_allowed: true;
     one_guest_each: true;
+    already_hired: true;
   }
 }
 
@@ -53,6 +54,12 @@ export function decline(
   notify(ctx, adminsOf(ctx, game.groupId), "late_drop_out", details);
 }
 
+/** A member who is this game's hired keeper takes no place as a player too. */
+function isHired(db: Reader, game: Session, { userId }: Membership): boolean {
+  const hired = userId === null ? [] : inOrder(db, game.id, "hired");
+  return hired.some(({ membershipId }) => db.get("memberships", membershipId)?.keeperId === userId);
+}
+
 /** Sets anyone's answer. The caller has judged who may, and when. */
 export function setAnswer(
   ctx: Context,
@@ -61,6 +68,7 @@ export function setAnswer(
   given: "going" | "declined" | "none",
 ): void {
   if (person.kind === "keeper") refuse("not_allowed");
+  if (given === "going" && isHired(ctx, game, person)) return;
   const attendance = attendanceOf(ctx, game, person.id);
   if (given === "going") joinList(ctx, game, attendance);
   else if (given === "declined") decline(ctx, game, attendance, "declined");
@@ -104,6 +112,7 @@ export const answer = gameCommand(
       if (!isAdmin(me) && ![person.id, person.hostId].includes(me.id)) refuse("not_allowed");
       if (!person.active && ["member", "nameOnly"].includes(person.kind)) refuse("person_left");
       needListOpen(ctx, place, going);
+      if (going && isHired(ctx, game, person)) refuse("already_hired");
       if (going && person.kind === "guest") needRightToBring(ctx, place, person.id);
       setAnswer(ctx, game, person, going ? "going" : "declined");
       if (revision !== undefined && revision < game.revision) {

@@ -234,12 +234,10 @@ describe("when the game changes", () => {
     const id = await fc.book(fc.k1);
     await move(fc);
     await fc.at("13/05 19:50");
-    await fc
-      .p(1)
-      .do("checkIn", {
-        membershipId: hiredMembershipIdOf(fc.groupId, fc.k1.userId),
-        checkedIn: true,
-      });
+    await fc.p(1).do("checkIn", {
+      membershipId: hiredMembershipIdOf(fc.groupId, fc.k1.userId),
+      checkedIn: true,
+    });
     await fc.at("13/05 20:20");
 
     expect(fc.row(id)).toMatchObject({ booking: "accepted", change: null });

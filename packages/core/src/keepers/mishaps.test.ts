@@ -111,3 +111,11 @@ it.each([false, true])("frees a hired member's own place (checked in: %s)", asyn
   expect(fc.db.get("invites", id).checkedIn).toBe(checkedIn);
   expect(fc.db.where("charges", { sessionId: fc.sessionId, state: "open" })).toEqual([]);
 });
+
+it("a member who is already the hired keeper cannot also take a player's place", async () => {
+  const fc = await quinta({ players: 3 });
+  await fc.at("12/05 09:00");
+  await fc.p(3).do("saveKeeperProfile", keeperFields("P03"));
+  await (await withKeepers(fc)).book(fc.p(3));
+  expect(await fc.p(3).try("answer", { going: true })).toBe("already_hired");
+});
