@@ -2,7 +2,7 @@ import { liveMatchView, nightView } from "@pelada/core";
 import type { LiveMatch, Night } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
-import { useCallback, useDeferredValue } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -55,8 +55,6 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
     (playerId: string) => change({ sheet: { kind: "player", playerId } }),
     [change],
   );
-  // The score and the sheet answer the tap. What lies under the sheet can follow a frame later.
-  const goals = useDeferredValue(match.goals);
 
   return (
     <Screen
@@ -76,7 +74,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
       <View className="-mt-2 flex-row gap-2">
         {(["home", "away"] as const).map((end) => (
           <View key={end} className="flex-1 gap-1.5">
-            <Players side={match[end]} goals={goals} onPress={admin ? choose : undefined} />
+            <Players side={match[end]} goals={match.goals} onPress={admin ? choose : undefined} />
             {admin && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
               <Button
                 variant="outline"
@@ -89,7 +87,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
         ))}
       </View>
       <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
-      <GoalLog goals={goals} />
+      <GoalLog goals={match.goals} />
       {admin && !clock && <BeforeKickOff match={match} ids={ids} />}
       {admin && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
     </Screen>

@@ -1,17 +1,21 @@
 import { CATEGORIES } from "@pelada/core";
 import type { Category, Ranked } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
+import type { TFunction } from "i18next";
+import { memo } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { FlatList, Pressable, View } from "react-native";
 import { Text } from "@/component/text";
 import { nameOf } from "@/locales/names";
 
 const COLUMNS = [...CATEGORIES, "matches"] as const;
 
-function RankingRow({ line, category }: { line: Ranked; category: Category }) {
-  const { t } = useTranslation();
+const FIRST_SCREENFUL = 8;
+
+type RowProps = { line: Ranked; category: Category; t: TFunction };
+
+const RankingRow = memo(function RankingRow({ line, category, t }: RowProps) {
   const navigation = useNavigation();
   const { person, rank } = line;
   const figures = COLUMNS.map((column) => t(`night.${column}`, { count: line[column] }));
@@ -43,7 +47,7 @@ function RankingRow({ line, category }: { line: Ranked; category: Category }) {
       ))}
     </Pressable>
   );
-}
+});
 
 function ColumnHeads() {
   const { t } = useTranslation();
@@ -70,13 +74,16 @@ function ColumnHeads() {
 type Props = { lines: Ranked[]; category: Category; above: ReactElement; below?: ReactElement };
 
 export function Ranking({ lines, category, above, below }: Props) {
+  const { t } = useTranslation();
   return (
-    <FlashList
+    // A season has some dozens of rows. FlashList would measure them before painting any.
+    <FlatList
+      initialNumToRender={FIRST_SCREENFUL}
+      maxToRenderPerBatch={FIRST_SCREENFUL}
       data={lines}
       extraData={category}
       keyExtractor={({ person }) => person.id}
-      renderItem={({ item }) => <RankingRow line={item} category={category} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <RankingRow line={item} category={category} t={t} />}
       contentContainerStyle={{ padding: 16 }}
       ListHeaderComponent={
         <View className="gap-2">
