@@ -1,6 +1,6 @@
 import { KEEPERS_PER_PAGE, pageOf, pinOf, publicKeeper, townOf, weekSpanOf } from "@pelada/core";
 import type { Group, KeeperPage, KeeperSearch, Session } from "@pelada/core";
-import type { Connection } from "../database/database";
+import type { Database } from "../database/database";
 import { HOME, onMap, REACH, townRange } from "../database/keeper-geometry";
 import { quoted } from "../sync/tables";
 
@@ -83,14 +83,21 @@ function statement(sort: keyof typeof ORDERS): string {
     limit ${WANTED}`;
 }
 
+/**
+ * The planner cannot tell how many keepers a town's range holds, so it would read and sort them all
+ * rather than walk from the nearest. The penalty on sorting would in turn set off JIT compiling.
+ */
+const WALK_THE_INDEXES = `select set_config('enable_sort', 'off', true), set_config('jit', 'off', true)`;
+
 export async function findKeepers(
-  sql: Pick<Connection, "query">,
+  database: Database,
   group: Group,
   game: Session,
   { sort, page }: KeeperSearch,
 ): Promise<KeeperPage> {
   const pin = pinOf(game);
-  const ranked = await sql.query<object>(statement(sort === "distance" && !pin ? "best" : sort), [
+  const order = sort === "distance" && !pin ? "best" : sort;
+  const values = [
     group.id,
     group.ownerId,
     townOf(group),
@@ -101,6 +108,12 @@ export async function findKeepers(
     game.startsAt,
     game.endsAt,
     (page + 1) * KEEPERS_PER_PAGE + 1,
-  ]);
+  ];
+  const ranked = await (order === "distance"
+    ? database.transaction([], async (tx) => {
+        await tx.query(WALK_THE_INDEXES);
+        return tx.query<object>(statement(order), values);
+      })
+    : database.query<object>(statement(order), values));
   return pageOf(ranked, page);
 }
