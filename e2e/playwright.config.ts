@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: "../test-results",
   reporter: "list",
   fullyParallel: true,
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workers: Math.max(2, availableParallelism() - 1),
   // A test that passes only the second time has found a bug.
   retries: 0,
   timeout: 120_000,
