@@ -1,4 +1,4 @@
-import { derivedId } from "./ids";
+import { idFromName } from "./ids";
 import { byId, Unloaded } from "./query";
 import type { Query, Reader } from "./query";
 import { refuse } from "./refusal";
@@ -102,7 +102,7 @@ export class Context<UserId extends string | null = string | null> implements Re
   freshId(purpose: string): string {
     const count = this.made.get(purpose) ?? 0;
     this.made.set(purpose, count + 1);
-    return derivedId(this.seed, purpose, count);
+    return idFromName(`${this.seed}/${purpose}/${count}`);
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Reader } from "./query";
-import { column, tableRow } from "./table";
+import { RowIndex } from "./row-index";
+import { tableRow } from "./table";
 import type { AnyRow, Match, Rows, TableName, TableRow } from "./table";
 
 export interface Change<Row = AnyRow> {
@@ -9,49 +10,9 @@ export interface Change<Row = AnyRow> {
   after: Row | undefined;
 }
 
-interface Bucket {
-  rows: Map<string, AnyRow>;
-  sorted: AnyRow[] | null;
-}
-
-class Index {
-  private readonly buckets = new Map<string, Bucket>();
-
-  constructor(private readonly columns: string[]) {}
-
-  private key(row: object): string {
-    return this.columns.map((name) => String(column(row, name))).join("\n");
-  }
-
-  replace(before: AnyRow | undefined, after: AnyRow | undefined): void {
-    if (before) {
-      const bucket = this.bucket(before);
-      bucket.rows.delete(before.id);
-      bucket.sorted = null;
-    }
-    if (after) {
-      const bucket = this.bucket(after);
-      bucket.rows.set(after.id, after);
-      bucket.sorted = null;
-    }
-  }
-
-  find(match: object): AnyRow[] {
-    const bucket = this.bucket(match);
-    return (bucket.sorted ??= [...bucket.rows.values()].sort((a, b) => (a.id < b.id ? -1 : 1)));
-  }
-
-  private bucket(row: object): Bucket {
-    const key = this.key(row);
-    let bucket = this.buckets.get(key);
-    if (!bucket) this.buckets.set(key, (bucket = { rows: new Map(), sorted: null }));
-    return bucket;
-  }
-}
-
 interface Shelf {
   rows: Map<string, AnyRow>;
-  indexes: Map<string, Index>;
+  indexes: RowIndex[];
 }
 
 /**
@@ -69,13 +30,10 @@ export class RowSet implements Reader {
   /** Gives the very same array until one of its rows changes. */
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][] {
     const { rows, indexes } = this.shelf(table);
-    const columns = Object.keys(match).sort();
-    let index = indexes.get(columns.join());
-    if (!index) {
-      indexes.set(columns.join(), (index = new Index(columns)));
-      for (const row of rows.values()) index.replace(undefined, row);
-    }
-    return index.find(match) as Rows[T][];
+    const columns = Object.keys(match);
+    let index = indexes.find((each) => each.isBy(columns));
+    if (!index) indexes.push((index = new RowIndex(columns, rows.values())));
+    return index.find(match) as readonly Rows[T][];
   }
 
   all(): TableRow[] {
@@ -86,10 +44,9 @@ export class RowSet implements Reader {
 
   put(table: TableName, id: string, row: AnyRow | undefined): void {
     const { rows, indexes } = this.shelf(table);
-    const before = rows.get(id);
+    for (const index of indexes) index.replace(rows.get(id), row);
     if (row) rows.set(id, row);
     else rows.delete(id);
-    for (const index of indexes.values()) index.replace(before, row);
   }
 
   write(table: TableName, id: string, after: AnyRow | undefined): void {
@@ -120,7 +77,7 @@ export class RowSet implements Reader {
 
   private shelf(table: TableName): Shelf {
     let shelf = this.shelves.get(table);
-    if (!shelf) this.shelves.set(table, (shelf = { rows: new Map(), indexes: new Map() }));
+    if (!shelf) this.shelves.set(table, (shelf = { rows: new Map(), indexes: [] }));
     return shelf;
   }
 }
