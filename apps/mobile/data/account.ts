@@ -1,5 +1,4 @@
 import { verifyAnswerSchema } from "@pelada/core";
-import type { QueuedOp } from "@pelada/core";
 import { t } from "i18next";
 import { z } from "zod";
 import { showToast } from "@/component/toast";
@@ -9,6 +8,7 @@ import { forget, keepsToken, recall, remember } from "@/services/secrets";
 import { callApi } from "./api";
 import type { Call } from "./api";
 import { Device } from "./device";
+import type { Unsaved } from "./device";
 import { refusalText } from "./ops";
 import { prefer, usePreferences } from "./preferences";
 import { NOBODY, useStatus } from "./status";
@@ -44,7 +44,7 @@ export async function resume(): Promise<void> {
   setStatus({ account, device });
   try {
     const rescued = await recall(unsavedKey(device));
-    await device.start(account.token, JSON.parse(rescued ?? "[]") as QueuedOp[]);
+    await device.start(account.token, JSON.parse(rescued ?? "null") as Unsaved | null);
     if (rescued) await forget(unsavedKey(device));
     setStatus({ phase: "ready" });
   } catch (error) {
@@ -148,7 +148,7 @@ async function leave(why: "hidden" | "taken"): Promise<void> {
   const mine = ++turn;
   if (!device) return;
   // The page may be unloading, and only this write is done before it has gone.
-  if (device.unsaved.length > 0) await remember(unsavedKey(device), JSON.stringify(device.unsaved));
+  if (device.unsaved) await remember(unsavedKey(device), JSON.stringify(device.unsaved));
   if (why === "taken") setStatus({ phase: "otherTab" });
   // A person taps "Vou" and goes straight back to WhatsApp.
   else

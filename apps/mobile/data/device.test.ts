@@ -17,12 +17,12 @@ afterEach(async () => {
   for (const device of devices) await device.stop();
 });
 
-async function start(person) {
+async function start(person, rescued) {
   const on = { changed() {}, refused: jest.fn(), saveFailed: jest.fn(), turnedAway: jest.fn() };
   const { token } = server.openSession(person.contact);
   const device = new Device(person.userId, on);
   devices.push(device);
-  await device.start(token);
+  await device.start(token, rescued);
   await device.syncNow();
   return Object.assign(device, { events: on, token });
 }
@@ -125,6 +125,23 @@ test("a refused op blocks nothing, stays through a restart, and can be retried",
   second.retry([id]);
   await second.syncNow();
   expect([onServer(3), second.replica.outbox]).toEqual([true, []]);
+});
+
+test("what a closing tab had not saved, a discard included, holds at the next start", async () => {
+  const first = await start(fc.p(2));
+  setOnline(false);
+  const refused = checkIn(first, 3);
+  await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "player" });
+  setOnline(true);
+  await refused.verdict;
+  setOnline(false);
+  await first.stop();
+  first.discard([refused.id]);
+  const { id } = first.dispatch("answer", { ...fc.p(2).defaults, going: true });
+
+  const second = await start(fc.p(2), first.unsaved);
+  expect(second.replica.outbox).toMatchObject([{ id, state: "waiting" }]);
+  expect(second.unsaved).toBeNull();
 });
 
 test("an op that gets its whole request refused fails alone", async () => {

@@ -5,6 +5,7 @@ import { newId } from "@/services/ids";
 import { openLine } from "./line";
 import type { Line } from "./line";
 import { LocalStore } from "./local-store";
+import type { Answer } from "./local-store";
 import { Sender } from "./sender";
 
 export interface Sent {
@@ -20,6 +21,12 @@ export interface DeviceEvents {
   refused(op: QueuedOp): void;
   saveFailed(): void;
   turnedAway(why: "signed_out" | "account_deleted"): void;
+}
+
+/** How the outbox on screen differs from the one on disk. */
+export interface Unsaved {
+  added: QueuedOp[];
+  removed: string[];
 }
 
 interface Running {
@@ -56,20 +63,28 @@ export class Device {
     return this.historyOn.disk || this.historyOn.server;
   }
 
-  /** Ops that are on screen and not on disk yet, which lasts some milliseconds after a tap. */
-  get unsaved(): QueuedOp[] {
-    return this.replica.outbox.filter(({ id }) => !this.savedOps.has(id));
+  /** Null except for some milliseconds after a tap. */
+  get unsaved(): Unsaved | null {
+    const { outbox } = this.replica;
+    const shown = new Set(outbox.map(({ id }) => id));
+    const added = outbox.filter(({ id }) => !this.savedOps.has(id));
+    const removed = [...this.savedOps].filter((id) => !shown.has(id));
+    return added.length + removed.length > 0 ? { added, removed } : null;
   }
 
   /** Reads the disk afresh, as another tab may have used it. `rescued` is a closed tab's `unsaved`. */
-  start(token: string | null, rescued: QueuedOp[] = []): Promise<void> {
+  start(token: string | null, rescued: Unsaved | null = null): Promise<void> {
     return this.inTurn(async () => {
       if (this.running) return;
       const store = await LocalStore.open(this.userId);
       const saved = await store.loadCurrent();
-      const ops = [...saved.outbox, ...rescued, ...this.unsaved];
-      const outbox = [...new Map(ops.map((op) => [op.id, op])).values()];
-      this.replica = new Replica(this.userId, { ...saved, outbox }, reportCrash);
+      const ops = new Map(saved.outbox.map((op) => [op.id, op]));
+      for (const unsaved of [rescued, this.unsaved]) {
+        for (const op of unsaved?.added ?? []) ops.set(op.id, op);
+        for (const id of unsaved?.removed ?? []) ops.delete(id);
+      }
+      this.savedOps = new Set(saved.outbox.map(({ id }) => id));
+      this.replica = new Replica(this.userId, { ...saved, outbox: [...ops.values()] }, reportCrash);
       this.clockOffset = saved.clockOffset;
       const line = openLine(token, {
         up: () => void sender.reconnected(),
@@ -92,7 +107,7 @@ export class Device {
       running.sender.stop();
       running.line.close();
       try {
-        await (wipe ? running.store.wipe() : this.saveOutbox(running.store));
+        await (wipe ? running.store.wipe() : this.save(running.store));
       } finally {
         await running.store.close();
       }
@@ -130,15 +145,14 @@ export class Device {
     await this.running?.sender.reconnected();
   }
 
-  private async saveOutbox(store: LocalStore): Promise<void> {
-    const { outbox } = this.replica;
-    await store.save(outbox);
+  private async save(store: LocalStore, outbox = this.replica.outbox, answer?: Answer) {
+    await store.save(outbox, answer);
     this.savedOps = new Set(outbox.map(({ id }) => id));
   }
 
   private outboxChanged(): void {
     this.on.changed();
-    this.inTurn(async () => this.running && this.saveOutbox(this.running.store)).catch(
+    this.inTurn(async () => this.running && this.save(this.running.store)).catch(
       (error: unknown) => {
         reportCrash(error);
         this.on.saveFailed();
@@ -190,7 +204,7 @@ export class Device {
   /** Disk first: were memory ahead of it, a later cursor would be saved over missing rows. */
   private async take(store: LocalStore, response: SyncResponse): Promise<void> {
     const clockOffset = response.now - Date.now();
-    await store.save(settleOutbox(this.replica.outbox, response), { response, clockOffset });
+    await this.save(store, settleOutbox(this.replica.outbox, response), { response, clockOffset });
     this.clockOffset = clockOffset;
     this.replica.receive(response);
     this.historyOn.server = response.more;

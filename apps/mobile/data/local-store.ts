@@ -32,6 +32,11 @@ const asList = (from: string) =>
 const CURRENT_ROWS = asList(`SELECT json FROM rows WHERE loads IN (
   SELECT 'current' UNION ALL SELECT id FROM rows WHERE loads = 'current' AND kind = 'sessions')`);
 
+export interface Answer {
+  response: SyncResponse;
+  clockOffset: number;
+}
+
 /** The device's disk. Its caller makes one call at a time: overlapping transactions are unsafe. */
 export class LocalStore {
   private readonly sql: SQLiteDatabase;
@@ -100,10 +105,7 @@ export class LocalStore {
   }
 
   /** Makes the disk match the outbox, together with the server's answer if there is one. */
-  async save(
-    outbox: readonly QueuedOp[],
-    answer?: { response: SyncResponse; clockOffset: number },
-  ) {
+  async save(outbox: readonly QueuedOp[], answer?: Answer) {
     const next = new Map(outbox.map((op) => [op.id, op]));
     const changed = outbox.filter((op) => this.saved.get(op.id) !== op);
     const gone = [...this.saved.keys()].filter((id) => !next.has(id));
