@@ -328,6 +328,7 @@ CREATE TABLE "shares" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"groupId" uuid NOT NULL,
 	"membershipId" uuid NOT NULL,
+	"hostId" uuid,
 	"paymentId" uuid NOT NULL,
 	"chargeId" uuid,
 	"spare" boolean NOT NULL,

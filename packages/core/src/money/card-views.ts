@@ -4,7 +4,7 @@ import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { unanswered } from "./cards";
 import type { SeenCharge } from "./cards";
-import { dueOn, sumOf } from "./ledger";
+import { centsOf, dueOn } from "./ledger";
 import type { Charge, PixCard } from "./rows";
 
 export const asSeen = (charge: Charge): SeenCharge => ({
@@ -65,7 +65,7 @@ export function pixCardView(sight: Sight, groupId: string, cardId: string) {
     membershipId === card.payerId ? null : (db.get("memberships", membershipId) ?? null);
   return {
     state,
-    cents: sumOf(lines, (line) => line.cents),
+    cents: centsOf(lines),
     lines: lines.map((line) => ({ ...line, guest: guestOf(line.charge) })),
     payer: db.get("memberships", card.payerId) ?? null,
     group,

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { pixCardsView, pixCardView } from "./card-views";
 import { quintaWithBooks } from "./quinta-with-books";
-import { ownDebtsView } from "./views";
+import { ownDebtsView } from "./own-views";
 
 async function withCard() {
   const fc = await quintaWithBooks();

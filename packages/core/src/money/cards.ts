@@ -7,7 +7,7 @@ import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
 import type { InGroup } from "../people/access";
-import { isPaidSince, receive, saveCharge, sumOf } from "./ledger";
+import { centsOf, isPaidSince, receive, saveCharge } from "./ledger";
 import type { CardLine, PixCard } from "./rows";
 
 declare module "../engine/refusal" {
@@ -43,8 +43,6 @@ export const seenCharges = z
   .max(MAX_CHARGES);
 
 export type SeenCharge = z.output<typeof seenCharges>[number];
-
-const totalOf = (lines: readonly CardLine[]) => sumOf(lines, (line) => line.cents);
 
 /** The part of a card's claim that no admin has answered. */
 export function unanswered(db: Reader, card: PixCard): CardLine[] {
@@ -119,7 +117,7 @@ export const claimPixCard = groupCommand(
       notify(ctx, adminsOf(ctx, groupId), "charge_claimed", {
         groupId,
         membershipId: me.id,
-        cents: totalOf(claim),
+        cents: centsOf(claim),
         tab: "finance",
       });
     },
@@ -133,7 +131,7 @@ export function closeAnsweredClaim(ctx: Context, cardId: string, { group }: InGr
   ctx.update("pixCards", cardId, { state: "confirmed" });
   notify(ctx, [ctx.need("memberships", card.payerId)], "claim_confirmed", {
     groupId: group.id,
-    cents: totalOf(card.claim),
+    cents: centsOf(card.claim),
     tab: "finance",
   });
 }
@@ -170,7 +168,7 @@ export const rejectPixCard = groupCommand(
       ctx.update("pixCards", cardId, { state: "rejected" });
       notify(ctx, [ctx.need("memberships", card.payerId)], "claim_rejected", {
         groupId,
-        cents: totalOf(lines),
+        cents: centsOf(lines),
         tab: "finance",
       });
     },

@@ -2,7 +2,9 @@ import { expect, it } from "vitest";
 import { withKeepers } from "../keepers/hiring-fixture";
 import { hiredMembershipIdOf } from "../keepers/rows";
 import { asSeen } from "./card-views";
+import { duesView } from "./own-views";
 import { quintaWithBooks } from "./quinta-with-books";
+import { standingsView } from "./views";
 
 async function withZe() {
   const fc = await quintaWithBooks();
@@ -10,6 +12,13 @@ async function withZe() {
   await fc.p(1).do("addNameOnlyMembers", { people: [{ id: ze, name: "Zé", keeper: false }] });
   const link = () => fc.p(1).do("linkPerson", { membershipId: ze, memberId: fc.p(13).id });
   return { fc, ze, link };
+}
+
+const door = (fc) => ({ membershipId: fc.p(13).id });
+
+function takeCash(fc, phone) {
+  phone.tap("checkIn", { ...door(fc), checkedIn: true });
+  phone.tap("markPaid", { charges: phone.rows.where("charges", door(fc)).map(asSeen) });
 }
 
 it("records cash taken offline after another admin's slip was undone", async () => {
@@ -31,6 +40,64 @@ it("records cash taken offline from someone who was linked meanwhile", async () 
   phone.tap("markPaid", { charges: phone.rows.where("charges", {}).map(asSeen) });
   await phone.sync();
   expect([phone.failed, fc.statesOf(fc.p(13))]).toEqual([[], ["paid"]]);
+});
+
+it.each([
+  ["was made monthly", (fc) => fc.p(1).do("setBilling", { ...door(fc), billing: "monthly" }), 1250],
+  [
+    "had no fee to pay",
+    (fc) => fc.p(1).do("editGroup", { changes: { dailyFeeCents: null } }),
+    1250,
+  ],
+  ["had less to pay", (fc) => fc.p(1).do("editGroup", { changes: { dailyFeeCents: 1000 } }), 250],
+  ["had no game", (fc) => fc.p(1).do("cancelGame"), 1250],
+])(
+  "keeps as credit the cash taken offline from someone who %s by then",
+  async (_, meanwhile, credit) => {
+    const fc = await quintaWithBooks();
+    const phones = [await fc.p(1).phone(), await fc.p(2).phone()];
+    await meanwhile(fc);
+    for (const phone of phones) {
+      takeCash(fc, phone);
+      await phone.sync();
+      expect(phone.failed.map(({ command }) => command)).not.toContain("markPaid");
+    }
+    expect(fc.month()).toMatchObject({ received: 1250, expected: 1250 - credit });
+    expect(standingsView(fc.sight(), fc.groupId, "2027-04")).toMatchObject([
+      { creditCents: credit },
+    ]);
+  },
+);
+
+it("pays with that credit once a cancelled game is restored and its check-in retried", async () => {
+  const fc = await quintaWithBooks();
+  const phone = await fc.p(2).phone();
+  await fc.p(1).do("cancelGame");
+  takeCash(fc, phone);
+  await phone.sync();
+  await fc.p(1).do("restoreGame");
+  await fc.checkIn(fc.p(13));
+  expect([fc.statesOf(fc.p(13)), fc.creditOf(fc.p(13))]).toEqual([["paid"], 0]);
+});
+
+it("shows a guest's credit to their host, until the guest has an account", async () => {
+  const { fc, ze, link } = await withZe();
+  const guest = { id: fc.backend.newId() };
+  await fc.p(1).do("addGuest", { guestId: guest.id, name: "Gil", hostId: ze, checkedIn: true });
+  await fc.payCash(guest);
+  await fc.checkIn(guest, { checkedIn: false });
+  await link();
+  const host = await fc.p(13).phone();
+  const dues = () => duesView({ ...fc.sight(), db: host.rows, userId: host.userId }, fc.groupId);
+  expect(dues()).toMatchObject({
+    creditCents: 0,
+    guestCredits: [{ guest: { name: "Gil" }, cents: 1250 }],
+  });
+  expect((await fc.p(14).phone()).rows.where("shares", {})).toEqual([]);
+
+  await fc.p(1).do("linkPerson", { membershipId: guest.id, memberId: fc.p(14).id });
+  expect((await host.sync()).rows.where("shares", {})).toEqual([]);
+  expect(fc.creditOf(fc.p(14))).toBe(1250);
 });
 
 it("gives a guest's charge to the account that their host is linked to", async () => {

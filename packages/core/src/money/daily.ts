@@ -5,6 +5,7 @@ import { byId, query } from "../engine/query";
 import type { Query, Reader } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import type { Membership } from "../people/rows";
+import type { Session } from "../schedule/rows";
 import {
   creditRead,
   dropCharge,
@@ -35,6 +36,25 @@ export const chargeReads = (sessionId: string, membershipId: string): Query[] =>
 const paysByTheGame = ({ kind, billing }: Membership) =>
   kind === "guest" || (kind !== "keeper" && billing === "daily");
 
+function chargeForGame(ctx: Context, game: Session, person: Membership, amountCents: number) {
+  const id = dailyChargeId(game.id, person.id);
+  const terms = { id, date: game.date, sessionId: game.id, amountCents, lateAt: null };
+  makeCharge(ctx, person, { ...terms, kind: "daily" });
+  return id;
+}
+
+/**
+ * The charge that a phone with no signal took cash for. If the server made none, because the person
+ * had become monthly, the fee was dropped or the game called off, it is made void: the cash is credit.
+ */
+export function chargeAtTheDoor(ctx: Context, game: Session, person: Membership, cents: number) {
+  const made = dailyChargeOf(ctx, game.id, person.id);
+  if (made || person.kind === "keeper") return made;
+  const id = chargeForGame(ctx, game, person, cents);
+  dropCharge(ctx, id, "void");
+  return ctx.need("charges", id);
+}
+
 export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before) => {
   const { sessionId, membershipId, checkedIn } = attendance;
   if (checkedIn === (before?.checkedIn ?? false) || isMerging(ctx)) return;
@@ -55,15 +75,7 @@ export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before)
     saveCharge(ctx, charge.id, { chargedAt: ctx.now });
     restoreCharge(ctx, charge.id);
   }
-  if (charge || game.dailyFeeCents === null) return;
-  makeCharge(ctx, person, {
-    id: dailyChargeId(sessionId, membershipId),
-    kind: "daily",
-    date: game.date,
-    sessionId,
-    amountCents: game.dailyFeeCents,
-    lateAt: null,
-  });
+  if (!charge && game.dailyFeeCents !== null) chargeForGame(ctx, game, person, game.dailyFeeCents);
 });
 
 /** The charge becomes what it would be had it never been waived. */

@@ -7,4 +7,7 @@ export { csvOf, SHEETS, sheetView } from "./sheets";
 export type { SheetName } from "./sheets";
 export * from "./views";
 export { MAX_CHARGES } from "./cards";
-export { periodOf } from "./ledger";
+export { centsOf, periodOf } from "./ledger";
+export type { ChargeStatus } from "./ledger";
+export * from "./own-views";
+export { proUntilView } from "./pro";

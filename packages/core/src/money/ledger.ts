@@ -1,6 +1,7 @@
 import type { Context } from "../engine/context";
 import { query } from "../engine/query";
 import type { Reader } from "../engine/query";
+import type { Match } from "../engine/table";
 import { personIn } from "../people/access";
 import type { InGroup } from "../people/access";
 import type { Membership } from "../people/rows";
@@ -14,6 +15,8 @@ export const periodAt = (instant: number, zone: string) => periodOf(localDate(in
 export const sumOf = <Row>(rows: readonly Row[], cents: (row: Row) => number) =>
   rows.reduce((sum, row) => sum + cents(row), 0);
 
+export const centsOf = (rows: readonly { cents: number }[]) => sumOf(rows, (row) => row.cents);
+
 /** Neither waived nor void. */
 export const stands = ({ state }: Pick<Charge, "state">) => state !== "waived" && state !== "void";
 
@@ -21,6 +24,21 @@ export const dueOn = (charge: Charge) => (charge.owed ? charge.amountCents - cha
 
 export const oldestFirst = (a: Charge, b: Charge) =>
   a.date === b.date ? 0 : a.date < b.date ? -1 : 1;
+
+export type ChargeStatus = ChargeState | "late";
+
+export function statusOf({ state, lateAt }: Charge, now: number): ChargeStatus {
+  return state === "open" && lateAt !== null && now >= lateAt ? "late" : state;
+}
+
+/** The month's charges, and the debts that are older than it. */
+export function chargesOfMonth(db: Reader, whose: Match<Charge>, period: string): Charge[] {
+  const older = db.where("charges", { ...whose, owed: true }).filter((c) => c.period < period);
+  return [...older, ...db.where("charges", { ...whose, period })].sort(oldestFirst);
+}
+
+export const creditOf = (db: Reader, membershipId: string) =>
+  db.where("shares", { membershipId, spare: true });
 
 function stateOf(charge: Charge): ChargeState {
   if (!stands(charge)) return charge.state;
@@ -69,7 +87,7 @@ export function spendCredit(ctx: Context, chargeId: string): void {
   const charge = ctx.need("charges", chargeId);
   if (charge.state !== "open") return;
   let due = dueOn(charge);
-  for (const share of ctx.where("shares", { membershipId: charge.membershipId, spare: true })) {
+  for (const share of creditOf(ctx, charge.membershipId)) {
     if (due === 0) break;
     const cents = Math.min(share.cents, due);
     if (cents < share.cents) ctx.append("shares", { ...share, cents: share.cents - cents });
@@ -125,10 +143,8 @@ export function receive(
   { cents, method }: Pick<Payment, "cents" | "method">,
 ): void {
   const charge = ctx.need("charges", chargeId);
-  const holder = {
-    groupId: group.id,
-    membershipId: personIn(ctx, group.id, charge.membershipId).id,
-  };
+  const person = personIn(ctx, group.id, charge.membershipId);
+  const holder = { groupId: group.id, membershipId: person.id };
   const { id: paymentId } = ctx.insert("payments", {
     ...{ ...holder, chargeId, cents, method },
     id: paymentIdOf(chargeId, charge.round),
@@ -137,7 +153,7 @@ export function receive(
     createdAt: ctx.now,
   });
   const needed = Math.min(cents, dueOn(charge));
-  const share = { ...holder, paymentId };
+  const share = { ...holder, hostId: person.hostId, paymentId };
   if (needed > 0) ctx.append("shares", { ...share, chargeId, spare: false, cents: needed });
   const paidCents = charge.paidCents + needed;
   saveCharge(ctx, chargeId, { paidCents, round: charge.round + 1, claimId: null });

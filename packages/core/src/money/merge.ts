@@ -23,10 +23,18 @@ function keepOne(ctx: Context, own: Charge, other: Charge): void {
 function passGuestsOn(ctx: Context, oldId: string, memberId: string): void {
   // The guests themselves may have followed their host already.
   const guests = [oldId, memberId].flatMap((hostId) => ctx.where("memberships", { hostId }));
-  ctx.preload(guests.map(({ id }) => query("charges", { membershipId: id })));
+  ctx.preload(
+    guests.flatMap(({ id: membershipId }) => [
+      query("charges", { membershipId }),
+      query("shares", { membershipId }),
+    ]),
+  );
   for (const guest of guests) {
     for (const { id, hostId } of ctx.where("charges", { membershipId: guest.id })) {
       if (hostId === oldId) saveCharge(ctx, id, { hostId: memberId, payerId: memberId });
+    }
+    for (const { id } of ctx.where("shares", { membershipId: guest.id })) {
+      ctx.update("shares", id, { hostId: memberId });
     }
   }
 }
@@ -41,8 +49,10 @@ export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) 
     query("charges", { membershipId: memberId }),
     query("attendances", { membershipId: memberId }),
   ]);
-  for (const { id } of ctx.where("shares", { membershipId: person.id })) {
-    ctx.update("shares", id, { membershipId: memberId });
+  // Made anew, since only its removal takes a row off the former host's phone.
+  for (const share of ctx.where("shares", { membershipId: person.id })) {
+    ctx.remove("shares", share.id);
+    ctx.append("shares", { ...share, membershipId: memberId, hostId: null });
   }
   passGuestsOn(ctx, person.id, memberId);
   const owns = ctx.where("charges", { membershipId: memberId });

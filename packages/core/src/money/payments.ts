@@ -1,14 +1,14 @@
 import { z } from "zod";
+import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
-import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR } from "../engine/time";
 import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
 import type { Membership } from "../people/rows";
 import { closeAnsweredClaim, MAX_CHARGES, seenCharges } from "./cards";
 import type { SeenCharge } from "./cards";
-import { dailyChargeOf, liftWaiver } from "./daily";
+import { chargeAtTheDoor, liftWaiver } from "./daily";
 import { dropCharge, isPaidSince, isReversed, receive, reverse } from "./ledger";
 import { paymentIdOf, reversalIdOf } from "./rows";
 import type { Charge, Payment } from "./rows";
@@ -19,14 +19,20 @@ declare module "../engine/refusal" {
   }
 }
 
-/** A phone that had not heard of a link guessed the id from the person's old membership. */
-function chargeMeant(db: Reader, groupId: string, { chargeId, daily }: SeenCharge): Charge {
-  const charge = db.get("charges", chargeId);
+/** A daily charge may be only a phone's guess, which the server made under another id, or not at all. */
+function chargeMeant(
+  ctx: Context,
+  groupId: string,
+  { chargeId, daily, cents }: SeenCharge,
+): Charge {
+  const charge = ctx.get("charges", chargeId);
   if (charge || !daily) return ofGroup(charge, groupId);
-  const person = personIn(db, groupId, daily.membershipId);
-  return ofGroup(dailyChargeOf(db, daily.sessionId, person.id), groupId);
+  const game = ofGroup(ctx.get("sessions", daily.sessionId), groupId);
+  const person = personIn(ctx, groupId, daily.membershipId);
+  return ofGroup(chargeAtTheDoor(ctx, game, person, cents), groupId);
 }
 
+/** The money is in hand, so it is always recorded. What its charge does not need is credit. */
 export const markPaid = groupCommand(
   { charges: seenCharges },
   {
@@ -40,7 +46,6 @@ export const markPaid = groupCommand(
       for (const seen of charges) {
         const { round, cents } = seen;
         const charge = chargeMeant(ctx, groupId, seen);
-        if (cents > charge.amountCents) refuse("not_allowed");
         // Another admin has already recorded this very payment.
         if (isPaidSince(ctx, charge, round)) continue;
         receive(ctx, place, charge.id, { cents, method: charge.claimId ? "pix" : "cash" });

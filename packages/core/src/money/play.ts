@@ -4,12 +4,10 @@ import { localDate } from "../schedule/local-time";
 import { must } from "../testing/play";
 import type { Play, Turn } from "../testing/play";
 import { asSeen } from "./card-views";
-import { periodAt, stands, sumOf } from "./ledger";
+import { centsOf, periodAt, stands, sumOf } from "./ledger";
 import { reversalIdOf } from "./rows";
 import type { Charge } from "./rows";
 import type { money } from "./topic";
-
-const centsOf = (rows: readonly { cents: number }[]) => sumOf(rows, (row) => row.cents);
 
 function checkCharge(db: Reader, charge: Charge): void {
   const { id, state, sessionId, membershipId, paidCents, amountCents } = charge;

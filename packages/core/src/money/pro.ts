@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { command } from "../engine/command";
 import { byId } from "../engine/query";
+import type { Sight } from "../engine/query";
 import { DAY } from "../engine/time";
+import { isPro } from "../people/plan";
+import { localDate } from "../schedule/local-time";
 
 const LONGEST_GRANT = 366 * DAY;
 
@@ -16,3 +19,9 @@ export const grantPro = command({
     ctx.update("users", id, { proUntil: Math.max(proUntil ?? 0, granted) });
   },
 });
+
+/** The last day of the user's Pro, in Brasília time; null on the free plan. */
+export function proUntilView({ db, userId, now }: Sight): string | null {
+  const user = db.get("users", userId);
+  return user?.proUntil && isPro(user, now) ? localDate(user.proUntil, "America/Sao_Paulo") : null;
+}

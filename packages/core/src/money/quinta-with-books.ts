@@ -2,7 +2,7 @@ import { quinta, when } from "../testing/quinta";
 import type { QuintaOptions } from "../testing/quinta";
 import type { Person } from "../testing/person";
 import { asSeen } from "./card-views";
-import { oldestFirst, sumOf } from "./ledger";
+import { centsOf, creditOf, oldestFirst } from "./ledger";
 import { monthSummaryView } from "./views";
 
 type Someone = { id: string };
@@ -21,8 +21,7 @@ export async function quintaWithBooks(options?: QuintaOptions) {
     sight,
     chargesOf,
     statesOf: (who: Someone) => chargesOf(who).map(({ state }) => state),
-    creditOf: ({ id }: Someone) =>
-      sumOf(db.where("shares", { membershipId: id, spare: true }), ({ cents }) => cents),
+    creditOf: ({ id }: Someone) => centsOf(creditOf(db, id)),
     month: (period = "2027-05") => monthSummaryView(sight(), groupId, period),
     checkIn: ({ id }: Someone, input: object = {}) =>
       fc.p(1).do("checkIn", { membershipId: id, checkedIn: true, ...input }),

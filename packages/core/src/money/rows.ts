@@ -56,6 +56,8 @@ export interface Share {
   id: string;
   groupId: string;
   membershipId: string;
+  /** Who brought the guest whose money it is. They paid it, so they see it. */
+  hostId: string | null;
   paymentId: string;
   chargeId: string | null;
   spare: boolean;
@@ -137,7 +139,7 @@ export const shares: Table<Share> = {
   scopes: ["groupId"],
   lookups: [["paymentId"], ["chargeId"], ["membershipId"], ["membershipId", "spare"]],
   current: { spare: true },
-  show: (share, viewer) => toAdminsAnd(share, viewer, share.membershipId),
+  show: (share, viewer) => toAdminsAnd(share, viewer, share.membershipId, share.hostId),
 };
 
 export const pixCards: Table<PixCard> = {

@@ -5,9 +5,8 @@ import { rankingView, seasonsView } from "../match/stats";
 import { personIn } from "../people/access";
 import { byName, displayName } from "../people/views";
 import { localDate, localTime } from "../schedule/local-time";
-import { stands } from "./ledger";
-import { statusOf } from "./views";
-import type { ChargeStatus } from "./views";
+import { stands, statusOf } from "./ledger";
+import type { ChargeStatus } from "./ledger";
 
 export const SHEETS = ["finance", "attendance", "statistics"] as const;
 export type SheetName = (typeof SHEETS)[number];

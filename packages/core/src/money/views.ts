@@ -1,28 +1,27 @@
-import type { Reader, Sight } from "../engine/query";
-import type { Match } from "../engine/table";
-import { isPro } from "../people/plan";
+import { hostOf } from "../attendance/list-views";
+import type { Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { byName, groupView } from "../people/views";
 import { localDate } from "../schedule/local-time";
 import { asSeen } from "./card-views";
-import { MAX_CHARGES, unanswered } from "./cards";
-import { dueOn, oldestFirst, periodAt, stands, sumOf } from "./ledger";
+import { unanswered } from "./cards";
+import {
+  centsOf,
+  chargesOfMonth,
+  creditOf,
+  dueOn,
+  periodAt,
+  stands,
+  statusOf,
+  sumOf,
+} from "./ledger";
+import type { ChargeStatus } from "./ledger";
 import { unchargedAmong } from "./monthly";
 import { canUndo } from "./payments";
-import type { Charge, ChargeState, Share } from "./rows";
-
-export type ChargeStatus = ChargeState | "late";
-
-export function statusOf({ state, lateAt }: Charge, now: number): ChargeStatus {
-  return state === "open" && lateAt !== null && now >= lateAt ? "late" : state;
-}
+import type { Charge, Share } from "./rows";
 
 /** A person's status is the first of these that one of their charges has. */
 const WORST_FIRST: ChargeStatus[] = ["late", "open", "claimed", "paid", "waived", "void"];
-
-const centsOf = (rows: readonly { cents: number }[]) => sumOf(rows, (row) => row.cents);
-const creditOf = (db: Reader, membershipId: string) =>
-  db.where("shares", { membershipId, spare: true });
 
 export function groupTodayView({ db, now }: Sight, groupId: string): string {
   return localDate(now, db.get("groups", groupId)?.zone ?? "utc");
@@ -45,14 +44,10 @@ export function monthSummaryView({ db }: Sight, groupId: string, period: string)
   };
 }
 
-/** The month's charges, and the debts that are older than it. */
-function chargesOfMonth(db: Reader, whose: Match<Charge>, period: string): Charge[] {
-  const older = db.where("charges", { ...whose, owed: true }).filter((c) => c.period < period);
-  return [...older, ...db.where("charges", { ...whose, period })].sort(oldestFirst);
-}
-
 export interface Standing {
   person: Membership;
+  host: Membership | null;
+  /** "void" for someone who has only credit. */
   status: ChargeStatus;
   dueCents: number;
   paidCents: number;
@@ -61,7 +56,8 @@ export interface Standing {
 
 /** Where each person stands in a month, those who owe first. */
 export function standingsView({ db, now }: Sight, groupId: string, period: string): Standing[] {
-  const byPerson = new Map<string, Charge[]>();
+  const inCredit = db.where("shares", { groupId, spare: true });
+  const byPerson = new Map<string, Charge[]>(inCredit.map((share) => [share.membershipId, []]));
   for (const charge of chargesOfMonth(db, { groupId }, period)) {
     byPerson.set(charge.membershipId, [...(byPerson.get(charge.membershipId) ?? []), charge]);
   }
@@ -72,7 +68,8 @@ export function standingsView({ db, now }: Sight, groupId: string, period: strin
     const creditCents = centsOf(creditOf(db, membershipId));
     if (!person || (status === "void" && creditCents === 0)) return [];
     const paidCents = sumOf(charges, (charge) => charge.paidCents);
-    return { person, status, dueCents: sumOf(charges, dueOn), paidCents, creditCents };
+    const dueCents = sumOf(charges, dueOn);
+    return { person, host: hostOf(db, person), status, dueCents, paidCents, creditCents };
   });
   return standings.sort(
     (a, b) =>
@@ -95,7 +92,7 @@ export function accountView(sight: Sight, groupId: string, membershipId: string,
   return {
     ...place,
     person,
-    host: (person.hostId && db.get("memberships", person.hostId)) || null,
+    host: hostOf(db, person),
     credit: { cents: centsOf(credit), paymentIds: undoable(credit) },
     charges: chargesOfMonth(db, { membershipId }, period).map((charge) => ({
       charge,
@@ -121,44 +118,6 @@ export function claimsView({ db }: Sight, groupId: string) {
     });
 }
 
-/** The month's charges that are this person's to pay: their own and their guests'. */
-export function ownChargesView({ db, now }: Sight, payerId: string, period: string) {
-  return chargesOfMonth(db, { payerId }, period).map((charge) => ({
-    charge,
-    status: statusOf(charge, now),
-    guest:
-      charge.membershipId === payerId ? null : (db.get("memberships", charge.membershipId) ?? null),
-  }));
-}
-
-export function duesView(sight: Sight, groupId: string) {
-  const { db, now } = sight;
-  const place = groupView(sight, groupId);
-  if (!place) return null;
-  const owed = db.where("charges", { payerId: place.me.id, owed: true }).slice().sort(oldestFirst);
-  const open = owed.filter(({ state }) => state === "open");
-  return {
-    ...place,
-    chargeIds: open.slice(0, MAX_CHARGES).map(({ id }) => id),
-    openCents: sumOf(open, dueOn),
-    claimedCents: sumOf(owed, dueOn) - sumOf(open, dueOn),
-    creditCents: centsOf(creditOf(db, place.me.id)),
-    late: open.some((charge) => statusOf(charge, now) === "late"),
-  };
-}
-
-export type Dues = NonNullable<ReturnType<typeof duesView>>;
-
-/** What the user owes to each group, also those that they left. An archived one takes no payment. */
-export function ownDebtsView(sight: Sight): Dues[] {
-  return sight.db
-    .where("memberships", { userId: sight.userId })
-    .flatMap(({ groupId }) => duesView(sight, groupId) ?? [])
-    .filter(
-      ({ group, openCents, claimedCents }) => !group.archived && openCents + claimedCents > 0,
-    );
-}
-
 /** For one row of the check-in list. It reads only that person's rows, so only it redraws. */
 export function doorMoneyView({ db }: Sight, sessionId: string, membershipId: string) {
   const [tonight] = db.where("charges", { sessionId, membershipId });
@@ -181,10 +140,4 @@ export function monthOfferView({ db, now }: Sight, groupId: string, membershipId
   const period = periodAt(now, group.zone);
   const uncharged = unchargedAmong(db, groupId, period, [person]).length > 0;
   return uncharged ? { period, cents: group.monthlyFeeCents } : null;
-}
-
-/** The last day of the user's Pro, in Brasília time; null on the free plan. */
-export function proUntilView({ db, userId, now }: Sight): string | null {
-  const user = db.get("users", userId);
-  return user?.proUntil && isPro(user, now) ? localDate(user.proUntil, "America/Sao_Paulo") : null;
 }

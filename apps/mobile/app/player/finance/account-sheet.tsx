@@ -1,4 +1,4 @@
-import { accountView, asSeen, formatMoney, hasRank, MAX_CHARGES } from "@pelada/core";
+import { accountView, asSeen, centsOf, formatMoney, hasRank, MAX_CHARGES } from "@pelada/core";
 import type { Charge, ChargeStatus } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,7 +25,7 @@ export function AccountSheet({ groupId, membershipId, period, onClose }: Props) 
   const owed = charges
     .flatMap(({ charge }) => (charge.owed ? asSeen(charge) : []))
     .slice(0, MAX_CHARGES);
-  const amount = formatMoney(owed.reduce((sum, { cents }) => sum + cents, 0));
+  const amount = formatMoney(centsOf(owed));
 
   return (
     <Sheet

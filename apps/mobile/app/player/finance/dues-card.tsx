@@ -10,6 +10,7 @@ import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
 import { act } from "@/data/ops";
 import { readView } from "@/data/views";
+import { nameOf } from "@/locales/names";
 import { newId } from "@/services/ids";
 import { ChargeCard } from "./charge-card";
 import { StatusPill } from "./status-pill";
@@ -46,6 +47,14 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
       {creditCents > 0 && (
         <ValueRow label={t("money.credit")} value={formatMoney(creditCents)} color="going" />
       )}
+      {dues.guestCredits.map(({ guest, cents }) => (
+        <ValueRow
+          key={guest.id}
+          label={t("money.creditOf", { name: nameOf(guest) })}
+          value={formatMoney(cents)}
+          color="going"
+        />
+      ))}
       {claimedCents > 0 && (
         <ValueRow label={t("money.cardStates.claimed")} value={formatMoney(claimedCents)} />
       )}

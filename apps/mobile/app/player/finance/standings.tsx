@@ -64,15 +64,16 @@ export function Standings({ groupId, period }: { groupId: string; period: string
   );
 }
 
-function figuresOf({ dueCents, paidCents, creditCents }: Standing, t: TFunction): string {
+function figuresOf({ host, dueCents, paidCents, creditCents }: Standing, t: TFunction): string {
   const figures = [
     ["money.owes", dueCents],
     ["money.paidAmount", paidCents],
     ["money.creditAmount", creditCents],
   ] as const;
-  return figures
+  const amounts = figures
     .flatMap(([key, cents]) => (cents > 0 ? t(key, { amount: formatMoney(cents) }) : []))
     .join(" · ");
+  return host ? `${t("money.guestOf", { name: nameOf(host) })}\n${amounts}`.trim() : amounts;
 }
 
 type RowProps = { standing: Standing; onOpen: (membershipId: string) => void };
@@ -83,7 +84,7 @@ const StandingRow = memo(function StandingRow({ standing, onOpen }: RowProps) {
     <ListRow
       title={nameOf(standing.person)}
       subtitle={figuresOf(standing, t)}
-      right={<StatusPill status={standing.status} />}
+      right={standing.status !== "void" && <StatusPill status={standing.status} />}
       onPress={() => onOpen(standing.person.id)}
     />
   );

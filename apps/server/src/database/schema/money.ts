@@ -91,6 +91,7 @@ export const shares = pgTable(
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
     membershipId: uuid().notNull(),
+    hostId: uuid(),
     paymentId: partOf(() => payments.id).notNull(),
     chargeId: partOf(() => charges.id),
     spare: boolean().notNull(),
