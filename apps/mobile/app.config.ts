@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 import palette from "./palette.json";
 
 const server = process.env.EXPO_PUBLIC_API_URL;
@@ -7,22 +8,26 @@ const linkHost = server?.startsWith("https://") ? new URL(server).hostname : und
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 const appId = process.env.APP_ID ?? "app.pelada";
 
+// Motion is never asked for, but expo-location links its API and the App Store then wants a text.
 const reasons = {
   pt: {
     location: "Sua localização serve para marcar a quadra no mapa e achar goleiros por perto.",
     calendar: "O acesso à agenda serve para adicionar os jogos que você escolher.",
+    motion: "O Pelada não lê seus movimentos nem sua atividade física.",
   },
   en: {
     location: "Your location is used to pin the venue and to find goalkeepers nearby.",
     calendar: "Calendar access is used to add the games that you choose.",
+    motion: "Pelada does not read your motion or fitness activity.",
   },
 };
 
-const permissionTexts = ({ location, calendar }: typeof reasons.pt) => ({
+const permissionTexts = ({ location, calendar, motion }: typeof reasons.pt) => ({
   ios: {
     NSLocationWhenInUseUsageDescription: location,
     NSCalendarsUsageDescription: calendar,
-    NSCalendarsFullAccessUsageDescription: calendar,
+    NSCalendarsWriteOnlyAccessUsageDescription: calendar,
+    NSMotionUsageDescription: motion,
   },
 });
 
@@ -44,6 +49,14 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.navy },
+    // Added by Expo's template and libraries. The calendar's own form and the share sheet need none.
+    blockedPermissions: [
+      "READ_CALENDAR",
+      "WRITE_CALENDAR",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+    ].map((name) => `android.permission.${name}`),
     intentFilters: linkHost
       ? [
           {
@@ -62,15 +75,25 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png", lang: "pt-BR" },
   plugins: [
     "expo-font",
-    "expo-notifications",
+    // Android draws only an icon's outline, so the launcher's would be a blank shape.
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: palette.brand }],
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],
-    ["expo-calendar", { calendarPermission: reasons.pt.calendar }],
+    [
+      "expo-calendar",
+      {
+        calendarPermission: reasons.pt.calendar,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: reasons.pt.calendar,
+        remindersPermission: false,
+      },
+    ],
     [
       "expo-location",
       {
         locationWhenInUsePermission: reasons.pt.location,
+        motionUsagePermission: reasons.pt.motion,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
@@ -84,4 +107,8 @@ const config: ExpoConfig = {
   extra: { hasMapsKey: Boolean(mapsKey) },
 };
 
-export default config;
+// Notifications are all local. The push entitlement would stop a free Apple account from building.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults["aps-environment"];
+  return entitlements;
+});
