@@ -84,6 +84,21 @@ export default defineConfig(
     },
   },
   {
+    files: ["packages/core/src/**/*.ts", "apps/mobile/**/*.{ts,tsx}"],
+    ignores: [...TESTS, "**/*.web.{ts,tsx}"],
+    rules: {
+      // What the types allow, and Node and browsers run, but a phone lacks.
+      "no-restricted-properties": [
+        "error",
+        ...[
+          { property: "toSorted" },
+          { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+          { object: "crypto" },
+        ].map((missing) => ({ ...missing, message: "Hermes does not have this." })),
+      ],
+    },
+  },
+  {
     files: ["apps/mobile/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },

@@ -1,4 +1,6 @@
+import { t } from "i18next";
 import { Linking, Platform } from "react-native";
+import { showToast } from "@/component/toast";
 
 export interface Venue {
   name: string;
@@ -19,4 +21,9 @@ function mapsLink({ name, city, lat, lng }: Venue): string {
   });
 }
 
-export const openInMaps = (venue: Venue): Promise<unknown> => Linking.openURL(mapsLink(venue));
+/** A cheap Android phone may have no maps app. */
+export async function openInMaps(venue: Venue): Promise<void> {
+  await Linking.openURL(mapsLink(venue)).catch(() =>
+    showToast({ text: t("schedule.glance.mapFailed"), tone: "error" }),
+  );
+}

@@ -41,6 +41,9 @@ async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
   }
   if (missing.size > 0) await makeChannel();
   for (const [identifier, { title, body, at, groupId, sessionId }] of missing) {
+    // iOS rounds down to the second and throws at a time past on its own clock, which would lose
+    // every later reminder.
+    if (at < Date.now() + 2000) continue;
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title, body, sound: true, data: { groupId, sessionId } },

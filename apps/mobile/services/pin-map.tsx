@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { useEffect, useMemo, useRef } from "react";
 import { Platform, View } from "react-native";
-import MapView, { Marker } from "react-native-maps";
+import MapView, { Marker, type LatLng } from "react-native-maps";
 import { colors, type Color } from "@/component/colors";
 import type { Position } from "./position";
 
@@ -46,6 +46,7 @@ export function PinMap({
   }, [center.lat, center.lng, spanKm]);
   useEffect(() => map.current?.animateToRegion(region), [region]);
   if (!hasMap) return null;
+  const pick = ({ latitude, longitude }: LatLng) => onPick?.({ lat: latitude, lng: longitude });
 
   return (
     <View className="overflow-hidden rounded-2xl border border-line" style={{ height }}>
@@ -56,9 +57,10 @@ export function PinMap({
         initialRegion={region}
         toolbarEnabled={false}
         onPress={({ nativeEvent: { action, coordinate } }) => {
-          if (action !== "marker-press")
-            onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+          if (action !== "marker-press") pick(coordinate);
         }}
+        // Google's map reports a tap on a named place, such as the court itself, only here.
+        onPoiClick={({ nativeEvent: { coordinate } }) => pick(coordinate)}
       >
         {pins.map(({ id, lat, lng, title, description, color = "brand" }) => (
           <Marker

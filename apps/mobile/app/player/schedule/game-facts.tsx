@@ -4,7 +4,6 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { showToast } from "@/component/toast";
 import { shortDate } from "@/locales/dates";
 import { openInMaps } from "@/services/maps-app";
 import { cancelledText, dayTitle, detailsText, zoneText } from "./wording";
@@ -51,10 +50,7 @@ function VenueLink({ glance: { game, city }, dark }: { glance: Glance; dark?: bo
   const { t } = useTranslation();
   const { venueName: name, lat, lng } = game;
   const color = dark ? "sky" : "action";
-  const open = () =>
-    openInMaps({ name, city, lat, lng }).catch(() =>
-      showToast({ text: t("schedule.glance.mapFailed"), tone: "error" }),
-    );
+  const open = () => openInMaps({ name, city, lat, lng });
 
   return (
     <Pressable
