@@ -1,5 +1,5 @@
-import { createStaticNavigation } from "@react-navigation/native";
-import type { StaticParamList } from "@react-navigation/native";
+import { createStaticNavigation, useNavigationContainerRef } from "@react-navigation/native";
+import type { ParamListBase, StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { serverAddress } from "@/services/server-address";
 import { Home } from "./home";
@@ -74,5 +74,16 @@ const Navigation = createStaticNavigation(Stack);
 const linking = { enabled: true, prefixes: ["pelada://", serverAddress] };
 
 export function SignedIn() {
-  return <Navigation linking={linking} documentTitle={{ formatter: () => "Pelada" }} />;
+  const root = useNavigationContainerRef<ParamListBase>();
+  return (
+    <Navigation
+      ref={root}
+      linking={linking}
+      documentTitle={{ formatter: () => "Pelada" }}
+      // A screen that a link or a reload opened has none beneath it.
+      onUnhandledAction={({ type }) => {
+        if (type === "GO_BACK") root.reset({ routes: [{ name: "Home" }] });
+      }}
+    />
+  );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { NavigationContext, useIsFocused } from "@react-navigation/native";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,7 +23,16 @@ type Props = {
   dirty?: boolean;
 };
 
-export function Sheet({
+/** A reminder or a link can open another screen meanwhile. The sheet then waits with its own. */
+export function Sheet(props: Props) {
+  return use(NavigationContext) ? <WhileFocused {...props} /> : <Window {...props} />;
+}
+
+function WhileFocused(props: Props) {
+  return useIsFocused() ? <Window {...props} /> : null;
+}
+
+function Window({
   title,
   subtitle,
   onClose,
