@@ -1,5 +1,5 @@
 import { foundQuinta } from "@pelada/core/testing";
-import { act, cleanup, render } from "@testing-library/react-native";
+import { act, cleanupAsync, render } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { RootLayout } from "@/app/layout";
 import { usePreferences } from "@/data/preferences";
@@ -35,7 +35,7 @@ export async function renderApp(fc, person, path = "") {
 
 /** As when the system ends the app: only the disk remains. */
 export async function quitApp() {
-  cleanup();
+  await cleanupAsync();
   await useStatus.getState().device?.stop();
   useStatus.setState(useStatus.getInitialState());
   queryClient.clear();

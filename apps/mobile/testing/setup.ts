@@ -1,3 +1,4 @@
+import { configure } from "@testing-library/react-native";
 import { setLanguage } from "@/locales";
 import { resetDevice } from "./device";
 
@@ -56,6 +57,9 @@ jest.mock("@/services/towns", () => ({
 }));
 // Icons would otherwise set state when their font arrives, after a test has ended.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+// The default of one second is shorter than a first render on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   resetDevice();

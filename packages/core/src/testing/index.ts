@@ -10,3 +10,4 @@ export { createStandIn } from "./stand-in";
 export { keeperFields, withKeepers } from "../keepers/hiring-fixture";
 export { newKeeperProfile } from "../keepers/profile";
 export { searchKeepers } from "../keepers/search-in-memory";
+export { sampleGroup } from "./sample";

@@ -27,11 +27,11 @@ it("stays awake, then vibrates and asks for the result when regulation ends", as
 
   await fc.at("13/05 20:03:05");
   await act(syncNow);
-  await screen.findByLabelText("Quem sai?", {}, { timeout: 5_000 });
-  await waitFor(() => expect(notificationAsync).toHaveBeenCalledTimes(3), { timeout: 5_000 });
+  await screen.findByLabelText("Quem sai?");
+  await waitFor(() => expect(notificationAsync).toHaveBeenCalledTimes(3));
 
   expect(screen.getByRole("button", { name: "Confirmar resultado" })).toBeDisabled();
   fireEvent.press(screen.getByRole("radio", { name: "Azul" }));
   fireEvent.press(screen.getByRole("button", { name: "Confirmar resultado" }));
   await screen.findByLabelText("Vermelho 0 × 0 Verde");
-}, 60_000);
+});
