@@ -1,18 +1,25 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
+import { bundleServer } from "../../build";
 import type { Environment } from "../settings";
 import { callerOf } from "./client";
 import type { TestDatabase } from "./test-database";
 
-/** A real server in a process of its own, with its clock stopped at `now`: for races and crashes. */
+let bundle: Promise<string> | undefined;
+
+/**
+ * A real server, bundled as the package's is, in a process of its own and with its clock stopped
+ * at `now`: for races, crashes and benchmarks.
+ */
 export async function startServerProcess(options: {
   database: TestDatabase;
   now: number;
   env?: Environment;
 }) {
-  const child = fork(new URL("server-process-entry.ts", import.meta.url), [String(options.now)], {
+  bundle ??= bundleServer("src/testing/server-process-entry.ts", ".cache/server-process.js");
+  const child = fork(await bundle, [String(options.now)], {
     cwd: import.meta.dirname,
-    execArgv: ["--import", "tsx"],
+    execArgv: [],
     env: { PORT: "0", ...options.database.env, ...options.env },
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
