@@ -14,6 +14,7 @@ import { forgetExpired } from "./sign-in/accounts";
 import { createAuthentication } from "./sign-in/authentication";
 import { createCredentials } from "./sign-in/credentials";
 import { addSignInRoutes } from "./sign-in/routes";
+import { createPace } from "./sync/pace";
 import { addSyncRoute } from "./sync/route";
 import { createSync } from "./sync/service";
 import { addSockets } from "./sync/sockets";
@@ -45,10 +46,11 @@ async function serve(database: Database, options: ServerOptions) {
   const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
   const sync = await createSync({ database, clock, settings });
 
-  const { onSignedOut } = addSockets(app, { sync, database, clock, authenticate, settings });
+  const syncing = { sync, database, clock, pace: createPace(clock) };
+  const { onSignedOut } = addSockets(app, { ...syncing, authenticate, settings });
 
   addHealthRoute(app, database);
-  addSyncRoute(app, { sync, database, clock });
+  addSyncRoute(app, syncing);
   addSignInRoutes(app, {
     database,
     clock,

@@ -6,12 +6,24 @@ export interface Connection {
   query<Row>(text: string, values?: unknown[]): Promise<Row[]>;
 }
 
+export interface Transaction extends Connection {
+  /** Keeps a statement to send with the commit, which saves its round trip and fails if it does. */
+  withCommit(text: string, values: unknown[]): void;
+}
+
 export interface Database extends Connection {
   /**
    * Runs `work` at READ COMMITTED while holding the named locks, which are taken in one fixed
    * order. Resolves only after the commit, and rolls back if `work` throws. Inside, use only `tx`.
+   *
+   * `eager` work starts before the locks are held, so that its first query travels with them. The
+   * query runs after them; until it has answered, the work must do nothing else.
    */
-  transaction<T>(locks: readonly string[], work: (tx: Connection) => Promise<T>): Promise<T>;
+  transaction<T>(
+    locks: readonly string[],
+    work: (tx: Transaction) => Promise<T>,
+    options?: { eager: boolean },
+  ): Promise<T>;
   /** The embedded database's files, as a .tar.gz. PostgreSQL has its own tools for this. */
   dump?: () => Promise<Blob>;
   close(): Promise<void>;

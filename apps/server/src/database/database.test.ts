@@ -81,3 +81,30 @@ test("locks named in any order serialise their holders without deadlock", async 
   );
   expect(await database.query("select goals from tally")).toEqual([{ goals: 40 }]);
 });
+
+const ADD_ACCOUNT = 'insert into accounts (id, "createdAt") values ($1, 0)';
+
+test("statements sent with the commit stand or fall with it", async () => {
+  const [id, other] = [randomUUID(), randomUUID()];
+  await database.transaction([], async (tx) => tx.withCommit(ADD_ACCOUNT, [id]));
+  expect(await findAccount(id)).toHaveLength(1);
+  const clash = database.transaction([], async (tx) => {
+    tx.withCommit(ADD_ACCOUNT, [other]);
+    tx.withCommit(ADD_ACCOUNT, [id]);
+    tx.withCommit("select $1::int", [1]);
+  });
+  await expect(clash).rejects.toMatchObject({ code: "23505" });
+  expect(await findAccount(other)).toEqual([]);
+});
+
+test("an eager transaction's first query sees what the lock's last holder wrote", async () => {
+  await database.query("create table eager_tally as select 0 as goals");
+  const score = async (tx) => {
+    const [{ goals }] = await tx.query("select goals from eager_tally");
+    tx.withCommit("update eager_tally set goals = $1", [goals + 1]);
+  };
+  await Promise.all(
+    Array.from({ length: 40 }, () => database.transaction(["a"], score, { eager: true })),
+  );
+  expect(await database.query("select goals from eager_tally")).toEqual([{ goals: 40 }]);
+});

@@ -1,7 +1,7 @@
 import type { Settings } from "../settings";
 import type { Database } from "./connection";
 
-export type { Connection, Database } from "./connection";
+export type { Connection, Database, Transaction } from "./connection";
 
 /** Opens and migrates PostgreSQL if it has an address, and otherwise the embedded database. */
 export async function openDatabase({

@@ -79,7 +79,14 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
   return {
     ...connectionOver(client),
     // Transactions run one at a time here, so each already holds every lock.
-    transaction: (_locks, work) => client.transaction((tx) => work(connectionOver(tx))),
+    transaction: (_locks, work) =>
+      client.transaction(async (tx) => {
+        const last: [string, unknown[]][] = [];
+        const withCommit = (text: string, values: unknown[]) => void last.push([text, values]);
+        const result = await work(Object.assign(connectionOver(tx), { withCommit }));
+        for (const statement of last) await tx.query(...statement);
+        return result;
+      }),
     // The files are read in one go between statements, so they are as a crash would leave them.
     dump: () => client.exec("checkpoint").then(() => client.dumpDataDir("gzip")),
     async close() {

@@ -4,7 +4,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths";
 import { reasonOf, StartupError } from "../startup-error";
-import type { Connection, Database } from "./connection";
+import type { Connection, Database, Transaction } from "./connection";
 
 const POOL_SIZE = 10;
 const MAX_PREPARED_STATEMENTS = 500;
@@ -30,6 +30,7 @@ export function createPool(connectionString: string, max: number): pg.Pool {
     max,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    pipeline: true,
     // A process that vanishes mid-transaction must not keep a group locked.
     idle_in_transaction_session_timeout: 30_000,
   });
@@ -50,6 +51,19 @@ function beginWith(locks: readonly string[]): string {
     "begin isolation level read committed",
     ...keys.map((key) => `select pg_advisory_xact_lock('${key}'::bigint)`),
   ].join(";");
+}
+
+/** The statements of this turn of the event loop leave in one packet. */
+function sendTogether({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+/** Waits for both, so that nothing still uses the connection, and fails with the earlier fault. */
+async function after<T>(first: Promise<unknown>, second: Promise<T>): Promise<T> {
+  await Promise.allSettled([first, second]);
+  await first;
+  return second;
 }
 
 async function migrateAlone(pool: pg.Pool): Promise<void> {
@@ -92,14 +106,21 @@ export async function openPostgres(url: string): Promise<Database> {
 
   return {
     ...connectionOver(pool),
-    async transaction(locks, work) {
+    async transaction(locks, work, { eager } = { eager: false }) {
       const client = await pool.connect();
+      const last: [string, unknown[]][] = [];
+      const tx: Transaction = Object.assign(connectionOver(client), {
+        withCommit: (text: string, values: unknown[]) => void last.push([text, values]),
+      });
       let broken = false;
       try {
-        await client.query(beginWith(locks));
-        const result = await work(connectionOver(client));
+        sendTogether(client);
+        const begun = client.query(beginWith(locks));
+        const result = await after(begun, eager ? work(tx) : begun.then(() => work(tx)));
+        sendTogether(client);
+        const written = Promise.all(last.map((statement) => tx.query(...statement)));
         // After a failed statement that `work` swallowed, COMMIT rolls back and reports no error.
-        const { command } = await client.query("commit");
+        const { command } = await after(written, client.query("commit"));
         if (command !== "COMMIT") throw new Error("The transaction was aborted.");
         return result;
       } catch (error) {

@@ -19,6 +19,13 @@ import { LAYOUTS, quoted } from "./tables";
 
 type Sql = Pick<Connection, "query">;
 
+/** The rows as one JSON value, which costs the driver far less than a message for each. */
+async function inOnePiece<Row>(sql: Sql, select: string, values: unknown[]): Promise<Row[]> {
+  const text = `select json_agg(piece) as rows from (${select}) piece`;
+  const [answer] = await sql.query<{ rows: Row[] | null }>(text, values);
+  return answer?.rows ?? [];
+}
+
 /** Rows, heads and op results, in one round trip. */
 export async function fetchRows(sql: Sql, { queries, heads, results }: Fetch): Promise<Fetched> {
   const values: unknown[] = [];
@@ -42,7 +49,7 @@ export async function fetchRows(sql: Sql, { queries, heads, results }: Fetch): P
   const fetched: Fetched = { rows: [], heads: [], results: [] };
   if (parts.length === 0) return fetched;
   type Found = { source: TableName | "#head" | "#result"; row: AnyRow };
-  for (const { source, row } of await sql.query<Found>(parts.join(" union all "), values)) {
+  for (const { source, row } of await inOnePiece<Found>(sql, parts.join(" union all "), values)) {
     if (source === "#head") fetched.heads.push(row as Head);
     else if (source === "#result") fetched.results.push(row as OpResult);
     else fetched.rows.push(tableRow(source, row));
@@ -94,7 +101,7 @@ export function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]
     parts.push(`(select "table", id, version, null::json as row
       from deletions ${within("scope", "version")} ${order})`);
   }
-  return sql.query(`select * from (${parts.join(" union all ")}) found ${order}`, [
+  return inOnePiece(sql, `select * from (${parts.join(" union all ")}) found ${order}`, [
     scope,
     after,
     upTo,

@@ -6,12 +6,14 @@ import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { logFailure } from "../log";
+import type { Pace } from "./pace";
 import { Outage } from "./store";
 
 export interface SyncParts {
   sync: SyncService;
   database: Database;
   clock: Clock;
+  pace: Pace;
 }
 
 /** The one handler of ops, whether they come by HTTP or by the chat's socket events. */
@@ -22,6 +24,7 @@ export async function answerSync(
 ): Promise<SyncResponse> {
   // A browser's cookie may have changed hands: one person's ops are never run as another's.
   if (request.userId !== userId) throw new ApiError({ error: "signed_out" });
+  parts.pace(userId, "ops", request.ops.length);
   const joins = request.ops.some(({ command }) => command === "joinGroup");
   return (joins ? syncCountingGuesses(parts, request) : parts.sync.sync(request)).catch(
     (error: unknown) => {
@@ -55,7 +58,10 @@ export function addSyncRoute(app: App, parts: SyncParts): void {
   app.post(
     "/sync",
     {
-      onRequest: app.signedIn,
+      onRequest: async (request, reply) => {
+        await app.signedIn(request, reply);
+        parts.pace(request.userId, "requests");
+      },
       schema: {
         summary: "Run ops in order, then get the rows that changed since the cursors",
         security: SIGNED_IN,

@@ -8,6 +8,7 @@ import { logFailure } from "../log";
 import type { Settings } from "../settings";
 import type { Authentication } from "../sign-in/authentication";
 import { postgresAdapter } from "./adapter";
+import { roomsOver } from "./rooms";
 import { answerSync } from "./route";
 import type { SyncParts } from "./route";
 
@@ -23,7 +24,7 @@ function explain(error: unknown): ApiErrorBody {
 
 /** The server alone puts sockets in rooms: no event lets a client choose one. */
 export function addSockets(app: App, parts: SocketParts) {
-  const { sync, authenticate, settings } = parts;
+  const { sync, authenticate, pace, settings } = parts;
   const io = new Server(app.server, {
     transports: ["websocket"],
     serveClient: false,
@@ -32,9 +33,14 @@ export function addSockets(app: App, parts: SocketParts) {
   const shared = settings.databaseUrl ? postgresAdapter(settings.databaseUrl) : null;
   if (shared) io.adapter(shared.adapter);
 
-  function callerOf({ handshake: { headers, auth } }: Socket) {
+  /** A handshake and an event each count as a request. */
+  async function callerOf({ handshake: { headers, auth } }: Socket) {
     const token: unknown = auth.token;
-    return authenticate(typeof token === "string" ? { authorization: `Bearer ${token}` } : headers);
+    const caller = await authenticate(
+      typeof token === "string" ? { authorization: `Bearer ${token}` } : headers,
+    );
+    pace(caller.userId, "requests");
+    return caller;
   }
 
   async function admit(socket: Socket): Promise<void> {
@@ -66,14 +72,12 @@ export function addSockets(app: App, parts: SocketParts) {
     }
   });
 
-  sync.announceIn({
-    emit: (room, event, change) => io.to(room).emit(event, change),
-    setMember: (userId, groupId, isMember) =>
-      isMember ? io.in(userId).socketsJoin(groupId) : io.in(userId).socketsLeave(groupId),
-  });
+  const rooms = roomsOver(io, shared !== null);
+  sync.announceIn(rooms);
 
   // Closing the transports, unlike disconnecting, lets devices reconnect by themselves.
   app.addHook("preClose", async () => {
+    rooms.flush();
     io.engine.close();
     await io.of("/").adapter.close();
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Store } from "@pelada/core";
-import type { Connection, Database } from "../database/database";
+import type { Connection, Database, Transaction } from "../database/database";
 import { fetchRows, readDue, readRange, readStanding } from "./reading";
 import { writeCommit } from "./writing";
 
@@ -10,13 +10,15 @@ export class Outage extends Error {}
 /** The SQLSTATE classes of cardinality, bad data, broken constraints and statement limits. */
 const OWN_FAULT = /^(21|22|23|54)\w{3}$/;
 
+function blame(cause: unknown): never {
+  const { code = "" } = cause as NodeJS.ErrnoException;
+  throw OWN_FAULT.test(code) ? cause : new Outage("The database failed", { cause });
+}
+
 function blaming(connection: Connection): Pick<Connection, "query"> {
   return {
     query: <Row>(text: string, values?: unknown[]) =>
-      connection.query<Row>(text, values).catch((cause: unknown) => {
-        const { code = "" } = cause as NodeJS.ErrnoException;
-        throw OWN_FAULT.test(code) ? cause : new Outage("A query failed", { cause });
-      }),
+      connection.query<Row>(text, values).catch(blame),
   };
 }
 
@@ -32,21 +34,19 @@ export async function openStore(database: Database): Promise<Store> {
     standing: (userId) => readStanding(sql, userId),
     range: (range) => readRange(sql, range),
     due: (now, limit) => readDue(sql, now, limit),
-    async transaction(scopes, work) {
+    transaction(scopes, work) {
       let thrownByWork: unknown;
-      try {
-        return await database.transaction(scopes, (connection) => {
-          const tx = blaming(connection);
-          return work({
-            fetch: (fetch) => fetchRows(tx, fetch),
-            write: (commit) => writeCommit(tx, commit),
-          }).catch((error: unknown) => {
-            throw (thrownByWork = error);
-          });
+      const locked = (tx: Transaction) =>
+        work({
+          fetch: (fetch) => fetchRows(blaming(tx), fetch),
+          write: (commit) => writeCommit(tx, commit),
+        }).catch((error: unknown) => {
+          throw (thrownByWork = error);
         });
-      } catch (cause) {
-        throw cause === thrownByWork ? cause : new Outage("A transaction failed", { cause });
-      }
+      return database.transaction(scopes, locked, { eager: true }).catch((cause: unknown) => {
+        if (cause === thrownByWork) throw cause;
+        return blame(cause);
+      });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { scopesOfChange, TABLE_NAMES } from "@pelada/core";
 import type { Commit, VersionedChange } from "@pelada/core";
-import type { Connection } from "../database/database";
+import type { Transaction } from "../database/database";
 import { LAYOUTS } from "./tables";
 
 /** Many tables in one statement: one round trip, and foreign keys are checked at its end. */
@@ -28,22 +28,23 @@ class Statement {
     this.parts.push(`delete from ${table} where id = any($${this.values.push(ids)}::uuid[])`);
   }
 
-  async run(sql: Pick<Connection, "query">): Promise<void> {
+  sendWith(tx: Transaction): void {
     if (this.parts.length === 0) return;
     const steps = this.parts.map((part, index) => `step${index} as (${part})`);
-    await sql.query(`with ${steps.join()} select`, this.values);
+    tx.withCommit(`with ${steps.join()} select`, this.values);
   }
 }
 
 function stored({ after, versions: [version, secondVersion], dueAt }: VersionedChange): object {
-  return { ...after, version, secondVersion, dueAt };
+  return { version, secondVersion, dueAt, ...after };
 }
 
-export async function writeCommit(sql: Pick<Connection, "query">, commit: Commit): Promise<void> {
+export function writeCommit(tx: Transaction, commit: Commit): void {
   const { changes, heads, userId, results } = commit;
   const saving = new Statement();
   const deleting = new Statement();
-  for (const table of TABLE_NAMES) {
+  const touched = new Set(changes.map(({ table }) => table));
+  for (const table of TABLE_NAMES.filter((each) => touched.has(each))) {
     const { name, columns } = LAYOUTS[table];
     const own = changes.filter((change) => change.table === table);
     const saved = own.filter(({ after }) => after);
@@ -54,21 +55,24 @@ export async function writeCommit(sql: Pick<Connection, "query">, commit: Commit
       own.filter(({ after }) => !after).map(({ id }) => id),
     );
   }
-  saving.insert("deletions", ["scope", "version", '"table"', "id"], changes.flatMap(tombstones));
+  saving.insert(
+    "deletions",
+    ["scope", "version", '"table"', "id"],
+    changes.filter(({ after }) => !after).flatMap(tombstones),
+  );
   saving.replace("scopes", ['"id"', "version", "tables"], heads);
   saving.insert(
     "ops",
     ['"userId"', "id", "refusal"],
-    results.map((result) => ({ userId, ...result })),
+    results.map(({ id, refusal }) => ({ userId, id, refusal })),
   );
-  await saving.run(sql);
+  saving.sendWith(tx);
   // Deleting comes last, so that its cascades also reach the rows just saved.
-  await deleting.run(sql);
+  deleting.sendWith(tx);
 }
 
 function tombstones(change: VersionedChange): object[] {
-  const { table, id, after, versions } = change;
-  if (after) return [];
+  const { table, id, versions } = change;
   return scopesOfChange(change).flatMap((scope, index) =>
     scope ? { scope, version: versions[index], table, id } : [],
   );

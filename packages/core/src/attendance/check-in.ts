@@ -43,7 +43,7 @@ function overrules(attendance: Attendance, checkedIn: boolean, at: number, by: s
 
 /** Read from the log, so that it is the same in whatever order several phones sync. */
 function arrivalOf(ctx: Context, { sessionId, membershipId, checkInAt }: Attendance) {
-  const lines = logOf(ctx, sessionId).filter((line) => line.membershipId === membershipId);
+  const lines = logOf(ctx, sessionId, membershipId);
   const lastOut = lines.map(({ act }) => act).lastIndexOf("checkedOut");
   return lines.slice(lastOut + 1).find(({ act }) => act === "checkedIn")?.at ?? checkInAt;
 }

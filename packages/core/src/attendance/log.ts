@@ -13,7 +13,13 @@ export function log(ctx: Context, attendance: Attendance, act: LogAct, at = ctx.
   ctx.append("logLines", { groupId, sessionId, membershipId, act, byId, at, turn });
 }
 
-/** Oldest first. An offline check-in stands where it was made, not where it arrived. */
-export function logOf(db: Reader, sessionId: string): LogLine[] {
-  return [...db.where("logLines", { sessionId })].sort((a, b) => a.at - b.at || a.turn - b.turn);
+/** An offline check-in stands where it was made, not where it arrived. */
+const oldestFirst = (a: LogLine, b: LogLine) => a.at - b.at || a.turn - b.turn;
+
+/** Oldest first: the whole game's log, or one person's part of it. */
+export function logOf(db: Reader, sessionId: string, membershipId?: string): LogLine[] {
+  return db
+    .where("logLines", { sessionId })
+    .filter((line) => membershipId === undefined || line.membershipId === membershipId)
+    .sort(oldestFirst);
 }

@@ -2,6 +2,7 @@ import { idFromName } from "./ids";
 import { byId, Unloaded } from "./query";
 import type { Query, Reader } from "./query";
 import { refuse } from "./refusal";
+import { sameColumns } from "./row-index";
 import type { RowSet } from "./row-set";
 import { column } from "./table";
 import type { AnyRow, Match, Rows, TableName, Tables } from "./table";
@@ -54,9 +55,7 @@ export class Context<UserId extends string | null = string | null> implements Re
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][] {
     const columns = Object.keys(match);
     const lookups: readonly (readonly string[])[] = this.tables[table].lookups ?? [];
-    const declared = lookups.some(
-      (lookup) => lookup.length === columns.length && lookup.every((name) => name in match),
-    );
+    const declared = lookups.some((lookup) => sameColumns(lookup, columns));
     if (!declared) throw new Error(`${table} declares no lookup by ${columns.join(", ")}`);
     this.preload([{ table, match }]);
     return this.rows.where(table, match);
@@ -64,8 +63,8 @@ export class Context<UserId extends string | null = string | null> implements Re
 
   /** Has several reads fetched in one round trip, before a loop that would make them singly. */
   preload(queries: readonly Query[]): void {
-    const missing = queries.filter((query) => !this.isLoaded(query));
-    if (missing.length > 0) throw new Unloaded(missing);
+    if (queries.every(this.isLoaded)) return;
+    throw new Unloaded(queries.filter((query) => !this.isLoaded(query)));
   }
 
   /** Creating never overwrites. */
@@ -77,7 +76,10 @@ export class Context<UserId extends string | null = string | null> implements Re
 
   /** Adds a row whose id nobody needs to know beforehand, such as a notice or a log line. */
   append<T extends TableName>(table: T, fields: Omit<Rows[T], "id">): Rows[T] {
-    const row: AnyRow = { ...fields, id: this.freshId(table) };
+    // `fields` may be a copy of another row, id included. Adding a key after a spread is ten times
+    // slower in V8 than setting one that is there.
+    const row: AnyRow = { id: "", ...fields };
+    row.id = this.freshId(table);
     this.rows.write(table, row.id, row);
     return row as Rows[T];
   }
@@ -85,8 +87,8 @@ export class Context<UserId extends string | null = string | null> implements Re
   /** Writes nothing when the patch changes nothing. */
   update<T extends TableName>(table: T, id: string, patch: Partial<Rows[T]>): Rows[T] {
     const before = this.need(table, id);
-    const unchanged = Object.entries(patch).every(([name, value]) =>
-      isSame(column(before, name), value),
+    const unchanged = Object.keys(patch).every((name) =>
+      isSame(column(before, name), column(patch, name)),
     );
     if (unchanged) return before;
     const after = { ...before, ...patch };

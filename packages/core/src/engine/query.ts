@@ -13,10 +13,6 @@ export function byId(table: TableName, id: string): Query {
   return { table, match: { id } };
 }
 
-export function queryKey({ table, match }: Query): string {
-  return table + JSON.stringify(match, Object.keys(match).sort());
-}
-
 /** What views and commands read from. `where` answers in id order. */
 export interface Reader {
   get<T extends TableName>(table: T, id: string): Rows[T] | undefined;

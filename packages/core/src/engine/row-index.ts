@@ -10,25 +10,44 @@ interface Bucket {
 
 const NONE: readonly AnyRow[] = Object.freeze([]);
 
-/** One table's rows by the values of some columns. Rows are sorted only when they are asked for. */
+export function sameColumns(a: readonly string[], b: readonly string[]): boolean {
+  return a.length === b.length && a.every((name) => b.includes(name));
+}
+
+/** Equal for rows, and matches, that have the same values in these columns. */
+export function keyOf(row: object, columns: readonly string[]): unknown {
+  if (columns.length === 1) return column(row, columns[0] as string);
+  return columns.map((name) => column(row, name)).join("\n");
+}
+
+/** Where the id belongs among rows that are in id order. */
+function placeOf(id: string, rows: readonly AnyRow[]): number {
+  let [low, high] = [0, rows.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((rows[middle] as AnyRow).id < id) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** One table's rows by the values of some columns. A bucket is sorted when it is first asked for. */
 export class RowIndex {
   private readonly buckets = new Map<unknown, Bucket>();
 
   constructor(
-    private readonly columns: readonly string[],
+    readonly columns: readonly string[],
     rows: Iterable<AnyRow>,
   ) {
-    for (const row of rows) this.add(this.key(row), row);
-  }
-
-  isBy(columns: readonly string[]): boolean {
-    return (
-      columns.length === this.columns.length && columns.every((name) => this.columns.includes(name))
-    );
+    for (const row of rows) {
+      const bucket = this.toChange(keyOf(row, columns));
+      bucket.rows.push(row);
+      bucket.sorted = false;
+    }
   }
 
   find(match: object): readonly AnyRow[] {
-    const bucket = this.buckets.get(this.key(match));
+    const bucket = this.buckets.get(keyOf(match, this.columns));
     if (!bucket) return NONE;
     if (!bucket.sorted) bucket.rows.sort((a, b) => (a.id < b.id ? -1 : 1));
     bucket.sorted = bucket.lent = true;
@@ -36,9 +55,9 @@ export class RowIndex {
   }
 
   replace(before: AnyRow | undefined, after: AnyRow | undefined): void {
-    const key = after && this.key(after);
+    const key = after && keyOf(after, this.columns);
     if (before) {
-      const oldKey = this.key(before);
+      const oldKey = keyOf(before, this.columns);
       const { rows } = this.toChange(oldKey);
       const at = rows.lastIndexOf(before);
       if (after && key === oldKey) return void (rows[at] = after);
@@ -48,15 +67,8 @@ export class RowIndex {
   }
 
   private add(key: unknown, row: AnyRow): void {
-    const bucket = this.toChange(key);
-    bucket.rows.push(row);
-    bucket.sorted = false;
-  }
-
-  private key(row: object): unknown {
-    const { columns } = this;
-    if (columns.length === 1) return column(row, columns[0] as string);
-    return columns.map((name) => column(row, name)).join("\n");
+    const { rows, sorted } = this.toChange(key);
+    rows.splice(sorted ? placeOf(row.id, rows) : rows.length, 0, row);
   }
 
   private toChange(key: unknown): Bucket {

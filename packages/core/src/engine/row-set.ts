@@ -1,5 +1,5 @@
 import type { Reader } from "./query";
-import { RowIndex } from "./row-index";
+import { RowIndex, sameColumns } from "./row-index";
 import { tableRow } from "./table";
 import type { AnyRow, Match, Rows, TableName, TableRow } from "./table";
 
@@ -31,7 +31,7 @@ export class RowSet implements Reader {
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][] {
     const { rows, indexes } = this.shelf(table);
     const columns = Object.keys(match);
-    let index = indexes.find((each) => each.isBy(columns));
+    let index = indexes.find((each) => sameColumns(each.columns, columns));
     if (!index) indexes.push((index = new RowIndex(columns, rows.values())));
     return index.find(match) as readonly Rows[T][];
   }
@@ -67,12 +67,21 @@ export class RowSet implements Reader {
 
   /** The net change to each row written since the mark. */
   changes(mark = 0): Change[] {
-    const net = new Map<string, Change>();
-    for (const change of this.journal.slice(mark)) {
-      const first = net.get(change.table + change.id);
-      net.set(change.table + change.id, first ? { ...first, after: change.after } : change);
+    const net: Change[] = [];
+    const byId = new Map<string, Change[]>();
+    for (const { table, id, before, after } of this.journal.slice(mark)) {
+      // Rows of different tables may share an id.
+      let namesakes = byId.get(id);
+      if (!namesakes) byId.set(id, (namesakes = []));
+      const first = namesakes.find((each) => each.table === table);
+      if (first) first.after = after;
+      else {
+        const change = { table, id, before, after };
+        namesakes.push(change);
+        net.push(change);
+      }
     }
-    return [...net.values()].filter(({ before, after }) => before !== after);
+    return net.filter(({ before, after }) => before !== after);
   }
 
   private shelf(table: TableName): Shelf {

@@ -64,7 +64,6 @@ export const creditRead = (membershipId: string) => query("shares", { membership
 
 export function makeCharge(ctx: Context, person: Membership, terms: Terms): void {
   ctx.insert("charges", {
-    ...terms,
     groupId: person.groupId,
     membershipId: person.id,
     payerId: person.hostId ?? person.id,
@@ -78,6 +77,7 @@ export function makeCharge(ctx: Context, person: Membership, terms: Terms): void
     round: 0,
     chargedAt: ctx.now,
     paidAt: null,
+    ...terms,
   });
   spendCredit(ctx, terms.id);
 }

@@ -115,7 +115,7 @@ export function gameCommand<Shape extends z.ZodRawShape>(
       ],
       run(ctx, input, place) {
         const game = ofGroup(ctx.get("sessions", (input as Input).sessionId), place.group.id);
-        definition.run(ctx, input as Input, { ...place, game });
+        definition.run(ctx, input as Input, { game, ...place });
       },
     },
   );

@@ -34,9 +34,9 @@ export async function announce(store: Store, commit: Commit, rooms: Rooms): Prom
   }
   for (const { id } of commit.heads) rooms.emit(id, "changed", changeOf(id));
 
-  const messages = commit.changes.flatMap(({ table, before, after }) =>
-    table === "messages" && after && !before ? tableRow(table, after) : [],
-  );
+  const messages = commit.changes
+    .filter(({ table, before }) => table === "messages" && !before)
+    .flatMap(({ table, after }) => (after ? tableRow(table, after) : []));
   for (const [userId, scope] of await readersOf(store, messages)) {
     rooms.emit(userId, "message:new", changeOf(scope));
   }

@@ -1,3 +1,4 @@
+export type { Rooms } from "./announce";
 export { settleOutbox } from "./outbox";
 export type { QueuedOp } from "./outbox";
 export * from "./protocol";
@@ -8,4 +9,4 @@ export { createSyncService } from "./service";
 export type { SyncService } from "./service";
 export { commandOf } from "./step";
 export type * from "./store";
-export { scopesOfChange } from "./transact";
+export { scopesOfChange } from "./versions";

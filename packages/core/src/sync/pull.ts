@@ -1,10 +1,10 @@
 import type { Query } from "../engine/query";
-import { tableRow } from "../engine/table";
 import type { TableName, TableRow, Viewer } from "../engine/table";
 import { selfViewer, viewerOf } from "../people/viewer";
 import type { Cursor, Page, SyncResponse } from "./protocol";
 import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
-import type { Head, Store, VersionedRow } from "./store";
+import type { Commit, Head, Store, VersionedRow } from "./store";
+import { rangeWrittenBy } from "./versions";
 
 type Pulled = Pick<SyncResponse, "pages" | "dropped" | "caughtUp" | "more">;
 
@@ -22,6 +22,8 @@ export async function pull(
   userId: string,
   cursors: Cursor[],
   pageRows: number,
+  /** The request's own last commit, which is often all that the device lacks. */
+  own?: Commit,
 ): Promise<Pulled> {
   const scopes = await scopesFor(store, userId, cursors);
   const behind = scopes.filter(({ head, cursor }) => cursor?.version !== head.version);
@@ -29,7 +31,7 @@ export async function pull(
   let room = pageRows;
   for (const scope of behind.length > 0 ? behind : scopes.filter(lacksHistory)) {
     if (room <= 0) break;
-    const page = await nextPage(store, scope, room);
+    const page = await nextPage(store, scope, room, own);
     pages.push(page);
     scope.cursor = page.cursor;
     room -= page.rows.length + page.gone.length;
@@ -61,10 +63,10 @@ async function scopesFor(store: Store, userId: string, cursors: Cursor[]): Promi
   });
 }
 
-async function nextPage(store: Store, scope: Scope, limit: number): Promise<Page> {
+async function nextPage(store: Store, scope: Scope, limit: number, own?: Commit): Promise<Page> {
   const { head, viewer, view, cursor } = scope;
   const shown = (entries: TableRow[]) =>
-    entries.flatMap((entry) => visibleRow(entry, head.id, viewer) ?? []);
+    entries.map((entry) => visibleRow(entry, head.id, viewer)).filter((entry) => entry !== null);
   if (!cursor) {
     return {
       cursor: { scope: head.id, view, version: head.version, history: head.version },
@@ -76,7 +78,8 @@ async function nextPage(store: Store, scope: Scope, limit: number): Promise<Page
   const history = cursor.version === head.version;
   const [after, upTo] = history ? [0, cursor.history] : [cursor.version, head.version];
   const tables = touchedAfter(head, after);
-  const found = await store.range({ scope: head.id, tables, after, upTo, limit, history });
+  const range = { scope: head.id, tables, after, upTo, limit, history };
+  const found = (own && rangeWrittenBy(own, range)) ?? (await store.range(range));
   const cutAt = found.length === limit ? found.at(-1)?.version : undefined;
   return {
     cursor: history
@@ -84,11 +87,11 @@ async function nextPage(store: Store, scope: Scope, limit: number): Promise<Page
       : { ...cursor, version: cutAt ?? head.version },
     reload: false,
     gone: found.filter(({ row }) => !row).map(({ table, id }) => ({ table, id })),
-    rows: shown(found.flatMap(present)),
+    rows: shown(found.filter(isPresent)),
   };
 }
 
-const present = ({ table, row }: VersionedRow) => (row ? [tableRow(table, row)] : []);
+const isPresent = (found: VersionedRow): found is VersionedRow & TableRow => found.row !== null;
 
 function touchedAfter(head: Head, version: number): TableName[] {
   return TABLE_NAMES.filter((table) => (head.tables[table] ?? 0) > version);

@@ -26,7 +26,7 @@ export function scopeFor(userId: string, { table, row }: TableRow): string | und
 /** The one gate for rows that leave the server, by pull or by socket. */
 export function visibleRow(entry: TableRow, scope: string, viewer: Viewer): TableRow | null {
   if (scopeFor(viewer.userId, entry) !== scope) return null;
-  const shown = definitionOf(entry.table).show({ ...entry.row }, viewer);
+  const shown = definitionOf(entry.table).show(entry.row as AnyRow, viewer);
   return shown && tableRow(entry.table, shown as AnyRow);
 }
 

@@ -12,6 +12,7 @@ import type { Step } from "./step";
 import type { Commit, Store } from "./store";
 import { sweep } from "./sweep";
 import { transact } from "./transact";
+import type { Outcome } from "./transact";
 
 export interface SyncServiceOptions {
   store: Store;
@@ -39,30 +40,35 @@ export function createSyncService(options: SyncServiceOptions) {
   }
 
   /** No op can jam the queue: a run that throws is redone singly, and the culprit refused. */
-  async function settle(run: Step[]): Promise<(Refusal | null)[]> {
+  async function settle(run: Step[]): Promise<Outcome[]> {
     try {
-      return (await commit(run)).refusals;
+      return [await commit(run)];
     } catch (error) {
       if (isOutage?.(error)) throw error;
       if (run.length === 1) {
         report(error);
-        return (await commit(run.map((step) => refused(step, "failed")))).refusals;
+        return [await commit(run.map((step) => refused(step, "failed")))];
       }
-      const refusals = [];
-      for (const step of run) refusals.push(...(await settle([step])));
-      return refusals;
+      const outcomes = [];
+      for (const step of run) outcomes.push(...(await settle([step])));
+      return outcomes;
     }
   }
 
-  async function push(userId: string, ops: Op[]): Promise<OpResult[]> {
+  async function apply(userId: string, ops: Op[]) {
     const steps = ops.map((op) =>
       disabled.includes(op.command)
         ? refused(stepOf(op, userId), "not_allowed")
         : stepOf(op, userId),
     );
-    const refusals: (Refusal | null)[] = [];
-    for (const run of runsOf(steps)) refusals.push(...(await settle(run)));
-    return ops.map(({ id }, index) => ({ id, refusal: refusals[index] ?? null }));
+    const outcomes: Outcome[] = [];
+    for (const run of runsOf(steps)) outcomes.push(...(await settle(run)));
+    const refusals = outcomes.flatMap((outcome) => outcome.refusals);
+    const results = ops.map(({ id }, index): OpResult => ({
+      id,
+      refusal: refusals[index] ?? null,
+    }));
+    return { results, last: outcomes.at(-1)?.commit };
   }
 
   /** Work of the server's own, under the same locks, reactions and versions as an op. */
@@ -74,12 +80,12 @@ export function createSyncService(options: SyncServiceOptions) {
   }
 
   return {
-    push,
+    push: async (userId: string, ops: Op[]) => (await apply(userId, ops)).results,
     perform,
 
     async sync({ userId, ops, cursors }: SyncRequest): Promise<SyncResponse> {
-      const results = await push(userId, ops);
-      return { results, ...(await pull(store, userId, cursors, pageRows)), now: clock() };
+      const { results, last } = await apply(userId, ops);
+      return { results, ...(await pull(store, userId, cursors, pageRows, last)), now: clock() };
     },
 
     sweep: () =>

@@ -30,17 +30,19 @@ export function commandOf(op: Pick<Op, "command">): Command | undefined {
 }
 
 export function stepOf(op: Op, userId: string): Step {
-  const base = { opId: op.id, seed: `${userId}/${op.id}`, userId, actedAt: op.actedAt };
   const command = commandOf(op);
   const parsed = command?.input.safeParse(op.input);
-  if (!command || !parsed?.success) {
-    return { ...base, scopes: [userId], reads: [], phases: [() => refuse("invalid")] };
-  }
+  const valid = command && parsed?.success;
   return {
-    ...base,
-    scopes: command.scopes?.(parsed.data, userId) ?? [userId],
-    reads: command.reads?.(parsed.data, userId) ?? [],
-    phases: [(ctx) => command.run(ctx as Context<string>, parsed.data)],
+    opId: op.id,
+    seed: `${userId}/${op.id}`,
+    userId,
+    actedAt: op.actedAt,
+    scopes: (valid && command.scopes?.(parsed.data, userId)) || [userId],
+    reads: (valid && command.reads?.(parsed.data, userId)) || [],
+    phases: [
+      (ctx) => (valid ? command.run(ctx as Context<string>, parsed.data) : refuse("invalid")),
+    ],
   };
 }
 
@@ -70,6 +72,7 @@ export function runStep(
 }
 
 function react(ctx: Context, rows: RowSet, mark: number, round = 0): void {
+  if (rows.mark === mark) return;
   const changes = rows.changes(mark);
   if (changes.length === 0) return;
   if (round === MAX_REACTION_ROUNDS) throw new Error("Reactions do not settle");

@@ -62,13 +62,16 @@ export interface DueRow {
 
 export interface LockedStore {
   fetch(fetch: Fetch): Promise<Fetched>;
-  /** Removing a group also removes every row that only its scope carries. */
-  write(commit: Commit): Promise<void>;
+  /**
+   * The work's last act; if it fails, so does the transaction. Removing a group also removes every
+   * row that only its scope carries.
+   */
+  write(commit: Commit): void;
 }
 
 /** Where the server's rows live: the database, or memory for the stand-in. */
 export interface Store {
-  /** Runs under the scopes' locks, and resolves only after the commit. */
+  /** The scopes are locked once the first fetch answers. Resolves only after the commit. */
   transaction<T>(scopes: string[], work: (store: LockedStore) => Promise<T>): Promise<T>;
   fetch(fetch: Fetch): Promise<Fetched>;
   /** The user's memberships and the heads of all their scopes, from one snapshot. */

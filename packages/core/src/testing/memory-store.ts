@@ -14,7 +14,7 @@ import type {
   VersionedRow,
   VersionRange,
 } from "../sync/store";
-import { scopesOfChange } from "../sync/transact";
+import { scopesOfChange } from "../sync/versions";
 
 /** The server's store in memory. Like the embedded database, it runs one transaction at a time. */
 export class MemoryStore implements Store, LockedStore {
@@ -42,7 +42,7 @@ export class MemoryStore implements Store, LockedStore {
     });
   }
 
-  write({ changes, heads, userId, results }: Commit): Promise<void> {
+  write({ changes, heads, userId, results }: Commit): void {
     for (const change of changes) {
       const { table, id, after, versions, dueAt } = change;
       this.rows.put(table, id, after);
@@ -60,7 +60,6 @@ export class MemoryStore implements Store, LockedStore {
     for (const { table, id, after } of changes) if (table === "groups" && !after) this.cascade(id);
     for (const head of heads) this.heads.set(head.id, head);
     for (const result of results) this.results.set(`${userId ?? ""}${result.id}`, result);
-    return Promise.resolve();
   }
 
   standing(userId: string) {
