@@ -1,3 +1,4 @@
+import "./app/account-part";
 import "./app/global.css";
 import "./services/validation";
 import "./locales";

@@ -1,8 +1,8 @@
-import { lazy } from "react";
+// Expo installs the loader of downloaded parts.
+import "expo";
 
-const load = () => import("./account").then(({ Account }) => ({ default: Account }));
+// One import for the screens and the device: Metro would load what two parts share with the first.
+export const loadAccountPart = () => import("./account");
 
-// Most of the app is in this part. It downloads while a newcomer is signing in.
-const early = load().catch(() => null);
-
-export const Account = lazy(async () => (await early) ?? load());
+// It downloads while the rest starts, or a newcomer signs in. Whoever needs it sees any failure.
+loadAccountPart().catch(() => null);

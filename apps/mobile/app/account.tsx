@@ -1,9 +1,12 @@
+import "@/locales/signed-in";
 import { profileView } from "@pelada/core";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useView } from "@/data/views";
 import { Onboarding } from "./onboarding";
 import { ExpiredNotice } from "./sign-in/expired-notice";
 import { SignedIn } from "./signed-in";
+
+export { createDevice } from "@/data/create-device";
 
 /** Everything past sign-in. */
 export function Account() {

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Suspense, useEffect } from "react";
+import { useEffect, useState } from "react";
+import type { ComponentType } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Loading } from "@/component/loading";
 import { Overlays } from "@/component/overlays";
@@ -10,15 +11,23 @@ import { useStatus } from "@/data/status";
 import { queryClient, refreshViews, VIEW_TICK_MS } from "@/data/views";
 import { reportCrash, startCrashReports } from "@/services/crash-reports";
 import { KeyboardProvider } from "@/services/keyboard";
-import { Account } from "./account-part";
+import { loadAccountPart } from "./account-part";
 import { ErrorBoundary } from "./error-boundary";
 import { SignedOut } from "./signed-out";
 import { StoreTrouble } from "./store-trouble";
 
 export function RootLayout() {
+  const [Account, setAccount] = useState<ComponentType>();
+
   useEffect(() => {
+    // Not React.lazy, which keeps its fallback up for 300 ms and never tries a second time.
+    const loadDevice = async () => {
+      const part = await loadAccountPart();
+      setAccount(() => part.Account);
+      return part.createDevice;
+    };
     const stopCapturing = captureInvites();
-    startApp().catch(reportCrash).finally(startCrashReports);
+    startApp(loadDevice).catch(reportCrash).finally(startCrashReports);
     const tick = setInterval(refreshViews, VIEW_TICK_MS);
     return () => {
       stopCapturing();
@@ -31,7 +40,7 @@ export function RootLayout() {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <ErrorBoundary>
-            <Entrance />
+            <Entrance Account={Account} />
           </ErrorBoundary>
           <Overlays />
         </QueryClientProvider>
@@ -40,7 +49,7 @@ export function RootLayout() {
   );
 }
 
-function Entrance() {
+function Entrance({ Account }: { Account?: ComponentType }) {
   const phase = useStatus((status) => status.phase);
   const starting = (
     <Screen ground="navy">
@@ -50,9 +59,5 @@ function Entrance() {
   if (phase === "starting") return starting;
   if (phase === "signedOut") return <SignedOut />;
   if (phase !== "ready") return <StoreTrouble phase={phase} />;
-  return (
-    <Suspense fallback={starting}>
-      <Account />
-    </Suspense>
-  );
+  return Account ? <Account /> : starting;
 }

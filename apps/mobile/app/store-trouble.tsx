@@ -4,10 +4,13 @@ import { Button } from "@/component/button";
 import { EmptyState } from "@/component/empty-state";
 import { Screen } from "@/component/screen";
 import { resume } from "@/data/account";
+import type { Status } from "@/data/status";
 import { reportCrash } from "@/services/crash-reports";
 
+type Trouble = Exclude<Status["phase"], "starting" | "signedOut" | "ready">;
+
 /** Why the device's database is not open, and the way to open it. */
-export function StoreTrouble({ phase }: { phase: "otherTab" | "insecure" | "storeFailed" }) {
+export function StoreTrouble({ phase }: { phase: Trouble }) {
   const { t } = useTranslation();
   const [opening, setOpening] = useState(false);
   const open = () => {

@@ -1,13 +1,11 @@
 import { useId, useState, type ReactNode, type Ref } from "react";
-import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { colors } from "./colors";
 import { FieldFrame, type FrameProps } from "./field-frame";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
-type Props = FrameProps &
+export type FieldProps = FrameProps &
   Omit<TextInputProps, "style" | "className"> & {
     icon?: IconName;
     /** Fixed text before the value, such as "R$". */
@@ -29,7 +27,7 @@ export function Field({
   onFocus,
   onBlur,
   ...input
-}: Props) {
+}: FieldProps) {
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const quiet = dark ? "mist" : "muted";
@@ -69,51 +67,5 @@ export function Field({
         {right}
       </View>
     </FieldFrame>
-  );
-}
-
-type FormProps<Values extends FieldValues, Output> = Omit<Props, "value" | "ref"> & {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-  /** Words for the schema's message, when that is not already a text key or a sentence. */
-  explain?: (message: string) => string;
-};
-
-/** A `Field` bound to react-hook-form, which focuses it when it is the first one wrong. */
-export function FormField<Values extends FieldValues, Output>({
-  control,
-  name,
-  explain,
-  onChangeText,
-  onBlur,
-  ...rest
-}: FormProps<Values, Output>) {
-  const { t, i18n } = useTranslation();
-  const {
-    field: { ref, value, onChange, onBlur: touch },
-    fieldState: { error },
-  } = useController({ control, name });
-
-  const inWords = (message: string | undefined) => {
-    if (!message) return t("common.invalid");
-    if (explain) return explain(message);
-    return i18n.exists(message) ? t(message, { defaultValue: message }) : message;
-  };
-
-  return (
-    <Field
-      {...rest}
-      ref={ref}
-      value={value}
-      error={error ? inWords(error.message) : rest.error}
-      onChangeText={(text) => {
-        onChange(text);
-        onChangeText?.(text);
-      }}
-      onBlur={(event) => {
-        touch();
-        onBlur?.(event);
-      }}
-    />
   );
 }

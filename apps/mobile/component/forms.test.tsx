@@ -7,7 +7,7 @@ import { z } from "zod";
 import { renderScreen } from "@/testing/render";
 import { Button } from "./button";
 import { DateField } from "./date-field";
-import { FormField } from "./field";
+import { FormField } from "./form-field";
 import { Header } from "./header";
 import { Screen } from "./screen";
 import { Stepper } from "./stepper";

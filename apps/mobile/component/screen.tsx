@@ -1,5 +1,4 @@
-import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
-import { use, useState, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -12,6 +11,9 @@ import { StatusBar } from "./status-bar";
 
 const GROUNDS = { page: "bg-page", navy: "bg-navy", slate: "bg-slate" };
 const GUTTER = 16;
+
+/** The navigator's own context would bring the whole navigator into sign-in's download. */
+export const TabBarHeight = createContext<number | undefined>(undefined);
 
 type PaneProps = {
   children: ReactNode;
@@ -49,7 +51,7 @@ export function Pane({
   footer,
 }: PaneProps) {
   const insets = useSafeAreaInsets();
-  const tabBar = use(TabBarLayoutContext)?.height;
+  const tabBar = use(TabBarHeight);
   const [footerHeight, setFooterHeight] = useState(0);
   // A tab bar already stands clear of the home bar.
   const homeBar = tabBar === undefined ? insets.bottom : 0;

@@ -1,15 +1,28 @@
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
 import { colors } from "./colors";
 import { Icon } from "./icon";
 import type { IconName } from "./icon";
+import { TabBarHeight } from "./screen";
 
-export const TAB_BAR: BottomTabNavigationOptions = {
+const screenOptions: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarActiveTintColor: colors.tab,
   tabBarInactiveTintColor: colors.muted,
   tabBarLabelStyle: { fontSize: 11, lineHeight: 14, flexShrink: 0, fontWeight: "600" },
   tabBarIconStyle: { height: 26 },
   tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.white },
+};
+
+function AboveTabBar({ children }: { children: ReactNode }) {
+  return <TabBarHeight value={use(TabBarLayoutContext)?.height}>{children}</TabBarHeight>;
+}
+
+/** The props of a tab navigator. */
+export const TAB_BAR = {
+  screenOptions,
+  screenLayout: ({ children }: { children: ReactNode }) => <AboveTabBar>{children}</AboveTabBar>,
 };
 
 type Filled = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];

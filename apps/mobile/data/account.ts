@@ -1,19 +1,17 @@
-import { verifyAnswerSchema } from "@pelada/core";
-import { t } from "i18next";
+import { verifyAnswerSchema } from "@pelada/core/signed-out";
 import { z } from "zod";
-import { showToast } from "@/component/toast";
 import { reportCrash } from "@/services/crash-reports";
 import { canStore, watchTurns } from "@/services/database";
 import { forget, keepsToken, recall, remember } from "@/services/secrets";
 import { callApi } from "./api";
 import type { Call } from "./api";
-import { Device } from "./device";
+import type { createDevice } from "./create-device";
+import type { Device, DeviceEvents } from "./device";
 import type { Unsaved } from "./device";
-import { refusalText } from "./ops";
 import { prefer, usePreferences } from "./preferences";
 import { NOBODY, useStatus } from "./status";
 import type { Account } from "./status";
-import { queryClient, refreshViews } from "./views";
+import { queryClient } from "./views";
 
 const ACCOUNT = "account";
 /** A token whose sign-out has yet to reach the server. */
@@ -26,7 +24,11 @@ const unsavedKey = ({ userId }: Device) => `unsaved-${userId}`;
 const status = useStatus.getState;
 const setStatus = useStatus.setState;
 
-export async function startApp(): Promise<void> {
+let loadDevice: () => Promise<typeof createDevice>;
+
+/** `load` gives the device's code, which holds every rule and so is not in sign-in's download. */
+export async function startApp(load: typeof loadDevice): Promise<void> {
+  loadDevice = load;
   await usePreferences.persist.rehydrate();
   if (canStore) await resume();
   else setStatus({ phase: "insecure" });
@@ -40,7 +42,9 @@ export async function resume(): Promise<void> {
     setStatus({ phase: "signedOut" });
     return revoke();
   }
-  const device = status().device ?? createDevice(account.userId);
+  const create = await loadDevice().catch(reportCrash);
+  if (!create) return setStatus({ phase: "downloadFailed" });
+  const device = status().device ?? create(account.userId, turnedAway);
   setStatus({ account, device });
   try {
     const rescued = await recall(unsavedKey(device));
@@ -53,25 +57,8 @@ export async function resume(): Promise<void> {
   }
 }
 
-function createDevice(userId: string): Device {
-  const device: Device = new Device(userId, {
-    changed() {
-      if (status().device !== device) return;
-      const { online, loadingHistory, replica } = device;
-      refreshViews();
-      setStatus({ online, loadingHistory, hasPulled: replica.hasPulled, outbox: replica.outbox });
-    },
-    refused({ command, refusal }) {
-      // A link and a chat message that fail each say so in their own place.
-      if (refusal && command !== "joinGroup" && command !== "sendMessage")
-        showToast({ text: refusalText(refusal), tone: "error" });
-    },
-    saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),
-    turnedAway: (why) =>
-      void (why === "account_deleted" ? clearDevice() : expire()).catch(reportCrash),
-  });
-  return device;
-}
+const turnedAway: DeviceEvents["turnedAway"] = (why) =>
+  void (why === "account_deleted" ? clearDevice() : expire()).catch(reportCrash);
 
 async function expire(): Promise<void> {
   const { account } = status();

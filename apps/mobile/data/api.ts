@@ -1,4 +1,4 @@
-import { ApiError, apiErrorSchema } from "@pelada/core";
+import { ApiError, apiErrorSchema } from "@pelada/core/signed-out";
 import type { z } from "zod";
 import { keepsToken } from "@/services/secrets";
 import { serverAddress } from "@/services/server-address";

@@ -4,7 +4,7 @@ import {
   codeAnswerSchema,
   invitePreviewSchema,
   parseInviteLink,
-} from "@pelada/core";
+} from "@pelada/core/signed-out";
 import type { InviteLink } from "@pelada/core";
 import { useQuery } from "@tanstack/react-query";
 import { currentLanguage } from "@/locales";

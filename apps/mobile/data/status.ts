@@ -12,7 +12,8 @@ export interface Account {
 }
 
 export interface Status {
-  phase: "starting" | "signedOut" | "ready" | "otherTab" | "insecure" | "storeFailed";
+  phase:
+    "starting" | "signedOut" | "ready" | "otherTab" | "insecure" | "storeFailed" | "downloadFailed";
   account: Account | null;
   device: Device | null;
   online: boolean;

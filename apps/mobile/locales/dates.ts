@@ -1,3 +1,5 @@
+import type { Group } from "@pelada/core";
+import { t } from "i18next";
 import { currentLanguage } from "./index";
 
 // Days are "YYYY-MM-DD" strings already in the right zone. Tables stand in for Intl.DateTimeFormat,
@@ -34,6 +36,11 @@ export function weekdayName(weekday: number): string {
 /** "Qui", "Thu". */
 export function weekdayShort(weekday: number): string {
   return weekdayName(weekday).slice(0, 3);
+}
+
+/** "Quinta-feira, 20:00". */
+export function weeklySlot({ weekday, startTime }: Pick<Group, "weekday" | "startTime">): string {
+  return t("groups.weekly", { weekday: weekdayName(weekday), time: startTime });
 }
 
 /** "13/05", "May 13". */

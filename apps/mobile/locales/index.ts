@@ -1,99 +1,23 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import "intl-pluralrules";
-import type { CommandName, NoticeKind, RefusalCode } from "@pelada/core";
 import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { announceLanguage } from "@/services/page-language";
-import * as attendance from "./attendance";
-import * as calendar from "./calendar";
-import * as chat from "./chat";
 import * as common from "./common";
 import * as groups from "./groups";
-import * as hire from "./hire";
 import * as intro from "./intro";
-import * as invite from "./invite";
-import * as keepers from "./keepers";
-import * as lists from "./lists";
-import * as members from "./members";
-import * as money from "./money";
-import * as night from "./night";
-import * as notices from "./notices";
-import * as plans from "./plans";
-import * as schedule from "./schedule";
-import * as settings from "./settings";
 import * as signIn from "./sign-in";
-import * as sync from "./sync";
 
 export type Language = "pt" | "en";
 
+/** The texts that can show before sign-in. The rest arrive with the screens, from signed-in.ts. */
 const texts = (language: Language) => ({
-  attendance: attendance[language],
-  calendar: calendar[language],
-  chat: chat[language],
   common: common[language],
   groups: groups[language],
-  hire: hire[language],
   intro: intro[language],
-  invite: invite[language],
-  keepers: keepers[language],
-  lists: lists[language],
-  members: members[language],
-  money: money[language],
-  night: night[language],
-  notices: notices[language],
-  plans: plans[language],
-  schedule: schedule[language],
-  settings: settings[language],
   signIn: signIn[language],
-  sync: sync[language],
-  // The compiler checks that whatever core can say has its words.
-  refusals: {
-    ...sync[language].refusals,
-    ...groups[language].refusals,
-    ...schedule[language].refusals,
-    ...attendance[language].refusals,
-    ...lists[language].refusals,
-    ...money[language].refusals,
-    ...plans[language].refusals,
-    ...hire[language].refusals,
-    ...chat[language].refusals,
-    ...night[language].refusals,
-    ...notices[language].refusals,
-  } satisfies Record<RefusalCode, string>,
-  commands: {
-    ...sync[language].commands,
-    ...groups[language].commands,
-    ...schedule[language].commands,
-    ...attendance[language].commands,
-    ...lists[language].commands,
-    ...money[language].commands,
-    ...plans[language].commands,
-    ...hire[language].commands,
-    ...chat[language].commands,
-    ...night[language].commands,
-    ...notices[language].commands,
-  } satisfies Record<CommandName, string>,
-  noticeKinds: {
-    ...sync[language].noticeKinds,
-    ...groups[language].noticeKinds,
-    ...schedule[language].noticeKinds,
-    ...attendance[language].noticeKinds,
-    ...lists[language].noticeKinds,
-    ...money[language].noticeKinds,
-    ...plans[language].noticeKinds,
-    ...hire[language].noticeKinds,
-    ...chat[language].noticeKinds,
-    ...night[language].noticeKinds,
-    ...notices[language].noticeKinds,
-  } satisfies Record<NoticeKind, string>,
 });
-
-declare module "i18next" {
-  interface CustomTypeOptions {
-    resources: { translation: ReturnType<typeof texts> };
-  }
-}
 
 function deviceLanguage(): Language {
   const spoken = getLocales().map((locale) => locale.languageCode);

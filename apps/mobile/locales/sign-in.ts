@@ -59,6 +59,11 @@ export const pt = {
     text: "Feche as outras abas do Pelada, saia da navegação anônima ou libere espaço no aparelho.",
     action: "Tentar de novo",
   },
+  downloadFailed: {
+    title: "Falta baixar uma parte do Pelada",
+    text: "Confira a conexão e tente de novo. Depois disso, ele abre até sem sinal.",
+    action: "Tentar de novo",
+  },
   crash: {
     title: "Bola fora",
     text: "Esta tela deu problema. O que você já fez está guardado e será enviado.",
@@ -125,6 +130,11 @@ export const en: typeof pt = {
   storeFailed: {
     title: "Could not open your data",
     text: "Close Pelada's other tabs, leave private browsing, or free some space on this device.",
+    action: "Try again",
+  },
+  downloadFailed: {
+    title: "Part of Pelada is still to download",
+    text: "Check your connection and try again. After that, it opens even with no signal.",
     action: "Try again",
   },
   crash: {

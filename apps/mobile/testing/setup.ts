@@ -1,5 +1,6 @@
 import { configure } from "@testing-library/react-native";
 import { setLanguage } from "@/locales";
+import "@/locales/signed-in";
 import { resetDevice } from "./device";
 
 jest.mock("expo-sqlite", () => jest.requireActual("./sqlite"));

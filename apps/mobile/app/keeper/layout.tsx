@@ -16,7 +16,7 @@ export function KeeperTabs() {
   const { t } = useTranslation();
   const waiting = useView(waitingCount);
   return (
-    <Tab.Navigator screenOptions={TAB_BAR}>
+    <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
         name="invitations"
         component={InvitationsScreen}

@@ -13,7 +13,7 @@ export function PlayerTabs() {
   const { t } = useTranslation();
   const unread = useUnreadNotices();
   return (
-    <Tab.Navigator screenOptions={TAB_BAR}>
+    <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
         name="groups"
         component={GroupsScreen}

@@ -1,4 +1,4 @@
-import { formatPhone, parseSignInCode } from "@pelada/core";
+import { formatPhone, parseSignInCode } from "@pelada/core/signed-out";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

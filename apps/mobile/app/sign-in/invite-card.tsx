@@ -6,7 +6,7 @@ import { Card } from "@/component/card";
 import { Text } from "@/component/text";
 import { prefer } from "@/data/preferences";
 import { useInvitePreview } from "@/data/sign-in";
-import { weeklySlot } from "../player/groups/invite-message";
+import { weeklySlot } from "@/locales/dates";
 
 /** All that a link tells someone who has not signed in. */
 export function InviteCard({ code }: { code: string }) {
@@ -17,7 +17,7 @@ export function InviteCard({ code }: { code: string }) {
       <Banner
         tone="error"
         title={t("groups.join.invalid")}
-        text={t("refusals.invite_invalid")}
+        text={t("groups.refusals.invite_invalid")}
         action={{ label: t("common.tabs.groups"), onPress: () => prefer({ invite: null }) }}
       />
     );

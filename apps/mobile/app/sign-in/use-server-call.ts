@@ -1,4 +1,4 @@
-import { ApiError } from "@pelada/core";
+import { ApiError } from "@pelada/core/signed-out";
 import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 import { Unreachable } from "@/data/api";

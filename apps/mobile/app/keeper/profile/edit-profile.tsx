@@ -5,7 +5,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";

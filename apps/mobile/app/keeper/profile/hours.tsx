@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { Chip, ChipRow, ChoiceChips } from "@/component/chip";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { FieldFrame } from "@/component/field-frame";
 import { weekdayShort } from "@/locales/dates";
 import { MAX_STRETCHES } from "./values";

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { Stepper } from "@/component/stepper";
 import { SwitchRow } from "@/component/switch-row";
 import { showToast } from "@/component/toast";

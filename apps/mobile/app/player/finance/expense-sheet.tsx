@@ -5,7 +5,7 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { DateField } from "@/component/date-field";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";

@@ -10,6 +10,7 @@ import { IconButton } from "@/component/icon-button";
 import { Pane, Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
 import { useView } from "@/data/views";
+import { weeklySlot } from "@/locales/dates";
 import { GroupChatPane } from "../chat/group-chat-pane";
 import { useUnreadMessages } from "../chat/use-unread";
 import { FinancePane } from "../finance/finance-pane";
@@ -19,7 +20,7 @@ import { NoGame } from "../schedule/no-game";
 import { StatsPane } from "../stats/stats-pane";
 import { GroupMenu } from "./group-menu";
 import { GroupOffer } from "./group-offer";
-import { shareInvite, weeklySlot } from "./invite-message";
+import { shareInvite } from "./invite-message";
 import { NoGroup } from "./no-group";
 import { SyncBadge } from "./sync-badge";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 import { Chip, ChipRow } from "@/component/chip";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 
 /** A form's rule for the field: the canonical key, or null when left empty. */
 export const typedPixKey = z

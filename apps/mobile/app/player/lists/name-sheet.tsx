@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "@/component/button";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { Sheet } from "@/component/sheet";
 
 const fields = z.object({ name: personName });

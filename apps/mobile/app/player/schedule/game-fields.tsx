@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceChips } from "@/component/chip";
 import { DateField } from "@/component/date-field";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { Stepper } from "@/component/stepper";
 import type { GameForm, Shown } from "./game-form";
 

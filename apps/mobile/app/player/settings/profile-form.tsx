@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { z } from "zod";
 import { Button } from "@/component/button";
 import { ChoiceChips } from "@/component/chip";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { askPosition } from "@/services/location";
 import type { Position } from "@/services/position";
 import { CityField } from "../groups/city-field";

@@ -3,7 +3,7 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { weekdayShort } from "@/locales/dates";
 import { CityField } from "../city-field";
 import type { Part } from "./values";

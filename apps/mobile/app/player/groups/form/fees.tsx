@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { PixKeyField } from "../pix-key-field";
 import type { Part } from "./values";
 

@@ -4,7 +4,7 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ChoiceChips } from "@/component/chip";
-import { FormField } from "@/component/field";
+import { FormField } from "@/component/form-field";
 import { askPosition } from "@/services/location";
 import { hasMap, PinMap } from "@/services/pin-map";
 import { pinText } from "./values";
