@@ -1,4 +1,4 @@
-const secrets = new Map();
+export const secrets = new Map();
 
 export const resetSecrets = () => secrets.clear();
 

@@ -8,6 +8,14 @@ export function resetDatabases() {
   databases.clear();
 }
 
+/** The database's file. */
+export const exportDatabase = (name) => databases.get(name).export();
+
+export async function importDatabase(name, file) {
+  const { Database } = await (engine ??= initSqlJs());
+  databases.set(name, new Database(new Uint8Array(file)));
+}
+
 export async function deleteDatabaseAsync(name) {
   databases.delete(name);
 }

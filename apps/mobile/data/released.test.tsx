@@ -1,0 +1,49 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { screen, waitFor } from "@testing-library/react-native";
+import { quitApp, renderApp } from "@/testing/app";
+import { setOnline } from "@/testing/device";
+import { secrets } from "@/testing/secure-store";
+import { startStandIn } from "@/testing/server";
+import { importDatabase } from "@/testing/sqlite";
+import { startApp } from "./account";
+import { currentDevice } from "./status";
+
+const FIXTURES = join(__dirname, "../../../fixtures");
+const versions = readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
+
+// The server's released.test.ts takes over where this ends: it has the same ops accepted.
+test.each(versions)(
+  "a phone left by %s opens whole, and sends what it had not",
+  async (version) => {
+    const read = (name) => readFileSync(join(FIXTURES, version, name));
+    const { phone } = JSON.parse(read("release.json"));
+    await importDatabase("pelada.db", read("phone.db"));
+    for (const entry of Object.entries(phone.secrets)) secrets.set(...entry);
+    jest.spyOn(Date, "now").mockReturnValue(phone.now);
+    const sent = [];
+    startStandIn().intercept = (_path, request) => {
+      sent.push(request);
+      return { status: 503, body: { error: "unavailable" } };
+    };
+
+    setOnline(false);
+    await startApp();
+    const device = currentDevice();
+    await waitFor(() => expect(device.loadingHistory).toBe(false));
+    for (const { table, row } of JSON.parse(read("phone-rows.json"))) {
+      expect({ table, row: device.replica.rows.get(table, row.id) }).toMatchObject({ table, row });
+    }
+    expect(device.replica.outbox).toMatchObject(phone.outbox);
+
+    await quitApp();
+    setOnline(true);
+    await renderApp(null, null);
+    expect(await screen.findAllByText(/Quinta FC/)).not.toHaveLength(0);
+    const { token } = JSON.parse(phone.secrets.account);
+    const { ops } = phone.request;
+    expect(sent[0].token).toBe(token);
+    // Showing a screen may queue more behind them.
+    expect(sent[0].body.ops.slice(0, ops.length)).toEqual(ops);
+  },
+);
