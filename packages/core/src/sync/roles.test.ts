@@ -4,7 +4,7 @@ import { groupIdOf, membershipIdOf } from "../people";
 import { commands } from "../rulebook";
 import { Dice, memoryBackend, Person, PLAYS, QUINTA_FC, simulate } from "../testing";
 import { runStep, stepOf } from "./step";
-import { scopesOfChange } from "./transact";
+import { scopesOfChange } from "./versions";
 
 const ROLES = ["stranger", "former", "player", "coadmin", "owner"];
 
