@@ -5,6 +5,8 @@ import "./locales";
 import { registerRootComponent } from "expo";
 import { RootLayout } from "./app/layout";
 import { keepShellOffline } from "./services/offline-shell";
+import { actOnLifting } from "./services/quick-taps";
 
 keepShellOffline();
+actOnLifting();
 registerRootComponent(RootLayout);

@@ -8,7 +8,7 @@ import { Screen } from "@/component/screen";
 import { startApp } from "@/data/account";
 import { captureInvites } from "@/data/sign-in";
 import { useStatus } from "@/data/status";
-import { queryClient, refreshViews, VIEW_TICK_MS } from "@/data/views";
+import { queryClient, refreshViews, VIEW_TICK_MS } from "@/data/looks";
 import { reportCrash, startCrashReports } from "@/services/crash-reports";
 import { KeyboardProvider } from "@/services/keyboard";
 import { loadAccountPart } from "./account-part";

@@ -1,6 +1,7 @@
 import { createStaticNavigation, useNavigationContainerRef } from "@react-navigation/native";
 import type { ParamListBase, StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { refreshViews } from "@/data/looks";
 import { serverAddress } from "@/services/server-address";
 import { Home } from "./home";
 import { keeperRoutes } from "./keeper/routes";
@@ -79,6 +80,7 @@ export function SignedIn() {
     <Navigation
       ref={root}
       linking={linking}
+      onStateChange={refreshViews}
       documentTitle={{ formatter: () => "Pelada" }}
       // A screen that a link or a reload opened has none beneath it.
       onUnhandledAction={({ type }) => {

@@ -11,7 +11,7 @@ import type { Unsaved } from "./device";
 import { prefer, usePreferences } from "./preferences";
 import { NOBODY, useStatus } from "./status";
 import type { Account } from "./status";
-import { queryClient } from "./views";
+import { queryClient } from "./looks";
 
 const ACCOUNT = "account";
 /** A token whose sign-out has yet to reach the server. */

@@ -1,28 +1,35 @@
+import type { CommandName } from "@pelada/core";
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
 import { Device } from "./device";
 import type { DeviceEvents } from "./device";
 import { refusalText } from "./ops";
 import { useStatus } from "./status";
-import { refreshViews } from "./views";
+import { showChange } from "./looks";
+
+/** The screens of these commands show a refusal themselves. */
+const EXPLAINED_IN_PLACE: string[] = [
+  "joinGroup",
+  "sendMessage",
+  "grantPro",
+] satisfies CommandName[];
+
+function showStatus(): void {
+  const { device } = useStatus.getState();
+  if (!device) return;
+  const { online, loadingHistory, replica } = device;
+  const { hasPulled, outbox } = replica;
+  useStatus.setState({ online, loadingHistory, hasPulled, outbox });
+}
 
 /** A device whose events reach the screens. */
 export function createDevice(userId: string, turnedAway: DeviceEvents["turnedAway"]): Device {
   const device: Device = new Device(userId, {
     changed() {
-      if (useStatus.getState().device !== device) return;
-      const { online, loadingHistory, replica } = device;
-      refreshViews();
-      useStatus.setState({
-        online,
-        loadingHistory,
-        hasPulled: replica.hasPulled,
-        outbox: replica.outbox,
-      });
+      if (useStatus.getState().device === device) showChange(showStatus);
     },
     refused({ command, refusal }) {
-      // A link and a chat message that fail each say so in their own place.
-      if (refusal && command !== "joinGroup" && command !== "sendMessage")
+      if (refusal && !EXPLAINED_IN_PLACE.includes(command))
         showToast({ text: refusalText(refusal), tone: "error" });
     },
     saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),

@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import { RootLayout } from "@/app/layout";
 import { usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
-import { queryClient } from "@/data/views";
+import { queryClient } from "@/data/looks";
 import { remember } from "@/services/secrets";
 import { startStandIn } from "./server";
 

@@ -42,3 +42,6 @@ export function entrantsView({ db }: Sight, sessionId: string): RatedEntrant[] {
     return { id: person.id, person, rating, score, keeper: isKeeper(person) };
   });
 }
+
+export const averageRating = (team: readonly RatedEntrant[]) =>
+  team.reduce((sum, { rating }) => sum + rating, 0) / team.length;

@@ -112,3 +112,11 @@ export function liveMatchView({ db }: Sight, groupId: string, sessionId: string)
     decided: firstToTwo && Math.max(score.home, score.away) >= 2,
   };
 }
+
+export type Scoreline = Record<"home" | "away", Pick<Side, "shirt" | "score">>;
+
+export function scorelineView(sight: Sight, groupId: string, sessionId: string): Scoreline | null {
+  const live = liveMatchView(sight, groupId, sessionId);
+  const figures = ({ shirt, score }: Side) => ({ shirt, score });
+  return live && { home: figures(live.home), away: figures(live.away) };
+}

@@ -1,4 +1,5 @@
-import type { Reader } from "../engine/query";
+import { hostOf } from "../attendance/list-views";
+import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 
 /** Rows keep the id that was recorded; history follows a person by resolving it when read. */
@@ -11,6 +12,8 @@ export function whoIs(db: Reader, membershipId: string): Membership | undefined 
 export function whoAre(db: Reader, membershipIds: readonly string[]): Membership[] {
   return [...new Set(membershipIds.flatMap((id) => whoIs(db, id) ?? []))];
 }
+
+export const hostView = ({ db }: Sight, guest: Membership) => hostOf(db, guest);
 
 export const isKeeper = (person: Membership) =>
   person.kind === "keeper" || person.position === "GK";

@@ -52,12 +52,13 @@ export function tallyNight(db: Reader, sessionId: string): Map<Membership, Tally
   return tallies;
 }
 
-/** Reads each row once: a season names the same few people thousands of times. */
+/** Reads each person once: a season names the same few people thousands of times. */
 function remembering(db: Reader): Reader {
   const seen = new Map<string, unknown>();
   return {
     where: (table, match) => db.where(table, match),
     get(table, id) {
+      if (table !== "memberships") return db.get(table, id);
       if (!seen.has(id)) seen.set(id, db.get(table, id));
       return seen.get(id) as never;
     },
@@ -94,6 +95,18 @@ export function rank(db: Reader, nights: readonly Session[], category: Category)
     ...line,
     rank: 1 + lines.findIndex((other) => other[category] === line[category]),
   }));
+}
+
+/** Everyone who is level at the top. Nobody, if the count is 0. */
+export interface Leaders {
+  people: Membership[];
+  count: number;
+}
+
+export function leadersOf(lines: readonly Ranked[], category: Category): Leaders {
+  const count = Math.max(0, ...lines.map((line) => line[category]));
+  const top = count > 0 ? lines.filter((line) => line[category] === count) : [];
+  return { people: top.map(({ person }) => person), count };
 }
 
 export interface RankingFilter {

@@ -1,5 +1,5 @@
 import type { Sight } from "../engine/query";
-import type { Group, Membership } from "../people/rows";
+import type { Group } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { gameState } from "../schedule/game";
@@ -9,7 +9,8 @@ import { arrivals } from "./people";
 import { matchesOf } from "./queue";
 import { scoreOf, standingEvents } from "./score";
 import type { Score } from "./score";
-import { rank } from "./stats";
+import { leadersOf, rank } from "./stats";
+import type { Leaders } from "./stats";
 
 export interface Night {
   group: Group;
@@ -42,12 +43,6 @@ export function nightView(sight: Sight, groupId: string, sessionId: string): Nig
   };
 }
 
-/** Everyone who is level at the top. Nobody, if the count is 0. */
-export interface Leaders {
-  people: Membership[];
-  count: number;
-}
-
 export interface NightSummary {
   results: { number: number; homeShirt: number; awayShirt: number; score: Score }[];
   scorers: Leaders;
@@ -56,12 +51,7 @@ export interface NightSummary {
 
 export function nightSummaryView({ db }: Sight, sessionId: string): NightSummary {
   const game = db.get("sessions", sessionId);
-  function leaders(category: "goals" | "assists"): Leaders {
-    const top = rank(db, game ? [game] : [], category).filter(
-      (line) => line.rank === 1 && line[category] > 0,
-    );
-    return { people: top.map(({ person }) => person), count: top[0]?.[category] ?? 0 };
-  }
+  const lines = rank(db, game ? [game] : [], "goals");
   const results = matchesOf(db, sessionId)
     .filter(({ state }) => state === "ended")
     .map((match) => ({
@@ -70,5 +60,5 @@ export function nightSummaryView({ db }: Sight, sessionId: string): NightSummary
       awayShirt: match.awayShirt,
       score: scoreOf(match, standingEvents(db, match.id)),
     }));
-  return { results, scorers: leaders("goals"), assisters: leaders("assists") };
+  return { results, scorers: leadersOf(lines, "goals"), assisters: leadersOf(lines, "assists") };
 }

@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
+import { showFirst } from "@/data/looks";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
@@ -14,6 +15,9 @@ import { mayCheckIn } from "./may-check-in";
 import { traitsOf } from "./words";
 
 type Props = { row: AtTheDoor; sessionId: string; zone: string };
+
+/** A browser then lays out one row for a tap, not the page, and paints only those in sight. */
+const LAID_OUT_ALONE = "web:h-[4.0625rem] web:[contain:strict] web:[content-visibility:auto]";
 
 /** Watches its own arrival, so that a tap redraws this row and no other. */
 export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Props) {
@@ -29,7 +33,8 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
     ? t("attendance.door.arrived", { time: localTime(arrivedAt, zone) })
     : status !== "hired" && t(`attendance.person.status.${status}`);
 
-  const set = (checkedIn: boolean) => act("checkIn", { ...ids, checkedIn });
+  const set = (checkedIn: boolean) =>
+    showFirst(arrivalView, () => act("checkIn", { ...ids, checkedIn }));
   const toggle = async () => {
     if (!here) {
       if (await mayCheckIn(sessionId, status === "hired" ? 0 : 1)) set(true);
@@ -42,7 +47,7 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
   // One line of detail in either state keeps the height, so the rows below never move.
   return (
     <View
-      className={`flex-row items-center border-b border-line web:[contain:content] ${here ? "bg-mint" : "bg-card"}`}
+      className={`flex-row items-center border-b border-line ${LAID_OUT_ALONE} ${here ? "bg-mint" : "bg-card"}`}
     >
       <Pressable
         role="checkbox"

@@ -87,7 +87,7 @@ export function CheckInScreen({ route: { params } }: Props) {
           const rows = found.filter((row) => row.section === section);
           if (rows.length === 0) return null;
           return (
-            <View key={section}>
+            <View key={section} className="web:block">
               <View className="min-h-11 flex-row items-center justify-between border-b border-line pl-4 pr-2">
                 <Text role="heading" variant="label" color="muted" className="shrink">
                   {t(`attendance.door.sections.${section}`)}

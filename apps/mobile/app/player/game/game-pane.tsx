@@ -1,7 +1,7 @@
 import { gameKeepers, listView } from "@pelada/core";
 import type { GameList, Sight } from "@pelada/core";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
@@ -23,23 +23,16 @@ import { useSeen } from "./use-seen";
 type Props = { groupId: string; sessionId: string };
 
 export function GamePane({ groupId, sessionId }: Props) {
-  const covered = !useIsFocused();
-  const list = useView(listWhileShown, groupId, sessionId, covered);
+  const list = useView(listView, groupId, sessionId);
   useSeen(groupId, sessionId);
-  return <StillWhileCovered list={list} covered={covered} />;
+  return list ? (
+    <Game list={list} />
+  ) : (
+    <Pane>
+      <MissingGame />
+    </Pane>
+  );
 }
-
-// Under the check-in screen or a match, every tap would otherwise work out and redraw a list that
-// nobody sees. It stays as it was until it is uncovered.
-const listWhileShown = (sight: Sight, groupId: string, sessionId: string, covered: boolean) =>
-  covered ? null : listView(sight, groupId, sessionId);
-
-const StillWhileCovered = memo<{ list: GameList | null; covered: boolean }>(
-  function StillWhileCovered({ list, covered }) {
-    return list ? <Game list={list} /> : <Pane>{!covered && <MissingGame />}</Pane>;
-  },
-  (_, after) => after.covered,
-);
 
 /** A keeper's withdrawal needs an answer in minutes, so it goes above the list. */
 const keeperLostView = (sight: Sight, sessionId: string) =>

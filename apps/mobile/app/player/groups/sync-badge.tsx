@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -28,7 +29,9 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const online = useStatus((status) => status.online);
-  const unsent = useStatus(({ outbox }) => outbox.filter(isUnsent).length);
+  // Every tap changes the count, and each screen beneath has a badge of its own.
+  const shown = useIsFocused();
+  const unsent = useStatus(({ outbox }) => (shown ? outbox.filter(isUnsent).length : 0));
   const failed = useStatus(({ outbox }) => outbox.filter((op) => op.state === "refused").length);
   const slow = useLasting(unsent > 0);
 

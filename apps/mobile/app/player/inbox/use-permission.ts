@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { push } from "@/data/push";
-import { queryClient } from "@/data/views";
+import { queryClient } from "@/data/looks";
 import { reportCrash } from "@/services/crash-reports";
 import { readPermission } from "@/services/notifications";
 

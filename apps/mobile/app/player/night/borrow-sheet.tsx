@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ListRow } from "@/component/list-row";
 import { Sheet } from "@/component/sheet";
-import { nameOf } from "@/locales/names";
 import { teamName } from "./shirt";
 import type { MatchInHand } from "./use-match";
+import { playerName } from "./player-name";
 
 type Props = { match: MatchInHand; shirt: number; playersPerTeam: number };
 
@@ -30,7 +30,7 @@ export function BorrowSheet({ match, shirt, playersPerTeam }: Props) {
       {match.lenders.map((person) => (
         <ListRow
           key={person.id}
-          title={nameOf(person)}
+          title={playerName(person)}
           checked={loans[person.id] === shirt}
           disabled={loans[person.id] !== shirt && side.people.length >= playersPerTeam}
           onPress={() => toggle(person.id)}

@@ -1,18 +1,16 @@
+import { averageRating } from "@pelada/core";
 import type { RatedEntrant } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { IconButton } from "@/component/icon-button";
 import { Text } from "@/component/text";
-import { nameOf } from "@/locales/names";
 import { Draggable, Seats } from "./drag";
 import { Shirt, teamName } from "./shirt";
 import type { useDraw } from "./use-draw";
+import { playerName } from "./player-name";
 
 type Props = { draw: ReturnType<typeof useDraw>; playersPerTeam: number };
-
-const averageOf = (team: RatedEntrant[]) =>
-  team.reduce((sum, { rating }) => sum + rating, 0) / team.length;
 
 export function DrawBoard({ draw, playersPerTeam }: Props) {
   const { t } = useTranslation();
@@ -20,7 +18,11 @@ export function DrawBoard({ draw, playersPerTeam }: Props) {
   const [lifted, setLifted] = useState<string | null>(null);
 
   function seat({ id, person, keeper }: RatedEntrant) {
-    const [name, picked, locked] = [nameOf(person), draw.picked === id, draw.locked.includes(id)];
+    const [name, picked, locked] = [
+      playerName(person),
+      draw.picked === id,
+      draw.locked.includes(id),
+    ];
     return (
       <View key={id} style={{ zIndex: Number(lifted === id) }}>
         <Draggable
@@ -76,7 +78,7 @@ export function DrawBoard({ draw, playersPerTeam }: Props) {
             <Shirt shirt={shirt} />
             <Text variant="caption" className="text-center">
               {t("night.draw.average", {
-                value: averageOf(team).toFixed(1).replace(".", t("night.decimalMark")),
+                value: averageRating(team).toFixed(1).replace(".", t("night.decimalMark")),
               })}
               {team.length < playersPerTeam &&
                 ` · ${t("night.short", { count: playersPerTeam - team.length })}`}

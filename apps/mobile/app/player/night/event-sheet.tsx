@@ -1,14 +1,17 @@
+import { scorelineView } from "@pelada/core";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ListRow } from "@/component/list-row";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
-import { nameOf } from "@/locales/names";
+import { afterPaint, showFirst } from "@/data/looks";
 import { scoreText } from "./scoreboard";
 import { teamName } from "./shirt";
 import { clockText } from "./use-clock";
 import type { CourtSheet } from "./use-court";
 import type { MatchInHand } from "./use-match";
+import { playerName } from "./player-name";
 
 type Props = {
   match: MatchInHand;
@@ -18,6 +21,7 @@ type Props = {
 /** One sheet whose content follows the taps, so that a goal does not wait for a second to open. */
 export function EventSheet({ match, sheet }: Props) {
   const { t } = useTranslation();
+  const scoring = useRef(false);
   const { home, away, goals, lastEvent } = match;
   const show = (next: CourtSheet | null) => match.court.change({ sheet: next });
   const close = () => show(null);
@@ -27,7 +31,7 @@ export function EventSheet({ match, sheet }: Props) {
   const side = home.people.some(({ id }) => id === playerId) ? home : away;
   const player = side.people.find(({ id }) => id === playerId);
   if (!player) return null;
-  const name = nameOf(player);
+  const name = playerName(player);
   const teammates = side.people.filter((person) => person !== player);
 
   if (goal) {
@@ -42,7 +46,7 @@ export function EventSheet({ match, sheet }: Props) {
         {teammates.map((person) => (
           <ListRow
             key={person.id}
-            title={nameOf(person)}
+            title={playerName(person)}
             onPress={() => match.assist(goal, person.id) && close()}
           />
         ))}
@@ -65,9 +69,9 @@ export function EventSheet({ match, sheet }: Props) {
           <ListRow
             key={each.id}
             icon="football"
-            title={`${clockText(each.clockSec)} ${t("night.event.goal", { name: nameOf(each.scorer) })}`}
+            title={`${clockText(each.clockSec)} ${t("night.event.goal", { name: playerName(each.scorer) })}`}
             subtitle={
-              each.assister ? t("night.live.replaces", { name: nameOf(each.assister) }) : ""
+              each.assister ? t("night.live.replaces", { name: playerName(each.assister) }) : ""
             }
             onPress={() => match.assist(each, player.id) && close()}
           />
@@ -77,10 +81,17 @@ export function EventSheet({ match, sheet }: Props) {
   }
 
   const score = (own: boolean) => {
-    const goalId = match.score(player.id, side.shirt, own);
-    show(goalId && !own && teammates.length > 0 ? { kind: "assister", goalId } : null);
+    // The button outlives the goal by a frame.
+    if (scoring.current) return;
+    scoring.current = true;
+    const goalId = showFirst(scorelineView, () => match.score(player.id, side.shirt, own));
+    afterPaint(() => {
+      scoring.current = false;
+      show(goalId && !own && teammates.length > 0 ? { kind: "assister", goalId } : null);
+    });
   };
-  const last = lastEvent && t(`night.event.${lastEvent.type}`, { name: nameOf(lastEvent.person) });
+  const last =
+    lastEvent && t(`night.event.${lastEvent.type}`, { name: playerName(lastEvent.person) });
   const undo = () => {
     if (!lastEvent || !match.undo(lastEvent.id)) return;
     close();

@@ -48,7 +48,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
   const refused = useStatus(({ outbox }) => outbox.some(({ state }) => state === "refused"));
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const { home, away, clock, court } = match;
+  const { clock, court } = match;
   const { playersPerTeam } = group;
   const { change } = court;
   const choose = useCallback(
@@ -66,7 +66,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
             title={t("night.match", { number: match.number })}
             right={refused && <SyncBadge dark />}
           />
-          <Scoreboard home={home} away={away} clock={clock} regulationMin={match.regulationMin} />
+          <Scoreboard {...ids} clock={clock} regulationMin={match.regulationMin} />
         </>
       }
       footer={admin && <ClockButtons match={match} />}

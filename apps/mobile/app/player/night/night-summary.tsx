@@ -12,12 +12,12 @@ import { showToast } from "@/component/toast";
 import { Wordmark } from "@/component/wordmark";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
-import { nameOf } from "@/locales/names";
 import { sharePicture } from "@/services/share-picture";
 import { SyncBadge } from "../groups/sync-badge";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";
+import { playerName } from "./player-name";
 
 function Leader({ of, leaders }: { of: "goals" | "assists"; leaders: Leaders }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ function Leader({ of, leaders }: { of: "goals" | "assists"; leaders: Leaders }) 
         {title}
       </Text>
       <Text variant={leaders.people.length > 2 ? "label" : "heading"} color="white">
-        {leaders.people.map(nameOf).join(", ") || t("night.summary.nobody")}
+        {leaders.people.map(playerName).join(", ") || t("night.summary.nobody")}
       </Text>
       <Text variant="caption" color="mist">
         {t(`night.${of}`, { count: leaders.count })}

@@ -7,9 +7,9 @@ import { colors } from "@/component/colors";
 import { Icon } from "@/component/icon";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
-import { nameOf } from "@/locales/names";
 import { Shirt, shirtLook, teamName } from "./shirt";
 import { clockText } from "./use-clock";
+import { playerName } from "./player-name";
 
 type PlayerProps = {
   person: Membership;
@@ -25,7 +25,7 @@ const Player = memo(function Player({ person, shirt, count, onPress }: PlayerPro
   const { t } = useTranslation();
   const Row = onPress ? Pressable : View;
   const notes = [isKeeper(person) && t("night.keeper"), count && t("night.goals", { count })];
-  const label = [nameOf(person), ...notes].filter(Boolean).join(", ");
+  const label = [playerName(person), ...notes].filter(Boolean).join(", ");
   return (
     <Row
       {...(onPress && { role: "button", "aria-label": label, onPress: () => onPress(person.id) })}
@@ -34,7 +34,7 @@ const Player = memo(function Player({ person, shirt, count, onPress }: PlayerPro
     >
       {isKeeper(person) && <Icon name="hand-left" size={14} color="mist" />}
       <Text variant="strong" color="white" numberOfLines={2} className="flex-1 leading-5">
-        {nameOf(person)}
+        {playerName(person)}
       </Text>
       {count > 0 && <Icon name="football" size={14} color="sky" />}
       {count > 0 && (
@@ -81,7 +81,7 @@ export const NextUp = memo(function NextUp({
           <Text variant="label" color="mist">{`${index + 1}.`}</Text>
           <Shirt shirt={shirt} className="w-24" />
           <Text variant="caption" color="mist" className="flex-1">
-            {people.map(nameOf).join(", ")}
+            {people.map(playerName).join(", ")}
             {people.length < playersPerTeam &&
               ` · ${t("night.short", { count: playersPerTeam - people.length })}`}
           </Text>
@@ -99,9 +99,9 @@ const GoalLine = memo(function GoalLine({ own, shirt, clockSec, scorer, assister
         {clockText(clockSec)}
       </Text>
       <Text variant="caption" color="white" className="flex-1">
-        {t(own ? "night.event.own_goal" : "night.event.goal", { name: nameOf(scorer) })}
+        {t(own ? "night.event.own_goal" : "night.event.goal", { name: playerName(scorer) })}
         {` (${teamName(shirt)})`}
-        {assister && ` · ${t("night.event.assist", { name: nameOf(assister) })}`}
+        {assister && ` · ${t("night.event.assist", { name: playerName(assister) })}`}
       </Text>
     </View>
   );

@@ -1,10 +1,14 @@
-import type { MatchClock, Side } from "@pelada/core";
+import { scorelineView } from "@pelada/core";
+import type { MatchClock, Scoreline } from "@pelada/core";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { isUnsent, useOps } from "@/data/ops";
 import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
+import type { NightIds } from "./ids";
 import { Shirt, teamName } from "./shirt";
 import { clockText, useSecondsLeft } from "./use-clock";
 
@@ -12,7 +16,7 @@ const FIGURES = { fontSize: 44, lineHeight: 52, fontVariant: ["tabular-nums" as 
 
 type TimerProps = { clock: MatchClock | null; regulationMin: number };
 
-function Timer({ clock, regulationMin }: TimerProps) {
+const Timer = memo(function Timer({ clock, regulationMin }: TimerProps) {
   const { t } = useTranslation();
   const left = useSecondsLeft(clock) ?? regulationMin * 60;
   const state = !clock ? "ready" : clock.state === "paused" ? "paused" : left > 0 ? "on" : "up";
@@ -33,9 +37,11 @@ function Timer({ clock, regulationMin }: TimerProps) {
       </Text>
     </View>
   );
-}
+});
 
-function Goals({ side }: { side: Side }) {
+type Side = Scoreline["home"];
+
+const Goals = memo(function Goals({ side }: { side: Side }) {
   return (
     <View className="flex-1">
       <Text
@@ -51,7 +57,7 @@ function Goals({ side }: { side: Side }) {
       <Shirt shirt={side.shirt} />
     </View>
   );
-}
+});
 
 /** Counts goals and assists that the server does not have, and no other op. */
 function UnsentEvents() {
@@ -69,19 +75,28 @@ function UnsentEvents() {
 export const scoreText = (home: Side, away: Side) =>
   `${teamName(home.shirt)} ${home.score} × ${away.score} ${teamName(away.shirt)}`;
 
-export function Scoreboard({ home, away, ...timer }: TimerProps & { home: Side; away: Side }) {
+/** Watches the score itself, so that a goal can show here before the rest is redrawn. */
+function Score({ groupId, sessionId, ...timer }: NightIds & TimerProps) {
+  const score = useView(scorelineView, groupId, sessionId);
+  if (!score) return null;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={scoreText(score.home, score.away)}
+      className="flex-row items-center gap-3"
+    >
+      <Goals side={score.home} />
+      <Timer {...timer} />
+      <Goals side={score.away} />
+    </View>
+  );
+}
+
+export function Scoreboard(match: NightIds & TimerProps) {
   return (
     <View className="px-4">
-      <View
-        accessible
-        role="group"
-        aria-label={scoreText(home, away)}
-        className="flex-row items-center gap-3"
-      >
-        <Goals side={home} />
-        <Timer {...timer} />
-        <Goals side={away} />
-      </View>
+      <Score {...match} />
       {/* Its room is kept, so that the players do not move under a thumb. */}
       <View className="min-h-8 flex-row items-end justify-center">
         <View>

@@ -11,9 +11,9 @@ import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import { nameOf } from "@/locales/names";
 import { AttendanceRecord } from "../game/attendance-record";
 import { NightChart } from "./night-chart";
+import { playerName } from "../night/player-name";
 
 type Props = StaticScreenProps<{ groupId: string; membershipId: string }>;
 
@@ -42,10 +42,10 @@ export function PlayerProfileScreen({ route }: Props) {
       {partial && <Banner text={t("night.stats.partial")} />}
       <View className="gap-3 rounded-2xl bg-navy p-4">
         <View className="flex-row items-center gap-3">
-          <Avatar name={nameOf(person)} size={48} />
+          <Avatar name={playerName(person)} size={48} />
           <View className="flex-1">
             <Text role="heading" variant="title" color="white">
-              {nameOf(person)}
+              {playerName(person)}
             </Text>
             <Text variant="caption" color="mist">
               {t("night.profile.played", {

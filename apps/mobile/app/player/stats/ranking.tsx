@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Pressable, View } from "react-native";
 import { Text } from "@/component/text";
-import { nameOf } from "@/locales/names";
+import { playerName } from "../night/player-name";
 
 const COLUMNS = [...CATEGORIES, "matches"] as const;
 
@@ -22,7 +22,7 @@ const RankingRow = memo(function RankingRow({ line, category, t }: RowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`${rank}. ${nameOf(person)}: ${figures.join(", ")}`}
+      aria-label={`${rank}. ${playerName(person)}: ${figures.join(", ")}`}
       onPress={() =>
         navigation.navigate("PlayerProfile", { groupId: person.groupId, membershipId: person.id })
       }
@@ -32,7 +32,7 @@ const RankingRow = memo(function RankingRow({ line, category, t }: RowProps) {
         {rank}
       </Text>
       <Text variant="strong" numberOfLines={2} className="flex-1 leading-5">
-        {nameOf(person)}
+        {playerName(person)}
       </Text>
       {COLUMNS.map((column) => (
         <Text

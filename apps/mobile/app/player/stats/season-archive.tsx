@@ -1,4 +1,4 @@
-import { archiveView, CATEGORIES, rankingView } from "@pelada/core";
+import { archiveView, CATEGORIES, leadersOf, rankingView } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
@@ -14,8 +14,8 @@ import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import { nameOf } from "@/locales/names";
 import { Ranking } from "./ranking";
+import { playerName } from "../night/player-name";
 
 export function SeasonArchiveScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const { t } = useTranslation();
@@ -63,11 +63,8 @@ function FinalTable({ groupId, seasons, season, onChange }: Props) {
   const { t } = useTranslation();
   const lines = useView(rankingView, groupId, { season, sessionId: null, category: "goals" });
   const honours = CATEGORIES.flatMap((category) => {
-    const count = Math.max(0, ...lines.map((line) => line[category]));
-    const names = lines
-      .filter((line) => line[category] === count)
-      .map(({ person }) => nameOf(person));
-    return count > 0 ? [{ category, count, names }] : [];
+    const { count, people } = leadersOf(lines, category);
+    return count > 0 ? [{ category, count, names: people.map(playerName) }] : [];
   });
   const above = (
     <>

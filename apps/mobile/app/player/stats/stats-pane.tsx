@@ -79,6 +79,15 @@ function Stats({ groupId, seasons, latest }: Props) {
           value={sessionId}
           onChange={setSessionId}
         />
+        {sessionId !== null && (
+          <Button
+            small
+            variant="outline"
+            icon="trophy-outline"
+            title={t("night.summary.title")}
+            onPress={() => navigation.navigate("NightSummary", { groupId, sessionId })}
+          />
+        )}
       </View>
       <ChoiceChips
         hideLabel
@@ -90,15 +99,7 @@ function Stats({ groupId, seasons, latest }: Props) {
     </>
   );
   const links = (
-    <View className="gap-2 pt-3">
-      {sessionId !== null && (
-        <Button
-          variant="outline"
-          icon="trophy-outline"
-          title={t("night.summary.title")}
-          onPress={() => navigation.navigate("NightSummary", { groupId, sessionId })}
-        />
-      )}
+    <View className="pt-3">
       <Button
         variant="text"
         icon="archive-outline"

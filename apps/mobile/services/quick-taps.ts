@@ -1,0 +1,2 @@
+/** A phone already acts as the finger lifts; see the `.web.ts` twin. */
+export function actOnLifting(): void {}
