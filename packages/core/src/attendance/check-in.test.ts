@@ -30,6 +30,29 @@ describe("check-in by admins", () => {
     },
   );
 
+  it.each(["before", "after"])(
+    "a postponement undoes an offline check-in for the old date that syncs %s it",
+    async (order) => {
+      const fc = await quintaWithLists();
+      await fc.fullList();
+      await fc.at("13/05 19:50");
+      const phone = await fc.p(2).phone();
+      phone.tap("checkIn", arrive(fc.p(13)));
+      phone.tap("checkInMany", { membershipIds: [fc.p(3).id, fc.p(14).id], checkedIn: true });
+      await fc.at("13/05 19:55");
+      if (order === "before") await phone.sync();
+      await fc.p(1).do("changeGame", { changes: { date: "2027-05-15" } });
+      await fc.at("13/05 22:00");
+      await phone.sync();
+      expect([fc.present(), fc.owed(), phone.outbox]).toEqual([[], [], []]);
+
+      await fc.at("15/05 19:45");
+      await fc.p(2).do("checkIn", arrive(fc.p(13)));
+      expect([fc.present(), fc.owed()]).toEqual([["P13"], ["P13 1250"]]);
+      expect(fc.attendance(fc.p(13).id).arrivedAt).toBe(when("15/05 19:45"));
+    },
+  );
+
   it("wrong check-in: an undoing beats an earlier check-in that arrives after it", async () => {
     const fc = await quintaWithLists();
     await fc.fullList();

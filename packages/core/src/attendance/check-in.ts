@@ -56,6 +56,8 @@ export function setCheckIn(
 ): void {
   if (game.cancelledAt !== null) refuse("game_cancelled");
   let attendance = attendanceOf(ctx, game, person.id);
+  // Made offline for the old date: the postponement would have undone it, had it arrived in time.
+  if (ctx.actedAt < (ctx.get("rollCalls", game.id)?.postponedAt ?? -Infinity)) return;
   log(ctx, attendance, checkedIn ? "checkedIn" : "checkedOut", ctx.actedAt);
   if (overrules(attendance, checkedIn, ctx.actedAt, me.id)) {
     const act = { checkedIn, checkInAt: ctx.actedAt, checkInBy: me.id };
@@ -81,6 +83,7 @@ function needRightToCheckSelf(ctx: Context, { group, game, me }: InGame, checked
 
 const readsFor = (sessionId: string, membershipIds: string[]) => [
   query("logLines", { sessionId }),
+  byId("rollCalls", sessionId),
   ...membershipIds.flatMap((id) => [
     byId("memberships", id),
     byId("attendances", attendanceIdOf(sessionId, id)),

@@ -39,6 +39,7 @@ export const listsFollowGames = whenSaved("sessions", (ctx, after, before) => {
 /** Having turned up on the old date says nothing of the new one. */
 export const postponingUndoesCheckIns = whenSaved("sessions", (ctx, game, before) => {
   if (!before || game.date === before.date || game.startsAt <= ctx.now || game.hasResult) return;
+  if (ctx.get("rollCalls", game.id)) ctx.update("rollCalls", game.id, { postponedAt: ctx.now });
   const checkInBy = ctx.userId && membershipIdOf(game.groupId, ctx.userId);
   for (const attendance of ctx.where("attendances", { sessionId: game.id })) {
     if (!attendance.checkedIn) continue;

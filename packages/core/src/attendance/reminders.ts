@@ -66,6 +66,7 @@ export function planRollCall(ctx: Context, game: Session): void {
     ctx.get("rollCalls", id) ??
     ctx.insert("rollCalls", {
       ...{ id, groupId, sessionId: id, remindAt: null, releaseAt: null, nudgedAt: null },
+      postponedAt: null,
       remindersDone: remindersPast(game, ctx.now),
     });
   ctx.update("rollCalls", id, {

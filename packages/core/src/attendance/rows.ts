@@ -82,6 +82,8 @@ export interface RollCall {
   /** When monthly members stop coming first. */
   releaseAt: number | null;
   nudgedAt: number | null;
+  /** When the game last moved to another date, which undid every check-in made before. */
+  postponedAt: number | null;
 }
 
 declare module "../engine/table" {

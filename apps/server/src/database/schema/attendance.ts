@@ -93,6 +93,7 @@ export const rollCalls = pgTable(
     remindAt: instant(),
     releaseAt: instant(),
     nudgedAt: instant(),
+    postponedAt: instant(),
     version: version().notNull(),
     dueAt: dueAt(),
   },
