@@ -11,7 +11,6 @@ const UNSEEN_FOR = MINUTE;
 /** After downtime, news this old would only confuse. It is still in the inbox. */
 const STALE_AFTER = HOUR;
 const RETRY_AFTER = 5 * MINUTE;
-const BATCH = 100;
 const PER_PERSON = perDay(10);
 const INVITES_PER_PERSON = perDay(5);
 /** One lock covers the claims and every counter of notices. */
@@ -26,6 +25,8 @@ interface DueNotice {
   address: string | null;
   /** Where the invite that it is about stands now. */
   booking: string | null;
+  /** Whether the game that it is about is still cancelled. */
+  cancelled: boolean;
 }
 
 export interface Claim extends DueNotice {
@@ -33,22 +34,28 @@ export interface Claim extends DueNotice {
   spent: Allowance[];
 }
 
-function findDue(sql: Connection, now: number): Promise<DueNotice[]> {
+function findDue(sql: Connection, now: number, most: number): Promise<DueNotice[]> {
   return sql.query<DueNotice>(
     `select n.id, n."userId", n.kind, u.language,
        case when s."urgentByContact" is not false then a.contact end as address,
-       i.booking
+       i.booking, g."cancelledAt" is not null as cancelled
      from notices n
      join users u on u.id = n."userId"
      left join accounts a on a.id = n."userId"
      left join "noticeSettings" s on s.id = n."userId"
      left join invites i on i.id = (n.details ->> 'inviteId')::uuid
+     left join sessions g on g.id = (n.details ->> 'sessionId')::uuid
      left join "noticeClaims" c on c."noticeId" = n.id
      where n.urgent and n."seenAt" is null and n."createdAt" between $1 and $2
        and (c."noticeId" is null or c."retryAt" <= $3)
-     order by n."createdAt", n.id limit ${BATCH}`,
-    [now - STALE_AFTER, now - UNSEEN_FOR, now],
+     order by n."createdAt", n.id limit $4`,
+    [now - STALE_AFTER, now - UNSEEN_FOR, now, most],
   );
+}
+
+/** An invite that has closed, or a cancellation that was undone, is no longer true. */
+function isOvertaken({ kind, booking, cancelled }: DueNotice): boolean {
+  return isInvite(kind) ? booking !== "sent" : kind === "game_cancelled" && !cancelled;
 }
 
 function allowancesOf({ userId, kind }: DueNotice, dailyLimit: number): Allowance[] {
@@ -60,27 +67,30 @@ function allowancesOf({ userId, kind }: DueNotice, dailyLimit: number): Allowanc
 }
 
 /**
- * Takes on the notices that are due, so that no other process does, and gives those to send. A
- * crash after this loses a message rather than repeating it.
+ * Takes on the `most` oldest notices that are due, so that no other process does. Gives those of
+ * them to send, or null if none was due. A crash after this loses a message rather than repeating it.
  */
 export async function claimDue(
   database: Database,
   now: number,
-  dailyLimit: number,
-  canReach: (address: string) => boolean,
-): Promise<Claim[]> {
-  if ((await findDue(database, now)).length === 0) return [];
+  {
+    most,
+    dailyLimit,
+    canReach,
+  }: { most: number; dailyLimit: number; canReach: (address: string) => boolean },
+): Promise<Claim[] | null> {
+  if ((await findDue(database, now, 1)).length === 0) return null;
   return database.transaction([LOCK], async (tx) => {
     const claims: Claim[] = [];
-    const due = await findDue(tx, now);
-    if (due.length === 0) return claims;
+    const due = await findDue(tx, now, most);
+    if (due.length === 0) return null;
     await tx.orm
       .insert(noticeClaims)
       .values(due.map(({ id }) => ({ noticeId: id })))
       .onConflictDoUpdate({ target: noticeClaims.noticeId, set: { retryAt: null } });
     for (const notice of due) {
-      const { address, kind, booking } = notice;
-      if (!address || !canReach(address) || (isInvite(kind) && booking !== "sent")) continue;
+      const { address } = notice;
+      if (!address || !canReach(address) || isOvertaken(notice)) continue;
       const spent = allowancesOf(notice, dailyLimit);
       const allowances = await readAllowances(tx, spent, now);
       if (allowances.waitMs > 0) continue;

@@ -13,11 +13,11 @@ afterEach(async () => {
 });
 
 /** Time passes only for the senders made here, so the server's own finds nothing due. */
-async function tuesday({ dailyNoticeLimit = 100, send, ...options } = {}) {
+async function tuesday({ dailyNoticeLimit = 100, players = 4, send, ...options } = {}) {
   const server = await startTestServer(options);
   closers.push(() => server.close());
   const fc = await foundQuinta(server.backend, {
-    players: 4,
+    players,
     profile: (n) => (n === 4 ? { language: "en" } : {}),
   });
   await fc.at("11/05 09:00");
@@ -122,6 +122,38 @@ describe("urgent notices", () => {
     await fc.after(6 * MINUTE);
     await fc.settled();
     expect(fc.to(fc.p(2))).toHaveLength(1);
+  });
+
+  it("do not say that a game is off once that has been undone", async () => {
+    const fc = await tuesday();
+    await fc.p(1).do("cancelGame");
+    await fc.p(1).do("restoreGame");
+    await fc.after(MINUTE);
+    expect(fc.sent.filter(({ text }) => /cancel/.test(text))).toEqual([]);
+  });
+
+  it("go ten at a time, until all have gone", async () => {
+    const waiting = [];
+    const fc = await tuesday({ players: 14, send: () => new Promise((go) => waiting.push(go)) });
+    await fc.p(1).do("cancelGame");
+    const sending = fc.after(MINUTE);
+    for (let count = 10; count <= 13; count++) {
+      await expect.poll(() => waiting.length).toBe(count);
+      waiting[count - 10]();
+    }
+    await sending;
+    for (const go of waiting) go();
+    await fc.settled();
+    expect(fc.sent).toHaveLength(13);
+  });
+
+  it("are not repeated to a gateway that may only have answered late", async () => {
+    vi.spyOn(console, "error").mockImplementation(() => undefined);
+    const send = vi.fn().mockRejectedValue(new DOMException("Too slow", "TimeoutError"));
+    const fc = await tuesday({ send });
+    await fc.p(1).do("cancelGame");
+    for (const minutes of [1, 7]) await fc.after(minutes * MINUTE).then(fc.settled);
+    expect(send).toHaveBeenCalledTimes(3);
   });
 
   it("go when a server restarts, unless they have gone stale", async () => {
