@@ -50,6 +50,7 @@ CREATE TABLE "roll_calls" (
 	"remindAt" bigint,
 	"releaseAt" bigint,
 	"nudgedAt" bigint,
+	"postponedAt" bigint,
 	"version" bigint NOT NULL,
 	"dueAt" bigint
 );

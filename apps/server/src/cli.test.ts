@@ -1,10 +1,16 @@
 import { execa } from "execa";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { bundleServer } from "../build";
 import { callerOf } from "./testing/client";
 import { createTestDatabase } from "./testing/test-database";
 
+let cli;
+beforeAll(async () => {
+  cli = await bundleServer("src/cli.ts", ".cache/cli.js");
+});
+
 const pelada = (parameters, env = {}) =>
-  execa(process.execPath, ["--import", "tsx", "cli.ts", ...parameters], {
+  execa(process.execPath, [cli, ...parameters], {
     cwd: import.meta.dirname,
     env,
     extendEnv: false,

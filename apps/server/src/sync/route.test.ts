@@ -32,6 +32,16 @@ it("throttles guessing at invite codes", async () => {
   expect(codesOf(await send(join(fc.inviteCode)))).toEqual([null]);
 });
 
+it("counts guesses that are sent at once, and no real code", async () => {
+  const send = await senderFor(await fc.stranger("Hasty"));
+  const join = (code) => op("joinGroup", { code });
+  const guesses = (count) => Array.from({ length: count }, (_, n) => join(`BBBBB${200 + n}`));
+  expect(codesOf(await send(join(fc.inviteCode)))).toEqual([null]);
+  expect((await send(...guesses(61))).status).toBe(429);
+  const answers = await Promise.all([1, 2, 3, 4].map(() => send(...guesses(30))));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 429, 429]);
+});
+
 it("refuses an op that the database rejects, and runs those around it", async () => {
   const logged = vi.spyOn(console, "error").mockImplementation(() => {});
   await server.database.query("alter table memberships add constraint fault check (rating <> 4.5)");

@@ -1,7 +1,7 @@
 import { ApiError, SIGN_IN_LIMITS, syncRequestSchema, syncResponseSchema } from "@pelada/core";
-import type { SyncRequest, SyncResponse, SyncService } from "@pelada/core";
+import type { Op, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
 import type { Clock } from "../clock";
-import { keysOf, readAllowances } from "../database/allowances";
+import { keysOf, readAllowances, refund } from "../database/allowances";
 import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
@@ -16,6 +16,8 @@ export interface SyncParts {
   pace: Pace;
 }
 
+const isJoin = ({ command }: Op) => command === "joinGroup";
+
 /** The one handler of ops, whether they come by HTTP or by the chat's socket events. */
 export async function answerSync(
   parts: SyncParts,
@@ -25,17 +27,19 @@ export async function answerSync(
   // A browser's cookie may have changed hands: one person's ops are never run as another's.
   if (request.userId !== userId) throw new ApiError({ error: "signed_out" });
   parts.pace(userId, "ops", request.ops.length);
-  const joins = request.ops.some(({ command }) => command === "joinGroup");
-  return (joins ? syncCountingGuesses(parts, request) : parts.sync.sync(request)).catch(
-    (error: unknown) => {
-      if (!(error instanceof Outage)) throw error;
-      logFailure("Syncing", error);
-      throw new ApiError({ error: "unavailable" });
-    },
-  );
+  return (
+    request.ops.some(isJoin) ? syncCountingGuesses(parts, request) : parts.sync.sync(request)
+  ).catch((error: unknown) => {
+    if (!(error instanceof Outage)) throw error;
+    logFailure("Syncing", error);
+    throw new ApiError({ error: "unavailable" });
+  });
 }
 
-/** An account can guess at invite codes no faster than an address can. */
+/**
+ * An account can guess at invite codes no faster than an address can. Each try is counted before it
+ * runs, or many sent at once would all find room, and is given back if the code was real.
+ */
 async function syncCountingGuesses({ sync, database, clock }: SyncParts, request: SyncRequest) {
   const guesses = [
     {
@@ -43,13 +47,17 @@ async function syncCountingGuesses({ sync, database, clock }: SyncParts, request
       limit: SIGN_IN_LIMITS.unknownInvitesPerAddress,
     },
   ];
-  (await readAllowances(database, guesses, clock())).refuseIfSpent();
+  const joins = new Set(request.ops.filter(isJoin).map(({ id }) => id));
+  await database.transaction(keysOf(guesses), async (tx) => {
+    for (let count = 0; count < joins.size; count++) {
+      const allowances = await readAllowances(tx, guesses, clock());
+      allowances.refuseIfSpent();
+      await allowances.spend();
+    }
+  });
   const response = await sync.sync(request);
-  for (const { refusal } of response.results) {
-    if (refusal?.code !== "invite_invalid") continue;
-    await database.transaction(keysOf(guesses), async (tx) =>
-      (await readAllowances(tx, guesses, clock())).spend(),
-    );
+  for (const { id, refusal } of response.results) {
+    if (joins.delete(id) && refusal?.code !== "invite_invalid") await refund(database, guesses);
   }
   return response;
 }
