@@ -2,6 +2,7 @@ import { createStaticNavigation, useNavigationContainerRef } from "@react-naviga
 import type { ParamListBase, StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { refreshViews } from "@/data/looks";
+import { openingLink } from "@/services/links";
 import { serverAddress } from "@/services/server-address";
 import { Home } from "./home";
 import { keeperRoutes } from "./keeper/routes";
@@ -72,7 +73,11 @@ declare global {
 const Navigation = createStaticNavigation(Stack);
 
 /** Each screen has an address, so that a browser's reload and back button work. */
-const linking = { enabled: true, prefixes: ["pelada://", serverAddress] };
+const linking = {
+  enabled: true,
+  prefixes: ["pelada://", serverAddress],
+  getInitialURL: openingLink,
+};
 
 export function SignedIn() {
   const root = useNavigationContainerRef<ParamListBase>();

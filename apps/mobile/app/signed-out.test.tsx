@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
-import { addEventListener, getLinkingURL } from "expo-linking";
+import { addEventListener } from "expo-linking";
 import { requestForegroundPermissionsAsync } from "expo-location";
 import { quitApp, renderApp, standInQuinta } from "@/testing/app";
 
@@ -7,8 +7,7 @@ const press = (name) => userEvent.press(screen.getByRole("button", { name }));
 
 test("a link that starts the app skips the slides, and survives a restart and Onboarding", async () => {
   const fc = await standInQuinta({ players: 1 });
-  jest.mocked(getLinkingURL).mockReturnValueOnce(`pelada://j/${fc.inviteCode}`);
-  await renderApp(fc, null);
+  await renderApp(fc, null, `/j/${fc.inviteCode}`);
   expect(await screen.findByText("Society · Quinta-feira, 20:00")).toBeOnTheScreen();
 
   await quitApp();

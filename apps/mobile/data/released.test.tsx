@@ -7,6 +7,7 @@ import { secrets } from "@/testing/secure-store";
 import { startStandIn } from "@/testing/server";
 import { importDatabase } from "@/testing/sqlite";
 import { startApp } from "./account";
+import { createDevice } from "./create-device";
 import { currentDevice } from "./status";
 
 const FIXTURES = join(__dirname, "../../../fixtures");
@@ -28,7 +29,7 @@ test.each(versions)(
     };
 
     setOnline(false);
-    await startApp();
+    await startApp(async () => createDevice);
     const device = currentDevice();
     await waitFor(() => expect(device.loadingHistory).toBe(false));
     for (const { table, row } of JSON.parse(read("phone-rows.json"))) {

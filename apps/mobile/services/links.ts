@@ -8,6 +8,9 @@ export function watchLinks(onLink: (url: string) => void): () => void {
   return () => subscription.remove();
 }
 
+/** Where the navigator starts. React Native's own answer could never be forgotten. */
+export const openingLink = (): string | null => getLinkingURL();
+
 /** Keeps the link that opened the app from being followed again. */
 export function forgetLink(): void {
   clearInitialURL();

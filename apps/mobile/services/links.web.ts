@@ -4,6 +4,9 @@ export function watchLinks(onLink: (url: string) => void): () => void {
   return () => undefined;
 }
 
+/** The navigator reads a browser's address itself. */
+export const openingLink = (): string | null => null;
+
 export function forgetLink(): void {
   window.history.replaceState(null, "", "/");
 }

@@ -2,6 +2,7 @@ import * as Notifications from "expo-notifications";
 import { t } from "i18next";
 import { Platform } from "react-native";
 import { z } from "zod";
+import { reportCrash } from "./crash-reports";
 import type { GameIds, Permission, Reminder } from "./reminder";
 
 const CHANNEL = "reminders";
@@ -41,9 +42,7 @@ async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
   }
   if (missing.size > 0) await makeChannel();
   for (const [identifier, { title, body, at, groupId, sessionId }] of missing) {
-    // iOS rounds down to the second and throws at a time past on its own clock, which would lose
-    // every later reminder.
-    if (at < Date.now() + 2000) continue;
+    // iOS throws at a time that is past on the phone's own clock. The later ones must still be set.
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title, body, sound: true, data: { groupId, sessionId } },
@@ -52,7 +51,7 @@ async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
         date: at,
         channelId: CHANNEL,
       },
-    });
+    }).catch(reportCrash);
   }
 }
 

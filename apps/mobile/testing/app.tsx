@@ -1,6 +1,6 @@
 import { foundQuinta } from "@pelada/core/testing";
 import { act, cleanupAsync, render } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { getLinkingURL } from "expo-linking";
 import { RootLayout } from "@/app/layout";
 import { usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
@@ -25,7 +25,7 @@ async function signInAs(fc, { contact }) {
 /** Starts the whole app at a screen's address, signed in as `person` if given, and synced. */
 export async function renderApp(fc, person, path = "") {
   if (person) await signInAs(fc, person);
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`pelada://${path.replace(/^\//, "")}`);
+  jest.mocked(getLinkingURL).mockReturnValue(`pelada://${path.replace(/^\//, "")}`);
   render(<RootLayout />);
   await act(async () => {
     while (useStatus.getState().phase === "starting") await new Promise(setImmediate);

@@ -1,5 +1,5 @@
 // Stands in for expo-notifications, from its types. Nothing here has run against a phone.
-const untouched = () => ({ granted: false, canAskAgain: true, willAllow: true, asked: 0 });
+const untouched = () => ({ granted: false, canAskAgain: true, willAllow: true, asked: 0, now: 0 });
 
 export const phone = { ...untouched(), scheduled: new Map(), tapListeners: new Set() };
 
@@ -22,6 +22,7 @@ export const getAllScheduledNotificationsAsync = async () => [...phone.scheduled
 export const cancelScheduledNotificationAsync = async (id) => void phone.scheduled.delete(id);
 
 export async function scheduleNotificationAsync(request) {
+  if (request.trigger.date <= phone.now) throw new Error("time interval must be greater than 0");
   phone.scheduled.set(request.identifier, request);
   return request.identifier;
 }

@@ -4,6 +4,7 @@ import { request as httpRequest } from "node:http";
 import { json } from "node:stream/consumers";
 import { TABLE_NAMES } from "@pelada/core";
 import { signIn, startApp } from "@/data/account";
+import { createDevice } from "@/data/create-device";
 import { prefer } from "@/data/preferences";
 import { currentDevice } from "@/data/status";
 import { quitApp } from "./app";
@@ -29,7 +30,7 @@ const rowsOf = ({ replica }) =>
 
 test("records the phone", async () => {
   startStandIn().intercept = askRealServer;
-  await startApp();
+  await startApp(async () => createDevice);
   prefer({ introSeen: true, language: "pt" });
   await signIn(contact, code);
   const device = currentDevice();

@@ -47,11 +47,14 @@ jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getCurrentPositionAsync: jest.fn(),
 }));
-jest.mock("expo-linking", () => ({
-  getLinkingURL: jest.fn(() => null),
-  clearInitialURL: jest.fn(),
-  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
+jest.mock("expo-linking", () => {
+  const getLinkingURL = jest.fn(() => null);
+  return {
+    getLinkingURL,
+    clearInitialURL: () => getLinkingURL.mockReturnValue(null),
+    addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+});
 // Jest cannot run a dynamic import.
 jest.mock("@/services/towns", () => ({
   loadTowns: async () => jest.requireActual("@pelada/core/towns"),
