@@ -2,6 +2,7 @@ import { useEffect, useId } from "react";
 import { create } from "zustand";
 import { DialogHost } from "./dialog";
 import { ToastHost } from "./toast";
+import { useDeviceLanguage } from "./use-device-language";
 
 const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -10,6 +11,7 @@ const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
  * window of its own that covers the root's. Only the topmost shows anything.
  */
 export function Overlays({ inSheet = false }: { inSheet?: boolean }) {
+  useDeviceLanguage();
   const id = useId();
   const topmost = useOpenSheets(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
   useEffect(() => {

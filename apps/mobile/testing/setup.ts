@@ -30,6 +30,7 @@ jest.mock("expo-crypto", () => {
 });
 jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => [{ languageCode: "pt", languageTag: "pt-BR" }]),
+  useLocales: () => null,
   getCalendars: jest.fn(() => [{ timeZone: "America/Sao_Paulo" }]),
 }));
 jest.mock("expo-clipboard", () => {
