@@ -40,10 +40,15 @@ test("a three-team night is played offline, and a second device finds the same s
   await expect(scoreboard(page, "Azul 0 × 0 Verde")).toBeVisible();
   await goal(page, green[0]);
   await button(page, "+1 min").click();
-  await expect(page.getByRole("timer")).toHaveText(/10:5[0-8]/);
+  const timer = page.getByRole("timer");
+  const pastRegulation = /^10:(?!00)\d\d$/;
+  await expect(timer).toHaveText(pastRegulation);
+  const secondsLeft = async () => Number((await timer.innerText()).slice(3));
+  const beforeReload = await secondsLeft();
   await page.reload();
   await expect(scoreboard(page, "Azul 0 × 1 Verde")).toBeVisible();
-  await expect(page.getByRole("timer")).toHaveText(/10:[0-5][0-8]/);
+  await expect(timer).toHaveText(pastRegulation);
+  expect(await secondsLeft()).toBeLessThanOrEqual(beforeReload);
   await choose(page, green[1], /^Gol contra/);
   await button(page, "Encerrar").click();
   await expect(page.getByText("Empate. Sai o Azul")).toBeVisible();

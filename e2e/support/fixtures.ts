@@ -6,6 +6,7 @@ import type { Quinta, QuintaOptions } from "@pelada/core/testing";
 import { test as base, expect } from "@playwright/test";
 import type { BrowserContextOptions, Page } from "@playwright/test";
 import { openDatabase } from "../../apps/server/src/database/database";
+import type { Environment } from "../../apps/server/src/settings";
 import { startStage } from "./stage";
 import type { Stage } from "./stage";
 
@@ -13,6 +14,8 @@ export { expect };
 export { goOffline, goOnline } from "./stage";
 
 interface Fixtures {
+  /** Settings for the server, given with `test.use`. */
+  settings: Environment;
   /** This test's own server. Its clock starts on 03/05/2027; devices follow it when they sync. */
   stage: Stage;
   /** Sets up Quinta FC behind the screens. Fewer `players` are quicker. */
@@ -41,10 +44,12 @@ export const test = base.extend<Fixtures, { emptyDatabase: string }>({
     { scope: "worker", timeout: 120_000 },
   ],
 
-  async stage({ emptyDatabase }, provide, { testId }) {
+  settings: [{}, { option: true }],
+
+  async stage({ emptyDatabase, settings }, provide, { testId }) {
     const dataDir = `${emptyDatabase}-${testId}`;
     await cp(emptyDatabase, dataDir, { recursive: true });
-    const stage = await startStage({ DATA_DIR: dataDir }, when("03/05 09:00"));
+    const stage = await startStage({ DATA_DIR: dataDir, ...settings }, when("03/05 09:00"));
     await provide(stage);
     await stage.close();
     await rm(dataDir, { recursive: true, force: true });

@@ -39,7 +39,7 @@ export interface AtTheDoor {
 }
 
 /**
- * Everyone who could turn up, by name. It says nothing of who has, so that a check-in neither
+ * Everyone who could turn up, by section and name. It says nothing of who has, so that a check-in neither
  * moves a row nor redraws the list.
  */
 export function doorView(sight: Sight, groupId: string, sessionId: string) {
@@ -60,7 +60,11 @@ export function doorView(sight: Sight, groupId: string, sessionId: string) {
     host: hostOf(db, person),
     section: SECTION_OF[status],
   }));
-  rows.sort((a, b) => (sortKey(a.person) < sortKey(b.person) ? -1 : 1));
+  rows.sort(
+    (a, b) =>
+      DOOR_SECTIONS.indexOf(a.section) - DOOR_SECTIONS.indexOf(b.section) ||
+      (sortKey(a.person) < sortKey(b.person) ? -1 : 1),
+  );
   return { group: place.group, game: place.game, rows };
 }
 

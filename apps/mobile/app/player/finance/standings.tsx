@@ -6,6 +6,7 @@ import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
 import { ListRow } from "@/component/list-row";
 import { Text } from "@/component/text";
+import { useScreenfulFirst } from "@/component/use-screenful";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { AccountSheet } from "./account-sheet";
@@ -25,7 +26,7 @@ export function Standings({ groupId, period }: { groupId: string; period: string
   const standings = useView(standingsView, groupId, period);
   const [filter, setFilter] = useState<Filter>("all");
   const [openId, open] = useState<string | null>(null);
-  const shown = standings.filter(FILTERS[filter]);
+  const shown = useScreenfulFirst(standings.filter(FILTERS[filter]));
   return (
     <>
       {standings.length > 0 && (

@@ -10,6 +10,7 @@ import { Header } from "@/component/header";
 import { IconButton } from "@/component/icon-button";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
+import { useScreenfulFirst } from "@/component/use-screenful";
 import { useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
 import { SyncBadge } from "../groups/sync-badge";
@@ -26,6 +27,10 @@ export function CheckInScreen({ route: { params } }: Props) {
   const door = useView(doorView, ids.groupId, ids.sessionId);
   const [search, setSearch] = useState("");
   const [adding, setAdding] = useState(false);
+  const typed = search.trim();
+  const found = useScreenfulFirst(
+    door?.rows.filter(({ person }) => answersTo(person, typed)) ?? [],
+  );
   const header = (
     <Header
       title={t("attendance.door.title")}
@@ -45,8 +50,6 @@ export function CheckInScreen({ route: { params } }: Props) {
     );
   }
 
-  const typed = search.trim();
-  const found = door.rows.filter(({ person }) => answersTo(person, typed));
   return (
     <Screen header={header} scroll={false} footer={<CheckInFooter {...ids} />}>
       <View className="flex-row items-center gap-2 px-4 pb-1">

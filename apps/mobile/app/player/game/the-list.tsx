@@ -13,6 +13,7 @@ import { ListRow } from "@/component/list-row";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
+import { useScreenfulFirst } from "@/component/use-screenful";
 import { act } from "@/data/ops";
 import { nameOf } from "@/locales/names";
 import { PersonSheet } from "./person-sheet";
@@ -33,6 +34,7 @@ export function TheList({ list }: { list: GameList }) {
   const { game, me, can } = list;
   const rows =
     filter === "confirmed" ? [...list.confirmed, ...list.sending, ...list.hired] : list[filter];
+  const drawn = useScreenfulFirst(rows);
   const chosen = rows.find(({ person }) => person.id === chosenId);
   const canAnswerFor = ({ person }: Listed) =>
     person.kind !== "keeper" &&
@@ -72,7 +74,7 @@ export function TheList({ list }: { list: GameList }) {
             />
           </View>
         )}
-        {rows.map((listed) => (
+        {drawn.map((listed) => (
           <PersonRow
             key={listed.person.id}
             listed={listed}

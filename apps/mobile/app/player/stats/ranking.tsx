@@ -29,7 +29,7 @@ const RankingRow = memo(function RankingRow({ line, category, t }: RowProps) {
       className="min-h-12 flex-row items-center border-x border-b border-line bg-card px-2 active:bg-page"
     >
       <Text variant="label" color="muted" maxFontSizeMultiplier={1.2} className="w-7">
-        {rank}
+        {line[category] > 0 ? rank : "–"}
       </Text>
       <Text variant="strong" numberOfLines={2} className="flex-1 leading-5">
         {playerName(person)}
