@@ -8,7 +8,7 @@ test("members talk live, with an unread count, and a long chat opens at its end"
 }) => {
   const fc = await quinta({ players: 4 });
   await fc.at("11/05 09:00");
-  for (let n = 1; n <= 85; n++) {
+  for (let n = 1; n <= 45; n++) {
     const message = { id: fc.backend.newId(), channelId: fc.groupId, text: `Resenha ${n}` };
     await fc.p(n % 3 ? 1 : 2).do("sendMessage", message);
   }
@@ -16,11 +16,11 @@ test("members talk live, with an unread count, and a long chat opens at its end"
   const writer = await open(fc.p(3), `/g/${fc.groupId}?tab=chat`);
   const reader = await open(fc.p(4), `/g/${fc.groupId}`);
   const said = (text) => writer.getByText(text, { exact: true });
-  await expect(said("Resenha 85")).toBeInViewport();
+  await expect(said("Resenha 45")).toBeInViewport();
   await expect(said("Resenha 1")).toHaveCount(0);
 
   await write(writer, "Quem leva a bola? <b>⚽</b>\nA minha furou");
-  await expect(reader.getByRole("tab", { name: /Chat.*86/ })).toBeVisible();
+  await expect(reader.getByRole("tab", { name: /Chat.*46/ })).toBeVisible();
   await openTab(reader, "Chat");
   await expect(reader.getByText("Quem leva a bola? <b>⚽</b>")).toBeInViewport();
   await expect(reader.getByRole("tab", { name: /Chat.*\d/ })).toHaveCount(0);
@@ -30,8 +30,14 @@ test("members talk live, with an unread count, and a long chat opens at its end"
   expect(audit.violations).toEqual([]);
 
   await button(writer, "Ver mensagens anteriores").click();
-  await expect(said("Resenha 1")).toBeAttached();
-  await expect(said("Resenha 41")).toBeInViewport();
+  await expect(said("Resenha 8")).toBeAttached();
+  await expect(said("Resenha 28")).toBeInViewport();
+  await write(reader, "E os coletes?");
+  await expect(said("E os coletes?")).toBeAttached();
+  await expect(said("Resenha 28")).toBeInViewport();
+  await write(writer, "Comigo");
+  await expect(said("Comigo")).toBeInViewport();
+  await expect(said("Resenha 8")).toHaveCount(0);
 
   await writer.getByRole("textbox").fill("a".repeat(2003));
   await expect(writer.getByText("Passou 3 caracteres do limite.")).toBeVisible();

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { MINUTE } from "../engine";
 import { Replica } from "../sync";
 import { quinta, withKeepers } from "../testing";
-import { conversationView, unreadView } from "./views";
+import { conversationView, unreadInInvitesView, unreadView } from "./views";
 
 const sightOf = ({ rows, userId }) => ({ db: rows, userId, now: 0 });
 
@@ -13,8 +13,8 @@ async function chatting() {
   const inviteId = await hiring.invite(hiring.k1);
   const message = (channelId, text) => ({ id: fc.backend.newId(), channelId, text });
   const say = (person, channelId, text) => person.try("sendMessage", message(channelId, text));
-  const view = async (person, channelId, pages = 9) =>
-    conversationView(sightOf(await person.phone()), channelId, pages);
+  const view = async (person, channelId, from = 1) =>
+    conversationView(sightOf(await person.phone()), channelId, from);
   const read = async (person, channelId) =>
     (await view(person, channelId)).lines.map(({ author, text }) => `${author}: ${text}`);
   return { ...fc, ...hiring, inviteId, message, say, view, read };
@@ -85,12 +85,13 @@ it("takes 2,000 characters and 100 messages in five minutes, and pages them", as
   await at(backend.clock.now() + 5 * MINUTE);
   expect(await say(p(3), groupId, "a".repeat(2000))).toBeNull();
 
-  const [recent, all] = [await view(p(1), groupId, 2), await view(p(1), groupId, 3)];
-  expect([recent.lines[0].text, recent.hasEarlier, all.lines.length, all.hasEarlier]).toEqual([
-    "41",
-    true,
-    101,
-    false,
+  const latest = await view(p(1), groupId, null);
+  const more = await view(p(1), groupId, latest.earlier);
+  const all = await view(p(1), groupId, -18);
+  expect([latest, more, all].map(({ lines, earlier }) => [lines[0].text, earlier])).toEqual([
+    ["82", 62],
+    ["62", 42],
+    ["1", null],
   ]);
 });
 
@@ -102,6 +103,14 @@ it("counts as unread what others wrote after the mark, on every phone of the rea
   await p(1).do("readChat", { channelId: groupId, upTo: 999 });
   await say(p(3), groupId, "E aí?");
   expect(await unread()).toBe(1);
+});
+
+it("counts an invite's unread messages for the side that has not read them", async () => {
+  const { p, k1, inviteId, say } = await chatting();
+  for (const text of ["Oi", "Qual é a quadra?"]) await say(k1, inviteId, text);
+  const unread = async (person, side) => unreadInInvitesView(sightOf(await person.phone()), side);
+  expect([await unread(p(2), "group"), await unread(p(2), "keeper")]).toEqual([2, 0]);
+  expect(await unread(k1, "keeper")).toBe(0);
 });
 
 it("orders messages by their arrival, whatever a phone's clock says", async () => {

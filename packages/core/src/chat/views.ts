@@ -1,11 +1,15 @@
 import type { Reader, Sight } from "../engine/query";
+import type { InviteSide } from "../keepers/rows";
+import { sideOf } from "../keepers/side";
 import { membershipIdOf } from "../people/rows";
 import { displayName } from "../people/views";
 import { markIdOf, pageOf } from "./rows";
 import type { Message } from "./rows";
 
 /** Unread messages are counted this far back, which is more than a badge can show. */
-const UNREAD_PAGES = 4;
+const UNREAD_WITHIN = 120;
+/** More than a screenful: what a conversation opens with, and what "earlier" adds. */
+const SHOWN = 20;
 
 export interface ChatLine extends Pick<Message, "id" | "text" | "createdAt"> {
   mine: boolean;
@@ -13,16 +17,15 @@ export interface ChatLine extends Pick<Message, "id" | "text" | "createdAt"> {
   author: string | null;
 }
 
-function latest(db: Reader, channelId: string, pages: number) {
-  const last = pageOf(db.get("channels", channelId)?.count ?? 1);
-  const first = Math.max(last - pages + 1, 0);
+const countOf = (db: Reader, channelId: string) => db.get("channels", channelId)?.count ?? 0;
+
+/** In order, from that number to the latest. Only their pages are read. */
+function messagesFrom(db: Reader, channelId: string, from: number): Message[] {
+  const last = pageOf(countOf(db, channelId));
   const messages: Message[] = [];
-  for (let page = first; page <= last; page++)
+  for (let page = pageOf(Math.max(from, 1)); page <= last; page++)
     messages.push(...db.where("messages", { channelId, page }));
-  return {
-    messages: messages.sort((a, b) => a.number - b.number),
-    hasEarlier: first > 0 && db.where("messages", { channelId, page: first - 1 }).length > 0,
-  };
+  return messages.filter(({ number }) => number >= from).sort((a, b) => a.number - b.number);
 }
 
 function authorOf({ db, userId }: Sight, { groupId, channelId, keeperId, authorId }: Message) {
@@ -34,17 +37,26 @@ function authorOf({ db, userId }: Sight, { groupId, channelId, keeperId, authorI
 
 export function unreadView({ db, userId }: Sight, channelId: string) {
   const readUpTo = db.get("chatMarks", markIdOf(channelId, userId))?.readUpTo ?? 0;
-  const unread = latest(db, channelId, UNREAD_PAGES).messages.filter(
-    ({ number, authorId }) => number > readUpTo && authorId !== userId,
-  );
+  const from = Math.max(readUpTo + 1, countOf(db, channelId) - UNREAD_WITHIN);
+  const unread = messagesFrom(db, channelId, from).filter(({ authorId }) => authorId !== userId);
   return { count: unread.length, upTo: unread.at(-1)?.number ?? readUpTo };
 }
 
-/** The latest pages of a channel, oldest first. */
-export function conversationView(sight: Sight, channelId: string, pages: number) {
-  const { messages, hasEarlier } = latest(sight.db, channelId, pages);
+/** Across the unsettled invites in which the user is on that side. */
+export function unreadInInvitesView(sight: Sight, side: InviteSide): number {
+  return sight.db
+    .where("invites", { closed: false })
+    .filter((invite) => sideOf(sight.db, invite, sight.userId) === side)
+    .reduce((sum, { id }) => sum + unreadView(sight, id).count, 0);
+}
+
+/** A channel's messages from a number on, or else its latest few. `earlier` is where more begin. */
+export function conversationView(sight: Sight, channelId: string, wanted: number | null) {
+  const from = wanted ?? countOf(sight.db, channelId) - SHOWN + 1;
+  const messages = messagesFrom(sight.db, channelId, from - 1);
+  const hasEarlier = messages[0]?.number === from - 1;
   const authors = new Map<string, string | null>();
-  const lines = messages.map((message): ChatLine => {
+  const lines = messages.slice(hasEarlier ? 1 : 0).map((message): ChatLine => {
     const { id, text, createdAt, authorId } = message;
     if (!authors.has(authorId)) authors.set(authorId, authorOf(sight, message));
     return {
@@ -55,5 +67,5 @@ export function conversationView(sight: Sight, channelId: string, pages: number)
       author: authors.get(authorId) ?? null,
     };
   });
-  return { lines, hasEarlier };
+  return { lines, from, earlier: hasEarlier ? from - SHOWN : null };
 }

@@ -9,24 +9,17 @@ import { Text } from "@/component/text";
 import { discardOps, refusalText, retryOps } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
 
-export const Bubble = memo(function Bubble({
-  line,
-  unsent,
-  zone,
-}: {
-  line: ChatLine;
-  unsent: boolean;
-  zone: string;
-}) {
+type Props = ChatLine & { unsent: boolean; zone: string };
+
+export const Bubble = memo(function Bubble({ mine, author, text, createdAt, unsent, zone }: Props) {
   const { t } = useTranslation();
-  const { mine, author, text, createdAt } = line;
   return (
     <View
       testID="message"
       className={`max-w-[85%] rounded-2xl border px-3 py-1.5 ${mine ? "self-end rounded-br-md border-outline bg-primary-soft" : "self-start rounded-tl-md border-line bg-card"}`}
     >
       {!mine && (
-        <Text variant="label" color="done">
+        <Text variant="label" color="done" numberOfLines={1}>
           {author ?? t("common.formerPlayer")}
         </Text>
       )}

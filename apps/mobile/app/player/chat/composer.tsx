@@ -19,14 +19,20 @@ export interface ChannelProps {
 /** By person and channel, so that a look at another tab loses no half-written message. */
 const useDrafts = create<Record<string, string>>(() => ({}));
 
-export function Composer({ groupId, channelId, quickReplies = [] }: ChannelProps) {
+type Props = ChannelProps & { onSent: () => void };
+
+export function Composer({ groupId, channelId, quickReplies = [], onSent }: Props) {
   const { t } = useTranslation();
   const key = `${useStatus((status) => status.account?.userId ?? "")}/${channelId}`;
   const draft = useDrafts((drafts) => drafts[key] ?? "");
   const write = (text: string) => useDrafts.setState({ [key]: text });
-  const send = (text: string) => act("sendMessage", { id: newId(), groupId, channelId, text });
   const text = cleanMultilineText(draft);
   const excess = text.length - MAX_MESSAGE_LENGTH;
+
+  function send(message: string): boolean {
+    onSent();
+    return act("sendMessage", { id: newId(), groupId, channelId, text: message });
+  }
 
   return (
     <>

@@ -1,15 +1,14 @@
-import { conversationView, localDate, unreadView } from "@pelada/core";
-import { useIsFocused } from "@react-navigation/native";
-import { Fragment, useEffect, useRef, useState } from "react";
+import { conversationView, localDate } from "@pelada/core";
+import { Fragment, useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 import { Button } from "@/component/button";
 import { EmptyState } from "@/component/empty-state";
 import { Loading } from "@/component/loading";
 import { Pane } from "@/component/screen";
 import { Text } from "@/component/text";
-import { dispatch, useOps } from "@/data/ops";
+import { useOps } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
@@ -17,10 +16,8 @@ import { KEYBOARD_SCROLLS } from "@/services/keyboard";
 import { Bubble, FailedBubble } from "./bubble";
 import { Composer } from "./composer";
 import type { ChannelProps } from "./composer";
-
-/** The latest page may hold a single message. */
-const FIRST_PAGES = 2;
-const NEAR_THE_END = 80;
+import { useScrolling } from "./use-scrolling";
+import { useReadMark } from "./use-unread";
 
 interface Entry {
   id: string;
@@ -41,19 +38,21 @@ interface Props extends ChannelProps {
 export function Conversation({ zone, cards, closed, empty, ...channel }: Props) {
   const { t } = useTranslation();
   const { groupId, channelId } = channel;
-  const [pages, setPages] = useState(FIRST_PAGES);
-  const { lines, hasEarlier } = useView(conversationView, channelId, pages);
+  // Only the latest few are drawn, until the reader goes back: then the first one is pinned.
+  const [pinned, pin] = useState<number | null>(null);
+  const { lines, from, earlier } = useView(conversationView, channelId, pinned);
+  const { list, props, toEnd, holdPlace } = useScrolling(lines.at(-1)?.id, () => pin(from));
   const ops = useOps("sendMessage").filter(({ input }) => input.channelId === channelId);
-  const loading = useStatus((status) => status.loadingHistory && status.online);
   useReadMark(groupId, channelId);
+  const loading = useStatus((status) => status.loadingHistory && status.online);
 
-  const since = hasEarlier ? (lines[0]?.createdAt ?? 0) : 0;
+  const since = earlier === null ? 0 : (lines[0]?.createdAt ?? 0);
   const entries: Entry[] = lines.map((line) => {
     const unsent = ops.some(({ input, state }) => input.id === line.id && state === "waiting");
     return {
       id: line.id,
       createdAt: line.createdAt,
-      node: <Bubble line={line} unsent={unsent} zone={zone} />,
+      node: <Bubble {...line} unsent={unsent} zone={zone} />,
     };
   });
   // Messages keep the server's order even where an unsent one has an earlier time.
@@ -63,28 +62,15 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
   }
   const days = entries.map(({ createdAt }) => localDate(createdAt, zone));
 
-  const list = useRef<ScrollView>(null);
-  const atEnd = useRef(true);
-  const follow = () => atEnd.current && list.current?.scrollToEnd({ animated: false });
-  const height = useRef(0);
-  const heightBeforePaging = useRef<number | null>(null);
   function showEarlier() {
-    heightBeforePaging.current = height.current;
-    setPages(pages + 1);
+    holdPlace();
+    pin(earlier);
   }
-  // An earlier page goes above what is being read, without moving it.
-  function resized(_: number, newHeight: number) {
-    const before = heightBeforePaging.current;
-    if (before === null) follow();
-    else list.current?.scrollTo({ y: newHeight - before, animated: false });
-    heightBeforePaging.current = null;
-    height.current = newHeight;
+
+  function showLatest() {
+    pin(null);
+    toEnd();
   }
-  const lastOwn = lines.findLast(({ mine }) => mine)?.id;
-  useEffect(() => {
-    atEnd.current = true;
-    list.current?.scrollToEnd({ animated: false });
-  }, [lastOwn]);
 
   return (
     <Pane
@@ -95,7 +81,7 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
             {closed}
           </Text>
         ) : (
-          <Composer {...channel} />
+          <Composer {...channel} onSent={showLatest} />
         )
       }
     >
@@ -104,15 +90,11 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
         tabIndex={KEYBOARD_SCROLLS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", gap: 8, padding: 12 }}
-        onContentSizeChange={resized}
-        onLayout={follow}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          atEnd.current =
-            contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_THE_END;
-        }}
+        {...props}
       >
-        {hasEarlier && <Button variant="text" title={t("chat.earlier")} onPress={showEarlier} />}
+        {earlier !== null && (
+          <Button variant="text" title={t("chat.earlier")} onPress={showEarlier} />
+        )}
         {entries.length + ops.length === 0 &&
           (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
         {entries.map(({ id, node }, index) => (
@@ -129,20 +111,4 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
       </ScrollView>
     </Pane>
   );
-}
-
-function useReadMark(groupId: string, channelId: string): void {
-  const { count, upTo } = useView(unreadView, channelId);
-  const unseen = useIsFocused() && count > 0;
-  useEffect(() => {
-    if (!unseen) return;
-    // What arrives while the phone is in a pocket has not been read.
-    const read = () => {
-      if (AppState.currentState !== "background")
-        dispatch("readChat", { groupId, channelId, upTo });
-    };
-    read();
-    const returning = AppState.addEventListener("change", read);
-    return () => returning.remove();
-  }, [unseen, groupId, channelId, upTo]);
 }

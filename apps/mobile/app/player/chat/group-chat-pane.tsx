@@ -4,7 +4,7 @@ import { useView } from "@/data/views";
 import { ChargeCard } from "../finance/charge-card";
 import { Conversation } from "./conversation";
 
-/** Each card draws a QR code, and all of them stay in Finance. */
+/** Older cards are left out: whatever still needs doing about them is in Finance. */
 const CARDS_SHOWN = 12;
 
 export function GroupChatPane({ groupId }: { groupId: string }) {
