@@ -23,17 +23,23 @@ test("“I paid”, nothing came: only the keeper's word settles it", async ({ q
   expect(await expenses()).toMatchObject([{ amountCents: 4590 }]);
 });
 
-test("a late cancellation shows its fee first, and then asks for it", async ({ quinta, open }) => {
+test("a cancellation that arrives late is asked about again, with its fee", async ({
+  quinta,
+  open,
+}) => {
   const fc = await quinta({ players: 2 });
   const { k1, book } = await withKeepers(fc, { lateCancelPercent: 50 });
   await fc.at("12/05 09:00");
   const inviteId = await book(k1);
-  await fc.at("13/05 19:40");
   const admin = await open(fc.p(1), `/invite/${inviteId}`);
+  const question = admin.getByRole("dialog");
 
-  await button(admin, "Cancelar convite").click();
-  await expect(admin.getByText(/R\$ 22,95/)).toBeVisible();
-  await button(admin, "Cancelar convite").last().click();
+  await button(admin, "Cancelar contratação").click();
+  await expect(question.getByText("Cancelar agora não custa nada.")).toBeVisible();
+  await fc.at("13/05 19:40");
+  await question.getByRole("button", { name: "Cancelar contratação" }).click();
+  await expect(question.getByText(/devendo R\$ 22,95 a K1/)).toBeVisible();
+  await question.getByRole("button", { name: "Cancelar contratação" }).click();
 
   await expect(admin.getByTestId("pix-code")).toContainText("540522.95");
   await expect(button(admin, "Avaliar")).toHaveCount(0);

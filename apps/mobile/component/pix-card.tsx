@@ -7,7 +7,6 @@ import { copyText } from "@/services/clipboard";
 import { Button } from "./button";
 import { Card } from "./card";
 import type { Tone } from "./colors";
-import type { IconName } from "./icon";
 import { Pill } from "./pill";
 import { Text } from "./text";
 
@@ -18,7 +17,7 @@ type Props = {
   description: string;
   /** Null when there is nothing to pay, which leaves out the QR and the code. */
   payee: Payee | null;
-  state: { text: string; tone?: Tone; icon?: IconName };
+  state: { text: string; tone?: Tone };
   /** Notes and actions, under the code. */
   children?: ReactNode;
 };
@@ -30,8 +29,11 @@ export function PixCard({ cents, description, payee, state, children }: Props) {
         <Text variant="title">{cents > 0 ? formatMoney(cents) : "Pix"}</Text>
         <Pill {...state} />
       </View>
-      <Text variant="label">{description}</Text>
-      {payee && cents > 0 && <PixCode payee={payee} cents={cents} description={description} />}
+      {payee && cents > 0 ? (
+        <PixCode payee={payee} cents={cents} description={description} />
+      ) : (
+        <Text variant="label">{description}</Text>
+      )}
       {children}
     </Card>
   );
@@ -62,9 +64,15 @@ function PixCode({
   );
   return (
     <>
-      <Text variant="caption">{t("money.pix.payee", { name, key: formatPixKey(key) })}</Text>
-      <View accessible role="img" aria-label={t("money.pix.qr")} className="items-center">
-        <QRCode value={code} size={132} quietZone={8} ecl="L" />
+      {/* Side by side, so that a small phone shows the amount and the buttons together. */}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-1">
+          <Text variant="label">{description}</Text>
+          <Text variant="caption">{t("money.pix.payee", { name, key: formatPixKey(key) })}</Text>
+        </View>
+        <View accessible role="img" aria-label={t("money.pix.qr")} className="-mr-1">
+          <QRCode value={code} size={132} quietZone={8} ecl="L" />
+        </View>
       </View>
       <View className="rounded-xl bg-page p-2">
         <Text variant="tiny" color="muted" selectable testID="pix-code">

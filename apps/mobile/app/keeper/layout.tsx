@@ -1,26 +1,26 @@
-import { keeperInvitations } from "@pelada/core";
-import type { Sight } from "@pelada/core";
+import { keeperDuties } from "@pelada/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
 import { useView } from "@/data/views";
+import { useUnreadInInvites } from "../player/chat/use-unread";
 import { AgendaScreen } from "./agenda/agenda";
 import { EarningsScreen } from "./earnings/earnings";
 import { InvitationsScreen } from "./invites/invitations";
 import { KeeperProfileScreen } from "./profile/profile";
 
 const Tab = createBottomTabNavigator();
-const waitingCount = (sight: Sight) => keeperInvitations(sight).waiting.length;
 
 export function KeeperTabs() {
   const { t } = useTranslation();
-  const waiting = useView(waitingCount);
+  const { waiting, toDo } = useView(keeperDuties);
+  const unread = useUnreadInInvites("keeper");
   return (
     <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
         name="invitations"
         component={InvitationsScreen}
-        options={tab(t("keepers.invites.title"), "mail", waiting)}
+        options={tab(t("keepers.invites.title"), "mail", waiting.length + toDo.length + unread)}
       />
       <Tab.Screen
         name="agenda"

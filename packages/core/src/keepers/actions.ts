@@ -85,20 +85,28 @@ export const isTakenLate = (invite: Invite, action: InviteAction) =>
   invite.paidCents + invite.claimedCents + invite.refundedCents === 0;
 
 /** What moves an invite on, most pressing first. The others are ways out. */
-const NEXT_STEPS: [InviteAction, ((invite: Invite) => boolean)?][] = [
+const NEXT_STEPS = [
   ["acceptInvite"],
   ["acceptChange"],
   ["contestNoShow"],
-  ["confirmKeeperPayment", ({ payment }) => payment === "claimed"],
+  ["confirmKeeperPayment", ({ payment }: Invite) => payment === "claimed"],
   ["completeBooking"],
-  ["claimKeeperPayment", (invite) => !isLive(invite)],
+  ["claimKeeperPayment", (invite: Invite) => !isLive(invite)],
   ["confirmKeeperRefund"],
   ["concedeDispute"],
   ["rateKeeper"],
   ["replyToRating"],
-];
+] as const satisfies [InviteAction, ((invite: Invite) => boolean)?][];
 
-export function nextStep(invite: Invite, side: InviteSide, now: number): InviteAction | null {
+export type NextStep = (typeof NEXT_STEPS)[number][0];
+
+/** A step that the other side is waiting for. Nobody is owed a rating or a reply. */
+export type Duty = Exclude<NextStep, "rateKeeper" | "replyToRating">;
+
+export const isDuty = (step: NextStep | null): step is Duty =>
+  step !== null && step !== "rateKeeper" && step !== "replyToRating";
+
+export function nextStep(invite: Invite, side: InviteSide, now: number): NextStep | null {
   const step = NEXT_STEPS.find(
     ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite) ?? true),
   );

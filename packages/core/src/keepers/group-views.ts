@@ -6,11 +6,12 @@ import type { Group, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
-import { detailOf, latestFirst, soonestFirst } from "./invite-views";
+import { blockedBy, detailOf, latestFirst, soonestFirst } from "./invite-views";
 import type { InviteDetail } from "./invite-views";
 import { holdsSlot } from "./lifecycle";
 import { KEEPER_SLOTS } from "./rows";
 import type { Invite, KeeperSlot } from "./rows";
+import type { FoundKeeper } from "./search";
 import { invitesOf, MAX_OPEN_INVITES } from "./sending";
 
 const LOOKS_AHEAD = 2 * WEEK;
@@ -89,6 +90,15 @@ export function gameKeepers({ db, userId, now }: Sight, sessionId: string): Game
   };
 }
 
+/** Whom one tap invites: the first of the search's best who are worth asking, as many as fit. */
+export function replacementsAmong(
+  best: FoundKeeper[],
+  { askedIds }: GameKeepers,
+  slot: SlotStanding,
+) {
+  return best.filter(({ id }) => !askedIds.includes(id)).slice(0, slot.room);
+}
+
 /** Across the groups that the user runs: the games ahead, and the invites that are under way. */
 export function hiringOverview(sight: Sight) {
   const { db, userId, now } = sight;
@@ -108,20 +118,24 @@ export function hiringOverview(sight: Sight) {
     groupIds
       .flatMap((groupId) => db.where("invites", { groupId, closed }))
       .filter(({ keeperId }) => keeperId !== userId);
-  const latest = ofGroups(true)
+  const [unsettled, settled] = [ofGroups(false), ofGroups(true)];
+  const latest = settled
     .filter(({ acceptedAt }) => acceptedAt !== null)
     .sort((a, b) => b.startsAt - a.startsAt)
     .slice(0, PAST_SHOWN);
-  const invites = [...ofGroups(false), ...latest].map((each) => detailOf(each, "group", now));
+  const invites = [...unsettled, ...latest].map((each) => detailOf(each, "group", now));
   const toDo = invites.filter(({ next }) => next !== null).sort(soonestFirst);
   const rest = invites.filter(({ next }) => next === null);
+  const isInItsSlot = ({ invite, live }: InviteDetail) =>
+    live && games.some(({ game }) => game.id === invite.sessionId);
   return {
     runsAGroup: groupIds.length > 0,
     games,
     toDo,
     debtCents: toDo.reduce((sum, each) => sum + (each.state === "claimed" ? 0 : each.dueCents), 0),
-    underWay: rest.filter(({ invite }) => !invite.closed).sort(soonestFirst),
+    underWay: rest.filter((each) => !each.invite.closed && !isInItsSlot(each)).sort(soonestFirst),
     past: rest.filter(({ invite }) => invite.closed).sort(latestFirst),
+    blocked: blockedBy("group", [...unsettled, ...settled], now),
   };
 }
 

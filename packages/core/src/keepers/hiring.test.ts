@@ -102,7 +102,7 @@ describe("hiring", () => {
 
     await fc.at("13/05 15:00");
     const late = await fc.invite(fc.k2);
-    expect((await fc.seenBy(fc.k2, late)).expiresAt).toBe(when("13/05 20:00:00"));
+    expect((await fc.seenBy(fc.k2, late)).minutesLeft).toBe(5 * 60);
     await fc.at("13/05 19:55");
     const phone = await fc.k2.phone();
     phone.tap("acceptInvite", { inviteId: late, revision: 0 });

@@ -2,7 +2,7 @@ export type { InviteAction } from "./actions";
 export { distanceKm, pinOf, townOf, weekSpanOf } from "./availability";
 export { gameCancellationFee } from "./game-fees";
 export * from "./group-views";
-export { inviteDetail, ownKeeperProfile } from "./invite-views";
+export { inviteDetail } from "./invite-views";
 export type { InviteDetail, InviteState } from "./invite-views";
 export * from "./keeper-views";
 export { KEEPER_DEFAULTS, keeperProfileFields, LATE_CANCEL_PERCENTS } from "./profile";

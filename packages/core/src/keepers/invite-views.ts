@@ -1,7 +1,8 @@
 import type { Sight } from "../engine/query";
+import { MINUTE } from "../engine/time";
 import type { PixCodeInput } from "../input";
-import { allows, hasBlocked, INVITE_ACTIONS, nextStep } from "./actions";
-import type { InviteAction } from "./actions";
+import { allows, hasBlocked, INVITE_ACTIONS, isDuty, nextStep } from "./actions";
+import type { Duty, InviteAction, NextStep } from "./actions";
 import {
   asOf,
   cancellationFee,
@@ -9,11 +10,12 @@ import {
   dueCents,
   expiresAt,
   isLate,
+  isLive,
   isOverdue,
   refundCents,
 } from "./lifecycle";
 import { isBlocked } from "./rows";
-import type { Booking, Invite, InviteSide, KeeperProfile } from "./rows";
+import type { Booking, Invite, InviteSide } from "./rows";
 import { sideOf } from "./side";
 
 export type InviteState =
@@ -32,11 +34,14 @@ export interface InviteDetail {
   side: InviteSide;
   /** The booking and its payment in one word: whichever matters more now. */
   state: InviteState;
-  expiresAt: number | null;
-  contestableUntil: number | null;
+  /** Sent or accepted. */
+  live: boolean;
+  /** To answer it, or to contest a no-show. */
+  minutesLeft: number | null;
+  /** The one amount that matters now: what is due, else what was paid, else the price. */
+  amountCents: number;
   dueCents: number;
   refundCents: number;
-  overdue: boolean;
   /** Null unless there is something to pay. */
   pix: (PixCodeInput & { changed: boolean }) | null;
   cancelFeeCents: number;
@@ -44,9 +49,9 @@ export interface InviteDetail {
   blocked: boolean;
   blockedByMe: boolean;
   actions: InviteAction[];
-  next: InviteAction | null;
-  /** The other side's next step. */
-  waitingFor: InviteAction | null;
+  next: NextStep | null;
+  /** What the other side has to do. */
+  waitingFor: Duty | null;
   /** For each action, its command's input with the figures that this view shows. */
   inputs: ReturnType<typeof inputsOf>;
 }
@@ -58,6 +63,11 @@ function stateOf(invite: Invite): InviteState {
   if (isOverdue(invite)) return "overdue";
   if (payment === "paid" && (booking === "accepted" || booking === "completed")) return "paid";
   return reason === "filled" || reason === "unavailable" ? reason : booking;
+}
+
+function deadlineOf(invite: Invite): number | null {
+  if (invite.booking === "sent") return expiresAt(invite);
+  return invite.noShowReport === "contestable" ? contestableUntil(invite) : null;
 }
 
 function inputsOf(invite: Invite, now: number) {
@@ -82,15 +92,17 @@ export function detailOf(stored: Invite, side: InviteSide, now: number): InviteD
   const invite = asOf(stored, now);
   const cents = dueCents(invite);
   const description = `Goleiro ${invite.date.slice(8)}/${invite.date.slice(5, 7)}`;
+  const deadline = deadlineOf(invite);
+  const theirs = nextStep(invite, side === "keeper" ? "group" : "keeper", now);
   return {
     invite,
     side,
     state: stateOf(invite),
-    expiresAt: invite.booking === "sent" ? expiresAt(invite) : null,
-    contestableUntil: invite.noShowReport === "contestable" ? contestableUntil(invite) : null,
+    live: isLive(invite),
+    minutesLeft: deadline === null ? null : Math.ceil((deadline - now) / MINUTE),
+    amountCents: cents || invite.paidCents || invite.priceCents,
     dueCents: cents,
     refundCents: refundCents(invite),
-    overdue: isOverdue(invite),
     pix: invite.pix && cents > 0 ? { ...invite.pix, cents, description } : null,
     cancelFeeCents: cancellationFee(invite, now),
     withdrawalIsLate: isLate(invite, now),
@@ -98,7 +110,7 @@ export function detailOf(stored: Invite, side: InviteSide, now: number): InviteD
     blockedByMe: hasBlocked(invite, side),
     actions: INVITE_ACTIONS.filter((action) => allows(invite, action, side, now)),
     next: nextStep(invite, side, now),
-    waitingFor: nextStep(invite, side === "keeper" ? "group" : "keeper", now),
+    waitingFor: isDuty(theirs) ? theirs : null,
     inputs: inputsOf(invite, now),
   };
 }
@@ -115,6 +127,11 @@ export const soonestFirst = (a: InviteDetail, b: InviteDetail) =>
 export const latestFirst = (a: InviteDetail, b: InviteDetail) =>
   b.invite.startsAt - a.invite.startsAt || b.invite.sentAt - a.invite.sentAt;
 
-export function ownKeeperProfile({ db, userId }: Sight): KeeperProfile | null {
-  return db.get("keeperProfiles", userId) ?? null;
+/** A block is lifted from an invite, so each keeper or group that is blocked keeps one in sight. */
+export function blockedBy(side: InviteSide, invites: readonly Invite[], now: number) {
+  const blocked = invites
+    .filter((each) => hasBlocked(each, side))
+    .sort((a, b) => a.sentAt - b.sentAt);
+  const latest = new Map(blocked.map((each) => [each.groupId + each.keeperId, each]));
+  return [...latest.values()].map((invite) => detailOf(invite, side, now));
 }

@@ -1,10 +1,14 @@
 import type { Sight } from "../engine/query";
-import { detailOf, latestFirst, soonestFirst } from "./invite-views";
+import { zoneOfState } from "../input";
+import { localDate } from "../schedule/local-time";
+import { isDuty } from "./actions";
+import { blockedBy, detailOf, latestFirst, soonestFirst } from "./invite-views";
 import type { InviteDetail } from "./invite-views";
 import { holdsSlot } from "./lifecycle";
-import type { Invite } from "./rows";
+import type { Invite, KeeperProfile } from "./rows";
 
 const PAST_SHOWN = 30;
+const OWN_RATINGS_SHOWN = 10;
 
 const details = (invites: readonly Invite[], now: number) =>
   invites.map((invite) => detailOf(invite, "keeper", now));
@@ -14,15 +18,37 @@ const unsettled = ({ db, userId, now }: Sight) =>
 
 const isWaiting = ({ next }: InviteDetail) => next === "acceptInvite" || next === "acceptChange";
 
-/** Those that wait for an answer, soonest first, and the latest of the rest. */
-export function keeperInvitations(sight: Sight) {
-  const waiting = unsettled(sight).filter(isWaiting).sort(soonestFirst);
-  const latest = sight.db
-    .where("invites", { keeperId: sight.userId })
-    .filter(({ id }) => !waiting.some(({ invite }) => invite.id === id))
+export function ownKeeperProfile({ db, userId }: Sight): KeeperProfile | null {
+  return db.get("keeperProfiles", userId) ?? null;
+}
+
+export function keeperToday(sight: Sight): string {
+  return localDate(sight.now, zoneOfState(ownKeeperProfile(sight)?.state ?? "SP"));
+}
+
+/** Soonest first: the invites that wait for an answer, and those that need something else. */
+export function keeperDuties(sight: Sight) {
+  const duties = unsettled(sight)
+    .filter(({ next }) => isDuty(next))
+    .sort(soonestFirst);
+  return { waiting: duties.filter(isWaiting), toDo: duties.filter((each) => !isWaiting(each)) };
+}
+
+/** The latest of the invites that need nothing from the keeper. */
+export function answeredInvites({ db, userId, now }: Sight): InviteDetail[] {
+  const latest = [...db.where("invites", { keeperId: userId })]
     .sort((a, b) => b.sentAt - a.sentAt)
     .slice(0, PAST_SHOWN);
-  return { waiting, past: details(latest, sight.now) };
+  return details(latest, now).filter(({ next }) => !isDuty(next));
+}
+
+export function groupsBlocked({ db, userId, now }: Sight): InviteDetail[] {
+  return blockedBy("keeper", db.where("invites", { keeperId: userId }), now);
+}
+
+export function latestRated({ db, userId }: Sight): Invite[] {
+  const rated = db.where("invites", { keeperId: userId }).filter(({ stars }) => stars !== null);
+  return rated.sort((a, b) => b.startsAt - a.startsAt).slice(0, OWN_RATINGS_SHOWN);
 }
 
 /** Bookings, soonest first: those of one month ("2027-05"), or else all that have not ended. */

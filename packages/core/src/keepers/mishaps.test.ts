@@ -2,6 +2,8 @@ import { expect, it } from "vitest";
 import { attendanceIdOf } from "../attendance/rows";
 import { quinta } from "../testing";
 import { keeperFields, withKeepers } from "./hiring-fixture";
+import { hiringOverview } from "./group-views";
+import { groupsBlocked } from "./keeper-views";
 import { hiredMembershipIdOf } from "./rows";
 
 async function booked(lateCancelPercent = 50) {
@@ -118,4 +120,18 @@ it("a member who is already the hired keeper cannot also take a player's place",
   await fc.p(3).do("saveKeeperProfile", keeperFields("P03"));
   await (await withKeepers(fc)).book(fc.p(3));
   expect(await fc.p(3).try("answer", { going: true })).toBe("already_hired");
+});
+
+it("keeps an invite in sight for lifting each block, even one that was never accepted", async () => {
+  const fc = await quinta({ players: 1 });
+  const { k1, k2, invite, tap } = await withKeepers(fc);
+  await fc.at("12/05 09:00");
+  const [first, second] = [await invite(k1), await invite(k2)];
+  await tap(fc.p(1), "blockOtherSide", first);
+  await tap(k2, "blockOtherSide", second);
+  const sightOf = ({ userId }) => ({ db: fc.db, userId, now: fc.backend.clock.now() });
+
+  expect(hiringOverview(sightOf(fc.p(1))).blocked).toMatchObject([{ invite: { id: first } }]);
+  expect(groupsBlocked(sightOf(k2))).toMatchObject([{ invite: { id: second } }]);
+  expect(groupsBlocked(sightOf(k1))).toEqual([]);
 });

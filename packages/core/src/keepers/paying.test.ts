@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { quinta } from "../testing";
 import { withKeepers } from "./hiring-fixture";
-import { keeperEarnings, keeperToReceive } from "./keeper-views";
+import { answeredInvites, keeperDuties, keeperEarnings, keeperToReceive } from "./keeper-views";
 import { hiredMembershipIdOf } from "./rows";
 
 async function booked(k1Fields) {
@@ -43,6 +43,21 @@ it("shows a dispute on the owner's record until the keeper receives, and books o
   expect(fc.expenses()).toEqual([4590]);
   expect(keeperToReceive(fc.k1Sight()).totalCents).toBe(0);
   expect(keeperEarnings(fc.k1Sight())).toMatchObject([{ month: "2027-05", cents: 4590 }]);
+});
+
+it("puts a claimed payment before the keeper, and never waits on a rating or its reply", async () => {
+  const fc = await booked();
+  const lists = () => [keeperDuties(fc.k1Sight()).toDo, answeredInvites(fc.k1Sight())];
+  await fc.at("14/05 10:00");
+  await fc.tap(fc.p(1), "claimKeeperPayment", fc.id);
+  expect(lists()).toMatchObject([[{ next: "confirmKeeperPayment" }], []]);
+  expect((await fc.seenBy(fc.p(1), fc.id)).waitingFor).toBe("confirmKeeperPayment");
+
+  await fc.tap(fc.k1, "confirmKeeperPayment", fc.id);
+  expect((await fc.seenBy(fc.k1, fc.id)).waitingFor).toBeNull();
+  await fc.tap(fc.p(1), "rateKeeper", fc.id, { stars: 5, comment: "" });
+  expect(lists()).toMatchObject([[], [{ next: "replyToRating" }]]);
+  expect((await fc.seenBy(fc.p(1), fc.id)).waitingFor).toBeNull();
 });
 
 it.each([

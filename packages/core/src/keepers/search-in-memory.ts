@@ -5,12 +5,17 @@ import { ApiError } from "../sign-in/api";
 import { distanceKm, isAvailable, pinOf } from "./availability";
 import { keeperTieIdOf } from "./rows";
 import type { KeeperProfile } from "./rows";
-import { keeperReviews, keeperSearchQuery, pageOf, RATINGS_SHOWN } from "./search";
+import {
+  FAR_KM,
+  keeperReviews,
+  keeperSearchQuery,
+  pageOf,
+  rankOfTie,
+  RATINGS_SHOWN,
+} from "./search";
 import type { KeeperPage, KeeperReviews } from "./search";
 
 // The marketplace's two routes for the stand-in server, straight from the rules.
-
-const FAR_KM = 100_000;
 
 function found<Row>(row: Row | undefined): Row {
   if (!row) throw new ApiError({ error: "not_found" });
@@ -37,7 +42,7 @@ export function searchKeepers(db: Reader, userId: string, query: object): Keeper
     .filter((keeper) => isAvailable(db, keeper, group, game))
     .map((keeper) => {
       const tie = db.get("keeperTies", keeperTieIdOf(group.id, keeper.id));
-      const rank = tie?.favourite ? 0 : tie?.hired ? 1 : 2;
+      const rank = rankOfTie(tie?.favourite, tie?.hired);
       return { ...keeper, hiredBefore: tie?.hired ?? false, rank };
     })
     .sort((a, b) => a.rank - b.rank || standing(a) - standing(b));

@@ -71,3 +71,16 @@ export function pageOf(ranked: readonly object[], page: number): KeeperPage {
 export function averageStars(keeper: { ratingSum: number; ratingCount: number }): number | null {
   return keeper.ratingCount === 0 ? null : keeper.ratingSum / keeper.ratingCount;
 }
+
+/** Where a keeper with no position is taken to be. */
+export const FAR_KM = 100_000;
+
+type Placed = Pick<FoundKeeper, "hiredBefore"> & { favourite: boolean; km: number | null };
+
+/** The search's order by distance, for a phone that has to sort by its own position. */
+export const nearestFirst = (a: Placed, b: Placed) =>
+  rankOfTie(a.favourite, a.hiredBefore) - rankOfTie(b.favourite, b.hiredBefore) ||
+  (a.km ?? FAR_KM) - (b.km ?? FAR_KM);
+
+/** Favourites come first, then past hires. */
+export const rankOfTie = (favourite = false, hired = false) => (favourite ? 0 : hired ? 1 : 2);

@@ -1,5 +1,4 @@
 import type { Reader, Sight } from "../engine/query";
-import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { unanswered } from "./cards";
@@ -15,6 +14,10 @@ export const asSeen = (charge: Charge): SeenCharge => ({
     daily: { sessionId: charge.sessionId, membershipId: charge.membershipId },
   }),
 });
+
+/** Whose charge it is, if not its payer's own. */
+export const guestOn = (db: Reader, { membershipId, payerId }: Charge) =>
+  membershipId === payerId ? null : (db.get("memberships", membershipId) ?? null);
 
 /** The cards that the user may see in the group's chat, oldest first. */
 export function pixCardsView({ db }: Sight, groupId: string) {
@@ -61,12 +64,10 @@ export function pixCardView(sight: Sight, groupId: string, cardId: string) {
   if (!card || !place) return null;
   const { group, me } = place;
   const { state, lines } = standingOf(db, card);
-  const guestOf = ({ membershipId }: Charge): Membership | null =>
-    membershipId === card.payerId ? null : (db.get("memberships", membershipId) ?? null);
   return {
     state,
     cents: centsOf(lines),
-    lines: lines.map((line) => ({ ...line, guest: guestOf(line.charge) })),
+    lines: lines.map((line) => ({ ...line, guest: guestOn(db, line.charge) })),
     payer: db.get("memberships", card.payerId) ?? null,
     group,
     keyChanged: card.keyVersion < (db.get("books", groupId)?.keyVersion ?? 0),

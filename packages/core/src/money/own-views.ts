@@ -1,5 +1,6 @@
 import type { Reader, Sight } from "../engine/query";
 import { groupView } from "../people/views";
+import { guestOn } from "./card-views";
 import { MAX_CHARGES } from "./cards";
 import { centsOf, chargesOfMonth, creditOf, dueOn, oldestFirst, statusOf, sumOf } from "./ledger";
 
@@ -17,8 +18,7 @@ export function ownChargesView({ db, now }: Sight, payerId: string, period: stri
   return chargesOfMonth(db, { payerId }, period).map((charge) => ({
     charge,
     status: statusOf(charge, now),
-    guest:
-      charge.membershipId === payerId ? null : (db.get("memberships", charge.membershipId) ?? null),
+    guest: guestOn(db, charge),
   }));
 }
 

@@ -3,7 +3,7 @@ import type { Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { byName, groupView } from "../people/views";
 import { localDate } from "../schedule/local-time";
-import { asSeen } from "./card-views";
+import { asSeen, guestOn } from "./card-views";
 import { unanswered } from "./cards";
 import {
   centsOf,
@@ -113,7 +113,9 @@ export function claimsView({ db }: Sight, groupId: string) {
         cardId: card.id,
         payer: db.get("memberships", card.payerId) ?? null,
         cents: centsOf(lines),
-        charges: lines.flatMap(({ chargeId }) => db.get("charges", chargeId) ?? []),
+        lines: lines
+          .flatMap(({ chargeId }) => db.get("charges", chargeId) ?? [])
+          .map((charge) => ({ charge, guest: guestOn(db, charge) })),
       };
     });
 }

@@ -1,5 +1,5 @@
-import { keeperAgenda, localDate, ownKeeperProfile, zoneOfState } from "@pelada/core";
-import type { KeeperProfile, Sight } from "@pelada/core";
+import { keeperAgenda, keeperToday, ownKeeperProfile } from "@pelada/core";
+import type { KeeperProfile } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
@@ -9,12 +9,10 @@ import { SectionTitle } from "@/component/section-title";
 import { SwitchRow } from "@/component/switch-row";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
-import { BookingList } from "../booking-list";
+import { BookingList } from "../../player/hire/booking-list";
 import { KeeperScreen } from "../keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
-
-const todayIn = ({ now }: Sight, zone: string) => localDate(now, zone);
 
 export function AgendaScreen() {
   const { t } = useTranslation();
@@ -26,9 +24,9 @@ export function AgendaScreen() {
   );
 }
 
-function Agenda({ profile: { state, blockedDates } }: { profile: KeeperProfile }) {
+function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
   const { t } = useTranslation();
-  const today = useView(todayIn, zoneOfState(state));
+  const today = useView(keeperToday);
   const [day, setDay] = useState(today);
   const [month, setMonth] = useState(today.slice(0, 7));
   const inMonth = useView(keeperAgenda, month);
@@ -64,7 +62,7 @@ function Agenda({ profile: { state, blockedDates } }: { profile: KeeperProfile }
       </Card>
       <CalendarLegend marks={[booked, blocked]} />
       <SectionTitle title={longDate(day)} />
-      {onDay.length > 0 && <BookingList details={onDay} />}
+      <BookingList details={onDay} />
       {day >= today && (
         <Card>
           <SwitchRow
@@ -75,12 +73,7 @@ function Agenda({ profile: { state, blockedDates } }: { profile: KeeperProfile }
           />
         </Card>
       )}
-      {ahead.length > 0 && (
-        <>
-          <SectionTitle title={t("keepers.agenda.ahead")} />
-          <BookingList details={ahead} />
-        </>
-      )}
+      <BookingList title={t("keepers.agenda.ahead")} details={ahead} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
 import { useView } from "@/data/views";
 import { monthTitle } from "@/locales/dates";
-import { BookingList } from "../booking-list";
+import { BookingList } from "../../player/hire/booking-list";
 import { KeeperScreen } from "../keeper-screen";
 
 export function EarningsScreen() {
@@ -27,7 +27,7 @@ export function EarningsScreen() {
         </Text>
         <Text variant="headline">{formatMoney(toReceive.totalCents)}</Text>
       </Card>
-      {toReceive.invites.length > 0 && <BookingList details={toReceive.invites} />}
+      <BookingList details={toReceive.invites} />
       {shown ? (
         <>
           <SectionTitle title={t("keepers.earnings.received")} />

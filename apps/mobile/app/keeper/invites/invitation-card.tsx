@@ -5,22 +5,22 @@ import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { useUnreadMessages } from "../../player/chat/use-unread";
 import { InviteGame } from "../../player/hire/invite-game";
-import { NextStep } from "../../player/hire/invite-pane";
+import { NextStep } from "../../player/hire/next-step";
 
 /** A new invite, or a booked game that changed. */
 export function InvitationCard({ detail }: { detail: InviteDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: inviteId, groupName } = detail.invite;
+  const inviteId = detail.invite.id;
   const count = useUnreadMessages(inviteId);
   return (
     <Card outline="green">
-      <InviteGame detail={detail} title={groupName} />
+      <InviteGame detail={detail} />
       <NextStep detail={detail} />
       <Button
         variant="text"
         icon="chatbubble-outline"
-        title={t("keepers.invites.open", { count })}
+        title={count > 0 ? t("chat.unread", { count }) : t("keepers.invites.open")}
         onPress={() => navigation.navigate("Invite", { inviteId })}
       />
     </Card>

@@ -1,10 +1,9 @@
-import { keeperInvitations, ownKeeperProfile } from "@pelada/core";
+import { answeredInvites, keeperDuties, ownKeeperProfile } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { EmptyState } from "@/component/empty-state";
-import { SectionTitle } from "@/component/section-title";
 import { useView } from "@/data/views";
-import { BookingList } from "../booking-list";
+import { BookingList } from "../../player/hire/booking-list";
 import { KeeperScreen } from "../keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
@@ -13,10 +12,15 @@ import { InvitationCard } from "./invitation-card";
 export function InvitationsScreen() {
   const { t } = useTranslation();
   const profile = useView(ownKeeperProfile);
-  const { waiting, past } = useView(keeperInvitations);
+  const { waiting, toDo } = useView(keeperDuties);
+  const past = useView(answeredInvites);
   const resume = {
     label: t("keepers.invites.resume"),
     onPress: () => changeKeeperProfile({ paused: false }),
+  };
+  const none = {
+    title: t("keepers.invites.none"),
+    text: profile?.paused ? "" : t("keepers.invites.noneText", { city: profile?.city }),
   };
   return (
     <KeeperScreen title={t("keepers.invites.title")}>
@@ -25,19 +29,15 @@ export function InvitationsScreen() {
       {waiting.map((detail) => (
         <InvitationCard key={detail.invite.id} detail={detail} />
       ))}
-      {profile && waiting.length === 0 && (
-        <EmptyState
-          picture={past.length === 0 ? "keeper" : undefined}
-          title={t("keepers.invites.none")}
-          text={t("keepers.invites.noneText", { city: profile.city })}
-        />
-      )}
-      {past.length > 0 && (
-        <>
-          <SectionTitle title={t("keepers.invites.past")} />
-          <BookingList details={past} />
-        </>
-      )}
+      <BookingList title={t("hire.tab.toDo")} details={toDo} />
+      {profile &&
+        waiting.length + toDo.length === 0 &&
+        (past.length === 0 ? (
+          <EmptyState picture="keeper" {...none} />
+        ) : (
+          !profile.paused && <Banner {...none} />
+        ))}
+      <BookingList title={t("keepers.invites.past")} details={past} />
     </KeeperScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { formatMoney, ownKeeperProfile } from "@pelada/core";
-import type { KeeperProfile, Sight } from "@pelada/core";
+import { averageStars, groupsBlocked, latestRated, ownKeeperProfile } from "@pelada/core";
+import type { KeeperProfile } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,26 +11,22 @@ import { SectionTitle } from "@/component/section-title";
 import { Stars } from "@/component/stars";
 import { SwitchRow } from "@/component/switch-row";
 import { Text } from "@/component/text";
-import { ValueRow } from "@/component/value-row";
 import { prefer } from "@/data/preferences";
 import { useView } from "@/data/views";
 import { dayAndMonth } from "@/locales/dates";
+import { BookingList } from "../../player/hire/booking-list";
+import { KeeperFigures } from "../../player/hire/keeper-figures";
+import { Rating } from "../../player/hire/rating";
 import { KeeperScreen } from "../keeper-screen";
 import { changeKeeperProfile } from "./change-profile";
 import { NoProfile } from "./no-profile";
-
-const RATINGS_SHOWN = 10;
-
-function latestRated({ db, userId }: Sight) {
-  const rated = db.where("invites", { keeperId: userId }).filter(({ stars }) => stars !== null);
-  return rated.sort((a, b) => b.startsAt - a.startsAt).slice(0, RATINGS_SHOWN);
-}
 
 export function KeeperProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useView(ownKeeperProfile);
   const rated = useView(latestRated);
+  const blocked = useView(groupsBlocked);
   return (
     <KeeperScreen title={t("keepers.profile.title")}>
       {profile ? <Summary profile={profile} /> : <NoProfile />}
@@ -46,15 +42,20 @@ export function KeeperProfileScreen() {
           onPress={() => navigation.navigate("Settings")}
         />
       </Card>
-      {rated.length > 0 && <SectionTitle title={t("hire.profile.comments")} />}
-      {rated.map(({ id, stars, comment, reply, groupName, date }) => (
+      {rated.length > 0 && (
+        <SectionTitle
+          title={t("hire.profile.comments")}
+          right={
+            <Text variant="caption">{t("hire.profile.raters", { count: profile?.raters })}</Text>
+          }
+        />
+      )}
+      {rated.map(({ id, inDispute, groupName, date, ...rating }) => (
         <Card key={id} onPress={() => navigation.navigate("Invite", { inviteId: id })}>
-          <Stars value={stars ?? 0} />
-          {!!comment && <Text>{comment}</Text>}
-          <Text variant="caption">{`${groupName} · ${dayAndMonth(date)}`}</Text>
-          {!!reply && <Text variant="caption">{t("hire.profile.reply", { reply })}</Text>}
+          <Rating {...rating} disputed={inDispute} when={`${dayAndMonth(date)} · ${groupName}`} />
         </Card>
       ))}
+      <BookingList title={t("hire.tab.blocked")} details={blocked} />
     </KeeperScreen>
   );
 }
@@ -62,7 +63,8 @@ export function KeeperProfileScreen() {
 function Summary({ profile }: { profile: KeeperProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, city, state, ratingCount: count, ratingSum } = profile;
+  const { name, city, state, ratingCount: count } = profile;
+  const stars = averageStars(profile);
   return (
     <Card outline="green">
       <View className="flex-row items-center gap-3">
@@ -71,14 +73,11 @@ function Summary({ profile }: { profile: KeeperProfile }) {
           <Text variant="heading" numberOfLines={2}>
             {name}
           </Text>
-          {count > 0 && <Stars value={ratingSum / count} />}
+          {stars !== null && <Stars value={stars} />}
           <Text variant="caption">{`${city}, ${state} · ${count > 0 ? t("hire.profile.ratings", { count }) : t("hire.profile.new")}`}</Text>
         </View>
       </View>
-      <ValueRow label={t("hire.profile.price")} value={formatMoney(profile.priceCents)} />
-      <ValueRow label={t("hire.profile.played")} value={String(profile.gamesPlayed)} />
-      <ValueRow label={t("hire.profile.lateWithdrawals")} value={String(profile.lateWithdrawals)} />
-      <ValueRow label={t("hire.profile.noShows")} value={String(profile.noShows)} />
+      <KeeperFigures keeper={profile} />
       <SwitchRow
         label={t("keepers.profile.pause")}
         hint={t("keepers.profile.pauseHint")}

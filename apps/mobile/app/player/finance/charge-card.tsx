@@ -1,4 +1,5 @@
 import { asSeen, pixCardView, type CardState } from "@pelada/core";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
@@ -19,8 +20,10 @@ const TONES: Record<CardState, Tone> = {
   nothingDue: "pending",
 };
 
+type Props = { groupId: string; cardId: string };
+
 /** A Pix card for some of one person's charges, which only they and the admins have. */
-export function ChargeCard({ groupId, cardId }: { groupId: string; cardId: string }) {
+export const ChargeCard = memo(function ChargeCard({ groupId, cardId }: Props) {
   const { t } = useTranslation();
   const card = useView(pixCardView, groupId, cardId);
   if (!card) return null;
@@ -37,7 +40,7 @@ export function ChargeCard({ groupId, cardId }: { groupId: string; cardId: strin
   return (
     <PixCard
       cents={cents}
-      description={[nameOf(payer), titles.join(", ")].filter(Boolean).join(" - ")}
+      description={[titles.join(", "), nameOf(payer)].filter(Boolean).join(" - ")}
       payee={paying ? payee : null}
       state={{ text: t(`money.cardStates.${state}`), tone: TONES[state] }}
     >
@@ -52,4 +55,4 @@ export function ChargeCard({ groupId, cardId }: { groupId: string; cardId: strin
         ))}
     </PixCard>
   );
-}
+});

@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { dayAndMonth } from "@/locales/dates";
 import { nameOf } from "@/locales/names";
 
-/** "Diária 13/05", with the guest's name when it is their host who reads it. */
+/** "Diária 13/05", with the guest's name when it is their host who pays it. */
 export function chargeTitle(charge: Charge, guest: Membership | null = null): string {
   const title =
     charge.kind === "daily"

@@ -16,7 +16,7 @@ export function Claims({ groupId }: { groupId: string }) {
   return (
     <>
       <SectionTitle title={t("money.claims")} />
-      {claims.map(({ cardId, payer, cents, charges }) => (
+      {claims.map(({ cardId, payer, cents, lines }) => (
         <Card key={cardId} outline="green">
           <View className="flex-row justify-between gap-2">
             <Text variant="strong" className="flex-1">
@@ -24,7 +24,9 @@ export function Claims({ groupId }: { groupId: string }) {
             </Text>
             <Text variant="strong">{formatMoney(cents)}</Text>
           </View>
-          <Text variant="caption">{charges.map((charge) => chargeTitle(charge)).join(", ")}</Text>
+          <Text variant="caption">
+            {lines.map(({ charge, guest }) => chargeTitle(charge, guest)).join(", ")}
+          </Text>
           <ClaimButtons {...{ groupId, cardId, cents }} name={nameOf(payer)} />
         </Card>
       ))}

@@ -1,9 +1,9 @@
 import type { KeeperSlot, Session } from "@pelada/core";
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
-import { dispatch, refusalText, useOps } from "@/data/ops";
+import { dispatch, useOps } from "@/data/ops";
 
-/** Tells the server's verdict, which offline comes only when the signal does. */
+/** Says so once the server has taken them, which offline is only when the signal is back. */
 export function askKeepers(
   game: Session,
   slot: KeeperSlot,
@@ -15,13 +15,10 @@ export function askKeepers(
     slot,
     keepers: keepers.map(({ id, priceCents }) => ({ keeperId: id, priceSeenCents: priceCents })),
   });
-  void verdict.then((refusal) =>
-    showToast(
-      refusal
-        ? { text: refusalText(refusal), tone: "error" }
-        : { text: t("hire.find.sent", { count: keepers.length }), tone: "success" },
-    ),
-  );
+  void verdict.then((refusal) => {
+    if (!refusal)
+      showToast({ text: t("hire.find.sent", { count: keepers.length }), tone: "success" });
+  });
 }
 
 /** The slots whose invites have not come back from the server yet. */

@@ -34,16 +34,18 @@ function Search({ keepers, open }: SearchProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { game, group } = keepers;
-  const [wantedSlot, setWantedSlot] = useState("");
-  const [chosen, setChosen] = useState<FoundKeeper[]>([]);
+  const [wantedSlot, setWantedSlot] = useState(open[0].slot);
+  const [picked, setChosen] = useState<FoundKeeper[]>([]);
   const [onMap, setOnMap] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
+  const { slot, room } = open.find((each) => each.slot === wantedSlot) ?? open[0];
+  const chosen = picked.slice(0, room);
   const { search, candidates, sort, sortBy, venue, phone, denied, locate } = useCandidates(
     keepers,
     chosen,
   );
-  const { slot, room } = open.find((each) => String(each.slot) === wantedSlot) ?? open[0];
   const opened = candidates.find(({ id }) => id === openId);
+  const nobody = search.data?.length === 0;
   const center =
     (venue && { ...venue, name: game.venueName }) ??
     (phone && { ...phone, name: t("hire.find.you") });
@@ -69,12 +71,14 @@ function Search({ keepers, open }: SearchProps) {
       title={t("hire.find.title")}
       subtitle={`${shortDate(game.date)} · ${game.startTime} · ${game.venueName}`}
       right={
-        <IconButton
-          variant="square"
-          icon={onMap ? "list" : "map-outline"}
-          label={t(onMap ? "hire.find.showList" : "hire.find.showMap")}
-          onPress={() => setOnMap(!onMap)}
-        />
+        !nobody && (
+          <IconButton
+            variant="square"
+            icon={onMap ? "list" : "map-outline"}
+            label={t(onMap ? "hire.find.showList" : "hire.find.showMap")}
+            onPress={() => setOnMap(!onMap)}
+          />
+        )
       }
     />
   );
@@ -95,11 +99,11 @@ function Search({ keepers, open }: SearchProps) {
           label={t("hire.find.slot")}
           hideLabel
           options={open.map((each) => ({
-            value: String(each.slot),
+            value: each.slot,
             label: t("hire.find.slotName", { slot: each.slot }),
             icon: each.waiting.length > 0 ? "time-outline" : undefined,
           }))}
-          value={String(slot)}
+          value={slot}
           onChange={setWantedSlot}
         />
       )}
@@ -134,7 +138,7 @@ function Search({ keepers, open }: SearchProps) {
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ padding: 16 }}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={controls}
+        ListHeaderComponent={nobody ? null : controls}
         ListEmptyComponent={<NoKeepers search={search} city={group.city} />}
         ListFooterComponent={
           search.hasNextPage ? (

@@ -12,7 +12,8 @@ import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { askKeepers, useSlotsBeingAsked } from "./ask-keepers";
-import { BookingRow } from "./booking-row";
+import { BookingRow } from "./booking-list";
+import { otherSideOf } from "./other-side";
 import { Replacement } from "./replacement";
 
 type SlotProps = { keepers: Keepers; standing: SlotStanding; sending: boolean };
@@ -23,7 +24,7 @@ function Slot({ keepers, standing, sending }: SlotProps) {
   if (booked) return <BookingRow detail={booked} />;
   if (sending) return <Pill text={t("hire.game.sending")} icon="time-outline" />;
   if (lost) {
-    const name = lost.invite.keeperName ?? t("hire.game.formerKeeper");
+    const name = otherSideOf(lost);
     return (
       <>
         <Banner tone="error" text={t("hire.game.lost", { name })} />

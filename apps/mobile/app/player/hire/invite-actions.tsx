@@ -1,25 +1,27 @@
-import { formatMoney } from "@pelada/core";
+import { formatMoney, inviteDetail } from "@pelada/core";
 import type { InviteAction, InviteDetail } from "@pelada/core";
 import { t } from "i18next";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { askToConfirm, showGoodNews } from "@/component/dialog";
-import { Pill } from "@/component/pill";
 import { showToast } from "@/component/toast";
-import { dispatch, refusalText, useOps } from "@/data/ops";
+import { discardOps, dispatch, refusalText } from "@/data/ops";
+import { readView } from "@/data/views";
 import { longDate } from "@/locales/dates";
-import { RatingSheet, ReplySheet } from "./invite-rating";
+import { RatingSheet, ReplySheet } from "./rating-sheets";
 
 type PlainAction = Exclude<InviteAction, "rateKeeper" | "replyToRating">;
 
 /** What cannot be undone says first what it will cost. */
 function warningFor(action: PlainAction, detail: InviteDetail): string | null {
   const { cancelFeeCents: fee, invite, withdrawalIsLate, side } = detail;
+  const name = invite.keeperName;
   switch (action) {
     case "cancelInvite":
       if (invite.booking === "sent") return null;
-      return fee > 0 ? t("invite.warn.fee", { amount: formatMoney(fee) }) : t("invite.warn.noFee");
+      return fee > 0
+        ? t("invite.warn.fee", { amount: formatMoney(fee), name })
+        : t("invite.warn.noFee", { name });
     case "withdrawBooking":
       return t(withdrawalIsLate ? "invite.warn.lateWithdrawal" : "invite.warn.withdrawal");
     case "blockOtherSide":
@@ -34,42 +36,34 @@ function warningFor(action: PlainAction, detail: InviteDetail): string | null {
   }
 }
 
+function titleOf(action: InviteAction, { invite }: InviteDetail): string {
+  const booked = action === "cancelInvite" && invite.booking === "accepted";
+  return t(booked ? "hire.action.cancelBooking" : `hire.action.${action}`);
+}
+
 async function takeAction(action: PlainAction, detail: InviteDetail): Promise<void> {
-  const title = t(`hire.action.${action}`);
+  const confirm = titleOf(action, detail);
   const text = warningFor(action, detail);
-  if (
-    text &&
-    !(await askToConfirm({
-      title: `${title}?`,
-      text,
-      confirm: title,
-      cancel: t("common.back"),
-      danger: true,
-    }))
-  )
+  const question = { title: `${confirm}?`, confirm, cancel: t("common.back"), danger: true };
+  if (text && !(await askToConfirm({ ...question, text }))) return;
+
+  const { id, refusal, verdict } = dispatch(action, detail.inputs[action]);
+  if (refusal) {
+    showToast({ text: refusalText(refusal), tone: "error" });
     return;
-  const { refusal, verdict } = dispatch(action, detail.inputs[action]);
-  if (refusal) showToast({ text: refusalText(refusal), tone: "error" });
-  if (await verdict) return;
-  const { groupName, date, startTime } = detail.invite;
-  if (action === "acceptInvite" || action === "acceptChange") {
+  }
+  const refused = await verdict;
+  if (refused?.code === "fee_has_risen") {
+    discardOps([id]);
+    return takeAction(action, readView(inviteDetail, detail.invite.id) ?? detail);
+  }
+  if (!refused && (action === "acceptInvite" || action === "acceptChange")) {
+    const { groupName, date, startTime } = detail.invite;
     showGoodNews({
       title: t("keepers.invites.booked"),
       text: `${groupName}\n${longDate(date)} · ${startTime}`,
     });
   }
-}
-
-/** An action that is queued and still on offer has made no guess: the server must answer first. */
-export function useSending({ invite, actions }: InviteDetail): boolean {
-  return useOps(...actions).some(
-    ({ input, state }) => input.inviteId === invite.id && state !== "refused",
-  );
-}
-
-export function Sending() {
-  const { t: say } = useTranslation();
-  return <Pill tone="pending" icon="cloud-upload-outline" text={say("keepers.invites.sending")} />;
 }
 
 interface Props extends Pick<Parameters<typeof Button>[0], "variant" | "color" | "className"> {
@@ -78,7 +72,6 @@ interface Props extends Pick<Parameters<typeof Button>[0], "variant" | "color" |
 }
 
 export function ActionButton({ action, detail, ...look }: Props) {
-  const { t: say } = useTranslation();
   const [writing, setWriting] = useState(false);
   const close = () => setWriting(false);
   const onPress = () =>
@@ -87,7 +80,7 @@ export function ActionButton({ action, detail, ...look }: Props) {
       : void takeAction(action, detail);
   return (
     <>
-      <Button {...look} title={say(`hire.action.${action}`)} onPress={onPress} />
+      <Button {...look} title={titleOf(action, detail)} onPress={onPress} />
       {writing &&
         (action === "rateKeeper" ? (
           <RatingSheet invite={detail.invite} onClose={close} />

@@ -1,26 +1,26 @@
 import { formatMoney, MINUTE } from "@pelada/core";
-import type { Invite, InviteDetail, Sight } from "@pelada/core";
+import type { Invite, InviteDetail } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { useView } from "@/data/views";
 import { duration, longDate, timeLeft } from "@/locales/dates";
+import { zoneText } from "../schedule/wording";
+import { otherSideOf } from "./other-side";
 import { StatePill } from "./state-pill";
 
-const leftUntil = ({ now }: Sight, instant: number | null) => instant && timeLeft(instant - now);
-
 /** All that a keeper weighs before accepting: when, where, for how much, and who is asking. */
-export function InviteGame({ detail, title }: { detail: InviteDetail; title: string }) {
+export function InviteGame({ detail }: { detail: InviteDetail }) {
   const { t } = useTranslation();
-  const { invite, state, expiresAt, contestableUntil } = detail;
-  const left = useView(leftUntil, expiresAt ?? contestableUntil);
+  const { invite, state, live, minutesLeft } = detail;
+  const left = minutesLeft && timeLeft(minutesLeft * MINUTE);
+  const zone = zoneText(invite);
   const minutes = (invite.endsAt - invite.startsAt) / MINUTE;
   return (
     <>
       <View className="flex-row gap-2">
         <Text variant="heading" numberOfLines={2} className="flex-1">
-          {title}
+          {otherSideOf(detail)}
         </Text>
         <Text variant="heading" color="going">
           {formatMoney(invite.priceCents)}
@@ -28,6 +28,7 @@ export function InviteGame({ detail, title }: { detail: InviteDetail; title: str
       </View>
       <View>
         <Text variant="strong">{`${longDate(invite.date)} · ${invite.startTime}`}</Text>
+        {!!zone && <Text variant="caption">{zone}</Text>}
         <Text color="muted">
           {[invite.venueName, t(`groups.gameTypes.${invite.gameType}`), duration(minutes)].join(
             " · ",
@@ -40,7 +41,7 @@ export function InviteGame({ detail, title }: { detail: InviteDetail; title: str
           <Pill
             tone="warn"
             icon="time-outline"
-            text={t(expiresAt ? "keepers.invites.left" : "invite.contestLeft", { left })}
+            text={t(live ? "keepers.invites.left" : "invite.contestLeft", { left })}
           />
         )}
       </View>

@@ -1,5 +1,5 @@
-import { formatMoney, localDate, localTime } from "@pelada/core";
-import type { InviteAction, InviteDetail } from "@pelada/core";
+import { formatMoney, gameKeepers, localDate, localTime, ownKeeperProfile } from "@pelada/core";
+import type { Invite, InviteAction, InviteDetail } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
@@ -8,61 +8,39 @@ import { Card } from "@/component/card";
 import { Pane } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
+import { useView } from "@/data/views";
 import { dayAndMonth } from "@/locales/dates";
 import { openInMaps } from "@/services/maps-app";
-import { ActionButton, Sending, useSending } from "./invite-actions";
+import { GameKeepers } from "./game-keepers";
+import { ActionButton } from "./invite-actions";
 import { InviteGame } from "./invite-game";
 import { hasPayment, InvitePayment, PAYMENT_ACTIONS } from "./invite-payment";
-import { GivenRating } from "./invite-rating";
-
-/** A next step that is a question comes with its "no". */
-const OPPOSITE: Partial<Record<InviteAction, InviteAction>> = {
-  acceptInvite: "declineInvite",
-  acceptChange: "refuseChange",
-  confirmKeeperPayment: "disputeKeeperPayment",
-};
+import { nextActions, NextStep, useSending } from "./next-step";
+import { Rating } from "./rating";
 
 /** Open besides the next step, and no way out: they are offered in plain sight, not in red. */
 const FRIENDLY: InviteAction[] = ["rateKeeper", "replyToRating", "unblockOtherSide"];
 
-export function NextStep({ detail }: { detail: InviteDetail }) {
-  const sending = useSending(detail);
-  const { next } = detail;
-  if (sending) return <Sending />;
-  if (!next) return null;
-  const no = OPPOSITE[next];
-  return (
-    <View className="flex-row gap-2">
-      {no && (
-        <ActionButton
-          className="flex-1"
-          variant="outline"
-          color="danger"
-          action={no}
-          detail={detail}
-        />
-      )}
-      <ActionButton key={next} className="flex-1" variant="going" action={next} detail={detail} />
-    </View>
-  );
-}
-
-export function InvitePane({ detail, title }: { detail: InviteDetail; title: string }) {
+export function InvitePane({ detail }: { detail: InviteDetail }) {
   const { t } = useTranslation();
-  const { invite, side, actions, next, waitingFor } = detail;
+  const { invite, side, live, actions, next, waitingFor } = detail;
   const sending = useSending(detail);
-  const inFooter = next ? [next, OPPOSITE[next] ?? next] : [];
+  const inFooter = nextActions(detail);
   const others = actions.filter(
     (action) => !inFooter.includes(action) && !PAYMENT_ACTIONS.includes(action),
   );
   const waysOut = others.filter((action) => !FRIENDLY.includes(action));
-  const { venueName: name, lat, lng, zone, lateCancelPercent: percent } = invite;
-  const live = invite.booking === "sent" || invite.booking === "accepted";
+  const { venueName: name, lat, lng, lateCancelPercent: percent } = invite;
+  // An invite names no city, and most are in the keeper's own.
+  const city = useView(ownKeeperProfile)?.city ?? "";
+  const unfilled = useView(gameKeepers, invite.sessionId)?.slots.some(
+    ({ slot, room }) => slot === invite.slot && room > 0,
+  );
 
   return (
     <Pane footer={(next || sending) && <NextStep detail={detail} />}>
       <Card outline="blue">
-        <InviteGame detail={detail} title={title} />
+        <InviteGame detail={detail} />
         {live && percent > 0 && (
           <Text variant="caption">{t("hire.profile.termShort", { percent })}</Text>
         )}
@@ -72,29 +50,22 @@ export function InvitePane({ detail, title }: { detail: InviteDetail; title: str
             variant="outline"
             icon="navigate-outline"
             title={t("invite.directions")}
-            onPress={() => void openInMaps({ name, city: "", lat, lng })}
+            onPress={() => void openInMaps({ name, city, lat, lng })}
           />
         )}
       </Card>
-      {!next && waitingFor && (
-        <Banner text={t(`invite.waiting.${side}`, { step: t(`hire.action.${waitingFor}`) })} />
-      )}
+      {waitingFor && waitingFor !== next && <Banner text={t(`invite.waiting.${waitingFor}`)} />}
+      {!live && unfilled && <GameKeepers groupId={invite.groupId} sessionId={invite.sessionId} />}
       {hasPayment(detail) && <InvitePayment detail={detail} without={inFooter} />}
-      <GivenRating invite={invite} />
+      {invite.stars !== null && (
+        <Card>
+          <Rating {...invite} disputed={invite.inDispute} />
+        </Card>
+      )}
       {FRIENDLY.filter((action) => others.includes(action)).map((action) => (
         <ActionButton key={action} action={action} detail={detail} variant="outline" />
       ))}
-      <SectionTitle title={t("invite.history")} />
-      <Card>
-        {invite.history.map(({ event, at, cents }, index) => (
-          <View key={index} className="flex-row gap-3">
-            <Text variant="caption">{`${dayAndMonth(localDate(at, zone))} ${localTime(at, zone)}`}</Text>
-            <Text variant="label" className="flex-1">
-              {t(`hire.event.${event}`) + (cents ? ` · ${formatMoney(cents)}` : "")}
-            </Text>
-          </View>
-        ))}
-      </Card>
+      <History invite={invite} />
       {!sending &&
         waysOut.map((action) => (
           <ActionButton
@@ -106,5 +77,27 @@ export function InvitePane({ detail, title }: { detail: InviteDetail; title: str
           />
         ))}
     </Pane>
+  );
+}
+
+function History({ invite: { history, zone } }: { invite: Invite }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t("invite.history")} />
+      <Card>
+        {history.map(({ event, at, cents }, index) => (
+          <View key={index} className="flex-row gap-3">
+            <Text
+              variant="caption"
+              className="min-w-24"
+            >{`${dayAndMonth(localDate(at, zone))} ${localTime(at, zone)}`}</Text>
+            <Text variant="label" className="flex-1">
+              {t(`hire.event.${event}`) + (cents ? ` · ${formatMoney(cents)}` : "")}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </>
   );
 }

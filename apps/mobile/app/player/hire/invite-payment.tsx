@@ -5,11 +5,15 @@ import { Text } from "@/component/text";
 import { dayAndMonth } from "@/locales/dates";
 import { ActionButton } from "./invite-actions";
 
-/** The actions that live on the Pix card. */
-export const PAYMENT_ACTIONS: InviteAction[] = [
+const SETTLING: InviteAction[] = [
   "claimKeeperPayment",
   "confirmKeeperPayment",
   "confirmKeeperRefund",
+];
+
+/** The actions that live on the Pix card. */
+export const PAYMENT_ACTIONS: InviteAction[] = [
+  ...SETTLING,
   "disputeKeeperPayment",
   "takeBackKeeperClaim",
   "concedeDispute",
@@ -29,7 +33,7 @@ const TONES = {
 export const hasPayment = ({ invite, dueCents }: InviteDetail) =>
   dueCents > 0 || invite.payment !== "open";
 
-/** `without` is an action that the screen already offers elsewhere. */
+/** `without` holds the actions that the screen already offers elsewhere. */
 export function InvitePayment({
   detail,
   without,
@@ -38,12 +42,12 @@ export function InvitePayment({
   without?: InviteAction[];
 }) {
   const { t } = useTranslation();
-  const { invite, pix, side, actions, refundCents, dueCents } = detail;
+  const { invite, pix, side, actions, next, refundCents, dueCents } = detail;
   const paying = side === "group" && invite.payment !== "claimed";
   return (
     <PixCard
       cents={refundCents || dueCents || invite.claimedCents || invite.paidCents}
-      description={pix?.description ?? t("invite.paymentOf", { date: dayAndMonth(invite.date) })}
+      description={t("invite.paymentOf", { date: dayAndMonth(invite.date) })}
       payee={paying ? pix : null}
       state={{ text: t(`invite.payment.${invite.payment}`), tone: TONES[invite.payment] }}
     >
@@ -54,12 +58,12 @@ export function InvitePayment({
       )}
       {PAYMENT_ACTIONS.filter(
         (action) => actions.includes(action) && !without?.includes(action),
-      ).map((action, index) => (
+      ).map((action) => (
         <ActionButton
           key={action}
           action={action}
           detail={detail}
-          variant={index === 0 && PAYMENT_ACTIONS.indexOf(action) < 3 ? "going" : "text"}
+          variant={!SETTLING.includes(action) ? "text" : action === next ? "going" : "outline"}
         />
       ))}
       <Text variant="caption">{t("invite.noGuarantee")}</Text>

@@ -16,6 +16,7 @@ import { useUnreadMessages } from "../chat/use-unread";
 import { SyncBadge } from "../groups/sync-badge";
 import { InvitePane } from "./invite-pane";
 import { hasPayment, InvitePayment } from "./invite-payment";
+import { otherSideOf } from "./other-side";
 
 const QUICK_REPLIES = ["first", "second", "third"] as const;
 
@@ -37,21 +38,14 @@ export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string }>)
       </Screen>
     );
   }
-  const { groupName, keeperName, date } = detail.invite;
-  const otherSide =
-    detail.side === "keeper" ? groupName : (keeperName ?? t("hire.game.formerKeeper"));
   const tabs = [
     { value: "invite" as const, label: t("invite.details") },
     { value: "chat" as const, label: t("invite.chat"), badge: unread },
   ];
   return (
-    <Screen panes header={header(`${otherSide} · ${shortDate(date)}`)}>
+    <Screen panes header={header(`${shortDate(detail.invite.date)} · ${otherSideOf(detail)}`)}>
       <Tabs tabs={tabs} value={tab} onChange={setTab} />
-      {tab === "invite" ? (
-        <InvitePane detail={detail} title={otherSide} />
-      ) : (
-        <InviteChat detail={detail} />
-      )}
+      {tab === "invite" ? <InvitePane detail={detail} /> : <InviteChat detail={detail} />}
     </Screen>
   );
 }

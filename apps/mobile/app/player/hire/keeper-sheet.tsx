@@ -1,18 +1,16 @@
-import { formatMoney } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Loading } from "@/component/loading";
-import { Pill } from "@/component/pill";
 import { SectionTitle } from "@/component/section-title";
 import { Sheet } from "@/component/sheet";
-import { Stars } from "@/component/stars";
 import { Text } from "@/component/text";
-import { ValueRow } from "@/component/value-row";
 import { useKeeperReviews } from "@/data/keeper-search";
 import { monthTitle } from "@/locales/dates";
 import { ChooseButton, RatingAndPlace } from "./keeper-card";
 import type { Candidate } from "./keeper-card";
+import { KeeperFigures } from "./keeper-figures";
+import { Rating } from "./rating";
 
 function Ratings({ groupId, keeper }: { groupId: string; keeper: Candidate }) {
   const { t } = useTranslation();
@@ -30,15 +28,9 @@ function Ratings({ groupId, keeper }: { groupId: string; keeper: Candidate }) {
         ) : (
           <Loading />
         ))}
-      {data?.ratings.map(({ stars, month, comment, reply, disputed }, index) => (
+      {data?.ratings.map(({ month, ...rating }, index) => (
         <View key={index} className="gap-1 border-t border-line pt-2">
-          <View className="flex-row items-center justify-between">
-            <Stars value={stars} />
-            <Text variant="caption">{monthTitle(month)}</Text>
-          </View>
-          {!!comment && <Text>{comment}</Text>}
-          {disputed && <Pill tone="warn" text={t("hire.profile.disputed")} />}
-          {!!reply && <Text variant="caption">{t("hire.profile.reply", { reply })}</Text>}
+          <Rating {...rating} when={monthTitle(month)} />
         </View>
       ))}
     </>
@@ -53,11 +45,7 @@ type Props = {
 };
 
 export function KeeperSheet({ groupId, keeper, onChoose, onClose }: Props) {
-  const { t } = useTranslation();
-  const { name, nickname, bio, lateCancelPercent: percent } = keeper;
-  const mark = (label: string, count: number) => (
-    <ValueRow label={label} value={String(count)} color={count > 0 ? "danger" : undefined} />
-  );
+  const { name, nickname, bio } = keeper;
   function chooseAndClose() {
     onClose();
     onChoose(keeper);
@@ -71,16 +59,7 @@ export function KeeperSheet({ groupId, keeper, onChoose, onClose }: Props) {
     >
       <RatingAndPlace keeper={keeper} />
       {!!bio && <Text>{bio}</Text>}
-      <View className="gap-1">
-        <ValueRow label={t("hire.profile.price")} value={formatMoney(keeper.priceCents)} />
-        <ValueRow
-          label={t("hire.profile.term")}
-          value={percent > 0 ? `${percent}%` : t("hire.profile.noFee")}
-        />
-        <ValueRow label={t("hire.profile.played")} value={String(keeper.gamesPlayed)} />
-        {mark(t("hire.profile.lateWithdrawals"), keeper.lateWithdrawals)}
-        {mark(t("hire.profile.noShows"), keeper.noShows)}
-      </View>
+      <KeeperFigures keeper={keeper} />
       {keeper.ratingCount > 0 && <Ratings groupId={groupId} keeper={keeper} />}
     </Sheet>
   );

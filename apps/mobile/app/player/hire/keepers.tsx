@@ -1,6 +1,4 @@
-import { formatMoney, hiringOverview, keeperInvitations } from "@pelada/core";
-import type { InviteDetail } from "@pelada/core";
-import type { ReactNode } from "react";
+import { formatMoney, hiringOverview, keeperDuties } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -16,30 +14,9 @@ import { prefer } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
-import { BookingRow } from "./booking-row";
+import { SyncBadge } from "../groups/sync-badge";
+import { BookingList } from "./booking-list";
 import { KeeperSlots } from "./game-keepers";
-
-function Bookings({
-  title,
-  right,
-  list,
-}: {
-  title: string;
-  right?: ReactNode;
-  list: InviteDetail[];
-}) {
-  if (list.length === 0) return null;
-  return (
-    <>
-      <SectionTitle title={title} right={right} />
-      <Card>
-        {list.map((detail) => (
-          <BookingRow key={detail.invite.id} detail={detail} withGame />
-        ))}
-      </Card>
-    </>
-  );
-}
 
 function KeeperMode({ waiting }: { waiting: number }) {
   const { t } = useTranslation();
@@ -61,19 +38,20 @@ function KeeperMode({ waiting }: { waiting: number }) {
 
 export function KeepersScreen() {
   const { t } = useTranslation();
-  const { runsAGroup, games, toDo, debtCents, underWay, past } = useView(hiringOverview);
-  const waiting = useView(keeperInvitations).waiting.length;
+  const { runsAGroup, games, toDo, debtCents, underWay, past, blocked } = useView(hiringOverview);
+  const waiting = useView(keeperDuties).waiting.length;
   const loading = useStatus((status) => status.online && !status.hasPulled);
-  const shownAbove = new Set(games.map(({ game }) => game.id));
   const debt = t("hire.tab.debt", { amount: formatMoney(debtCents) });
   const modeFirst = waiting > 0 || !runsAGroup;
   return (
-    <Screen header={<Header variant="band" title={t("hire.tab.title")} />}>
+    <Screen
+      header={<Header variant="band" title={t("hire.tab.title")} right={<SyncBadge dark />} />}
+    >
       {modeFirst && <KeeperMode waiting={waiting} />}
-      <Bookings
+      <BookingList
         title={t("hire.tab.toDo")}
         right={debtCents > 0 && <Pill text={debt} tone="warn" />}
-        list={toDo}
+        details={toDo}
       />
       {games.length > 0 && <SectionTitle title={t("hire.tab.games")} />}
       {games.map((keepers) => (
@@ -93,13 +71,9 @@ export function KeepersScreen() {
           text={t(runsAGroup ? "hire.tab.noGamesText" : "hire.tab.noGroupText")}
         />
       )}
-      <Bookings
-        title={t("hire.tab.underWay")}
-        list={underWay.filter(
-          ({ invite }) => !shownAbove.has(invite.sessionId) || invite.endedAt !== null,
-        )}
-      />
-      <Bookings title={t("hire.tab.past")} list={past} />
+      <BookingList title={t("hire.tab.underWay")} details={underWay} />
+      <BookingList title={t("hire.tab.past")} details={past} />
+      <BookingList title={t("hire.tab.blocked")} details={blocked} />
       {!modeFirst && <KeeperMode waiting={0} />}
     </Screen>
   );

@@ -1,6 +1,7 @@
-import { formatMoney } from "@pelada/core";
+import { formatMoney, replacementsAmong } from "@pelada/core";
 import type { GameKeepers, SlotStanding } from "@pelada/core";
 import { useTranslation } from "react-i18next";
+import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Text } from "@/component/text";
 import { useKeeperSearch } from "@/data/keeper-search";
@@ -15,14 +16,21 @@ export function Replacement({
   standing: SlotStanding;
 }) {
   const { t } = useTranslation();
-  const { game, askedIds } = keepers;
+  const { game } = keepers;
   const search = useKeeperSearch(game, "best");
   if (search.isLoading) {
     const title = t("hire.game.best", { count: standing.room });
     return <Button title={title} variant="going" loading onPress={() => undefined} />;
   }
-  if (!search.data) return null;
-  const best = search.data.filter(({ id }) => !askedIds.includes(id)).slice(0, standing.room);
+  if (!search.data) {
+    const retry = { label: t("common.retry"), onPress: () => void search.refetch() };
+    return search.isError ? (
+      <Banner tone="warn" text={t("hire.find.failedText")} action={retry} />
+    ) : (
+      <Text variant="caption">{t("hire.find.offlineText")}</Text>
+    );
+  }
+  const best = replacementsAmong(search.data, keepers, standing);
   if (best.length === 0) return <Text variant="caption">{t("hire.game.nobodyFree")}</Text>;
   const cents = best.map(({ priceCents }) => priceCents);
   const [from, to] = [formatMoney(Math.min(...cents)), formatMoney(Math.max(...cents))];

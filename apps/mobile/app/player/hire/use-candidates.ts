@@ -1,4 +1,4 @@
-import { distanceKm, favouriteKeeperIds, pinOf } from "@pelada/core";
+import { distanceKm, favouriteKeeperIds, nearestFirst, pinOf } from "@pelada/core";
 import type { FoundKeeper, GameKeepers, KeeperSort } from "@pelada/core";
 import { useState } from "react";
 import { useKeeperSearch } from "@/data/keeper-search";
@@ -6,12 +6,6 @@ import { useView } from "@/data/views";
 import { askPosition } from "@/services/location";
 import type { Position } from "@/services/position";
 import type { Candidate } from "./keeper-card";
-
-const FAR_KM = 100_000;
-
-const nearestFirst = (a: Candidate, b: Candidate) =>
-  Number(b.favourite || b.hiredBefore) - Number(a.favourite || a.hiredBefore) ||
-  (a.km ?? FAR_KM) - (b.km ?? FAR_KM);
 
 /** The search's keepers, with what only this phone knows: distances and who is chosen. */
 export function useCandidates({ game, askedIds }: GameKeepers, chosen: readonly FoundKeeper[]) {

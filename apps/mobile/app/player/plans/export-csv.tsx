@@ -29,7 +29,10 @@ export function ExportCsv({ group }: { group: Group }) {
 
   async function save(name: SheetName) {
     try {
-      const sheet = readView(sheetView, group.id, name, t("plans.words", { returnObjects: true }));
+      const sheet = readView(sheetView, group.id, name, {
+        ...t("plans.words", { returnObjects: true }),
+        ...t("money.status", { returnObjects: true }),
+      });
       await shareCsv(
         fileName(`Pelada ${group.name} ${t(`plans.sheets.${name}`)}`),
         await csvOf(sheet),

@@ -81,13 +81,6 @@ function Offers() {
             loading={isPending && variables !== "restore"}
             onPress={() => mutate(planId)}
           />
-          <Button
-            small
-            variant="text"
-            title={t("plans.restore")}
-            disabled={!online || isPending}
-            onPress={() => mutate("restore")}
-          />
         </>
       }
     >
@@ -114,6 +107,13 @@ function Offers() {
         />
       )}
       <Banner text={t("plans.local.free")} />
+      <Button
+        small
+        variant="text"
+        title={t("plans.restore")}
+        disabled={!online || isPending}
+        onPress={() => mutate("restore")}
+      />
     </Screen>
   );
 }

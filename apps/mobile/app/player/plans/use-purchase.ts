@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { dispatch, serverNow } from "@/data/ops";
+import { discardOps, dispatch, serverNow } from "@/data/ops";
 import { localBilling, type PlanId } from "@/services/billing";
 
 const billing = localBilling(serverNow);
@@ -13,9 +13,13 @@ type Outcome = "granted" | "cancelled" | "nothingToRestore" | "turnedOff";
 async function obtain(what: PlanId | "restore"): Promise<Outcome> {
   const entitlement = await (what === "restore" ? billing.restore() : billing.purchase(what));
   if (!entitlement) return what === "restore" ? "nothingToRestore" : "cancelled";
-  const refusal = await dispatch("grantPro", { until: Math.round(entitlement.proUntil) }).verdict;
-  if (refusal && refusal.code !== "not_allowed") throw new Error("The grant was not recorded");
-  return refusal ? "turnedOff" : "granted";
+  const { id, verdict } = dispatch("grantPro", { until: Math.round(entitlement.proUntil) });
+  const refusal = await verdict;
+  if (!refusal) return "granted";
+  // The Paywall says why, and is where to try again.
+  discardOps([id]);
+  if (refusal.code !== "not_allowed") throw new Error("The grant was not recorded");
+  return "turnedOff";
 }
 
 export const usePurchase = () => useMutation({ mutationFn: obtain, networkMode: "always" });

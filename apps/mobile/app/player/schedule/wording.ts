@@ -37,7 +37,7 @@ const ZONE_NAMES: Partial<Record<string, string>> = {
 };
 
 /** Null when the phone's clock shows the same hour at that moment. */
-export function zoneText({ startsAt, zone }: Session): string | null {
+export function zoneText({ startsAt, zone }: Pick<Session, "startsAt" | "zone">): string | null {
   const { minutes, name: offset } = zoneOffset(startsAt, zone);
   if (minutes + new Date(startsAt).getTimezoneOffset() === 0) return null;
   const city = zone.slice(zone.lastIndexOf("/") + 1);

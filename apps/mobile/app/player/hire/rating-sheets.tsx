@@ -3,12 +3,11 @@ import type { Invite } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
-import { Card } from "@/component/card";
 import { Field } from "@/component/field";
 import { Sheet } from "@/component/sheet";
-import { Stars, StarsInput } from "@/component/stars";
-import { Text } from "@/component/text";
+import { StarsInput } from "@/component/stars";
 import { act } from "@/data/ops";
+import { Rating } from "./rating";
 
 interface Props {
   invite: Invite;
@@ -81,19 +80,8 @@ export function ReplySheet({ invite, onClose }: Props) {
         />
       }
     >
+      <Rating {...invite} disputed={invite.inDispute} />
       <ShortText label={t("invite.reply")} value={reply} onChange={setReply} />
     </Sheet>
-  );
-}
-
-export function GivenRating({ invite: { stars, comment, reply } }: Pick<Props, "invite">) {
-  const { t } = useTranslation();
-  if (stars === null) return null;
-  return (
-    <Card>
-      <Stars value={stars} />
-      {!!comment && <Text>{comment}</Text>}
-      {!!reply && <Text variant="caption">{t("hire.profile.reply", { reply })}</Text>}
-    </Card>
   );
 }
