@@ -4,7 +4,7 @@ import { PGlite } from "@electric-sql/pglite";
 import { DAY } from "@pelada/core";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
-import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { openDatabase } from "./database/database";
 import { clusterIn } from "./database/embedded";
 import { MIGRATIONS_DIR } from "./paths";
@@ -79,7 +79,8 @@ describe.each(versions)("a database left by %s", (version) => {
   });
 
   test("serves that version's phone, accepts its unsent ops and carries on", async () => {
-    const logged = vi.spyOn(console, "error");
+    const logged = vi.spyOn(console, "error").mockClear();
+    onTestFinished(() => logged.mockRestore());
     const server = await startTestServer({ database, clock: createTestClock(now) });
     try {
       const { token } = JSON.parse(phone.secrets.account);
