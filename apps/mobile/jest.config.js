@@ -18,6 +18,10 @@ function project(name, { watchPlugins: _rootOnly, ...preset }) {
   return {
     ...preset,
     displayName: name,
+    transform: {
+      ...preset.transform,
+      "\\.[jt]sx?$": ["<rootDir>/jest.transform.js", { platform: name }],
+    },
     testMatch: ["<rootDir>/**/*.test.ts?(x)"],
     modulePathIgnorePatterns: ["<rootDir>/dist"],
     moduleNameMapper: {

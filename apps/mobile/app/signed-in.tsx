@@ -6,7 +6,6 @@ import { openingLink } from "@/services/links";
 import { serverAddress } from "@/services/server-address";
 import { Home } from "./home";
 import { keeperRoutes } from "./keeper/routes";
-import { financeRoutes } from "./player/finance/routes";
 import { gameRoutes } from "./player/game/routes";
 import { groupsRoutes } from "./player/groups/routes";
 import { hireRoutes } from "./player/hire/routes";
@@ -44,7 +43,6 @@ const Stack = createNativeStackNavigator({
   ),
   screens: {
     Home: { screen: Home, linking: { path: "", screens: TAB_PATHS } },
-    ...financeRoutes,
     ...gameRoutes,
     ...groupsRoutes,
     ...hireRoutes,

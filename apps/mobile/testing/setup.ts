@@ -2,6 +2,7 @@ import { configure } from "@testing-library/react-native";
 import { setLanguage } from "@/locales";
 import "@/locales/signed-in";
 import { resetDevice } from "./device";
+import "./notifications";
 
 jest.mock("expo-sqlite", () => jest.requireActual("./sqlite"));
 jest.mock("expo-secure-store", () => jest.requireActual("./secure-store"));
