@@ -8,7 +8,7 @@ export interface Section {
 
 const KEEPERS = "goleir[oa]s?|gol|gols|gk|arqueiros?|(?:goal)?keepers?|goalies?";
 const WAITING =
-  "(?:fila de |em |na )?espera|fila|suplentes?|suplencia|reservas?|excedentes?|aguardando vaga|banco|" +
+  "(?:fila de |em |na )?esperas?|fila|proximos|suplentes?|suplencia|reservas?|excedentes?|aguardando vaga|banco|" +
   "wait(?:ing)? ?list|waiting|subs|reserves";
 
 const heading = (words: string) =>
@@ -26,16 +26,16 @@ const HEADINGS: [RegExp, Section["answer"], keeper?: true][] = [
   [heading(WAITING), "waitlist"],
   [
     heading(
-      "(?:(?:quem )?(?:esta|ta|estao|to) |de )?fora|(?:quem )?nao (?:vao|vai|vou|vem|irao|ira|joga|jogam|pode|podem)(?: ir| jogar)?|" +
+      "(?:(?:quem )?(?:esta|ta|estao|to) |de )?fora|(?:quem )?nao (?:vao|vai|vou|vem|irao|ira|joga|jogam|pode|podem|comparecerao)(?: ir| jogar)?|" +
         "(?:mensalistas )?ausentes?|ausencias?|desfalques?|desistentes|desistencias?|baixas|lesionados|machucados|" +
-        "dm|departamento medico|out|not going|not coming|absent",
+        "dm|off|departamento medico|out|not going|not coming|absent",
     ),
     "out",
   ],
   [heading("(?:em |na )?duvidas?|talvez|a confirmar|maybe|to be confirmed"), "maybe"],
   [
     heading(
-      "sem resposta|nao responderam|nao confirmados|faltam? (?:confirmar|responder)|pendentes|no answer",
+      "sem resposta|nao responderam|nao confirma(?:dos|ram)|faltam? (?:confirmar|responder)|pendentes|no answer",
     ),
     "none",
   ],
@@ -54,6 +54,15 @@ const HEADINGS: [RegExp, Section["answer"], keeper?: true][] = [
     "notes",
   ],
 ];
+
+/** By its first words, such as "Espera caso alguém desista". Only for those who have no place. */
+export function sectionOpening(text: string): Section | null {
+  const words = text.split(" ");
+  const openings = [5, 4, 3, 2, 1].map((count) => sectionOf(words.slice(0, count).join(" ")));
+  return (
+    openings.find((each) => each && each.answer !== "listed" && each.answer !== "notes") ?? null
+  );
+}
 
 /** Reads through decoration, counts and remarks: "🧤 *GOLEIROS* (2 vagas):". */
 export function sectionOf(text: string): Section | null {

@@ -3,9 +3,10 @@ import { cleanText, foldText } from "../input";
 /** What WhatsApp puts before a message that is copied with others, or exported. */
 const SENT_BY =
   /^(?:\[[\d/:,. ]{8,24}(?:[AP]M)?\]|\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d -) [^:]{1,60}: ?/;
+const EDITED = / ?<(?:mensagem editada|this message was edited)>$/i;
 const KEYCAPS = /^(?:\d\ufe0f?\u20e3|🔟|[①-⑳])+/u;
 const NUMBER =
-  /^[#(]?(\d{1,3})(?: ?[-–—.)°ºª:=_]+(?!\d)|[*_]*(?: |$)|(?=\p{Lu}\p{Ll}{2}|\p{Extended_Pictographic}))/u;
+  /^[#(]?(\d{1,3})(?: ?[-–—.)°ºª:=_]+(?!\d)|[*_]*(?: |$)|(?=\p{Lu}\p{Ll}|\p{Extended_Pictographic}))/u;
 const KEEPER_NUMBER = /^g ?\d ?[-–.):]/i;
 const BULLET = /^(?:[-–—•·▪▫●○◦‣■◾◽🔹🔸➡→👉>]|\* )/u;
 /** These say something about the person, so they stay in the line. */
@@ -15,7 +16,7 @@ const BALL = /^⚽[^⚽]+$/u;
 const DETAIL = /^[🏆📅📆🗓📍⏰🕗🔗💰💵]/u;
 /** After a bare number these make a quantity or a date: "15 vagas", "13 de maio". */
 const UNIT =
-  /^(?:reais|real|conto|vagas?|h|hs|hrs?|horas?|min|minutos|jogadores|pessoas|atletas|times?|gols|goleiros|confirmados|feira|x|as|por|de (?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\w*)\b/;
+  /^(?:reais|real|conto|vagas?|h|hs|hrs?|horas?|min|minutos|tempo|jogadores|pessoas|atletas|times?|gols|goleiros|confirmados|feira|x|as|por|de (?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\w*)\b/;
 
 export const isQuantity = (text: string) => UNIT.test(foldText(text.replace(/^[\d\s]+/, "")));
 
@@ -28,11 +29,19 @@ export interface ListLine {
   body: string;
 }
 
+/** Some apps paste a message on one line: "1. Caio 2. Léo 3. Rui". */
+function unjoined(line: string): string[] {
+  const parts = line.split(/ (?=\d{1,3} ?[-.)] )/);
+  const numbers = parts.map((part) => parseInt(part)).filter(Number.isInteger);
+  const counts = numbers.length >= 3 && numbers.every((number, index) => number === index + 1);
+  return counts ? parts : [line];
+}
+
 export function splitLines(text: string): ListLine[] {
-  return text.split(/\r\n?|[\n\v\f\u0085\u2028\u2029]/).map((raw) => {
-    const line = cleanText(raw).replace(SENT_BY, "");
-    return { text: line, number: null, body: line, ...leadOf(line) };
-  });
+  return text
+    .split(/\r\n?|[\n\v\f\u0085\u2028\u2029]/)
+    .flatMap((raw) => unjoined(cleanText(raw).replace(SENT_BY, "").replace(EDITED, "")))
+    .map((line) => ({ text: line, number: null, body: line, ...leadOf(line) }));
 }
 
 function leadOf(line: string): Pick<ListLine, "lead"> & Partial<ListLine> {

@@ -1,9 +1,9 @@
-import { sectionOf } from "./headings";
+import { sectionOf, sectionOpening } from "./headings";
 import type { Section } from "./headings";
 import { MAX_LIST_LENGTH, MAX_LIST_PEOPLE } from "./limits";
 import { isQuantity, splitLines } from "./list-line";
 import type { ListLine } from "./list-line";
-import { readPersonLine } from "./person-line";
+import { isLegend, readPersonLine } from "./person-line";
 import type { PersonLine } from "./person-line";
 
 export type ListAnswer = "in" | "out" | "maybe" | "waitlist" | "none";
@@ -71,6 +71,23 @@ function headingIn({ lead, body }: ListLine): { section: Section; people: Found[
   return isRemark && people.length > 0 ? null : { section, people };
 }
 
+/** A sentence may head a section, but only between two runs of names: elsewhere it is a remark. */
+function wordyHeading(line: ListLine, below: ListLine | undefined): Section | null {
+  if (line.lead !== "none" || line.text.length > MAX_LINE_LENGTH) return null;
+  const section = sectionOpening(line.text);
+  const startsRun = below?.lead === "bullet" || below?.number === 1;
+  // A waitlist often carries on the count.
+  return startsRun || (section?.answer === "waitlist" && below?.lead === "number") ? section : null;
+}
+
+/** Bullets that lead straight into a numbered list are the game's details and rules. */
+function preambleOf(lines: ListLine[]): ListLine[] {
+  const first = lines.findIndex(({ lead }) => lead === "number");
+  const before = lines[first]?.number === 1 ? lines.slice(0, first) : [];
+  if (before.some((line) => headingIn(line) ?? wordyHeading(line, lines[first]))) return [];
+  return before.filter(({ lead, body }) => lead === "bullet" && !personIn(body, LISTED)[0]?.keeper);
+}
+
 /** Groups seldom put a heading after the keepers or the rules: a new count ends them, or a gap. */
 function isOver(section: Section, line: ListLine, above: ListLine[]): boolean {
   if (above.length === 0 || !(section.keeper || section.answer === "notes")) return false;
@@ -86,17 +103,24 @@ function findPeople(lines: ListLine[], isLabel: Reading["isLabel"]) {
   const skipped: string[] = [];
   let section = LISTED;
   let above: ListLine[] = [];
-  for (const line of lines) {
+  const preamble = new Set(preambleOf(lines));
+  for (const [index, line] of lines.entries()) {
     if (isOver(section, line, above)) [section, above] = [LISTED, []];
     if (line.text === "") continue;
     const label = /^\d+\. (.+)/.exec(line.text)?.[1];
     const heading = headingIn(line);
+    const below = lines.slice(index + 1, index + 4).find(({ text }) => text !== "");
+    const wordy = found.length > 0 && !heading && wordyHeading(line, below);
     if (label && isLabel?.(label) && section.answer !== "notes") {
       found.push({ name: label, mark: null, keeper: false, guest: false, section, verbatim: true });
       above.push(line);
     } else if (heading) {
       found.push(...heading.people);
       if (heading.people.length === 0) [section, above] = [heading.section, []];
+    } else if (wordy) {
+      [section, above] = [wordy, []];
+    } else if (preamble.has(line) || (line.lead === "bullet" && isLegend(line.text))) {
+      skipped.push(line.text);
     } else if (["number", "bullet", ballsAreBullets && "ball"].includes(line.lead)) {
       const people = section.answer === "notes" ? [] : personIn(line.body, section);
       const unread = people.length === 0 ? /\p{L}|\d{3}/u : /\+ ?[\p{L}\d]/u;

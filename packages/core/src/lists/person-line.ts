@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from "./limits";
 /** What one person's line says, once its number or bullet is gone. */
 export interface PersonLine {
   name: string;
-  /** "struck" is a name crossed out, which says nothing about how the others answer. */
+  /** "struck" is a name crossed out or a drop-out, which says nothing about how the others answer. */
   mark: "yes" | "no" | "maybe" | "waiting" | "struck" | null;
   keeper: boolean;
   guest: boolean;
@@ -14,30 +14,48 @@ const MAX_NAME_WORDS = 6;
 
 const YES = "ok|sim|vou|vai|dentro|confirmad[oa]|confirmo|presente|yes";
 const PAID = "pago|paga|pagou|pg|pgo|pix|paid";
-const NO = "(?:nao|n) (?:vou|vai|vem|posso|pode|joga|jogo)|fora|ausente|desistiu|not going";
+const NO = "(?:nao|n) (?:vou|vai|vem|posso|pode|joga|jogo)|fora|ausente|not going";
+const DROPPED_OUT = "saiu|desistiu|cancelou";
+const UNPAID = "(?:nao|n) (?:pago|pagou|pg)|devendo";
 const MAYBE = "duvida|talvez|a confirmar|vai ver|maybe";
 const KEEPER = "goleir[oa]|goleirao|gol|gk|(?:goal)?keeper";
 const GUEST = "convidad[oa]|conv|guest";
-const OTHER = "mensalista|mensal|diarista|avulso|(?:nao|n) (?:pago|pagou|pg)|devendo|pendente";
+const OTHER = `mensalista|mensal|diarista|avulso|pendente|no lugar d[eoa]|${UNPAID}`;
 const AMOUNT = "r\\$ ?[\\d.,]*|\\d+[.,]\\d\\d|\\d+ reais";
 
 const word = (words: string) => new RegExp(`(?:^|[^a-z])(?:${words})(?![a-z])`);
 const alone = (words: string) => new RegExp(`(?:^|\\|) ?(?:${words}) ?(?:\\||$)`);
 
 /** In order of precedence: "✅ talvez" is a doubt, and "pago ❌" is a no. */
-const MARKS: [PersonLine["mark"], emoji: RegExp, notes: RegExp[]][] = [
+const MARKS: [PersonLine["mark"], sign: RegExp, notes: RegExp[]][] = [
+  ["struck", /^\W*~[^~]+~/, [word(DROPPED_OUT)]],
   ["no", /[❌❎✖✗✘🚫⛔👎🔴]/u, [word(NO), alone("nao|no|out|x")]],
   ["maybe", /[?❓❔🤔🟡]/u, [word(MAYBE)]],
   ["waiting", /⏳/u, [word("espera|suplente|reserva|waitlist")]],
   ["yes", /[✅✔☑✓👍🤙👊💪🆗🟢👌🙋]/u, [word(`${YES}|${PAID}`)]],
 ];
 
+/**
+ * These only look like answers, and one wrong "no" would leave the whole list unanswered:
+ * "não vai pagar", "chego de fora", "Juiz de Fora", a club's colours.
+ */
+const NO_ANSWER = new RegExp(
+  `${UNPAID}|(?:(?:nao|n) )?(?:vai|vou|talvez) (?:pag|atras|cheg|lev|fic)\\w+|\\b(?!t[oa] |esta |estou )\\w+ de fora`,
+  "g",
+);
+const CLUB_COLOURS = /(?:[🔴🟢🟡🔵⚫⚪]\ufe0f?){2,}/gu;
+/** "✅ = pago" explains a mark. */
+const LEGEND = new RegExp(`^[^a-z\\d]*(?:${YES}|${PAID}|${NO}|${MAYBE}|${UNPAID})[^a-z\\d]*$`);
+
+export const isLegend = (line: string) => LEGEND.test(foldText(line));
+
 const SAYS_KEEPER = [word(KEEPER), alone("g")];
+const SAYS_UNPAID = word(UNPAID);
 const SAYS_GUEST = word(`${GUEST}|(?:amig|prim|sobrinh|cunhad|filh)[oa] d[oae]|irmao d[oae]`);
 
 /** Where the name stops and a remark starts, with no punctuation between them. */
 const REMARK = new RegExp(
-  `^(?:${YES}|${PAID}|${NO}|${MAYBE}|${KEEPER}|${GUEST}|${OTHER}|${AMOUNT}|(?:to|ta|em|na) (?:fora|dentro|duvida)|nao$)[.!]*(?: |$)`,
+  `^(?:${YES}|${PAID}|${NO}|${DROPPED_OUT}|${MAYBE}|${KEEPER}|${GUEST}|${OTHER}|${AMOUNT}|(?:to|ta|em|na) (?:de )?(?:fora|dentro|duvida)|nao$)[.!]*(?: |$)`,
 );
 const LEADING_KEEPER = /^(?:goleir[oa]\s*[-:]?|(?:gol|gk)\s*[-:])\s+(?=\S)/i;
 const BRACKETS = /[([{]([^()[\]{}]*)(?:[)\]}]|$)/g;
@@ -53,7 +71,8 @@ const hasLetters = (text: string) => /\p{L}/u.test(text);
 
 /** Null for a line that holds no name: a free slot, a sentence, the price. */
 export function readPersonLine(body: string): PersonLine | null {
-  const text = plainText(body);
+  // WhatsApp mentions someone who is not a contact as "@~Zé".
+  const text = plainText(body).replaceAll("@~", "@").replace(CLUB_COLOURS, " ");
   if (NOT_A_PERSON.test(foldText(text.replace(/[*_]/g, "")))) return null;
   const notes: string[] = [];
   const bare = text
@@ -65,7 +84,10 @@ export function readPersonLine(body: string): PersonLine | null {
   const words = (parts[0] ?? "").trim().split(/\s+/);
   // The first word is always a name, so that someone can be called Pago or Gol.
   const remarkAt = words.findIndex(
-    (_, index) => index > 0 && REMARK.test(foldText(words.slice(index, index + 3).join(" "))),
+    (_, index) =>
+      index > 0 &&
+      words[index - 1] !== "de" &&
+      REMARK.test(foldText(words.slice(index, index + 3).join(" "))),
   );
   const nameWords = remarkAt < 0 ? words : words.slice(0, remarkAt);
   const name = nameWords.join(" ").replace(/^[-./\s]+|[-.,/\s]+$/g, "");
@@ -74,16 +96,16 @@ export function readPersonLine(body: string): PersonLine | null {
   if (nameWords.length > MAX_NAME_WORDS || name.length > MAX_NAME_LENGTH) return null;
 
   notes.push(words.slice(nameWords.length).join(" "), ...parts.slice(1));
-  const said = foldText(notes.join("|")).replace(
-    /(?:nao|n) (?:pago|pagou|pg)|vai (?:atrasar|chegar)/g,
-    "",
-  );
+  const noted = foldText(notes.join("|"));
+  const said = noted.replace(NO_ANSWER, "");
+  // In "❌ não pagou" the cross is about the money.
+  const signs = SAYS_UNPAID.test(noted) ? text.replace("❌", "") : text;
   const mark = MARKS.find(
-    ([, emoji, patterns]) => emoji.test(text) || patterns.some((pattern) => pattern.test(said)),
+    ([, sign, patterns]) => sign.test(signs) || patterns.some((pattern) => pattern.test(said)),
   );
   return {
     name,
-    mark: /^\W*~[^~]+~/.test(text) ? "struck" : (mark?.[0] ?? null),
+    mark: mark?.[0] ?? null,
     keeper: /[🧤🥅]/u.test(text) || SAYS_KEEPER.some((pattern) => pattern.test(said)),
     guest: SAYS_GUEST.test(said),
   };
