@@ -1,4 +1,5 @@
-import { button, field, signIn } from "../people/steps";
+import { signIn } from "../people/steps";
+import { button, field, radio, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("1. Starting fresh, sign in and create a group; Group home shows the next weekday's game", async ({
@@ -17,14 +18,14 @@ test("1. Starting fresh, sign in and create a group; Group home shows the next w
   await expect(button(page, "Tem um link? Cole aqui")).toBeVisible();
   await button(page, "Criar grupo").click();
   await field(page, "Nome do grupo").fill("Quinta FC");
-  await page.getByRole("radio", { name: "Qui" }).click();
+  await radio(page, "Qui").click();
   await field(page, "Horário").fill("20h30");
   await field(page, "Local").fill("Arena Lapa");
   await button(page, "Criar grupo").click();
 
   // It is Monday, 03/05.
   const game = page.getByText("Quinta-feira, 06/05 · 20:30").filter({ visible: true });
-  await expect(page.getByRole("tab", { name: "Jogo" })).toBeVisible();
+  await expect(tab(page, "Jogo")).toBeVisible();
   await expect(game).toBeVisible();
 
   const otherPhone = await open({ contact: "+5511912345678" });

@@ -1,4 +1,5 @@
-import { button, introduce, signIn } from "../people/steps";
+import { introduce, signIn } from "../people/steps";
+import { button, clipboard, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("2. A second account opens the invite link, and appears in Members as a player", async ({
@@ -10,15 +11,15 @@ test("2. A second account opens the invite link, and appears in Members as a pla
   const owner = await open(fc.p(1), `/g/${fc.groupId}`);
   await button(owner, "Convidar").click();
   await expect(owner.getByText("Copiado. É só colar no WhatsApp.")).toBeVisible();
-  const message = await owner.evaluate<string>("navigator.clipboard.readText()");
-  await owner.getByRole("tab", { name: "Membros" }).click();
+  const message = await clipboard(owner);
+  await tab(owner, "Membros").click();
 
   const newcomer = await open(null, /http\S+/.exec(message)?.[0]);
   await expect(newcomer.getByText("Society · Quinta-feira, 20:00")).toBeVisible();
   await signIn(newcomer, stage, "ana@example.com");
   await introduce(newcomer, "Ana Exemplo");
 
-  await newcomer.getByRole("tab", { name: "Membros" }).click();
+  await tab(newcomer, "Membros").click();
   await expect(button(newcomer, /Ana Exemplo \(você\)/)).toContainText("Jogador · Diarista");
   await expect(button(owner, /Ana Exemplo/)).toContainText("Jogador · Diarista");
 });

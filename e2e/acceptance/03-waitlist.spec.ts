@@ -1,4 +1,5 @@
-import { button, filter, gamePath } from "../attendance/screens";
+import { gamePath } from "../attendance/paths";
+import { button, radio } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("the 16th to confirm waits, and is confirmed when someone declines", async ({
@@ -14,12 +15,12 @@ test("the 16th to confirm waits, and is confirmed when someone declines", async 
   await expect(sixteenth.getByText("Você é o 1º da espera")).toBeVisible();
 
   const third = await open(fc.p(3), gamePath(fc));
-  await expect(filter(third, "Confirmados 15")).toBeVisible();
-  await filter(third, "Espera 1").click();
+  await expect(radio(third, "Confirmados 15")).toBeVisible();
+  await radio(third, "Espera 1").click();
   await expect(third.getByText("P16", { exact: true })).toBeVisible();
   await button(third, "Não vou").click();
 
   await expect(sixteenth.getByText("Você está confirmado", { exact: true })).toBeVisible();
-  await expect(filter(third, "Espera 0")).toBeVisible();
-  await expect(filter(third, "Confirmados 15")).toBeVisible();
+  await expect(radio(third, "Espera 0")).toBeVisible();
+  await expect(radio(third, "Confirmados 15")).toBeVisible();
 });

@@ -1,4 +1,5 @@
-import { button, checkInFirst, checkInPath } from "../night/court";
+import { checkInFirst, checkInPath } from "../night/court";
+import { button, checkbox } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("the draw is disabled with nine checked in, and the tenth enables it", async ({
@@ -11,7 +12,7 @@ test("the draw is disabled with nine checked in, and the tenth enables it", asyn
 
   await expect(button(page, "Sortear times")).toBeDisabled();
   await expect(page.getByText("Falta 1 check-in para sortear")).toBeVisible();
-  await page.getByRole("checkbox", { name: "P10" }).click();
+  await checkbox(page, "P10").click();
   await button(page, "Sortear times").click();
 
   await expect(page.getByRole("group", { name: /^Time / }).getByRole("checkbox")).toHaveCount(10);

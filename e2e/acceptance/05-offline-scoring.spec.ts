@@ -1,4 +1,5 @@
-import { button, choose, drawInOrder, goal, nightPath, scoreboard } from "../night/court";
+import { choose, drawInOrder, goal, nightPath, scoreboard } from "../night/court";
+import { button } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 test("goals recorded offline are counted as unsynced, then reach a second device", async ({

@@ -1,5 +1,4 @@
 import {
-  button,
   choose,
   drawInOrder,
   endMatch,
@@ -8,6 +7,7 @@ import {
   scoreboard,
   statsPath,
 } from "../night/court";
+import { button } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("an own goal counts for the other team and not in the player's tally", async ({

@@ -1,3 +1,4 @@
+import { button, clipboard, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("a daily charge is paid by a Pix card in the chat, and confirmed", async ({
@@ -11,26 +12,26 @@ test("a daily charge is paid by a Pix card in the chat, and confirmed", async ({
   await fc.p(1).do("checkIn", { membershipId, checkedIn: true });
 
   const player = await open(fc.p(3), `/g/${fc.groupId}`);
-  await player.getByRole("tab", { name: "Caixa" }).click();
+  await tab(player, "Caixa").click();
   await expect(player.getByText("Em aberto")).toBeVisible();
-  await player.getByRole("button", { name: "Pagar com Pix" }).click();
+  await button(player, "Pagar com Pix").click();
 
   await expect(player.getByRole("tab", { name: "Chat", selected: true })).toBeVisible();
   await expect(player.getByText("R$ 12,50").filter({ visible: true })).toBeVisible();
   await expect(player.getByTestId("pix-code")).toContainText("540512.50");
-  await player.getByRole("button", { name: "Copiar código Pix" }).click();
+  await button(player, "Copiar código Pix").click();
   await expect
-    .poll(() => player.evaluate("navigator.clipboard.readText()"))
+    .poll(() => clipboard(player))
     .toBe(await player.getByTestId("pix-code").textContent());
-  await player.getByRole("button", { name: "Já paguei" }).click();
+  await button(player, "Já paguei").click();
 
   const admin = await open(fc.p(2), `/g/${fc.groupId}`);
-  await admin.getByRole("tab", { name: "Chat" }).click();
-  await admin.getByRole("button", { name: "Confirmar o Pix de P03" }).click();
+  await tab(admin, "Chat").click();
+  await button(admin, "Confirmar o Pix de P03").click();
   await expect(admin.getByText("Pagamento confirmado")).toBeVisible();
 
   await expect(player.getByText("Pago", { exact: true })).toBeVisible();
-  await player.getByRole("tab", { name: "Caixa" }).click();
+  await tab(player, "Caixa").click();
   await expect(player.getByText("Tudo em dia")).toBeVisible();
   await expect(player.getByText("Pago", { exact: true })).toBeVisible();
 });

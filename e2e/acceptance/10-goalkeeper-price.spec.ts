@@ -1,5 +1,5 @@
 import { withKeepers } from "@pelada/core/testing";
-import { button } from "../keepers/steps";
+import { button, radio } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("a keeper at 45,90 is invited, accepts, completes and is rated once", async ({
@@ -28,7 +28,7 @@ test("a keeper at 45,90 is invited, accepts, completes and is rated once", async
   await expect(button(admin, "Avaliar")).toHaveCount(0);
   await button(admin, "Concluir").click();
   await button(admin, "Avaliar").click();
-  await admin.getByRole("radio", { name: "5 estrelas" }).click();
+  await radio(admin, "5 estrelas").click();
   await button(admin, "Enviar avaliação").click();
 
   await expect(keeper.getByText("O grupo avaliou", { exact: true })).toBeAttached();

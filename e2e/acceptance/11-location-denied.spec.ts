@@ -1,4 +1,5 @@
 import { withKeepers } from "@pelada/core/testing";
+import { button, radio } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 const NEAR_THE_VENUE = { lat: -23.55, lng: -46.7 };
@@ -13,7 +14,7 @@ test("with location denied, Find goalkeeper lists the city's keepers with no dis
   await fc.at("12/05 09:00");
   const page = await open(fc.p(1), `/g/${fc.groupId}/game/${fc.sessionId}/keepers`);
 
-  await page.getByRole("button", { name: "Mostrar distâncias" }).click();
+  await button(page, "Mostrar distâncias").click();
 
   await expect(
     page.getByText("Sem localização, a lista mostra os goleiros de São Paulo"),
@@ -38,10 +39,10 @@ test("with location allowed, distances are from the venue, once they are asked f
   await expect(page.getByText("R$ 45,90")).toBeVisible();
   await expect(page.getByText(/\d km/)).toHaveCount(0);
 
-  await page.getByRole("radio", { name: "Distância" }).click();
+  await radio(page, "Distância").click();
 
   await expect(page.getByText("3,1 km")).toBeVisible();
-  await page.getByRole("button", { name: "Ver no mapa" }).click();
-  await page.getByRole("button", { name: "K1, R$ 45,90" }).click();
+  await button(page, "Ver no mapa").click();
+  await button(page, "K1, R$ 45,90").click();
   await expect(page.getByRole("dialog").getByText("Preço por jogo")).toBeVisible();
 });

@@ -1,5 +1,6 @@
+import { button, checkbox, field } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, checkInPath, gamePath, row } from "./screens";
+import { checkInPath, gamePath } from "./paths";
 
 test("two admins with no signal end with one list and one charge each", async ({
   quinta,
@@ -11,9 +12,9 @@ test("two admins with no signal end with one list and one charge each", async ({
   const pages = [await open(fc.p(1), checkInPath(fc)), await open(fc.p(2), checkInPath(fc))];
   const arrivals = [[...fc.range(1, 8), fc.p(13)], fc.range(7, 15)];
   for (const [index, page] of pages.entries()) {
-    await expect(row(page, "P01")).toBeVisible();
+    await expect(checkbox(page, "P01")).toBeVisible();
     await goOffline(page);
-    for (const { name } of arrivals[index]) await row(page, name).click();
+    for (const { name } of arrivals[index]) await checkbox(page, name).click();
     await expect(page.getByText("9 presentes")).toBeVisible();
   }
 
@@ -35,24 +36,24 @@ test("rows stay put, all the confirmed go in with one tap, and one too many is a
   await fc.at("13/05 19:50");
   await fc.confirm(fc.p(13), fc.p(3), fc.p(4), fc.p(5));
   const page = await open(fc.p(1), checkInPath(fc));
-  const before = await row(page, "P04").boundingBox();
-  await row(page, "André Conceição").click();
+  const before = await checkbox(page, "P04").boundingBox();
+  await checkbox(page, "André Conceição").click();
   await expect(page.getByText("1 presente", { exact: true })).toBeVisible();
-  expect(await row(page, "P04").boundingBox()).toEqual(before);
+  expect(await checkbox(page, "P04").boundingBox()).toEqual(before);
 
   await button(page, "Marcar todos").click();
   await expect(page.getByText("3 presentes")).toBeVisible();
-  expect(await row(page, "P04").boundingBox()).toEqual(before);
+  expect(await checkbox(page, "P04").boundingBox()).toEqual(before);
   await button(page, "Desfazer").click();
   await expect(page.getByText("1 presente", { exact: true })).toBeVisible();
   await button(page, "Marcar todos").click();
 
-  await row(page, "P05").click();
+  await checkbox(page, "P05").click();
   await expect(page.getByText("Passa das 3 vagas")).toBeVisible();
   await button(page, "Fazer check-in").click();
-  await expect(row(page, "P05")).toBeChecked();
+  await expect(checkbox(page, "P05")).toBeChecked();
 
-  await page.getByRole("textbox", { name: "Buscar nome" }).fill("conceicao");
+  await field(page, "Buscar nome").fill("conceicao");
   await expect(page.getByRole("checkbox")).toHaveText([/André Conceição/]);
 });
 
@@ -63,5 +64,5 @@ test("a player checks themselves in where the group allows it", async ({ quinta,
   const player = await open(fc.p(3), gamePath(fc));
   await button(player, "Cheguei").click();
   await expect(player.getByText("Check-in feito. Bom jogo!")).toBeVisible();
-  await expect(row(await open(fc.p(1), checkInPath(fc)), "P03")).toBeChecked();
+  await expect(checkbox(await open(fc.p(1), checkInPath(fc)), "P03")).toBeChecked();
 });

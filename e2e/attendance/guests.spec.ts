@@ -1,5 +1,6 @@
+import { button, checkbox, field } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { button, checkInPath, gamePath, row } from "./screens";
+import { checkInPath, gamePath } from "./paths";
 
 test("two guests called Zé are told apart by their hosts, and a walk-in is added in place", async ({
   quinta,
@@ -13,18 +14,18 @@ test("two guests called Zé are told apart by their hosts, and a walk-in is adde
   await button(host, "Levar um convidado").click();
   await button(host, "Pôr na lista").click();
   await expect(host.getByText("Escreva o nome")).toBeVisible();
-  await host.getByRole("textbox", { name: "Nome do convidado" }).fill("  Zé ");
+  await field(host, "Nome do convidado").fill("  Zé ");
   await button(host, "Pôr na lista").click();
   await expect(host.getByText("Convidado de P13")).toBeVisible();
   await expect(button(host, "Levar um convidado")).toBeHidden();
 
   const admin = await open(fc.p(1), checkInPath(fc));
-  await row(admin, "Zé, Convidado de P13").click();
-  await row(admin, "Zé, Convidado de P05").click();
-  await admin.getByRole("textbox", { name: "Buscar nome" }).fill("Tião");
+  await checkbox(admin, "Zé, Convidado de P13").click();
+  await checkbox(admin, "Zé, Convidado de P05").click();
+  await field(admin, "Buscar nome").fill("Tião");
   await button(admin, "Adicionar “Tião”").click();
   await button(admin, "Adicionar e fazer check-in").click();
-  await expect(row(admin, "Tião, Convidado")).toBeChecked();
+  await expect(checkbox(admin, "Tião, Convidado")).toBeChecked();
   await expect(host.getByText("Presente", { exact: true })).toHaveCount(3);
 
   const { rows } = await fc.p(13).phone();

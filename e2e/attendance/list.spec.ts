@@ -1,5 +1,6 @@
+import { button, radio } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, filter, gamePath } from "./screens";
+import { gamePath } from "./paths";
 
 test("an admin sees a promotion, and then that it was seen", async ({ quinta, open }) => {
   const fc = await quinta({ players: 17 });
@@ -26,11 +27,11 @@ test("an offline answer waits to be sent, and holds no place meanwhile", async (
   await fc.at("11/05 09:00");
   await fc.confirm(fc.p(1));
   const page = await open(fc.p(5), gamePath(fc));
-  await expect(filter(page, "Confirmados 1")).toBeVisible();
+  await expect(radio(page, "Confirmados 1")).toBeVisible();
   await goOffline(page);
   await button(page, "Vou").click();
   await expect(page.getByText("Aguardando envio")).toHaveCount(2);
-  await expect(filter(page, "Confirmados 1")).toBeVisible();
+  await expect(radio(page, "Confirmados 1")).toBeVisible();
 
   await fc.confirm(fc.p(3), fc.p(4));
   await goOnline(page);
@@ -50,7 +51,7 @@ test("a player marks dates away, and an admin nudges whoever is left", async ({ 
   await expect(player.getByText("Você está fora nesta data")).toBeVisible();
 
   const admin = await open(fc.p(1), gamePath(fc));
-  await filter(admin, "Sem resposta 3").click();
+  await radio(admin, "Sem resposta 3").click();
   await button(admin, "Lembrar quem não respondeu").click();
   await expect(admin.getByText(/Dá para mandar outro às 12:0\d/)).toBeVisible();
   const nudges = async (n) =>

@@ -1,4 +1,5 @@
 import { inOrder, roster } from "@pelada/core";
+import { button, clipboard, field, radio } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 const PROFILES = [
@@ -21,8 +22,6 @@ Pix: caixa@example.com
 Espera: Tadeu
 FORA
 1 - Leonardo (viajando)`;
-
-const button = (page, name) => page.getByRole("button", { name });
 
 async function paste(page, text) {
   await page.getByLabel("Lista do WhatsApp").fill(text);
@@ -47,7 +46,7 @@ test("a pasted list is checked, applied with no signal, and changes nothing agai
   await goOffline(page);
 
   await paste(page, "Bom dia pessoal");
-  await expect(page.getByText(/Não achei nomes/)).toBeVisible();
+  await expect(page.getByText(/Não achamos nomes/)).toBeVisible();
   await paste(page, "- Zé\n".repeat(201));
   await expect(page.getByText(/passa de 200 pessoas/)).toBeVisible();
   await paste(page, LIST);
@@ -61,7 +60,7 @@ test("a pasted list is checked, applied with no signal, and changes nothing agai
     .poll(() => namesIn(fc, "confirmed"))
     .toEqual(["Roberto Alves", "Caio Prado", "José Maria", "Paredes", "Ivo", "Tadeu"]);
   expect(await namesIn(fc, "declined")).toEqual(["Leonardo Dias"]);
-  await expect(page.getByRole("radio", { name: "Confirmados 6" })).toBeVisible();
+  await expect(radio(page, "Confirmados 6")).toBeVisible();
 
   await button(page, "Colar lista").click();
   await paste(page, LIST);
@@ -70,7 +69,7 @@ test("a pasted list is checked, applied with no signal, and changes nothing agai
 
   await button(page, "Enviar lista").click();
   await expect(page.getByText(/^Copiado/)).toBeVisible();
-  expect(await page.evaluate("navigator.clipboard.readText()")).toContain("3. Zé (José Maria)");
+  expect(await clipboard(page)).toContain("3. Zé (José Maria)");
   await button(page, "Colar lista").click();
   await button(page, "Colar o que copiei").click();
   await expect(page.getByText("Já no grupo (7)")).toBeVisible();
@@ -91,7 +90,7 @@ test("an organizer brings in the group by name, and links one name to its accoun
   await paste(page, "Caio\nTadeu, Binho e Careca");
   await button(page, "Adicionar 3 pessoas").click();
   await button(page, "Adicionar pelo nome").click();
-  await page.getByRole("textbox", { name: "Nome" }).fill("Vavá");
+  await field(page, "Nome").fill("Vavá");
   await page.keyboard.press("Enter");
   await expect.poll(nameOnly).toEqual(["Binho", "Careca", "Tadeu", "Vavá"]);
 
@@ -100,7 +99,7 @@ test("an organizer brings in the group by name, and links one name to its accoun
   await button(page, /Leonardo Dias/)
     .last()
     .click();
-  await page.getByRole("button", { name: "Vincular", exact: true }).click();
+  await button(page, "Vincular").click();
   await expect.poll(nameOnly).toEqual(["Binho", "Tadeu", "Vavá"]);
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });

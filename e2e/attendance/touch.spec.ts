@@ -1,3 +1,4 @@
+import { button } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("a tap checks one person in once, and a swipe from a row checks nobody in", async ({
@@ -8,7 +9,7 @@ test("a tap checks one person in once, and a swipe from a row checks nobody in",
   await fc.at("13/05 19:45");
   await fc.confirm(...fc.people);
   const page = await open(fc.p(1), `/g/${fc.groupId}`);
-  await page.getByRole("button", { name: "Check-in", exact: true }).tap();
+  await button(page, "Check-in").tap();
   const rows = page.getByRole("checkbox");
   await rows.first().tap();
   await expect(page.getByText("1 presente")).toBeVisible();

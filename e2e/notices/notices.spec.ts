@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { noticePath } from "@pelada/core";
+import { button, clipboard, toggle } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 const unseen = async (person) =>
@@ -22,9 +23,9 @@ test("a change arrives live, counts as unread, and a tap opens its game", async 
     .getByRole("button", { name: /O jogo mudou: qui\., 13\/05 às 20:00, Quadra do Zé/ })
     .click();
   await expect(page).toHaveURL(new RegExp(`/game/${fc.sessionId}`));
-  await page.getByRole("button", { name: "Voltar" }).click();
+  await button(page, "Voltar").click();
   await expect(page.getByText("1 aviso novo")).toBeVisible();
-  await page.getByRole("button", { name: "Marcar como lidos" }).click();
+  await button(page, "Marcar como lidos").click();
   await expect.poll(() => unseen(fc.p(3))).toEqual([]);
 });
 
@@ -51,20 +52,20 @@ test("Settings mutes a reminder, and makes and revokes the calendar's address", 
 }) => {
   const fc = await quinta({ players: 3 });
   const page = await open(fc.p(3), "/settings");
-  await page.getByRole("switch", { name: "Quando a lista abre" }).click();
-  await page.getByRole("switch", { name: "Urgentes por SMS ou e-mail" }).click();
-  await page.getByRole("button", { name: "Criar endereço da agenda" }).click();
-  await page.getByRole("button", { name: "Copiar endereço" }).click();
+  await toggle(page, "Quando a lista abre").click();
+  await toggle(page, "Urgentes por SMS ou e-mail").click();
+  await button(page, "Criar endereço do calendário").click();
+  await button(page, "Copiar endereço").click();
   await expect(page.getByText(/^Copiado/)).toBeVisible();
-  const address = await page.evaluate("navigator.clipboard.readText()");
+  const address = await clipboard(page);
   expect(await (await fetch(address)).text()).toContain("SUMMARY:Quinta FC");
   expect((await fc.p(3).phone()).rows.where("noticeSettings", {})).toMatchObject([
     { muted: ["reminder_list_open"], urgentByContact: false },
   ]);
 
-  await page.getByRole("button", { name: "Desativar" }).click();
-  await page.getByRole("button", { name: "Desativar" }).last().click();
-  await expect(page.getByRole("button", { name: "Criar endereço da agenda" })).toBeVisible();
+  await button(page, "Desativar").click();
+  await button(page, "Desativar").last().click();
+  await expect(button(page, "Criar endereço do calendário")).toBeVisible();
   expect((await fetch(address)).status).toBe(404);
 });
 
@@ -72,7 +73,7 @@ test("one game downloads as a calendar file", async ({ quinta, open }) => {
   const fc = await quinta({ players: 3 });
   const page = await open(fc.p(3), `/g/${fc.groupId}/schedule`);
   const downloading = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Pôr na agenda" }).click();
+  await button(page, "Salvar no meu calendário").click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe("pelada-2027-05-06.ics");
   expect(await readFile(await download.path(), "utf8")).toContain("DTSTART:20270506T230000Z");

@@ -1,5 +1,6 @@
+import { button, confirm, field, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, chooseFromMenu, confirm, field } from "./steps";
+import { chooseFromMenu } from "./steps";
 
 test("a removed member loses sight of the group, and rejoins only once allowed", async ({
   open,
@@ -7,7 +8,7 @@ test("a removed member loses sight of the group, and rejoins only once allowed",
 }) => {
   const fc = await quinta({ players: 3 });
   const player = await open(fc.p(3), `/g/${fc.groupId}`);
-  await expect(player.getByRole("tab", { name: "Jogo" })).toBeVisible();
+  await expect(tab(player, "Jogo")).toBeVisible();
   const admin = await open(fc.p(2), `/g/${fc.groupId}?tab=members`);
   await button(admin, /P03/).click();
   await button(admin, "Remover do grupo").click();
@@ -23,7 +24,7 @@ test("a removed member loses sight of the group, and rejoins only once allowed",
     .poll(async () => (await fc.p(1).phone()).rows.get("memberships", fc.p(3).id)?.barred)
     .toBe(false);
   await player.goto(`/j/${fc.inviteCode}`);
-  await expect(player.getByRole("tab", { name: "Jogo" })).toBeVisible();
+  await expect(tab(player, "Jogo")).toBeVisible();
 });
 
 test("refused ops show their reason, and can be retried or discarded", async ({ open, quinta }) => {

@@ -1,5 +1,6 @@
+import { button, confirm, field } from "../support/controls";
 import { expect, goOffline, test } from "../support/fixtures";
-import { button, chooseFromMenu, confirm, field, introduce, signIn } from "./steps";
+import { chooseFromMenu, introduce, signIn } from "./steps";
 
 test("Nothing installed: sign in and answer; next week it takes one tap and no code", async ({
   open,

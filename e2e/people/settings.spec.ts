@@ -1,5 +1,6 @@
+import { button, confirm, field, radio } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, confirm, field, signIn } from "./steps";
+import { signIn } from "./steps";
 
 test("signing out warns of what is unsent, and leaves nothing for the next person", async ({
   open,
@@ -47,7 +48,7 @@ test("the app follows an English device, and a chosen language lasts", async ({ 
   const page = await open(fc.p(2), "/", { locale: "en-US" });
   await expect(button(page, "Have a link? Paste it")).toBeVisible();
   await page.getByRole("tab", { name: /Settings/ }).click();
-  await page.getByRole("radio", { name: "Português" }).click();
+  await radio(page, "Português").click();
   await expect
     .poll(async () => (await fc.p(2).phone()).rows.get("users", fc.p(2).userId)?.language)
     .toBe("pt");

@@ -1,5 +1,6 @@
+import { button, field } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { askForCode, button, field, introduce, signIn } from "./steps";
+import { askForCode, introduce, signIn } from "./steps";
 
 const ANA = "ana@example.com";
 

@@ -1,14 +1,10 @@
 import type { Page } from "@playwright/test";
+import { button, field, tab } from "../support/controls";
 import type { Stage } from "../support/stage";
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-
-export const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 
 export async function askForCode(page: Page, contact: string): Promise<void> {
   const byMail = contact.includes("@");
-  if (byMail) await page.getByRole("tab", { name: "E-mail" }).click();
+  if (byMail) await tab(page, "E-mail").click();
   await field(page, byMail ? "Seu e-mail" : "Seu celular").fill(contact);
   await button(page, "Receber código").click();
 }
@@ -27,9 +23,4 @@ export async function introduce(page: Page, name: string): Promise<void> {
 export async function chooseFromMenu(page: Page, option: RegExp): Promise<void> {
   await button(page, "Opções do grupo").click();
   await button(page, option).click();
-}
-
-/** Answers the question on screen, whose button may be named like the one that raised it. */
-export async function confirm(page: Page, question: string, answer: string): Promise<void> {
-  await page.getByRole("dialog", { name: question }).getByRole("button", { name: answer }).click();
 }

@@ -1,19 +1,10 @@
+import { button, clipboard, day, field, pickDate, radio, shown } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
-const day = (page, name) => page.getByRole("button", { name: new RegExp(`^${name} de 2027`) });
-const field = (page, name) => page.getByRole("textbox", { name, exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
-async function pickDate(page, label, name) {
-  await button(page, new RegExp(`^${label}:`)).click();
-  await day(page.getByRole("dialog", { name: label, exact: true }), name).click();
-}
 
 async function sharedMessage(page) {
   await button(page, "Avisar no WhatsApp").click();
   await expect(page.getByText("É só colar no WhatsApp")).toBeVisible();
-  return page.evaluate("navigator.clipboard.readText()");
+  return clipboard(page);
 }
 
 /** Tuesday 11/05: the co-admin is on the Schedule, and a player who has confirmed is on Groups. */
@@ -31,7 +22,7 @@ test("a game is cancelled in four taps from Groups, and brought back", async ({ 
   const { admin, player } = await onTuesday(quinta, open, "/");
   await button(admin, "Ver na agenda").click();
   await button(admin, "Cancelar jogo").click();
-  await admin.getByRole("radio", { name: "Chuva" }).click();
+  await radio(admin, "Chuva").click();
   await button(admin, "Cancelar e avisar").click();
   expect(await sharedMessage(admin)).toContain(
     "Jogo cancelado: qui., 13/05 · 20:00\nMotivo: Chuva",
@@ -78,9 +69,9 @@ test("this and following move to Fridays, after a preview", async ({ quinta, ope
   await fc.p(1).do("cancelGame", { sessionId: fc.weekly(3), reason: "Feriado" });
   await expect(day(admin, "27 de maio")).toHaveAccessibleName(/Cancelado, Feriado/);
   await button(admin, "Mudar jogo").click();
-  await admin.getByRole("radio", { name: "Este e os próximos" }).click();
+  await radio(admin, "Este e os próximos").click();
   await pickDate(admin, "Primeira data", "14 de maio");
-  await admin.getByRole("radio", { name: "21:00" }).click();
+  await radio(admin, "21:00").click();
   await button(admin, "Ver como fica").click();
   await expect(admin.getByText("sex., 21/05 · 21:00")).toBeVisible();
   await expect(admin.getByText("Cancelado: Feriado")).toBeVisible();

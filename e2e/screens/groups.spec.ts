@@ -1,19 +1,94 @@
-import { button, closeSheet, dialog, heading, shown, tab } from "../support/controls";
-import { longNames, look, test, visit } from "./tour";
+import { randomUUID } from "node:crypto";
+import { groupIdOf } from "@pelada/core";
+import { QUINTA_FC } from "@pelada/core/testing";
+import { button, closeSheet, confirm, dialog, field, heading, shown } from "../support/controls";
+import { expect, longNames, look, test, visit } from "./tour";
 
-test("an owner's group", async ({ quinta, open }) => {
-  const fc = await quinta({ players: 6, ...longNames });
-  await fc.at("11/05 09:00");
-  await fc.confirm(...fc.range(2, 5));
-  const page = await open(fc.p(1));
-  await look("groups/groups", shown(page, "4 de 15 confirmados"));
+test("someone in no group yet", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 1 });
+  const page = await open(await fc.stranger("Ana"));
+  await look("groups/groups empty", shown(page, "Bora marcar a pelada?"));
+  await button(page, "Tem um link? Cole aqui").click();
+  await look("groups/paste-link", field(page, "Link do convite"));
+  await field(page, "Link do convite").fill(`${new URL(page.url()).origin}/j/ZZZZZZZZ`);
+  await button(page, "Entrar no grupo").click();
+  await look("groups/invite-opener", dialog(page, "Link inválido ou vencido"));
+  await button(page, "Grupos").click();
+  await visit(page, "/inbox");
+  await look("inbox/inbox empty", shown(page, "Nenhum aviso"));
   await visit(page, `/g/${fc.groupId}`);
-  await look("groups/group-home", tab(page, "Membros"));
+  await look("groups/no-group", shown(page, "Você não está neste grupo"));
+
+  await visit(page, "/new");
+  await look("form/group-form", field(page, "Nome do grupo"));
+  for (const fold of [/^Formato/, /^Valores/, /^Regras/, /^Mapa/]) await button(page, fold).click();
+  await field(page, "Diária").fill("doze");
+  await button(page, "Criar grupo").click();
+  await look("form/group-form with errors", shown(page, "Digite um valor como 12,50"));
+});
+
+test("a player in two groups, and their settings", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 3, ...longNames });
+  const key = randomUUID();
+  await fc.p(3).do("createGroup", { ...QUINTA_FC, name: "Sexta FC", weekday: 5, key });
+  await fc.at("12/05 09:00");
+  await fc.p(1).do("changeGame", { changes: { startTime: "20:30" } });
+  await fc.p(1).do("cancelGame", { sessionId: fc.weekly(2), reason: "Chuva" });
+  const page = await open(fc.p(3));
+  await button(page, "Vou").last().click();
+  await look("groups/groups with two", shown(page, "1 de 15 confirmados"));
+  await visit(page, `/g/${groupIdOf(fc.p(3).userId, key)}`);
+  await look("groups/group-home alone", shown(page, "Só tem você por aqui"));
+
+  await visit(page, `/g/${fc.groupId}/edit`);
+  await look("groups/edit-group as a player", shown(page, "Só quem organiza edita"));
+  await visit(page, "/inbox");
+  await look("inbox/inbox", shown(page, /foi cancelado/));
+  await visit(page, "/settings");
+  await button(page, "Criar endereço do calendário").click();
+  await look("settings/settings", button(page, "Copiar endereço"));
+  await button(page, "Editar perfil").click();
+  await look("settings/edit-profile", field(page, "Apelido"));
+  await visit(page, "/account/delete");
+  await look("settings/delete-account", heading(page, "Seus dados"));
+});
+
+test("an owner and the members", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 5, ...longNames });
+  await fc
+    .p(1)
+    .do("addNameOnlyMembers", { people: [{ id: randomUUID(), name: "Careca", keeper: false }] });
+  await fc.p(1).do("removeMember", { membershipId: fc.p(5).id });
+  const page = await open(fc.p(1), `/g/${fc.groupId}?tab=members`);
+  await look("groups/group-home members", heading(page, "Removidos"));
+  await button(page, /^João Pedro/).click();
+  await look("members/member-sheet", button(page, "Remover do grupo"));
+  await button(page, "Já jogou aqui sem conta?").click();
+  await look("lists/person-picker", shown(page, "Os jogos, gols e cobranças passam"));
+  await closeSheet(page);
+  await closeSheet(page);
+  await button(page, "Adicionar pelo nome").click();
+  await look("lists/name-sheet", field(page, "Nome"));
+  await closeSheet(page);
   await button(page, "Opções do grupo").click();
   await look("groups/group-menu", dialog(page, "Opções do grupo"));
+  await button(page, /^Passar o grupo/).click();
+  await look("groups/group-menu handing over", dialog(page, "Passar o grupo"));
+});
+
+test("what the server refused is discarded all at once", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 3, ...longNames });
+  const page = await open(fc.p(2), `/g/${fc.groupId}?tab=members`);
+  await button(page, /^João Pedro/).click();
+  await page.context().setOffline(true);
+  await button(page, "Aumentar Nota").click();
+  await button(page, "Aumentar Nota").click();
   await closeSheet(page);
-  await visit(page, `/g/${fc.groupId}/schedule`);
-  await look("schedule/schedule", heading(page, "Agenda"));
-  await visit(page, `/settings`);
-  await look("settings/settings", heading(page, "Ajustes"));
+  await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "player" });
+  await page.context().setOffline(false);
+  await button(page, "2 não aceitos").click();
+  await look("groups/outbox-sheet", button(page, "Descartar todos"));
+  await button(page, "Descartar todos").click();
+  await confirm(page, /^Descartar 2/, "Descartar");
+  await expect(button(page, /não aceitos/)).toBeHidden();
 });

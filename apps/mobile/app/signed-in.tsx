@@ -11,7 +11,6 @@ import { groupsRoutes } from "./player/groups/routes";
 import { hireRoutes } from "./player/hire/routes";
 import { inboxRoutes } from "./player/inbox/routes";
 import { listsRoutes } from "./player/lists/routes";
-import { membersRoutes } from "./player/members/routes";
 import { nightRoutes } from "./player/night/routes";
 import { plansRoutes } from "./player/plans/routes";
 import { scheduleRoutes } from "./player/schedule/routes";
@@ -48,7 +47,6 @@ const Stack = createNativeStackNavigator({
     ...hireRoutes,
     ...inboxRoutes,
     ...listsRoutes,
-    ...membersRoutes,
     ...nightRoutes,
     ...plansRoutes,
     ...scheduleRoutes,

@@ -8,6 +8,7 @@ import {
   KeyboardStickyView,
 } from "@/services/keyboard";
 import { StatusBar } from "./status-bar";
+import { useToastsAbove } from "./toast";
 
 const GROUNDS = { page: "bg-page", navy: "bg-navy", slate: "bg-slate" };
 const GUTTER = 16;
@@ -53,12 +54,13 @@ export function Pane({
   const insets = useSafeAreaInsets();
   const tabBar = use(TabBarHeight);
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastsAbove(footer ? footerHeight : 0);
   // A tab bar already stands clear of the home bar.
   const homeBar = tabBar === undefined ? insets.bottom : 0;
 
   const actions = !!footer && (
     <View
-      onLayout={scroll ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       className={`gap-2 px-4 pt-3 ${ground === "page" ? "border-t border-line bg-card" : GROUNDS[ground]}`}
       style={{ paddingBottom: homeBar + 12 }}
     >

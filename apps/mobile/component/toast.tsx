@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useId } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -23,12 +23,33 @@ export function showToast(toast: Toast): void {
 
 const hideToast = () => useToast.setState({ toast: null });
 
-/** Clears a tab bar or a footer of one row. */
-const LIFT = 84;
+/** Clears a tab bar. */
+const LEAST_LIFT = 84;
+const GAP = 12;
+
+/** The footer of each screen or tab that is mounted, oldest first. */
+const useFooters = create<{ heights: Record<string, number> }>(() => ({ heights: {} }));
+
+/** Keeps toasts above this footer, home bar included, while its screen is the newest. */
+export function useToastsAbove(height: number): void {
+  const id = useId();
+  useEffect(() => {
+    useFooters.setState(({ heights }) => ({ heights: { ...heights, [id]: height } }));
+  }, [id, height]);
+  useEffect(
+    () => () =>
+      useFooters.setState(({ heights }) => ({
+        heights: Object.fromEntries(Object.entries(heights).filter(([other]) => other !== id)),
+      })),
+    [id],
+  );
+}
 
 export function ToastHost({ atTop }: { atTop: boolean }) {
   const toast = useToast((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const footer = useFooters(({ heights }) => Object.values(heights).at(-1) ?? 0);
+  const bottom = Math.max(insets.bottom + LEAST_LIFT, footer + GAP);
   useAnnouncement(toast?.text);
   useEffect(() => {
     if (!toast) return;
@@ -45,7 +66,7 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
       pointerEvents="box-none"
       style={[
         { position: "absolute", left: 16, right: 16 },
-        atTop ? { top: insets.top + 12 } : { bottom: insets.bottom + LIFT },
+        atTop ? { top: insets.top + 12 } : { bottom },
       ]}
     >
       <View role="status" aria-live="polite" pointerEvents="box-none">

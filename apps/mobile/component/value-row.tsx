@@ -13,7 +13,11 @@ export function ValueRow({ label, value, color, total = false }: Props) {
       <Text variant={total ? "heading" : "body"} color={total ? "ink" : "muted"} className="shrink">
         {label}
       </Text>
-      <Text variant={total ? "title" : "strong"} color={color} className="max-w-[65%] text-right">
+      <Text
+        variant={total ? "title" : "strong"}
+        color={color}
+        className="max-w-[65%] shrink-0 text-right"
+      >
         {value}
       </Text>
     </View>

@@ -67,6 +67,7 @@ export const pt = {
     told: "Já avisei, e vai",
     takeOff: "Tirar da lista",
     answeredGoing: "{{name}} vai.",
+    answeredWaiting: "Lista cheia: {{name}} vai para a espera.",
     answeredNotGoing: "{{name}} não vai.",
   },
   guest: {
@@ -82,7 +83,7 @@ export const pt = {
     earlier: "Já vieram antes",
     save: "Pôr na lista",
     saveHere: "Adicionar e fazer check-in",
-    added: "{{name}} foi adicionado.",
+    added: "{{name}} entrou na lista.",
   },
   away: {
     title: "Datas fora",
@@ -107,7 +108,7 @@ export const pt = {
       declined: "{{name}} não vai",
       away: "{{name}} está fora nesta data",
       cleared: "{{name}} voltou a ficar sem resposta",
-      left: "{{name}} saiu da lista: saída do grupo",
+      left: "{{name}} saiu do grupo e da lista",
       promoted: "{{name}} subiu da espera",
       demoted: "{{name}} voltou para a espera",
       checkedIn: "Check-in de {{name}}",
@@ -139,18 +140,17 @@ export const pt = {
   },
   record: {
     title: "Presença",
-    private: "Só a própria pessoa e quem organiza veem isto.",
+    private: "Só a própria pessoa e os admins veem.",
     played: "Jogos",
     noShows: "Faltas sem avisar",
     lateDropOuts: "Desistências em cima da hora",
     marks: { noShow: "Faltou em {{date}}", lateDropOut: "Desistiu em cima da hora em {{date}}" },
   },
-  at: "{{date}} às {{time}}",
   refusals: {
     list_not_open: "A lista ainda não abriu.",
     already_hired: "Já está neste jogo como goleiro contratado.",
     list_closed: "A lista fechou: o jogo já começou.",
-    list_too_long: "Um jogo comporta até {{limit}} nomes.",
+    list_too_long: "Cada jogo aceita até {{limit}} nomes.",
     guests_not_allowed: "Neste grupo, só quem organiza adiciona convidados.",
     one_guest_each: "Cada um pode levar só um convidado por jogo.",
     self_check_in_closed: "Seu check-in vale de 30 minutos antes do jogo até o fim dele.",
@@ -171,19 +171,19 @@ export const pt = {
     nudgeSilent: "Lembrete a quem não respondeu",
   },
   noticeKinds: {
-    promoted: "Abriu vaga! Você está confirmado no {{group}}, {{when}}.",
-    demoted: "O {{group}} reduziu as vagas de {{when}}. Você foi para o começo da espera.",
-    guest_promoted: "Abriu vaga para {{person}}, seu convidado no {{group}}, {{when}}.",
+    promoted: "Abriu vaga! Você está confirmado: {{group}}, {{when}}.",
+    demoted: "As vagas diminuíram: {{group}}, {{when}}. Você foi para o começo da espera.",
+    guest_promoted: "Abriu vaga para {{person}}, seu convidado: {{group}}, {{when}}.",
     guest_demoted:
-      "O {{group}} reduziu as vagas de {{when}}. {{person}}, seu convidado, foi para a espera.",
-    late_drop_out: "{{person}} desistiu do {{group}}, {{when}}, e não há ninguém na espera.",
-    reminder_list_open: "A lista do {{group}} abriu: {{when}}. Você vai?",
+      "As vagas diminuíram: {{group}}, {{when}}. {{person}}, seu convidado, foi para a espera.",
+    late_drop_out: "{{person}} desistiu e não tem ninguém na espera: {{group}}, {{when}}.",
+    reminder_list_open: "A lista abriu: {{group}}, {{when}}. Você vai?",
     reminder_still_silent: "Falta você responder: {{group}}, {{when}}. Você vai?",
     reminder_game_soon: "Tem jogo daqui a pouco: {{group}}, {{when}}, em {{venue}}.",
-    reminder_nudge: "O {{group}} quer saber se você vai: {{when}}.",
+    reminder_nudge: "A turma quer saber se você vai: {{group}}, {{when}}.",
     reminder_few_players:
-      "Falta gente no {{group}}, {{when}}: {{coming}} de {{needed}} para dois times.",
-    reminder_few_keepers: "Falta goleiro no {{group}}, {{when}}: {{coming}} de {{needed}}.",
+      "Falta gente: {{group}}, {{when}}. Só {{coming}} de {{needed}} para fechar dois times.",
+    reminder_few_keepers: "Falta goleiro: {{group}}, {{when}}. Tem {{coming}} de {{needed}}.",
   },
 };
 
@@ -256,6 +256,7 @@ export const en: typeof pt = {
     told: "Told, and going",
     takeOff: "Take off the list",
     answeredGoing: "{{name}} is going.",
+    answeredWaiting: "The list is full: {{name}} joins the waitlist.",
     answeredNotGoing: "{{name}} is not going.",
   },
   guest: {
@@ -334,7 +335,6 @@ export const en: typeof pt = {
     lateDropOuts: "Late drop-outs",
     marks: { noShow: "No-show on {{date}}", lateDropOut: "Late drop-out on {{date}}" },
   },
-  at: "{{date}} at {{time}}",
   refusals: {
     list_not_open: "The list is not open yet.",
     already_hired: "Already in this game as its hired keeper.",

@@ -56,6 +56,11 @@ export function shortDate(date: string): string {
   return `${inPortuguese() ? `${weekday.toLowerCase()}.` : weekday}, ${dayAndMonth(date)}`;
 }
 
+/** "qui., 13/05 às 20:00", for use in a sentence. */
+export function dateAndTime(date: string, time: string): string {
+  return `${shortDate(date)} ${inPortuguese() ? "às" : "at"} ${time}`;
+}
+
 /** "Quinta-feira, 13/05", "Thursday, May 13". */
 export function longDate(date: string): string {
   return `${weekdayName(weekdayOf(date))}, ${dayAndMonth(date)}`;

@@ -63,7 +63,7 @@ export const pt = {
   },
   menu: {
     title: "Opções do grupo",
-    keeperFee: "O grupo fica devendo {{amount}} de cancelamento a quem ia no gol.",
+    keeperFee: "O grupo fica devendo {{amount}} de taxa a quem ia no gol.",
     linkReplaced: "Link trocado. Toque em Convidar para mandar o novo.",
     replaceLink: {
       action: "Trocar o link",

@@ -46,7 +46,7 @@ export const pt = {
     read: "Conferir",
     done: "Lista atualizada.",
     errors: {
-      no_names: "Não achei nomes. Use um por linha, com número ou traço: “1. Caio”.",
+      no_names: "Não achamos nomes. Use um por linha, com número ou traço: “1. Caio”.",
       too_long: "O texto passa de 20.000 caracteres. Cole só a lista.",
       too_many: "A lista passa de {{limit}} pessoas. Cole em partes.",
       clipboard: "Não deu para ler o que você copiou. Toque e segure neste campo para colar.",

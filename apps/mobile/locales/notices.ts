@@ -15,7 +15,6 @@ export const pt = {
     person: "Alguém",
     keeper: "O goleiro",
   },
-  when: "{{date}} às {{time}}",
   settings: {
     title: "Avisos",
     reminders: "Lembretes",
@@ -41,7 +40,7 @@ export const pt = {
     seeNotices: "Marcar avisos como lidos",
     muteReminder: "Ligar ou desligar um lembrete",
     setUrgentByContact: "Avisos por SMS ou e-mail",
-    setCalendarKey: "Endereço da agenda",
+    setCalendarKey: "Endereço do calendário",
   },
   noticeKinds: {},
 };
@@ -64,7 +63,6 @@ export const en: typeof pt = {
     person: "Someone",
     keeper: "The keeper",
   },
-  when: "{{date}} at {{time}}",
   settings: {
     title: "Notices",
     reminders: "Reminders",

@@ -14,6 +14,10 @@ const UUID = String.raw`[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}`;
 const LINK = new RegExp(String.raw`(?:^|/)j/(${CODE})(?![a-z\d])(?:/(${UUID})(?![a-z\d]))?`, "i");
 const BARE_CODE = new RegExp(`^${CODE}$`, "i");
 
+/** With a game, the link opens that game's list. */
+export const invitePath = (code: string, gameId?: string) =>
+  gameId ? `/j/${code}/${gameId}` : `/j/${code}`;
+
 /** Finds the invite in a link, in a whole pasted message, or in a code typed on its own. */
 export function parseInviteLink(text: string): InviteLink | null {
   const plain = plainText(text);

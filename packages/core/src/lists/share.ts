@@ -1,6 +1,7 @@
 import { inOrder } from "../attendance/places";
 import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
+import { invitePath } from "../input";
 import type { Language } from "../people/rows";
 import { labelsOf, peopleOfGame } from "./labels";
 import { MAX_LIST_PEOPLE } from "./limits";
@@ -47,6 +48,6 @@ export function sharedListView({ db }: Sight, sessionId: string, wording: Wordin
   return [
     `🏆 *${group.name}*\n📅 ${when}\n📍 ${game.venueName}`,
     ...sections,
-    `🔗 ${CALL[language]}: ${origin}/j/${group.inviteCode}/${game.id}`,
+    `🔗 ${CALL[language]}: ${origin}${invitePath(group.inviteCode, game.id)}`,
   ].join("\n\n");
 }

@@ -85,7 +85,7 @@ export interface Membership {
   rating: number | null;
   /** On the group's roster. Guests and hired keepers never are. */
   active: boolean;
-  /** Removed by an admin, so the link does not let them back in. */
+  /** Removed by an admin, so the link does not let them back in. Hidden from other players. */
   barred: boolean;
   /** Kept by the money rules for someone who left. Hidden (false) from other players. */
   leftOwing: boolean;
@@ -190,8 +190,9 @@ export const memberships: Table<Membership> = {
   show(membership, viewer) {
     if (viewer.access === "admin") return membership;
     const theirs = [membership.id, membership.hostId].includes(viewer.membershipId);
-    return isMember(viewer) || theirs
-      ? { ...membership, rating: null, leftOwing: theirs && membership.leftOwing }
+    if (theirs) return { ...membership, rating: null };
+    return isMember(viewer)
+      ? { ...membership, rating: null, leftOwing: false, barred: false }
       : null;
   },
 };

@@ -16,9 +16,10 @@ import { traitsOf } from "./words";
 type Props = { list: GameList; listed: Listed; onClose: () => void };
 
 /** Where an admin answers for anyone, and a host for their guest. */
-export function PersonSheet({ list: { group, game, can }, listed, onClose }: Props) {
+export function PersonSheet({ list, listed, onClose }: Props) {
   const { t } = useTranslation();
   const [markingAway, setMarkingAway] = useState(false);
+  const { group, game, can } = list;
   const { person, status, unseen } = listed;
   const name = nameOf(person);
   const ids = { groupId: group.id, membershipId: person.id };
@@ -27,7 +28,8 @@ export function PersonSheet({ list: { group, game, can }, listed, onClose }: Pro
   const answer = (going: boolean) => {
     if (!act("answer", { ...ids, sessionId: game.id, going })) return;
     onClose();
-    const said = going ? "answeredGoing" : "answeredNotGoing";
+    const waits = status !== "confirmed" && list.freePlaces === 0;
+    const said = !going ? "answeredNotGoing" : waits ? "answeredWaiting" : "answeredGoing";
     showToast({ text: t(`attendance.person.${said}`, { name }) });
   };
   const footer = (

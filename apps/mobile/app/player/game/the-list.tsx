@@ -7,7 +7,6 @@ import { Avatar } from "@/component/avatar";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
-import { ChoiceChips } from "@/component/chip";
 import { Icon } from "@/component/icon";
 import { ListRow } from "@/component/list-row";
 import { Pill } from "@/component/pill";
@@ -16,16 +15,9 @@ import { showToast } from "@/component/toast";
 import { useScreenfulFirst } from "@/component/use-screenful";
 import { act } from "@/data/ops";
 import { nameOf } from "@/locales/names";
+import { ListFilter, type Filter } from "./list-filter";
 import { PersonSheet } from "./person-sheet";
 import { momentText, traitsOf } from "./words";
-
-const FILTERS = [
-  { value: "confirmed", tone: "going" },
-  { value: "waitlist", tone: "warn" },
-  { value: "declined", tone: "danger" },
-  { value: "silent", tone: "pending" },
-] as const;
-type Filter = (typeof FILTERS)[number]["value"];
 
 export function TheList({ list }: { list: GameList }) {
   const { t } = useTranslation();
@@ -42,17 +34,7 @@ export function TheList({ list }: { list: GameList }) {
 
   return (
     <>
-      <ChoiceChips
-        hideLabel
-        label={t("attendance.list.filter")}
-        value={filter}
-        onChange={setFilter}
-        options={FILTERS.map((option) => ({
-          ...option,
-          label: t(`attendance.list.${option.value}`),
-          count: list[option.value].length,
-        }))}
-      />
+      <ListFilter list={list} value={filter} onChange={setFilter} />
       {filter === "waitlist" && list.monthlyFirstUntil !== null && (
         <Banner
           text={t("attendance.list.monthlyFirst", {

@@ -1,13 +1,12 @@
 import { localDate, localTime } from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { t } from "i18next";
-import { shortDate } from "@/locales/dates";
+import { dateAndTime } from "@/locales/dates";
 import { nameOf } from "@/locales/names";
 
 /** "qui., 13/05 às 20:00", in the group's zone. */
 export function momentText(instant: number, zone: string): string {
-  const date = shortDate(localDate(instant, zone));
-  return t("attendance.at", { date, time: localTime(instant, zone) });
+  return dateAndTime(localDate(instant, zone), localTime(instant, zone));
 }
 
 /** What sets someone apart on a list, where two guests may both be called Zé. */

@@ -1,12 +1,8 @@
 import { formatMoney } from "@pelada/core";
 import type { NoticeKind, Subject, SubjectRows } from "@pelada/core";
 import { t } from "i18next";
-import { dayAndMonth, monthTitle, shortDate } from "@/locales/dates";
+import { dateAndTime, dayAndMonth, monthTitle } from "@/locales/dates";
 import { nameOf } from "@/locales/names";
-
-export function whenText({ date, startTime }: { date: string; startTime: string }): string {
-  return t("notices.when", { date: shortDate(date), time: startTime });
-}
 
 function inWords(value: unknown): unknown {
   if (typeof value !== "string") return value;
@@ -24,7 +20,7 @@ export function noticeText(kind: NoticeKind, subject: Subject, rows: SubjectRows
   return t(`noticeKinds.${kind}`, t("notices.unknown"), {
     ...Object.fromEntries(figures),
     group: groupNameOf(rows) ?? t("notices.missing.group"),
-    when: game ? whenText(game) : t("notices.missing.when"),
+    when: game ? dateAndTime(game.date, game.startTime) : t("notices.missing.when"),
     venue: game?.venueName ?? t("notices.missing.venue"),
     person: person ? nameOf(person) : t("notices.missing.person"),
     keeper: invite?.keeperName ?? t("notices.missing.keeper"),

@@ -5,9 +5,9 @@ import { View } from "react-native";
 import { Button } from "@/component/button";
 import { readView, useView } from "@/data/views";
 import { currentLanguage } from "@/locales";
+import { dateAndTime } from "@/locales/dates";
 import { serverAddress } from "@/services/server-address";
 import { shareText } from "@/services/sharing";
-import { whenText } from "../inbox/wording";
 
 export function ListActions({ groupId, sessionId }: { groupId: string; sessionId: string }) {
   const { t } = useTranslation();
@@ -17,7 +17,8 @@ export function ListActions({ groupId, sessionId }: { groupId: string; sessionId
   if (game?.cancelledAt !== null) return null;
 
   const share = () => {
-    const wording = { language: currentLanguage(), when: whenText(game), origin: serverAddress };
+    const when = dateAndTime(game.date, game.startTime);
+    const wording = { language: currentLanguage(), when, origin: serverAddress };
     const text = readView(sharedListView, sessionId, wording);
     if (text) void shareText(text);
   };

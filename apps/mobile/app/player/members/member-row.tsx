@@ -1,6 +1,7 @@
 import type { Membership } from "@pelada/core";
 import { t } from "i18next";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "@/component/avatar";
 import { Icon } from "@/component/icon";
@@ -28,6 +29,7 @@ interface Props {
 }
 
 export const MemberRow = memo(function MemberRow({ person, isMe, onOpen }: Props) {
+  const { t } = useTranslation();
   const name = nameOf(person);
   return (
     <ListRow

@@ -8,7 +8,7 @@ import { Sheet } from "@/component/sheet";
 import { refusalText } from "@/data/ops";
 import { useView } from "@/data/views";
 import { dayAndMonth } from "@/locales/dates";
-import { KeeperFee } from "./cancel-sheet";
+import { KeeperFee } from "./keeper-fee";
 import { takeBreak } from "./news";
 import type { ChangeProps } from "./news";
 

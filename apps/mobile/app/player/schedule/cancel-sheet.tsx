@@ -1,14 +1,14 @@
-import { cleanText, gameCancellationFee, formatMoney, MAX_REASON_LENGTH } from "@pelada/core";
+import { cleanText, gameCancellationFee, MAX_REASON_LENGTH } from "@pelada/core";
 import type { Session } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { ChoiceChips } from "@/component/chip";
 import { Field } from "@/component/field";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { useView } from "@/data/views";
+import { KeeperFee } from "./keeper-fee";
 import { cancelGame } from "./news";
 import type { ChangeProps } from "./news";
 import { whenText } from "./wording";
@@ -55,10 +55,4 @@ export function CancelSheet({ frame, game, holiday, onClose, onDone }: Props) {
       <Text variant="caption">{t("schedule.cancel.effects")}</Text>
     </Sheet>
   );
-}
-
-export function KeeperFee({ cents }: { cents: number }) {
-  const { t } = useTranslation();
-  if (cents === 0) return null;
-  return <Banner tone="warn" text={t("schedule.cancel.fee", { amount: formatMoney(cents) })} />;
 }

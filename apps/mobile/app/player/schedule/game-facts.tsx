@@ -57,7 +57,7 @@ function VenueLink({ glance: { game, city }, dark }: { glance: Glance; dark?: bo
       role="link"
       aria-label={t("schedule.glance.openMap", { venue: name })}
       onPress={() => void open()}
-      className="min-h-[44px] max-w-full flex-row items-center gap-1.5 self-start active:opacity-70"
+      className="min-h-[44px] max-w-full flex-row items-center gap-1.5 self-start py-1.5 active:opacity-70"
     >
       <Icon name="location" size={18} color={color} />
       <Text variant="strong" color={color} numberOfLines={2} className="shrink">

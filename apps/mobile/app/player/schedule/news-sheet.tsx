@@ -19,6 +19,8 @@ export function NewsSheet({ news, onUndone, onClose }: Props) {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
   const { game, undo } = news;
+  // WhatsApp shows the first line, which is between asterisks, in bold.
+  const [title = "", ...lines] = news.message.split("\n");
 
   const footer = (
     <>
@@ -52,7 +54,8 @@ export function NewsSheet({ news, onUndone, onClose }: Props) {
     >
       <View className="rounded-2xl rounded-tr-sm bg-mint p-3">
         <Text selectable variant="caption" color="ink">
-          {news.message}
+          <Text variant="label">{title.slice(1, -1)}</Text>
+          {["", ...lines].join("\n")}
         </Text>
       </View>
       {game && <InviteAgain game={game} onLeave={onClose} />}

@@ -1,4 +1,4 @@
-import { weekdayOf } from "@pelada/core";
+import { invitePath, weekdayOf } from "@pelada/core";
 import type {
   Break,
   ChangePreview,
@@ -49,7 +49,7 @@ function send<Name extends CommandName>(
     showToast({ text: refusalText(refusal), tone: "error" });
     return null;
   }
-  const link = `${serverAddress}/j/${group.inviteCode}${news.game ? `/${news.game.id}` : ""}`;
+  const link = serverAddress + invitePath(group.inviteCode, news.game?.id);
   const message = [`*${group.name}*`, ...lines, link].filter(Boolean).join("\n");
   return { ...news, message, verdict };
 }

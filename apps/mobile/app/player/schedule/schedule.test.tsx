@@ -23,7 +23,7 @@ test("a cancellation whose keeper fee rose on the way is asked again, and can be
   await fc.at("13/05 16:59");
   await renderApp(fc, fc.p(1), `/g/${fc.groupId}/schedule`);
   await press("Cancelar jogo");
-  expect(screen.queryByText(/de multa/)).toBeNull();
+  expect(screen.queryByText(/de taxa/)).toBeNull();
   fc.backend.clock.set(fc.backend.clock.now() + 120_000);
   await press("Cancelar e avisar");
   await sync();
