@@ -59,3 +59,23 @@ test("a player marks dates away, and an admin nudges whoever is left", async ({ 
   await expect.poll(() => nudges(4)).toHaveLength(1);
   expect(await nudges(3)).toEqual([]);
 });
+
+test("last week's list leads to the next game, where a toast leaves the answer clear", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 3 });
+  await fc.at("11/05 09:00");
+  const page = await open(fc.p(3), `/g/${fc.groupId}/game/${fc.weekly(0)}`);
+  await button(page, "Próximo: qui., 13/05").click();
+  const toast = page.getByRole("status").filter({ hasText: "É só colar" });
+  await expect(async () => {
+    await button(page, "Enviar lista").click();
+    const { y, height } = await toast.boundingBox();
+    expect(y + height).toBeLessThan(
+      (await page.getByText("Você vai jogar?").last().boundingBox()).y,
+    );
+  }).toPass();
+  await button(page, "Vou").click();
+  await expect(radio(page, "Confirmados 1")).toBeVisible();
+});

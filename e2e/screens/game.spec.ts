@@ -49,6 +49,9 @@ test("a game's list", async ({ quinta, open }) => {
   await visit(page, `/g/${fc.groupId}/game/${fc.weekly(3)}`);
   await look("game/game before its list opens", shown(page, "A lista abre"));
 
+  await visit(page, `/g/${fc.groupId}/game/${fc.weekly(0)}`);
+  await look("game/game that is over", button(page, "Próximo: qui., 13/05"));
+
   await visit(page, `/g/${fc.groupId}/paste/${fc.sessionId}`);
   await look("lists/paste-list", field(page, "Lista do WhatsApp"));
   await field(page, "Lista do WhatsApp").fill(PASTED);

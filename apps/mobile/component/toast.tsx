@@ -14,11 +14,13 @@ type Toast = {
   tone?: "info" | "success" | "error";
 };
 
-const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToast = create<{ toast: (Toast & { until: number }) | null }>(() => ({ toast: null }));
 
 /** Replaces the toast on show, if any. */
 export function showToast(toast: Toast): void {
-  useToast.setState({ toast });
+  // The time is kept here, since the toast moves to another host whenever a sheet opens or closes.
+  const until = Date.now() + (toast.action || toast.tone === "error" ? 7000 : 3500);
+  useToast.setState({ toast: { ...toast, until } });
 }
 
 const hideToast = () => useToast.setState({ toast: null });
@@ -53,7 +55,7 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
   useAnnouncement(toast?.text);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action || toast.tone === "error" ? 7000 : 3500);
+    const timer = setTimeout(hideToast, toast.until - Date.now());
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,6 +1,8 @@
 export const pt = {
   going: "Vou",
   notGoing: "Não vou",
+  toNext: "Próximo: {{date}}",
+  toGroup: "Ver o grupo",
   missing: {
     title: "Jogo não encontrado",
     text: "Ele pode ter sido removido, ou você não está mais no grupo.",
@@ -190,6 +192,8 @@ export const pt = {
 export const en: typeof pt = {
   going: "I'm in",
   notGoing: "I'm out",
+  toNext: "Next: {{date}}",
+  toGroup: "See the group",
   missing: {
     title: "Game not found",
     text: "It may have been removed, or you are no longer in the group.",

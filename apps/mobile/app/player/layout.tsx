@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
+import { useUnreadInInvites } from "./chat/use-unread";
 import { GroupsScreen } from "./groups/groups";
 import { KeepersScreen } from "./hire/keepers";
 import { InboxScreen } from "./inbox/inbox";
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator();
 export function PlayerTabs() {
   const { t } = useTranslation();
   const unread = useUnreadNotices();
+  const fromKeepers = useUnreadInInvites("group");
   return (
     <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
@@ -22,7 +24,7 @@ export function PlayerTabs() {
       <Tab.Screen
         name="keepers"
         component={KeepersScreen}
-        options={tab(t("common.tabs.keepers"), "hand-left")}
+        options={tab(t("common.tabs.keepers"), "hand-left", fromKeepers)}
       />
       <Tab.Screen
         name="inbox"

@@ -85,11 +85,13 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
   const ahead = now < game.startsAt;
   const open = live && ahead && now >= game.opensAt;
   const keepers = keepersComing(db, sessionId);
+  const state = gameState(game, now);
   const mayBring = open && group.guestsAllowed && guestsOf(db, sessionId, me.id).length === 0;
   return {
     ...place,
     ...listsOf(db, place, now),
-    state: gameState(game, now),
+    state,
+    over: state === "finished" || state === "cancelled",
     underWay:
       !ahead || game.drawn || db.where("attendances", { sessionId }).some((a) => a.checkedIn),
     early: isEarlyToCheckIn(game, now),

@@ -1,9 +1,7 @@
 import { gameKeepers, listView } from "@pelada/core";
 import type { GameList, Sight } from "@pelada/core";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { ListRow } from "@/component/list-row";
 import { Pane } from "@/component/screen";
@@ -12,8 +10,8 @@ import { GameKeepers } from "../hire/game-keepers";
 import { ListActions } from "../lists/list-actions";
 import { NightActions } from "../night/night-actions";
 import { GameGlance } from "../schedule/game-glance";
-import { AnswerButtons } from "./answer-buttons";
 import { AwaySheet } from "./away-sheet";
+import { GameFooter } from "./game-footer";
 import { GuestSheet } from "./guest-sheet";
 import { LogSheet } from "./log-sheet";
 import { MissingGame } from "./missing-game";
@@ -39,26 +37,12 @@ const keeperLostView = (sight: Sight, sessionId: string) =>
   gameKeepers(sight, sessionId)?.slots.some(({ lost }) => lost) ?? false;
 
 function Game({ list }: { list: GameList }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const ids = { groupId: list.group.id, sessionId: list.game.id };
   const keeperLost = useView(keeperLostView, ids.sessionId);
-  const footer = list.state !== "cancelled" && !list.group.archived && (
-    <AnswerButtons {...ids}>
-      {list.can.checkIn && (
-        <Button
-          className="grow"
-          variant={list.early ? "outline" : "primary"}
-          title={t("attendance.door.title")}
-          onPress={() => navigation.navigate("CheckIn", ids)}
-        />
-      )}
-    </AnswerButtons>
-  );
   // Once people are at the court, the draw and the match matter more than the list.
   const night = <NightActions {...ids} />;
   return (
-    <Pane footer={footer}>
+    <Pane footer={!list.group.archived && <GameFooter list={list} />}>
       <GameGlance {...ids} />
       {list.underWay && night}
       {keeperLost && <GameKeepers {...ids} />}

@@ -44,7 +44,7 @@ export function TheList({ list }: { list: GameList }) {
       )}
       {filter === "silent" && can.nudge && rows.length > 0 && <Nudge list={list} />}
       <Card flush outline={filter === "confirmed" ? "green" : "plain"}>
-        {filter === "confirmed" && (
+        {filter === "confirmed" && !list.over && (
           <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2.5">
             <Text variant="label" color="muted">
               {t("attendance.list.places", { count: list.freePlaces })}
@@ -104,7 +104,7 @@ const PersonRow = memo(function PersonRow({ listed, own, onChoose }: RowProps) {
   const notes = [
     own && t("attendance.person.you"),
     ...traitsOf(listed),
-    person.kind === "nameOnly" && t("attendance.person.nameOnly"),
+    person.kind === "nameOnly" && !!onChoose && t("attendance.person.nameOnly"),
     listed.away && t("attendance.person.away"),
     unseen && t(`attendance.person.unseen.${unseen}`),
   ];

@@ -3,6 +3,7 @@ import type { Break, Membership, Session } from "@pelada/core";
 import { t } from "i18next";
 import { dayAndMonth, duration, longDate, shortDate } from "@/locales/dates";
 import { nameOf } from "@/locales/names";
+import { zoneName } from "@/locales/zones";
 
 export function dayTitle(date: string, today: string): string {
   if (date === today) return t("schedule.glance.today", { date: dayAndMonth(date) });
@@ -29,22 +30,11 @@ export function cancelledText({ cancelCause, cancelReason }: Session): string {
   return reason ? t("schedule.glance.cancelledFor", { reason }) : t("schedule.glance.cancelled");
 }
 
-const ZONE_NAMES: Partial<Record<string, string>> = {
-  Sao_Paulo: "Brasília",
-  Belem: "Belém",
-  Cuiaba: "Cuiabá",
-  Maceio: "Maceió",
-};
-
 /** Null when the phone's clock shows the same hour at that moment. */
 export function zoneText({ startsAt, zone }: Pick<Session, "startsAt" | "zone">): string | null {
   const { minutes, name: offset } = zoneOffset(startsAt, zone);
   if (minutes + new Date(startsAt).getTimezoneOffset() === 0) return null;
-  const city = zone.slice(zone.lastIndexOf("/") + 1);
-  return t("schedule.glance.zone", {
-    place: ZONE_NAMES[city] ?? city.replaceAll("_", " "),
-    offset,
-  });
+  return t("schedule.glance.zone", { place: zoneName(zone), offset });
 }
 
 export const whenText = ({ date, startTime }: Session) => detailsText({ date, startTime });

@@ -1,23 +1,17 @@
-import { BRAZIL_ZONES, foldText, parseCoordinates, zoneOfState } from "@pelada/core";
+import { BRAZIL_ZONES, parseCoordinates, zoneOfState } from "@pelada/core";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ChoiceChips } from "@/component/chip";
 import { FormField } from "@/component/form-field";
+import { zoneName } from "@/locales/zones";
 import { askPosition } from "@/services/location";
 import { hasMap, PinMap } from "@/services/pin-map";
 import { pinText } from "./values";
 import type { Part } from "./values";
 
 const BRAZIL = { center: { lat: -14.2, lng: -51.9 }, spanKm: 4000 };
-
-const ACCENTED = ["São Paulo", "Belém", "Cuiabá", "Maceió", "Araguaína", "Eirunepé", "Santarém"];
-
-function zoneName(zone: string): string {
-  const town = zone.replace(/^.*\//, "").replaceAll("_", " ");
-  return ACCENTED.find((name) => foldText(name) === foldText(town)) ?? town;
-}
 
 /** The map, the phone's position and pasted text all fill the same field. */
 export function Whereabouts({ control }: Part) {
