@@ -5,10 +5,10 @@ import type {
   Fetch,
   Fetched,
   Head,
-  Membership,
   OpResult,
   Query,
   TableName,
+  UserStanding,
   VersionedRow,
   VersionRange,
 } from "@pelada/core";
@@ -26,8 +26,9 @@ async function inOnePiece<Row>(sql: Sql, select: string, values: unknown[]): Pro
   return answer?.rows ?? [];
 }
 
-/** Rows, heads and op results, in one round trip. */
-export async function fetchRows(sql: Sql, { queries, heads, results }: Fetch): Promise<Fetched> {
+/** Rows, heads, op results and a standing, in one round trip. */
+export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
+  const { queries, heads, results, standingOf } = fetch;
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
   const parts = [...alike(queries)].map(({ table, columns, matches }) => {
@@ -46,13 +47,19 @@ export async function fetchRows(sql: Sql, { queries, heads, results }: Fetch): P
     parts.push(`select '#result' as source, to_json(found) as row from unnest(${bind(results.opIds)}::uuid[]) wanted,
       lateral (select id, refusal from ops where "userId" = ${bind(results.userId)}::uuid and id = wanted offset 0) found`);
   }
+  if (standingOf) {
+    parts.push(
+      `select '#standing' as source, to_json(found) as row from (${selectStanding(bind(standingOf))}) found`,
+    );
+  }
   const fetched: Fetched = { rows: [], heads: [], results: [] };
   if (parts.length === 0) return fetched;
-  type Found = { source: TableName | "#head" | "#result"; row: AnyRow };
+  type Found = { source: TableName | "#head" | "#result" | "#standing"; row: unknown };
   for (const { source, row } of await inOnePiece<Found>(sql, parts.join(" union all "), values)) {
     if (source === "#head") fetched.heads.push(row as Head);
     else if (source === "#result") fetched.results.push(row as OpResult);
-    else fetched.rows.push(tableRow(source, row));
+    else if (source === "#standing") fetched.standing = row as UserStanding;
+    else fetched.rows.push(tableRow(source, row as AnyRow));
   }
   return fetched;
 }
@@ -70,18 +77,18 @@ function alike(queries: Query[]) {
   return [...shapes].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, shape]) => shape);
 }
 
-const STANDING = `
-  with mine as (select ${LAYOUTS.memberships.fields} from memberships where "userId" = $1::uuid)
+const selectStanding = (userId: string) => `
+  with mine as (select ${LAYOUTS.memberships.fields} from memberships where "userId" = ${userId}::uuid)
   select (select value from epoch) as epoch,
     (select coalesce(json_agg(mine), '[]') from mine) as memberships,
     (select coalesce(json_agg(found), '[]')
-      from (select "groupId" as id from mine union all select $1::uuid) wanted,
+      from (select "groupId" as id from mine union all select ${userId}::uuid) wanted,
       lateral (select * from scopes where id = wanted.id offset 0) found) as heads`;
 
-export async function readStanding(sql: Sql, userId: string) {
-  type Standing = { epoch: string; memberships: Membership[]; heads: Head[] };
-  const [standing] = await sql.query<Standing>(STANDING, [userId]);
-  return standing as Standing;
+const STANDING = selectStanding("$1");
+
+export async function readStanding(sql: Sql, userId: string): Promise<UserStanding> {
+  return (await sql.query<UserStanding>(STANDING, [userId]))[0] as UserStanding;
 }
 
 export function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]> {

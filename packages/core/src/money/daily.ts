@@ -23,12 +23,12 @@ const dailyChargeId = (sessionId: string, membershipId: string) =>
 
 /** Not found by its id, which a charge keeps when it follows a guest to their account. */
 export function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
-  return db.where("charges", { sessionId }).find(({ membershipId }) => membershipId === personId);
+  return db.where("charges", { sessionId, membershipId: personId })[0];
 }
 
 /** What charging for a check-in reads, for a command that wants it fetched with its own rows. */
 export const chargeReads = (sessionId: string, membershipId: string): Query[] => [
-  query("charges", { sessionId }),
+  query("charges", { sessionId, membershipId }),
   byId("charges", dailyChargeId(sessionId, membershipId)),
   creditRead(membershipId),
 ];

@@ -128,7 +128,13 @@ function toAdminsAnd<Row>(row: Row, viewer: Viewer, ...people: (string | null)[]
 
 export const charges: Table<Charge> = {
   scopes: ["groupId"],
-  lookups: [["sessionId"], ["membershipId"], ["membershipId", "owed"], ["groupId", "period"]],
+  lookups: [
+    ["sessionId"],
+    ["sessionId", "membershipId"],
+    ["membershipId"],
+    ["membershipId", "owed"],
+    ["groupId", "period"],
+  ],
   current: { owed: true },
   show: (charge, viewer) => toAdminsAnd(charge, viewer, charge.membershipId, charge.hostId),
 };

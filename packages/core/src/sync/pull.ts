@@ -3,7 +3,8 @@ import type { TableName, TableRow, Viewer } from "../engine/table";
 import { selfViewer, viewerOf } from "../people/viewer";
 import type { Cursor, Page, SyncResponse } from "./protocol";
 import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
-import type { Commit, Head, Store, VersionedRow } from "./store";
+import type { Commit, Head, UserStanding, Store, VersionedRow } from "./store";
+import type { Outcome } from "./transact";
 import { rangeWrittenBy } from "./versions";
 
 type Pulled = Pick<SyncResponse, "pages" | "dropped" | "caughtUp" | "more">;
@@ -22,16 +23,16 @@ export async function pull(
   userId: string,
   cursors: Cursor[],
   pageRows: number,
-  /** The request's own last commit, which is often all that the device lacks. */
-  own?: Commit,
+  /** The request's own last transaction, which often knows all that the device lacks. */
+  own?: Outcome,
 ): Promise<Pulled> {
-  const scopes = await scopesFor(store, userId, cursors);
+  const scopes = scopesFor(own?.standing ?? (await store.standing(userId)), userId, cursors);
   const behind = scopes.filter(({ head, cursor }) => cursor?.version !== head.version);
   const pages: Page[] = [];
   let room = pageRows;
   for (const scope of behind.length > 0 ? behind : scopes.filter(lacksHistory)) {
     if (room <= 0) break;
-    const page = await nextPage(store, scope, room, own);
+    const page = await nextPage(store, scope, room, own?.commit);
     pages.push(page);
     scope.cursor = page.cursor;
     room -= page.rows.length + page.gone.length;
@@ -48,8 +49,11 @@ export async function pull(
 
 const lacksHistory = ({ cursor }: Scope) => cursor !== undefined && cursor.history > 0;
 
-async function scopesFor(store: Store, userId: string, cursors: Cursor[]): Promise<Scope[]> {
-  const { epoch, memberships, heads } = await store.standing(userId);
+function scopesFor(
+  { epoch, memberships, heads }: UserStanding,
+  userId: string,
+  cursors: Cursor[],
+): Scope[] {
   const viewers = new Map([[userId, selfViewer(userId)]]);
   for (const membership of memberships)
     viewers.set(membership.groupId, viewerOf(userId, membership));

@@ -68,7 +68,7 @@ export function createSyncService(options: SyncServiceOptions) {
       id,
       refusal: refusals[index] ?? null,
     }));
-    return { results, last: outcomes.at(-1)?.commit };
+    return { results, last: outcomes.at(-1) };
   }
 
   /** Work of the server's own, under the same locks, reactions and versions as an op. */

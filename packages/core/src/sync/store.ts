@@ -24,16 +24,25 @@ export interface Commit {
   results: OpResult[];
 }
 
+/** A user's memberships and the heads of all their scopes, from one snapshot. */
+export interface UserStanding {
+  epoch: string;
+  memberships: Membership[];
+  heads: Head[];
+}
+
 export interface Fetch {
   queries: Query[];
   heads?: string[];
   results?: { userId: string; opIds: string[] };
+  standingOf?: string;
 }
 
 export interface Fetched {
   rows: TableRow[];
   heads: Head[];
   results: OpResult[];
+  standing?: UserStanding;
 }
 
 export interface VersionRange {
@@ -74,8 +83,7 @@ export interface Store {
   /** The scopes are locked once the first fetch answers. Resolves only after the commit. */
   transaction<T>(scopes: string[], work: (store: LockedStore) => Promise<T>): Promise<T>;
   fetch(fetch: Fetch): Promise<Fetched>;
-  /** The user's memberships and the heads of all their scopes, from one snapshot. */
-  standing(userId: string): Promise<{ epoch: string; memberships: Membership[]; heads: Head[] }>;
+  standing(userId: string): Promise<UserStanding>;
   range(range: VersionRange): Promise<VersionedRow[]>;
   /** Earliest first. */
   due(now: number, limit: number): Promise<DueRow[]>;

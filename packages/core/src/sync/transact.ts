@@ -6,13 +6,15 @@ import { RowSet } from "../engine/row-set";
 import type { OpResult } from "./protocol";
 import { runStep } from "./step";
 import type { Step } from "./step";
-import type { Commit, LockedStore, Store } from "./store";
-import { scopesOfChange, versioned } from "./versions";
+import type { Commit, LockedStore, UserStanding, Store } from "./store";
+import { scopesOfChange, standingAfter, versioned } from "./versions";
 
 export interface Outcome {
   /** One for each step. */
   refusals: (Refusal | null)[];
   commit: Commit;
+  /** Of the user whose ops these were, just after the commit, if that is known without a read. */
+  standing?: UserStanding;
 }
 
 /**
@@ -47,6 +49,7 @@ async function attempt(
     queries: reads.all,
     heads: [...locks],
     results: userId ? { userId, opIds } : undefined,
+    standingOf: userId && opIds.length > 0 ? userId : undefined,
   });
   const now = clock();
   // The server's own steps come back to the same row, so the scopes' versions tell them apart.
@@ -73,7 +76,7 @@ async function attempt(
     if (locks.size > locked) return null;
     const commit = { userId, results, ...versioned(changes, first.heads) };
     if (changes.length + results.length > 0) store.write(commit);
-    return { refusals, commit };
+    return { refusals, commit, standing: first.standing && standingAfter(commit, first.standing) };
   }
 }
 

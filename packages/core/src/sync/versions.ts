@@ -2,7 +2,7 @@ import type { Change } from "../engine/row-set";
 import type { AnyRow, TableName } from "../engine/table";
 import { timers } from "../rulebook";
 import { scopesOf } from "./scopes";
-import type { Commit, Head, VersionedRow, VersionRange } from "./store";
+import type { Commit, Head, UserStanding, VersionedRow, VersionRange } from "./store";
 
 export function scopesOfChange({ table, before, after }: Change): (string | null)[] {
   const row = after ?? before;
@@ -39,6 +39,14 @@ function nextDue(table: TableName, row: AnyRow): number | null {
     if (dueAt !== null) next = Math.min(dueAt, next ?? dueAt);
   }
   return next;
+}
+
+/** Unknown after a change to a membership, which can give or take a scope. */
+export function standingAfter(commit: Commit, before: UserStanding): UserStanding | undefined {
+  if (commit.changes.some(({ table }) => table === "memberships" || table === "groups"))
+    return undefined;
+  const untouched = before.heads.filter(({ id }) => !commit.heads.some((head) => head.id === id));
+  return { ...before, heads: [...untouched, ...commit.heads] };
 }
 
 /**

@@ -10,6 +10,7 @@ import type {
   Fetched,
   Head,
   LockedStore,
+  UserStanding,
   Store,
   VersionedRow,
   VersionRange,
@@ -32,13 +33,14 @@ export class MemoryStore implements Store, LockedStore {
     return done;
   }
 
-  fetch({ queries, heads = [], results }: Fetch): Promise<Fetched> {
+  fetch({ queries, heads = [], results, standingOf }: Fetch): Promise<Fetched> {
     return Promise.resolve({
       rows: queries.flatMap(({ table, match }) =>
         this.rows.where(table, match).map((row) => tableRow(table, row)),
       ),
       heads: heads.flatMap((id) => this.heads.get(id) ?? []),
       results: results?.opIds.flatMap((id) => this.results.get(results.userId + id) ?? []) ?? [],
+      standing: standingOf ? this.standingOf(standingOf) : undefined,
     });
   }
 
@@ -62,11 +64,15 @@ export class MemoryStore implements Store, LockedStore {
     for (const result of results) this.results.set(`${userId ?? ""}${result.id}`, result);
   }
 
-  standing(userId: string) {
+  standing(userId: string): Promise<UserStanding> {
+    return Promise.resolve(this.standingOf(userId));
+  }
+
+  private standingOf(userId: string): UserStanding {
     const memberships = [...this.rows.where("memberships", { userId })];
     const scopes = [userId, ...memberships.map(({ groupId }) => groupId)];
     const heads = scopes.flatMap((id) => this.heads.get(id) ?? []);
-    return Promise.resolve({ epoch: this.epoch, memberships, heads });
+    return { epoch: this.epoch, memberships, heads };
   }
 
   range({ scope, tables, after, upTo, limit, history }: VersionRange): Promise<VersionedRow[]> {
