@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Replica, syncResponseSchema } from "@pelada/core";
 import { createStandIn, foundQuinta, PROFILE, QUINTA_FC, when } from "@pelada/core/testing";
 import { io } from "socket.io-client";
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
 import { startTestServer } from "./testing/test-server";
 
 async function realServer() {
@@ -170,8 +170,8 @@ describe.each([
 
     await member.sync(...ops());
     await stranger.sync(op("saveProfile", { ...PROFILE, name: "Xis" }));
-    await vi.waitFor(() => expect(memberSocket.heard).toContain(fc.groupId));
-    await vi.waitFor(() => expect(socket.heard).toContain(stranger.userId));
+    await expect.poll(() => memberSocket.heard).toContain(fc.groupId);
+    await expect.poll(() => socket.heard).toContain(stranger.userId);
     expect(socket.heard).not.toContain(fc.groupId);
   });
 
@@ -196,7 +196,7 @@ describe.each([
       socket.heard.length = 0;
       await fc.p(1).do("setRating", { rating: name.length });
       await device.sync(op("saveProfile", { ...PROFILE, name: "P06", city: name }));
-      await vi.waitFor(() => expect(socket.heard).toContain(device.userId));
+      await expect.poll(() => socket.heard).toContain(device.userId);
     };
     await echo("Itu");
     await echo("Poá.");

@@ -40,4 +40,4 @@ test("the last place: 14 confirm at once through two servers, and one gets it", 
   expect(waitlist).toHaveLength(13);
   const places = db.where("attendances", { status: "waitlist" }).map(({ place }) => place);
   expect(places.sort((a, b) => a - b)).toEqual(Array.from({ length: 13 }, (_, n) => n + 1));
-}, 60_000);
+});

@@ -1,5 +1,5 @@
 import getPort from "get-port";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { readSettings } from "../settings";
 import { createTestDatabase } from "../testing/test-database";
 import { openDatabase } from "./database";
@@ -29,13 +29,9 @@ test("a lock holds up only those who name it", async () => {
   await database.transaction(["quinta"], async () => {
     waiting = database.transaction(["quinta"], async () => order.push("same lock"));
     await database.transaction(["domingo"], async () => order.push("other lock"));
-    await vi.waitFor(async () =>
-      expect(
-        await database.query(
-          "select from pg_locks where not granted and database = (select oid from pg_database where datname = current_database())",
-        ),
-      ).toHaveLength(1),
-    );
+    const waiters =
+      "select from pg_locks where not granted and database = (select oid from pg_database where datname = current_database())";
+    await expect.poll(() => database.query(waiters)).toHaveLength(1);
     order.push("holder");
   });
   await waiting;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { OP_EVENTS } from "@pelada/core";
 import { foundQuinta, withKeepers } from "@pelada/core/testing";
 import { io } from "socket.io-client";
-import { afterEach, expect, it, vi } from "vitest";
+import { afterEach, expect, it } from "vitest";
 import { startTestServer } from "../testing/test-server";
 
 const cleanUps = [];
@@ -86,7 +86,7 @@ it("tells nobody a contact, an exact position, an unrevealed key or someone else
   );
   expect(declined.text()).toContain("só para o K2");
   expect(player.text()).toContain("só para o grupo");
-  await vi.waitFor(() => expect(declined.text()).toContain('["changed"'));
+  await expect.poll(() => declined.text()).toContain('["changed"');
 
   for (const { person, text } of listeners) {
     const others = [...fc.people, k1, k2, k3, visitor].filter((each) => each !== person);
