@@ -10,7 +10,7 @@ function findVisibleFlaws(): string[] {
   const width = document.documentElement.clientWidth;
   for (const node of document.querySelectorAll<HTMLElement>("div[dir], h1, input, [role]")) {
     if (!node.checkVisibility() || node.closest("[aria-hidden=true]")) continue;
-    const name = `"${(node.ariaLabel ?? node.innerText ?? "").slice(0, 60)}"`;
+    const name = `"${(node.ariaLabel ?? node.textContent).slice(0, 60)}"`;
     const { left, right } = node.getBoundingClientRect();
     if ((left < -1 || right > width + 1) && !scrollsSideways(node)) {
       flaws.push(`${name} runs off the side`);
@@ -33,6 +33,8 @@ export async function accessFlaws(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
+      nodes.map(
+        ({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary ?? ""}`,
+      ),
     );
 }

@@ -27,7 +27,7 @@ const LONG_NAMES = [
 
 /** For `quinta`. Made-up names, some as long as a name can be; the nth ends in n. */
 export const longNames = {
-  profile: (n: number) => ({ name: `${LONG_NAMES[(n - 1) % 6]?.slice(0, 37)} ${n}` }),
+  profile: (n: number) => ({ name: `${LONG_NAMES[(n - 1) % 6]?.slice(0, 37) ?? ""} ${n}` }),
   group: {
     name: "Amigos da Quinta-Feira Futebol e Resenha",
     venueName: "Centro Esportivo Municipal Vila Leopoldina, quadra 2",

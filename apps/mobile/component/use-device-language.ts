@@ -7,6 +7,6 @@ import { setLanguage } from "@/locales";
 export function useDeviceLanguage(): void {
   const locales = useLocales();
   useEffect(() => {
-    if (!usePreferences.getState().language) void setLanguage(null);
+    if (!usePreferences.getState().language) setLanguage(null);
   }, [locales]);
 }

@@ -37,7 +37,7 @@ export const pt = {
     keepers_other: "{{count}} goleiros",
     monthlyFirst: "Mensalistas primeiro até {{when}}. Depois, a espera entra por ordem.",
     empty: {
-      confirmed: "Ninguém confirmou ainda.",
+      confirmed: "Ninguém na lista.",
       waitlist: "Ninguém na espera. Quem confirmar com a lista cheia aparece aqui.",
       declined: "Ninguém avisou que não vai.",
       silent: "Todo mundo já respondeu.",
@@ -228,7 +228,7 @@ export const en: typeof pt = {
     keepers_other: "{{count}} keepers",
     monthlyFirst: "Monthly members first until {{when}}. Then the waitlist comes in, in order.",
     empty: {
-      confirmed: "Nobody has confirmed yet.",
+      confirmed: "Nobody is on the list.",
       waitlist: "Nobody is waiting. Whoever confirms once the list is full shows here.",
       declined: "Nobody has declined.",
       silent: "Everyone has answered.",

@@ -8,6 +8,7 @@ export {
   guestChoicesView,
   listView,
   logView,
+  mayAnswerFor,
   newsView,
   ownAnswerView,
 } from "./list-views";

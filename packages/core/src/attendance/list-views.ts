@@ -112,6 +112,11 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
 
 export type GameList = NonNullable<ReturnType<typeof listView>>;
 
+/** Admins answer for anyone but a hired keeper, and a host for their guest. */
+export const mayAnswerFor = ({ can, me }: GameList, person: Membership) =>
+  person.kind !== "keeper" &&
+  (can.answerForAll || (can.answerForGuests && person.hostId === me.id));
+
 /** Where the user stands in a game, and what they can answer. */
 export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) {
   const place = gameInSight(sight, groupId, sessionId);

@@ -137,6 +137,9 @@ describe("leaving", () => {
     const [join, who] = [{ code: fc.inviteCode }, { membershipId: fc.p(3).id }];
     await fc.p(2).do("removeMember", who);
     expect(await fc.p(3).try("joinGroup", join)).toBe("removed_from_group");
+    await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "player" });
+    expect((await fc.p(2).phone()).rows.get("memberships", fc.p(3).id).barred).toBe(false);
+    await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "coadmin" });
     expect(await fc.p(3).try("allowBack")).toBe("not_a_member");
     await fc.p(2).do("allowBack", who);
     expect(fc.db.get("memberships", fc.p(3).id).active).toBe(false);

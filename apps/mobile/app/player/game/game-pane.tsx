@@ -47,7 +47,7 @@ function Game({ list }: { list: GameList }) {
       {list.underWay && night}
       {keeperLost && <GameKeepers {...ids} />}
       <TheList list={list} />
-      <ListActions {...ids} />
+      {!list.over && <ListActions {...ids} />}
       {!keeperLost && <GameKeepers {...ids} />}
       {!list.underWay && night}
       <MoreActions list={list} />

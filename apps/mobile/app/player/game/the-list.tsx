@@ -1,4 +1,4 @@
-import { localTime } from "@pelada/core";
+import { localTime, mayAnswerFor } from "@pelada/core";
 import type { GameList, Listed } from "@pelada/core";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,9 +28,6 @@ export function TheList({ list }: { list: GameList }) {
     filter === "confirmed" ? [...list.confirmed, ...list.sending, ...list.hired] : list[filter];
   const drawn = useScreenfulFirst(rows);
   const chosen = rows.find(({ person }) => person.id === chosenId);
-  const canAnswerFor = ({ person }: Listed) =>
-    person.kind !== "keeper" &&
-    (can.answerForAll || (can.answerForGuests && person.hostId === me.id));
 
   return (
     <>
@@ -61,7 +58,7 @@ export function TheList({ list }: { list: GameList }) {
             key={listed.person.id}
             listed={listed}
             own={listed.person.id === me.id}
-            onChoose={canAnswerFor(listed) ? setChosenId : undefined}
+            onChoose={mayAnswerFor(list, listed.person) ? setChosenId : undefined}
           />
         ))}
         {rows.length === 0 && (

@@ -14,7 +14,7 @@ export function ListActions({ groupId, sessionId }: { groupId: string; sessionId
   const navigation = useNavigation();
   const { game } = useView(subjectView, { sessionId });
   const canPaste = useView(keepsListsView, groupId);
-  if (game?.cancelledAt !== null) return null;
+  if (!game) return null;
 
   const share = () => {
     const when = dateAndTime(game.date, game.startTime);

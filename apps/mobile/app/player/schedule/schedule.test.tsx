@@ -28,7 +28,7 @@ test("a cancellation whose keeper fee rose on the way is asked again, and can be
   await press("Cancelar e avisar");
   await sync();
 
-  expect(await screen.findByText(/o grupo deve R\$\s22,95/)).toBeOnTheScreen();
+  expect(await screen.findByText(/o grupo paga R\$\s22,95/)).toBeOnTheScreen();
   expect(screen.queryByText("Avisar no WhatsApp")).toBeNull();
   await press("Decidir");
   await press("Cancelar mesmo assim");
