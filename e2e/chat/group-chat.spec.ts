@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
-import { button, openTab, write } from "../keepers/steps";
+import { write } from "./write";
+import { button, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("members talk live, with an unread count, and a long chat opens at its end", async ({
@@ -21,7 +22,7 @@ test("members talk live, with an unread count, and a long chat opens at its end"
 
   await write(writer, "Quem leva a bola? <b>⚽</b>\nA minha furou");
   await expect(reader.getByRole("tab", { name: /Chat.*46/ })).toBeVisible();
-  await openTab(reader, "Chat");
+  await tab(reader, "Chat").click();
   await expect(reader.getByText("Quem leva a bola? <b>⚽</b>")).toBeInViewport();
   await expect(reader.getByRole("tab", { name: /Chat.*\d/ })).toHaveCount(0);
   await write(reader, "Eu levo");

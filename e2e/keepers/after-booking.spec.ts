@@ -1,6 +1,6 @@
 import { withKeepers } from "@pelada/core/testing";
+import { button, checkbox, confirm, field, radio, tab, toggle } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { button, openTab } from "./steps";
 
 test("a moved game is accepted again; a prepaid no-show is reported, and refunded", async ({
   quinta,
@@ -22,7 +22,7 @@ test("a moved game is accepted again; a prepaid no-show is reported, and refunde
   await fc.at("13/05 20:16");
   const admin = await open(fc.p(1), `/invite/${inviteId}`);
   await button(admin, "Informar falta").click();
-  await admin.getByRole("dialog").getByRole("button", { name: "Informar falta" }).click();
+  await confirm(admin, "Informar falta?", "Informar falta");
   await expect(button(keeper, "Contestar a falta")).toBeVisible();
   await button(admin, "Recebi a devolução").click();
 
@@ -39,19 +39,19 @@ test("a keeper blocks a date, and sets typed hours and a term", async ({ quinta,
   const profile = async () => (await k1.phone()).rows.get("keeperProfiles", k1.userId);
 
   await button(page, "Abrir Modo goleiro").click();
-  await openTab(page, "Agenda");
+  await tab(page, "Agenda").click();
   await button(page, /^20 de maio de 2027/).click();
-  await page.getByRole("switch", { name: "Bloquear este dia" }).click();
+  await toggle(page, "Bloquear este dia").click();
   await expect(button(page, /^20 de maio de 2027.*Bloqueado/)).toBeVisible();
 
-  await openTab(page, "Perfil");
+  await tab(page, "Perfil").click();
   await button(page, "Editar preço e horários").click();
-  await page.getByRole("checkbox", { name: "Sex" }).click();
-  await page.getByRole("textbox", { name: "Até", exact: true }).fill("25h");
-  await page.getByRole("radio", { name: "50%" }).click();
+  await checkbox(page, "Sex").click();
+  await field(page, "Até").fill("25h");
+  await radio(page, "50%").click();
   await button(page, "Salvar").click();
   await expect(page.getByText("Use 18h ou 18:30.")).toBeVisible();
-  await page.getByRole("textbox", { name: "Até", exact: true }).fill("1h30");
+  await field(page, "Até").fill("1h30");
   await button(page, "Salvar").click();
 
   await expect.poll(profile).toMatchObject({

@@ -1,6 +1,6 @@
 import { withKeepers } from "@pelada/core/testing";
+import { button } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { button } from "./steps";
 
 test("“I paid”, nothing came: only the keeper's word settles it", async ({ quinta, open }) => {
   const fc = await quinta({ players: 2 });
@@ -37,9 +37,9 @@ test("a cancellation that arrives late is asked about again, with its fee", asyn
   await button(admin, "Cancelar contratação").click();
   await expect(question.getByText("Cancelar agora não custa nada.")).toBeVisible();
   await fc.at("13/05 19:40");
-  await question.getByRole("button", { name: "Cancelar contratação" }).click();
+  await button(question, "Cancelar contratação").click();
   await expect(question.getByText(/devendo R\$ 22,95 a K1/)).toBeVisible();
-  await question.getByRole("button", { name: "Cancelar contratação" }).click();
+  await button(question, "Cancelar contratação").click();
 
   await expect(admin.getByTestId("pix-code")).toContainText("540522.95");
   await expect(button(admin, "Avaliar")).toHaveCount(0);

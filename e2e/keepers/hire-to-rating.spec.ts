@@ -1,8 +1,8 @@
 import { withKeepers } from "@pelada/core/testing";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
+import { button, field, radio, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, openTab } from "./steps";
 
 /** What a bank's camera would read from the screen. */
 async function scanQr(page) {
@@ -22,8 +22,8 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   const keeper = await open(dida, "/keepers");
   await button(keeper, "Abrir Modo goleiro").click();
   await button(keeper, "Criar perfil de goleiro").click();
-  await keeper.getByRole("textbox", { name: "Preço por jogo" }).fill("45,9");
-  await keeper.getByRole("textbox", { name: "Chave Pix" }).fill("dida@example.com");
+  await field(keeper, "Preço por jogo").fill("45,9");
+  await field(keeper, "Chave Pix").fill("dida@example.com");
   await button(keeper, "Salvar").click();
   await expect(keeper.getByText("Nenhum convite novo")).toBeVisible();
   await expect
@@ -34,7 +34,7 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   await expect(keeper.getByText(/^Expira em 5 h/)).toBeVisible();
   await button(keeper, "Aceitar").click();
   await button(keeper, "Beleza").click();
-  await openTab(keeper, "Agenda");
+  await tab(keeper, "Agenda").click();
   await expect(button(keeper, /^13 de maio de 2027.*Jogo marcado/)).toBeVisible();
 
   await fc.at("13/05 21:35");
@@ -42,20 +42,20 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   await button(admin, "Concluir").click();
   await expect(button(admin, "Já paguei")).toBeVisible();
   await goOffline(admin);
-  await openTab(admin, "Conversa");
+  await tab(admin, "Conversa").click();
   const code = await admin.getByTestId("pix-code").innerText();
   expect(code).toMatch(/dida@example\.com.*540545\.90/);
   expect(await scanQr(admin)).toBe(code);
   await button(admin, "Já paguei").click();
   await goOnline(admin);
 
-  await openTab(keeper, "Ganhos");
+  await tab(keeper, "Ganhos").click();
   await button(keeper, /Quinta FC.*Pagamento informado/).click();
   await button(keeper, "Recebi").click();
   await expect(admin.getByText("Recebido", { exact: true })).toBeVisible();
-  await openTab(admin, "Detalhes");
+  await tab(admin, "Detalhes").click();
   await button(admin, "Avaliar").click();
-  await admin.getByRole("radio", { name: "5 estrelas" }).click();
+  await radio(admin, "5 estrelas").click();
   await admin.getByRole("textbox").fill("Fechou o gol");
   await button(admin, "Enviar avaliação").click();
 
@@ -65,7 +65,7 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   await expect(admin.getByText("Resposta: Valeu, rapaziada")).toBeVisible();
   await button(keeper, "Voltar").click();
   await expect(keeper.getByText("Total do mês").locator("..")).toContainText("R$ 45,90");
-  await openTab(keeper, "Perfil");
+  await tab(keeper, "Perfil").click();
   await expect(keeper.getByText("São Paulo, SP · 1 avaliação")).toBeVisible();
   expect((await fc.p(1).phone()).rows.where("expenses", {})).toMatchObject([{ amountCents: 4590 }]);
 });

@@ -1,6 +1,7 @@
 import { withKeepers } from "@pelada/core/testing";
+import { write } from "../chat/write";
+import { button, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, openTab, write } from "./steps";
 
 test("what a keeper does with no signal waits, and arrives once and in order", async ({
   quinta,
@@ -14,11 +15,11 @@ test("what a keeper does with no signal waits, and arrives once and in order", a
   await expect(button(keeper, "Aceitar")).toBeVisible();
   await goOffline(keeper);
 
-  await openTab(keeper, "Conversa");
+  await tab(keeper, "Conversa").click();
   await write(keeper, "Tem vestiário?");
   await button(keeper, "Qual é a quadra?").click();
   await expect(keeper.getByTestId("message")).toHaveText([/Aguardando envio/, /Aguardando envio/]);
-  await openTab(keeper, "Detalhes");
+  await tab(keeper, "Detalhes").click();
   await button(keeper, "Aceitar").click();
   await expect(keeper.getByText("Aguardando envio")).toBeVisible();
   await expect(keeper.getByText("Confirmado")).toHaveCount(0);
@@ -26,7 +27,7 @@ test("what a keeper does with no signal waits, and arrives once and in order", a
 
   await expect(keeper.getByText("A vaga é sua!")).toBeVisible();
   await expect(admin.getByRole("tab", { name: /Conversa.*2/ })).toBeVisible();
-  await openTab(admin, "Conversa");
+  await tab(admin, "Conversa").click();
   await expect(admin.getByTestId("message")).toHaveText([
     /K1Tem vestiário\?/,
     /K1Qual é a quadra\?/,
@@ -40,7 +41,7 @@ test("a message that a block refused stays, and can be sent again", async ({ qui
   await fc.at("12/05 09:00");
   const inviteId = await invite(k1);
   const keeper = await open(k1, `/invite/${inviteId}`);
-  await openTab(keeper, "Conversa");
+  await tab(keeper, "Conversa").click();
   await expect(keeper.getByText("Nenhuma mensagem ainda")).toBeVisible();
   await goOffline(keeper);
   await write(keeper, "Ainda precisa de goleiro?");

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@pelada/core";
 import type { Quinta } from "@pelada/core/testing";
 import type { Page } from "@playwright/test";
+import { button, radio } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 const NAMES = ["Beto", "Caio", "João Conceição", "=Duda", "Edu"];
@@ -15,7 +16,6 @@ async function playJune(fc: Quinta) {
   for (const who of daily) await fc.p(1).do("checkIn", { ...who, checkedIn: true });
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 const figure = (page: Page, label: string) => page.getByText(label, { exact: true }).locator("..");
 
 test("a month's books are kept offline, and add up on another phone", async ({ quinta, open }) => {
@@ -24,7 +24,7 @@ test("a month's books are kept offline, and add up on another phone", async ({ q
   await fc.at("12/06 10:00");
   const page = await open(fc.p(1), `/g/${fc.groupId}?tab=finance`);
   await expect(figure(page, "Previsto")).toContainText("R$ 205,00");
-  await expect(page.getByRole("radio", { name: "Atrasados 3" })).toBeVisible();
+  await expect(radio(page, "Atrasados 3")).toBeVisible();
   await goOffline(page);
 
   await button(page, /^João Conceição/).click();
@@ -61,7 +61,7 @@ test("cash is taken at the door in one tap", async ({ quinta, open }) => {
   const fc = await quinta(options);
   await playJune(fc);
   const page = await open(fc.p(2), `/g/${fc.groupId}`);
-  await page.getByRole("button", { name: "Check-in", exact: true }).click();
+  await button(page, "Check-in").click();
   await expect(button(page, "João Conceição, Deve R$ 60,00")).toBeVisible();
   await button(page, "Edu pagou R$ 12,50 em dinheiro").click();
   await expect(button(page, "Edu, Pago")).toBeVisible();
@@ -97,11 +97,11 @@ test("Pro exports spreadsheets for a Brazilian Excel", async ({ quinta, open, st
   await fc.p(1).do("endMatch", { number: 1, queue: [] });
 
   const page = await open(fc.p(1), `/g/${fc.groupId}?tab=finance`);
-  await button(page, "Exportar planilha").click();
+  await button(page, /^Exportar planilha/).click();
   await expect(button(page, "Assinar o Pro")).toBeVisible();
   await fc.p(1).do("grantPro", { until: stage.backend.clock.now() + DAY });
   await button(page, "Continuar").click();
-  await button(page, "Exportar planilha").click();
+  await button(page, /^Exportar planilha/).click();
 
   async function download(name: string) {
     const [file] = await Promise.all([page.waitForEvent("download"), button(page, name).click()]);

@@ -119,10 +119,9 @@ describe("hiring", () => {
     expect(JSON.stringify([...(await fc.p(1).phone()).rows.all()])).not.toContain("pix.k1");
 
     await fc.tap(fc.k1, "acceptInvite", id);
-    expect((await fc.seenBy(fc.p(1), id)).pix).toMatchObject({
-      key: "pix.k1@example.com",
-      cents: 4590,
-      changed: false,
+    expect(await fc.seenBy(fc.p(1), id)).toMatchObject({
+      pix: { key: "pix.k1@example.com", changed: false },
+      dueCents: 4590,
     });
 
     await fc.k1.do("saveKeeperProfile", keeperFields("Nova"));

@@ -1,6 +1,5 @@
 import type { Sight } from "../engine/query";
 import { MINUTE } from "../engine/time";
-import type { PixCodeInput } from "../input";
 import { allows, hasBlocked, INVITE_ACTIONS, isDuty, nextStep } from "./actions";
 import type { Duty, InviteAction, NextStep } from "./actions";
 import {
@@ -43,7 +42,7 @@ export interface InviteDetail {
   dueCents: number;
   refundCents: number;
   /** Null unless there is something to pay. */
-  pix: (PixCodeInput & { changed: boolean }) | null;
+  pix: Invite["pix"];
   cancelFeeCents: number;
   withdrawalIsLate: boolean;
   blocked: boolean;
@@ -91,7 +90,6 @@ function inputsOf(invite: Invite, now: number) {
 export function detailOf(stored: Invite, side: InviteSide, now: number): InviteDetail {
   const invite = asOf(stored, now);
   const cents = dueCents(invite);
-  const description = `Goleiro ${invite.date.slice(8)}/${invite.date.slice(5, 7)}`;
   const deadline = deadlineOf(invite);
   const theirs = nextStep(invite, side === "keeper" ? "group" : "keeper", now);
   return {
@@ -103,7 +101,7 @@ export function detailOf(stored: Invite, side: InviteSide, now: number): InviteD
     amountCents: cents || invite.paidCents || invite.priceCents,
     dueCents: cents,
     refundCents: refundCents(invite),
-    pix: invite.pix && cents > 0 ? { ...invite.pix, cents, description } : null,
+    pix: cents > 0 ? invite.pix : null,
     cancelFeeCents: cancellationFee(invite, now),
     withdrawalIsLate: isLate(invite, now),
     blocked: isBlocked(invite),

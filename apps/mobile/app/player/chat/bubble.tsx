@@ -1,4 +1,4 @@
-import { localTime } from "@pelada/core";
+import { localDate, localTime } from "@pelada/core";
 import type { ChatLine } from "@pelada/core";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,22 @@ import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { discardOps, refusalText, retryOps } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
+import { longDate } from "@/locales/dates";
+
+type DayProps = { at: number; after: number | undefined; zone: string };
+
+/** The date, where it differs from that of the entry above. */
+export const NewDay = memo(function NewDay({ at, after, zone }: DayProps) {
+  // Dates are worded in the current language.
+  useTranslation();
+  const day = localDate(at, zone);
+  if (after !== undefined && localDate(after, zone) === day) return null;
+  return (
+    <Text variant="caption" className="text-center">
+      {longDate(day)}
+    </Text>
+  );
+});
 
 type Props = ChatLine & { unsent: boolean; zone: string };
 

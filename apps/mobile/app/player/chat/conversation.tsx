@@ -1,4 +1,4 @@
-import { conversationView, localDate } from "@pelada/core";
+import { conversationView } from "@pelada/core";
 import { Fragment, useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,9 +11,8 @@ import { Text } from "@/component/text";
 import { useOps } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import { longDate } from "@/locales/dates";
 import { KEYBOARD_SCROLLS } from "@/services/keyboard";
-import { Bubble, FailedBubble } from "./bubble";
+import { Bubble, FailedBubble, NewDay } from "./bubble";
 import { Composer } from "./composer";
 import type { ChannelProps } from "./composer";
 import { useScrolling } from "./use-scrolling";
@@ -60,7 +59,6 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
     const next = entries.findIndex(({ createdAt }) => createdAt > card.createdAt);
     entries.splice(next < 0 ? entries.length : next, 0, card);
   }
-  const days = entries.map(({ createdAt }) => localDate(createdAt, zone));
 
   function showEarlier() {
     holdPlace();
@@ -97,13 +95,9 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
         )}
         {entries.length + ops.length === 0 &&
           (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
-        {entries.map(({ id, node }, index) => (
+        {entries.map(({ id, createdAt, node }, index) => (
           <Fragment key={id}>
-            {days[index] !== days[index - 1] && (
-              <Text variant="caption" className="text-center">
-                {longDate(days[index] ?? "")}
-              </Text>
-            )}
+            <NewDay at={createdAt} after={entries[index - 1]?.createdAt} zone={zone} />
             {node}
           </Fragment>
         ))}

@@ -1,0 +1,64 @@
+import { asSeen, DAY } from "@pelada/core";
+import { button, closeSheet, dialog, shown, tab } from "../support/controls";
+import { expect, longNames, look, test, visit } from "./tour";
+
+test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 4, game: 5, ...longNames });
+  const [owner, host] = [fc.p(1), fc.p(3)];
+  const finance = `/g/${fc.groupId}?tab=finance`;
+  const admin = await open(owner, finance);
+  await look("finance/finance-pane empty", shown(admin, "Nenhuma cobrança neste mês."));
+  await tab(admin, "Chat").click();
+  await look("chat/conversation empty", shown(admin, "Nenhuma mensagem ainda"));
+
+  await fc.at("10/06 19:50");
+  const [gone, guest] = [fc.backend.newId(), fc.backend.newId()];
+  for (const guestId of [gone, guest]) {
+    const name = guestId === gone ? "Primo do Wanderleysson Bittencourt" : "Zé";
+    await owner.do("addGuest", { guestId, name, hostId: host.id, checkedIn: true });
+  }
+  const paid = (await owner.phone()).rows.where("charges", { membershipId: gone });
+  await owner.do("markPaid", { charges: paid.map(asSeen) });
+  await owner.do("checkIn", { membershipId: gone, checkedIn: false });
+  const description = "Aluguel da quadra coberta, com iluminação e vestiário, de junho a agosto";
+  const expense = { description, amountCents: 1_234_567, date: "2027-06-10" };
+  await owner.do("addExpense", { expenseId: fc.backend.newId(), ...expense });
+  await fc.at("12/06 10:00");
+  for (const text of ["Mensalidade venceu, pessoal!", `Pago já, k${"k".repeat(60)}`]) {
+    const message = { id: fc.backend.newId(), channelId: fc.groupId, text };
+    await (text.endsWith("!") ? owner : host).do("sendMessage", message);
+  }
+
+  const player = await open(host, finance);
+  await look("finance/own-charges", shown(player, /^Crédito de Primo/));
+  await button(player, "Pagar com Pix").click();
+  await look("finance/charge-card", player.getByTestId("pix-code"));
+  await button(player, "Já paguei").click();
+  await look("chat/conversation", button(admin, /^Confirmar o Pix/));
+
+  await tab(admin, "Caixa").click();
+  await look("finance/finance-pane", shown(admin, "Pix para confirmar"));
+  await button(admin, /^Ana Carolina/).click();
+  await look("finance/account-sheet", button(admin, "Isentar"));
+  await closeSheet(admin);
+  await button(admin, "Adicionar despesa").click();
+  await button(admin, "Salvar").click();
+  await look("finance/expense-sheet with errors", shown(admin, "Diga com o que foi o gasto."));
+  await closeSheet(admin);
+
+  await button(admin, /^Exportar planilha/).click();
+  await look("plans/paywall", admin.getByRole("radio", { name: "Anual" }));
+  await owner.do("grantPro", { until: fc.backend.clock.now() + 30 * DAY });
+  await look("plans/paywall subscribed", shown(admin, "Você é Pro"));
+  await button(admin, "Continuar").click();
+  await button(admin, "Exportar planilha").click();
+  await look("plans/export-csv", dialog(admin, "Exportar planilha"));
+
+  const [card] = (await host.phone()).rows.where("pixCards", {});
+  await owner.do("rejectPixCard", { cardId: card.id });
+  await host.do("leaveGroup");
+  await expect(tab(player, "Chat")).toHaveCount(0);
+  await visit(player, "/");
+  await button(player, "Pagar com Pix").click();
+  await look("finance/dues-card after leaving", dialog(player, longNames.group.name));
+});

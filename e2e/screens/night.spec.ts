@@ -1,0 +1,53 @@
+import { DAY } from "@pelada/core";
+import { when } from "@pelada/core/testing";
+import { nightPath, statsPath, team } from "../night/court";
+import { button, closeSheet, confirm, dialog, radio, shown } from "../support/controls";
+import { longNames, look, test, visit } from "./tour";
+
+test("the year's last game, from the draw to the archive", async ({ quinta, open }) => {
+  const group = { ...longNames.group, playersPerTeam: 3 };
+  const profile = (n: number) => ({ ...longNames.profile(n), position: n < 3 ? "GK" : "MID" });
+  const fc = await quinta({ players: 8, founded: when("27/12 09:00"), game: 0, group, profile });
+  await fc.at("30/12 19:55");
+  const page = await open(fc.p(1), statsPath(fc));
+  const player = (n: number) => team(page, "Azul").getByRole("button").nth(n).click();
+  await look("stats/stats-pane empty", shown(page, "Ainda sem números"));
+  await visit(page, nightPath(fc, "draw"));
+  await look("night/no-night", shown(page, "Falta gente para dois times"));
+
+  const admin = await fc.p(1).phone();
+  for (const { id } of fc.people) admin.tap("checkIn", { membershipId: id, checkedIn: true });
+  await admin.sync();
+  await look("night/draw", shown(page, "8 jogadores"));
+  await button(page, "Confirmar").click();
+  await player(1);
+  await look("night/event-sheet", button(page, "Gol"));
+  await button(page, "Gol").click();
+  await look("night/event-sheet assist", dialog(page, "Quem deu a assistência?"));
+  await dialog(page, "Quem deu a assistência?")
+    .getByRole("button", { name: /\d$/ })
+    .first()
+    .click();
+  await look("night/live-match", shown(page, "Lances"));
+  await button(page, "Encerrar").click();
+  await look("night/result-sheet", shown(page, "Vitória do Azul."));
+  await button(page, "Confirmar resultado").click();
+  await button(page, "Completar time").click();
+  await look("night/borrow-sheet", dialog(page, "Completar o Verde"));
+  await closeSheet(page);
+  await button(page, "Encerrar a noite").click();
+  await confirm(page, "Acabou por hoje?", "Encerrar a noite");
+  await look("night/night-summary", button(page, "Compartilhar imagem"));
+
+  await visit(page, statsPath(fc));
+  await look("stats/stats-pane", button(page, /^1\. /));
+  await button(page, /^Noite:/).click();
+  await look("stats/period-picker", radio(page, "30/12"));
+  await closeSheet(page);
+  await button(page, /^1\. /).click();
+  await look("stats/player-profile", shown(page, "Por noite, 2027"));
+  await fc.at("02/01/2028 10:00");
+  await fc.p(1).do("grantPro", { until: fc.backend.clock.now() + DAY });
+  await visit(page, `/g/${fc.groupId}/seasons`);
+  await look("stats/season-archive", shown(page, /^Artilheiro/));
+});
