@@ -1,4 +1,5 @@
-import { cp, mkdtemp, rm } from "node:fs/promises";
+import { cpSync } from "node:fs";
+import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { foundQuinta, when } from "@pelada/core/testing";
@@ -48,7 +49,7 @@ export const test = base.extend<Fixtures, { emptyDatabase: string }>({
 
   async stage({ emptyDatabase, settings }, provide, { testId }) {
     const dataDir = `${emptyDatabase}-${testId}`;
-    await cp(emptyDatabase, dataDir, { recursive: true });
+    cpSync(emptyDatabase, dataDir, { recursive: true });
     const stage = await startStage({ DATA_DIR: dataDir, ...settings }, when("03/05 09:00"));
     await provide(stage);
     await stage.close();
