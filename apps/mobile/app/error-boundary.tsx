@@ -1,6 +1,6 @@
-import { t } from "i18next";
 import { Component } from "react";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { EmptyState } from "@/component/empty-state";
 import { Screen } from "@/component/screen";
@@ -25,13 +25,17 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { broken: 
   };
 
   override render() {
-    if (!this.state.broken) return this.props.children;
-    return (
-      <Screen ground="navy">
-        <EmptyState dark title={t("signIn.crash.title")} text={t("signIn.crash.text")}>
-          <Button title={t("signIn.crash.action")} onPress={this.startAgain} />
-        </EmptyState>
-      </Screen>
-    );
+    return this.state.broken ? <Crashed onLeave={this.startAgain} /> : this.props.children;
   }
+}
+
+function Crashed({ onLeave }: { onLeave: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Screen ground="navy">
+      <EmptyState dark title={t("signIn.crash.title")} text={t("signIn.crash.text")}>
+        <Button title={t("signIn.crash.action")} onPress={onLeave} />
+      </EmptyState>
+    </Screen>
+  );
 }

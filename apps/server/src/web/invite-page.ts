@@ -42,7 +42,7 @@ export function invitePage(indexPage: string, group: InvitePreview, link: URL): 
 
   const head = `<title>${escapeHtml(group.name)} · Pelada</title>${card.join("")}<meta name="robots" content="noindex">`;
   const body = `<main lang="pt-BR" style="${SCREEN_STYLE}">
-<div style="color:#93C5FD">Você foi convidado para</div>
+<div style="color:#93C5FD">Chamaram você para a pelada</div>
 <h1 style="margin:0;font-size:32px">${escapeHtml(group.name)}</h1>
 <div>${escapeHtml(when)}<br>${gameType}</div>
 <div role="status" style="margin-top:24px;color:#D1D5DB;font-size:15px">Abrindo o Pelada…</div>
