@@ -12,7 +12,7 @@ test("a second group opens the Paywall, until its owner is Pro", async ({ quinta
   await button(page, "Restaurar compras").click();
   await expect(page.getByText("Não há compra para restaurar.")).toBeVisible();
 
-  await radio(page, "Mensal").click();
+  await radio(page, /^Mensal/).click();
   await button(page, "Assinar o Pro").click();
   await button(page, "Cancelar").click();
   await button(page, "Assinar o Pro").click();

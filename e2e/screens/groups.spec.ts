@@ -35,7 +35,7 @@ test("a player in two groups, and their settings", async ({ quinta, open }) => {
   await fc.p(1).do("changeGame", { changes: { startTime: "20:30" } });
   await fc.p(1).do("cancelGame", { sessionId: fc.weekly(2), reason: "Chuva" });
   const page = await open(fc.p(3));
-  await button(page, "Vou").last().click();
+  await button(page, "Vou").nth(1).click();
   await look("groups/groups with two", shown(page, "1 de 15 confirmados"));
   await visit(page, `/g/${groupIdOf(fc.p(3).userId, key)}`);
   await look("groups/group-home alone", shown(page, "Só tem você por aqui"));
