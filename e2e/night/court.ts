@@ -1,5 +1,6 @@
 import type { Quinta } from "@pelada/core/testing";
 import type { Page } from "@playwright/test";
+import { button } from "../support/controls";
 
 export const nightPath = (fc: Quinta, screen: "draw" | "live" | "summary") =>
   `/g/${fc.groupId}/night/${fc.sessionId}/${screen}`;
@@ -7,8 +8,6 @@ export const nightPath = (fc: Quinta, screen: "draw" | "live" | "summary") =>
 export const checkInPath = (fc: Quinta) => `/g/${fc.groupId}/game/${fc.sessionId}/check-in`;
 
 export const statsPath = (fc: Quinta) => `/g/${fc.groupId}?tab=stats`;
-
-export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 /** Such as "Azul 2 × 1 Vermelho". */
 export const scoreboard = (page: Page, name: string) =>

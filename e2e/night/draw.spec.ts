@@ -1,5 +1,6 @@
+import { button } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { button, checkInFirst, nightPath, team } from "./court";
+import { checkInFirst, nightPath, team } from "./court";
 
 test("players are swapped by tapping or dragging, and a locked keeper stays through redraws", async ({
   quinta,

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
+import { button } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
-import { button, choose, endMatch, goal, scoreboard, statsPath, team } from "./court";
+import { choose, endMatch, goal, scoreboard, statsPath, team } from "./court";
 
 const ranking = (page: Page) => page.getByRole("button", { name: /^\d+\. P\d\d:/ });
 
