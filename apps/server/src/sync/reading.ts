@@ -19,9 +19,14 @@ import { LAYOUTS, quoted } from "./tables";
 
 type Sql = Pick<Connection, "query">;
 
-/** The rows as one JSON value, which costs the driver far less than a message for each. */
-async function inOnePiece<Row>(sql: Sql, select: string, values: unknown[]): Promise<Row[]> {
-  const text = `select json_agg(piece) as rows from (${select}) piece`;
+/** An array for each row, all in one JSON value: far less work for the driver than a message each. */
+async function inOnePiece<Row extends unknown[]>(
+  sql: Sql,
+  columns: string,
+  select: string,
+  values: unknown[],
+): Promise<Row[]> {
+  const text = `select json_agg(json_build_array(${columns})) as rows from (${select}) piece`;
   const [answer] = await sql.query<{ rows: Row[] | null }>(text, values);
   return answer?.rows ?? [];
 }
@@ -54,8 +59,14 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
   }
   const fetched: Fetched = { rows: [], heads: [], results: [] };
   if (parts.length === 0) return fetched;
-  type Found = { source: TableName | "#head" | "#result" | "#standing"; row: unknown };
-  for (const { source, row } of await inOnePiece<Found>(sql, parts.join(" union all "), values)) {
+  type Found = [source: TableName | "#head" | "#result" | "#standing", row: unknown];
+  const found = await inOnePiece<Found>(
+    sql,
+    "source, piece.row",
+    parts.join(" union all "),
+    values,
+  );
+  for (const [source, row] of found) {
     if (source === "#head") fetched.heads.push(row as Head);
     else if (source === "#result") fetched.results.push(row as OpResult);
     else if (source === "#standing") fetched.standing = row as UserStanding;
@@ -91,7 +102,7 @@ export async function readStanding(sql: Sql, userId: string): Promise<UserStandi
   return (await sql.query<UserStanding>(STANDING, [userId]))[0] as UserStanding;
 }
 
-export function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]> {
+export async function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]> {
   const { scope, tables, after, upTo, limit, history } = range;
   const order = `order by version ${history ? "desc" : "asc"} limit $4::int`;
   const within = (scopeColumn: string, version: string) =>
@@ -99,21 +110,28 @@ export function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]
   const parts = tables.flatMap((table) => {
     const { name, fields, scopes } = LAYOUTS[table];
     return scopes.map(
-      (columns) => `(select '${table}' as "table", id, ${columns.version} as version,
+      (columns) => `(select '${table}' as "table", ${columns.version} as version,
         (select to_json(fields) from (select ${fields}) fields) as row
         from ${name} ${within(columns.scope, columns.version)} ${order})`,
     );
   });
   if (!history) {
-    parts.push(`(select "table", id, version, null::json as row
+    parts.push(`(select "table", version, to_json(id) as row
       from deletions ${within("scope", "version")} ${order})`);
   }
-  return inOnePiece(sql, `select * from (${parts.join(" union all ")}) found ${order}`, [
-    scope,
-    after,
-    upTo,
-    limit,
-  ]);
+  const found = await inOnePiece<
+    [table: TableName, version: number, rowOrDeletedId: AnyRow | string]
+  >(
+    sql,
+    '"table", version, piece.row',
+    `select * from (${parts.join(" union all ")}) found ${order}`,
+    [scope, after, upTo, limit],
+  );
+  return found.map(([table, version, row]) =>
+    typeof row === "string"
+      ? { table, id: row, version, row: null }
+      : { table, id: row.id, version, row },
+  );
 }
 
 const DUE = `select * from (${TABLE_NAMES.filter((table) => LAYOUTS[table].timed)
