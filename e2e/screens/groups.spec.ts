@@ -92,3 +92,14 @@ test("what the server refused is discarded all at once", async ({ quinta, open }
   await confirm(page, /^Descartar 2/, "Descartar");
   await expect(button(page, /não aceitos/)).toBeHidden();
 });
+
+test("a sign-in that has expired", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 1, ...longNames });
+  const page = await open(fc.p(1));
+  await expect(heading(page, "Seus grupos")).toBeVisible();
+  await page.context().clearCookies();
+  await page.reload();
+  await look("sign-in/expired-notice", shown(page, "Seu acesso venceu"));
+  await button(page, "Entrar de novo").click();
+  await look("sign-in/expired-notice with its code", field(page, "Código"));
+});
