@@ -1,6 +1,6 @@
 import { availableParallelism } from "node:os";
 import { stripVTControlCharacters } from "node:util";
-import { ALL_CHECKS } from "./lib/checks";
+import { ESLINT, SHORT_CHECKS } from "./lib/checks";
 import { type Part, printSummary, runParts } from "./lib/parts";
 import { exportPhoneBundles } from "./lib/phone-bundles";
 import { requireProgram } from "./lib/programs";
@@ -34,22 +34,23 @@ const SIDE_BY_SIDE: Part[] = [
     // One after the other, because NativeWind writes both builds' styles to one folder.
     run: () => buildWebApp({ quick: true }).then(exportPhoneBundles),
   },
-  {
-    name: "Screens: iOS, Android",
-    run: () => counted(tool({ cwd: MOBILE })`jest --ci ${workers}`),
-  },
   { name: "Server: PGlite", run: () => serverTests("pglite") },
   {
     name: "Server: PostgreSQL",
     run: () => requireProgram("PostgreSQL").then(() => serverTests("postgres")),
   },
-  ...ALL_CHECKS,
+  {
+    name: "Screens: iOS, Android",
+    run: () => counted(tool({ cwd: MOBILE })`jest --ci ${workers}`),
+  },
   { name: "Core: UTC", run: () => coreTests("UTC", []) },
+  ESLINT,
   // The rules go by the group's zone, so the machine's must make no difference.
   ...["America/Manaus", "Asia/Tokyo"].map((zone) => ({
     name: `Core's rules: ${zone}`,
     run: () => coreTests(zone, ["--exclude=src/sync/**"]),
   })),
+  ...SHORT_CHECKS,
   { name: "Scripts", run: () => counted(tool`vitest run --dir scripts ${workers}`) },
 ];
 

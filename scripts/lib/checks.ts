@@ -21,8 +21,9 @@ function types(project: string): Part {
   };
 }
 
-export const ALL_CHECKS: Part[] = [
-  eslint(["."]),
+export const ESLINT = eslint(["."]);
+
+export const SHORT_CHECKS: Part[] = [
   ...[...WORKSPACES, SCRIPTS].map(types),
   { name: "knip", run: () => tool`knip --no-progress` },
   { name: "dependency-cruiser", run: () => tool`depcruise apps packages scripts e2e bench` },

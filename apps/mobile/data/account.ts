@@ -43,7 +43,10 @@ export async function resume(): Promise<void> {
     return revoke();
   }
   const create = await loadDevice().catch(reportCrash);
-  if (!create) return setStatus({ phase: "downloadFailed" });
+  if (!create) {
+    setStatus({ phase: "downloadFailed" });
+    return;
+  }
   const device = status().device ?? create(account.userId, turnedAway);
   setStatus({ account, device });
   try {
