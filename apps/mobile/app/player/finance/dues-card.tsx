@@ -33,7 +33,7 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
 
   return (
     <Card outline="green">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="heading" className="shrink">
           {title}
         </Text>
