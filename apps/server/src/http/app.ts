@@ -1,6 +1,5 @@
 import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
-import helmet from "@fastify/helmet";
 import { normalizeIP } from "@fastify/rate-limit";
 import Fastify, { type FastifyRequest } from "fastify";
 import {
@@ -54,12 +53,12 @@ export async function createApp(
     (request, body, done) => (body === "" ? done(null) : parseJson(request, body, done)),
   );
 
-  app.addHook("onRequest", (_request, reply, next) => {
+  const secure = securityHeaders(settings);
+  app.addHook("onRequest", (request, reply, next) => {
     reply.header("cache-control", "no-store");
-    next();
+    secure(request.raw, reply.raw, () => next());
   });
 
-  await app.register(helmet, securityHeaders(settings));
   await app.register(cookie);
   await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
   await addOpenApi(app, cookieName);

@@ -1,11 +1,12 @@
-import type { FastifyHelmetOptions } from "@fastify/helmet";
+import helmet from "helmet";
 import type { Settings } from "../settings";
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
-  return {
+/** Helmet itself, since Fastify's plugin for it builds the policy again for every request. */
+export function securityHeaders({ publicUrl }: Settings) {
+  return helmet({
     contentSecurityPolicy: {
       // The defaults upgrade every request to HTTPS, which breaks http://localhost in Safari.
       useDefaults: false,
@@ -28,5 +29,5 @@ export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
     // The address of a page can hold an invite code.
     referrerPolicy: { policy: "same-origin" },
     xFrameOptions: { action: "deny" },
-  };
+  });
 }

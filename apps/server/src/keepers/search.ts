@@ -1,5 +1,5 @@
 import { KEEPERS_PER_PAGE, pageOf, pinOf, publicKeeper, townOf, weekSpanOf } from "@pelada/core";
-import type { Group, KeeperPage, KeeperSearch, Session } from "@pelada/core";
+import type { Group, KeeperPage, KeeperSearch, KeeperSort, Session } from "@pelada/core";
 import type { Database } from "../database/database";
 import { HOME, onMap, REACH, townRange } from "../database/keeper-geometry";
 import { quoted } from "../sync/tables";
@@ -39,10 +39,10 @@ const IN_RANGE = `2 * 6378.137 * asin(least(1, sqrt(sin(radians(lat - ${LAT}) / 
 
 const DISTANCE = `${HOME} <-> ${onMap(LAT, LNG)}`;
 
-const ORDERS = {
-  best: "score desc, k.id",
-  price: `"priceCents", k.id`,
-  distance: `${DISTANCE}, k.id`,
+const SORTS = {
+  best: { by: "score", direction: "desc" },
+  price: { by: `"priceCents"`, direction: "asc" },
+  distance: { by: DISTANCE, direction: "asc" },
 };
 
 const KNOWN_TO_THE_GROUP = `select k.id from keeper_ties tie,
@@ -58,21 +58,24 @@ const NEAREST_IN_TOWN = `select id from keeper_profiles k
   order by ${DISTANCE} fetch first (${WANTED}) rows with ties`;
 
 /** Those before and after the town in the index, so that its own thousands are never walked. */
-function fromOtherTowns(order: string): string {
+function fromOtherTowns(sort: KeeperSort): string {
   const reaching = (side: string) => `select * from keeper_profiles
     where ${townRange("town")} ${side} ${townRange(TOWN)} and lat is not null
       and ${REACH} && box(point(${LNG}, ${LAT})) and ${IN_RANGE}`;
+  // Sorted by a column, the planner sees that the order holds, and stops checking at a page's worth.
+  const order = `rank ${SORTS[sort].direction}, k.id`;
   return `select id from (
-      select * from (${reaching("<<")} union all ${reaching(">>")}) k order by ${order} offset 0
+      select *, ${SORTS[sort].by} as rank
+      from (${reaching("<<")} union all ${reaching(">>")}) k order by ${order} offset 0
     ) k where ${FREE} order by ${order} limit ${WANTED}`;
 }
 
 /** Each source walks an index in the wanted order and stops at a page's worth. */
-function statement(sort: keyof typeof ORDERS): string {
-  const order = ORDERS[sort];
+function statement(sort: KeeperSort): string {
+  const order = `${SORTS[sort].by} ${SORTS[sort].direction}, k.id`;
   const local =
     sort === "distance" ? [NEAREST_IN_TOWN, inTown("id", "lat is null")] : [inTown(order)];
-  const sources = [KNOWN_TO_THE_GROUP, ...local, fromOtherTowns(order)];
+  const sources = [KNOWN_TO_THE_GROUP, ...local, fromOtherTowns(sort)];
   return `select ${PUBLIC_COLUMNS}, coalesce(tie.hired, false) as "hiredBefore"
     from (${sources.map((source) => `(${source})`).join(" union ")}) candidate
     cross join lateral (select * from keeper_profiles where id = candidate.id offset 0) k
