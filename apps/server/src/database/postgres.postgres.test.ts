@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import getPort from "get-port";
 import { expect, onTestFinished, test } from "vitest";
 import { readSettings } from "../settings";
@@ -63,6 +64,22 @@ test("a statement is prepared once, and only so many are kept", async () => {
     expect(await prepared()).toBe(2);
     for (let n = 0; n < 600; n++) expect(await tx.query(`select ${n} as n`)).toEqual([{ n }]);
     expect(await prepared()).toBe(500);
+  });
+});
+
+test("a statement is planned once, and for its index even while its table is empty", async () => {
+  const [database] = await openFresh();
+  await database.query("vacuum analyze scopes");
+  await database.transaction([], async (tx) => {
+    const probe = "select from scopes where id = $1";
+    for (let n = 0; n < 10; n++) await tx.query(probe, [randomUUID()]);
+    expect(
+      await tx.query(
+        `select custom_plans, pg_stat_get_xact_numscans('scopes_pkey'::regclass) as probes
+         from pg_prepared_statements where statement = $1`,
+        [probe],
+      ),
+    ).toEqual([{ custom_plans: 0, probes: 10 }]);
   });
 });
 
