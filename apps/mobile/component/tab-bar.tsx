@@ -12,7 +12,8 @@ const screenOptions: BottomTabNavigationOptions = {
   tabBarInactiveTintColor: colors.muted,
   tabBarLabelStyle: { fontSize: 11, lineHeight: 14, flexShrink: 0, fontWeight: "600" },
   tabBarIconStyle: { height: 26 },
-  tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.white },
+  // Further out than by default, where two digits hide the icon.
+  tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.white, end: -12 },
 };
 
 function AboveTabBar({ children }: { children: ReactNode }) {
