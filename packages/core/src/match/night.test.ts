@@ -10,7 +10,7 @@ import { entrantsView } from "./form";
 import { liveMatchView } from "./live";
 import { advanceQueue, queueOf } from "./queue";
 import { playerHistoryView, rankingView } from "./stats";
-import { nightSummaryView } from "./summary";
+import { nightSummaryView, nightView } from "./summary";
 
 /** Three a side, drawn in order: P01–P03 wear shirt 0, P04–P06 shirt 1, and so on. */
 async function drawnNight({ present = 9, group = {} } = {}) {
@@ -101,6 +101,35 @@ describe("the teams", () => {
     expect(fc.teams().slice(2)).toEqual([["P07", "P08", "P09"], ["P10"]]);
     await fc.checkIn(fc.p(10).id, false);
     expect(fc.order()).toEqual([0, 1, 2]);
+  });
+
+  it.each(["before", "after"])(
+    "are drawn afresh for a postponed game, whose draw arrived %s the postponement",
+    async (order) => {
+      const fc = await drawnNight();
+      const offline = await fc.p(2).phone();
+      const teams = queueOf(fc.db, fc.sessionId).map(({ playerIds }) => playerIds);
+      offline.tap("confirmDraw", { teams });
+      await fc.p(1).do("changeGame", { changes: { date: "2027-05-15" } });
+      if (order === "after") await offline.sync();
+      await fc.at("15/05 19:50");
+      await fc.checkIn(fc.p(1).id);
+      expect(fc.teams()).toEqual([]);
+      expect(nightView(fc.sight(), fc.groupId, fc.sessionId).stage).toBe("gathering");
+    },
+  );
+
+  it("can still be drawn when a match of the old date arrives after the postponement", async () => {
+    const fc = await drawnNight();
+    const offline = await fc.p(2).phone();
+    offline.tap("startMatch", fc.fixture());
+    offline.tap("endMatch", { number: 1, queue: [0, 2, 1] });
+    await fc.p(1).do("changeGame", { changes: { date: "2027-05-15" } });
+    await offline.sync();
+    await fc.at("15/05 19:50");
+    expect(nightView(fc.sight(), fc.groupId, fc.sessionId).stage).toBe("gathering");
+    await fc.draw();
+    expect(fc.live()).toMatchObject({ number: 2, home: { people: { length: 3 } } });
   });
 
   it("stand when another admin's draw arrives after kick-off", async () => {

@@ -34,11 +34,13 @@ export function nightView(sight: Sight, groupId: string, sessionId: string): Nig
   const place = groupView(sight, groupId);
   const game = sight.db.get("sessions", sessionId);
   if (!place || game?.groupId !== groupId) return null;
+  const stage = STAGES[gameState(game, sight.now)];
   return {
     group: place.group,
     game,
     admin: isAdmin(place.me) && !place.group.archived,
-    stage: STAGES[gameState(game, sight.now)],
+    // A match can arrive from an offline phone after a postponement has undone its teams.
+    stage: stage === "playing" && !game.drawn ? "gathering" : stage,
     missing: missingForDraw(arrivals(sight.db, sessionId).length, place.group.playersPerTeam),
   };
 }

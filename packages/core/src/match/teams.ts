@@ -11,7 +11,7 @@ import { missingForDraw } from "./draw";
 import type { Draw } from "./draw";
 import { nightCommand, preloadPeople } from "./night";
 import { arrivals, whoAre } from "./people";
-import { queueOf } from "./queue";
+import { matchesOf, queueOf } from "./queue";
 import { MAX_TEAM_SIZE, MAX_TEAMS, teamIdOf } from "./rows";
 import type { Team } from "./rows";
 
@@ -74,6 +74,11 @@ function seatLatecomer(ctx: Context, game: Session, membershipId: string): void 
 /** Leaves everyone who is checked in on one team, and nobody else on any. */
 function seatArrivals(ctx: Context, game: Session): void {
   const unseated = new Set(arrivals(ctx, game.id));
+  // As after a postponement. Left standing, the empty teams would fill in order of arrival.
+  if (unseated.size === 0 && matchesOf(ctx, game.id).length === 0) {
+    replaceTeams(ctx, ctx.update("sessions", game.id, { drawn: false }), []);
+    return;
+  }
   const queue = queueOf(ctx, game.id);
   preloadPeople(
     ctx,
@@ -110,7 +115,7 @@ export const confirmDraw = nightCommand(
       const size = Math.min(group.playersPerTeam, Math.max(...draw.map((team) => team.length)));
       if (missingForDraw(draw.flat().length, size) > 0) refuse("too_few_to_draw");
       // Another admin's teams are already playing: they stand.
-      if (game.drawn && ctx.where("matches", { sessionId: game.id }).length > 0) return;
+      if (game.drawn && matchesOf(ctx, game.id).length > 0) return;
       replaceTeams(ctx, game, draw);
       seatArrivals(ctx, ctx.update("sessions", game.id, { drawn: true }));
     },
