@@ -67,10 +67,18 @@ export function clash(a: Period, b: Period, gapMin: number): boolean {
  * The bookings that might stand in the way of a game. A booking can be completed from check-in,
  * with its game still ahead; only then are the completed ones read, since they are many.
  */
-export function bookingsOf(db: Reader, keeper: KeeperProfile, game: Period): readonly Invite[] {
+function bookingsOf(db: Reader, keeper: KeeperProfile, game: Period): readonly Invite[] {
   const accepted = db.where("invites", { keeperId: keeper.id, booking: "accepted" });
   if (game.startsAt >= keeper.playedUntil + keeper.gapMin * MINUTE) return accepted;
   return [...accepted, ...db.where("invites", { keeperId: keeper.id, booking: "completed" })];
+}
+
+/** A booking whose change the keeper has yet to accept is no promise. */
+export function isPromisedElsewhere(db: Reader, keeper: KeeperProfile, invite: Invite): boolean {
+  return bookingsOf(db, keeper, invite).some(
+    (other) =>
+      other.id !== invite.id && other.change === null && clash(other, invite, keeper.gapMin),
+  );
 }
 
 function eitherBlocks(db: Reader, group: Group, keeperId: string): boolean {

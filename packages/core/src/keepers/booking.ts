@@ -2,7 +2,7 @@ import { z } from "zod";
 import { attendanceIdOf } from "../attendance/rows";
 import type { Context } from "../engine/context";
 import { refuse } from "../engine/refusal";
-import { bookingsOf, clash } from "./availability";
+import { clash, isPromisedElsewhere } from "./availability";
 import { inviteCommand } from "./invite-command";
 import { asOf, cancel, cancellationFee, end, happen, isLate } from "./lifecycle";
 import { pixOf } from "./profile";
@@ -33,9 +33,8 @@ function closeUnanswered(ctx: Context, invites: readonly Invite[], reason: Cance
 function commit(ctx: Context, invite: Invite, revisionSeen: number): void {
   if (revisionSeen !== invite.revision) refuse("game_changed_again");
   const keeper = ctx.need("keeperProfiles", invite.keeperId);
+  if (isPromisedElsewhere(ctx, keeper, invite)) refuse("keeper_busy");
   const clashes = (other: Invite) => other.id !== invite.id && clash(other, invite, keeper.gapMin);
-  const promised = bookingsOf(ctx, keeper, invite).filter(({ change }) => change === null);
-  if (promised.some(clashes)) refuse("keeper_busy");
   const waiting = ctx.where("invites", { keeperId: keeper.id, booking: "sent" });
   closeUnanswered(ctx, waiting.filter(clashes), "unavailable");
 }

@@ -7,6 +7,7 @@ import { whenSaved } from "../engine/topic";
 import { publicFace } from "../people/profile";
 import { membershipIdOf, newMembership } from "../people/rows";
 import type { Session } from "../schedule/rows";
+import { isPromisedElsewhere } from "./availability";
 import { asOf, cancel, end, happen, holdsSlot, isLate, isLive } from "./lifecycle";
 import { hiredMembershipIdOf } from "./rows";
 import type { Invite } from "./rows";
@@ -14,26 +15,39 @@ import { saveInvite } from "./save";
 import { invitesOf, whenAndWhere } from "./sending";
 import { tie } from "./ties";
 
-function following(invite: Invite, game: Session, now: number): Invite {
+const isWrittenOff = ({ waived, keeperName }: Invite) => waived || keeperName === null;
+
+function clashesForKeeper(ctx: Context, invite: Invite): boolean {
+  const keeper = invite.booking === "accepted" && ctx.get("keeperProfiles", invite.keeperId);
+  return !!keeper && isPromisedElsewhere(ctx, keeper, invite);
+}
+
+function following(ctx: Context, invite: Invite, game: Session): Invite {
+  const { now } = ctx;
   if (game.cancelledAt !== null) return cancel(invite, "gameCancelled", now);
   const moved = { ...invite, ...whenAndWhere(game) };
-  if (game.revision === invite.revision) return moved;
+  const runsIntoAnother = game.endsAt > invite.endsAt && clashesForKeeper(ctx, moved);
+  if (game.revision === invite.revision && !runsIntoAnother) return moved;
   const isThere = invite.checkedIn && game.date === invite.date;
   const mustAccept = invite.booking === "accepted" && !isThere && now < game.startsAt;
   const lateness = invite.change === "late" || isLate(invite, now) ? "late" : "early";
   return happen(moved, "changed", now, { change: mustAccept ? lateness : invite.change });
 }
 
+/** A booking can be completed from check-in. If its game is then postponed, it is yet to be played. */
+function reopened(invite: Invite, game: Session, now: number): Invite {
+  const postponed = game.date !== invite.date && now < game.startsAt && game.cancelledAt === null;
+  if (invite.booking !== "completed" || !postponed || isWrittenOff(invite)) return invite;
+  return { ...invite, booking: "accepted", endedAt: null };
+}
+
 const whatKeepersSee = (game: Session) => JSON.stringify([whenAndWhere(game), game.cancelledAt]);
 
 export const invitesFollowGame = whenSaved("sessions", (ctx, game, before) => {
   if (!before || whatKeepersSee(game) === whatKeepersSee(before)) return;
-  for (const invite of invitesOf(ctx, game.id, ctx.now).filter(isLive)) {
-    saveInvite(ctx, following(invite, game, ctx.now));
-  }
+  const invites = invitesOf(ctx, game.id, ctx.now).map((each) => reopened(each, game, ctx.now));
+  for (const invite of invites.filter(isLive)) saveInvite(ctx, following(ctx, invite, game));
 });
-
-const isWrittenOff = ({ waived, keeperName }: Invite) => waived || keeperName === null;
 
 /** Turning up accepts a change, and overturns a no-show that was reported before it synced. */
 function arrived(invite: Invite, now: number): Invite {

@@ -39,8 +39,10 @@ export interface GameKeepers {
   hired: Membership[];
   /** Hired or the group's own. */
   coming: number;
-  /** Not worth asking again: they are asked or booked, or have said no to this game. */
+  /** The keepers who have an open invite or are booked. */
   askedIds: string[];
+  /** Those who said no to this game. They may change their minds, so an admin can still choose them. */
+  refusedIds: string[];
 }
 
 const leftTheSlot = ({ booking, reason }: Invite) =>
@@ -75,8 +77,8 @@ export function gameKeepers({ db, userId, now }: Sight, sessionId: string): Game
   const me = group && db.get("memberships", membershipIdOf(group.id, userId));
   if (!game || !group || !me) return null;
   const invites = invitesOf(db, sessionId, now);
-  const isAsked = (invite: Invite) =>
-    ["sent", "declined"].includes(invite.booking) || holdsSlot(invite) || leftTheSlot(invite);
+  const keepersOf = (test: (invite: Invite) => boolean) =>
+    invites.filter(test).map(({ keeperId }) => keeperId);
   return {
     group,
     game,
@@ -86,17 +88,19 @@ export function gameKeepers({ db, userId, now }: Sight, sessionId: string): Game
       .filter(({ status }) => status === "hired")
       .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []),
     coming: keepersComing(db, sessionId),
-    askedIds: invites.filter(isAsked).map(({ keeperId }) => keeperId),
+    askedIds: keepersOf((each) => each.booking === "sent" || holdsSlot(each)),
+    refusedIds: keepersOf((each) => each.booking === "declined" || leftTheSlot(each)),
   };
 }
 
 /** Whom one tap invites: the first of the search's best who are worth asking, as many as fit. */
 export function replacementsAmong(
   best: FoundKeeper[],
-  { askedIds }: GameKeepers,
+  { askedIds, refusedIds }: GameKeepers,
   slot: SlotStanding,
 ) {
-  return best.filter(({ id }) => !askedIds.includes(id)).slice(0, slot.room);
+  const passedOver = [...askedIds, ...refusedIds];
+  return best.filter(({ id }) => !passedOver.includes(id)).slice(0, slot.room);
 }
 
 /** Across the groups that the user runs: the games ahead, and the invites that are under way. */

@@ -1,10 +1,11 @@
 import { expect, it } from "vitest";
 import { attendanceIdOf } from "../attendance/rows";
-import { quinta } from "../testing";
+import { quinta, QUINTA_FC } from "../testing";
 import { keeperFields, withKeepers } from "./hiring-fixture";
-import { hiringOverview } from "./group-views";
+import { gameKeepers, hiringOverview, replacementsAmong } from "./group-views";
 import { groupsBlocked } from "./keeper-views";
 import { hiredMembershipIdOf } from "./rows";
+import { searchKeepers } from "./search-in-memory";
 
 async function booked(lateCancelPercent = 50) {
   const fc = await quinta({ players: 14 });
@@ -31,6 +32,55 @@ it("asks a checked-in keeper again when the date changes, but not the venue", as
   await fc.change({ date: "2027-05-15" });
   expect(fc.row().change).toBe("late");
   expect(await fc.attempt(fc.k1, "refuseChange", fc.id)).toBeNull();
+});
+
+it("reopens a booking that was completed at check-in, if its game is then postponed", async () => {
+  const fc = await booked();
+  await fc.at("13/05 19:40");
+  await fc.p(1).do("checkIn", fc.arrival);
+  await fc.tap(fc.p(1), "completeBooking", fc.id);
+  await fc.change({ venueName: "Pompeia" });
+  expect(fc.row().booking).toBe("completed");
+  await fc.change({ date: "2027-05-15" });
+  expect(fc.row()).toMatchObject({
+    booking: "accepted",
+    change: "late",
+    date: "2027-05-15",
+    checkedIn: false,
+  });
+  expect(fc.db.where("notices", { kind: "keeper_game_changed" })).toHaveLength(1);
+  expect(fc.ownerRecord().hired).toBe(0);
+});
+
+it("asks again for a longer game only if it runs into the keeper's next one", async () => {
+  const fc = await booked();
+  const other = await fc.stranger("Other");
+  const later = { ...QUINTA_FC, startTime: "22:15", durationMin: 45, key: fc.backend.newId() };
+  await other.do("createGroup", later);
+  const [{ groupId, id }] = (await other.phone()).rows.where("sessions", { date: "2027-05-13" });
+  const keepers = [{ keeperId: fc.k1.userId, priceSeenCents: 4590 }];
+  await other.do("inviteKeepers", { groupId, sessionId: id, slot: 1, keepers });
+  await fc.tap(fc.k1, "acceptInvite", fc.db.where("invites", { sessionId: id })[0].id);
+
+  await fc.change({ durationMin: 105 });
+  expect(fc.row().change).toBeNull();
+  await fc.change({ durationMin: 120 });
+  expect(fc.row().change).toBe("early");
+  expect(await fc.attempt(fc.k1, "acceptChange", fc.id)).toBe("keeper_busy");
+  await fc.change({ durationMin: 90 });
+  expect(await fc.attempt(fc.k1, "acceptChange", fc.id)).toBeNull();
+});
+
+it("lets an admin choose a keeper who said no, but leaves them out of the one tap", async () => {
+  const fc = await booked();
+  await fc.tap(fc.k2, "declineInvite", await fc.invite(fc.k2, { slot: 2 }));
+  await fc.tap(fc.k1, "withdrawBooking", fc.id);
+  const { userId } = fc.p(1);
+  const keepers = gameKeepers({ db: fc.db, userId, now: fc.backend.clock.now() }, fc.sessionId);
+  const found = searchKeepers(fc.db, userId, { sessionId: fc.sessionId }).keepers;
+
+  expect(keepers.askedIds).toEqual([]);
+  expect(replacementsAmong(found, keepers, keepers.slots[0])).toMatchObject([{ name: "K3" }]);
 });
 
 it("asks nothing of the keeper once the game has started", async () => {
