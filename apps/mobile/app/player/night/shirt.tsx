@@ -28,10 +28,17 @@ export function Shirt({ shirt, className = "" }: { shirt: number; className?: st
   const plain = fill === "white" || fill === "band";
   return (
     <View
-      className={`rounded-lg border px-2 py-1 ${className}`}
+      className={`rounded-lg border py-1 ${className}`}
       style={{ backgroundColor: colors[fill], borderColor: colors[plain ? "steel" : fill] }}
     >
-      <Text variant="label" color={ink} maxFontSizeMultiplier={1.3} className="text-center">
+      <Text
+        variant="label"
+        color={ink}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
         {teamName(shirt)}
       </Text>
     </View>
