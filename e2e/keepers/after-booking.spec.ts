@@ -21,6 +21,7 @@ test("a moved game is accepted again; a prepaid no-show is reported, and refunde
 
   await fc.at("13/05 20:16");
   const admin = await open(fc.p(1), `/invite/${inviteId}`);
+  await expect(button(admin, "Informar falta")).toBeInViewport();
   await button(admin, "Informar falta").click();
   await confirm(admin, "Informar falta?", "Informar falta");
   await expect(button(keeper, "Contestar a falta")).toBeVisible();

@@ -1,5 +1,5 @@
 import { withKeepers } from "@pelada/core/testing";
-import { button } from "../support/controls";
+import { button, confirm, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("“I paid”, nothing came: only the keeper's word settles it", async ({ quinta, open }) => {
@@ -21,6 +21,25 @@ test("“I paid”, nothing came: only the keeper's word settles it", async ({ q
   await button(keeper, "Recebi").click();
   await expect(admin.getByText("O goleiro recebeu · R$ 45,90")).toBeVisible();
   expect(await expenses()).toMatchObject([{ amountCents: 4590 }]);
+});
+
+test("a keeper shows the code at the court, and is asked before settling what nobody claimed", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 1 });
+  const { k1, book, seenBy } = await withKeepers(fc);
+  await fc.at("12/05 09:00");
+  const inviteId = await book(k1);
+  await fc.at("13/05 21:35");
+  const keeper = await open(k1, `/invite/${inviteId}`);
+
+  await tab(keeper, "Conversa").click();
+  await expect(keeper.getByTestId("pix-code")).toContainText("540545.90");
+  await button(keeper, "Recebi").click();
+  await confirm(keeper, "O dinheiro já chegou?", "Recebi");
+
+  await expect.poll(() => seenBy(fc.p(1), inviteId)).toMatchObject({ state: "paid" });
 });
 
 test("a cancellation that arrives late is asked about again, with its fee", async ({

@@ -53,6 +53,9 @@ export const pt = {
     lateWithdrawal: "Faltam menos de 3 h: a desistência fica registrada no seu perfil.",
     refuseChange: "Você sai deste jogo, sem nenhuma marca no seu perfil.",
     reportNoShow: "O grupo não deve nada, e o goleiro tem 48 h para contestar.",
+    unclaimedTitle: "O dinheiro já chegou?",
+    unclaimed:
+      "O grupo ainda não informou o pagamento. Confirmar quita {{amount}} e não tem volta.",
     waiveKeeperPayment: "O grupo deixa de te dever este valor.",
     concedeDispute: "O grupo aceita a palavra do goleiro.",
     block: {
@@ -119,6 +122,8 @@ export const en: typeof pt = {
     lateWithdrawal: "It is under 3 h to go: this counts on your profile as a late withdrawal.",
     refuseChange: "You leave this game, with no mark on your profile.",
     reportNoShow: "The group owes nothing, and the keeper has 48 h to contest.",
+    unclaimedTitle: "Has the money arrived?",
+    unclaimed: "The group has not said that it paid. This settles {{amount}} and cannot be undone.",
     waiveKeeperPayment: "The group will no longer owe you this.",
     concedeDispute: "The group accepts the keeper's word.",
     block: {

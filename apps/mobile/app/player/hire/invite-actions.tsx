@@ -24,6 +24,10 @@ function warningFor(action: PlainAction, detail: InviteDetail): string | null {
         : t("invite.warn.noFee", { name });
     case "withdrawBooking":
       return t(withdrawalIsLate ? "invite.warn.lateWithdrawal" : "invite.warn.withdrawal");
+    case "confirmKeeperPayment":
+      return invite.payment === "open"
+        ? t("invite.warn.unclaimed", { amount: formatMoney(detail.dueCents) })
+        : null;
     case "blockOtherSide":
       return t(`invite.warn.block.${side}`);
     case "reportNoShow":
@@ -44,7 +48,9 @@ function titleOf(action: InviteAction, { invite }: InviteDetail): string {
 async function takeAction(action: PlainAction, detail: InviteDetail): Promise<void> {
   const confirm = titleOf(action, detail);
   const text = warningFor(action, detail);
-  const question = { title: `${confirm}?`, confirm, cancel: t("common.back"), danger: true };
+  const receiving = action === "confirmKeeperPayment";
+  const title = receiving ? t("invite.warn.unclaimedTitle") : `${confirm}?`;
+  const question = { title, confirm, cancel: t("common.back"), danger: !receiving };
   if (text && !(await askToConfirm({ ...question, text }))) return;
 
   const { id, refusal, verdict } = dispatch(action, detail.inputs[action]);

@@ -56,7 +56,9 @@ export function InvitePane({ detail }: { detail: InviteDetail }) {
       </Card>
       {waitingFor && waitingFor !== next && <Banner text={t(`invite.waiting.${waitingFor}`)} />}
       {!live && unfilled && <GameKeepers groupId={invite.groupId} sessionId={invite.sessionId} />}
-      {hasPayment(detail) && <InvitePayment detail={detail} without={inFooter} />}
+      {hasPayment(detail) && (
+        <InvitePayment detail={detail} withCode={side === "group"} without={inFooter} />
+      )}
       {invite.stars !== null && (
         <Card>
           <Rating {...invite} disputed={invite.inDispute} />
@@ -93,7 +95,8 @@ function History({ invite: { history, zone } }: { invite: Invite }) {
               className="min-w-24"
             >{`${dayAndMonth(localDate(at, zone))} ${localTime(at, zone)}`}</Text>
             <Text variant="label" className="flex-1">
-              {t(`hire.event.${event}`) + (cents ? ` · ${formatMoney(cents)}` : "")}
+              {t(`hire.event.${event}`) +
+                (cents ? ` · ${formatMoney(cents).replace(" ", "\u00a0")}` : "")}
             </Text>
           </View>
         ))}

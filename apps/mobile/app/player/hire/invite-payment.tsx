@@ -33,17 +33,18 @@ const TONES = {
 export const hasPayment = ({ invite, dueCents }: InviteDetail) =>
   dueCents > 0 || invite.payment !== "open";
 
-/** `without` holds the actions that the screen already offers elsewhere. */
-export function InvitePayment({
-  detail,
-  without,
-}: {
+interface Props {
   detail: InviteDetail;
+  /** Whether the QR and the code are shown while there is something to pay. */
+  withCode: boolean;
+  /** The actions that the screen already offers elsewhere. */
   without?: InviteAction[];
-}) {
+}
+
+export function InvitePayment({ detail, withCode, without }: Props) {
   const { t } = useTranslation();
   const { invite, pix, side, actions, next, refundCents, dueCents } = detail;
-  const paying = side === "group" && invite.payment !== "claimed";
+  const paying = withCode && invite.payment !== "claimed";
   return (
     <PixCard
       cents={refundCents || dueCents || invite.claimedCents || invite.paidCents}
@@ -51,7 +52,7 @@ export function InvitePayment({
       payee={paying ? pix : null}
       state={{ text: t(`invite.payment.${invite.payment}`), tone: TONES[invite.payment] }}
     >
-      {paying && pix?.changed && (
+      {paying && side === "group" && pix?.changed && (
         <Text variant="label" color="warn">
           {t("invite.keyChanged")}
         </Text>

@@ -57,7 +57,7 @@ function InviteChat({ detail }: { detail: InviteDetail }) {
   const card = {
     id: "pix",
     createdAt: invite.history.at(-1)?.at ?? invite.sentAt,
-    node: <InvitePayment detail={detail} />,
+    node: <InvitePayment detail={detail} withCode />,
   };
   return (
     <Conversation

@@ -10,10 +10,15 @@ const OPPOSITE: Partial<Record<InviteAction, InviteAction>> = {
   acceptInvite: "declineInvite",
   acceptChange: "refuseChange",
   confirmKeeperPayment: "disputeKeeperPayment",
+  completeBooking: "reportNoShow",
 };
 
+const oppositeOf = ({ next, actions }: InviteDetail) =>
+  actions.find((action) => next && action === OPPOSITE[next]);
+
 /** The actions that `NextStep` offers. */
-export const nextActions = ({ next }: InviteDetail) => (next ? [next, OPPOSITE[next] ?? next] : []);
+export const nextActions = (detail: InviteDetail) =>
+  [detail.next, oppositeOf(detail)].flatMap((action) => action ?? []);
 
 /** An action that is queued and still on offer has made no guess: the server must answer first. */
 export function useSending({ invite, actions }: InviteDetail): boolean {
@@ -28,7 +33,7 @@ export function NextStep({ detail }: { detail: InviteDetail }) {
   const { next } = detail;
   if (sending) return <Pill icon="cloud-upload-outline" text={t("chat.unsent")} />;
   if (!next) return null;
-  const no = OPPOSITE[next];
+  const no = oppositeOf(detail);
   return (
     <View className="flex-row gap-2">
       {no && (
