@@ -18,7 +18,7 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   const fc = await quinta({ players: 2 });
   const { invite } = await withKeepers(fc);
   const dida = await fc.stranger("Dida", { name: "Dida Nascimento", position: "GK" });
-  await fc.at("13/05 15:00");
+  await fc.at("13/05 14:30");
   const keeper = await open(dida, "/keepers");
   await button(keeper, "Abrir Modo goleiro").click();
   await button(keeper, "Criar perfil de goleiro").click();

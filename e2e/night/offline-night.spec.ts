@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button } from "../support/controls";
+import { button, confirm } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 import { choose, endMatch, goal, scoreboard, statsPath, team } from "./court";
 
@@ -42,14 +42,22 @@ test("a three-team night is played offline, and a second device finds the same s
   await goal(page, green[0]);
   await button(page, "+1 min").click();
   const timer = page.getByRole("timer");
-  const pastRegulation = /^10:(?!00)\d\d$/;
-  await expect(timer).toHaveText(pastRegulation);
-  const secondsLeft = async () => Number((await timer.innerText()).slice(3));
+  const withAddedTime = page.getByText("Bola rolando · +1 min");
+  await expect(withAddedTime).toBeVisible();
+  await expect(timer).not.toHaveText("11:00");
+  async function secondsLeft() {
+    const [minutes, seconds] = (await timer.innerText()).split(":").map(Number);
+    return 60 * minutes + seconds;
+  }
+  const readAt = Date.now();
   const beforeReload = await secondsLeft();
   await page.reload();
   await expect(scoreboard(page, "Azul 0 × 1 Verde")).toBeVisible();
-  await expect(timer).toHaveText(pastRegulation);
-  expect(await secondsLeft()).toBeLessThanOrEqual(beforeReload);
+  await expect(withAddedTime).toBeVisible();
+  const ranDown = beforeReload - (await secondsLeft());
+  expect(ranDown).toBeGreaterThanOrEqual(0);
+  // The first reading may be some seconds stale on a busy machine.
+  expect(ranDown).toBeLessThan((Date.now() - readAt) / 1000 + 10);
   await choose(page, green[1], /^Gol contra/);
   await button(page, "Encerrar").click();
   await expect(page.getByText("Empate. Sai o Azul")).toBeVisible();
@@ -64,7 +72,7 @@ test("a three-team night is played offline, and a second device finds the same s
     .click();
   await endMatch(page);
   await button(page, "Encerrar a noite").click();
-  await page.getByRole("button", { name: "Encerrar a noite" }).last().click();
+  await confirm(page, "Acabou por hoje?", "Encerrar a noite");
 
   await expect(page.getByRole("listitem")).toHaveText([
     "Azul2 × 0Vermelho",
