@@ -34,3 +34,28 @@ test("a keeper drops out at 18:40, and three taps from the first screen find ano
   await expect(button(admin, /K3.*Confirmado/)).toBeVisible();
   await expect(admin.getByText("Aguardando resposta")).toHaveCount(0);
 });
+
+test("a keeper who said no writes that they can after all, and is invited again", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 1 });
+  const { k1, invite, tap } = await withKeepers(fc);
+  await fc.at("13/05 18:40");
+  const channelId = await invite(k1);
+  await tap(k1, "declineInvite", channelId);
+  await k1.do("sendMessage", { id: fc.backend.newId(), channelId, text: "Consigo ir, sim" });
+  const admin = await open(fc.p(1));
+
+  await expect(tab(admin, "Goleiros")).toContainText("1");
+  await tab(admin, "Goleiros").click();
+  await button(admin, /K1.*1 mensagem nova/).click();
+  await tab(admin, "Conversa").click();
+  await expect(admin.getByText("Consigo ir, sim")).toBeVisible();
+  await tab(admin, "Detalhes").click();
+  await button(admin, "Buscar goleiro").click();
+  await button(admin, "Escolher K1").click();
+  await button(admin, "Convidar 1 goleiro").click();
+
+  await expect(button(admin, /K1.*Aguardando resposta/)).toBeVisible();
+});

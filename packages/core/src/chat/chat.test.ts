@@ -113,6 +113,13 @@ it("counts an invite's unread messages for the side that has not read them", asy
   expect(await unread(k1, "keeper")).toBe(0);
 });
 
+it("still counts what is written in an invite that has closed", async () => {
+  const { p, k1, inviteId, say, tap } = await chatting();
+  await tap(k1, "declineInvite", inviteId);
+  await say(k1, inviteId, "Hoje não dá, mas meu irmão pode");
+  expect(unreadInInvitesView(sightOf(await p(2).phone()), "group")).toBe(1);
+});
+
 it("orders messages by their arrival, whatever a phone's clock says", async () => {
   const { p, groupId, message, say, read } = await chatting();
   const phone = await p(3).phone();

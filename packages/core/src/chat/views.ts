@@ -1,5 +1,7 @@
 import type { Reader, Sight } from "../engine/query";
-import type { InviteSide } from "../keepers/rows";
+import { detailOf } from "../keepers/invite-views";
+import type { InviteDetail } from "../keepers/invite-views";
+import type { Invite, InviteSide } from "../keepers/rows";
 import { sideOf } from "../keepers/side";
 import { membershipIdOf } from "../people/rows";
 import { displayName } from "../people/views";
@@ -10,6 +12,8 @@ import type { Message } from "./rows";
 const UNREAD_WITHIN = 120;
 /** More than a screenful: what a conversation opens with, and what "earlier" adds. */
 const SHOWN = 20;
+/** Of the chats of closed invites, which pile up for years, only the latest are looked into. */
+const CLOSED_WATCHED = 50;
 
 export interface ChatLine extends Pick<Message, "id" | "text" | "createdAt"> {
   mine: boolean;
@@ -42,12 +46,29 @@ export function unreadView({ db, userId }: Sight, channelId: string) {
   return { count: unread.length, upTo: unread.at(-1)?.number ?? readUpTo };
 }
 
-/** Across the unsettled invites in which the user is on that side. */
+function closedWithChat(db: Reader): Invite[] {
+  const written = new Set(db.where("channels", {}).map(({ id }) => id));
+  return db
+    .where("invites", { closed: true })
+    .filter(({ id }) => written.has(id))
+    .sort((a, b) => b.startsAt - a.startsAt)
+    .slice(0, CLOSED_WATCHED);
+}
+
+const unreadIn = (sight: Sight, invite: Invite, side: InviteSide) =>
+  sideOf(sight.db, invite, sight.userId) === side ? unreadView(sight, invite.id).count : 0;
+
+/** Across the invites in which the user is on that side. */
 export function unreadInInvitesView(sight: Sight, side: InviteSide): number {
-  return sight.db
-    .where("invites", { closed: false })
-    .filter((invite) => sideOf(sight.db, invite, sight.userId) === side)
-    .reduce((sum, { id }) => sum + unreadView(sight, id).count, 0);
+  const invites = [...sight.db.where("invites", { closed: false }), ...closedWithChat(sight.db)];
+  return invites.reduce((sum, invite) => sum + unreadIn(sight, invite, side), 0);
+}
+
+/** A closed invite may be in no list, and yet its chat goes on: "not today, but my brother can". */
+export function closedWithUnreadView(sight: Sight, side: InviteSide): InviteDetail[] {
+  return closedWithChat(sight.db)
+    .filter((invite) => unreadIn(sight, invite, side) > 0)
+    .map((invite) => detailOf(invite, side, sight.now));
 }
 
 /** A channel's messages from a number on, or else its latest few. `earlier` is where more begin. */

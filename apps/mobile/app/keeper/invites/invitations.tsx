@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { EmptyState } from "@/component/empty-state";
 import { useView } from "@/data/views";
-import { BookingList } from "../../player/hire/booking-list";
+import { useClosedWithUnread } from "../../player/chat/use-unread";
+import { BookingList, without } from "../../player/hire/booking-list";
 import { KeeperScreen } from "../keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
@@ -14,6 +15,8 @@ export function InvitationsScreen() {
   const profile = useView(ownKeeperProfile);
   const { waiting, toDo } = useView(keeperDuties);
   const past = useView(answeredInvites);
+  const underWay = past.filter(({ invite }) => !invite.closed);
+  const unread = useClosedWithUnread("keeper");
   const resume = {
     label: t("keepers.invites.resume"),
     onPress: () => changeKeeperProfile({ paused: false }),
@@ -30,6 +33,7 @@ export function InvitationsScreen() {
         <InvitationCard key={detail.invite.id} detail={detail} />
       ))}
       <BookingList title={t("hire.tab.toDo")} details={toDo} />
+      <BookingList title={t("hire.tab.unread")} details={unread} />
       {profile &&
         waiting.length + toDo.length === 0 &&
         (past.length === 0 ? (
@@ -37,7 +41,11 @@ export function InvitationsScreen() {
         ) : (
           !profile.paused && <Banner {...none} />
         ))}
-      <BookingList title={t("keepers.invites.past")} details={past} />
+      <BookingList title={t("keepers.invites.underWay")} details={underWay} />
+      <BookingList
+        title={t("keepers.invites.past")}
+        details={without(past, [...underWay, ...unread])}
+      />
     </KeeperScreen>
   );
 }

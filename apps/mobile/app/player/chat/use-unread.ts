@@ -1,5 +1,5 @@
-import { unreadInInvitesView, unreadView } from "@pelada/core";
-import type { InviteSide } from "@pelada/core";
+import { closedWithUnreadView, unreadInInvitesView, unreadView } from "@pelada/core";
+import type { InviteDetail, InviteSide } from "@pelada/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { AppState } from "react-native";
@@ -17,6 +17,11 @@ export function useUnreadMessages(channelId: string): number {
 
 export function useUnreadInInvites(side: InviteSide): number {
   return useOnceLoaded(useView(unreadInInvitesView, side));
+}
+
+export function useClosedWithUnread(side: InviteSide): InviteDetail[] {
+  const details = useView(closedWithUnreadView, side);
+  return useOnceLoaded(details.length) > 0 ? details : [];
 }
 
 /** Marks as read whatever arrives while the conversation is on screen. */

@@ -54,6 +54,9 @@ export function BookingRow({ detail, withGame }: { detail: InviteDetail; withGam
   );
 }
 
+export const without = (details: InviteDetail[], others: InviteDetail[]) =>
+  details.filter(({ invite }) => !others.some((other) => other.invite.id === invite.id));
+
 type Props = { details: InviteDetail[]; title?: string; right?: ReactNode };
 
 /** Nothing, not even its title, when there are no invites. */

@@ -107,10 +107,10 @@ export function KeeperCard({
               {t("hire.find.hiredBefore")}
             </Text>
           )}
-          {percent > 0 && <Text variant="caption">{t("hire.profile.termShort", { percent })}</Text>}
         </View>
         <ChooseButton keeper={keeper} onChoose={onChoose} />
       </View>
+      {percent > 0 && <Text variant="caption">{t("hire.profile.termShort", { percent })}</Text>}
     </Card>
   );
 }

@@ -14,11 +14,12 @@ import { prefer } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
+import { useClosedWithUnread, useUnreadInInvites } from "../chat/use-unread";
 import { SyncBadge } from "../groups/sync-badge";
-import { BookingList } from "./booking-list";
+import { BookingList, without } from "./booking-list";
 import { KeeperSlots } from "./game-keepers";
 
-function KeeperMode({ waiting }: { waiting: number }) {
+function KeeperMode({ waiting, messages }: { waiting: number; messages: number }) {
   const { t } = useTranslation();
   return (
     <Card outline="blue">
@@ -26,9 +27,12 @@ function KeeperMode({ waiting }: { waiting: number }) {
       <Text color={waiting > 0 ? "warn" : "muted"}>
         {waiting > 0 ? t("hire.tab.modeWaiting", { count: waiting }) : t("hire.tab.modeText")}
       </Text>
+      {messages > 0 && (
+        <Pill tone="done" icon="chatbubble" text={t("chat.unread", { count: messages })} />
+      )}
       <Button
         title={t("hire.tab.mode")}
-        variant={waiting > 0 ? "primary" : "outline"}
+        variant={waiting + messages > 0 ? "primary" : "outline"}
         icon="hand-left-outline"
         onPress={() => prefer({ mode: "keeper" })}
       />
@@ -39,20 +43,25 @@ function KeeperMode({ waiting }: { waiting: number }) {
 export function KeepersScreen() {
   const { t } = useTranslation();
   const { runsAGroup, games, toDo, debtCents, underWay, past, blocked } = useView(hiringOverview);
-  const waiting = useView(keeperDuties).waiting.length;
+  const unread = without(useClosedWithUnread("group"), toDo);
+  const duties = useView(keeperDuties);
+  const waiting = duties.waiting.length + duties.toDo.length;
+  const messages = useUnreadInInvites("keeper");
   const loading = useStatus((status) => status.online && !status.hasPulled);
   const debt = t("hire.tab.debt", { amount: formatMoney(debtCents) });
-  const modeFirst = waiting > 0 || !runsAGroup;
+  const modeFirst = waiting + messages > 0 || !runsAGroup;
+  const mode = <KeeperMode waiting={waiting} messages={messages} />;
   return (
     <Screen
       header={<Header variant="band" title={t("hire.tab.title")} right={<SyncBadge dark />} />}
     >
-      {modeFirst && <KeeperMode waiting={waiting} />}
+      {modeFirst && mode}
       <BookingList
         title={t("hire.tab.toDo")}
         right={debtCents > 0 && <Pill text={debt} tone="warn" />}
         details={toDo}
       />
+      <BookingList title={t("hire.tab.unread")} details={unread} />
       {games.length > 0 && <SectionTitle title={t("hire.tab.games")} />}
       {games.map((keepers) => (
         <Card key={keepers.game.id} outline="green">
@@ -72,9 +81,9 @@ export function KeepersScreen() {
         />
       )}
       <BookingList title={t("hire.tab.underWay")} details={underWay} />
-      <BookingList title={t("hire.tab.past")} details={past} />
+      <BookingList title={t("hire.tab.past")} details={without(past, unread)} />
       <BookingList title={t("hire.tab.blocked")} details={blocked} />
-      {!modeFirst && <KeeperMode waiting={0} />}
+      {!modeFirst && mode}
     </Screen>
   );
 }
