@@ -49,6 +49,9 @@ test("a pasted list is checked, applied with no signal, and changes nothing agai
   await expect(page.getByText(/Não achamos nomes/)).toBeVisible();
   await paste(page, "- Zé\n".repeat(201));
   await expect(page.getByText(/passa de 200 pessoas/)).toBeVisible();
+  await paste(page, "1. Beto ❌\n2. Caio");
+  await expect(page.getByText(/quem está sem marca fica sem resposta/)).toBeVisible();
+  await button(page, "Voltar").click();
   await paste(page, LIST);
   await expect(page.getByText(/Pix: caixa@example.com/)).toBeVisible();
   await button(page, "Resolver 1 nome").click();
@@ -91,7 +94,7 @@ test("an organizer brings in the group by name, and links one name to its accoun
   await button(page, "Adicionar 3 pessoas").click();
   await button(page, "Adicionar pelo nome").click();
   await field(page, "Nome").fill("Vavá");
-  await page.keyboard.press("Enter");
+  await field(page, "Nome").press("Enter");
   await expect.poll(nameOnly).toEqual(["Binho", "Careca", "Tadeu", "Vavá"]);
 
   await button(page, /Careca/).click();

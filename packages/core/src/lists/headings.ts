@@ -1,6 +1,6 @@
 import { foldText } from "../input";
 
-/** What the names under a heading are. Under "notes" they are rules, not names. */
+/** What the names under a heading are. Under "notes" they are rules, or the barbecue's list. */
 export interface Section {
   answer: "listed" | "waitlist" | "out" | "maybe" | "none" | "notes";
   keeper: boolean;
@@ -11,10 +11,12 @@ const WAITING =
   "(?:fila de |em |na )?esperas?|fila|proximos|suplentes?|suplencia|reservas?|excedentes?|aguardando vaga|banco|" +
   "wait(?:ing)? ?list|waiting|subs|reserves";
 
+const BEFORE = "(?:lista|listinha|jogadores|atletas|nomes|mensalistas)(?: d[eoa]s?| que)?";
+const AFTER =
+  "(?:confirm|justific)ad[oa]s?|fixos|convidados|(?:de )?(?:hoje|linha)|(?:da|[dn]?es[st]a) semana|ate agora";
+
 const heading = (words: string) =>
-  new RegExp(
-    `^(?:(?:lista|listinha|jogadores|atletas|nomes)(?: d[eoa]s?| que)? )?(?:${words})(?: confirmad[oa]s?| fixos| convidados| de hoje| da semana| de linha| linha)?$`,
-  );
+  new RegExp(`^(?:${BEFORE} )?(?:${words})(?: (?:${AFTER})){0,2}$`);
 
 const HEADINGS: [RegExp, Section["answer"], keeper?: true][] = [
   [
@@ -26,9 +28,9 @@ const HEADINGS: [RegExp, Section["answer"], keeper?: true][] = [
   [heading(WAITING), "waitlist"],
   [
     heading(
-      "(?:(?:quem )?(?:esta|ta|estao|to) |de )?fora|(?:quem )?nao (?:vao|vai|vou|vem|irao|ira|joga|jogam|pode|podem|comparecerao)(?: ir| jogar)?|" +
-        "(?:mensalistas )?ausentes?|ausencias?|desfalques?|desistentes|desistencias?|baixas|lesionados|machucados|" +
-        "dm|off|departamento medico|out|not going|not coming|absent",
+      "(?:(?:quem )?(?:esta|ta|estao|to) |de )?fora|(?:quem )?nao (?:vao|vai|vou|vem|irao|ira|joga|jogam|pode|podem|podera|poderao|comparecerao)(?: ir| jogar)?|" +
+        "ausentes?|ausencias?|faltas|desfalques?|desist(?:entes|encias?|iram)|sairam|cancelaram|baixas|" +
+        "lesionados|machucados|dm|off|departamento medico|out|not going|not coming|absent",
     ),
     "out",
   ],
@@ -41,15 +43,15 @@ const HEADINGS: [RegExp, Section["answer"], keeper?: true][] = [
   ],
   [
     heading(
-      "linha|jogadores|atletas|lista|presenca|presentes|confirmad[oa]s|titulares|(?:quem )?(?:vai|vao)|dentro|" +
+      "linha|jogadores|atletas|lista|presenca|presentes|confirmad[oa]s|titulares|(?:quem )?(?:vai|vao)(?: jogar)?|dentro|" +
         "mensalistas?|diaristas?|avulsos?|convidad[oa]s?|zagueiros|defesa|meias|meio(?: campo)?|atacantes|ataque|" +
-        "time(?: \\w+)?|confirmed|going|players|outfield|guests",
+        "(?:time|equipe)(?: \\w+)?|(?:com |sem )?coletes?|confirmed|going|players|outfield|guests",
     ),
     "listed",
   ],
   [
     heading(
-      "regras?(?: \\w+){0,2}|regulamento|obs|observac(?:ao|oes)|avisos?|atencao|importante|lembretes?|informacoes|rules|notes",
+      "regras?(?: \\w+){0,5}|regulamento|churrasco|obs|observac(?:ao|oes)|avisos?|atencao|importante|lembretes?|informacoes|rules|notes",
     ),
     "notes",
   ],
@@ -64,8 +66,14 @@ export function sectionOpening(text: string): Section | null {
   );
 }
 
-/** Reads through decoration, counts and remarks: "🧤 *GOLEIROS* (2 vagas):". */
+/** Also takes several in one, as "Ausentes/DM", for the first of them. */
 export function sectionOf(text: string): Section | null {
+  const parts = text.split(/\/| e /i).map(sectionNamed);
+  return sectionNamed(text) ?? (parts.includes(null) ? null : (parts[0] ?? null));
+}
+
+/** Reads through decoration, counts and remarks: "🧤 *GOLEIROS* (2 vagas):". */
+function sectionNamed(text: string): Section | null {
   const words = foldText(text)
     .replace(/\([^()]*\)/g, " ")
     .replace(/[^a-z]+/g, " ")

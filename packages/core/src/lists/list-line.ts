@@ -7,16 +7,16 @@ const EDITED = / ?<(?:mensagem editada|this message was edited)>$/i;
 const KEYCAPS = /^(?:\d\ufe0f?\u20e3|🔟|[①-⑳])+/u;
 const NUMBER =
   /^[#(]?(\d{1,3})(?: ?[-–—.)°ºª:=_]+(?!\d)|[*_]*(?: |$)|(?=\p{Lu}\p{Ll}|\p{Extended_Pictographic}))/u;
-const KEEPER_NUMBER = /^g ?\d ?[-–.):]/i;
-const BULLET = /^(?:[-–—•·▪▫●○◦‣■◾◽🔹🔸➡→👉>]|\* )/u;
+const KEEPER_NUMBER = /^(?:(?:g|gk|gol|goleir[oa]) ?0?\d ?[-–.):]|g\d |g ?[-–):])/i;
+const BULLET = /^(?:[-–—•·▪▫●○◦‣■◾◽🔹🔸⚫⚪🔘➖▶➡→👉🏃>]|\* )/u;
 /** These say something about the person, so they stay in the line. */
-const MARK_AS_BULLET = /^[✅✔☑❌🚫❓👍🧤🟢🔴🟡]/u;
+const MARK_AS_BULLET = /^[✅✔☑❌🚫❓👍🧤🥅🟢🔴🟡]/u;
 const BALL = /^⚽[^⚽]+$/u;
 /** The game's details, whatever follows. */
 const DETAIL = /^[🏆📅📆🗓📍⏰🕗🔗💰💵]/u;
 /** After a bare number these make a quantity or a date: "15 vagas", "13 de maio". */
 const UNIT =
-  /^(?:reais|real|conto|vagas?|h|hs|hrs?|horas?|min|minutos|tempo|jogadores|pessoas|atletas|times?|gols|goleiros|confirmados|feira|x|as|por|de (?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\w*)\b/;
+  /^(?:reais|real|conto|vagas?|h|hs|hrs?|horas?|min|minutos|tempo|jogadores|pessoas|nomes|atletas|times?|gols|goleiros|confirmados|feira|x|contra|as|por|\w+(?:embro|ubro)|janeiro|fevereiro|abril|maio|ju[nl]ho|agosto|de (?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\w*)\b/;
 
 export const isQuantity = (text: string) => UNIT.test(foldText(text.replace(/^[\d\s]+/, "")));
 

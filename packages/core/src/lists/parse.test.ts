@@ -133,6 +133,29 @@ describe("parseAttendanceList", () => {
       "Caio, Léo:waitlist, Rui:out, Ivo:none",
     ],
     ["Quem não vai avisa antes\n1. Caio\nQuem não vai paga multa\n2. Léo", "Caio, Léo"],
+    ["Goleiro:\nGoleiro:\n\n1- Caio\n2- Léo", "Caio, Léo"],
+    [
+      "Goleiro 1- Paredes\nGoleiro 2:\n1- Caio\nG- Luvas\nG2 Dida",
+      "Paredes🧤, Caio, Luvas🧤, Dida🧤",
+    ],
+    ["Goleiros:\nParedes\n\n1. Caio\n2. Léo\n3. Rui\n4. Ivo\n5. Zé", "Caio, Léo, Rui, Ivo, Zé"],
+    [
+      "🥅 Paredes\n🏃 Linha\n🏃‍♂️ Caio\n🏃🏽 Léo\n▶️ Rui\n➖ Ivo\n⚫ Zé",
+      "Paredes🧤, Caio, Léo, Rui, Ivo, Zé",
+    ],
+    ["13 MAIO\n18 NOMES\n7 contra 7\n1 Marco\n2 Léo (não sei ainda)", "Marco, Léo:maybe"],
+    ["1. Caio\n🔴 COLETE\n1. Léo\n🚫 Sem bebida na quadra", "Caio, Léo"],
+    ["1. Caio\n*REGRAS DO NOSSO FUT DE QUINTA*\n1. Respeito\n❌ Chuteira de trava", "Caio"],
+    ["1. Caio\nChurrasco 🍖\n1. Caio\n2. Ivo", "Caio"],
+    ["Não vão\n1. Rui\n\nQuem vai jogar?\n1. Caio", "Rui:out, Caio"],
+    ["1. Caio\nRESERVAS/ESPERA\nMensalistas têm prioridade\n1. Rui", "Caio, Rui:waitlist"],
+    ["1. Caio\nFora essa semana: Rui e Ivo", "Caio, Rui:out, Ivo:out"],
+    ["Obs: quem não pagar perde a vaga\nChurrasco: R$ 30\n1. Caio", "Caio"],
+    [
+      "Desistência: só até quarta\n1. Caio\nEspera: caso alguém desista\n1. Léo",
+      "Caio, Léo:waitlist",
+    ],
+    ["Reserva: 20h às 21h\n1. Caio", "Caio"],
     ["11/05/2027 10:02 - Beto: 1. Caio\n2. Léo", "Caio, Léo"],
     [
       "Going\n1. Sam\nGoalkeepers\n1. Max\nWaitlist\n1. Tom\nNot going\n1. Ben",
@@ -140,6 +163,19 @@ describe("parseAttendanceList", () => {
     ],
   ])("reads %j", (text, people) => {
     expect(read(text)).toBe(people);
+  });
+
+  it.each([
+    "❌ Não vão hoje",
+    "❌ AUSENTES/DM",
+    "🚫 Ausências justificadas 🚫",
+    "Mensalistas que não vão:",
+    "Mensalistas fora",
+    "Desistiram:",
+    "Não poderão ir",
+    "Faltas e lesionados",
+  ])("confirms nobody under %j", (heading) => {
+    expect(read(`1. Caio\n\n${heading}\n1. Rui`)).toBe("Caio, Rui:out");
   });
 
   it("shows what it skipped, but not headings or free slots", () => {

@@ -17,7 +17,7 @@ const PAID = "pago|paga|pagou|pg|pgo|pix|paid";
 const NO = "(?:nao|n) (?:vou|vai|vem|posso|pode|joga|jogo)|fora|ausente|not going";
 const DROPPED_OUT = "saiu|desistiu|cancelou";
 const UNPAID = "(?:nao|n) (?:pago|pagou|pg)|devendo";
-const MAYBE = "duvida|talvez|a confirmar|vai ver|maybe";
+const MAYBE = "duvida|talvez|a confirmar|v(?:ai|ou) ver|nao s(?:ei|abe)|maybe";
 const KEEPER = "goleir[oa]|goleirao|gol|gk|(?:goal)?keeper";
 const GUEST = "convidad[oa]|conv|guest";
 const OTHER = `mensalista|mensal|diarista|avulso|pendente|no lugar d[eoa]|${UNPAID}`;
@@ -53,6 +53,9 @@ const SAYS_KEEPER = [word(KEEPER), alone("g")];
 const SAYS_UNPAID = word(UNPAID);
 const SAYS_GUEST = word(`${GUEST}|(?:amig|prim|sobrinh|cunhad|filh)[oa] d[oae]|irmao d[oae]`);
 
+/** "Amigo do Beto", "Conv. Léo": the name in it may well be the host's. */
+export const namesAGuest = (name: string) => SAYS_GUEST.test(foldText(name));
+
 /** Where the name stops and a remark starts, with no punctuation between them. */
 const REMARK = new RegExp(
   `^(?:${YES}|${PAID}|${NO}|${DROPPED_OUT}|${MAYBE}|${KEEPER}|${GUEST}|${OTHER}|${AMOUNT}|(?:to|ta|em|na) (?:de )?(?:fora|dentro|duvida)|nao$)[.!]*(?: |$)`,
@@ -63,7 +66,7 @@ const DIVIDER = /\s[-/]+|[-/]+\s|[,;](?!\d)|[:|=>+?]|\.{2,}/;
 const NOT_IN_A_NAME = /[^\p{L}\p{M}\p{N}\s'.,$/:;|=>+?-]|[\u20e3\ufe0e\ufe0f]/gu;
 const EMPTY_SLOT = /^(?:vag[ao]|livre|vazio|aberto|nome|x+|goleir[oa]|a definir|ninguem)$/;
 const SENTENCE =
-  /^(?:quem|se|caso|favor|nao|so|proibido|trazer|levar|chegar|pagar|confirmar|cada|todos) |^r\$/;
+  /^(?:quem|se|sem|caso|favor|nao|so|proibido|trazer|levar|chegar|pagar|confirmar|cada|todos) |^r\$/;
 const NOT_A_PERSON =
   /^(?:local|horario|hora|data|dia|valor|preco|pix|chave|endereco|quadra|obs|total) ?:|https?:|www\.|\w@\w+\.\w/;
 

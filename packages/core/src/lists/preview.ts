@@ -8,7 +8,8 @@ import { alreadyAnswered } from "./apply";
 import { labelsOf, peopleOfGame } from "./labels";
 import { isPartOf, isSameName, resembles, wordsOf } from "./likeness";
 import { readList } from "./parse";
-import type { ListEntry, ParsedList, ReadEntry } from "./parse";
+import type { ListEntry, ReadEntry, ReadList } from "./parse";
+import { namesAGuest } from "./person-line";
 
 export interface Candidate {
   person: Membership;
@@ -28,7 +29,7 @@ export interface PreviewLine extends ListEntry {
   teaches: boolean;
 }
 
-export interface Preview extends ParsedList<PreviewLine> {
+export interface Preview extends ReadList<PreviewLine> {
   /** Everyone whom the admin can pick for a name. */
   everyone: Candidate[];
 }
@@ -128,11 +129,14 @@ export function pastePreview(
     const known = matched.get(entry);
     if (known) return { ...line, standing: "matched", choice: known, teaches: false };
 
-    const alike = [...named(current, entry, resembles), ...named(pastGuests, entry, isSameName)];
+    const alike = [
+      ...(namesAGuest(name) ? [] : named(current, entry, resembles)),
+      ...named(pastGuests, entry, isSameName),
+    ];
     const candidates = (unsure.get(entry) ?? alike).filter(isFree);
     const isRepeat = entry.verbatim || named(current, entry, isSameName).length > 0;
     if (candidates.length === 0 && !isRepeat) {
-      const visits = entry.guest && !!sessionId;
+      const visits = (entry.guest || namesAGuest(name)) && !!sessionId;
       const guest = ANSWER_GIVEN[answer] === "going" ? "guest" : "skip";
       return { ...line, standing: "new", choice: visits ? guest : "nameOnly" };
     }

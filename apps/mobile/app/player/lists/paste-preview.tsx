@@ -59,6 +59,9 @@ export function PastePreview({ preview, forGame, onChange, onAccept, onClose }: 
       ) : (
         <Text variant="caption">{t("lists.preview.text", { count: entries.length })}</Text>
       )}
+      {forGame && preview.isRoster && entries.some(({ answer }) => answer === "none") && (
+        <Banner text={t("lists.preview.roster")} />
+      )}
       {(["unsure", "new", "matched"] as const).map((standing) => {
         const rows = entries.flatMap((line, index) =>
           line.standing === standing ? (
