@@ -20,8 +20,9 @@ function accept(line: PreviewLine, newId: () => string): AcceptedLine[] {
   const { name, keeper, choice, teaches } = line;
   const answer = newAnswerOf(line);
   if (choice === null || choice === "skip") return [];
-  if (choice === "guest") return [{ kind: choice, id: newId(), name, keeper }];
-  if (choice === "nameOnly") return [{ kind: choice, id: newId(), name, keeper, answer }];
+  const fields = { name, keeper, unlessAdded: line.standing === "new" };
+  if (choice === "guest") return [{ kind: choice, id: newId(), ...fields }];
+  if (choice === "nameOnly") return [{ kind: choice, id: newId(), ...fields, answer }];
   if (!answer && !teaches) return [];
   return [{ kind: "known", id: choice.person.id, answer, ...(teaches ? { alias: name } : {}) }];
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { setAnswer } from "../attendance/answer";
 import { bringGuest } from "../attendance/guests";
-import { listReads } from "../attendance/places";
+import { inOrder, listReads, preloadPeople } from "../attendance/places";
 import { attendanceIdOf, isOnList } from "../attendance/rows";
 import type { Attendance } from "../attendance/rows";
 import { rowId } from "../engine/fields";
@@ -10,8 +10,9 @@ import { refuse } from "../engine/refusal";
 import { personIn } from "../people/access";
 import { gameCommand } from "../schedule/game";
 import { aliasIdOf, learnAlias } from "./aliases";
+import { peopleOfGame } from "./labels";
 import { MAX_LIST_PEOPLE } from "./limits";
-import { addNameOnly, newcomer, personName } from "./name-only";
+import { addedMeanwhile, addNameOnly, newcomer, personName } from "./name-only";
 
 /** Null leaves the person's answer as it is. */
 const answer = z.enum(["going", "declined"]).nullable();
@@ -43,14 +44,28 @@ export const applyPastedList = gameCommand(
     ],
     run(ctx, { groupId, people }, { game }) {
       if (game.cancelledAt !== null) refuse("game_cancelled");
-      for (const line of people) {
+      preloadPeople(ctx, ctx.where("attendances", { sessionId: game.id }));
+      const added = addedMeanwhile(
+        peopleOfGame(ctx, groupId, game.id).filter(
+          ({ active, kind }) => active || kind === "guest",
+        ),
+      );
+      // Absentees who were waiting go first, or they would be promoted on their way out.
+      const waiting = new Set(inOrder(ctx, game.id, "waitlist").map((each) => each.membershipId));
+      const goesFirst = (line: AcceptedLine) =>
+        line.kind === "known" && line.answer === "declined" && waiting.has(line.id);
+      for (const line of [...people].sort((a, b) => Number(goesFirst(b)) - Number(goesFirst(a)))) {
+        const found = line.kind === "known" ? undefined : added(line);
         if (line.kind === "guest") {
+          if (found) continue;
           const { id, name, keeper } = line;
           bringGuest(ctx, game, { id, name, hostId: null, position: keeper ? "GK" : null });
           continue;
         }
         const person =
-          line.kind === "known" ? personIn(ctx, groupId, line.id) : addNameOnly(ctx, groupId, line);
+          line.kind === "known"
+            ? personIn(ctx, groupId, line.id)
+            : (found ?? addNameOnly(ctx, groupId, line));
         // Someone who left after the preview must not cost the admin the rest of the list.
         if (!person.active && person.kind !== "guest") continue;
         if (line.kind === "known" && line.alias) learnAlias(ctx, person, line.alias);

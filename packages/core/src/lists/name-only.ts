@@ -3,16 +3,35 @@ import type { Context } from "../engine/context";
 import { line, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { groupCommand, personIn } from "../people/access";
+import { groupCommand, personIn, roster } from "../people/access";
 import { needRoomOnRoster } from "../people/invite";
 import { newMembership } from "../people/rows";
 import type { Membership } from "../people/rows";
+import { isSameName, wordsOf } from "./likeness";
 import { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
 import { hasNoAccount } from "./link";
 
 export const personName = line(MAX_NAME_LENGTH);
 
-export const newcomer = z.object({ id: newRowId, name: personName, keeper: z.boolean() });
+export const newcomer = z.object({
+  id: newRowId,
+  name: personName,
+  keeper: z.boolean(),
+  /** The admin saw nobody by this name, so whoever has it by now is the same person. */
+  unlessAdded: z.boolean().optional(),
+});
+
+/** Finds each newcomer among these people, in case another admin pasted the same list first. */
+export function addedMeanwhile(people: readonly Membership[]) {
+  const unclaimed = new Map(people.map((person) => [person, wordsOf(person.name ?? "")]));
+  return ({ name, unlessAdded }: z.output<typeof newcomer>): Membership | undefined => {
+    if (!unlessAdded) return undefined;
+    const words = wordsOf(name);
+    const [person] = [...unclaimed].find(([, known]) => isSameName(words, known)) ?? [];
+    if (person) unclaimed.delete(person);
+    return person;
+  };
+}
 
 export function addNameOnly(
   ctx: Context,
@@ -36,7 +55,8 @@ export const addNameOnlyMembers = groupCommand(
       ...people.map(({ id }) => byId("memberships", id)),
     ],
     run(ctx, { groupId, people }) {
-      for (const person of people) addNameOnly(ctx, groupId, person);
+      const added = addedMeanwhile(roster(ctx, groupId));
+      for (const person of people) if (!added(person)) addNameOnly(ctx, groupId, person);
     },
   },
 );

@@ -100,6 +100,38 @@ describe("a pasted list", () => {
     expect(line).toMatchObject({ standing: "unsure", choice: null });
   });
 
+  it("takes someone who is listed only as a member's friend for a guest", async () => {
+    const club = await group();
+    const text = "1. Amigo do Beto\n2. Convidado do Caio\n3. Conv. Leonardo";
+    const { entries } = club.preview(text);
+    expect(entries.map(who)).toEqual(["guest", "guest", "guest"]);
+    await club.apply(entries);
+    expect(club.changes(club.preview(text).entries)).toEqual([]);
+  });
+
+  it("brings nobody in twice when two admins accept it", async () => {
+    const club = await group();
+    const { entries } = club.preview("1. Tadeu\n2. Nuno\n3. Nuno\n4. Ivo (convidado)");
+    for (const admin of club.range(1, 2)) {
+      await admin.do("applyPastedList", { people: club.changes(entries) });
+    }
+    await club.p(2).do("addNameOnlyMembers", { people: club.changes(entries.slice(0, 3)) });
+    expect(club.names("confirmed")).toEqual(["Tadeu", "Nuno", "Nuno", "Ivo"]);
+    expect(roster(club.db, club.groupId)).toHaveLength(9);
+
+    const [tadeu] = club.preview("1. Tadeu").entries;
+    await club.apply([{ ...tadeu, choice: "nameOnly" }]);
+    expect(roster(club.db, club.groupId)).toHaveLength(10);
+  });
+
+  it("gives an absentee's place to nobody who is absent too", async () => {
+    const club = await group({ group: { capacity: 2 } });
+    await club.confirm(club.p(1), club.p(2), club.p(5));
+    await club.apply(club.preview("Fora\n1. Caio\n2. Leonardo").entries);
+    expect(club.names("declined")).toHaveLength(2);
+    expect(club.db.where("notices", { kind: "promoted" })).toEqual([]);
+  });
+
   it("is for admins, and passes over someone who has left since the preview", async () => {
     const club = await group();
     const people = club.changes(club.preview("1. Leonardo\n2. Caio").entries);
