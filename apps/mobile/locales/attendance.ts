@@ -69,7 +69,7 @@ export const pt = {
     told: "Já avisei, e vai",
     takeOff: "Tirar da lista",
     answeredGoing: "{{name}} vai.",
-    answeredWaiting: "Lista cheia: {{name}} vai para a espera.",
+    answeredWaiting: "{{name}} vai para a espera.",
     answeredNotGoing: "{{name}} não vai.",
   },
   guest: {
@@ -260,7 +260,7 @@ export const en: typeof pt = {
     told: "Told, and going",
     takeOff: "Take off the list",
     answeredGoing: "{{name}} is going.",
-    answeredWaiting: "The list is full: {{name}} joins the waitlist.",
+    answeredWaiting: "{{name}} joins the waitlist.",
     answeredNotGoing: "{{name}} is not going.",
   },
   guest: {

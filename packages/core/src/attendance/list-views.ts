@@ -1,8 +1,8 @@
 import type { Reader, Sight } from "../engine/query";
 import { roster } from "../people/access";
-import type { Membership } from "../people/rows";
+import type { Billing, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
-import { byName, groupView } from "../people/views";
+import { byName, displayName, groupView } from "../people/views";
 import { gameState, nextGame } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import { guestsOf, isLateToDrop } from "./answer";
@@ -26,8 +26,14 @@ export function gameInSight(sight: Sight, groupId: string, sessionId: string): I
 export const hostOf = (db: Reader, { hostId }: Membership) =>
   (hostId === null ? null : db.get("memberships", hostId)) ?? null;
 
+/** Whether someone else in the group goes by this person's nickname, so that it is not enough. */
+export function hasNamesake(db: Reader, { id, groupId, nickname }: Membership): boolean {
+  return !!nickname && roster(db, groupId).some((p) => p.id !== id && displayName(p) === nickname);
+}
+
 export interface Listed {
   person: Membership;
+  namesake: boolean;
   host: Membership | null;
   status: AttendanceStatus;
   /** From 1, among the confirmed or among the waiting. */
@@ -41,6 +47,7 @@ export interface Listed {
 function listsOf(db: Reader, { game, me }: InGame, now: number) {
   const listed = (person: Membership, attendance?: Attendance, position?: number): Listed => ({
     person,
+    namesake: hasNamesake(db, person),
     host: hostOf(db, person),
     status: attendance?.status ?? "none",
     position: position ?? null,
@@ -157,6 +164,15 @@ export function newsView(sight: Sight, groupId: string, sessionId: string) {
   if (behind.length === 0 || sight.now >= game.startsAt) return null;
   const promotedIds = behind.flatMap((each) => (each.promotionUnseen ? each.membershipId : []));
   return { revision: game.revision, promotedIds, ownPromotion: promotedIds.includes(me.id) };
+}
+
+/** Whether someone who pays this way would be put on the waitlist, as far as this device knows. */
+export function wouldWaitView({ db, now }: Sight, sessionId: string, billing: Billing): boolean {
+  const game = db.get("sessions", sessionId);
+  const group = game && db.get("groups", game.groupId);
+  if (!game || !group) return false;
+  const held = billing === "daily" && monthlyFirstUntil(group, game, now) !== null;
+  return held || inOrder(db, sessionId, "confirmed").length >= game.capacity;
 }
 
 /** Who would go back to the waitlist if the game had this capacity. */

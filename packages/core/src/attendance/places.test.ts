@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { HOUR } from "../engine/time";
 import { quintaWithLists } from "../testing/lists";
 import { when } from "../testing/quinta";
-import { displacedBy, listView, ownAnswerView } from "./list-views";
+import { displacedBy, listView, ownAnswerView, wouldWaitView } from "./list-views";
 
 const ownAnswer = (fc, phone) => ownAnswerView(fc.sight(phone), fc.groupId, fc.sessionId);
 
@@ -75,6 +75,15 @@ describe("answering", () => {
     await fc.p(3).do("leaveGroup");
     expect(fc.names("confirmed")).toEqual(["P04", "P05"]);
     expect(fc.told("promoted")).toEqual(["P04", "P05"]);
+  });
+
+  it("marks those who share a nickname, whose full names then tell them apart", async () => {
+    const fc = await quintaWithLists({
+      players: 3,
+      profile: (n) => ({ nickname: n === 1 ? "Beto" : "Zé" }),
+    });
+    const { silent } = listView(fc.sight(await fc.p(1).phone()), fc.groupId, fc.sessionId);
+    expect(silent.map(({ namesake }) => namesake)).toEqual([false, true, true]);
   });
 
   it("counts the confirmed keepers, and lists everyone once", async () => {
@@ -160,4 +169,16 @@ describe("under any order of answers and changes of capacity", () => {
     );
     await fastCheck.assert(property, { seed: 4, numRuns: 40 });
   });
+});
+
+it("foresees who would wait: daily players while they are held, and anyone once it is full", async () => {
+  const fc = await quintaWithLists({ players: 2, group: { capacity: 2, monthlyFirstHours: 24 } });
+  await fc.at("11/05 09:00");
+  const waits = async () => {
+    const sight = fc.sight(await fc.p(1).phone());
+    return ["monthly", "daily"].map((billing) => wouldWaitView(sight, fc.sessionId, billing));
+  };
+  expect(await waits()).toEqual([false, true]);
+  await fc.confirm(...fc.people);
+  expect(await waits()).toEqual([true, true]);
 });

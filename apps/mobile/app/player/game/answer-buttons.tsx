@@ -121,7 +121,8 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
               variant={declined ? "outline" : "going"}
               color={dark ? "white" : "going"}
               title={t("attendance.going")}
-              icon={status === "confirmed" ? "checkmark" : undefined}
+              // With a third button, the tick would push it onto a row of its own.
+              icon={status === "confirmed" && !children ? "checkmark" : undefined}
               disabled={!own.canConfirm}
               onPress={() => answer(true)}
             />

@@ -1,4 +1,4 @@
-import { guestChoicesView, guestName, answersTo } from "@pelada/core";
+import { guestChoicesView, guestName, answersTo, wouldWaitView } from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,7 +10,7 @@ import { Sheet } from "@/component/sheet";
 import { SwitchRow } from "@/component/switch-row";
 import { showToast } from "@/component/toast";
 import { act, dispatch, refusalText } from "@/data/ops";
-import { useView } from "@/data/views";
+import { readView, useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { newId } from "@/services/ids";
 import { mayCheckIn } from "./may-check-in";
@@ -42,7 +42,9 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
   const added = (name: string) => {
     onClose();
     onAdded?.();
-    showToast({ text: t("attendance.guest.added", { name }), tone: "success" });
+    if (!checkedIn && readView(wouldWaitView, sessionId, "daily")) {
+      showToast({ text: t("attendance.person.answeredWaiting", { name }) });
+    } else showToast({ text: t("attendance.guest.added", { name }), tone: "success" });
   };
   const save = handleSubmit(async ({ name, hostId, keeper }) => {
     if (!(await mayAdd())) return;

@@ -44,7 +44,7 @@ export function ListFilter({ list, value, onChange }: Props) {
             <Text variant="strong" color={ink}>
               {count}
             </Text>
-            <Text variant="tiny" color={ink}>
+            <Text variant="tiny" color={ink} style={{ fontWeight: "normal" }}>
               {label}
             </Text>
           </Pressable>

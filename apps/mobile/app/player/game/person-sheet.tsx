@@ -1,3 +1,4 @@
+import { wouldWaitView } from "@pelada/core";
 import type { GameList, Listed } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +8,7 @@ import { Button } from "@/component/button";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
+import { readView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { LinkPerson } from "../lists/link-person";
 import { AttendanceRecord } from "./attendance-record";
@@ -28,7 +30,7 @@ export function PersonSheet({ list, listed, onClose }: Props) {
   const answer = (going: boolean) => {
     if (!act("answer", { ...ids, sessionId: game.id, going })) return;
     onClose();
-    const waits = status !== "confirmed" && list.freePlaces === 0;
+    const waits = status !== "confirmed" && readView(wouldWaitView, game.id, person.billing);
     const said = !going ? "answeredNotGoing" : waits ? "answeredWaiting" : "answeredGoing";
     showToast({ text: t(`attendance.person.${said}`, { name }) });
   };

@@ -9,10 +9,13 @@ export function momentText(instant: number, zone: string): string {
   return dateAndTime(localDate(instant, zone), localTime(instant, zone));
 }
 
-/** What sets someone apart on a list, where two guests may both be called Zé. */
-export function traitsOf({ person, host }: { person: Membership; host: Membership | null }) {
+type Someone = { person: Membership; host: Membership | null; namesake?: boolean };
+
+/** What sets someone apart on a list, where two people may both be called Zé. */
+export function traitsOf({ person, host, namesake }: Someone) {
   if (person.kind === "keeper") return [t("attendance.person.hired")];
   const traits: string[] = [];
+  if (namesake && person.name) traits.push(person.name);
   if (host) traits.push(t("attendance.person.guestOf", { host: nameOf(host) }));
   else if (person.kind === "guest") traits.push(t("attendance.person.guest"));
   if (person.position === "GK") traits.push(t("attendance.person.keeper"));
