@@ -45,7 +45,8 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   await tab(admin, "Conversa").click();
   const code = await admin.getByTestId("pix-code").innerText();
   expect(code).toMatch(/dida@example\.com.*540545\.90/);
-  expect(await scanQr(admin)).toBe(code);
+  // A chat that has just opened may still scroll to its end, which cuts the QR off.
+  await expect.poll(() => scanQr(admin)).toBe(code);
   await button(admin, "Já paguei").click();
   await goOnline(admin);
 
