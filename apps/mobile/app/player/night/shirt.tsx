@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { colors } from "@/component/colors";
 import { Text } from "@/component/text";
@@ -24,6 +25,8 @@ export function teamName(shirt: number): string {
 
 /** A team's name on its colour. */
 export function Shirt({ shirt, className = "" }: { shirt: number; className?: string }) {
+  // Its parent may be memoized, and so not hear of a new language.
+  useTranslation();
   const { fill, ink } = shirtLook(shirt);
   const plain = fill === "white" || fill === "band";
   return (
