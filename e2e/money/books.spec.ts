@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@pelada/core";
 import type { Quinta } from "@pelada/core/testing";
 import type { Page } from "@playwright/test";
-import { button, radio } from "../support/controls";
+import { button, dialog, radio } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 const NAMES = ["Beto", "Caio", "João Conceição", "=Duda", "Edu"];
@@ -67,6 +67,21 @@ test("cash is taken at the door in one tap", async ({ quinta, open }) => {
   await expect(button(page, "Edu, Pago")).toBeVisible();
   await button(page, "Desfazer").click();
   await expect(button(page, "Edu pagou R$ 12,50 em dinheiro")).toBeVisible();
+});
+
+test("last month's debt stays in its sheet once paid, where it can be undone", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta(options);
+  await playJune(fc);
+  await fc.at("01/07 10:00");
+  const page = await open(fc.p(2), `/g/${fc.groupId}?tab=finance`);
+  await button(page, /^Edu/).click();
+  await button(page, "Marcar como pago").click();
+  await expect(dialog(page, "Edu")).toContainText(/Diária 10\/06.*Pago/);
+  await button(page, "Desfazer pagamento").click();
+  await expect(dialog(page, "Edu")).toContainText("Em aberto");
 });
 
 test("someone who left pays their debt from Groups", async ({ quinta, open }) => {

@@ -137,3 +137,45 @@ it("undoes a postponed game's check-ins, and keeps what was paid as credit", asy
   expect(fc.db.where("logLines", { act: "checkedOut" })).toHaveLength(2);
   expect([fc.statesOf(fc.p(13)), fc.creditOf(fc.p(13))]).toEqual([["void"], 1250]);
 });
+
+it("keeps an admin's payment when another takes back a slip on the same charge", async () => {
+  const fc = await quintaWithBooks();
+  await fc.checkIn(fc.p(13));
+  const phone = await fc.p(1).phone();
+  await fc.payCash(fc.p(13), fc.p(2));
+  phone.tap("markPaid", { charges: phone.rows.where("charges", {}).map(asSeen) });
+  const paymentIds = phone.rows.where("payments", {}).map(({ id }) => id);
+  phone.tap("undoPayments", { paymentIds, own: true });
+  await phone.sync();
+  expect([phone.failed, fc.statesOf(fc.p(13)), fc.month().received]).toEqual([[], ["paid"], 1250]);
+});
+
+it("asks nothing of someone who left for a guest of theirs who comes back", async () => {
+  const fc = await quintaWithBooks();
+  const gil = { id: fc.backend.newId() };
+  await fc.p(1).do("addGuest", { guestId: gil.id, name: "Gil", hostId: fc.p(13).id });
+  await fc.at("13/05 22:00");
+  await fc.p(13).do("leaveGroup");
+  await fc.checkIn(gil);
+  await fc.at("20/05 19:50");
+  await fc.p(1).do("answer", { sessionId: fc.weekly(2), membershipId: gil.id, going: true });
+  await fc.checkIn(gil, { sessionId: fc.weekly(2) });
+  const { rows } = await fc.p(13).phone();
+  expect(fc.statesOf(gil)).toEqual(["open", "open"]);
+  expect(rows.where("charges", { sessionId: fc.weekly(2) })).toEqual([]);
+});
+
+it("charges a corrected game by how each person paid then", async () => {
+  const fc = await quintaWithBooks();
+  await fc.p(1).do("chargeMonth", { membershipId: fc.p(3).id, period: "2027-05" });
+  await fc.checkIn(fc.p(13));
+  await fc.payCash(fc.p(13));
+  await fc.at("31/05 09:00");
+  await fc.p(1).do("setBilling", { membershipId: fc.p(3).id, billing: "daily" });
+  await fc.p(1).do("setBilling", { ...door(fc), billing: "monthly" });
+
+  await fc.checkIn(fc.p(3));
+  for (const checkedIn of [false, true]) await fc.checkIn(fc.p(13), { checkedIn });
+  expect(fc.chargesOf(fc.p(3))).toMatchObject([{ kind: "monthly" }]);
+  expect([fc.statesOf(fc.p(13)), fc.creditOf(fc.p(13))]).toEqual([["paid"], 0]);
+});

@@ -33,8 +33,14 @@ export const chargeReads = (sessionId: string, membershipId: string): Query[] =>
   creditRead(membershipId),
 ];
 
-const paysByTheGame = ({ kind, billing }: Membership) =>
-  kind === "guest" || (kind !== "keeper" && billing === "daily");
+/** A game that is history may be corrected long after someone changed how they pay. */
+function paysFor(db: Reader, game: Session, { id, kind, billing }: Membership): boolean {
+  const byTheGame = kind === "guest" || (kind !== "keeper" && billing === "daily");
+  if (!game.closed) return byTheGame;
+  const charges = db.where("charges", { membershipId: id });
+  const wasMonthly = charges.some((c) => c.kind === "monthly" && c.period === periodOf(game.date));
+  return charges.some(({ sessionId }) => sessionId === game.id) || (byTheGame && !wasMonthly);
+}
 
 function chargeForGame(ctx: Context, game: Session, person: Membership, amountCents: number) {
   const id = dailyChargeId(game.id, person.id);
@@ -70,7 +76,7 @@ export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before)
   }
   const game = ctx.get("sessions", sessionId);
   const person = ctx.get("memberships", membershipId);
-  if (!game || !person || game.cancelledAt !== null || !paysByTheGame(person)) return;
+  if (!game || !person || game.cancelledAt !== null || !paysFor(ctx, game, person)) return;
   if (charge?.state === "void") {
     saveCharge(ctx, charge.id, { chargedAt: ctx.now });
     restoreCharge(ctx, charge.id);

@@ -5,8 +5,10 @@ import { whenSaved } from "../engine/topic";
 function noteDebt(ctx: Context, membershipId: string): void {
   const person = ctx.get("memberships", membershipId);
   if (person?.kind !== "member" || person.active) return;
-  const owes = [person, ...ctx.where("memberships", { hostId: person.id })].some(
-    ({ id }) => ctx.where("charges", { membershipId: id, owed: true }).length > 0,
+  const owes = [person, ...ctx.where("memberships", { hostId: person.id })].some(({ id }) =>
+    ctx
+      .where("charges", { membershipId: id, owed: true })
+      .some(({ payerId }) => payerId === person.id),
   );
   ctx.update("memberships", person.id, { leftOwing: owes });
 }

@@ -63,11 +63,14 @@ type Terms = Pick<Charge, "id" | "kind" | "date" | "sessionId" | "amountCents" |
 export const creditRead = (membershipId: string) => query("shares", { membershipId, spare: true });
 
 export function makeCharge(ctx: Context, person: Membership, terms: Terms): void {
+  // A guest may go on coming after their host has left.
+  const hostId =
+    person.hostId && ctx.get("memberships", person.hostId)?.active ? person.hostId : null;
   ctx.insert("charges", {
     groupId: person.groupId,
     membershipId: person.id,
-    payerId: person.hostId ?? person.id,
-    hostId: person.hostId,
+    payerId: hostId ?? person.id,
+    hostId,
     period: periodOf(terms.date),
     paidCents: 0,
     state: "open",
@@ -153,7 +156,7 @@ export function receive(
     createdAt: ctx.now,
   });
   const needed = Math.min(cents, dueOn(charge));
-  const share = { ...holder, hostId: person.hostId, paymentId };
+  const share = { ...holder, hostId: person.hostId && charge.hostId, paymentId };
   if (needed > 0) ctx.append("shares", { ...share, chargeId, spare: false, cents: needed });
   const paidCents = charge.paidCents + needed;
   saveCharge(ctx, chargeId, { paidCents, round: charge.round + 1, claimId: null });

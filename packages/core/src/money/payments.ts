@@ -64,7 +64,11 @@ export function canUndo(me: Membership, payment: Payment, now: number): boolean 
 }
 
 export const undoPayments = groupCommand(
-  { paymentIds: z.array(rowId).min(1).max(MAX_CHARGES) },
+  {
+    paymentIds: z.array(rowId).min(1).max(MAX_CHARGES),
+    /** The admin saw them as their own. One that is another's got there first, and is no slip. */
+    own: z.boolean().default(false),
+  },
   {
     rank: "admin",
     reads: ({ paymentIds }) =>
@@ -73,9 +77,10 @@ export const undoPayments = groupCommand(
         byId("payments", reversalIdOf(paymentId)),
         query("shares", { paymentId }),
       ]),
-    run(ctx, { groupId, paymentIds }, { me }) {
+    run(ctx, { groupId, paymentIds, own }, { me }) {
       for (const paymentId of paymentIds) {
         const payment = ofGroup(ctx.get("payments", paymentId), groupId);
+        if (own && payment.recordedBy !== me.id) continue;
         if (payment.cents < 0 || !canUndo(me, payment, ctx.now)) refuse("not_allowed");
         if (!isReversed(ctx, paymentId)) reverse(ctx, payment, me);
       }

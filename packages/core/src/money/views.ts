@@ -1,4 +1,4 @@
-import { hostOf } from "../attendance/list-views";
+import { hasNamesake, hostOf } from "../attendance/list-views";
 import type { Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { byName, groupView } from "../people/views";
@@ -10,6 +10,7 @@ import {
   chargesOfMonth,
   creditOf,
   dueOn,
+  oldestFirst,
   periodAt,
   stands,
   statusOf,
@@ -46,6 +47,7 @@ export function monthSummaryView({ db }: Sight, groupId: string, period: string)
 
 export interface Standing {
   person: Membership;
+  namesake: boolean;
   host: Membership | null;
   /** "void" for someone who has only credit. */
   status: ChargeStatus;
@@ -69,7 +71,15 @@ export function standingsView({ db, now }: Sight, groupId: string, period: strin
     if (!person || (status === "void" && creditCents === 0)) return [];
     const paidCents = sumOf(charges, (charge) => charge.paidCents);
     const dueCents = sumOf(charges, dueOn);
-    return { person, host: hostOf(db, person), status, dueCents, paidCents, creditCents };
+    return {
+      person,
+      namesake: hasNamesake(db, person),
+      host: hostOf(db, person),
+      status,
+      dueCents,
+      paidCents,
+      creditCents,
+    };
   });
   return standings.sort(
     (a, b) =>
@@ -83,21 +93,30 @@ export function accountView(sight: Sight, groupId: string, membershipId: string,
   const place = groupView(sight, groupId);
   const person = db.get("memberships", membershipId);
   if (!place || !person) return null;
-  const undoable = (shares: readonly Share[]) =>
-    [...new Set(shares.map(({ paymentId }) => paymentId))].filter((id) => {
-      const payment = db.get("payments", id);
-      return payment && canUndo(place.me, payment, now);
-    });
+  const { group, me } = place;
+  const undoable = (shares: readonly Share[]) => {
+    const payments = [...new Set(shares.map(({ paymentId }) => paymentId))]
+      .flatMap((id) => db.get("payments", id) ?? [])
+      .filter((payment) => canUndo(me, payment, now));
+    const own = payments.every(({ recordedBy }) => recordedBy === me.id);
+    return { groupId, paymentIds: payments.map(({ id }) => id), own };
+  };
+  // An older debt stays in sight once it is paid, so that the payment can be found and undone.
+  const wasOwed = ({ owed, paidAt }: Charge) =>
+    owed || (paidAt !== null && periodAt(paidAt, group.zone) >= period);
+  const charges = db
+    .where("charges", { membershipId })
+    .filter((charge) => charge.period === period || (charge.period < period && wasOwed(charge)));
   const credit = creditOf(db, membershipId);
   return {
     ...place,
     person,
     host: hostOf(db, person),
-    credit: { cents: centsOf(credit), paymentIds: undoable(credit) },
-    charges: chargesOfMonth(db, { membershipId }, period).map((charge) => ({
+    credit: { cents: centsOf(credit), undo: undoable(credit) },
+    charges: charges.sort(oldestFirst).map((charge) => ({
       charge,
       status: statusOf(charge, now),
-      paymentIds: undoable(db.where("shares", { chargeId: charge.id })),
+      undo: undoable(db.where("shares", { chargeId: charge.id })),
     })),
   };
 }

@@ -1,5 +1,5 @@
 import { accountView, asSeen, centsOf, formatMoney, hasRank, MAX_CHARGES } from "@pelada/core";
-import type { Charge, ChargeStatus } from "@pelada/core";
+import type { Charge, ChargeStatus, InputOf } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -47,16 +47,16 @@ export function AccountSheet({ groupId, membershipId, period, onClose }: Props) 
         <Card>
           <ValueRow label={t("money.credit")} value={formatMoney(credit.cents)} color="going" />
           <Text variant="caption">{t("money.creditHint")}</Text>
-          {!group.archived && <UndoPayment groupId={groupId} paymentIds={credit.paymentIds} />}
+          {!group.archived && <UndoPayment undo={credit.undo} />}
         </Card>
       )}
-      {charges.map(({ charge, status, paymentIds }) => (
+      {charges.map(({ charge, status, undo }) => (
         <Card key={charge.id} outline={charge.owed ? "green" : "plain"}>
           <ChargeHeading charge={charge} status={status} />
           {!group.archived && (
             <>
               <ChargeActions charge={charge} mayWaive={hasRank(me, "owner")} />
-              <UndoPayment groupId={groupId} paymentIds={paymentIds} />
+              <UndoPayment undo={undo} />
             </>
           )}
         </Card>
@@ -103,9 +103,9 @@ function ChargeActions({ charge, mayWaive }: { charge: Charge; mayWaive: boolean
   );
 }
 
-function UndoPayment({ groupId, paymentIds }: { groupId: string; paymentIds: string[] }) {
+function UndoPayment({ undo }: { undo: InputOf<"undoPayments"> }) {
   const { t } = useTranslation();
-  if (paymentIds.length === 0) return null;
+  if (undo.paymentIds.length === 0) return null;
   return (
     <Button
       small
@@ -114,7 +114,7 @@ function UndoPayment({ groupId, paymentIds }: { groupId: string; paymentIds: str
       icon="arrow-undo"
       className="self-start"
       title={t("money.undoPayment")}
-      onPress={() => act("undoPayments", { groupId, paymentIds })}
+      onPress={() => act("undoPayments", undo)}
     />
   );
 }

@@ -18,7 +18,8 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
     sessionId,
     membershipId,
   );
-  const [open, setOpen] = useState(false);
+  // Held from the tap, since paying in the sheet changes which month the row is about.
+  const [shown, show] = useState<string | null>(null);
   const name = nameOf(person);
   const debt = earlierCents > 0 && t("money.owes", { amount: formatMoney(earlierCents) });
   const tonight = toCollect
@@ -34,7 +35,7 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
         <Pressable
           role="button"
           aria-label={label.filter(Boolean).join(", ")}
-          onPress={() => (toCollect ? markPaid(groupId, [toCollect]) : setOpen(true))}
+          onPress={() => (toCollect ? markPaid(groupId, [toCollect]) : show(period))}
           className={`min-h-11 min-w-16 max-w-36 items-center justify-center rounded-xl border-[1.5px] px-2 active:opacity-70 ${
             toCollect ? "border-action bg-card" : "border-transparent"
           }`}
@@ -51,8 +52,8 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
           )}
         </Pressable>
       )}
-      {open && (
-        <AccountSheet {...{ groupId, membershipId, period }} onClose={() => setOpen(false)} />
+      {shown !== null && (
+        <AccountSheet {...{ groupId, membershipId }} period={shown} onClose={() => show(null)} />
       )}
     </>
   );

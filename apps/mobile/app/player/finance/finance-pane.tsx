@@ -16,7 +16,7 @@ export function FinancePane({ groupId }: { groupId: string }) {
   const dues = useView(duesView, groupId);
   const today = useView(groupTodayView, groupId);
   const incomplete = useStatus((status) => status.loadingHistory);
-  const [period, setPeriod] = useState(periodOf(today));
+  const [period = periodOf(today), setPeriod] = useState<string>();
   if (!dues) return null;
   const { group, me } = dues;
   const admin = isAdmin(me);

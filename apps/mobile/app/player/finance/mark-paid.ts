@@ -14,7 +14,7 @@ export function markPaid(groupId: string, charges: InputOf<"markPaid">["charges"
     text: t("money.markedPaid", { amount }),
     action: {
       label: t("common.undo"),
-      onPress: () => act("undoPayments", { groupId, paymentIds }),
+      onPress: () => act("undoPayments", { groupId, paymentIds, own: true }),
     },
   });
 }

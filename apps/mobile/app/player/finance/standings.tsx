@@ -65,7 +65,10 @@ export function Standings({ groupId, period }: { groupId: string; period: string
   );
 }
 
-function figuresOf({ host, dueCents, paidCents, creditCents }: Standing, t: TFunction): string {
+function figuresOf(
+  { person, namesake, host, dueCents, paidCents, creditCents }: Standing,
+  t: TFunction,
+): string {
   const figures = [
     ["money.owes", dueCents],
     ["money.paidAmount", paidCents],
@@ -74,7 +77,8 @@ function figuresOf({ host, dueCents, paidCents, creditCents }: Standing, t: TFun
   const amounts = figures
     .flatMap(([key, cents]) => (cents > 0 ? t(key, { amount: formatMoney(cents) }) : []))
     .join(" · ");
-  return host ? `${t("money.guestOf", { name: nameOf(host) })}\n${amounts}`.trim() : amounts;
+  const who = host ? t("money.guestOf", { name: nameOf(host) }) : namesake && person.name;
+  return [who, amounts].filter(Boolean).join("\n");
 }
 
 type RowProps = { standing: Standing; onOpen: (membershipId: string) => void };
