@@ -93,7 +93,7 @@ export function showChange(alongside: () => void): void {
 }
 
 /**
- * For a tap that is made dozens of times a night. What `change` does shows at once through this
+ * For the taps that are made most often. What `change` does shows at once through this
  * view, and on the rest of the screen a frame later.
  */
 export function showFirst<T>(view: View<never, unknown>, change: () => T): T {

@@ -10,6 +10,7 @@ import { Icon, type IconName } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { useAnnouncement } from "@/component/use-announcement";
+import { showFirst } from "@/data/looks";
 import { act, isUnsent } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
 import { useStatus } from "@/data/status";
@@ -81,7 +82,8 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
 
   const { membershipId, revision, status } = own;
   const mine = { groupId, sessionId, membershipId };
-  const answer = (going: boolean) => act("answer", { ...mine, going, revision });
+  const answer = (going: boolean) =>
+    showFirst(ownAnswerView, () => act("answer", { ...mine, going, revision }));
   const arrive = () => {
     if (!act("checkIn", { ...mine, checkedIn: true })) return;
     const onPress = () => act("checkIn", { ...mine, checkedIn: false });
