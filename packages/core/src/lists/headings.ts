@@ -10,6 +10,7 @@ const KEEPERS = "goleir[oa]s?|gol|gols|gk|arqueiros?|(?:goal)?keepers?|goalies?"
 const WAITING =
   "(?:fila de |em |na )?esperas?|fila|proximos|suplentes?|suplencia|reservas?|excedentes?|aguardando vaga|banco|" +
   "wait(?:ing)? ?list|waiting|subs|reserves";
+const ALERTS = "atencao|importante|aviso|lembrete";
 
 const BEFORE = "(?:lista|listinha|jogadores|atletas|nomes|mensalistas)(?: d[eoa]s?| que)?";
 const AFTER =
@@ -51,11 +52,14 @@ const HEADINGS: [RegExp, Section["answer"], keeper?: true][] = [
   ],
   [
     heading(
-      "regras?(?: \\w+){0,5}|regulamento|churrasco|obs|observac(?:ao|oes)|avisos?|atencao|importante|lembretes?|informacoes|rules|notes",
+      `regras?(?: \\w+){0,5}|regulamento|churrasco|obs|observac(?:ao|oes)|avisos|lembretes|informacoes|rules|notes|${ALERTS}`,
     ),
     "notes",
   ],
 ];
+
+/** A call for attention, which may head the rules or be all the title that the list has. */
+export const isAlert = (text: string) => new RegExp(`^\\W*(?:${ALERTS})\\W*$`).test(foldText(text));
 
 /** By its first words, such as "Espera caso alguém desista". Only for those who have no place. */
 export function sectionOpening(text: string): Section | null {

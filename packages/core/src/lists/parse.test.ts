@@ -156,6 +156,8 @@ describe("parseAttendanceList", () => {
       "Caio, Léo:waitlist",
     ],
     ["Reserva: 20h às 21h\n1. Caio", "Caio"],
+    ["🚨 *ATENÇÃO* 🚨\n1. Caio\n2. Léo", "Caio, Léo"],
+    ["Atenção\n1. Levar colete\n\nLista\n1. Caio", "Caio"],
     ["11/05/2027 10:02 - Beto: 1. Caio\n2. Léo", "Caio, Léo"],
     [
       "Going\n1. Sam\nGoalkeepers\n1. Max\nWaitlist\n1. Tom\nNot going\n1. Ben",

@@ -1,4 +1,4 @@
-import { sectionOf, sectionOpening } from "./headings";
+import { isAlert, sectionOf, sectionOpening } from "./headings";
 import type { Section } from "./headings";
 import { MAX_LIST_LENGTH, MAX_LIST_PEOPLE } from "./limits";
 import { isQuantity, splitLines } from "./list-line";
@@ -160,6 +160,10 @@ export function readList(text: string, { isLabel, bareNames }: Reading): ReadLis
   if (text.length > MAX_LIST_LENGTH) return { entries: [], skipped: [], refused: "too_long" };
   const lines = splitLines(text);
   let { found, skipped } = findPeople(lines, isLabel);
+  if (found.length === 0) {
+    const untitled = lines.filter((line) => !isAlert(line.text));
+    ({ found, skipped } = findPeople(untitled, isLabel));
+  }
   if (bareNames && found.length === 0) {
     found = skipped.flatMap((line) => peopleIn(line, LISTED));
     skipped = skipped.filter((line) => peopleIn(line, LISTED).length === 0);
