@@ -2,7 +2,7 @@ import type { Reader, Sight } from "../engine/query";
 import { roster } from "../people/access";
 import type { Billing, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
-import { byName, displayName, groupView } from "../people/views";
+import { byName, groupView } from "../people/views";
 import { gameState, nextGame } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import { guestsOf, isLateToDrop } from "./answer";
@@ -28,7 +28,10 @@ export const hostOf = (db: Reader, { hostId }: Membership) =>
 
 /** Whether someone else in the group goes by this person's nickname, so that it is not enough. */
 export function hasNamesake(db: Reader, { id, groupId, nickname }: Membership): boolean {
-  return !!nickname && roster(db, groupId).some((p) => p.id !== id && displayName(p) === nickname);
+  if (!nickname) return false;
+  return [{ nickname }, { nickname: "", name: nickname }].some((called) =>
+    db.where("memberships", { groupId, active: true, ...called }).some((other) => other.id !== id),
+  );
 }
 
 export interface Listed {

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { HOUR } from "../engine/time";
 import { quintaWithLists } from "../testing/lists";
 import { when } from "../testing/quinta";
+import { doorView } from "./check-in-views";
 import { displacedBy, listView, ownAnswerView, wouldWaitView } from "./list-views";
 
 const ownAnswer = (fc, phone) => ownAnswerView(fc.sight(phone), fc.groupId, fc.sessionId);
@@ -82,8 +83,10 @@ describe("answering", () => {
       players: 3,
       profile: (n) => ({ nickname: n === 1 ? "Beto" : "Zé" }),
     });
-    const { silent } = listView(fc.sight(await fc.p(1).phone()), fc.groupId, fc.sessionId);
-    expect(silent.map(({ namesake }) => namesake)).toEqual([false, true, true]);
+    const game = [fc.sight(await fc.p(1).phone()), fc.groupId, fc.sessionId];
+    for (const people of [listView(...game).silent, doorView(...game).rows]) {
+      expect(people.map(({ namesake }) => namesake)).toEqual([false, true, true]);
+    }
   });
 
   it("counts the confirmed keepers, and lists everyone once", async () => {
