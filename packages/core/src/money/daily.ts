@@ -37,8 +37,10 @@ export const chargeReads = (sessionId: string, membershipId: string): Query[] =>
 function paysFor(db: Reader, game: Session, { id, kind, billing }: Membership): boolean {
   const byTheGame = kind === "guest" || (kind !== "keeper" && billing === "daily");
   if (!game.closed) return byTheGame;
-  const charges = db.where("charges", { membershipId: id });
-  const wasMonthly = charges.some((c) => c.kind === "monthly" && c.period === periodOf(game.date));
+  const charges = db
+    .where("charges", { groupId: game.groupId, period: periodOf(game.date) })
+    .filter(({ membershipId }) => membershipId === id);
+  const wasMonthly = charges.some((charge) => charge.kind === "monthly");
   return charges.some(({ sessionId }) => sessionId === game.id) || (byTheGame && !wasMonthly);
 }
 
