@@ -13,7 +13,7 @@ const Tab = createBottomTabNavigator();
 export function PlayerTabs() {
   const { t } = useTranslation();
   const unread = useUnreadNotices();
-  const fromKeepers = useUnreadInInvites("group");
+  const inInvites = useUnreadInInvites("group") + useUnreadInInvites("keeper");
   return (
     <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
@@ -24,7 +24,7 @@ export function PlayerTabs() {
       <Tab.Screen
         name="keepers"
         component={KeepersScreen}
-        options={tab(t("common.tabs.keepers"), "hand-left", fromKeepers)}
+        options={tab(t("common.tabs.keepers"), "hand-left", inInvites)}
       />
       <Tab.Screen
         name="inbox"

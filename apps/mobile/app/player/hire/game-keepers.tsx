@@ -99,8 +99,9 @@ export function KeeperSlots({ keepers }: { keepers: Keepers }) {
 export function GameKeepers({ groupId, sessionId }: { groupId: string; sessionId: string }) {
   const keepers = useView(gameKeepers, sessionId);
   if (keepers?.group.id !== groupId || keepers.game.cancelledAt !== null) return null;
-  // A player has no slots, and the list already counts the group's own keepers.
-  if (keepers.slots.length + keepers.hired.length === 0) return null;
+  // A player has no slots and a past game no room, and the list counts the group's own keepers.
+  const hiring = keepers.slots.some(({ booked, waiting, room }) => booked ?? waiting.length + room);
+  if (!hiring && keepers.hired.length === 0) return null;
   return (
     <Card>
       <KeeperSlots keepers={keepers} />
