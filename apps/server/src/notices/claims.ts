@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, perDay } from "@pelada/core";
+import { HOUR, MINUTE, perDay, URGENT_WITHIN } from "@pelada/core";
 import type { Language, NoticeKind } from "@pelada/core";
 import { eq } from "drizzle-orm";
 import { readAllowances, refund } from "../database/allowances";
@@ -25,8 +25,10 @@ interface DueNotice {
   address: string | null;
   /** Where the invite that it is about stands now. */
   booking: string | null;
-  /** Whether the game that it is about is still cancelled. */
+  /** Whether its game, or a near one that its break or archiving called off, is still cancelled. */
   cancelled: boolean;
+  /** Whether the person has a place in its game. */
+  confirmed: boolean;
 }
 
 export interface Claim extends DueNotice {
@@ -38,7 +40,16 @@ function findDue(sql: Connection, now: number, most: number): Promise<DueNotice[
   return sql.query<DueNotice>(
     `select n.id, n."userId", n.kind, u.language,
        case when s."urgentByContact" is not false then a.contact end as address,
-       i.booking, g."cancelledAt" is not null as cancelled
+       i.booking,
+       case when g.id is not null then g."cancelledAt" is not null else exists (
+         select from sessions near
+         where near."groupId" = (n.details ->> 'groupId')::uuid and not near.closed
+           and near."cancelledAt" = n."createdAt" and near."startsAt" <= n."createdAt" + $5
+       ) end as cancelled,
+       exists (
+         select from attendances p join memberships m on m.id = p."membershipId"
+         where p."sessionId" = g.id and m."userId" = n."userId" and p.status = 'confirmed'
+       ) as confirmed
      from notices n
      join users u on u.id = n."userId"
      left join accounts a on a.id = n."userId"
@@ -49,13 +60,17 @@ function findDue(sql: Connection, now: number, most: number): Promise<DueNotice[
      where n.urgent and n."seenAt" is null and n."createdAt" between $1 and $2
        and (c."noticeId" is null or c."retryAt" <= $3)
      order by n."createdAt", n.id limit $4`,
-    [now - STALE_AFTER, now - UNSEEN_FOR, now, most],
+    [now - STALE_AFTER, now - UNSEEN_FOR, now, most, URGENT_WITHIN],
   );
 }
 
-/** An invite that has closed, or a cancellation that was undone, is no longer true. */
-function isOvertaken({ kind, booking, cancelled }: DueNotice): boolean {
-  return isInvite(kind) ? booking !== "sent" : kind === "game_cancelled" && !cancelled;
+const CALLS_OFF: NoticeKind[] = ["game_cancelled", "break_taken", "group_archived"];
+
+/** An invite that has closed, a place that was lost, or an undone cancellation is no longer true. */
+function isOvertaken({ kind, booking, cancelled, confirmed }: DueNotice): boolean {
+  if (isInvite(kind)) return booking !== "sent";
+  if (kind === "promoted") return !confirmed;
+  return CALLS_OFF.includes(kind) && !cancelled;
 }
 
 function allowancesOf({ userId, kind }: DueNotice, dailyLimit: number): Allowance[] {

@@ -124,12 +124,42 @@ describe("urgent notices", () => {
     expect(fc.to(fc.p(2))).toHaveLength(1);
   });
 
-  it("do not say that a game is off once that has been undone", async () => {
+  const BREAK = { from: "2027-05-13", to: "2027-05-26" };
+  it.each([
+    ["cancelGame", "restoreGame", {}, {}],
+    ["takeBreak", "endBreak", BREAK, { date: BREAK.to }],
+    ["takeBreak", "restoreGame", BREAK, {}],
+    ["archiveGroup", "archiveGroup", { archived: true }, { archived: false }],
+  ])("do not say that a game is off after %s, once %s has undone it", async (off, on, ...input) => {
     const fc = await tuesday();
-    await fc.p(1).do("cancelGame");
-    await fc.p(1).do("restoreGame");
+    await fc.p(1).do(off, input[0]);
+    await fc.p(1).do(on, input[1]);
     await fc.after(MINUTE);
-    expect(fc.sent.filter(({ text }) => /cancel/.test(text))).toEqual([]);
+    expect(fc.to(fc.p(3)).map(({ subject }) => subject)).toEqual([
+      "Pelada: Há novidade sobre o seu jogo",
+    ]);
+  });
+
+  it.each([
+    ["takeBreak", BREAK],
+    ["archiveGroup", { archived: true }],
+  ])("say that the game is off after %s", async (command, input) => {
+    const fc = await tuesday();
+    await fc.p(1).do(command, input);
+    await fc.after(MINUTE);
+    expect(fc.to(fc.p(3))).toMatchObject([{ subject: "Pelada: Seu jogo foi cancelado" }]);
+  });
+
+  it("say “you are in” only to those who still are", async () => {
+    const fc = await tuesday();
+    const places = (capacity) => fc.p(1).do("changeGame", { changes: { capacity } });
+    await places(2);
+    await fc.confirm(...fc.people);
+    await places(4);
+    await places(3);
+    await fc.after(MINUTE);
+    const promoted = fc.sent.filter(({ text }) => /está confirmado|you are in/.test(text));
+    expect(promoted.map(({ address }) => address)).toEqual([fc.p(3).contact]);
   });
 
   it("go ten at a time, until all have gone", async () => {

@@ -32,7 +32,7 @@ declare module "../notices/rows" {
   }
 }
 
-const URGENT_WITHIN = 72 * HOUR;
+export const URGENT_WITHIN = 72 * HOUR;
 
 /** Tells every member once. It is urgent if any of the games, as it was or is, is close. */
 export function announce<Kind extends keyof ScheduleNotices>(
