@@ -72,6 +72,8 @@ export const removeMember = groupCommand(
     run(ctx, { groupId, membershipId }, { me }) {
       // Also someone who has just left, or leaving would be a way around being removed.
       const person = personIn(ctx, groupId, membershipId);
+      // One admin may tidy away a spare name while another links it. The member must stay.
+      if (person.id !== membershipId) refuse("already_linked");
       if (person.kind === "guest" || person.kind === "keeper") refuse("not_allowed");
       if (!canRemove(me, person)) refuse("not_allowed");
       depart(ctx, person);

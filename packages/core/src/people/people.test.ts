@@ -152,6 +152,21 @@ describe("leaving", () => {
     await fc.p(2).do("removeMember", { membershipId: fc.p(3).id });
     expect(await fc.p(3).try("joinGroup", { code: fc.inviteCode })).toBe("removed_from_group");
   });
+
+  test("removing a spare name spares the member whom another admin linked it to", async () => {
+    const fc = await small();
+    await fc.at("11/05 09:00");
+    await fc.confirm(fc.p(3));
+    const id = fc.backend.newId();
+    await fc.p(1).do("addNameOnlyMembers", { people: [{ id, name: "Zé", keeper: false }] });
+    const phone = await fc.p(2).phone();
+    phone.tap("removeMember", { membershipId: id });
+    await fc.p(1).do("linkPerson", { membershipId: id, memberId: fc.p(3).id });
+    await phone.sync();
+    expect(fc.db.get("memberships", fc.p(3).id)).toMatchObject({ active: true, barred: false });
+    expect(fc.db.where("attendances", { status: "confirmed" })).toHaveLength(1);
+    expect(phone.failed).toMatchObject([{ refusal: { code: "already_linked" } }]);
+  });
 });
 
 describe("owning", () => {
