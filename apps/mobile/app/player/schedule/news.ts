@@ -152,16 +152,17 @@ export function takeBreak(group: Group, dates: Break, feeSeenCents: number) {
       title: t("schedule.news.paused"),
       lines: [t("schedule.message.paused", breakDates(dates))],
       date: dates.from,
-      undo: () => endBreak(group, dates.from),
+      undo: () => endBreak(group, dates, dates.from),
     },
   );
 }
 
-export function endBreak(group: Group, date: string): News | null {
+/** Names the break by its last day: one that reaches the server late has lost its first days. */
+export function endBreak(group: Group, { to }: Break, date: string): News | null {
   return send(
     group,
     "endBreak",
-    { groupId: group.id, date },
+    { groupId: group.id, date: to },
     { title: t("schedule.news.resumed"), lines: [t("schedule.message.resumed")], date },
   );
 }

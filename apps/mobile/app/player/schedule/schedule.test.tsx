@@ -40,6 +40,22 @@ test("a cancellation whose keeper fee rose on the way is asked again, and can be
   expect(await screen.findByText(/encerrou o convite de: K1/)).toBeOnTheScreen();
 });
 
+test("a break that was undone with no signal stays undone, though it is sent days later", async () => {
+  const fc = await standInQuinta({ players: 2 });
+  await fc.at("13/05 09:00");
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}/schedule`);
+  fc.server.intercept = () => Promise.reject(new Error("No signal"));
+  await press("Pausa");
+  await press("Pausar e avisar");
+  await press("Desfazer");
+
+  await fc.at("15/05 09:00");
+  fc.server.intercept = () => undefined;
+  await sync();
+  expect(fc.db.where("notices", { kind: "break_taken" })).toHaveLength(1);
+  expect(fc.db.get("sessions", fc.weekly(2)).cancelledAt).toBeNull();
+});
+
 test("fewer places name who will wait, for one game and for the group", async () => {
   const fc = await standInQuinta({ players: 4, group: { capacity: 4 } });
   await fc.at("11/05 09:00");

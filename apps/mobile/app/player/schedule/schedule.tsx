@@ -99,7 +99,11 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
       {onBreak && (
         <BreakCard
           dates={onBreak}
-          onEnd={mayChange && onBreak.to >= today ? () => tell(endBreak(group, date)) : undefined}
+          onEnd={
+            mayChange && onBreak.to >= today
+              ? () => tell(endBreak(group, onBreak, date))
+              : undefined
+          }
         />
       )}
       {mayChange && gameActions && dayActions}
