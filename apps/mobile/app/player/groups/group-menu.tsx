@@ -54,6 +54,7 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
   };
 
   const live = !group.archived;
+  const handingOver = page === "handOver" && owner;
   return (
     <>
       <IconButton
@@ -64,10 +65,10 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
       <Sheet
         flush
         visible={page !== null}
-        title={t(page === "handOver" ? "groups.handOver.title" : "groups.menu.title")}
+        title={t(handingOver ? "groups.handOver.title" : "groups.menu.title")}
         onClose={close}
       >
-        {page === "handOver" ? (
+        {handingOver ? (
           <HandOver group={group} />
         ) : (
           <>

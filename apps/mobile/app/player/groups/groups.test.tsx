@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
+import { syncNow } from "@/data/ops";
 import { renderApp, standInQuinta } from "@/testing/app";
 
 const press = async (name, role = "button") =>
@@ -61,6 +62,54 @@ test("the owner makes a player monthly and a co-admin", async () => {
   await waitFor(() =>
     expect(fc.db.get("memberships", id)).toMatchObject({ billing: "monthly", role: "coadmin" }),
   );
+});
+
+/** P03 opens the link on a phone that hears nothing from the server until `answer` is called. */
+async function linkOnASlowLine() {
+  const fc = await standInQuinta({ players: 3 });
+  await renderApp(fc, fc.p(3));
+  let arrive;
+  const slow = new Promise((resolve) => (arrive = resolve));
+  fc.server.intercept = () => slow;
+  await press("Tem um link? Cole aqui");
+  await fill("Link do convite", fc.inviteCode);
+  await press("Entrar no grupo");
+  await screen.findByRole("tab", { name: "Membros" });
+  const answer = async () => {
+    arrive();
+    await act(syncNow);
+    await act(syncNow);
+  };
+  return { fc, answer, isIn: () => fc.db.get("memberships", fc.p(3).id).active };
+}
+
+test("the link lets back in someone whose phone had not heard of their removal", async () => {
+  const { fc, answer, isIn } = await linkOnASlowLine();
+  await fc.p(1).do("removeMember", { membershipId: fc.p(3).id });
+  await fc.p(1).do("allowBack", { membershipId: fc.p(3).id });
+  await answer();
+  await waitFor(() => expect(isIn()).toBe(true));
+  expect(await screen.findByRole("tab", { name: "Membros" })).toBeOnTheScreen();
+});
+
+test("the link does not bring back someone who opened it to leave", async () => {
+  const { answer, isIn } = await linkOnASlowLine();
+  await press("Opções do grupo");
+  await press(/Sair do grupo/);
+  await press("Sair do grupo");
+  await answer();
+  expect(isIn()).toBe(false);
+});
+
+test("the hand-over's list goes once the offer is taken", async () => {
+  const fc = await standInQuinta({ players: 3 });
+  await fc.p(1).do("offerGroup", { membershipId: fc.p(3).id });
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}`);
+  await press("Opções do grupo");
+  await press(/Passar o grupo/);
+  await fc.p(3).do("answerGroupOffer", { accept: true });
+  await act(syncNow);
+  expect(screen.getByRole("button", { name: /Sair do grupo/ })).toBeOnTheScreen();
 });
 
 test("a player sees of another member neither rating nor controls", async () => {

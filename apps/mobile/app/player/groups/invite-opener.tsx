@@ -1,4 +1,4 @@
-import { invitedGroupIdView } from "@pelada/core";
+import { groupView, invitedGroupIdView } from "@pelada/core";
 import type { InviteLink } from "@pelada/core";
 import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
 import { use, useEffect, useRef, useSyncExternalStore } from "react";
@@ -11,10 +11,24 @@ import { Text } from "@/component/text";
 import { discardOps, dispatch, refusalText, retryOps, syncNow, useOps } from "@/data/ops";
 import { prefer, usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
-import { useView } from "@/data/views";
+import { readView, useView } from "@/data/views";
 import { useOpenGroups } from "./use-open-groups";
 
 const dropInvite = () => prefer({ invite: null });
+
+/**
+ * A member's link opens at once, from what the device knows. If the server then says that they
+ * were out of the group by then, it is followed again, to join or to learn why they cannot.
+ */
+async function checkWithServer(invite: InviteLink, groupId: string): Promise<void> {
+  const meanwhile = { left: false };
+  const stopWatching = useStatus.subscribe(({ phase, outbox }) => {
+    meanwhile.left ||= phase !== "ready" || outbox.some(({ command }) => command === "leaveGroup");
+  });
+  await syncNow();
+  stopWatching();
+  if (!meanwhile.left && !readView(groupView, groupId)?.me.active) prefer({ invite });
+}
 
 /** Follows the link that was opened or pasted, joining its group first if need be. */
 export function InviteOpener() {
@@ -40,6 +54,7 @@ function Following({ code, gameId }: InviteLink) {
   useEffect(() => {
     if (groupId) {
       dropInvite();
+      if (!asked.current) void checkWithServer({ code, gameId }, groupId);
       if (gameId) navigation.navigate("Game", { groupId, sessionId: gameId }, { pop: true });
       else navigation.navigate("GroupHome", { groupId }, { pop: true });
     } else if (!asked.current) {
