@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { parseDate, parseDuration, parseTime } from "./time";
+import { parseDuration, parseTime } from "./time";
 
 describe.each([
   [
@@ -23,17 +23,4 @@ describe.each([
   [null, ["", "0", "0h", "-30", "1:5", "1h60", "1,5", "1.30h", "muito"]],
 ])("%s minutes", (minutes, typings) => {
   test.each(typings)("from %j", (typed) => expect(parseDuration(typed)).toBe(minutes));
-});
-
-describe.each([
-  ["2027-02-03", ["03/02", "3/2", "3/2/27", "03.02.2027", "3-2", "0302", "03022027", "2027-02-03"]],
-  ["2026-12-28", ["28/12"]],
-  ["2028-02-29", ["29/02", "29/02/28"]],
-  [null, ["", "31/04", "29/02/2027", "02/13", "3/2/202", "3/2/0027", "amanhã"]],
-])("on 6 January 2027, the date %s", (date, typings) => {
-  test.each(typings)("from %j", (typed) => expect(parseDate(typed, "2027-01-06")).toBe(date));
-});
-
-test("early January, typed in December, is next year's", () => {
-  expect(parseDate("05/01", "2026-12-20")).toBe("2027-01-05");
 });

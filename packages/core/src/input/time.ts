@@ -1,4 +1,3 @@
-import { DateTime } from "luxon";
 import { foldText } from "./text";
 
 const PART_OF_DAY = / ?(?:([ap])\.? ?m\.?|d[ae] (manha|madrugada|tarde|noite))$/;
@@ -48,27 +47,4 @@ export function parseDuration(text: string): number | null {
   const hours = both?.[1] ?? HOURS.exec(spoken)?.[1] ?? "0";
   const minutes = both?.[2] ?? MINUTES.exec(spoken)?.[1] ?? "0";
   return Number(hours.replace(",", ".")) * 60 + Number(minutes) || null;
-}
-
-const ISO_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
-const DAY_FIRST = /^(\d{1,2})(?: ?[/.-] ?| )(\d{1,2})(?:(?: ?[/.-] ?| )(\d{2}|\d{4}))?$/;
-const DIGITS_ONLY = /^(\d{2})(\d{2})(\d{2}|\d{4})?$/;
-
-/**
- * An ISO date from a day-first one. With no year it is the one nearest to `today` (also ISO), so
- * that "05/01" typed in December is next month and "28/12" typed in January is last month.
- */
-export function parseDate(text: string, today: string): string | null {
-  const typed = foldText(text).replace(ISO_DATE, "$3/$2/$1");
-  const match = DAY_FIRST.exec(typed) ?? DIGITS_ONLY.exec(typed);
-  if (!match) return null;
-  const [, day, month, year] = match;
-  const now = DateTime.fromISO(today, { zone: "utc" });
-  const years = year ? [Number(year.padStart(4, "20"))] : [now.year + 1, now.year, now.year - 1];
-  const distance = (date: DateTime) => Math.abs(date.toMillis() - now.toMillis());
-  const [nearest] = years
-    .map((candidate) => DateTime.utc(candidate, Number(month), Number(day)))
-    .filter((date) => date.isValid && date.year >= 1900 && date.year < 2200)
-    .sort((a, b) => distance(a) - distance(b));
-  return nearest?.toISODate() ?? null;
 }
