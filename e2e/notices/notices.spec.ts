@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { noticePath } from "@pelada/core";
-import { button, clipboard, toggle } from "../support/controls";
+import { button, clipboard, confirm, toggle } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 const unseen = async (person) =>
@@ -64,7 +64,7 @@ test("Settings mutes a reminder, and makes and revokes the calendar's address", 
   ]);
 
   await button(page, "Desativar").click();
-  await button(page, "Desativar").last().click();
+  await confirm(page, "O endereço atual para de funcionar", "Desativar");
   await expect(button(page, "Criar endereço do calendário")).toBeVisible();
   expect((await fetch(address)).status).toBe(404);
 });

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { groupIdOf } from "@pelada/core";
 import { QUINTA_FC } from "@pelada/core/testing";
 import { button, closeSheet, confirm, dialog, field, heading, shown } from "../support/controls";
+import { goOffline, goOnline } from "../support/fixtures";
 import { expect, longNames, look, test, visit } from "./tour";
 
 test("someone in no group yet", async ({ quinta, open }) => {
@@ -80,12 +81,12 @@ test("what the server refused is discarded all at once", async ({ quinta, open }
   const fc = await quinta({ players: 3, ...longNames });
   const page = await open(fc.p(2), `/g/${fc.groupId}?tab=members`);
   await button(page, /^João Pedro/).click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, "Aumentar Nota").click();
   await button(page, "Aumentar Nota").click();
   await closeSheet(page);
   await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "player" });
-  await page.context().setOffline(false);
+  await goOnline(page);
   await button(page, "2 não aceitos").click();
   await look("groups/outbox-sheet", button(page, "Descartar todos"));
   await button(page, "Descartar todos").click();
