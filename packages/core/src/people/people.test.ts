@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { PROFILE } from "../testing/person";
-import { quinta, QUINTA_FC } from "../testing/quinta";
+import { quinta, QUINTA_FC, when } from "../testing/quinta";
 import { changedFields } from "./group";
 import { groupIdOf, membershipIdOf } from "./rows";
 
@@ -182,6 +182,17 @@ describe("owning", () => {
     expect(await fc.p(3).try("leaveGroup")).toBeNull();
     expect(await fc.p(1).try("createGroup", another(fc))).toBeNull();
     expect(await fc.p(1).try("archiveGroup", { archived: false })).toBe("pro_required");
+  });
+
+  test("when Pro lapses its groups go on, and only a new one is refused", async () => {
+    const fc = await small();
+    await fc.p(1).do("grantPro", { until: when("10/05 09:00") });
+    const second = another(fc);
+    await fc.p(1).do("createGroup", second);
+    await fc.at("10/05 09:00");
+    const groupId = groupIdOf(fc.p(1).userId, second.key);
+    expect(await fc.p(1).try("editGroup", { groupId, changes: { weekday: 5 } })).toBeNull();
+    expect(await fc.p(1).try("createGroup", another(fc))).toBe("pro_required");
   });
 
   test("the owner leaves only after a member has accepted the group", async () => {
