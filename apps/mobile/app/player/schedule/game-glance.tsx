@@ -27,6 +27,7 @@ export function GameGlance({ groupId, sessionId, dark }: Props) {
       icon="calendar-outline"
       color={dark ? "sky" : "primary"}
       label={t("schedule.glance.openSchedule")}
+      caption={t("schedule.title")}
       onPress={() => navigation.navigate("Schedule", { groupId, sessionId }, { pop: true })}
     />
   );
