@@ -1,4 +1,4 @@
-import { addDays, HOUR, localDate } from "@pelada/core";
+import { addDays, DAY, HOUR, localDate } from "@pelada/core";
 import { keeperFields, PROFILE, QUINTA_FC, withKeepers } from "@pelada/core/testing";
 import type { Backend, Quinta } from "@pelada/core/testing";
 import { KEEPER_NAMES } from "./cast";
@@ -62,6 +62,12 @@ export async function seedDemo(backend: Backend, now: number) {
     },
   });
   hiring ??= await signUpKeepers(group);
+
+  await group.at(now - 2 * DAY);
+  for (const person of [...group.people, ...hiring.keepers]) {
+    const ids = (await person.phone()).rows.where("notices", {}).map(({ id }) => id);
+    if (ids.length > 0) await person.do("seeNotices", { ids });
+  }
 
   await group.at(now - HOUR);
   await group.confirm(...group.range(2, 10), ...group.range(14, 21));

@@ -5,7 +5,10 @@ import { refuse } from "../engine/refusal";
 import { HOUR, MINUTE } from "../engine/time";
 import { timer } from "../engine/topic";
 import { notify } from "../notices/notify";
+import { subjectOf } from "../notices/rows";
+import type { Notice, NoticeKind } from "../notices/rows";
 import { adminsOf, roster } from "../people/access";
+import { membershipIdOf } from "../people/rows";
 import type { Group, Membership } from "../people/rows";
 import { currentGames, gameCommand, isDormant } from "../schedule/game";
 import type { Session } from "../schedule/rows";
@@ -160,6 +163,21 @@ export const nudgeSilent = gameCommand(
     },
   },
 );
+
+const ASK_FOR_AN_ANSWER: NoticeKind[] = [
+  "reminder_list_open",
+  "reminder_still_silent",
+  "reminder_nudge",
+];
+
+/** A reminder has nothing more to say once its question is answered, or its game is past or off. */
+export function isSpent(sight: Sight, reminder: Notice): boolean {
+  const { db, userId } = sight;
+  const game = db.get("sessions", subjectOf(reminder).sessionId ?? "");
+  if (!game || !isOn(game) || sight.now >= game.startsAt) return true;
+  const own = db.get("attendances", attendanceIdOf(game.id, membershipIdOf(game.groupId, userId)));
+  return ASK_FOR_AN_ANSWER.includes(reminder.kind) && (own?.status ?? "none") !== "none";
+}
 
 export interface ForeseenReminder extends AboutGame {
   kind: ReturnType<typeof remindersOf>[number]["kind"];

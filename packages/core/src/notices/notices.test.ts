@@ -40,6 +40,20 @@ describe("notices", () => {
     expect(about({})).toEqual([]);
   });
 
+  it("stop counting a reminder once it is answered, or its game has begun", async () => {
+    const fc = await group();
+    const counts = () => fc.range(3, 4).map((person) => unseenCountView(fc.sight(person)));
+    await fc.at("10/05 20:00");
+    expect(counts()).toEqual([1, 1]);
+    await fc.confirm(fc.p(3));
+    expect(counts()).toEqual([0, 1]);
+    await fc.at("13/05 17:00");
+    expect(counts()).toEqual([1, 1]);
+    await fc.at("13/05 20:00");
+    expect(counts()).toEqual([0, 0]);
+    expect(inboxView(fc.sight(fc.p(3)))).toHaveLength(2);
+  });
+
   it("count a keeper's invite as read in the invite, and a withdrawal in the game", async () => {
     const fc = await group();
     const { k1, invite, tap } = await withKeepers(fc);

@@ -1,9 +1,9 @@
-import { foreseenReminders } from "../attendance/reminders";
+import { foreseenReminders, isSpent } from "../attendance/reminders";
 import type { Sight } from "../engine/query";
 import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { nextGame } from "../schedule/game";
-import { settingsOf, subjectOf } from "./rows";
+import { isReminder, settingsOf, subjectOf } from "./rows";
 import type { Notice, NoticeSettings, Subject } from "./rows";
 
 /** Newest first. */
@@ -12,7 +12,9 @@ export function inboxView({ db, userId }: Sight): Notice[] {
 }
 
 export function unseenNoticesView(sight: Sight): Notice[] {
-  return inboxView(sight).filter((notice) => notice.seenAt === null);
+  return inboxView(sight).filter(
+    (notice) => notice.seenAt === null && !(isReminder(notice.kind) && isSpent(sight, notice)),
+  );
 }
 
 export function unseenCountView(sight: Sight): number {

@@ -1,4 +1,4 @@
-import { inboxView } from "@pelada/core";
+import { inboxView, unseenNoticesView } from "@pelada/core";
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
@@ -21,7 +21,7 @@ function Inbox({ variant }: { variant: "band" | "back" }) {
   const { t } = useTranslation();
   const notices = useView(inboxView);
   const isLoading = useStatus(({ hasPulled, online }) => online && !hasPulled);
-  const unseen = notices.filter(({ seenAt }) => seenAt === null).map(({ id }) => id);
+  const unseen = useView(unseenNoticesView).map(({ id }) => id);
   return (
     <Screen scroll={false} header={<Header variant={variant} title={t("notices.title")} />}>
       <FlashList
@@ -32,7 +32,7 @@ function Inbox({ variant }: { variant: "band" | "back" }) {
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
         renderItem={({ item }) => (
           <View className="pb-2">
-            <NoticeRow notice={item} />
+            <NoticeRow notice={item} unseen={unseen.includes(item.id)} />
           </View>
         )}
         ListHeaderComponent={

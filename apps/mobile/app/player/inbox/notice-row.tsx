@@ -29,12 +29,11 @@ function arrivalText(at: number, zone: string): string {
   return day === addDays(today, -1) ? t("common.yesterday") : dayAndMonth(day);
 }
 
-export function NoticeRow({ notice }: { notice: Notice }) {
+export function NoticeRow({ notice, unseen }: { notice: Notice; unseen: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const subject = subjectOf(notice);
   const rows = useView(subjectView, subject);
-  const unseen = notice.seenAt === null;
   const arrival = arrivalText(notice.createdAt, (rows.group ?? rows.invite)?.zone ?? "system");
   return (
     <Card outline={unseen ? "blue" : "plain"} onPress={() => openNotice(navigation, notice)}>
