@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@pelada/core";
 import type { Quinta } from "@pelada/core/testing";
 import type { Page } from "@playwright/test";
-import { button, dialog, radio } from "../support/controls";
+import { button, dialog, radio, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 const NAMES = ["Beto", "Caio", "João Conceição", "=Duda", "Edu"];
@@ -131,4 +131,35 @@ test("Pro exports spreadsheets for a Brazilian Excel", async ({ quinta, open, st
   expect(finance).toContain(";'=Duda;Diária;Em aberto;12,50;");
   expect(await download("Presenças")).toMatch(/10\/06\/2027;Arena Lapa;Edu;.*;Sim;19:50/);
   expect(await download("Estatísticas")).toContain("2027;João Conceição;1;1;1;1;0\r\n");
+});
+
+test("a browser's back button closes what is on top, and asks before losing typed text", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 1 });
+  const page = await open(fc.p(1));
+  await button(page, /Quinta FC/).click();
+  await tab(page, "Caixa").click();
+  await expect(page).toHaveURL(/tab=finance/);
+  await button(page, "Adicionar despesa").click();
+  await page.getByLabel("Descrição").fill("Bola");
+  const question = dialog(page, "Sair sem salvar?");
+  const backAndStay = async () => {
+    await page.goBack();
+    await expect(page).toHaveURL(/tab=finance/);
+  };
+
+  await backAndStay();
+  await expect(question).toBeVisible();
+  await backAndStay();
+  await expect(question).toHaveCount(0);
+  await expect(page.getByLabel("Descrição")).toHaveValue("Bola");
+
+  await backAndStay();
+  await button(question, "Descartar").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(figure(page, "Saldo")).toBeVisible();
+  await page.goBack();
+  await expect(button(page, "Criar grupo")).toBeVisible();
 });

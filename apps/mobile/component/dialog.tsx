@@ -41,6 +41,13 @@ export function showGoodNews(news: Pick<Question, "title" | "text" | "confirm">)
   void open(news, true);
 }
 
+/** False if there was none to dismiss. */
+export function dismissDialog(): boolean {
+  const shown = useDialog.getState().dialog !== null;
+  answer(false);
+  return shown;
+}
+
 export function DialogHost() {
   const { t } = useTranslation();
   const dialog = useDialog((state) => state.dialog);

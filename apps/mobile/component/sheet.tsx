@@ -7,6 +7,7 @@ import { KEYBOARD_SCROLLS, KeyboardAvoidingView } from "@/services/keyboard";
 import { IconButton } from "./icon-button";
 import { Overlays } from "./overlays";
 import { Text } from "./text";
+import { useBrowserBack } from "./use-browser-back";
 import { askToDiscard } from "./use-discard-guard";
 
 type Props = {
@@ -44,12 +45,12 @@ function Window({
 }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
-
   const close = () => {
     if (dirty) void askToDiscard().then((discard) => discard && onClose());
     else onClose();
   };
+  useBrowserBack(visible, close);
+  if (!visible) return null;
 
   // Not animated: it must paint on the tap, and iOS cannot present a sheet while one slides away.
   return (
