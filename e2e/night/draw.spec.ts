@@ -1,3 +1,4 @@
+import { withKeepers } from "@pelada/core/testing";
 import { button } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { checkInFirst, nightPath, team } from "./court";
@@ -38,4 +39,25 @@ test("players are swapped by tapping or dragging, and a locked keeper stays thro
   const shown = await blue.nth(3).innerText();
   await button(page, "Confirmar").click();
   await expect(team(page, "Azul").getByRole("button", { name: shown })).toBeVisible();
+});
+
+test("the draw says that a hired keeper is not checked in, and takes them in", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 10 });
+  const { k1, book } = await withKeepers(fc);
+  await fc.at("12/05 09:00");
+  await book(k1);
+  await checkInFirst(fc, 10);
+  const page = await open(fc.p(1), nightPath(fc, "draw"));
+  const warning = page.getByText("ficou fora do sorteio");
+  await expect(warning).toBeVisible();
+  await expect(page.getByText("10 jogadores")).toBeVisible();
+
+  await button(page, "Já chegou").click();
+  await expect(warning).toHaveCount(0);
+  await expect(page.getByText("O check-in mudou")).toBeVisible();
+  await button(page, "Sortear de novo").click();
+  await expect(page.getByText("11 jogadores")).toBeVisible();
 });

@@ -81,6 +81,8 @@ export const pt = {
     pickOther: "Agora toque em um jogador de outro time.",
     lock: "Prender {{name}} neste time",
     unlock: "Soltar {{name}}",
+    keeperAbsent: "{{name}}, goleiro contratado, está sem check-in e ficou fora do sorteio.",
+    keeperArrived: "Já chegou",
     outdated:
       "O check-in mudou. Sorteie de novo, ou confirme: quem chegou entra no time incompleto.",
   },
@@ -285,6 +287,8 @@ export const en: typeof pt = {
     pickOther: "Now tap a player of another team.",
     lock: "Lock {{name}} to this team",
     unlock: "Unlock {{name}}",
+    keeperAbsent: "{{name}}, the hired keeper, is not checked in and was left out of the draw.",
+    keeperArrived: "They are here",
     outdated: "The check-in has changed. Redraw, or confirm: newcomers join the short team.",
   },
   live: {

@@ -13,7 +13,10 @@ type Someone = { person: Membership; host: Membership | null; namesake?: boolean
 
 /** What sets someone apart on a list, where two people may both be called Zé. */
 export function traitsOf({ person, host, namesake }: Someone) {
-  if (person.kind === "keeper") return [t("attendance.person.hired")];
+  if (person.kind === "keeper") {
+    // Their invite goes by the full name, which may be the only one that the group knows.
+    return [t("attendance.person.hired"), ...(person.nickname && person.name ? [person.name] : [])];
+  }
   const traits: string[] = [];
   if (namesake && person.name) traits.push(person.name);
   if (host) traits.push(t("attendance.person.guestOf", { host: nameOf(host) }));

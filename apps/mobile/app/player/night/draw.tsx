@@ -13,6 +13,7 @@ import { act } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { SyncBadge } from "../groups/sync-badge";
+import { AbsentKeepers } from "./absent-keepers";
 import { DrawBoard } from "./draw-board";
 import type { NightIds } from "./ids";
 import { NightActions } from "./night-actions";
@@ -74,6 +75,7 @@ function DrawnTeams({ night: { group, game } }: { night: Night }) {
         </View>
       }
     >
+      <AbsentKeepers groupId={group.id} sessionId={game.id} />
       {draw.outdated && <Banner tone="warn" text={t("night.draw.outdated")} />}
       <Text variant="caption" aria-live="polite" className="min-h-10">
         {t(draw.picked ? "night.draw.pickOther" : "night.draw.hint")}
