@@ -57,6 +57,8 @@ export const pt = {
   upToDate: "Tudo em dia",
   toPay: "A pagar",
   payWithPix: "Pagar com Pix",
+  markOwnPaid: "Já pus no caixa",
+  addPixKey: "Para a turma pagar com Pix, cadastre a chave em Editar grupo.",
   credit: "Crédito",
   creditOf: "Crédito de {{name}}",
   creditHint: "Pagou mais do que ficou devendo. Vale para a próxima cobrança.",
@@ -117,7 +119,7 @@ export const pt = {
 };
 
 export const en: typeof pt = {
-  dailyOf: "Game fee {{date}}",
+  dailyOf: "Daily fee {{date}}",
   monthlyOf: "Monthly fee {{month}}",
   pix: {
     payee: "To {{name}}\n{{key}}",
@@ -175,6 +177,8 @@ export const en: typeof pt = {
   upToDate: "All paid up",
   toPay: "To pay",
   payWithPix: "Pay with Pix",
+  markOwnPaid: "Mark mine paid",
+  addPixKey: "For the others to pay with Pix, add a key in Edit group.",
   credit: "Credit",
   creditOf: "{{name}}'s credit",
   creditHint: "They paid more than they came to owe. Their next charge uses it.",
@@ -205,9 +209,9 @@ export const en: typeof pt = {
   },
   nobodyHere: "Nobody here.",
   noCharges:
-    "No charges this month. Monthly fees are charged on the 1st and game fees at check-in, at the amounts set for the group.",
+    "No charges this month. Monthly fees are charged on the 1st and daily fees at check-in, at the amounts set for the group.",
   nothingThisMonth: "No charges this month",
-  howCharged: "The monthly fee is charged on the 1st, and a game's fee when you are checked in.",
+  howCharged: "The monthly fee is charged on the 1st, and the daily fee when you are checked in.",
   stillLoading: "History is still loading. Totals may be incomplete.",
   door: {
     collect: "Collect {{amount}}",

@@ -1,4 +1,4 @@
-import { formatMoney, unpaidCardView, type Dues } from "@pelada/core";
+import { asSeen, formatMoney, hasRank, unpaidCardView, type Dues, type Sight } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,11 @@ import { readView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { newId } from "@/services/ids";
 import { ChargeCard } from "./charge-card";
+import { markPaid } from "./mark-paid";
 import { StatusPill } from "./status-pill";
+
+const chargesView = ({ db }: Sight, ids: string[]) =>
+  ids.flatMap((id) => db.get("charges", id) ?? []);
 
 /** What the user owes one group, and the way to pay it. */
 export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
@@ -22,6 +26,9 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
   const [shownCardId, showCard] = useState<string | null>(null);
   const { group, me, chargeIds, openCents, claimedCents, creditCents } = dues;
   const groupId = group.id;
+  const payable = openCents > 0 && !group.archived;
+  // The group's key is usually the organizer's own, and they need send no Pix to themselves.
+  const owner = hasRank(me, "owner");
 
   function pay() {
     const cardId = readView(unpaidCardView, me.id, chargeIds) ?? newId();
@@ -59,18 +66,25 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
         <ValueRow label={t("money.cardStates.claimed")} value={formatMoney(claimedCents)} />
       )}
       {openCents > 0 && <ValueRow label={t("money.toPay")} value={formatMoney(openCents)} />}
-      {openCents > 0 &&
-        !group.archived &&
-        (group.pixKey ? (
-          <Button
-            variant="outline"
-            icon="qr-code-outline"
-            title={t("money.payWithPix")}
-            onPress={pay}
-          />
-        ) : (
-          <Text variant="caption">{t("refusals.no_pix_key")}</Text>
-        ))}
+      {payable && owner && (
+        <Button
+          variant="outline"
+          icon="checkmark"
+          title={t("money.markOwnPaid")}
+          onPress={() => markPaid(groupId, readView(chargesView, chargeIds).map(asSeen))}
+        />
+      )}
+      {payable && !!group.pixKey && (
+        <Button
+          variant={owner ? "text" : "outline"}
+          icon="qr-code-outline"
+          title={t("money.payWithPix")}
+          onPress={pay}
+        />
+      )}
+      {payable && !group.pixKey && (
+        <Text variant="caption">{t(owner ? "money.addPixKey" : "refusals.no_pix_key")}</Text>
+      )}
       {shownCardId !== null && (
         <Sheet title={group.name} onClose={() => showCard(null)}>
           <ChargeCard groupId={groupId} cardId={shownCardId} />

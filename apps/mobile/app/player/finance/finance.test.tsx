@@ -22,6 +22,17 @@ it("takes a payment and an expense into the month's balance", async () => {
   expect(await screen.findByText("R$ 14,10")).toBeOnTheScreen();
 });
 
+it("lets the organizer settle their own dues with no Pix", async () => {
+  const fc = await standInQuinta({ players: 2 });
+  await fc.at("02/06 09:00");
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}?tab=finance`);
+
+  await press("Já pus no caixa");
+
+  expect(await screen.findByText("Pagou R$ 60,00")).toBeOnTheScreen();
+  expect(screen.queryByText("Sua conta")).toBeNull();
+});
+
 it("leaves the free plan when a purchase is cancelled", async () => {
   const fc = await standInQuinta({ players: 1 });
   await renderApp(fc, fc.p(1), "/pro");
