@@ -61,3 +61,15 @@ test("a keeper blocks a date, and sets typed hours and a term", async ({ quinta,
     slots: [4, 5].map((weekday) => ({ weekday, from: "18:00", to: "01:30" })),
   });
 });
+
+test("a keeper on a new phone is shown the way to a waiting invite", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 1 });
+  const { k1, invite } = await withKeepers(fc);
+  await fc.at("12/05 09:00");
+  await invite(k1);
+  const page = await open(k1);
+
+  await expect(tab(page, "Goleiros")).toContainText("1");
+  await button(page, "Abrir Modo goleiro").click();
+  await expect(button(page, /^Aceitar/)).toBeVisible();
+});

@@ -1,6 +1,8 @@
+import { keeperDuties } from "@pelada/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
+import { useView } from "@/data/views";
 import { useUnreadInInvites } from "./chat/use-unread";
 import { GroupsScreen } from "./groups/groups";
 import { KeepersScreen } from "./hire/keepers";
@@ -14,6 +16,7 @@ export function PlayerTabs() {
   const { t } = useTranslation();
   const unread = useUnreadNotices();
   const inInvites = useUnreadInInvites("group") + useUnreadInInvites("keeper");
+  const { waiting } = useView(keeperDuties);
   return (
     <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
@@ -24,7 +27,7 @@ export function PlayerTabs() {
       <Tab.Screen
         name="keepers"
         component={KeepersScreen}
-        options={tab(t("common.tabs.keepers"), "hand-left", inInvites)}
+        options={tab(t("common.tabs.keepers"), "hand-left", inInvites + waiting.length)}
       />
       <Tab.Screen
         name="inbox"

@@ -1,4 +1,4 @@
-import { ownGroupsView, roomInPlanView } from "@pelada/core";
+import { ownGroupsView, profileView, roomInPlanView } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { Card } from "@/component/card";
 import { ListRow } from "@/component/list-row";
 import { Screen } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";
+import { prefer } from "@/data/preferences";
 import { readView, useView } from "@/data/views";
 import { OwnDebts } from "../finance/own-debts";
 import { GroupCard } from "./group-card";
@@ -23,6 +24,8 @@ export function GroupsScreen() {
   const current = all.filter(({ group }) => !group.archived);
   const archived = all.filter(({ group }) => group.archived);
   const offered = current.filter(({ group, me }) => group.heirId === me.id);
+  // The mode belongs to the device, so a keeper who signs in on another one lands here.
+  const onlyKeeps = !!useView(profileView)?.isGoalkeeperFreelancer && current.length === 0;
 
   return (
     <Screen padded={false} header={<HeroBar />}>
@@ -36,8 +39,15 @@ export function GroupsScreen() {
         {current.map((own, index) => (
           <GroupCard key={own.group.id} {...own} inHero={index === 0} />
         ))}
+        {onlyKeeps && (
+          <Button
+            icon="hand-left-outline"
+            title={t("hire.tab.mode")}
+            onPress={() => prefer({ mode: "keeper" })}
+          />
+        )}
         <Button
-          variant={current.length > 0 ? "outline" : "primary"}
+          variant={current.length > 0 || onlyKeeps ? "outline" : "primary"}
           icon="add-circle-outline"
           title={t("groups.create")}
           onPress={() => navigation.navigate(readView(roomInPlanView) ? "CreateGroup" : "Paywall")}
