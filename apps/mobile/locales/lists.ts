@@ -27,11 +27,11 @@ export const pt = {
     fromMember: "Já jogou aqui sem conta?",
     text: "Os jogos, gols e cobranças passam para a conta.",
     mustJoin: "Não achou? A pessoa precisa entrar pelo link do grupo antes.",
-    sure: "{{name}} é {{member}}?",
+    sure: "É a mesma pessoa?",
     sureText:
-      "Os jogos, gols e cobranças de {{name}} passam para {{member}}. Não dá para desfazer.",
+      "O nome “{{name}}” sai do grupo, e seus jogos, gols e cobranças passam para a conta de {{member}}. Não dá para desfazer.",
     confirm: "Vincular",
-    done: "O histórico de {{name}} agora é de {{member}}.",
+    done: "O histórico agora está na conta de {{member}}.",
   },
   paste: {
     title: "Colar lista",
@@ -116,10 +116,11 @@ export const en: typeof pt = {
     fromMember: "Played here with no account?",
     text: "Games, goals and charges move to the account.",
     mustJoin: "Not here? They have to join by the group's link first.",
-    sure: "Is {{name}} {{member}}?",
-    sureText: "The games, goals and charges of {{name}} move to {{member}}. This cannot be undone.",
+    sure: "The same person?",
+    sureText:
+      "The name “{{name}}” leaves the group, and its games, goals and charges move to the account of {{member}}. This cannot be undone.",
     confirm: "Link",
-    done: "The history of {{name}} now belongs to {{member}}.",
+    done: "The history is now in the account of {{member}}.",
   },
   paste: {
     title: "Paste a list",

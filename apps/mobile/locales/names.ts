@@ -1,7 +1,13 @@
 import { displayName } from "@pelada/core";
+import type { Membership } from "@pelada/core";
 import { t } from "i18next";
 
 /** What the group calls someone, also after they deleted their account. */
 export function nameOf(person: Parameters<typeof displayName>[0] | null | undefined): string {
   return (person && displayName(person)) ?? t("common.formerPlayer");
+}
+
+/** "Léo (Leonardo Silva)". */
+export function bothNamesOf(person: Membership): string {
+  return person.nickname && person.name ? `${person.nickname} (${person.name})` : nameOf(person);
 }

@@ -9,7 +9,7 @@ import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { dayAndMonth } from "@/locales/dates";
-import { nameOf } from "@/locales/names";
+import { bothNamesOf, nameOf } from "@/locales/names";
 import { NameSheet } from "./name-sheet";
 import { PersonPicker } from "./person-picker";
 import { whoIs } from "./who-is";
@@ -27,9 +27,9 @@ export function LinkPerson({ groupId, membershipId }: { groupId: string; members
 
   const link = async (other: Membership) => {
     const [named, member] = end === "fromMember" ? [other, person] : [person, other];
-    const names = { name: nameOf(named), member: nameOf(member) };
+    const names = { name: nameOf(named), member: bothNamesOf(member) };
     const sure = await askToConfirm({
-      title: t("lists.link.sure", names),
+      title: t("lists.link.sure"),
       text: t("lists.link.sureText", names),
       confirm: t("lists.link.confirm"),
     });

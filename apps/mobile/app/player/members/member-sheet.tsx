@@ -9,7 +9,7 @@ import { Sheet } from "@/component/sheet";
 import { Stepper } from "@/component/stepper";
 import { SwitchRow } from "@/component/switch-row";
 import { act } from "@/data/ops";
-import { nameOf } from "@/locales/names";
+import { bothNamesOf, nameOf } from "@/locales/names";
 import { MonthChargeOffer } from "../finance/month-charge-offer";
 import { AttendanceRecord } from "../game/attendance-record";
 import { LinkPerson } from "../lists/link-person";
@@ -44,11 +44,7 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
   }
 
   return (
-    <Sheet
-      title={person.nickname && person.name ? `${name} (${person.name})` : name}
-      subtitle={standingOf(person)}
-      onClose={onClose}
-    >
+    <Sheet title={bothNamesOf(person)} subtitle={standingOf(person)} onClose={onClose}>
       {owner && (
         <ChoiceChips
           wrap
