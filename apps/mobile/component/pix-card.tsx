@@ -74,11 +74,6 @@ function PixCode({
           <QRCode value={code} size={132} quietZone={8} ecl="L" />
         </View>
       </View>
-      <View className="rounded-xl bg-page p-2">
-        <Text variant="tiny" color="muted" selectable testID="pix-code">
-          {code}
-        </Text>
-      </View>
       <Button
         small
         variant="outline"
@@ -86,6 +81,11 @@ function PixCode({
         title={t("money.pix.copy")}
         onPress={() => void copyText(code, t("money.pix.copied"))}
       />
+      <View className="rounded-xl bg-page p-2">
+        <Text variant="tiny" color="muted" selectable testID="pix-code">
+          {code}
+        </Text>
+      </View>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 import { Header } from "@/component/header";
-import { Screen } from "@/component/screen";
+import { Pane, Screen } from "@/component/screen";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { SyncBadge } from "../groups/sync-badge";
@@ -58,6 +58,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
 
   return (
     <Screen
+      panes
       ground="navy"
       header={
         <>
@@ -69,26 +70,30 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
           <Scoreboard {...ids} clock={clock} regulationMin={match.regulationMin} />
         </>
       }
-      footer={admin && <ClockButtons match={match} />}
     >
-      <View className="-mt-2 flex-row gap-2">
-        {(["home", "away"] as const).map((end) => (
-          <View key={end} className="flex-1 gap-1.5">
-            <Players side={match[end]} goals={match.goals} onPress={admin ? choose : undefined} />
-            {admin && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
-              <Button
-                variant="outline"
-                color="sky"
-                title={t("night.live.borrow")}
-                onPress={() => court.change({ sheet: { kind: "borrow", shirt: live[end].shirt } })}
-              />
-            )}
-          </View>
-        ))}
-      </View>
-      <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
-      <GoalLog goals={match.goals} />
-      {admin && !clock && <BeforeKickOff match={match} ids={ids} />}
+      {/* Keyed, so that each match starts scrolled to its players. */}
+      <Pane key={match.number} ground="navy" footer={admin && <ClockButtons match={match} />}>
+        <View className="-mt-2 flex-row gap-2">
+          {(["home", "away"] as const).map((end) => (
+            <View key={end} className="flex-1 gap-1.5">
+              <Players side={match[end]} goals={match.goals} onPress={admin ? choose : undefined} />
+              {admin && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
+                <Button
+                  variant="outline"
+                  color="sky"
+                  title={t("night.live.borrow")}
+                  onPress={() =>
+                    court.change({ sheet: { kind: "borrow", shirt: live[end].shirt } })
+                  }
+                />
+              )}
+            </View>
+          ))}
+        </View>
+        <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
+        <GoalLog goals={match.goals} />
+        {admin && !clock && <BeforeKickOff match={match} ids={ids} />}
+      </Pane>
       {admin && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
     </Screen>
   );

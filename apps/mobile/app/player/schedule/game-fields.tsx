@@ -20,6 +20,8 @@ export function GameFields({ form: { control, clearErrors }, frame, shown, dateL
   const { field: time } = useController({ control, name: "startTime" });
   const { field: capacity } = useController({ control, name: "capacity" });
   const venue = useWatch({ control, name: "venueName" });
+  // With the game's own time among them, the row opens there and not at seven in the morning.
+  const hours = [...new Set([...HOURS, shown.startTime])].sort();
 
   return (
     <>
@@ -60,7 +62,7 @@ export function GameFields({ form: { control, clearErrors }, frame, shown, dateL
       <ChoiceChips
         hideLabel
         label={t("groups.form.usualHours")}
-        options={HOURS.map((value) => ({ value, label: value }))}
+        options={hours.map((value) => ({ value, label: value }))}
         value={parseTime(time.value)}
         onChange={time.onChange}
       />
