@@ -233,7 +233,7 @@ export const en: typeof pt = {
       declined: "Nobody has declined.",
       silent: "Everyone has answered.",
     },
-    nudge: "Nudge those who have not answered",
+    nudge: "Remind them to answer",
     nudged: "A reminder is on its way to those with an account.",
     nudgeAgain: "Reminder sent. You can send another at {{time}}.",
   },
@@ -246,7 +246,7 @@ export const en: typeof pt = {
     nameOnly: "No account",
     away: "Away on this date",
     present: "Present",
-    unseen: { promotion: "Has not seen the promotion", change: "Has not seen the change" },
+    unseen: { promotion: "Does not know they are in", change: "Has not seen the change" },
     status: {
       confirmed: "Confirmed",
       waitlist: "On the waitlist",

@@ -31,7 +31,7 @@ export const en: typeof pt = {
   count_other: "{{count}} members",
   you: "{{name}} (you)",
   noAccount: "No account",
-  alone: "It is only you so far. Call the others.",
+  alone: "Just you so far. Invite the others.",
   sendInvite: "Send invite",
   profile: "See stats and history",
   pays: "How they pay",

@@ -198,7 +198,7 @@ export const en: typeof pt = {
     usualReasons: "Common reasons",
     reasons: { rain: "Rain", holiday: "Holiday", court: "No court", few: "Too few players" },
     effects:
-      "The game's daily charges are voided and its keeper invites cancelled. The list is kept, in case you undo this.",
+      "Nobody pays for this game, and its keeper invites are called off. If you undo it, the list comes back as it was.",
     fee: "Cancelling now, the group owes {{amount}} in keepers' late fees.",
     feeRose: "The game was not cancelled: the fee went up",
     decide: "Decide",
