@@ -33,6 +33,8 @@ export const Header = memo(function Header({
   const { top } = useSafeAreaInsets();
   const band = variant === "band";
   const align = band ? "" : "text-center";
+  // Above a subtitle there is one line, which few groups' names fit at full size.
+  const size = subtitle && title.length > 15 ? "strong" : "title";
 
   return (
     <View className={band ? "bg-band" : ""} style={{ paddingTop: top }}>
@@ -50,7 +52,7 @@ export const Header = memo(function Header({
         <View className="flex-1">
           <Text
             role="heading"
-            variant={band ? "headline" : "title"}
+            variant={band ? "headline" : size}
             color={band ? "sky" : dark ? "white" : "ink"}
             numberOfLines={subtitle ? 1 : 2}
             maxFontSizeMultiplier={1.4}

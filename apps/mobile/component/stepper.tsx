@@ -42,7 +42,7 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => move(-step)}
       />
-      <Text aria-live="polite" variant="heading" className="min-w-14 text-center">
+      <Text aria-live="polite" variant="heading" className="min-w-14 px-1 text-center">
         {format(value)}
       </Text>
       <IconButton

@@ -28,7 +28,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange, dark }: Prop
               role="tab"
               aria-selected={tab.value === value}
               onPress={() => onChange(tab.value)}
-              className={`min-h-12 grow flex-row items-center justify-center gap-1 border-b-[3px] px-2 active:opacity-60 ${
+              className={`min-h-12 grow flex-row items-center justify-center gap-1 border-b-[3px] px-1 active:opacity-60 ${
                 tab.value === value ? underline : "border-transparent"
               }`}
             >

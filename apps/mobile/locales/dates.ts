@@ -66,6 +66,11 @@ export function longDate(date: string): string {
   return `${weekdayName(weekdayOf(date))}, ${dayAndMonth(date)}`;
 }
 
+/** "Quinta-feira, 13/05 · 20:00", which a narrow screen breaks only after the comma. */
+export function withTime(day: string, time: string): string {
+  return `${day} · ${time}`.replace(/([^,]) /g, "$1\u00a0");
+}
+
 /** "13 de maio de 2027", "May 13, 2027". */
 export function fullDate(date: string): string {
   const year = date.slice(0, 4);

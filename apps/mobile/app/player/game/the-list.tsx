@@ -84,6 +84,7 @@ function Nudge({ list: { game, nudgeRestsUntil } }: { list: GameList }) {
   };
   return (
     <Button
+      small
       variant="outline"
       color="action"
       icon="notifications-outline"
@@ -102,13 +103,14 @@ const PersonRow = memo(function PersonRow({ listed, own, onChoose }: RowProps) {
     own && t("attendance.person.you"),
     ...traitsOf(listed),
     person.kind === "nameOnly" && !!onChoose && t("attendance.person.nameOnly"),
+    status === "sending" && t("attendance.person.status.sending"),
     listed.away && t("attendance.person.away"),
     unseen && t(`attendance.person.unseen.${unseen}`),
   ];
   const flag = listed.checkedIn ? (
     <Pill tone="going" icon="checkmark" text={t("attendance.person.present")} />
   ) : status === "sending" ? (
-    <Pill text={t("attendance.person.status.sending")} />
+    <Icon name="cloud-upload" color="pending" />
   ) : (
     unseen && <Icon name="eye-off" color="warn" />
   );

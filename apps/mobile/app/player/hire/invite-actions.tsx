@@ -7,7 +7,7 @@ import { askToConfirm, showGoodNews } from "@/component/dialog";
 import { showToast } from "@/component/toast";
 import { discardOps, dispatch, refusalText } from "@/data/ops";
 import { readView } from "@/data/views";
-import { longDate } from "@/locales/dates";
+import { longDate, withTime } from "@/locales/dates";
 import { RatingSheet, ReplySheet } from "./rating-sheets";
 
 type PlainAction = Exclude<InviteAction, "rateKeeper" | "replyToRating">;
@@ -67,7 +67,7 @@ async function takeAction(action: PlainAction, detail: InviteDetail): Promise<vo
     const { groupName, date, startTime } = detail.invite;
     showGoodNews({
       title: t("keepers.invites.booked"),
-      text: `${groupName}\n${longDate(date)} · ${startTime}`,
+      text: `${groupName}\n${withTime(longDate(date), startTime)}`,
     });
   }
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { duration, longDate, timeLeft } from "@/locales/dates";
+import { duration, longDate, timeLeft, withTime } from "@/locales/dates";
 import { zoneText } from "../schedule/wording";
 import { otherSideOf } from "./other-side";
 import { StatePill } from "./state-pill";
@@ -27,7 +27,7 @@ export function InviteGame({ detail }: { detail: InviteDetail }) {
         </Text>
       </View>
       <View>
-        <Text variant="strong">{`${longDate(invite.date)} · ${invite.startTime}`}</Text>
+        <Text variant="strong">{withTime(longDate(invite.date), invite.startTime)}</Text>
         {!!zone && <Text variant="caption">{zone}</Text>}
         <Text color="muted">
           {[invite.venueName, t(`groups.gameTypes.${invite.gameType}`), duration(minutes)].join(

@@ -39,9 +39,19 @@ export function RatingAndPlace({ keeper }: { keeper: Candidate }) {
       ? keeper.city
       : t("hire.find.km", { km: oneDecimal(keeper.km, i18n.language) });
   return (
-    <View className="flex-row items-center gap-1">
-      <Icon name={stars === null ? "star-outline" : "star"} size={14} color="gold" />
-      <Text variant="caption" className="flex-1">{`${rating} · ${place}`}</Text>
+    <View className="flex-row flex-wrap gap-x-3">
+      <View className="shrink flex-row items-center gap-1">
+        <Icon name={stars === null ? "star-outline" : "star"} size={14} color="gold" />
+        <Text variant="caption" className="shrink">
+          {rating}
+        </Text>
+      </View>
+      <View className="shrink flex-row items-center gap-1">
+        <Icon name="location-outline" size={14} color="muted" />
+        <Text variant="caption" className="shrink">
+          {place}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from "@/component/text";
 import { prefer } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import { longDate } from "@/locales/dates";
+import { longDate, withTime } from "@/locales/dates";
 import { useClosedWithUnread, useUnreadInInvites } from "../chat/use-unread";
 import { SyncBadge } from "../groups/sync-badge";
 import { BookingList, without } from "./booking-list";
@@ -66,7 +66,9 @@ export function KeepersScreen() {
       {games.map((keepers) => (
         <Card key={keepers.game.id} outline="green">
           <View>
-            <Text variant="heading">{`${longDate(keepers.game.date)} · ${keepers.game.startTime}`}</Text>
+            <Text variant="heading">
+              {withTime(longDate(keepers.game.date), keepers.game.startTime)}
+            </Text>
             <Text variant="caption">{`${keepers.group.name} · ${keepers.game.venueName}`}</Text>
           </View>
           <KeeperSlots keepers={keepers} />

@@ -44,14 +44,14 @@ export function DayActions({ onOpen }: Props) {
   return (
     <View className="flex-row gap-2">
       <Button
-        className="flex-1"
+        className="grow"
         variant="outline"
         icon="pause"
         title={t("schedule.pause.action")}
         onPress={() => onOpen("break")}
       />
       <Button
-        className="flex-1"
+        className="grow"
         variant="outline"
         icon="add"
         title={t("schedule.extra.title")}

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { shortDate } from "@/locales/dates";
+import { shortDate, withTime } from "@/locales/dates";
 import { openInMaps } from "@/services/maps-app";
 import { cancelledText, dayTitle, detailsText, zoneText } from "./wording";
 
@@ -32,7 +32,7 @@ export function GameFacts({ glance, dark, corner, saysOpening = true }: Props) {
             color={dark ? "white" : "ink"}
             className={state === "cancelled" ? "line-through" : ""}
           >
-            {dayTitle(game.date, today)} · {game.startTime}
+            {withTime(dayTitle(game.date, today), game.startTime)}
           </Text>
           <Text variant="caption" color={dark ? "mist" : "muted"}>
             {notes.filter(Boolean).join(" · ")}
