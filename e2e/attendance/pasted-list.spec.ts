@@ -105,4 +105,10 @@ test("an organizer brings in the group by name, and links one name to its accoun
   await button(page, "Vincular").click();
   await expect.poll(nameOnly).toEqual(["Binho", "Tadeu", "Vavá"]);
   await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await expect(button(page, "São a mesma pessoa")).toBeHidden();
+  await (await fc.stranger("Tadeu")).do("joinGroup", { code: fc.inviteCode });
+  await button(page, "São a mesma pessoa").click();
+  await button(page, "Vincular").click();
+  await expect.poll(nameOnly).toEqual(["Binho", "Vavá"]);
 });

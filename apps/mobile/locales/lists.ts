@@ -27,6 +27,8 @@ export const pt = {
     fromMember: "Já jogou aqui sem conta?",
     text: "Os jogos, gols e cobranças passam para a conta.",
     mustJoin: "Não achou? A pessoa precisa entrar pelo link do grupo antes.",
+    twice: "{{member}} entrou pelo link, e “{{name}}” já estava no grupo, sem conta.",
+    same: "São a mesma pessoa",
     sure: "É a mesma pessoa?",
     sureText:
       "O nome “{{name}}” sai do grupo, e seus jogos, gols e cobranças passam para a conta de {{member}}. Não dá para desfazer.",
@@ -116,6 +118,8 @@ export const en: typeof pt = {
     fromMember: "Played here with no account?",
     text: "Games, goals and charges move to the account.",
     mustJoin: "Not here? They have to join by the group's link first.",
+    twice: "{{member}} joined by the link, and “{{name}}” was already here with no account.",
+    same: "They are one person",
     sure: "The same person?",
     sureText:
       "The name “{{name}}” leaves the group, and its games, goals and charges move to the account of {{member}}. This cannot be undone.",

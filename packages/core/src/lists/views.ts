@@ -1,4 +1,5 @@
 import type { Sight } from "../engine/query";
+import { WEEK } from "../engine/time";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
@@ -18,6 +19,26 @@ const areAlike = (a: Membership, b: Membership) =>
   namesOf(a).some((one) =>
     namesOf(b).some((other) => isPartOf(one, other) || resembles(one, other)),
   );
+
+/** Two people may really share a name, so the question goes away by itself. */
+const NEWCOMER_FOR = 2 * WEEK;
+const PAIRS_SHOWN = 3;
+
+/** Newcomers whose name is like that of just one member with no account who was there before. */
+export function listedTwiceView(sight: Sight, groupId: string) {
+  if (!keepsListsView(sight, groupId)) return [];
+  const people = [...roster(sight.db, groupId)].sort((a, b) => b.joinedAt - a.joinedAt);
+  const since = sight.now - NEWCOMER_FOR;
+  return people
+    .filter(({ kind, joinedAt }) => kind === "member" && joinedAt > since)
+    .flatMap((member) => {
+      const [named, another] = people.filter(
+        (each) => hasNoAccount(each) && each.joinedAt < member.joinedAt && areAlike(each, member),
+      );
+      return named && !another ? { named, member } : [];
+    })
+    .slice(0, PAIRS_SHOWN);
+}
 
 /**
  * Who this person could be linked with, likeliest first: members for someone with no account, and

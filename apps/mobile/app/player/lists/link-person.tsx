@@ -1,5 +1,6 @@
 import { linkChoicesView, localDate } from "@pelada/core";
 import type { Membership } from "@pelada/core";
+import { t } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -14,6 +15,21 @@ import { NameSheet } from "./name-sheet";
 import { PersonPicker } from "./person-picker";
 import { whoIs } from "./who-is";
 
+/** False if the admin thinks better of it. */
+export async function askToLink(named: Membership, member: Membership): Promise<boolean> {
+  const names = { name: nameOf(named), member: bothNamesOf(member) };
+  const sure = await askToConfirm({
+    title: t("lists.link.sure"),
+    text: t("lists.link.sureText", names),
+    confirm: t("lists.link.confirm"),
+  });
+  const link = { groupId: named.groupId, membershipId: named.id, memberId: member.id };
+  if (sure && act("linkPerson", link)) {
+    showToast({ text: t("lists.link.done", names), tone: "success" });
+  }
+  return sure;
+}
+
 /** Works from either end: a name picks its account, or a member picks the name they went by. */
 export function LinkPerson({ groupId, membershipId }: { groupId: string; membershipId: string }) {
   const { t } = useTranslation();
@@ -27,17 +43,7 @@ export function LinkPerson({ groupId, membershipId }: { groupId: string; members
 
   const link = async (other: Membership) => {
     const [named, member] = end === "fromMember" ? [other, person] : [person, other];
-    const names = { name: nameOf(named), member: bothNamesOf(member) };
-    const sure = await askToConfirm({
-      title: t("lists.link.sure"),
-      text: t("lists.link.sureText", names),
-      confirm: t("lists.link.confirm"),
-    });
-    if (!sure) return;
-    close();
-    if (act("linkPerson", { groupId, membershipId: named.id, memberId: member.id })) {
-      showToast({ text: t("lists.link.done", names), tone: "success" });
-    }
+    if (await askToLink(named, member)) close();
   };
 
   return (

@@ -13,6 +13,7 @@ import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { shareInvite } from "../groups/invite-message";
+import { ListedTwice } from "../lists/listed-twice";
 import { RosterActions } from "../lists/roster-actions";
 import { MemberRow } from "./member-row";
 import { MemberSheet } from "./member-sheet";
@@ -50,6 +51,7 @@ export function MembersPane({ group, me }: { group: Group; me: Membership }) {
               }
             />
             {live && isAdmin(me) && <RosterActions groupId={group.id} />}
+            <ListedTwice groupId={group.id} />
           </View>
         }
         ListFooterComponent={
