@@ -69,7 +69,7 @@ function listsOf(db: Reader, { game, me }: InGame, now: number) {
   const unheard = roster(db, game.groupId).filter(
     ({ id, joinedAt }) => !known.has(id) && (now < game.endsAt || joinedAt < game.endsAt),
   );
-  return {
+  const lists = {
     confirmed: withStatus("confirmed", true),
     waitlist: withStatus("waitlist", true),
     sending: withStatus("sending"),
@@ -82,6 +82,10 @@ function listsOf(db: Reader, { game, me }: InGame, now: number) {
       ...unheard.map((person) => listed(person)),
     ]),
   };
+  const walkIns = [...lists.waitlist, ...lists.declined, ...lists.silent]
+    .filter(({ checkedIn }) => checkedIn)
+    .map((each): Listed => ({ ...each, position: null }));
+  return { ...lists, walkIns };
 }
 
 /** A game's list, and what the user can do with it. */

@@ -89,6 +89,17 @@ describe("answering", () => {
     }
   });
 
+  it("shows with the players those who came with no place, whatever they answered", async () => {
+    const fc = await quintaWithLists({ players: 4 });
+    await fc.at("13/05 19:50");
+    await fc.confirm(fc.p(1));
+    await fc.p(2).do("answer", { going: false });
+    const membershipIds = fc.range(1, 3).map(({ id }) => id);
+    await fc.p(1).do("checkInMany", { membershipIds, checkedIn: true });
+    const { walkIns } = listView(fc.sight(await fc.p(1).phone()), fc.groupId, fc.sessionId);
+    expect(walkIns.map(({ person }) => person.name)).toEqual(["P02", "P03"]);
+  });
+
   it("counts the confirmed keepers, and lists everyone once", async () => {
     const fc = await quintaWithLists({
       profile: (n) => ([3, 17].includes(n) ? { position: "GK" } : {}),

@@ -25,7 +25,9 @@ export function TheList({ list }: { list: GameList }) {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const { game, me, can } = list;
   const rows =
-    filter === "confirmed" ? [...list.confirmed, ...list.sending, ...list.hired] : list[filter];
+    filter === "confirmed"
+      ? [...list.confirmed, ...list.sending, ...list.hired, ...list.walkIns]
+      : list[filter];
   const drawn = useScreenfulFirst(rows);
   const chosen = rows.find(({ person }) => person.id === chosenId);
 
