@@ -30,7 +30,7 @@ export function duesView(sight: Sight, groupId: string) {
   const open = owed.filter(({ state }) => state === "open");
   return {
     ...place,
-    chargeIds: open.slice(0, MAX_CHARGES).map(({ id }) => id),
+    openCharges: open.slice(0, MAX_CHARGES),
     openCents: sumOf(open, dueOn),
     claimedCents: sumOf(owed, dueOn) - sumOf(open, dueOn),
     creditCents: centsOf(creditOf(db, place.me.id)),

@@ -1,4 +1,4 @@
-import { asSeen, formatMoney, hasRank, unpaidCardView, type Dues, type Sight } from "@pelada/core";
+import { asSeen, formatMoney, hasRank, unpaidCardView, type Dues } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,21 +16,19 @@ import { ChargeCard } from "./charge-card";
 import { markPaid } from "./mark-paid";
 import { StatusPill } from "./status-pill";
 
-const chargesView = ({ db }: Sight, ids: string[]) =>
-  ids.flatMap((id) => db.get("charges", id) ?? []);
-
 /** What the user owes one group, and the way to pay it. */
 export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [shownCardId, showCard] = useState<string | null>(null);
-  const { group, me, chargeIds, openCents, claimedCents, creditCents } = dues;
+  const { group, me, openCharges, openCents, claimedCents, creditCents } = dues;
   const groupId = group.id;
   const payable = openCents > 0 && !group.archived;
   // The group's key is usually the organizer's own, and they need send no Pix to themselves.
   const owner = hasRank(me, "owner");
 
   function pay() {
+    const chargeIds = openCharges.map(({ id }) => id);
     const cardId = readView(unpaidCardView, me.id, chargeIds) ?? newId();
     if (!act("postPixCard", { groupId, cardId, chargeIds })) return;
     // Someone who left has no chat, so their card opens in place.
@@ -71,7 +69,7 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
           variant="outline"
           icon="checkmark"
           title={t("money.markOwnPaid")}
-          onPress={() => markPaid(groupId, readView(chargesView, chargeIds).map(asSeen))}
+          onPress={() => markPaid(groupId, openCharges.map(asSeen))}
         />
       )}
       {payable && !!group.pixKey && (
