@@ -7,11 +7,16 @@ export function keepShellOffline(): void {
 }
 
 async function installWorker() {
-  const { waiting } = await navigator.serviceWorker.register("/sw.js");
-  if (!waiting) return;
+  const { serviceWorker } = navigator;
+  let release = serviceWorker.controller;
+  // Older tabs reload too: their files are gone, the database's worker among them.
+  serviceWorker.addEventListener("controllerchange", () => {
+    if (release) location.reload();
+    release = serviceWorker.controller;
+  });
+  const { waiting } = await serviceWorker.register("/sw.js");
   // A release fetched on an earlier visit takes over now, before anything has been typed.
-  navigator.serviceWorker.addEventListener("controllerchange", () => location.reload());
-  waiting.postMessage({ type: "SKIP_WAITING" });
+  waiting?.postMessage({ type: "SKIP_WAITING" });
 }
 
 async function askToPersist() {
