@@ -59,8 +59,13 @@ function refresh(only: object | null): void {
     for (const query of queryClient.getQueryCache().getAll()) {
       const { view, screen } = (query.meta ?? {}) as Partial<Watcher>;
       if (!view || (only && view !== only) || screen?.isFocused() === false) continue;
-      const fresh = (query.state.data as Look<unknown>).again();
-      if (fresh) queryClient.setQueryData(query.queryKey, fresh);
+      try {
+        const fresh = (query.state.data as Look<unknown>).again();
+        if (fresh) queryClient.setQueryData(query.queryKey, fresh);
+      } catch (error) {
+        // It fails its screen, and not the tap or the answer that changed the rows.
+        query.setState({ status: "error", error: error as Error });
+      }
     }
   });
 }

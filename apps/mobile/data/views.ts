@@ -33,6 +33,7 @@ export function useView<Args extends Argument[], Value>(
     queryFn: read,
     initialData: read,
     select: valueOf<Value>,
+    throwOnError: true,
     staleTime: Infinity,
     gcTime: 0,
     networkMode: "always",
