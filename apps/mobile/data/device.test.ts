@@ -1,8 +1,12 @@
-import { attendanceIdOf } from "@pelada/core";
+import { attendanceIdOf, DAY } from "@pelada/core";
 import { foundQuinta } from "@pelada/core/testing";
+import { AppState } from "react-native";
 import { setOnline } from "@/testing/device";
 import { startStandIn } from "@/testing/server";
+import { disk } from "@/testing/sqlite";
 import { Device } from "./device";
+
+jest.mock("@/services/crash-reports");
 
 let server, fc, devices;
 
@@ -179,5 +183,48 @@ test("another device's change arrives by itself", async () => {
   const device = await start(fc.p(4));
   await fc.p(1).do("checkIn", { membershipId: fc.p(3).id, checkedIn: true });
   await new Promise((resolve) => (device.events.changed = resolve));
+  expect(isIn(device.replica.rows, 3)).toBe(true);
+});
+
+test("a signal that came back unheard is used on returning to the foreground", async () => {
+  const device = await start(fc.p(1));
+  setOnline(false);
+  checkIn(device, 3);
+  await device.syncNow();
+
+  setOnline(true, { unheard: true });
+  const [, appStateChanged] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  appStateChanged("active");
+  await device.syncNow();
+  expect(onServer(3)).toBe(true);
+});
+
+test("a wrong clock is corrected, and an answer that is read late does not set it back", async () => {
+  jest.useFakeTimers({ now: 0, doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+  const { clock } = server.backend;
+  const device = await start(fc.p(1));
+  expect(device.now()).toBe(clock.now());
+
+  // The phone is locked with the answer on its way, and next opened where there is no signal.
+  server.intercept = async (path, request) => {
+    const answer = await server.call("POST", path, request);
+    setOnline(false);
+    jest.setSystemTime(Date.now() + DAY);
+    clock.set(clock.now() + DAY);
+    return answer;
+  };
+  await device.syncNow();
+  expect(device.now()).toBe(clock.now());
+});
+
+test("a full disk is told of, and what it could not take arrives once there is room", async () => {
+  const device = await start(fc.p(4));
+  disk.full = true;
+  await fc.p(1).do("checkIn", { membershipId: fc.p(3).id, checkedIn: true });
+  await device.syncNow();
+  expect(device.events.saveFailed).toHaveBeenCalled();
+
+  disk.full = false;
+  await device.syncNow();
   expect(isIn(device.replica.rows, 3)).toBe(true);
 });

@@ -77,7 +77,10 @@ export class Device {
     return this.inTurn(async () => {
       if (this.running) return;
       const store = await LocalStore.open(this.userId);
-      const saved = await store.loadCurrent();
+      const saved = await store.loadCurrent().catch(async (error: unknown) => {
+        await store.close();
+        throw error;
+      });
       const ops = new Map(saved.outbox.map((op) => [op.id, op]));
       for (const unsaved of [rescued, this.unsaved]) {
         for (const op of unsaved?.added ?? []) ops.set(op.id, op);
@@ -96,20 +99,22 @@ export class Device {
       this.historyOn.disk = true;
       this.readHistory(running, 0).catch(reportCrash);
       this.outboxChanged();
+      void sender.wake();
     });
   }
 
   stop({ wipe = false } = {}): Promise<void> {
     return this.inTurn(async () => {
       const { running } = this;
-      if (!running) return;
+      if (!running && !wipe) return;
       this.running = null;
-      running.sender.stop();
-      running.line.close();
+      running?.sender.stop();
+      running?.line.close();
+      const store = running?.store ?? (await LocalStore.open(this.userId));
       try {
-        await (wipe ? running.store.wipe() : this.save(running.store));
+        await (wipe ? store.wipe() : this.save(store));
       } finally {
-        await running.store.close();
+        await store.close();
       }
     });
   }
@@ -152,13 +157,16 @@ export class Device {
 
   private outboxChanged(): void {
     this.on.changed();
-    this.inTurn(async () => this.running && this.save(this.running.store)).catch(
-      (error: unknown) => {
-        reportCrash(error);
-        this.on.saveFailed();
-      },
+    this.inTurn(async () => this.running && this.save(this.running.store)).catch((error: unknown) =>
+      this.saveFailed(error),
     );
-    void this.running?.sender.wake();
+    // With no signal, a tap does not pay for a request.
+    if (this.online || this.running?.line.hasSignal) void this.running?.sender.wake();
+  }
+
+  private saveFailed(error: unknown): void {
+    reportCrash(error);
+    this.on.saveFailed();
   }
 
   /** The answer under way may already hold the change, above all if it is this device's own. */
@@ -170,9 +178,9 @@ export class Device {
   private async exchange(running: Running): Promise<boolean> {
     // An op is on disk before it is sent.
     const request = await this.inTurn(() => Promise.resolve(this.replica.request()));
+    const askedAt = Date.now();
     let response: SyncResponse;
     try {
-      if (!running.line.hasSignal) throw new Error("No signal");
       response = await this.send(running.line, request);
     } catch (error) {
       const code = error instanceof ApiError ? error.body.error : null;
@@ -181,10 +189,19 @@ export class Device {
       this.setOnline(false);
       throw error;
     }
+    const clockOffset = this.offsetAfter(askedAt, response);
     await this.inTurn(async () => {
-      if (this.running === running) await this.take(running.store, response);
+      if (this.running === running) await this.take(running.store, { response, clockOffset });
     });
     return response.more || this.replica.outbox.some(({ state }) => state === "waiting");
+  }
+
+  /**
+   * The server read its clock between the asking and now, which may be days later if the phone was
+   * locked meanwhile. The offset moves only as far as that proves it wrong.
+   */
+  private offsetAfter(askedAt: number, { now }: SyncResponse): number {
+    return Math.max(now - Date.now(), Math.min(this.clockOffset, now - askedAt));
   }
 
   /** A request that is refused whole is narrowed to its first op, which fails if it is the cause. */
@@ -202,9 +219,14 @@ export class Device {
   }
 
   /** Disk first: were memory ahead of it, a later cursor would be saved over missing rows. */
-  private async take(store: LocalStore, response: SyncResponse): Promise<void> {
-    const clockOffset = response.now - Date.now();
-    await this.save(store, settleOutbox(this.replica.outbox, response), { response, clockOffset });
+  private async take(store: LocalStore, answer: Answer): Promise<void> {
+    const { response, clockOffset } = answer;
+    try {
+      await this.save(store, settleOutbox(this.replica.outbox, response), answer);
+    } catch (error) {
+      this.saveFailed(error);
+      throw error;
+    }
     this.clockOffset = clockOffset;
     this.replica.receive(response);
     this.historyOn.server = response.more;

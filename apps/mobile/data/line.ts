@@ -1,10 +1,13 @@
 import { ApiError, apiErrorSchema, commandOf, syncResponseSchema } from "@pelada/core";
 import type { ScopeChanged, SyncRequest, SyncResponse } from "@pelada/core";
-import { addEventListener as watchNetwork } from "@react-native-community/netinfo";
+import { addEventListener as watchNetwork, configure } from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 import { io } from "socket.io-client";
 import { serverAddress } from "@/services/server-address";
 import { callApi, REQUEST_TIMEOUT_MS } from "./api";
+
+// Only our own server's answer counts. Left alone, iOS would also call Google's every minute.
+configure({ reachabilityShouldRun: () => false });
 
 export interface LineEvents {
   /** The signal or the server is back, or the app returned to the foreground. */
@@ -27,6 +30,7 @@ export function openLine(token: string | null, on: LineEvents) {
   socket.on("changed", (change: ScopeChanged) => on.changed(change));
   socket.on("message:new", (change: ScopeChanged) => on.changed(change));
 
+  let closed = false;
   let hasSignal = true;
   const stopWatching = watchNetwork(({ isConnected }) => {
     const had = hasSignal;
@@ -50,6 +54,7 @@ export function openLine(token: string | null, on: LineEvents) {
   }
 
   return {
+    /** Only a hint: an iPhone app in the background does not hear of the signal coming back. */
     get hasSignal() {
       return hasSignal;
     },
@@ -59,11 +64,11 @@ export function openLine(token: string | null, on: LineEvents) {
       if (event && socket.connected) return bySocket(event, { ...request, ops: [head] });
       const response = await callApi("POST", "/sync", syncResponseSchema, { body: request, token });
       // A handshake that the server turned down is not retried by the socket itself.
-      if (!socket.active && hasSignal) socket.connect();
+      if (!socket.active && !closed) socket.connect();
       return response;
     },
     close(): void {
-      hasSignal = false;
+      closed = true;
       stopWatching();
       foreground.remove();
       socket.disconnect();

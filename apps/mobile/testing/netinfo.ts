@@ -1,28 +1,25 @@
-import { useSyncExternalStore } from "react";
+const listeners = new Set<(state: { isConnected: boolean }) => void>();
+let online = true;
+let heard = { isConnected: true };
 
-const stateOf = (online) => ({
-  type: online ? "wifi" : "none",
-  isConnected: online,
-  isInternetReachable: online,
-});
-const listeners = new Set<(state: ReturnType<typeof stateOf>) => void>();
-let state = stateOf(true);
-
-export function setOnline(online) {
-  if (online === state.isConnected) return;
-  state = stateOf(online);
-  for (const listener of listeners) listener(state);
+/** iOS tells an app in the background of no change, which then stays `unheard`. */
+export function setOnline(isConnected, { unheard = false } = {}) {
+  online = isConnected;
+  if (unheard || isConnected === heard.isConnected) return;
+  heard = { isConnected };
+  for (const listener of listeners) listener(heard);
 }
 
-/** Like the library's, it reports the present state at once. */
+/** Fails as a request with no signal does. */
+export function needSignal() {
+  if (!online) throw new TypeError("Network request failed");
+}
+
+/** Like the library's, it reports the state that it last heard of at once. */
 export function addEventListener(listener) {
   listeners.add(listener);
-  listener(state);
+  listener(heard);
   return () => listeners.delete(listener);
 }
 
-export const useNetInfo = () => useSyncExternalStore(addEventListener, () => state);
-export const fetch = async () => state;
 export const configure = () => {};
-
-export default { addEventListener, configure, fetch, refresh: fetch };

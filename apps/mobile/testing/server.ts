@@ -2,6 +2,7 @@
 import { EventEmitter } from "node:events";
 import { createStandIn } from "@pelada/core/testing";
 import { serverAddress } from "@/services/server-address";
+import { needSignal } from "./netinfo";
 
 let server;
 
@@ -9,6 +10,7 @@ let server;
 export function startStandIn() {
   server = { ...createStandIn(), intercept: () => undefined };
   globalThis.fetch = async (url, { method, headers, body }) => {
+    needSignal();
     const request = {
       token: headers.authorization?.slice("Bearer ".length),
       body: body && JSON.parse(body),

@@ -4,8 +4,12 @@ import initSqlJs from "sql.js";
 const databases = new Map();
 let engine;
 
+/** While it is `full`, no transaction commits. */
+export const disk = { full: false };
+
 export function resetDatabases() {
   databases.clear();
+  disk.full = false;
 }
 
 /** The database's file. */
@@ -69,6 +73,7 @@ export async function openDatabaseAsync(name) {
       try {
         await execAsync("BEGIN");
         await task();
+        if (disk.full) throw new Error("database or disk is full");
         await execAsync("COMMIT");
       } catch (error) {
         await execAsync("ROLLBACK");
