@@ -5,7 +5,6 @@ import { EmptyState } from "@/component/empty-state";
 import { Screen } from "@/component/screen";
 import { resume } from "@/data/account";
 import type { Status } from "@/data/status";
-import { reportCrash } from "@/services/crash-reports";
 
 type Trouble = Exclude<Status["phase"], "starting" | "signedOut" | "ready">;
 
@@ -15,9 +14,7 @@ export function StoreTrouble({ phase }: { phase: Trouble }) {
   const [opening, setOpening] = useState(false);
   const open = () => {
     setOpening(true);
-    resume()
-      .catch(reportCrash)
-      .finally(() => setOpening(false));
+    void resume().then(() => setOpening(false));
   };
   return (
     <Screen ground="navy">

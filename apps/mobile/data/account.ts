@@ -1,13 +1,12 @@
 import { verifyAnswerSchema } from "@pelada/core/signed-out";
 import { z } from "zod";
 import { reportCrash } from "@/services/crash-reports";
-import { canStore, watchTurns } from "@/services/database";
+import { canStore, isHidden, watchTurns } from "@/services/database";
 import { forget, keepsToken, recall, remember } from "@/services/secrets";
 import { callApi } from "./api";
 import type { Call } from "./api";
 import type { createDevice } from "./create-device";
-import type { Device, DeviceEvents } from "./device";
-import type { Unsaved } from "./device";
+import type { Device, DeviceEvents, Unsaved } from "./device";
 import { prefer, usePreferences } from "./preferences";
 import { NOBODY, useStatus } from "./status";
 import type { Account } from "./status";
@@ -25,17 +24,28 @@ const status = useStatus.getState;
 const setStatus = useStatus.setState;
 
 let loadDevice: () => Promise<typeof createDevice>;
+/** Counts the times that this tab set out to take or leave the database. The latest holds. */
+let turn = 0;
 
 /** `load` gives the device's code, which holds every rule and so is not in sign-in's download. */
 export async function startApp(load: typeof loadDevice): Promise<void> {
   loadDevice = load;
   await usePreferences.persist.rehydrate();
-  if (canStore) await resume();
-  else setStatus({ phase: "insecure" });
+  await resume();
 }
 
 /** Opens the stored account. In a browser, another tab may have changed who that is. */
 export async function resume(): Promise<void> {
+  try {
+    if (canStore) await openAccount();
+    else setStatus({ phase: "insecure" });
+  } catch (error) {
+    reportCrash(error);
+    setStatus({ phase: "storeFailed" });
+  }
+}
+
+async function openAccount(): Promise<void> {
   const account = JSON.parse((await recall(ACCOUNT)) ?? "null") as Account | null;
   if (account?.userId !== status().account?.userId) await closeAccount();
   if (!account) {
@@ -47,17 +57,15 @@ export async function resume(): Promise<void> {
     setStatus({ phase: "downloadFailed" });
     return;
   }
+  // It would take the database from the tab in use, and might be frozen while holding it.
+  if (isHidden()) return;
+  const mine = ++turn;
   const device = status().device ?? create(account.userId, turnedAway);
   setStatus({ account, device });
-  try {
-    const rescued = await recall(unsavedKey(device));
-    await device.start(account.token, JSON.parse(rescued ?? "null") as Unsaved | null);
-    if (rescued) await forget(unsavedKey(device));
-    setStatus({ phase: "ready" });
-  } catch (error) {
-    reportCrash(error);
-    setStatus({ phase: "storeFailed" });
-  }
+  const rescued = await recall(unsavedKey(device));
+  await device.start(account.token, JSON.parse(rescued ?? "null") as Unsaved | null);
+  if (rescued) await forget(unsavedKey(device));
+  if (turn === mine) setStatus({ phase: "ready" });
 }
 
 const turnedAway: DeviceEvents["turnedAway"] = (why) =>
@@ -75,12 +83,14 @@ async function closeAccount({ wipe = false } = {}): Promise<void> {
   const { device } = status();
   if (!device) return;
   setStatus({ phase: "starting" });
-  await device.stop({ wipe });
+  await device.stop({ wipe }).catch(reportCrash);
   setStatus(NOBODY);
   queryClient.clear();
 }
 
 async function clearDevice(): Promise<void> {
+  // A request under way may yet get a 401, which must find no account to store as expired.
+  setStatus({ phase: "starting", account: null });
   await forget(ACCOUNT);
   await closeAccount({ wipe: true });
   prefer({ mode: "player" });
@@ -96,7 +106,7 @@ export async function signIn(contact: string, code: string): Promise<void> {
   const account: Account = { userId, contact, token: keepsToken ? token : null, expired: false };
   await forget(TO_REVOKE);
   await remember(ACCOUNT, JSON.stringify(account));
-  await status().device?.stop();
+  await status().device?.stop().catch(reportCrash);
   await resume();
 }
 
@@ -131,8 +141,6 @@ export function callAsUser<Answer>(
   return callApi(method, path, schema, { body, token: status().account?.token });
 }
 
-let turn = 0;
-
 async function leave(why: "hidden" | "taken"): Promise<void> {
   const { device } = status();
   const mine = ++turn;
@@ -150,6 +158,6 @@ watchTurns({
   leave: (why) => void leave(why).catch(reportCrash),
   comeBack() {
     turn++;
-    resume().catch(reportCrash);
+    void resume();
   },
 });

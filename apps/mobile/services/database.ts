@@ -23,3 +23,4 @@ export async function openDatabase(): Promise<OpenDatabase> {
 
 /** A phone runs one copy of the app, whose turn never ends. */
 export const watchTurns: (turns: Turns) => void = () => undefined;
+export const isHidden = (): boolean => false;

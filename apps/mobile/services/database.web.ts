@@ -86,10 +86,12 @@ export async function openDatabase(): Promise<OpenDatabase> {
   }
 }
 
+export const isHidden = (): boolean => document.hidden;
+
 /** A hidden tab lets go by itself, since it may be frozen by the time that a new one asks. */
 export function watchTurns(turns: Turns): void {
-  tabs?.addEventListener("message", () => turns.leave(document.hidden ? "hidden" : "taken"));
+  tabs?.addEventListener("message", () => turns.leave(isHidden() ? "hidden" : "taken"));
   document.addEventListener("visibilitychange", () =>
-    document.hidden ? turns.leave("hidden") : turns.comeBack(),
+    isHidden() ? turns.leave("hidden") : turns.comeBack(),
   );
 }

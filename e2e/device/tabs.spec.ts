@@ -1,0 +1,72 @@
+import type { Page } from "@playwright/test";
+import { button } from "../support/controls";
+import { expect, test } from "../support/fixtures";
+
+/** Playwright keeps every tab visible. */
+const hiding = (hidden: boolean) => `
+  Object.defineProperty(document, "hidden", { value: ${hidden}, configurable: true });
+  document.dispatchEvent(new Event("visibilitychange"));`;
+
+const locks = (page: Page, state: "held" | "pending") =>
+  page.evaluate<number>(`navigator.locks.query().then(({ ${state} }) => ${state}.length)`);
+
+test("a hidden tab lets go, and shows what another did when it comes back", async ({
+  open,
+  quinta,
+}) => {
+  const fc = await quinta({ players: 2 });
+  await fc.at("11/05 09:00");
+  const older = await open(fc.p(2));
+  await expect(button(older, "Vou")).toBeVisible();
+  await older.evaluate(hiding(true));
+  await expect.poll(() => locks(older, "held")).toBe(0);
+
+  await older.context().route("**/sync", (route) => route.abort());
+  const newer = await older.context().newPage();
+  await newer.goto("/");
+  await button(newer, "Vou").click();
+  await expect(button(newer, /1 para enviar/)).toBeVisible();
+  await older.evaluate(hiding(false));
+  await expect(button(older, /1 para enviar/)).toBeVisible();
+});
+
+test("a tab that is hidden while it loads takes the database only when shown", async ({
+  open,
+  quinta,
+}) => {
+  const fc = await quinta({ players: 1 });
+  const inUse = await open(fc.p(1));
+  await expect(inUse.getByText("Seus grupos")).toBeVisible();
+  const behind = await inUse.context().newPage();
+  await behind.addInitScript(hiding(true));
+  await behind.goto("/", { waitUntil: "networkidle" });
+  await inUse.getByRole("tab", { name: "Ajustes" }).click();
+  await expect(button(inUse, "Sair da conta")).toBeVisible();
+  expect(behind.workers()).toEqual([]);
+
+  await behind.evaluate(hiding(false));
+  await expect(behind.getByText("Seus grupos")).toBeVisible();
+  await expect(button(inUse, "Usar aqui")).toBeVisible();
+});
+
+test("a tab that is overtaken while it waits for the database says so", async ({
+  open,
+  quinta,
+}) => {
+  const fc = await quinta({ players: 1 });
+  const slow = await open(fc.p(1), "/health");
+  await slow.evaluate(
+    `new Promise((held) => navigator.locks.request("pelada.db", () => new Promise(() => held())))`,
+  );
+  // However busy the machine is, neither tab gives up waiting.
+  await slow.context().addInitScript("AbortSignal.timeout = () => new AbortController().signal");
+  const [older, newer] = [await slow.context().newPage(), await slow.context().newPage()];
+  await older.goto("/");
+  await expect.poll(() => locks(slow, "pending")).toBe(1);
+  await newer.goto("/");
+  await expect(button(older, "Usar aqui")).toBeVisible();
+
+  await slow.close();
+  await expect(newer.getByText("Seus grupos")).toBeVisible();
+  await expect(button(older, "Usar aqui")).toBeVisible();
+});
