@@ -1,4 +1,4 @@
-import { currency, scopeFor } from "@pelada/core";
+import { currency } from "@pelada/core";
 import type { Cursor, QueuedOp, SavedReplica, SyncResponse, TableRow } from "@pelada/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 import { openDatabase } from "@/services/database";
@@ -136,7 +136,7 @@ export class LocalStore {
       "DELETE FROM rows WHERE (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))",
     );
     await this.each(
-      pages.flatMap(({ rows }) => rows.map((entry) => this.stored(entry))),
+      pages.flatMap(({ rows, cursor }) => rows.map((entry) => this.stored(entry, cursor.scope))),
       `INSERT OR REPLACE INTO rows
        SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?)`,
     );
@@ -146,10 +146,10 @@ export class LocalStore {
     );
   }
 
-  private stored(entry: TableRow): unknown[] {
+  private stored(entry: TableRow, scope: string): unknown[] {
     const current = currency(entry);
     const loads = typeof current === "object" ? current.sessionId : current ? "current" : "history";
-    return [entry.table, entry.row.id, scopeFor(this.userId, entry), loads, entry];
+    return [entry.table, entry.row.id, scope, loads, entry];
   }
 
   wipe(): Promise<void> {

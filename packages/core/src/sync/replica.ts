@@ -5,7 +5,7 @@ import type { TableRow } from "../engine/table";
 import { nextBatch, settleOutbox } from "./outbox";
 import type { QueuedOp } from "./outbox";
 import type { Cursor, Op, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
-import { scopeFor } from "./scopes";
+import { isKnown, scopeFor } from "./scopes";
 import { commandOf, runStep, stepOf } from "./step";
 
 export interface SavedReplica {
@@ -80,16 +80,18 @@ export class Replica {
       for (const { cursor, gone, rows } of response.pages) {
         this.cursors.set(cursor.scope, cursor);
         for (const { table, id } of gone) this.rowSet.put(table, id, undefined);
-        for (const { table, row } of rows) this.rowSet.put(table, row.id, row);
+        this.put(rows);
       }
     });
   }
 
   /** Takes more of the rows that the device had stored. */
   restore(rows: TableRow[]): void {
-    this.rebase(() => {
-      for (const { table, row } of rows) this.rowSet.put(table, row.id, row);
-    });
+    this.rebase(() => this.put(rows));
+  }
+
+  private put(rows: TableRow[]): void {
+    for (const { table, row } of rows) if (isKnown(table)) this.rowSet.put(table, row.id, row);
   }
 
   private forget(scopes: string[]): void {
