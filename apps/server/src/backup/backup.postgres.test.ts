@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readdir, rm, symlink, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { DAY, TABLE_NAMES } from "@pelada/core";
@@ -81,6 +81,13 @@ it("overwrites no file, and restores nothing that is not a backup", async () => 
   await expect(restore({ dataDir }, join(folder, "notes.txt"), yes)).rejects.toThrow(
     "Nothing was changed",
   );
+});
+
+it("leaves no half-written backup to keep a disk full", async () => {
+  // Writing through this link fails.
+  await symlink(join(folder, "no-folder/file"), join(folder, "big.tar.gz.partial"));
+  await expect(backUp({ dataDir }, join(folder, "big.tar.gz"), 0)).rejects.toThrow("Cannot write");
+  expect(await readdir(folder)).not.toContain("big.tar.gz.partial");
 });
 
 it("moves to an empty PostgreSQL, and never over one in use", async () => {

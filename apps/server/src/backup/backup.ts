@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { rename, writeFile } from "node:fs/promises";
+import { rename, rm, writeFile } from "node:fs/promises";
 import { openDatabase } from "../database/database";
 import type { Database } from "../database/database";
 import { clusterIn } from "../database/embedded";
@@ -14,7 +14,8 @@ export async function writeBackup(database: Database, file: string, now: number)
   await database.query('update epoch set "backedUpAt" = $1', [now]);
   const content = new Uint8Array(await (await database.dump()).arrayBuffer());
   await writeFile(`${file}.partial`, content, { mode: 0o600, flush: true }).catch(
-    (cause: unknown) => {
+    async (cause: unknown) => {
+      await rm(`${file}.partial`).catch(() => undefined);
       throw new StartupError(`Cannot write ${file}: ${reasonOf(cause)}.`, { cause });
     },
   );
