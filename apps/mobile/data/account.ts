@@ -149,8 +149,7 @@ async function leave(why: "hidden" | "taken"): Promise<void> {
   if (device.unsaved) await remember(unsavedKey(device), JSON.stringify(device.unsaved));
   if (why === "taken") setStatus({ phase: "otherTab" });
   // A person taps "Vou" and goes straight back to WhatsApp.
-  else
-    await Promise.race([device.syncNow(), new Promise((done) => setTimeout(done, LAST_WORDS_MS))]);
+  else await Promise.race([device.sync(), new Promise((done) => setTimeout(done, LAST_WORDS_MS))]);
   if (turn === mine) await device.stop();
 }
 

@@ -191,12 +191,12 @@ test("a signal that came back unheard is used on returning to the foreground", a
   const device = await start(fc.p(1));
   setOnline(false);
   checkIn(device, 3);
-  await device.syncNow();
+  await device.sync();
 
   setOnline(true, { unheard: true });
   const [, appStateChanged] = jest.mocked(AppState.addEventListener).mock.lastCall;
   appStateChanged("active");
-  await device.syncNow();
+  await device.sync();
   expect(onServer(3)).toBe(true);
 });
 

@@ -99,7 +99,6 @@ export class Device {
       this.historyOn.disk = true;
       this.readHistory(running, 0).catch(reportCrash);
       this.outboxChanged();
-      void sender.wake();
     });
   }
 
@@ -146,8 +145,14 @@ export class Device {
   }
 
   /** Resolves when there is nothing left to send or fetch, or the attempt has failed. */
-  async syncNow(): Promise<void> {
+  async sync(): Promise<void> {
     await this.running?.sender.reconnected();
+  }
+
+  /** Tries even if the system reports no signal. */
+  syncNow(): Promise<void> {
+    this.running?.line.assumeSignal();
+    return this.sync();
   }
 
   private async save(store: LocalStore, outbox = this.replica.outbox, answer?: Answer) {
@@ -160,8 +165,7 @@ export class Device {
     this.inTurn(async () => this.running && this.save(this.running.store)).catch((error: unknown) =>
       this.saveFailed(error),
     );
-    // With no signal, a tap does not pay for a request.
-    if (this.online || this.running?.line.hasSignal) void this.running?.sender.wake();
+    void this.running?.sender.wake();
   }
 
   private saveFailed(error: unknown): void {
@@ -181,6 +185,7 @@ export class Device {
     const askedAt = Date.now();
     let response: SyncResponse;
     try {
+      if (!running.line.hasSignal) throw new Error("No signal");
       response = await this.send(running.line, request);
     } catch (error) {
       const code = error instanceof ApiError ? error.body.error : null;

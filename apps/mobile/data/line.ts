@@ -30,12 +30,15 @@ export function openLine(token: string | null, on: LineEvents) {
   socket.on("changed", (change: ScopeChanged) => on.changed(change));
   socket.on("message:new", (change: ScopeChanged) => on.changed(change));
 
-  let closed = false;
+  let reported = true;
   let hasSignal = true;
+  /** The report may be stale: an iPhone app in the background hears of no change. */
+  const assumeSignal = () => void (hasSignal = true);
   const stopWatching = watchNetwork(({ isConnected }) => {
-    const had = hasSignal;
-    hasSignal = isConnected !== false;
-    if (hasSignal === had) return;
+    const before = reported;
+    reported = isConnected !== false;
+    if (reported === before) return;
+    hasSignal = reported;
     // The old socket would look alive until its heartbeat ran out.
     socket.disconnect();
     if (hasSignal) on.up();
@@ -43,7 +46,9 @@ export function openLine(token: string | null, on: LineEvents) {
     if (hasSignal) socket.connect();
   });
   const foreground = AppState.addEventListener("change", (state) => {
-    if (state === "active") on.up();
+    if (state !== "active") return;
+    assumeSignal();
+    on.up();
   });
 
   async function bySocket(event: string, request: SyncRequest): Promise<SyncResponse> {
@@ -54,21 +59,21 @@ export function openLine(token: string | null, on: LineEvents) {
   }
 
   return {
-    /** Only a hint: an iPhone app in the background does not hear of the signal coming back. */
     get hasSignal() {
       return hasSignal;
     },
+    assumeSignal,
     async exchange(request: SyncRequest): Promise<SyncResponse> {
       const [head] = request.ops;
       const event = head && commandOf(head)?.event;
       if (event && socket.connected) return bySocket(event, { ...request, ops: [head] });
       const response = await callApi("POST", "/sync", syncResponseSchema, { body: request, token });
       // A handshake that the server turned down is not retried by the socket itself.
-      if (!socket.active && !closed) socket.connect();
+      if (!socket.active && hasSignal) socket.connect();
       return response;
     },
     close(): void {
-      closed = true;
+      hasSignal = false;
       stopWatching();
       foreground.remove();
       socket.disconnect();
