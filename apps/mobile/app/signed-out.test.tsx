@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { addEventListener } from "expo-linking";
 import { requestForegroundPermissionsAsync } from "expo-location";
+import { BackHandler } from "react-native";
 import { quitApp, renderApp, standInQuinta } from "@/testing/app";
 
 const press = (name) => userEvent.press(screen.getByRole("button", { name }));
@@ -35,4 +36,16 @@ test("only the kinds of contact that the server can reach are offered", async ()
   await press("Começar");
   expect(await screen.findByLabelText("Seu e-mail")).toBeOnTheScreen();
   expect(screen.queryByRole("tab", { name: "Celular" })).toBeNull();
+});
+
+test("Android's back button leads from the code to the contact as typed", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await renderApp(await standInQuinta({ players: 1 }), null);
+  await press("Começar");
+  await userEvent.paste(await screen.findByLabelText("Seu celular"), "11 91234 5678");
+  await press("Já tenho o código");
+  expect(screen.getByLabelText("Código")).toBeOnTheScreen();
+  const [, onBack] = listen.mock.lastCall;
+  await act(async () => expect(onBack()).toBe(true));
+  expect(screen.getByLabelText("Seu celular")).toHaveDisplayValue("11 91234 5678");
 });

@@ -1,0 +1,1 @@
+export const useAndroidBack: (enabled: boolean, goBack: () => void) => void = () => undefined;
