@@ -5,7 +5,7 @@ import { expect, test } from "@playwright/test";
 const APP = join(import.meta.dirname, "../../apps/mobile/app");
 
 /** These only draw a frame for other screens. */
-const NOT_VISITED = ["layout", "keeper/keeper-screen"];
+const NOT_VISITED = ["layout", "keeper/frame/keeper-screen"];
 
 const read = (folder, pattern) =>
   readdirSync(folder, { recursive: true })

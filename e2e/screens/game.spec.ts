@@ -30,27 +30,27 @@ test("a game's list", async ({ quinta, open }) => {
   const game = `/g/${fc.groupId}/game/${fc.sessionId}`;
   const page = await open(fc.p(1), game);
   await button(page, "Vou").click();
-  await look("game/game", shown(page, "1º da espera"));
+  await look("overview/game", shown(page, "1º da espera"));
   await button(page, /Wanderleysson/).click();
-  await look("game/person-sheet", page.getByRole("dialog"));
+  await look("attendance/person-sheet", page.getByRole("dialog"));
   await button(page, "Datas fora").click();
-  await look("game/away-sheet", button(page, "Marcar período"));
+  await look("attendance/away-sheet", button(page, "Marcar período"));
   await closeSheet(page);
   await button(page, "Adicionar convidado").click();
-  await look("game/guest-sheet", field(page, "Nome do convidado"));
+  await look("attendance/guest-sheet", field(page, "Nome do convidado"));
   await closeSheet(page);
   await button(page, "Histórico da lista").click();
-  await look("game/log-sheet", dialog(page, "Histórico da lista"));
+  await look("attendance/log-sheet", dialog(page, "Histórico da lista"));
   await closeSheet(page);
 
   await button(page, "Check-in").click();
   await checkbox(page, /Wanderleysson/).click();
-  await look("game/check-in", shown(page, "1 presente"));
+  await look("attendance/check-in", shown(page, "1 presente"));
   await visit(page, `/g/${fc.groupId}/game/${fc.weekly(3)}`);
-  await look("game/game before its list opens", shown(page, "A lista abre"));
+  await look("overview/game before its list opens", shown(page, "A lista abre"));
 
   await visit(page, `/g/${fc.groupId}/game/${fc.weekly(0)}`);
-  await look("game/game that is over", button(page, "Próximo: qui., 13/05"));
+  await look("overview/game that is over", button(page, "Próximo: qui., 13/05"));
 
   await visit(page, `/g/${fc.groupId}/paste/${fc.sessionId}`);
   await look("lists/paste-list", field(page, "Lista do WhatsApp"));

@@ -8,17 +8,17 @@ import { expect, longNames, look, test, visit } from "./tour";
 test("someone in no group yet", async ({ quinta, open }) => {
   const fc = await quinta({ players: 1 });
   const page = await open(await fc.stranger("Ana"));
-  await look("groups/groups empty", shown(page, "Bora marcar a pelada?"));
+  await look("overview/groups empty", shown(page, "Bora marcar a pelada?"));
   await button(page, "Tem um link? Cole aqui").click();
-  await look("groups/paste-link", field(page, "Link do convite"));
+  await look("people/paste-link", field(page, "Link do convite"));
   await field(page, "Link do convite").fill(`${new URL(page.url()).origin}/j/ZZZZZZZZ`);
   await button(page, "Entrar no grupo").click();
-  await look("groups/invite-opener", dialog(page, "Link inválido ou vencido"));
+  await look("people/invite-opener", dialog(page, "Link inválido ou vencido"));
   await button(page, "Grupos").click();
   await visit(page, "/inbox");
-  await look("inbox/inbox empty", shown(page, "Nenhum aviso"));
+  await look("notices/notices empty", shown(page, "Nenhum aviso"));
   await visit(page, `/g/${fc.groupId}`);
-  await look("groups/no-group", shown(page, "Você não está neste grupo"));
+  await look("people/no-group", shown(page, "Você não está neste grupo"));
 
   await visit(page, "/new");
   await look("form/group-form", field(page, "Nome do grupo"));
@@ -37,21 +37,21 @@ test("a player in two groups, and their settings", async ({ quinta, open }) => {
   await fc.p(1).do("cancelGame", { sessionId: fc.weekly(2), reason: "Chuva" });
   const page = await open(fc.p(3));
   await button(page, "Vou").nth(1).click();
-  await look("groups/groups with two", shown(page, "1 de 15 confirmados"));
+  await look("overview/groups with two", shown(page, "1 de 15 confirmados"));
   await visit(page, `/g/${groupIdOf(fc.p(3).userId, key)}`);
-  await look("groups/group-home alone", shown(page, "Só tem você por aqui"));
+  await look("overview/group-home alone", shown(page, "Só tem você por aqui"));
 
   await visit(page, `/g/${fc.groupId}/edit`);
-  await look("groups/edit-group as a player", shown(page, "Só quem organiza edita"));
+  await look("overview/edit-group as a player", shown(page, "Só quem organiza edita"));
   await visit(page, "/inbox");
-  await look("inbox/inbox", shown(page, /foi cancelado/));
+  await look("notices/notices", shown(page, /foi cancelado/));
   await visit(page, "/settings");
   await button(page, "Criar endereço do calendário").click();
-  await look("settings/settings", button(page, "Copiar endereço"));
+  await look("overview/settings", button(page, "Copiar endereço"));
   await button(page, "Editar perfil").click();
-  await look("settings/edit-profile", field(page, "Apelido"));
+  await look("people/edit-profile", field(page, "Apelido"));
   await visit(page, "/account/delete");
-  await look("settings/delete-account", heading(page, "Seus dados"));
+  await look("people/delete-account", heading(page, "Seus dados"));
 });
 
 test("an owner and the members", async ({ quinta, open }) => {
@@ -61,7 +61,7 @@ test("an owner and the members", async ({ quinta, open }) => {
     .do("addNameOnlyMembers", { people: [{ id: randomUUID(), name: "Careca", keeper: false }] });
   await fc.p(1).do("removeMember", { membershipId: fc.p(5).id });
   const page = await open(fc.p(1), `/g/${fc.groupId}?tab=members`);
-  await look("groups/group-home members", heading(page, "Removidos"));
+  await look("overview/group-home members", heading(page, "Removidos"));
   await button(page, /^João Pedro/).click();
   await look("members/member-sheet", button(page, "Remover do grupo"));
   await button(page, "Já jogou aqui sem conta?").click();
@@ -72,9 +72,9 @@ test("an owner and the members", async ({ quinta, open }) => {
   await look("lists/name-sheet", field(page, "Nome"));
   await closeSheet(page);
   await button(page, "Opções do grupo").click();
-  await look("groups/group-menu", dialog(page, "Opções do grupo"));
+  await look("overview/group-menu", dialog(page, "Opções do grupo"));
   await button(page, /^Passar o grupo/).click();
-  await look("groups/group-menu handing over", dialog(page, "Passar o grupo"));
+  await look("overview/group-menu handing over", dialog(page, "Passar o grupo"));
 });
 
 test("what the server refused is discarded all at once", async ({ quinta, open }) => {
@@ -88,7 +88,7 @@ test("what the server refused is discarded all at once", async ({ quinta, open }
   await fc.p(1).do("setRole", { membershipId: fc.p(2).id, role: "player" });
   await goOnline(page);
   await button(page, "2 não aceitos").click();
-  await look("groups/outbox-sheet", button(page, "Descartar todos"));
+  await look("sync/outbox-sheet", button(page, "Descartar todos"));
   await button(page, "Descartar todos").click();
   await confirm(page, /^Descartar 2/, "Descartar");
   await expect(button(page, /não aceitos/)).toBeHidden();

@@ -7,7 +7,7 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   const [owner, host] = [fc.p(1), fc.p(3)];
   const finance = `/g/${fc.groupId}?tab=finance`;
   const admin = await open(owner, finance);
-  await look("finance/finance-pane empty", shown(admin, "Nenhuma cobrança neste mês."));
+  await look("money/money-pane empty", shown(admin, "Nenhuma cobrança neste mês."));
   await tab(admin, "Chat").click();
   await look("chat/conversation empty", shown(admin, "Nenhuma mensagem ainda"));
 
@@ -30,29 +30,29 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   }
 
   const player = await open(host, finance);
-  await look("finance/own-charges", shown(player, /^Crédito de Primo/));
+  await look("money/own-charges", shown(player, /^Crédito de Primo/));
   await button(player, "Pagar com Pix").click();
-  await look("finance/charge-card", player.getByTestId("pix-code"));
+  await look("money/charge-card", player.getByTestId("pix-code"));
   await button(player, "Já paguei").click();
   await look("chat/conversation", button(admin, /^Confirmar o Pix/));
 
   await tab(admin, "Caixa").click();
-  await look("finance/finance-pane", shown(admin, "Pix para confirmar"));
+  await look("money/money-pane", shown(admin, "Pix para confirmar"));
   await button(admin, /^Ana Carolina/).click();
-  await look("finance/account-sheet", button(admin, "Isentar"));
+  await look("money/account-sheet", button(admin, "Isentar"));
   await closeSheet(admin);
   await button(admin, "Adicionar despesa").click();
   await button(admin, "Salvar").click();
-  await look("finance/expense-sheet with errors", shown(admin, "Diga com o que foi o gasto."));
+  await look("money/expense-sheet with errors", shown(admin, "Diga com o que foi o gasto."));
   await closeSheet(admin);
 
   await button(admin, /^Exportar planilha/).click();
-  await look("plans/paywall", admin.getByRole("radio", { name: "Anual" }));
+  await look("money/paywall", admin.getByRole("radio", { name: "Anual" }));
   await owner.do("grantPro", { until: fc.backend.clock.now() + 30 * DAY });
-  await look("plans/paywall subscribed", shown(admin, "Você é Pro"));
+  await look("money/paywall subscribed", shown(admin, "Você é Pro"));
   await button(admin, "Continuar").click();
   await button(admin, "Exportar planilha").click();
-  await look("plans/export-csv", dialog(admin, "Exportar planilha"));
+  await look("money/export-csv", dialog(admin, "Exportar planilha"));
 
   const [card] = (await host.phone()).rows.where("pixCards", {});
   await owner.do("rejectPixCard", { cardId: card.id });
@@ -60,5 +60,5 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   await expect(tab(player, "Chat")).toHaveCount(0);
   await visit(player, "/");
   await button(player, "Pagar com Pix").click();
-  await look("finance/dues-card after leaving", dialog(player, longNames.group.name));
+  await look("money/dues-card after leaving", dialog(player, longNames.group.name));
 });

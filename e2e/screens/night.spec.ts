@@ -45,7 +45,7 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await look("stats/period-picker", radio(page, "30/12"));
   await closeSheet(page);
   await button(page, /^1\. /).click();
-  await look("stats/player-profile", shown(page, "Por noite, 2027"));
+  await look("overview/player-profile", shown(page, "Por noite, 2027"));
   await fc.at("02/01/2028 10:00");
   await fc.p(1).do("grantPro", { until: fc.backend.clock.now() + DAY });
   await visit(page, `/g/${fc.groupId}/seasons`);

@@ -20,14 +20,14 @@ const stack = (fc) => ({
   NightSummary: [["1 × 0", "P03"], { sessionId: fc.lastGameId }],
   PlayerProfile: [["P03"]],
   SeasonArchive: [["2026", "P03"]],
-  Inbox: [["K2"]],
+  Notices: [["K2"]],
   Paywall: [["Pro"]],
   Settings: [["P01"]],
   EditProfile: [["P01"]],
   DeleteAccount: [["Quinta FC"]],
 });
 const keeperStack = { EditKeeperProfile: [["50,00"]], Invite: [["Quinta FC", "Chega às 19h45?"]] };
-const playerTabs = { groups: ["Quinta FC"], keepers: ["K2"], inbox: ["K2"], settings: ["P01"] };
+const playerTabs = { groups: ["Quinta FC"], keepers: ["K2"], notices: ["K2"], settings: ["P01"] };
 const keeperTabs = {
   invitations: ["Quinta FC", "14/01"],
   agenda: ["Quinta FC", "07/01"],

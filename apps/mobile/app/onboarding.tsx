@@ -11,8 +11,8 @@ import { act, syncNow } from "@/data/ops";
 import { prefer } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { currentLanguage } from "@/locales";
-import { ProfileFields, useProfileForm } from "./player/settings/profile-form";
-import { askToSignOut } from "./player/settings/sign-out";
+import { ProfileFields, useProfileForm } from "./shared/people/profile-form";
+import { askToSignOut } from "./shared/people/sign-out";
 
 /** Until the server has answered, a missing profile may only be one that has not arrived yet. */
 export function Onboarding() {

@@ -6,23 +6,26 @@ import { openingLink } from "@/services/links";
 import { serverAddress } from "@/services/server-address";
 import { Home } from "./home";
 import { keeperRoutes } from "./keeper/routes";
-import { gameRoutes } from "./player/game/routes";
-import { groupsRoutes } from "./player/groups/routes";
-import { hireRoutes } from "./player/hire/routes";
-import { inboxRoutes } from "./player/inbox/routes";
+import { attendanceRoutes } from "./player/attendance/routes";
+import { keepersRoutes } from "./player/keepers/routes";
 import { listsRoutes } from "./player/lists/routes";
 import { nightRoutes } from "./player/night/routes";
-import { plansRoutes } from "./player/plans/routes";
+import { statsRoutes } from "./player/night/stats/routes";
+import { overviewRoutes } from "./player/overview/routes";
+import { peopleRoutes } from "./player/people/routes";
 import { scheduleRoutes } from "./player/schedule/routes";
-import { settingsRoutes } from "./player/settings/routes";
-import { statsRoutes } from "./player/stats/routes";
-import { InviteOpener } from "./player/groups/invite-opener";
-import { NoticeWatcher } from "./player/inbox/notice-watcher";
+import { inviteRoutes } from "./shared/keepers/routes";
+import { plansRoutes } from "./shared/money/routes";
+import { noticesRoutes } from "./shared/notices/routes";
+import { settingsRoutes } from "./shared/overview/routes";
+import { accountRoutes } from "./shared/people/routes";
+import { InviteOpener } from "./player/people/invite-opener";
+import { NoticeWatcher } from "./shared/notices/notice-watcher";
 
 const TAB_PATHS = {
   groups: "",
   keepers: "keepers",
-  inbox: "inbox",
+  notices: "inbox",
   settings: "settings",
   invitations: "keeper",
   agenda: "keeper/agenda",
@@ -42,17 +45,20 @@ const Stack = createNativeStackNavigator({
   ),
   screens: {
     Home: { screen: Home, linking: { path: "", screens: TAB_PATHS } },
-    ...gameRoutes,
-    ...groupsRoutes,
-    ...hireRoutes,
-    ...inboxRoutes,
+    ...keeperRoutes,
+    ...attendanceRoutes,
+    ...keepersRoutes,
     ...listsRoutes,
     ...nightRoutes,
-    ...plansRoutes,
-    ...scheduleRoutes,
-    ...settingsRoutes,
     ...statsRoutes,
-    ...keeperRoutes,
+    ...overviewRoutes,
+    ...peopleRoutes,
+    ...scheduleRoutes,
+    ...inviteRoutes,
+    ...plansRoutes,
+    ...noticesRoutes,
+    ...settingsRoutes,
+    ...accountRoutes,
   },
 });
 

@@ -1,5 +1,5 @@
 export const pt = {
-  tabs: { groups: "Grupos", keepers: "Goleiros", inbox: "Avisos", settings: "Ajustes" },
+  tabs: { groups: "Grupos", keepers: "Goleiros", notices: "Avisos", settings: "Ajustes" },
   formerPlayer: "Ex-jogador",
   back: "Voltar",
   close: "Fechar",
@@ -40,7 +40,7 @@ export const pt = {
 };
 
 export const en: typeof pt = {
-  tabs: { groups: "Groups", keepers: "Keepers", inbox: "Notices", settings: "Settings" },
+  tabs: { groups: "Groups", keepers: "Keepers", notices: "Notices", settings: "Settings" },
   formerPlayer: "Former player",
   back: "Back",
   close: "Close",

@@ -40,7 +40,7 @@ export function weekdayShort(weekday: number): string {
 
 /** "Quinta-feira, 20:00". */
 export function weeklySlot({ weekday, startTime }: Pick<Group, "weekday" | "startTime">): string {
-  return t("groups.weekly", { weekday: weekdayName(weekday), time: startTime });
+  return t("people.weekly", { weekday: weekdayName(weekday), time: startTime });
 }
 
 /** "13/05", "May 13". */

@@ -5,7 +5,7 @@ import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { announceLanguage } from "@/services/page-language";
 import * as common from "./common";
-import * as groups from "./groups";
+import * as people from "./people";
 import * as intro from "./intro";
 import * as signIn from "./sign-in";
 
@@ -14,7 +14,7 @@ export type Language = "pt" | "en";
 /** The texts that can show before sign-in. The rest arrive with the screens, from signed-in.ts. */
 const texts = (language: Language) => ({
   common: common[language],
-  groups: groups[language],
+  people: people[language],
   intro: intro[language],
   signIn: signIn[language],
 });

@@ -6,11 +6,11 @@ import * as attendance from "./attendance";
 import * as calendar from "./calendar";
 import * as chat from "./chat";
 import * as common from "./common";
-import * as groups from "./groups";
-import * as hire from "./hire";
+import * as people from "./people";
+import * as keepers from "./keepers";
 import * as intro from "./intro";
 import * as invite from "./invite";
-import * as keepers from "./keepers";
+import * as keeperMode from "./keeper-mode";
 import * as lists from "./lists";
 import * as members from "./members";
 import * as money from "./money";
@@ -28,11 +28,11 @@ const texts = (language: Language) => ({
   calendar: calendar[language],
   chat: chat[language],
   common: common[language],
-  groups: groups[language],
-  hire: hire[language],
+  people: people[language],
+  keepers: keepers[language],
   intro: intro[language],
   invite: invite[language],
-  keepers: keepers[language],
+  keeperMode: keeperMode[language],
   lists: lists[language],
   members: members[language],
   money: money[language],
@@ -46,39 +46,39 @@ const texts = (language: Language) => ({
   // The compiler checks that whatever core can say has its words.
   refusals: {
     ...sync[language].refusals,
-    ...groups[language].refusals,
+    ...people[language].refusals,
     ...schedule[language].refusals,
     ...attendance[language].refusals,
     ...lists[language].refusals,
     ...money[language].refusals,
     ...plans[language].refusals,
-    ...hire[language].refusals,
+    ...keepers[language].refusals,
     ...chat[language].refusals,
     ...night[language].refusals,
     ...notices[language].refusals,
   } satisfies Record<RefusalCode, string>,
   commands: {
     ...sync[language].commands,
-    ...groups[language].commands,
+    ...people[language].commands,
     ...schedule[language].commands,
     ...attendance[language].commands,
     ...lists[language].commands,
     ...money[language].commands,
     ...plans[language].commands,
-    ...hire[language].commands,
+    ...keepers[language].commands,
     ...chat[language].commands,
     ...night[language].commands,
     ...notices[language].commands,
   } satisfies Record<CommandName, string>,
   noticeKinds: {
     ...sync[language].noticeKinds,
-    ...groups[language].noticeKinds,
+    ...people[language].noticeKinds,
     ...schedule[language].noticeKinds,
     ...attendance[language].noticeKinds,
     ...lists[language].noticeKinds,
     ...money[language].noticeKinds,
     ...plans[language].noticeKinds,
-    ...hire[language].noticeKinds,
+    ...keepers[language].noticeKinds,
     ...chat[language].noticeKinds,
     ...night[language].noticeKinds,
     ...notices[language].noticeKinds,

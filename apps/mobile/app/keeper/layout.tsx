@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
 import { useView } from "@/data/views";
-import { useUnreadInInvites } from "../player/chat/use-unread";
+import { useUnreadInInvites } from "@/app/shared/chat/use-unread";
 import { AgendaScreen } from "./agenda/agenda";
 import { EarningsScreen } from "./earnings/earnings";
 import { InvitationsScreen } from "./invites/invitations";
@@ -20,22 +20,22 @@ export function KeeperTabs() {
       <Tab.Screen
         name="invitations"
         component={InvitationsScreen}
-        options={tab(t("keepers.invites.title"), "mail", waiting.length + toDo.length + unread)}
+        options={tab(t("keeperMode.invites.title"), "mail", waiting.length + toDo.length + unread)}
       />
       <Tab.Screen
         name="agenda"
         component={AgendaScreen}
-        options={tab(t("keepers.agenda.title"), "calendar")}
+        options={tab(t("keeperMode.agenda.title"), "calendar")}
       />
       <Tab.Screen
         name="earnings"
         component={EarningsScreen}
-        options={tab(t("keepers.earnings.title"), "wallet")}
+        options={tab(t("keeperMode.earnings.title"), "wallet")}
       />
       <Tab.Screen
         name="profile"
         component={KeeperProfileScreen}
-        options={tab(t("keepers.profile.title"), "person")}
+        options={tab(t("keeperMode.profile.title"), "person")}
       />
     </Tab.Navigator>
   );

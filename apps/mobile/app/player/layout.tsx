@@ -3,12 +3,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
 import { useView } from "@/data/views";
-import { useUnreadInInvites } from "./chat/use-unread";
-import { GroupsScreen } from "./groups/groups";
-import { KeepersScreen } from "./hire/keepers";
-import { InboxScreen } from "./inbox/inbox";
-import { useUnreadNotices } from "./inbox/use-unread";
-import { SettingsScreen } from "./settings/settings";
+import { useUnreadInInvites } from "@/app/shared/chat/use-unread";
+import { GroupsScreen } from "./overview/groups";
+import { KeepersScreen } from "./keepers/keepers";
+import { NoticesScreen } from "@/app/shared/notices/notices";
+import { useUnreadNotices } from "@/app/shared/notices/use-unread";
+import { SettingsScreen } from "@/app/shared/overview/settings";
 
 const Tab = createBottomTabNavigator();
 
@@ -30,9 +30,9 @@ export function PlayerTabs() {
         options={tab(t("common.tabs.keepers"), "hand-left", inInvites + waiting.length)}
       />
       <Tab.Screen
-        name="inbox"
-        component={InboxScreen}
-        options={tab(t("common.tabs.inbox"), "notifications", unread)}
+        name="notices"
+        component={NoticesScreen}
+        options={tab(t("common.tabs.notices"), "notifications", unread)}
       />
       <Tab.Screen
         name="settings"

@@ -16,8 +16,8 @@ export function InviteCard({ code }: { code: string }) {
     return (
       <Banner
         tone="error"
-        title={t("groups.join.invalid")}
-        text={t("groups.refusals.invite_invalid")}
+        title={t("people.join.invalid")}
+        text={t("people.refusals.invite_invalid")}
         action={{ label: t("common.tabs.groups"), onPress: () => prefer({ invite: null }) }}
       />
     );
@@ -33,7 +33,7 @@ export function InviteCard({ code }: { code: string }) {
             <>
               <Text variant="heading">{group.name}</Text>
               <Text variant="caption" color="ink">
-                {t(`groups.gameTypes.${group.gameType}`)} · {weeklySlot(group)}
+                {t(`people.gameTypes.${group.gameType}`)} · {weeklySlot(group)}
               </Text>
             </>
           )}

@@ -9,8 +9,8 @@ import { SectionTitle } from "@/component/section-title";
 import { SwitchRow } from "@/component/switch-row";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
-import { BookingList } from "../../player/hire/booking-list";
-import { KeeperScreen } from "../keeper-screen";
+import { BookingList } from "@/app/shared/keepers/booking-list";
+import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
 
@@ -18,7 +18,7 @@ export function AgendaScreen() {
   const { t } = useTranslation();
   const profile = useView(ownKeeperProfile);
   return (
-    <KeeperScreen title={t("keepers.agenda.title")}>
+    <KeeperScreen title={t("keeperMode.agenda.title")}>
       {profile ? <Agenda profile={profile} /> : <NoProfile />}
     </KeeperScreen>
   );
@@ -33,11 +33,11 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
   const onDay = useView(keeperAgenda, day.slice(0, 7)).filter(({ invite }) => invite.date === day);
   const ahead = useView(keeperAgenda).filter(({ invite }) => invite.date !== day);
 
-  const booked: DayMark = { tone: "going", icon: "football", label: t("keepers.agenda.booked") };
+  const booked: DayMark = { tone: "going", icon: "football", label: t("keeperMode.agenda.booked") };
   const blocked: DayMark = {
     tone: "danger",
     icon: "close-circle",
-    label: t("keepers.agenda.blocked"),
+    label: t("keeperMode.agenda.blocked"),
   };
   const marks: Record<string, DayMark[]> = Object.fromEntries(
     inMonth.map(({ invite }) => [invite.date, [booked]]),
@@ -66,14 +66,14 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
       {day >= today && (
         <Card>
           <SwitchRow
-            label={t("keepers.agenda.block")}
-            hint={t("keepers.agenda.blockHint")}
+            label={t("keeperMode.agenda.block")}
+            hint={t("keeperMode.agenda.blockHint")}
             value={blockedDates.includes(day)}
             onChange={block}
           />
         </Card>
       )}
-      <BookingList title={t("keepers.agenda.ahead")} details={ahead} />
+      <BookingList title={t("keeperMode.agenda.ahead")} details={ahead} />
     </>
   );
 }

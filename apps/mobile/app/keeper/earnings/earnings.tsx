@@ -9,8 +9,8 @@ import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
 import { useView } from "@/data/views";
 import { monthTitle } from "@/locales/dates";
-import { BookingList } from "../../player/hire/booking-list";
-import { KeeperScreen } from "../keeper-screen";
+import { BookingList } from "@/app/shared/keepers/booking-list";
+import { KeeperScreen } from "../frame/keeper-screen";
 
 export function EarningsScreen() {
   const { t } = useTranslation();
@@ -20,35 +20,39 @@ export function EarningsScreen() {
   const shown = months.find(({ month }) => month === chosen) ?? months[0];
 
   return (
-    <KeeperScreen title={t("keepers.earnings.title")}>
+    <KeeperScreen title={t("keeperMode.earnings.title")}>
       <Card outline="blue">
         <Text variant="label" color="muted">
-          {t("keepers.earnings.toReceive")}
+          {t("keeperMode.earnings.toReceive")}
         </Text>
         <Text variant="headline">{formatMoney(toReceive.totalCents)}</Text>
       </Card>
       <BookingList details={toReceive.invites} />
       {shown ? (
         <>
-          <SectionTitle title={t("keepers.earnings.received")} />
+          <SectionTitle title={t("keeperMode.earnings.received")} />
           <ChoiceChips
             hideLabel
-            label={t("keepers.earnings.month")}
+            label={t("keeperMode.earnings.month")}
             options={months.map(({ month }) => ({ value: month, label: monthTitle(month) }))}
             value={shown.month}
             onChange={choose}
           />
           <Card>
-            <ValueRow label={t("keepers.earnings.games")} value={String(shown.invites.length)} />
-            <ValueRow total label={t("keepers.earnings.total")} value={formatMoney(shown.cents)} />
+            <ValueRow label={t("keeperMode.earnings.games")} value={String(shown.invites.length)} />
+            <ValueRow
+              total
+              label={t("keeperMode.earnings.total")}
+              value={formatMoney(shown.cents)}
+            />
           </Card>
           <BookingList details={shown.invites} />
         </>
       ) : (
         <EmptyState
           picture="coins"
-          title={t("keepers.earnings.none")}
-          text={t("keepers.earnings.noneText")}
+          title={t("keeperMode.earnings.none")}
+          text={t("keeperMode.earnings.noneText")}
         />
       )}
     </KeeperScreen>

@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
-import { useUnreadMessages } from "../../player/chat/use-unread";
-import { InviteGame } from "../../player/hire/invite-game";
-import { NextStep } from "../../player/hire/next-step";
+import { useUnreadMessages } from "@/app/shared/chat/use-unread";
+import { InviteGame } from "@/app/shared/keepers/invite-game";
+import { NextStep } from "@/app/shared/keepers/next-step";
 
 /** A new invite, or a booked game that changed. */
 export function InvitationCard({ detail }: { detail: InviteDetail }) {
@@ -20,7 +20,7 @@ export function InvitationCard({ detail }: { detail: InviteDetail }) {
       <Button
         variant="text"
         icon="chatbubble-outline"
-        title={count > 0 ? t("chat.unread", { count }) : t("keepers.invites.open")}
+        title={count > 0 ? t("chat.unread", { count }) : t("keeperMode.invites.open")}
         onPress={() => navigation.navigate("Invite", { inviteId })}
       />
     </Card>

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { EmptyState } from "@/component/empty-state";
 import { useView } from "@/data/views";
-import { useClosedWithUnread } from "../../player/chat/use-unread";
-import { BookingList, without } from "../../player/hire/booking-list";
-import { KeeperScreen } from "../keeper-screen";
+import { useClosedWithUnread } from "@/app/shared/chat/use-unread";
+import { BookingList, without } from "@/app/shared/keepers/booking-list";
+import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
 import { InvitationCard } from "./invitation-card";
@@ -18,22 +18,24 @@ export function InvitationsScreen() {
   const underWay = past.filter(({ invite }) => !invite.closed);
   const unread = useClosedWithUnread("keeper");
   const resume = {
-    label: t("keepers.invites.resume"),
+    label: t("keeperMode.invites.resume"),
     onPress: () => changeKeeperProfile({ paused: false }),
   };
   const none = {
-    title: t("keepers.invites.none"),
-    text: profile?.paused ? "" : t("keepers.invites.noneText", { city: profile?.city }),
+    title: t("keeperMode.invites.none"),
+    text: profile?.paused ? "" : t("keeperMode.invites.noneText", { city: profile?.city }),
   };
   return (
-    <KeeperScreen title={t("keepers.invites.title")}>
+    <KeeperScreen title={t("keeperMode.invites.title")}>
       {!profile && <NoProfile />}
-      {profile?.paused && <Banner tone="warn" text={t("keepers.invites.paused")} action={resume} />}
+      {profile?.paused && (
+        <Banner tone="warn" text={t("keeperMode.invites.paused")} action={resume} />
+      )}
       {waiting.map((detail) => (
         <InvitationCard key={detail.invite.id} detail={detail} />
       ))}
-      <BookingList title={t("hire.tab.toDo")} details={toDo} />
-      <BookingList title={t("hire.tab.unread")} details={unread} />
+      <BookingList title={t("keepers.tab.toDo")} details={toDo} />
+      <BookingList title={t("keepers.tab.unread")} details={unread} />
       {profile &&
         waiting.length + toDo.length === 0 &&
         (past.length === 0 ? (
@@ -41,9 +43,9 @@ export function InvitationsScreen() {
         ) : (
           !profile.paused && <Banner {...none} />
         ))}
-      <BookingList title={t("keepers.invites.underWay")} details={underWay} />
+      <BookingList title={t("keeperMode.invites.underWay")} details={underWay} />
       <BookingList
-        title={t("keepers.invites.past")}
+        title={t("keeperMode.invites.past")}
         details={without(past, [...underWay, ...unread])}
       />
     </KeeperScreen>

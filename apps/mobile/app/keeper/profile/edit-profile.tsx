@@ -11,8 +11,8 @@ import { Screen } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { useView } from "@/data/views";
-import { CityField } from "../../player/groups/city-field";
-import { PixKeyField } from "../../player/groups/pix-key-field";
+import { CityField } from "@/app/shared/input/city-field";
+import { PixKeyField } from "@/app/shared/input/pix-key-field";
 import { changeKeeperProfile } from "./change-profile";
 import { Hours } from "./hours";
 import { Terms } from "./terms";
@@ -35,18 +35,18 @@ export function EditKeeperProfileScreen() {
   });
   const cityError =
     fieldState.error &&
-    t(cleanText(place.value.city) ? "groups.city.needsState" : "groups.city.required");
+    t(cleanText(place.value.city) ? "people.city.needsState" : "people.city.required");
 
   return (
     <Screen
-      header={<Header title={t("keepers.form.title")} />}
+      header={<Header title={t("keeperMode.form.title")} />}
       footer={<Button title={t("common.save")} onPress={() => void save()} />}
     >
       <Card className="gap-4">
         <FormField
           control={control}
           name="priceCents"
-          label={t("hire.profile.price")}
+          label={t("keepers.profile.price")}
           prefix="R$"
           inputMode="decimal"
           maxLength={20}
@@ -61,14 +61,14 @@ export function EditKeeperProfileScreen() {
         <FormField
           control={control}
           name="payeeName"
-          label={t("keepers.form.payee")}
-          hint={t("keepers.form.payeeHint")}
+          label={t("keeperMode.form.payee")}
+          hint={t("keeperMode.form.payeeHint")}
           maxLength={60}
         />
       </Card>
-      <SectionTitle title={t("keepers.form.when")} />
+      <SectionTitle title={t("keeperMode.form.when")} />
       <Hours control={control} />
-      <SectionTitle title={t("keepers.form.terms")} />
+      <SectionTitle title={t("keeperMode.form.terms")} />
       <Terms control={control} />
     </Screen>
   );

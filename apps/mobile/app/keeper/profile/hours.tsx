@@ -30,7 +30,7 @@ export function Hours({ control }: { control: KeeperControl }) {
             <Button
               variant="text"
               color="danger"
-              title={t("keepers.form.removeHours")}
+              title={t("keeperMode.form.removeHours")}
               onPress={() => remove(index)}
             />
           )}
@@ -40,7 +40,7 @@ export function Hours({ control }: { control: KeeperControl }) {
         <Button
           variant="outline"
           icon="add"
-          title={t("keepers.form.addHours")}
+          title={t("keeperMode.form.addHours")}
           onPress={() =>
             append({ weekdays: [], from: "18:00", to: "00:00" }, { shouldFocus: false })
           }
@@ -66,14 +66,14 @@ function Stretch({ control, index }: { control: KeeperControl; index: number }) 
   }
   const options = (Object.keys(USUAL) as (keyof typeof USUAL)[]).map((name) => ({
     value: USUAL[name],
-    label: t(`keepers.form.${name}`),
+    label: t(`keeperMode.form.${name}`),
   }));
 
   return (
     <>
       <FieldFrame
-        label={t("keepers.form.days")}
-        error={fieldState.error && t("keepers.form.needsDay")}
+        label={t("keeperMode.form.days")}
+        error={fieldState.error && t("keeperMode.form.needsDay")}
       >
         <ChipRow wrap>
           {WEEKDAYS.map((day) => (
@@ -87,8 +87,8 @@ function Stretch({ control, index }: { control: KeeperControl; index: number }) 
         </ChipRow>
       </FieldFrame>
       <ChoiceChips
-        label={t("keepers.form.hours")}
-        hint={t("keepers.form.hoursHint")}
+        label={t("keeperMode.form.hours")}
+        hint={t("keeperMode.form.hoursHint")}
         options={options}
         value={`${from.value}-${to.value}`}
         onChange={choose}
@@ -98,14 +98,14 @@ function Stretch({ control, index }: { control: KeeperControl; index: number }) 
           className="flex-1"
           control={control}
           name={from.name}
-          label={t("keepers.form.from")}
+          label={t("keeperMode.form.from")}
           maxLength={10}
         />
         <FormField
           className="flex-1"
           control={control}
           name={to.name}
-          label={t("keepers.form.to")}
+          label={t("keeperMode.form.to")}
           maxLength={10}
         />
       </View>

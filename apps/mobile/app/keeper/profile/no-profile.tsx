@@ -9,11 +9,11 @@ export function NoProfile() {
   return (
     <EmptyState
       picture="keeper"
-      title={t("keepers.profile.none")}
-      text={t("keepers.profile.noneText")}
+      title={t("keeperMode.profile.none")}
+      text={t("keeperMode.profile.noneText")}
     >
       <Button
-        title={t("keepers.profile.create")}
+        title={t("keeperMode.profile.create")}
         onPress={() => navigation.navigate("EditKeeperProfile")}
       />
     </EmptyState>

@@ -14,10 +14,10 @@ import { Text } from "@/component/text";
 import { prefer } from "@/data/preferences";
 import { useView } from "@/data/views";
 import { dayAndMonth } from "@/locales/dates";
-import { BookingList } from "../../player/hire/booking-list";
-import { KeeperFigures } from "../../player/hire/keeper-figures";
-import { Rating } from "../../player/hire/rating";
-import { KeeperScreen } from "../keeper-screen";
+import { BookingList } from "@/app/shared/keepers/booking-list";
+import { KeeperFigures } from "@/app/shared/keepers/keeper-figures";
+import { Rating } from "@/app/shared/keepers/rating";
+import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "./change-profile";
 import { NoProfile } from "./no-profile";
 
@@ -28,12 +28,12 @@ export function KeeperProfileScreen() {
   const rated = useView(latestRated);
   const blocked = useView(groupsBlocked);
   return (
-    <KeeperScreen title={t("keepers.profile.title")}>
+    <KeeperScreen title={t("keeperMode.profile.title")}>
       {profile ? <Summary profile={profile} /> : <NoProfile />}
       <Card flush>
         <ListRow
           icon="swap-horizontal"
-          title={t("keepers.profile.playerMode")}
+          title={t("keeperMode.profile.playerMode")}
           onPress={() => prefer({ mode: "player" })}
         />
         <ListRow
@@ -44,9 +44,9 @@ export function KeeperProfileScreen() {
       </Card>
       {rated.length > 0 && (
         <SectionTitle
-          title={t("hire.profile.comments")}
+          title={t("keepers.profile.comments")}
           right={
-            <Text variant="caption">{t("hire.profile.raters", { count: profile?.raters })}</Text>
+            <Text variant="caption">{t("keepers.profile.raters", { count: profile?.raters })}</Text>
           }
         />
       )}
@@ -55,7 +55,7 @@ export function KeeperProfileScreen() {
           <Rating {...rating} disputed={inDispute} when={`${dayAndMonth(date)} · ${groupName}`} />
         </Card>
       ))}
-      <BookingList title={t("hire.tab.blocked")} details={blocked} />
+      <BookingList title={t("keepers.tab.blocked")} details={blocked} />
     </KeeperScreen>
   );
 }
@@ -74,19 +74,19 @@ function Summary({ profile }: { profile: KeeperProfile }) {
             {name}
           </Text>
           {stars !== null && <Stars value={stars} />}
-          <Text variant="caption">{`${city}, ${state} · ${count > 0 ? t("hire.profile.ratings", { count }) : t("hire.profile.new")}`}</Text>
+          <Text variant="caption">{`${city}, ${state} · ${count > 0 ? t("keepers.profile.ratings", { count }) : t("keepers.profile.new")}`}</Text>
         </View>
       </View>
       <KeeperFigures keeper={profile} />
       <SwitchRow
-        label={t("keepers.profile.pause")}
-        hint={t("keepers.profile.pauseHint")}
+        label={t("keeperMode.profile.pause")}
+        hint={t("keeperMode.profile.pauseHint")}
         value={profile.paused}
         onChange={(paused) => changeKeeperProfile({ paused })}
       />
       <Button
         variant="outline"
-        title={t("keepers.profile.edit")}
+        title={t("keeperMode.profile.edit")}
         onPress={() => navigation.navigate("EditKeeperProfile")}
       />
     </Card>

@@ -20,7 +20,7 @@ export function Terms({ control }: { control: KeeperControl }) {
 
   async function sharePosition(on: boolean) {
     const position = on ? await askPosition() : null;
-    if (on && !position) showToast({ text: t("keepers.form.noPosition"), tone: "error" });
+    if (on && !position) showToast({ text: t("keeperMode.form.noPosition"), tone: "error" });
     lat.onChange(position && roundCoordinate(position.lat));
     lng.onChange(position && roundCoordinate(position.lng));
   }
@@ -28,17 +28,17 @@ export function Terms({ control }: { control: KeeperControl }) {
   return (
     <Card className="gap-4">
       <ChoiceChips
-        label={t("hire.profile.term")}
-        hint={t("keepers.form.termHint")}
+        label={t("keepers.profile.term")}
+        hint={t("keeperMode.form.termHint")}
         options={LATE_CANCEL_PERCENTS.map((value) => ({
           value,
-          label: value ? `${value}%` : t("hire.profile.noFee"),
+          label: value ? `${value}%` : t("keepers.profile.noFee"),
         }))}
         value={term.value}
         onChange={term.onChange}
       />
       <Stepper
-        label={t("keepers.form.gap")}
+        label={t("keeperMode.form.gap")}
         value={gap.value}
         onChange={gap.onChange}
         min={0}
@@ -47,14 +47,14 @@ export function Terms({ control }: { control: KeeperControl }) {
         format={(minutes) => `${minutes} min`}
       />
       <SwitchRow
-        label={t("keepers.form.position")}
-        hint={t("keepers.form.positionHint")}
+        label={t("keeperMode.form.position")}
+        hint={t("keeperMode.form.positionHint")}
         value={lat.value !== null}
         onChange={(on) => void sharePosition(on)}
       />
       {lat.value !== null && (
         <Stepper
-          label={t("keepers.form.radius")}
+          label={t("keeperMode.form.radius")}
           value={radius.value}
           onChange={radius.onChange}
           min={5}
@@ -66,7 +66,7 @@ export function Terms({ control }: { control: KeeperControl }) {
       <FormField
         control={control}
         name="bio"
-        label={t("keepers.form.bio")}
+        label={t("keeperMode.form.bio")}
         hint={t("common.optional")}
         multiline
         maxLength={280}

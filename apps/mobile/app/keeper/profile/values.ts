@@ -9,12 +9,12 @@ import {
 import type { KeeperProfile, User, WeeklySlot } from "@pelada/core";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
-import type { City } from "../../player/groups/city-field";
-import { typedPixKey } from "../../player/groups/pix-key-field";
-import { typed } from "../../player/groups/typed";
+import type { City } from "@/app/shared/input/city-field";
+import { typedPixKey } from "@/app/shared/input/pix-key-field";
+import { typed } from "@/app/shared/input/typed";
 
 const rules = keeperProfileFields.shape;
-const time = typed(rules.slots.element.shape.from, "keepers.form.badTime", parseTime);
+const time = typed(rules.slots.element.shape.from, "keeperMode.form.badTime", parseTime);
 const place = keeperProfileFields.pick({ city: true, state: true });
 
 export const MAX_STRETCHES = 6;
@@ -23,17 +23,17 @@ export const MAX_STRETCHES = 6;
 export const keeperForm = keeperProfileFields
   .pick({ gapMin: true, lateCancelPercent: true, lat: true, lng: true, radiusKm: true })
   .extend({
-    priceCents: typed(rules.priceCents, "keepers.form.badPrice", parseMoney),
+    priceCents: typed(rules.priceCents, "keeperMode.form.badPrice", parseMoney),
     place: z
       .custom<City>()
       .refine((value) => place.safeParse(value).success)
       .pipe(place),
-    pixKey: typedPixKey.pipe(z.string("keepers.form.needsKey")),
-    payeeName: typed(rules.payeeName, "keepers.form.needsPayee"),
-    bio: typed(rules.bio, "keepers.form.longBio"),
+    pixKey: typedPixKey.pipe(z.string("keeperMode.form.needsKey")),
+    payeeName: typed(rules.payeeName, "keeperMode.form.needsPayee"),
+    bio: typed(rules.bio, "keeperMode.form.longBio"),
     stretches: z.array(
       z.object({
-        weekdays: z.array(z.int()).min(1, "keepers.form.needsDay"),
+        weekdays: z.array(z.int()).min(1, "keeperMode.form.needsDay"),
         from: time,
         to: time,
       }),

@@ -15,8 +15,8 @@ import { useDiscardGuard } from "@/component/use-discard-guard";
 import { act } from "@/data/ops";
 import { readView, useView } from "@/data/views";
 import { newId } from "@/services/ids";
-import { NoGroup } from "../groups/no-group";
-import { SyncBadge } from "../groups/sync-badge";
+import { NoGroup } from "../people/no-group";
+import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { PastePreview } from "./paste-preview";
 
 type Params = { groupId: string; sessionId?: string };

@@ -12,7 +12,7 @@ import { Text } from "@/component/text";
 import { act } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import { SyncBadge } from "../groups/sync-badge";
+import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { AbsentKeepers } from "./absent-keepers";
 import { DrawBoard } from "./draw-board";
 import type { NightIds } from "./ids";

@@ -10,7 +10,7 @@ import { Header } from "@/component/header";
 import { Pane, Screen } from "@/component/screen";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import { SyncBadge } from "../groups/sync-badge";
+import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import type { NightIds } from "./ids";
 import { NightActions } from "./night-actions";
 import { NoNight } from "./no-night";

@@ -13,7 +13,7 @@ import { Wordmark } from "@/component/wordmark";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 import { sharePicture } from "@/services/share-picture";
-import { SyncBadge } from "../groups/sync-badge";
+import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";

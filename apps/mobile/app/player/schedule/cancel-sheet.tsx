@@ -11,7 +11,7 @@ import { useView } from "@/data/views";
 import { KeeperFee } from "./keeper-fee";
 import { cancelGame } from "./news";
 import type { ChangeProps } from "./news";
-import { whenText } from "./wording";
+import { whenText } from "@/app/shared/schedule/wording";
 
 const USUAL_REASONS = ["rain", "holiday", "court", "few"] as const;
 

@@ -13,7 +13,7 @@ import { changesIn, showProblem, useGameForm } from "./game-form";
 import { MovesPreview } from "./moves-preview";
 import { changeFollowing, changeGame } from "./news";
 import type { ChangeProps } from "./news";
-import { whenText } from "./wording";
+import { whenText } from "@/app/shared/schedule/wording";
 
 type Draft = ChangePreview & { changes: GameChanges };
 

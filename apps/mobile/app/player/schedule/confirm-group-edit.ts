@@ -3,7 +3,7 @@ import type { GroupFields } from "@pelada/core";
 import { t } from "i18next";
 import { askToConfirm } from "@/component/dialog";
 import { readView } from "@/data/views";
-import { cancelledText, displacedText, someDetails, whenText } from "./wording";
+import { cancelledText, displacedText, someDetails, whenText } from "@/app/shared/schedule/wording";
 
 /** Before saving a group: asks only if games would move or someone would lose a place. */
 export async function confirmGroupEdit(groupId: string, changes: Partial<GroupFields>) {

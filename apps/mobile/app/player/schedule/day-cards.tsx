@@ -8,9 +8,9 @@ import { Card } from "@/component/card";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { useView } from "@/data/views";
-import { AddToCalendar } from "../inbox/add-to-calendar";
+import { AddToCalendar } from "@/app/shared/notices/add-to-calendar";
 import { GameFacts } from "./game-facts";
-import { breakDates, dayTitle } from "./wording";
+import { breakDates, dayTitle } from "@/app/shared/schedule/wording";
 
 export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
   const { t } = useTranslation();

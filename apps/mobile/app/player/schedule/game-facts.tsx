@@ -6,7 +6,7 @@ import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { shortDate, withTime } from "@/locales/dates";
 import { openInMaps } from "@/services/maps-app";
-import { cancelledText, dayTitle, detailsText, zoneText } from "./wording";
+import { cancelledText, dayTitle, detailsText, zoneText } from "@/app/shared/schedule/wording";
 
 type Props = {
   glance: Glance;

@@ -61,7 +61,7 @@ export function GameFields({ form: { control, clearErrors }, frame, shown, dateL
       </View>
       <ChoiceChips
         hideLabel
-        label={t("groups.form.usualHours")}
+        label={t("people.form.usualHours")}
         options={hours.map((value) => ({ value, label: value }))}
         value={parseTime(time.value)}
         onChange={time.onChange}

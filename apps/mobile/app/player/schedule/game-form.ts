@@ -5,18 +5,18 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { refusalText } from "@/data/ops";
 import { duration } from "@/locales/dates";
-import { typed, unlessEmpty } from "../groups/typed";
+import { typed, unlessEmpty } from "@/app/shared/input/typed";
 
 const { shape } = gameFields;
 
 const gameForm = z.object({
   date: shape.date,
-  startTime: typed(shape.startTime, "groups.form.errors.time", parseTime),
+  startTime: typed(shape.startTime, "people.form.errors.time", parseTime),
   durationMin: typed(shape.durationMin, "schedule.form.badDuration", parseDuration),
-  venueName: typed(shape.venueName, "groups.form.errors.venue"),
+  venueName: typed(shape.venueName, "people.form.errors.venue"),
   pin: typed(
     gameFields.pick({ lat: true, lng: true }).nullable(),
-    "groups.form.errors.pin",
+    "people.form.errors.pin",
     unlessEmpty(parseCoordinates),
   ),
   capacity: shape.capacity,

@@ -10,7 +10,7 @@ import { GameFacts } from "./game-facts";
 import { Asleep } from "./no-game";
 import { RisenFees } from "./risen-fees";
 import { useOpening } from "./use-opening";
-import { cancelledText } from "./wording";
+import { cancelledText } from "@/app/shared/schedule/wording";
 
 type Props = { groupId: string; sessionId: string; dark?: boolean };
 

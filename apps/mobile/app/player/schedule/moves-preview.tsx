@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { cancelledText, displacedText, someDetails } from "./wording";
+import { cancelledText, displacedText, someDetails } from "@/app/shared/schedule/wording";
 
 /** Each game as it would be, and what it was. */
 export function MovesPreview({ moves }: Pick<ChangePreview, "moves">) {

@@ -15,7 +15,7 @@ import { showToast } from "@/component/toast";
 import { dispatch, refusalText } from "@/data/ops";
 import { weekdayName } from "@/locales/dates";
 import { serverAddress } from "@/services/server-address";
-import { breakDates, detailsText, someDetails, whenText } from "./wording";
+import { breakDates, detailsText, someDetails, whenText } from "@/app/shared/schedule/wording";
 
 /** A change that was just made, with the message that passes it on. */
 export interface News {

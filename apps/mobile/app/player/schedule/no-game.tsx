@@ -9,7 +9,7 @@ import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { useOpening } from "./use-opening";
-import { breakDates } from "./wording";
+import { breakDates } from "@/app/shared/schedule/wording";
 
 type Props = { groupId: string; dark?: boolean };
 

@@ -1,0 +1,51 @@
+import { changedFields, groupView, hasRank } from "@pelada/core";
+import type { Group } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/component/empty-state";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { showToast } from "@/component/toast";
+import { act } from "@/data/ops";
+import { useView } from "@/data/views";
+import { confirmGroupEdit } from "../schedule/confirm-group-edit";
+import { GroupForm } from "../people/form/group-form";
+import { NoGroup } from "../people/no-group";
+
+export function EditGroupScreen({ route }: StaticScreenProps<{ groupId: string }>) {
+  const { t } = useTranslation();
+  const place = useView(groupView, route.params.groupId);
+  if (!place?.me.active) return <NoGroup />;
+  if (hasRank(place.me, "owner")) return <Editing group={place.group} owner={place.me.name} />;
+  return (
+    <Screen header={<Header title={t("people.form.edit")} />}>
+      <EmptyState title={t("people.form.ownerOnly")} />
+    </Screen>
+  );
+}
+
+function Editing({ group, owner }: { group: Group; owner: string | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Compared with what the form started from, so that what arrives meanwhile is not undone.
+  const [before] = useState(group);
+  return (
+    <GroupForm
+      title={t("people.form.edit")}
+      action={t("common.save")}
+      draft={{ ...before, payeeName: before.payeeName ?? owner }}
+      onSave={async (fields, allowLeaving) => {
+        const changes = changedFields(before, fields);
+        if (Object.keys(changes).length > 0) {
+          if (!(await confirmGroupEdit(group.id, changes))) return;
+          if (!act("editGroup", { groupId: group.id, changes })) return;
+          showToast({ text: t("common.saved"), tone: "success" });
+        }
+        allowLeaving();
+        navigation.goBack();
+      }}
+    />
+  );
+}

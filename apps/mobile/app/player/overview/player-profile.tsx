@@ -1,0 +1,87 @@
+import { CATEGORIES, playerHistoryView } from "@pelada/core";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Avatar } from "@/component/avatar";
+import { Banner } from "@/component/banner";
+import { EmptyState } from "@/component/empty-state";
+import { Header } from "@/component/header";
+import { Loading } from "@/component/loading";
+import { Screen } from "@/component/screen";
+import { Text } from "@/component/text";
+import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
+import { AttendanceRecord } from "../attendance/attendance-record";
+import { NightChart } from "../night/stats/night-chart";
+import { playerName } from "../night/player-name";
+
+type Props = StaticScreenProps<{ groupId: string; membershipId: string }>;
+
+export function PlayerProfileScreen({ route }: Props) {
+  const { t } = useTranslation();
+  const { groupId, membershipId } = route.params;
+  const history = useView(playerHistoryView, groupId, membershipId);
+  const partial = useStatus((status) => status.loadingHistory);
+  const online = useStatus((status) => status.online);
+  const header = <Header title={t("night.profile.title")} />;
+
+  if (!history) {
+    return (
+      <Screen header={header}>
+        {partial && online ? (
+          <Loading />
+        ) : (
+          <EmptyState title={t("night.profile.missing")} text={t("night.profile.missingText")} />
+        )}
+      </Screen>
+    );
+  }
+  const { person, totals, nights } = history;
+  return (
+    <Screen header={header}>
+      {partial && <Banner text={t("night.stats.partial")} />}
+      <View className="gap-3 rounded-2xl bg-navy p-4">
+        <View className="flex-row items-center gap-3">
+          <Avatar name={playerName(person)} size={48} />
+          <View className="flex-1">
+            <Text role="heading" variant="title" color="white">
+              {playerName(person)}
+            </Text>
+            <Text variant="caption" color="mist">
+              {t("night.profile.played", {
+                matches: t("night.matches", { count: totals.matches }),
+                nights: t("night.nights", { count: totals.nights }),
+              })}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row gap-2">
+          {CATEGORIES.map((category) => (
+            <View
+              key={category}
+              accessible
+              role="group"
+              aria-label={t(`night.${category}`, { count: totals[category] })}
+              className="flex-1 items-center rounded-xl bg-slate py-2"
+            >
+              <Text variant="headline" color="white">
+                {totals[category]}
+              </Text>
+              <Text variant="tiny" color="sky" maxFontSizeMultiplier={1.2}>
+                {t(`night.stats.totals.${category}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      {nights.length > 0 ? (
+        <NightChart nights={nights} />
+      ) : (
+        <Text variant="caption" className="text-center">
+          {t("night.profile.noNights")}
+        </Text>
+      )}
+      <AttendanceRecord groupId={groupId} membershipId={person.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import type { GroupFields } from "@pelada/core";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Banner } from "@/component/banner";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { Header } from "@/component/header";
+import { Icon } from "@/component/icon";
+import { Screen } from "@/component/screen";
+import { SectionTitle } from "@/component/section-title";
+import { Text } from "@/component/text";
+import { showToast } from "@/component/toast";
+import { useDiscardGuard } from "@/component/use-discard-guard";
+import { SyncBadge } from "@/app/shared/sync/sync-badge";
+import { Essentials } from "./essentials";
+import { Fees } from "./fees";
+import { Format } from "./format";
+import { HouseRules } from "./house-rules";
+import { useGroupForm } from "./values";
+import type { Draft } from "./values";
+import { Whereabouts } from "./whereabouts";
+
+/** `typed` names the fields that can be wrong, so that an error is never left folded away. */
+const FOLDS = [
+  { name: "format", icon: "football-outline", Fields: Format, typed: [] },
+  {
+    name: "fees",
+    icon: "cash-outline",
+    Fields: Fees,
+    typed: ["monthlyFeeCents", "dailyFeeCents", "pixKey", "payeeName"],
+  },
+  { name: "rules", icon: "list-outline", Fields: HouseRules, typed: [] },
+  { name: "whereabouts", icon: "map-outline", Fields: Whereabouts, typed: ["pin"] },
+] as const;
+
+interface Props {
+  title: string;
+  action: string;
+  draft: Draft;
+  /** Calls `allowLeaving` once the fields are saved, before it navigates. */
+  onSave: (fields: GroupFields, allowLeaving: () => void) => void | Promise<void>;
+}
+
+export function GroupForm({ title, action, draft, onSave }: Props) {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, setValue } = useGroupForm(draft);
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const [unfolded, setUnfolded] = useState<Partial<Record<string, boolean>>>({});
+  const pin = useWatch({ control, name: "pin" });
+  const { dirtyFields } = formState;
+  const pinLeftBehind = !!pin && dirtyFields.venueName && !dirtyFields.pin;
+
+  const save = handleSubmit(
+    (fields) => onSave(fields, allowLeaving),
+    (errors) => {
+      const wrong = FOLDS.filter(({ typed }) => typed.some((field) => field in errors));
+      setUnfolded({ ...unfolded, ...Object.fromEntries(wrong.map(({ name }) => [name, true])) });
+      showToast({ text: t("people.form.errors.some"), tone: "error" });
+    },
+  );
+
+  return (
+    <Screen
+      header={<Header title={title} right={<SyncBadge />} />}
+      footer={<Button title={action} onPress={() => void save()} />}
+    >
+      <Essentials control={control} />
+      {pinLeftBehind && (
+        <Banner
+          tone="warn"
+          text={t("people.form.oldPin")}
+          action={{
+            label: t("people.form.removePin"),
+            onPress: () => setValue("pin", "", { shouldDirty: true }),
+          }}
+        />
+      )}
+      <SectionTitle title={t("people.form.optional")} />
+      {FOLDS.map(({ name, icon, Fields }) => (
+        <Card flush key={name}>
+          <Pressable
+            role="button"
+            aria-expanded={!!unfolded[name]}
+            onPress={() => setUnfolded({ ...unfolded, [name]: !unfolded[name] })}
+            className="min-h-14 flex-row items-center gap-3 px-4 py-2 active:bg-page"
+          >
+            <Icon name={icon} size={22} color="primary" />
+            <View className="flex-1">
+              <Text variant="strong">{t(`people.form.folds.${name}.title`)}</Text>
+              <Text variant="caption">{t(`people.form.folds.${name}.text`)}</Text>
+            </View>
+            <Icon name={unfolded[name] ? "chevron-up" : "chevron-down"} size={18} color="steel" />
+          </Pressable>
+          {unfolded[name] && (
+            <View className="gap-3 px-4 pb-4 pt-2">
+              <Fields control={control} />
+            </View>
+          )}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

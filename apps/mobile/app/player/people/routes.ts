@@ -1,0 +1,5 @@
+import { CreateGroupScreen } from "./create-group";
+
+export const peopleRoutes = {
+  CreateGroup: { screen: CreateGroupScreen, linking: "new" },
+};

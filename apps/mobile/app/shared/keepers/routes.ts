@@ -1,0 +1,5 @@
+import { InviteScreen } from "./invite";
+
+export const inviteRoutes = {
+  Invite: { screen: InviteScreen, linking: "invite/:inviteId" },
+};

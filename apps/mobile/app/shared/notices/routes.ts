@@ -1,0 +1,5 @@
+import { NoticesRoute } from "./notices";
+
+export const noticesRoutes = {
+  Notices: { screen: NoticesRoute, linking: "notices/:open?" },
+};

@@ -1,0 +1,5 @@
+import { SettingsScreen } from "./settings";
+
+export const settingsRoutes = {
+  Settings: { screen: SettingsScreen, linking: "account" },
+};

@@ -1,0 +1,31 @@
+import { profileView } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Header } from "@/component/header";
+import { Screen } from "@/component/screen";
+import { useDiscardGuard } from "@/component/use-discard-guard";
+import { useView } from "@/data/views";
+import { SyncBadge } from "../sync/sync-badge";
+import { changeProfile } from "./change-profile";
+import { ProfileFields, useProfileForm } from "./profile-form";
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useProfileForm(useView(profileView));
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const save = form.handleSubmit((fields) => {
+    if (!changeProfile(fields)) return;
+    allowLeaving();
+    navigation.goBack();
+  });
+  return (
+    <Screen
+      header={<Header title={t("settings.profile.title")} right={<SyncBadge />} />}
+      footer={<Button title={t("common.save")} onPress={() => void save()} />}
+    >
+      <ProfileFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { DeleteAccountScreen } from "./delete-account";
+import { EditProfileScreen } from "./edit-profile";
+
+export const accountRoutes = {
+  EditProfile: { screen: EditProfileScreen, linking: "account/profile" },
+  DeleteAccount: { screen: DeleteAccountScreen, linking: "account/delete" },
+};
