@@ -1,6 +1,13 @@
 const TESTS = "\\.(test|spec)\\.tsx?$";
 const library = (...names) => `(^|/)node_modules/(${names.join("|")})/`;
 
+// Lowest first. docs/architecture.md draws them.
+const CORE_LAYERS = [
+  ...["input", "engine", "notices", "people", "sign-in", "schedule", "attendance", "lists"],
+  ...["night", "money", "keepers", "chat", "overview", "rulebook", "sync", "service", "testing"],
+];
+const inCore = (layers) => `^packages/core/src/(${layers.join("|")})(/|\\.ts$)`;
+
 /** @type {import("dependency-cruiser").IConfiguration} */
 export default {
   forbidden: [
@@ -9,6 +16,17 @@ export default {
       comment: "A cycle of types alone is harmless, since it is gone at run time.",
       from: {},
       to: { circular: true, viaOnly: { dependencyTypesNot: ["type-only"] } },
+    },
+    ...CORE_LAYERS.slice(0, -1).map((layer, index) => ({
+      name: `core-layers-${layer}`,
+      comment: "A layer imports only from those below it, and affects those above by a reaction.",
+      from: { path: inCore([layer]), pathNot: TESTS },
+      to: { path: "^packages/core/", pathNot: inCore(CORE_LAYERS.slice(0, index + 1)) },
+    })),
+    {
+      name: "sync-knows-no-topic",
+      from: { path: inCore(["sync"]), pathNot: TESTS },
+      to: { path: "^packages/core/", pathNot: inCore(["engine", "rulebook", "sync"]) },
     },
     {
       name: "no-unresolved-imports",

@@ -5,13 +5,13 @@ import type { Tables } from "./engine/table";
 import type { Topic } from "./engine/topic";
 import { keepers } from "./keepers/topic";
 import { lists } from "./lists/topic";
-import { match } from "./match/topic";
 import { money } from "./money/topic";
+import { night } from "./night/topic";
 import { notices } from "./notices/topic";
 import { people } from "./people/topic";
 import { schedule } from "./schedule/topic";
 
-const topics: Topic[] = [people, schedule, attendance, lists, money, keepers, match, chat, notices];
+const topics: Topic[] = [people, schedule, attendance, lists, money, keepers, night, chat, notices];
 
 export const tables: Tables = {
   ...people.tables,
@@ -20,7 +20,7 @@ export const tables: Tables = {
   ...lists.tables,
   ...money.tables,
   ...keepers.tables,
-  ...match.tables,
+  ...night.tables,
   ...chat.tables,
   ...notices.tables,
 };
@@ -32,13 +32,17 @@ export const commands = {
   ...lists.commands,
   ...money.commands,
   ...keepers.commands,
-  ...match.commands,
+  ...night.commands,
   ...chat.commands,
   ...notices.commands,
 };
 
 export const reactions = topics.flatMap((topic) => topic.reactions);
+export const furtherReads = topics.flatMap((topic) => topic.reads ?? []);
 export const timers = topics.flatMap((topic) => topic.timers);
+
+/** What a membership lets its user see of its group. */
+export { viewerOf } from "./people/viewer";
 
 export type CommandName = keyof typeof commands;
 export type InputOf<Name extends CommandName> = z.input<(typeof commands)[Name]["input"]>;

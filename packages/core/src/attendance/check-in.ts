@@ -4,7 +4,6 @@ import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR, MINUTE } from "../engine/time";
-import { chargeReads, dailyChargeOf } from "../money/daily";
 import { personIn } from "../people/access";
 import type { Group, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
@@ -23,7 +22,7 @@ declare module "../engine/refusal" {
 
 const SELF_CHECK_IN_FROM = 30 * MINUTE;
 /** Long enough to take back a slip, too short to play and then dodge the fee. */
-const SELF_UNDO_WITHIN = 5 * MINUTE;
+export const SELF_UNDO_WITHIN = 5 * MINUTE;
 const EARLY_BEFORE = 3 * HOUR;
 const MAX_AT_ONCE = 300;
 
@@ -75,10 +74,7 @@ function needRightToCheckSelf(ctx: Context, { group, game, me }: InGame, checked
   if (checkedIn) return;
   const { arrivedAt, checkInBy } = attendanceOf(ctx, game, me.id);
   const recent = arrivedAt !== null && ctx.actedAt - arrivedAt <= SELF_UNDO_WITHIN;
-  // A phone's clock can be set back, so a fee's window runs from when the server made it.
-  const chargedAt = dailyChargeOf(ctx, game.id, me.id)?.chargedAt ?? ctx.now;
-  const feeIsFirm = ctx.now - chargedAt > SELF_UNDO_WITHIN;
-  if (checkInBy !== me.id || !recent || feeIsFirm) refuse("not_allowed");
+  if (checkInBy !== me.id || !recent) refuse("not_allowed");
 }
 
 const readsFor = (sessionId: string, membershipIds: string[]) => [
@@ -87,7 +83,6 @@ const readsFor = (sessionId: string, membershipIds: string[]) => [
   ...membershipIds.flatMap((id) => [
     byId("memberships", id),
     byId("attendances", attendanceIdOf(sessionId, id)),
-    ...chargeReads(sessionId, id),
   ]),
 ];
 

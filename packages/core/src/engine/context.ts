@@ -1,3 +1,4 @@
+import { Budget } from "./budget";
 import { idFromName } from "./ids";
 import { byId, Unloaded } from "./query";
 import type { Query, Reader } from "./query";
@@ -26,6 +27,7 @@ export class Context<UserId extends string | null = string | null> implements Re
   readonly now: number;
   readonly actedAt: number;
   readonly guessing: boolean;
+  readonly budget = new Budget();
   private readonly seed: string;
   private readonly made = new Map<string, number>();
 

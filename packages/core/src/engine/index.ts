@@ -3,6 +3,6 @@ export type { OpEvent } from "./command";
 export { byId, query } from "./query";
 export type { Query, Reader, Sight } from "./query";
 export type { Refusal, RefusalCode } from "./refusal";
-export { tableRow } from "./table";
+export { selfViewer, tableRow } from "./table";
 export type { AnyRow, Rows, TableName, TableRow } from "./table";
 export * from "./time";

@@ -5,6 +5,7 @@ export interface Refusals {
   already_exists: true;
   not_allowed: true;
   failed: true;
+  fee_has_risen: true;
 }
 
 export type RefusalCode = keyof Refusals;

@@ -53,6 +53,10 @@ export function tableRow(table: TableName, row: AnyRow): TableRow {
   return { table, row } as TableRow;
 }
 
+export function selfViewer(userId: string): Viewer {
+  return { userId, access: "self", membershipId: null, joinedAt: 0, owes: false };
+}
+
 export const isMember = (viewer: Viewer) => viewer.access === "player" || viewer.access === "admin";
 
 /** For `show`: everyone who is in the group sees the row. */

@@ -1,5 +1,7 @@
+import type { z } from "zod";
 import type { Command } from "./command";
 import type { Context } from "./context";
+import type { Query } from "./query";
 import type { AnyRow, Rows, TableName, Tables } from "./table";
 
 /** What follows from a change to a row, whichever command or timer made it. */
@@ -26,9 +28,23 @@ export function timer<T extends TableName>(
   return { table, ...definition };
 }
 
+/** What a topic's reactions read after a lower topic's command, to be fetched with its lock. */
+export interface FurtherReads {
+  command: Command;
+  reads(input: unknown, userId: string): Query[];
+}
+
+export function readsAfter<Schema extends z.ZodType>(
+  command: Command<Schema>,
+  reads: (input: z.output<Schema>, userId: string) => Query[],
+): FurtherReads {
+  return { command, reads };
+}
+
 export interface Topic {
   tables: Partial<Tables>;
   commands: Record<string, Command>;
   reactions: Reaction[];
   timers: Timer[];
+  reads?: FurtherReads[];
 }

@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 import { runStep, stepOf } from "../sync/step";
 import { quinta } from "../testing";
+import { withKeepers } from "../testing/hiring";
 import { INVITE_ACTIONS } from "./actions";
-import { withKeepers } from "./hiring-fixture";
 import { inviteDetail } from "./invite-views";
 import { BOOKINGS, hiredMembershipIdOf, PAYMENTS } from "./rows";
 

@@ -1,14 +1,6 @@
-import type { Context } from "../engine/context";
-import { query } from "../engine/query";
 import type { Reader, Sight } from "../engine/query";
-import { refuse } from "../engine/refusal";
+import { whenSaved } from "../engine/topic";
 import { asOf, cancellationFee } from "./lifecycle";
-
-declare module "../engine/refusal" {
-  interface Refusals {
-    fee_has_risen: true;
-  }
-}
 
 /** What the group would owe its keepers if it called this game off now. */
 export function keeperFeeFor(db: Reader, sessionId: string, now: number): number {
@@ -21,9 +13,9 @@ export function gameCancellationFee({ db, now }: Sight, sessionId: string): numb
   return keeperFeeFor(db, sessionId, now);
 }
 
-/** Call it before cancelling: an admin never owes more than they were shown. */
-export function needFeeSeen(ctx: Context, sessionIds: readonly string[], feeSeenCents: number) {
-  ctx.preload(sessionIds.map((sessionId) => query("invites", { sessionId })));
-  const cents = sessionIds.reduce((sum, id) => sum + keeperFeeFor(ctx, id, ctx.now), 0);
-  if (cents > feeSeenCents) refuse("fee_has_risen", { cents });
-}
+/** Runs before the invites follow their game, while they still say what is due. */
+export const cancellingCostsFees = whenSaved("sessions", (ctx, game, before) => {
+  if (before?.cancelledAt === null && game.cancelledAt !== null) {
+    ctx.budget.spend(keeperFeeFor(ctx, game.id, ctx.now));
+  }
+});

@@ -1,13 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { inOrder } from "../attendance/places";
 import { quinta, QUINTA_FC, when } from "../testing";
+import { keeperFields, withKeepers } from "../testing/hiring";
+import { searchKeepers } from "../testing/search-in-memory";
 import { hoursOf } from "./availability";
 import { gameCancellationFee } from "./game-fees";
 import { gameKeepers } from "./group-views";
-import { keeperFields, withKeepers } from "./hiring-fixture";
 import { NEW_KEEPER_RECORD, scoreOf } from "./records";
 import { hiredMembershipIdOf } from "./rows";
-import { searchKeepers } from "./search-in-memory";
 
 async function market({ players = 3, ...k1Fields } = {}) {
   const fc = await quinta({ players });

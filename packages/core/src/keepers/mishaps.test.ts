@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
 import { attendanceIdOf } from "../attendance/rows";
 import { quinta, QUINTA_FC } from "../testing";
-import { keeperFields, withKeepers } from "./hiring-fixture";
+import { keeperFields, withKeepers } from "../testing/hiring";
+import { searchKeepers } from "../testing/search-in-memory";
 import { gameKeepers, hiringOverview, replacementsAmong } from "./group-views";
 import { groupsBlocked } from "./keeper-views";
 import { hiredMembershipIdOf } from "./rows";
-import { searchKeepers } from "./search-in-memory";
 
 async function booked(lateCancelPercent = 50) {
   const fc = await quinta({ players: 14 });

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { quinta } from "../testing";
-import { withKeepers } from "./hiring-fixture";
+import { withKeepers } from "../testing/hiring";
 import { answeredInvites, keeperDuties, keeperEarnings, keeperToReceive } from "./keeper-views";
 import { hiredMembershipIdOf } from "./rows";
 

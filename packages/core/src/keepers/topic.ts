@@ -2,6 +2,7 @@ import type { Topic } from "../engine/topic";
 import * as booking from "./booking";
 import { eraseFromMarketplace } from "./erasure";
 import { invitesFollowCheckIn, invitesFollowGame, listFollowsBookings } from "./follow-game";
+import { cancellingCostsFees } from "./game-fees";
 import * as payment from "./payment";
 import { cardsFollowPixKey, keeperFollowsUser, saveKeeperProfile } from "./profile";
 import { rateKeeper, replyToRating } from "./rating";
@@ -27,6 +28,7 @@ export const keepers = {
   reactions: [
     keeperFollowsUser,
     cardsFollowPixKey,
+    cancellingCostsFees,
     invitesFollowGame,
     invitesFollowCheckIn,
     listFollowsBookings,

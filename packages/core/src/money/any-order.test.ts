@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { Dice } from "../testing";
-import { moneyPlay } from "./play";
-import { quintaWithBooks } from "./quinta-with-books";
+import { moneyPlay } from "../testing/plays/money";
+import { quintaWithBooks } from "../testing/quinta-with-books";
 
 const { moves, check } = moneyPlay;
 const OWN_MOVES = ["markPaid", "undoPayments", "waiveCharge", "confirmPixCard", "rejectPixCard"];

@@ -1,7 +1,7 @@
 import { parse } from "csv-parse/sync";
 import { describe, expect, it } from "vitest";
 import { DAY } from "../engine/time";
-import { quintaWithBooks } from "./quinta-with-books";
+import { quintaWithBooks } from "../testing/quinta-with-books";
 import { csvOf, sheetView } from "./sheets";
 
 const rent = (fc) => ({

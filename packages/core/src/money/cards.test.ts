@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { quintaWithBooks } from "../testing/quinta-with-books";
 import { pixCardsView, pixCardView } from "./card-views";
-import { quintaWithBooks } from "./quinta-with-books";
 import { ownDebtsView } from "./own-views";
 
 async function withCard() {

@@ -1,9 +1,9 @@
 import { expect, it } from "vitest";
-import { withKeepers } from "../keepers/hiring-fixture";
 import { hiredMembershipIdOf } from "../keepers/rows";
+import { withKeepers } from "../testing/hiring";
+import { quintaWithBooks } from "../testing/quinta-with-books";
 import { asSeen } from "./card-views";
 import { duesView } from "./own-views";
-import { quintaWithBooks } from "./quinta-with-books";
 import { standingsView } from "./views";
 
 async function withZe() {

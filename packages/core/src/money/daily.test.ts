@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { quintaWithBooks } from "../testing/quinta-with-books";
 import { asSeen } from "./card-views";
-import { quintaWithBooks } from "./quinta-with-books";
 import { doorMoneyView } from "./views";
 
 describe("daily charges", () => {

@@ -1,10 +1,13 @@
+import { checkIn, checkInMany, SELF_UNDO_WITHIN } from "../attendance/check-in";
 import { attendanceIdOf } from "../attendance/rows";
 import type { Context } from "../engine/context";
 import { derivedId } from "../engine/ids";
 import { byId, query } from "../engine/query";
 import type { Query, Reader } from "../engine/query";
-import { whenSaved } from "../engine/topic";
+import { refuse } from "../engine/refusal";
+import { readsAfter, whenSaved } from "../engine/topic";
 import type { Membership } from "../people/rows";
+import { isAdmin } from "../people/viewer";
 import type { Session } from "../schedule/rows";
 import {
   creditRead,
@@ -26,12 +29,25 @@ export function dailyChargeOf(db: Reader, sessionId: string, personId: string): 
   return db.where("charges", { sessionId, membershipId: personId })[0];
 }
 
-/** What charging for a check-in reads, for a command that wants it fetched with its own rows. */
-export const chargeReads = (sessionId: string, membershipId: string): Query[] => [
+const chargeReads = (sessionId: string, membershipId: string): Query[] => [
   query("charges", { sessionId, membershipId }),
   byId("charges", dailyChargeId(sessionId, membershipId)),
   creditRead(membershipId),
 ];
+
+export const checkInReads = [
+  readsAfter(checkIn, ({ sessionId, membershipId }) => chargeReads(sessionId, membershipId)),
+  readsAfter(checkInMany, ({ sessionId, membershipIds }) =>
+    membershipIds.flatMap((id) => chargeReads(sessionId, id)),
+  ),
+];
+
+/** A phone's clock can be set back, so a player's time to undo runs from when the fee was made. */
+function dodgesFee(ctx: Context, { membershipId, chargedAt }: Charge, checkedOutBy: string | null) {
+  if (checkedOutBy !== membershipId || ctx.now - chargedAt <= SELF_UNDO_WITHIN) return false;
+  const person = ctx.need("memberships", membershipId);
+  return person.userId === ctx.userId && !isAdmin(person);
+}
 
 /** A game that is history may be corrected long after someone changed how they pay. */
 function paysFor(db: Reader, game: Session, { id, kind, billing }: Membership): boolean {
@@ -73,6 +89,7 @@ export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before)
   ]);
   const charge = dailyChargeOf(ctx, sessionId, membershipId);
   if (!checkedIn) {
+    if (charge && dodgesFee(ctx, charge, attendance.checkInBy)) refuse("not_allowed");
     if (charge) voidUnlessWaived(ctx, charge.id);
     return;
   }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { BRAZIL_ZONES } from "../input";
 import { when } from "../testing";
-import { quintaWithBooks } from "./quinta-with-books";
+import { quintaWithBooks } from "../testing/quinta-with-books";
 import { monthOfferView, standingsView } from "./views";
 
 describe("monthly charges", () => {

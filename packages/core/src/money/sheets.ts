@@ -1,7 +1,7 @@
 import type { AttendanceStatus } from "../attendance/rows";
 import type { Reader, Sight } from "../engine/query";
 import { moneyText } from "../input";
-import { rankingView, seasonsView } from "../match/stats";
+import { rankingView, seasonsView } from "../night/stats";
 import { personIn } from "../people/access";
 import { byName, displayName } from "../people/views";
 import { localDate, localTime } from "../schedule/local-time";

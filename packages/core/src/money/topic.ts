@@ -1,7 +1,7 @@
 import type { Topic } from "../engine/topic";
-import { debtsOfLeavers } from "./debtors";
 import { claimPixCard, confirmPixCard, postPixCard, rejectPixCard } from "./cards";
-import { chargeCheckIns, chargesFollowGames } from "./daily";
+import { chargeCheckIns, chargesFollowGames, checkInReads } from "./daily";
+import { debtsOfLeavers } from "./debtors";
 import { addExpense, deleteExpense } from "./expenses";
 import { moneyFollowsLinks } from "./merge";
 import { booksFollowGroup, chargeMonth, chargeOnTheFirst } from "./monthly";
@@ -32,4 +32,5 @@ export const money = {
     chargesFollowGames,
   ],
   timers: [chargeOnTheFirst],
+  reads: checkInReads,
 } satisfies Topic;

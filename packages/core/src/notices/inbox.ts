@@ -4,7 +4,6 @@ import { rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { DAY } from "../engine/time";
 import { timer } from "../engine/topic";
-import { whenErased } from "../people/erasure";
 
 const KEPT_FOR = 90 * DAY;
 export const MAX_SEEN_AT_ONCE = 200;
@@ -25,9 +24,4 @@ export const seeNotices = command({
 export const expireNotices = timer("notices", {
   dueAt: (notice) => notice.createdAt + KEPT_FOR,
   run: (ctx, notice) => ctx.remove("notices", notice.id),
-});
-
-export const eraseNotices = whenErased((ctx, userId) => {
-  for (const { id } of ctx.where("notices", { userId })) ctx.remove("notices", id);
-  ctx.remove("noticeSettings", userId);
 });

@@ -1,8 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { DAY } from "../engine/time";
-import { withKeepers } from "../keepers/hiring-fixture";
+import {
+  inboxView,
+  noticesAboutView,
+  phoneRemindersView,
+  unseenCountView,
+} from "../overview/inbox";
+import { withKeepers } from "../testing/hiring";
 import { quinta, QUINTA_FC, when } from "../testing/quinta";
-import { inboxView, noticesAboutView, phoneRemindersView, unseenCountView } from "./views";
 
 async function group() {
   const fc = await quinta({ players: 4 });

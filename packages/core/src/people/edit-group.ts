@@ -1,18 +1,19 @@
-import { refuse } from "../engine/refusal";
-import { planGroupEdit, whyNotUnseen } from "../schedule/following";
 import { groupCommand } from "./access";
 import { groupFields } from "./group";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    cancels_booked_game: true;
+  }
+}
 
 /** Carries only the fields that its user changed, so a late edit undoes nobody else's. */
 export const editGroup = groupCommand(
   { changes: groupFields.partial() },
   {
     rank: "owner",
-    run(ctx, { groupId, changes }, { group }) {
-      const series = ctx.get("series", groupId);
-      const plan = series && planGroupEdit(ctx, series, { ...group, ...changes }, ctx.now);
-      const why = plan && whyNotUnseen(ctx, plan, ctx.now);
-      if (why) refuse(why);
+    run(ctx, { groupId, changes }) {
+      ctx.budget.allow(0, "cancels_booked_game");
       ctx.update("groups", groupId, changes);
     },
   },

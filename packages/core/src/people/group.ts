@@ -3,10 +3,7 @@ import { z } from "zod";
 import { command } from "../engine/command";
 import { cents, clockTime, latitude, line, longitude, newRowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
-import type { Reader } from "../engine/query";
 import { isCanonicalPixKey, STATE_CODES } from "../input";
-import { needFeeSeen } from "../keepers/game-fees";
-import { currentGames } from "../schedule/game";
 import { groupCommand } from "./access";
 import { newInviteCode } from "./invite";
 import { needRoomInPlan } from "./plan";
@@ -108,11 +105,6 @@ export function changedFields(before: GroupFields, after: GroupFields): Partial<
   return Object.fromEntries(changed);
 }
 
-/** The games that archiving would call off. */
-export function gamesAhead(db: Reader, groupId: string, now: number): string[] {
-  return currentGames(db, groupId).flatMap(({ id, startsAt }) => (startsAt > now ? id : []));
-}
-
 export const archiveGroup = groupCommand(
   { archived: z.boolean(), feeSeenCents: z.int().min(0).default(0) },
   {
@@ -120,7 +112,7 @@ export const archiveGroup = groupCommand(
     whenArchived: true,
     locksUser: true,
     run(ctx, { archived, feeSeenCents }, { group }) {
-      if (archived) needFeeSeen(ctx, gamesAhead(ctx, group.id, ctx.now), feeSeenCents);
+      ctx.budget.allow(feeSeenCents);
       if (group.archived && !archived) needRoomInPlan(ctx);
       ctx.update("groups", group.id, { archived, heirId: null });
     },

@@ -3,10 +3,9 @@ export { capacityOf, changedFields, GROUP_DEFAULTS, groupFields } from "./group"
 export type { GroupFields } from "./group";
 export type { InvitePreview } from "./invite";
 export { canRemove } from "./members";
-export * from "./overview";
 export { canOwnAnotherGroup, isPro } from "./plan";
 export { profileFields, roundCoordinate } from "./profile";
 export { GAME_TYPES, groupIdOf, membershipIdOf, POSITIONS } from "./rows";
 export type { GameType, Group, Language, Membership, Position, Role, User } from "./rows";
-export { isAdmin, selfViewer, viewerOf } from "./viewer";
+export { isAdmin, viewerOf } from "./viewer";
 export * from "./views";

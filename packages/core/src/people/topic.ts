@@ -4,6 +4,7 @@ import { archiveGroup, createGroup } from "./group";
 import { answerGroupOffer, offerGroup } from "./handover";
 import { joinGroup, replaceInviteLink } from "./invite";
 import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";
+import { eraseNotices, muteReminder, setCalendarKey, setUrgentByContact } from "./notice-settings";
 import { membershipsFollowProfile, saveProfile } from "./profile";
 import { groups, memberships, users } from "./rows";
 
@@ -24,7 +25,10 @@ export const people = {
     leaveGroup,
     offerGroup,
     answerGroupOffer,
+    muteReminder,
+    setUrgentByContact,
+    setCalendarKey,
   },
-  reactions: [membershipsFollowProfile],
+  reactions: [membershipsFollowProfile, eraseNotices],
   timers: [],
 } satisfies Topic;

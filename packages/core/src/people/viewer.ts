@@ -4,10 +4,6 @@ import type { Membership } from "./rows";
 export const isAdmin = (membership: Membership) =>
   membership.active && membership.role !== "player";
 
-export function selfViewer(userId: string): Viewer {
-  return { userId, access: "self", membershipId: null, joinedAt: 0, owes: false };
-}
-
 export function viewerOf(userId: string, membership: Membership): Viewer {
   const access = isAdmin(membership) ? "admin" : membership.active ? "player" : "former";
   return {

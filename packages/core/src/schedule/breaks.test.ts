@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { quinta, when } from "../testing";
-import { diaryOf } from "./diary";
-import { keepOpening } from "./keep-opening";
+import { diaryOf } from "../testing/diary";
+import { keepOpening } from "../testing/keep-opening";
 
 describe("a break", () => {
   it("set in May cancels the year's last games, and nobody is reminded of them", async () => {

@@ -2,7 +2,6 @@ import { isoDate } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
-import { needFeeSeen } from "../keepers/game-fees";
 import { groupCommand } from "../people/access";
 import { announce } from "./announce";
 import { breakOn } from "./break-days";
@@ -53,11 +52,7 @@ export const takeBreak = groupCommand(
       const series = ctx.need("series", groupId);
       const { taken, games, problem } = planBreak(ctx, series, { from, to }, ctx.now);
       if (problem) refuse(problem);
-      needFeeSeen(
-        ctx,
-        games.map(({ id }) => id),
-        feeSeenCents,
-      );
+      ctx.budget.allow(feeSeenCents);
       const forgotten = addDays(localDate(ctx.now, group.zone), -REMEMBERED_DAYS);
       const breaks = [...series.breaks.filter((each) => each.to > forgotten), taken];
       breaks.sort((a, b) => (a.from < b.from ? -1 : 1));

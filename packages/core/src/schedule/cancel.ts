@@ -2,7 +2,6 @@ import { z } from "zod";
 import { line } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { needFeeSeen } from "../keepers/game-fees";
 import { announce } from "./announce";
 import {
   backOn,
@@ -43,7 +42,7 @@ export const cancelGame = gameCommand(
       if (!isLive(game)) return;
       const why = whyNotCancel(game, ctx.now);
       if (why) refuse(why);
-      needFeeSeen(ctx, [sessionId], feeSeenCents);
+      ctx.budget.allow(feeSeenCents);
       saveGames(ctx, [{ ...calledOff(game, "admin", ctx.now), cancelReason: reason || null }]);
       announce(ctx, "game_cancelled", { groupId, sessionId }, [game]);
     },

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { quinta } from "../testing";
-import { diaryOf } from "./diary";
+import { diaryOf } from "../testing/diary";
 import { isDormant } from "./game";
 
 const dormantAt = async (fc, time) => {

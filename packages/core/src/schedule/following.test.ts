@@ -1,10 +1,10 @@
 import { describe, expect, it } from "vitest";
 import { inOrder } from "../attendance/places";
+import { changePreview } from "../overview/previews";
 import { quinta, when } from "../testing";
+import { diaryOf } from "../testing/diary";
 import { forGood } from "./details";
-import { diaryOf } from "./diary";
 import { weekdayOf } from "./local-time";
-import { changePreview } from "./previews";
 
 const FRIDAYS = { date: "2027-05-14", startTime: "21:00" };
 

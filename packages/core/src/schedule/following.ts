@@ -3,7 +3,6 @@ import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
-import { keeperFeeFor } from "../keepers/game-fees";
 import type { Group } from "../people/rows";
 import { announce } from "./announce";
 import { gameChanges, timesOf, whyNotThen, withPin } from "./details";
@@ -19,7 +18,6 @@ declare module "../engine/refusal" {
   interface Refusals {
     not_weekly: true;
     before_previous_game: true;
-    cancels_booked_game: true;
   }
 }
 
@@ -34,14 +32,6 @@ function apply(ctx: Context, { moves, series }: SeriesPlan): void {
   if (!first) return;
   const games = news.flatMap(({ before, after }) => [before, after]);
   announce(ctx, "schedule_changed", { groupId: series.id, sessionId: first.after.id }, games);
-}
-
-/** A series change shows no fee, so a game whose cancellation costs one is cancelled on its own. */
-export function whyNotUnseen(db: Reader, { moves }: SeriesPlan, now: number) {
-  const owes = moves.some(
-    ({ before, after }) => isLive(before) && !isLive(after) && keeperFeeFor(db, before.id, now) > 0,
-  );
-  return owes ? "cancels_booked_game" : null;
 }
 
 export interface FollowingPlan extends SeriesPlan {
@@ -89,9 +79,7 @@ export function planFollowing(
   const overlaps = plan.moves.some(
     ({ before, after }) => isLive(before) && after.cancelCause === "overlap",
   );
-  const problem =
-    whyNotFrom(from, changes, games, now) ??
-    (overlaps ? "games_overlap" : whyNotUnseen(db, plan, now));
+  const problem = whyNotFrom(from, changes, games, now) ?? (overlaps ? "games_overlap" : null);
   return { ...plan, group: edited, problem };
 }
 
@@ -107,6 +95,8 @@ export const changeFollowing = gameCommand(
       const series = ctx.need("series", groupId);
       const plan = planFollowing(ctx, { group, series }, game, changes, ctx.now);
       if (plan.problem) refuse(plan.problem);
+      // It shows no fee, so a game whose cancellation costs one is cancelled on its own.
+      ctx.budget.allow(0, "cancels_booked_game");
       ctx.update("groups", groupId, plan.group);
       apply(ctx, plan);
     },

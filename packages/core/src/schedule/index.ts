@@ -9,4 +9,3 @@ export * from "./calendar";
 export { MAX_REASON_LENGTH } from "./cancel";
 export { forGood, gameFields } from "./details";
 export type { GameChanges } from "./details";
-export * from "./previews";

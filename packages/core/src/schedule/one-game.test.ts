@@ -1,10 +1,10 @@
 import { describe, expect, it } from "vitest";
 import { inOrder } from "../attendance/places";
-import { withKeepers } from "../keepers/hiring-fixture";
+import { glanceView } from "../overview";
+import { changePreview } from "../overview/previews";
 import { quinta, when } from "../testing";
-import { diaryOf } from "./diary";
-import { changePreview } from "./previews";
-import { glanceView } from "./views";
+import { diaryOf } from "../testing/diary";
+import { withKeepers } from "../testing/hiring";
 
 const listOf = (fc, sessionId = fc.sessionId) =>
   ["confirmed", "waitlist"].map((status) =>

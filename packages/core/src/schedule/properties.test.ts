@@ -3,10 +3,10 @@ import { DateTime } from "luxon";
 import { expect, it } from "vitest";
 import { DAY, HOUR, WEEK } from "../engine/time";
 import { quinta, when } from "../testing";
+import { keepOpening } from "../testing/keep-opening";
+import { schedulePlay } from "../testing/plays/schedule";
 import { currentGames } from "./game";
-import { keepOpening } from "./keep-opening";
 import { addDays, localDate, weekdayOf } from "./local-time";
-import { schedulePlay } from "./play";
 
 // Lisbon and New York change their clocks at night, Santiago at midnight, Lord Howe by half an hour.
 const zone = fc.constantFrom(

@@ -1,11 +1,11 @@
 import { describe, expect, it } from "vitest";
+import { glanceView } from "../overview";
 import { quinta, when } from "../testing";
+import { diaryOf } from "../testing/diary";
+import { keepOpening } from "../testing/keep-opening";
 import { dayView, monthView } from "./calendar";
-import { diaryOf } from "./diary";
 import { gameState } from "./game";
 import { holidayOn } from "./holidays";
-import { keepOpening } from "./keep-opening";
-import { glanceView } from "./views";
 
 describe("the first game", () => {
   it("is tonight, with its list open, for a group made an hour before", async () => {

@@ -1,8 +1,7 @@
 import { query } from "../engine/query";
-import { tableRow } from "../engine/table";
-import type { TableRow } from "../engine/table";
-import type { Membership } from "../people/rows";
-import { selfViewer, viewerOf } from "../people/viewer";
+import { selfViewer, tableRow } from "../engine/table";
+import type { Rows, TableRow } from "../engine/table";
+import { viewerOf } from "../rulebook";
 import type { ScopeChanged } from "./protocol";
 import { scopesOf, visibleRow } from "./scopes";
 import type { Commit, Store } from "./store";
@@ -26,7 +25,7 @@ export async function announce(store: Store, commit: Commit, rooms: Rooms): Prom
   });
   for (const { table, before, after } of commit.changes) {
     if (table !== "memberships") continue;
-    const [was, is] = [before, after] as (Membership | undefined)[];
+    const [was, is] = [before, after] as (Rows["memberships"] | undefined)[];
     const userId = is?.userId ?? was?.userId;
     if (!is || !userId || is.active === was?.active) continue;
     rooms.setMember(userId, is.groupId, is.active);

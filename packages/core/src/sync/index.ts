@@ -5,8 +5,6 @@ export * from "./protocol";
 export { Replica } from "./replica";
 export type { SavedReplica } from "./replica";
 export { currency, definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
-export { createSyncService } from "./service";
-export type { SyncService } from "./service";
 export { commandOf } from "./step";
 export type * from "./store";
 export { scopesOfChange } from "./versions";

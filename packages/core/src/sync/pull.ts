@@ -1,6 +1,7 @@
 import type { Query } from "../engine/query";
+import { selfViewer } from "../engine/table";
 import type { TableName, TableRow, Viewer } from "../engine/table";
-import { selfViewer, viewerOf } from "../people/viewer";
+import { viewerOf } from "../rulebook";
 import type { Cursor, Page, SyncResponse } from "./protocol";
 import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
 import type { Commit, Head, UserStanding, Store, VersionedRow } from "./store";

@@ -1,8 +1,5 @@
-import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
-import { deleteAbandonedGroups, eraseAccount } from "../people/erasure";
-import { invitePreview } from "../people/invite";
 import { announce, roomsOf } from "./announce";
 import type { Rooms } from "./announce";
 import type { Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
@@ -26,10 +23,8 @@ export interface SyncServiceOptions {
   pageRows?: number;
 }
 
-export type SyncService = ReturnType<typeof createSyncService>;
-
 /** The one write path, over any store. */
-export function createSyncService(options: SyncServiceOptions) {
+export function createWritePath(options: SyncServiceOptions) {
   const { store, clock, report, isOutage, disabled = [], pageRows = 500 } = options;
   const listeners = new Set<(commit: Commit) => void>();
 
@@ -96,26 +91,6 @@ export function createSyncService(options: SyncServiceOptions) {
           return { changed: false };
         }),
       ),
-
-    eraseAccount: async (userId: string): Promise<void> => {
-      await perform({
-        seed: userId,
-        userId,
-        scopes: [userId],
-        reads: [byId("users", userId)],
-        phases: [(ctx) => eraseAccount(ctx, userId), (ctx) => deleteAbandonedGroups(ctx, userId)],
-      });
-    },
-
-    hasProfile: async (userId: string): Promise<boolean> => {
-      const { rows } = await store.fetch({ queries: [byId("users", userId)] });
-      return rows.length > 0;
-    },
-
-    previewInvite: async (inviteCode: string) => {
-      const [found] = (await store.fetch({ queries: [query("groups", { inviteCode })] })).rows;
-      return found?.table === "groups" ? invitePreview(found.row) : null;
-    },
 
     roomsOf: (userId: string) => roomsOf(store, userId),
 

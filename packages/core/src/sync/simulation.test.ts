@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { selfViewer, viewerOf } from "../people";
+import { selfViewer } from "../engine";
+import { viewerOf } from "../people";
 import { Dice, memoryBackend, PLAYS, simulate } from "../testing";
 import { TABLE_NAMES, visibleRow } from "./scopes";
 

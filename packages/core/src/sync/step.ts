@@ -5,7 +5,7 @@ import type { Query } from "../engine/query";
 import { refuse, Refused } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
 import type { RowSet } from "../engine/row-set";
-import { commands, reactions, tables } from "../rulebook";
+import { commands, furtherReads, reactions, tables } from "../rulebook";
 import type { Op } from "./protocol";
 
 const MAX_REACTION_ROUNDS = 20;
@@ -29,6 +29,11 @@ export function commandOf(op: Pick<Op, "command">): Command | undefined {
   return commandsByName.get(op.command);
 }
 
+function readsOf(command: Command, input: unknown, userId: string): Query[] {
+  const further = furtherReads.filter((each) => each.command === command);
+  return [command, ...further].flatMap((each) => each.reads?.(input, userId) ?? []);
+}
+
 export function stepOf(op: Op, userId: string): Step {
   const command = commandOf(op);
   const parsed = command?.input.safeParse(op.input);
@@ -39,7 +44,7 @@ export function stepOf(op: Op, userId: string): Step {
     userId,
     actedAt: op.actedAt,
     scopes: (valid && command.scopes?.(parsed.data, userId)) || [userId],
-    reads: (valid && command.reads?.(parsed.data, userId)) || [],
+    reads: valid ? readsOf(command, parsed.data, userId) : [],
     phases: [
       (ctx) => (valid ? command.run(ctx as Context<string>, parsed.data) : refuse("invalid")),
     ],
@@ -63,6 +68,7 @@ export function runStep(
       phase(ctx);
       react(ctx, rows, mark);
     }
+    ctx.budget.check();
     return null;
   } catch (error) {
     rows.undo(start);

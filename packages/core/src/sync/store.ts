@@ -1,7 +1,6 @@
 import type { Query } from "../engine/query";
 import type { Change } from "../engine/row-set";
-import type { AnyRow, TableName, TableRow } from "../engine/table";
-import type { Membership } from "../people/rows";
+import type { AnyRow, Rows, TableName, TableRow } from "../engine/table";
 import type { OpResult } from "./protocol";
 
 /** A scope's latest version, and the latest that touched each table. */
@@ -27,7 +26,7 @@ export interface Commit {
 /** A user's memberships and the heads of all their scopes, from one snapshot. */
 export interface UserStanding {
   epoch: string;
-  memberships: Membership[];
+  memberships: Rows["memberships"][];
   heads: Head[];
 }
 

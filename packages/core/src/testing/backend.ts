@@ -1,7 +1,7 @@
 import { v4 } from "uuid";
 import { derivedId } from "../engine/ids";
-import { createSyncService } from "../sync/service";
-import type { SyncService } from "../sync/service";
+import { createSyncService } from "../service";
+import type { SyncService } from "../service";
 import { MemoryStore } from "./memory-store";
 
 /** A server as made-up people use it, whether in memory or on a database. */

@@ -1,7 +1,7 @@
 import { DAY } from "../engine/time";
-import { withKeepers } from "../keepers/hiring-fixture";
 import { asSeen } from "../money/card-views";
 import type { Backend } from "./backend";
+import { withKeepers } from "./hiring";
 import { foundQuinta, when } from "./quinta";
 import type { Quinta } from "./quinta";
 

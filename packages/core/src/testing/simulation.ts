@@ -1,18 +1,18 @@
-import { attendancePlay } from "../attendance/play";
-import { chatPlay } from "../chat/play";
 import { DAY, HOUR, MINUTE } from "../engine/time";
-import { keepersPlay } from "../keepers/play";
-import { listsPlay } from "../lists/play";
-import { matchPlay } from "../match/play";
-import { moneyPlay } from "../money/play";
-import { noticesPlay } from "../notices/play";
-import { peoplePlay } from "../people/play";
 import type { CommandName } from "../rulebook";
 import { currentGames, nextGame } from "../schedule/game";
-import { schedulePlay } from "../schedule/play";
 import type { Backend } from "./backend";
 import type { Phone } from "./phone";
 import type { Dice, Play, Turn } from "./play";
+import { attendancePlay } from "./plays/attendance";
+import { chatPlay } from "./plays/chat";
+import { keepersPlay } from "./plays/keepers";
+import { listsPlay } from "./plays/lists";
+import { moneyPlay } from "./plays/money";
+import { nightPlay } from "./plays/night";
+import { noticesPlay } from "./plays/notices";
+import { peoplePlay } from "./plays/people";
+import { schedulePlay } from "./plays/schedule";
 import { foundQuinta } from "./quinta";
 
 export const PLAYS = {
@@ -22,7 +22,7 @@ export const PLAYS = {
   lists: listsPlay,
   money: moneyPlay,
   keepers: keepersPlay,
-  match: matchPlay,
+  match: nightPlay,
   chat: chatPlay,
   notices: noticesPlay,
 } as Record<

@@ -2,7 +2,6 @@ import type { z } from "zod";
 import type { OpEvent } from "../engine/command";
 import type { Reader } from "../engine/query";
 import { parseContact, parseInviteLink, parseSignInCode } from "../input";
-import { marketplaceRoutes } from "../keepers/search-in-memory";
 import {
   ApiError,
   CODE_DIGITS,
@@ -15,6 +14,7 @@ import {
 import type { ApiErrorBody, SentCode } from "../sign-in";
 import { syncRequestSchema } from "../sync/protocol";
 import { memoryBackend } from "./backend";
+import { marketplaceRoutes } from "./search-in-memory";
 import { StandInRooms } from "./stand-in-rooms";
 import type { Listener } from "./stand-in-rooms";
 

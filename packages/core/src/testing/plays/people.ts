@@ -1,8 +1,8 @@
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import { GROUP_DEFAULTS } from "./group";
-import { POSITIONS } from "./rows";
-import type { people } from "./topic";
+import { GROUP_DEFAULTS } from "../../people/group";
+import { POSITIONS } from "../../people/rows";
+import type { people } from "../../people/topic";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 const ofGroup = ({ place }: Turn) => place && { groupId: place.group.id };
 
@@ -64,6 +64,9 @@ export const peoplePlay: Play<typeof people> = {
     offerGroup: (turn) => ofPerson(turn, {}),
     answerGroupOffer: ({ place, dice }) =>
       place?.group.heirId ? { groupId: place.group.id, accept: dice.chance(70) } : null,
+    muteReminder: ({ dice }) => ({ kind: "reminder_list_open", muted: dice.chance(60) }),
+    setUrgentByContact: ({ dice }) => ({ on: dice.chance(50) }),
+    setCalendarKey: ({ dice, newId }) => ({ key: dice.chance(70) ? newId() : null }),
   },
   check(db) {
     for (const { id, ownerId } of db.where("groups", {})) {

@@ -3,13 +3,13 @@ import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
 import { foldText } from "../input";
 import { keeperFeeFor } from "../keepers/game-fees";
+import { roster } from "../people/access";
+import { canOwnAnotherGroup } from "../people/plan";
+import type { Group, Membership } from "../people/rows";
+import { gamesAhead } from "../schedule/cancel";
 import { nextGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
-import { roster } from "./access";
 import { successorOf } from "./erasure";
-import { gamesAhead } from "./group";
-import { canOwnAnotherGroup } from "./plan";
-import type { Group, Membership } from "./rows";
 
 export interface OwnGroup {
   group: Group;
@@ -54,7 +54,7 @@ export function invitedGroupIdView(sight: Sight, code: string, gameId: string | 
 
 /** What the group would owe its booked keepers if it were archived now. */
 export function archiveFeeView({ db, now }: Sight, groupId: string): number {
-  return gamesAhead(db, groupId, now).reduce((sum, id) => sum + keeperFeeFor(db, id, now), 0);
+  return gamesAhead(db, groupId, now).reduce((sum, { id }) => sum + keeperFeeFor(db, id, now), 0);
 }
 
 /** What deleting the account would do to each of the user's groups. */

@@ -1,13 +1,13 @@
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import { playedMsAt } from "./clock";
-import { drawTeams, missingForDraw } from "./draw";
-import { entrantsView } from "./form";
-import { liveMatchView } from "./live";
-import type { Lineup } from "./live";
-import { arrivals, whoAre } from "./people";
-import { advanceQueue } from "./queue";
-import type { match } from "./topic";
+import { playedMsAt } from "../../night/clock";
+import { drawTeams, missingForDraw } from "../../night/draw";
+import { entrantsView } from "../../night/form";
+import { liveMatchView } from "../../night/live";
+import type { Lineup } from "../../night/live";
+import { arrivals, whoAre } from "../../night/people";
+import { advanceQueue } from "../../night/queue";
+import type { night } from "../../night/topic";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 const idsOf = ({ place }: Turn) =>
   place?.game && { groupId: place.group.id, sessionId: place.game.id };
@@ -25,7 +25,7 @@ function underWay(turn: Turn) {
 
 const sent = ({ shirt, people }: Lineup) => ({ shirt, playerIds: people.map(({ id }) => id) });
 
-export const matchPlay: Play<typeof match> = {
+export const nightPlay: Play<typeof night> = {
   async setUp(fc) {
     await fc.at("13/05 19:45");
     for (const { id } of fc.range(1, 7)) {

@@ -1,5 +1,5 @@
-import { when } from "../testing/quinta";
-import type { Quinta } from "../testing/quinta";
+import { when } from "./quinta";
+import type { Quinta } from "./quinta";
 
 /** For tests: like `fc.at`, for a group whose members open the app, so that it never sleeps. */
 export async function keepOpening(fc: Quinta, until: string | number): Promise<void> {

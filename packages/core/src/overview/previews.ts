@@ -3,15 +3,15 @@ import type { Sight } from "../engine/query";
 import type { RefusalCode } from "../engine/refusal";
 import { keeperFeeFor } from "../keepers/game-fees";
 import type { GroupFields } from "../people/group";
-import { planBreak } from "./breaks";
-import { changedDetails } from "./details";
-import type { GameChanges } from "./details";
-import { planFollowing, planGroupEdit } from "./following";
-import { isLive } from "./game";
-import { planChange, planExtra } from "./one-game";
-import type { Break } from "./rows";
-import { isNews } from "./series-plan";
-import type { Move } from "./series-plan";
+import { planBreak } from "../schedule/breaks";
+import { changedDetails } from "../schedule/details";
+import type { GameChanges } from "../schedule/details";
+import { planFollowing, planGroupEdit } from "../schedule/following";
+import { isLive } from "../schedule/game";
+import { planChange, planExtra } from "../schedule/one-game";
+import type { Break } from "../schedule/rows";
+import { isNews } from "../schedule/series-plan";
+import type { Move } from "../schedule/series-plan";
 
 // Each preview is the very plan that its command applies.
 
@@ -26,6 +26,10 @@ function previewOf(sight: Sight, moves: Move[], problem: RefusalCode | null = nu
       displaced: isLive(after) ? displacedBy(sight, after.id, after.capacity) : [],
     })),
   };
+}
+
+function costsAFee({ db, now }: Sight, { before, after }: Move): boolean {
+  return isLive(before) && !isLive(after) && keeperFeeFor(db, before.id, now) > 0;
 }
 
 export type ChangePreview = ReturnType<typeof previewOf>;
@@ -43,7 +47,8 @@ export function changePreview(
   if (!before || !group || !series) return previewOf(sight, [], "not_found");
   if (following) {
     const { moves, problem } = planFollowing(db, { group, series }, before, changes, now);
-    return previewOf(sight, moves, problem);
+    const unseenFee = moves.some((move) => costsAFee(sight, move));
+    return previewOf(sight, moves, problem ?? (unseenFee ? "cancels_booked_game" : null));
   }
   const { game: after, problem } = planChange(db, series, before, changes, now);
   return previewOf(sight, [{ before, after }], problem);

@@ -1,10 +1,10 @@
-import type { Person } from "../testing/person";
-import type { Quinta } from "../testing/quinta";
-import { inviteDetail } from "./invite-views";
-import type { InviteAction } from "./actions";
-import { KEEPER_DEFAULTS } from "./profile";
-import type { KeeperProfileFields } from "./profile";
-import type { KeeperSlot } from "./rows";
+import type { InviteAction } from "../keepers/actions";
+import { inviteDetail } from "../keepers/invite-views";
+import { KEEPER_DEFAULTS } from "../keepers/profile";
+import type { KeeperProfileFields } from "../keepers/profile";
+import type { KeeperSlot } from "../keepers/rows";
+import type { Person } from "./person";
+import type { Quinta } from "./quinta";
 
 /** A made-up keeper in São Paulo, free on Thursday evenings. The key is an example address. */
 export function keeperFields(name: string, own: Partial<KeeperProfileFields> = {}) {

@@ -1,7 +1,7 @@
 import type { NoticeKind } from "../notices/rows";
-import type { quinta } from "../testing/quinta";
-import { currentGames, nextGame } from "./game";
-import type { Session } from "./rows";
+import { currentGames, nextGame } from "../schedule/game";
+import type { Session } from "../schedule/rows";
+import type { quinta } from "./quinta";
 
 type InMemory = Awaited<ReturnType<typeof quinta>>;
 

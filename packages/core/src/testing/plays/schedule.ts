@@ -1,9 +1,9 @@
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import type { GameChanges } from "./details";
-import { currentGames, isLive, overlapping } from "./game";
-import { addDays, instantOf, localDate, weekdayOf } from "./local-time";
-import type { schedule } from "./topic";
+import type { GameChanges } from "../../schedule/details";
+import { currentGames, isLive, overlapping } from "../../schedule/game";
+import { addDays, instantOf, localDate, weekdayOf } from "../../schedule/local-time";
+import type { schedule } from "../../schedule/topic";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 const ofGroup = ({ place }: Turn) => place && { groupId: place.group.id };
 

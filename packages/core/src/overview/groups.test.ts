@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
+import { membersView } from "../people/views";
 import { quinta, QUINTA_FC } from "../testing/quinta";
-import { erasureView, invitedGroupIdView, ownGroupsView } from "./overview";
-import { membersView } from "./views";
+import { erasureView, invitedGroupIdView, ownGroupsView } from "./groups";
 
 async function sightOf(fc, person) {
   return { db: (await person.phone()).rows, userId: person.userId, now: fc.backend.clock.now() };

@@ -5,7 +5,7 @@ import { endNight, finishedGameEndsMatches, gameFollowsMatches } from "./night";
 import { matches, matchEvents, teams } from "./rows";
 import { confirmDraw, teamsFollowCheckIns, teamsFollowLinks } from "./teams";
 
-export const match = {
+export const night = {
   tables: { teams, matches, matchEvents },
   commands: {
     confirmDraw,

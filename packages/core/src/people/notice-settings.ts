@@ -3,9 +3,10 @@ import { command } from "../engine/command";
 import type { Context } from "../engine/context";
 import { newRowId } from "../engine/fields";
 import { byId } from "../engine/query";
-import { profileOf } from "../people/profile";
-import { isReminder, settingsOf } from "./rows";
-import type { NoticeSettings } from "./rows";
+import { isReminder, settingsOf } from "../notices/rows";
+import type { NoticeSettings } from "../notices/rows";
+import { whenErased } from "./erasure";
+import { profileOf } from "./profile";
 
 const MAX_MUTED = 20;
 
@@ -44,4 +45,9 @@ export const setCalendarKey = command({
   serverOnly: true,
   reads,
   run: (ctx, { key }) => save(ctx, { calendarKey: key }),
+});
+
+export const eraseNotices = whenErased((ctx, userId) => {
+  for (const { id } of ctx.where("notices", { userId })) ctx.remove("notices", id);
+  ctx.remove("noticeSettings", userId);
 });

@@ -1,10 +1,10 @@
 import { foreseenReminders, isSpent } from "../attendance/reminders";
 import type { Sight } from "../engine/query";
+import { isReminder, settingsOf, subjectOf } from "../notices/rows";
+import type { Notice, NoticeSettings, Subject } from "../notices/rows";
 import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { nextGame } from "../schedule/game";
-import { isReminder, settingsOf, subjectOf } from "./rows";
-import type { Notice, NoticeSettings, Subject } from "./rows";
 
 /** Newest first. */
 export function inboxView({ db, userId }: Sight): Notice[] {

@@ -1,13 +1,13 @@
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import type { InviteAction } from "./actions";
-import { keeperFields, withKeepers } from "./hiring-fixture";
-import { inviteDetail } from "./invite-views";
-import { holdsSlot } from "./lifecycle";
-import { KEEPER_DEFAULTS } from "./profile";
-import { countsForKeeper, countsForOwner, ownerRecordOf } from "./records";
-import { KEEPER_SLOTS } from "./rows";
-import type { keepers } from "./topic";
+import type { InviteAction } from "../../keepers/actions";
+import { inviteDetail } from "../../keepers/invite-views";
+import { holdsSlot } from "../../keepers/lifecycle";
+import { KEEPER_DEFAULTS } from "../../keepers/profile";
+import { countsForKeeper, countsForOwner, ownerRecordOf } from "../../keepers/records";
+import { KEEPER_SLOTS } from "../../keepers/rows";
+import type { keepers } from "../../keepers/topic";
+import { keeperFields, withKeepers } from "../hiring";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 /** Whom the search would have listed. */
 let keeperIds: string[] = [];

@@ -1,7 +1,7 @@
-import { withKeepers } from "../keepers/hiring-fixture";
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import type { chat } from "./topic";
+import type { chat } from "../../chat/topic";
+import { withKeepers } from "../hiring";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 function channelOf({ db, place, dice }: Turn) {
   const invite = dice.pick(db.where("invites", {}));

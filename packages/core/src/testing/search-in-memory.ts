@@ -1,10 +1,7 @@
 import type { Reader } from "../engine/query";
-import { membershipIdOf } from "../people/rows";
-import { isAdmin } from "../people/viewer";
-import { ApiError } from "../sign-in/api";
-import { distanceKm, isAvailable, pinOf } from "./availability";
-import { keeperTieIdOf } from "./rows";
-import type { KeeperProfile } from "./rows";
+import { distanceKm, isAvailable, pinOf } from "../keepers/availability";
+import { keeperTieIdOf } from "../keepers/rows";
+import type { KeeperProfile } from "../keepers/rows";
 import {
   FAR_KM,
   keeperReviews,
@@ -12,8 +9,11 @@ import {
   pageOf,
   rankOfTie,
   RATINGS_SHOWN,
-} from "./search";
-import type { KeeperPage, KeeperReviews } from "./search";
+} from "../keepers/search";
+import type { KeeperPage, KeeperReviews } from "../keepers/search";
+import { membershipIdOf } from "../people/rows";
+import { isAdmin } from "../people/viewer";
+import { ApiError } from "../sign-in/api";
 
 // The marketplace's two routes for the stand-in server, straight from the rules.
 

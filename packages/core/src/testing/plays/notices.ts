@@ -1,6 +1,6 @@
-import { must } from "../testing/play";
-import type { Play } from "../testing/play";
-import type { notices } from "./topic";
+import type { notices } from "../../notices/topic";
+import { must } from "../play";
+import type { Play } from "../play";
 
 export const noticesPlay: Play<typeof notices> = {
   moves: {
@@ -8,9 +8,6 @@ export const noticesPlay: Play<typeof notices> = {
       // A notice may have expired by the time that its mark arrives.
       return { ids: [dice.pick(db.where("notices", { userId }))?.id ?? newId()] };
     },
-    muteReminder: ({ dice }) => ({ kind: "reminder_list_open", muted: dice.chance(60) }),
-    setUrgentByContact: ({ dice }) => ({ on: dice.chance(50) }),
-    setCalendarKey: ({ dice, newId }) => ({ key: dice.chance(70) ? newId() : null }),
   },
   check(db) {
     for (const { createdAt, seenAt } of db.where("notices", {})) {

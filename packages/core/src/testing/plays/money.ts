@@ -1,13 +1,13 @@
-import type { Reader } from "../engine/query";
-import { DAY } from "../engine/time";
-import { localDate } from "../schedule/local-time";
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import { asSeen } from "./card-views";
-import { centsOf, periodAt, stands, sumOf } from "./ledger";
-import { reversalIdOf } from "./rows";
-import type { Charge } from "./rows";
-import type { money } from "./topic";
+import type { Reader } from "../../engine/query";
+import { DAY } from "../../engine/time";
+import { asSeen } from "../../money/card-views";
+import { centsOf, periodAt, stands, sumOf } from "../../money/ledger";
+import { reversalIdOf } from "../../money/rows";
+import type { Charge } from "../../money/rows";
+import type { money } from "../../money/topic";
+import { localDate } from "../../schedule/local-time";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 function checkCharge(db: Reader, charge: Charge): void {
   const { id, state, sessionId, membershipId, paidCents, amountCents } = charge;

@@ -1,11 +1,11 @@
-import type { Reader } from "../engine/query";
-import { addDays, localDate } from "../schedule/local-time";
-import type { Session } from "../schedule/rows";
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import { inOrder, nextInLine } from "./places";
-import { isOnList } from "./rows";
-import type { attendance } from "./topic";
+import { inOrder, nextInLine } from "../../attendance/places";
+import { isOnList } from "../../attendance/rows";
+import type { attendance } from "../../attendance/topic";
+import type { Reader } from "../../engine/query";
+import { addDays, localDate } from "../../schedule/local-time";
+import type { Session } from "../../schedule/rows";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 const inGame = ({ place }: Turn) =>
   place?.game && { groupId: place.group.id, sessionId: place.game.id };

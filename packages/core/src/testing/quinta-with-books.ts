@@ -1,9 +1,9 @@
-import { quinta, when } from "../testing/quinta";
-import type { QuintaOptions } from "../testing/quinta";
-import type { Person } from "../testing/person";
-import { asSeen } from "./card-views";
-import { centsOf, creditOf, oldestFirst } from "./ledger";
-import { monthSummaryView } from "./views";
+import { asSeen } from "../money/card-views";
+import { centsOf, creditOf, oldestFirst } from "../money/ledger";
+import { monthSummaryView } from "../money/views";
+import type { Person } from "./person";
+import { quinta, when } from "./quinta";
+import type { QuintaOptions } from "./quinta";
 
 type Someone = { id: string };
 

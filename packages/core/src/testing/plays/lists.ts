@@ -1,10 +1,10 @@
-import { roster } from "../people/access";
-import { must } from "../testing/play";
-import type { Play, Turn } from "../testing/play";
-import { acceptedLines } from "./accept";
-import { hasNoAccount } from "./link";
-import { pastePreview } from "./preview";
-import type { lists } from "./topic";
+import { acceptedLines } from "../../lists/accept";
+import { hasNoAccount } from "../../lists/link";
+import { pastePreview } from "../../lists/preview";
+import type { lists } from "../../lists/topic";
+import { roster } from "../../people/access";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
 
 const NAMES = ["Zé", "Tadeu", "Binho", "Pago", "Caio Prado"] as const;
 

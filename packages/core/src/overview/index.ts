@@ -1,0 +1,4 @@
+export * from "./glance";
+export * from "./groups";
+export * from "./inbox";
+export * from "./previews";
