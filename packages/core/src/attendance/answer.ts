@@ -100,6 +100,7 @@ export const answer = gameCommand(
   // `revision` is the game's as the phone had it, which may be behind by the time this arrives.
   { membershipId: rowId, going: z.boolean(), revision: z.int().min(0).optional() },
   {
+    kind: "request",
     rank: "player",
     reads: ({ sessionId, membershipId }) => [
       byId("memberships", membershipId),

@@ -70,6 +70,7 @@ export function followAbsences(ctx: Context, game: Session, onlyId?: string): vo
 export const markAway = groupCommand(
   { absenceId: newRowId, membershipId: rowId, firstDate: isoDate, lastDate: isoDate },
   {
+    kind: "request",
     rank: "player",
     reads: ({ groupId, absenceId, membershipId }) => [
       byId("absences", absenceId),
@@ -105,6 +106,7 @@ export const markAway = groupCommand(
 export const cancelAway = groupCommand(
   { absenceId: rowId },
   {
+    kind: "request",
     rank: "player",
     reads: ({ groupId }) => [
       query("absences", { groupId }),

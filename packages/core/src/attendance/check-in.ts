@@ -89,6 +89,7 @@ const readsFor = (sessionId: string, membershipIds: string[]) => [
 export const checkIn = gameCommand(
   { membershipId: rowId, checkedIn: z.boolean() },
   {
+    kind: "record",
     rank: "player",
     reads: ({ sessionId, membershipId }) => readsFor(sessionId, [membershipId]),
     run(ctx, { groupId, membershipId, checkedIn }, place) {
@@ -105,6 +106,7 @@ export const checkIn = gameCommand(
 export const checkInMany = gameCommand(
   { membershipIds: z.array(rowId).min(1).max(MAX_AT_ONCE), checkedIn: z.boolean() },
   {
+    kind: "record",
     rank: "admin",
     reads: ({ sessionId, membershipIds }) => readsFor(sessionId, membershipIds),
     run(ctx, { groupId, membershipIds, checkedIn }, place) {

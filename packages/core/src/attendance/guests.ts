@@ -52,6 +52,7 @@ export const addGuest = gameCommand(
     checkedIn: z.boolean().default(false),
   },
   {
+    kind: "record",
     rank: "player",
     reads: ({ sessionId, guestId }) => [
       byId("memberships", guestId),

@@ -146,6 +146,7 @@ export function nudgeRestsUntil(db: Reader, sessionId: string, now: number): num
 export const nudgeSilent = gameCommand(
   {},
   {
+    kind: "request",
     rank: "admin",
     reads: ({ groupId, sessionId }) => [
       byId("rollCalls", sessionId),

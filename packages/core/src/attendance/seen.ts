@@ -27,6 +27,7 @@ export function placesOf(db: Reader, sessionId: string, memberId: string): Atten
 export const seeGame = gameCommand(
   { revision: z.int().min(0), promotedIds: z.array(rowId).max(400) },
   {
+    kind: "request",
     rank: "player",
     quiet: true,
     reads: ({ sessionId }) => [query("attendances", { sessionId })],

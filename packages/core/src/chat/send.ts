@@ -69,6 +69,7 @@ function countAgainstBurst(ctx: Context<string>, channelId: string): void {
 }
 
 export const sendMessage = command({
+  kind: "record",
   input: inChannel.extend({
     id: newRowId,
     text: z
@@ -96,6 +97,7 @@ export const sendMessage = command({
 });
 
 export const readChat = command({
+  kind: "request",
   input: inChannel.extend({ upTo: z.int().min(1) }),
   quiet: true,
   reads,

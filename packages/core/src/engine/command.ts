@@ -1,6 +1,6 @@
 import type { z } from "zod";
 import type { Context } from "./context";
-import type { Query } from "./query";
+import type { Query, Sight } from "./query";
 
 /** The chat's Socket.IO events, which carry ops to the same handler as `POST /sync`. */
 export const OP_EVENTS = ["message:send", "pixcard:claim", "pixcard:confirm"] as const;
@@ -15,7 +15,22 @@ export interface Delivery {
   quiet?: boolean;
 }
 
-export interface Command<Schema extends z.ZodType = z.ZodType> extends Delivery {
+export interface Nature<Input> {
+  /**
+   * A request asks for something, and is judged when it arrives. A record says what happened: it is
+   * judged at the tap (see `Context.object`), and afterwards refused only if it is malformed or its
+   * sender lacks the right.
+   */
+  kind: "record" | "request";
+  /**
+   * What the user had before them, which the device adds to the input at the tap. An op that leaves
+   * it out is taken to have seen the server's rows as they are.
+   */
+  sees?(sight: Sight, input: Input, opId: string): Partial<Input>;
+}
+
+export interface Command<Schema extends z.ZodType = z.ZodType>
+  extends Delivery, Nature<z.output<Schema>> {
   input: Schema;
   /**
    * The scopes to lock before reading; by default the user's own. Scopes that the command turns

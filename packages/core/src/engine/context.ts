@@ -3,6 +3,7 @@ import { idFromName } from "./ids";
 import { byId, Unloaded } from "./query";
 import type { Query, Reader } from "./query";
 import { refuse } from "./refusal";
+import type { RefusalCode } from "./refusal";
 import { sameColumns } from "./row-index";
 import type { RowSet } from "./row-set";
 import { column } from "./table";
@@ -15,10 +16,12 @@ export interface Occasion<UserId extends string | null = string | null> {
   userId: UserId;
   /** The server's time, for every deadline, fee and mark. */
   now: number;
-  /** When the person acted, never after `now`. Only check-ins and matches go by it. */
+  /** When the person acted, never after `now`. Records go by it, and so does which act is newer. */
   actedAt: number;
   /** True on a device, whose result is a guess from the rows that its user can see. */
   guessing: boolean;
+  /** True for a record after its tap: what it says has happened, whatever the rows say now. */
+  happened: boolean;
 }
 
 /** All that a rule can read, write and know. */
@@ -28,6 +31,7 @@ export class Context<UserId extends string | null = string | null> implements Re
   readonly actedAt: number;
   readonly guessing: boolean;
   readonly budget = new Budget();
+  private readonly happened: boolean;
   private readonly seed: string;
   private readonly made = new Map<string, number>();
 
@@ -41,7 +45,16 @@ export class Context<UserId extends string | null = string | null> implements Re
     this.now = occasion.now;
     this.actedAt = occasion.actedAt;
     this.guessing = occasion.guessing;
+    this.happened = occasion.happened;
     this.seed = occasion.seed;
+  }
+
+  /**
+   * Says no because of how things stand. That stops a request, and a record at its tap. A record
+   * that has been made goes on, so the code that follows must find it a place.
+   */
+  object(code: RefusalCode, figures?: Record<string, number>): void {
+    if (!this.happened) refuse(code, figures);
   }
 
   get<T extends TableName>(table: T, id: string): Rows[T] | undefined {

@@ -49,6 +49,7 @@ export function inviteCommand<Shape extends z.ZodRawShape>(
   type Input = z.output<z.ZodObject<Shape>> & { inviteId: string };
   const command = {
     ...delivery,
+    kind: "request",
     input: z.object({ ...shape, inviteId: rowId }),
     reads: ({ inviteId }: Input) => [byId("invites", inviteId)],
     run(ctx: Context<string>, input: Input) {

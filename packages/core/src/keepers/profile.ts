@@ -61,6 +61,7 @@ function searchable(fields: KeeperProfileFields) {
 }
 
 export const saveKeeperProfile = command({
+  kind: "request",
   input: keeperProfileFields,
   reads: (_, userId) => [byId("users", userId), byId("keeperProfiles", userId)],
   run(ctx, fields) {

@@ -87,6 +87,7 @@ const choice = z.object({ keeperId: rowId, priceSeenCents: cents });
 export const inviteKeepers = gameCommand(
   { slot: z.literal(KEEPER_SLOTS), keepers: z.array(choice).min(1).max(MAX_OPEN_INVITES) },
   {
+    kind: "request",
     rank: "admin",
     serverOnly: true,
     reads: ({ groupId, sessionId, keepers }) => [

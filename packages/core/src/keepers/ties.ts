@@ -20,6 +20,7 @@ export function tie(ctx: Context, groupId: string, keeperId: string, patch: Part
 export const favourKeeper = groupCommand(
   { keeperId: rowId, favourite: z.boolean() },
   {
+    kind: "request",
     rank: "admin",
     run(ctx, { groupId, keeperId, favourite }) {
       if (!ctx.guessing && !ctx.get("keeperProfiles", keeperId)) refuse("not_found");

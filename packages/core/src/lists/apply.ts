@@ -32,6 +32,7 @@ export const alreadyAnswered = (attendance: Attendance | undefined, given: "goin
 export const applyPastedList = gameCommand(
   { people: z.array(listed).min(1).max(MAX_LIST_PEOPLE) },
   {
+    kind: "record",
     rank: "admin",
     reads: ({ groupId, sessionId, people }) => [
       query("memberships", { groupId, active: true }),

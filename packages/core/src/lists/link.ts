@@ -18,6 +18,7 @@ export const hasNoAccount = ({ kind }: Membership) => kind === "nameOnly" || kin
 export const linkPerson = groupCommand(
   { membershipId: rowId, memberId: rowId },
   {
+    kind: "request",
     rank: "admin",
     reads: ({ membershipId, memberId }) => [
       byId("memberships", membershipId),

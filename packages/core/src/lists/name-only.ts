@@ -49,6 +49,7 @@ export function addNameOnly(
 export const addNameOnlyMembers = groupCommand(
   { people: z.array(newcomer).min(1).max(MAX_LIST_PEOPLE) },
   {
+    kind: "record",
     rank: "admin",
     reads: ({ groupId, people }) => [
       query("memberships", { groupId, active: true }),
@@ -64,6 +65,7 @@ export const addNameOnlyMembers = groupCommand(
 export const renamePerson = groupCommand(
   { membershipId: rowId, name: personName },
   {
+    kind: "request",
     rank: "admin",
     reads: ({ membershipId }) => [byId("memberships", membershipId)],
     run(ctx, { groupId, membershipId, name }) {

@@ -64,6 +64,7 @@ const reads = ({ cardId }: { cardId: string }) => [byId("pixCards", cardId)];
 export const postPixCard = groupCommand(
   { cardId: newRowId, chargeIds: z.array(rowId).min(1).max(MAX_CHARGES) },
   {
+    kind: "request",
     rank: "former",
     reads: (input) => [
       ...reads(input),
@@ -96,6 +97,7 @@ export const postPixCard = groupCommand(
 export const claimPixCard = groupCommand(
   { cardId: rowId, charges: seenCharges },
   {
+    kind: "request",
     rank: "former",
     event: "pixcard:claim",
     reads,
@@ -139,6 +141,7 @@ export function closeAnsweredClaim(ctx: Context, cardId: string, { group }: InGr
 export const confirmPixCard = groupCommand(
   { cardId: rowId },
   {
+    kind: "record",
     rank: "admin",
     event: "pixcard:confirm",
     reads,
@@ -157,6 +160,7 @@ export const confirmPixCard = groupCommand(
 export const rejectPixCard = groupCommand(
   { cardId: rowId },
   {
+    kind: "request",
     rank: "admin",
     reads,
     run(ctx, { groupId, cardId }) {

@@ -20,6 +20,7 @@ const reads = ({ expenseId }: { expenseId: string }) => [byId("expenses", expens
 export const addExpense = groupCommand(
   { expenseId: newRowId, ...expenseFields.shape },
   {
+    kind: "record",
     rank: "admin",
     reads,
     run(ctx, { expenseId, groupId, description, amountCents, date }, { me }) {
@@ -38,6 +39,7 @@ export const addExpense = groupCommand(
 export const deleteExpense = groupCommand(
   { expenseId: rowId, deleted: z.boolean() },
   {
+    kind: "request",
     rank: "owner",
     reads,
     run(ctx, { groupId, expenseId, deleted }) {

@@ -82,6 +82,7 @@ export const chargeOnTheFirst = timer("books", {
 export const chargeMonth = groupCommand(
   { membershipId: rowId, period: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/) },
   {
+    kind: "request",
     rank: "owner",
     run(ctx, { membershipId, period }, { group }) {
       if (period > periodAt(ctx.now, group.zone)) refuse("not_allowed");

@@ -36,6 +36,7 @@ function chargeMeant(
 export const markPaid = groupCommand(
   { charges: seenCharges },
   {
+    kind: "record",
     rank: "admin",
     reads: ({ charges }) =>
       charges.flatMap(({ chargeId, round }) => [
@@ -70,6 +71,7 @@ export const undoPayments = groupCommand(
     own: z.boolean().default(false),
   },
   {
+    kind: "record",
     rank: "admin",
     reads: ({ paymentIds }) =>
       paymentIds.flatMap((paymentId) => [
@@ -91,6 +93,7 @@ export const undoPayments = groupCommand(
 export const waiveCharge = groupCommand(
   { chargeId: rowId, waived: z.boolean() },
   {
+    kind: "request",
     rank: "owner",
     reads: ({ chargeId }) => [byId("charges", chargeId)],
     run(ctx, { groupId, chargeId, waived }) {

@@ -10,6 +10,7 @@ const LONGEST_GRANT = 366 * DAY;
 
 /** Honours a grant of the app's local billing. The operator can turn this command off. */
 export const grantPro = command({
+  kind: "request",
   input: z.object({ until: z.int().positive() }),
   serverOnly: true,
   reads: (_, userId) => [byId("users", userId)],

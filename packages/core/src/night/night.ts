@@ -27,6 +27,7 @@ export function nightCommand<Shape extends z.ZodRawShape>(
   definition: Pick<GroupCommand<NightInput<Shape>, InGame>, "reads" | "run">,
 ) {
   return gameCommand(shape, {
+    kind: "record",
     rank: "admin",
     reads: (input, userId) => [
       query("matches", { sessionId: input.sessionId }),

@@ -9,6 +9,7 @@ const KEPT_FOR = 90 * DAY;
 export const MAX_SEEN_AT_ONCE = 200;
 
 export const seeNotices = command({
+  kind: "request",
   input: z.object({ ids: z.array(rowId).min(1).max(MAX_SEEN_AT_ONCE) }),
   quiet: true,
   reads: ({ ids }) => ids.map((id) => byId("notices", id)),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Command, Delivery } from "../engine/command";
+import type { Command, Delivery, Nature } from "../engine/command";
 import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { byId } from "../engine/query";
@@ -42,7 +42,7 @@ export type GroupInput<Shape extends z.ZodRawShape> = z.ZodObject<
   Shape & { groupId: typeof rowId }
 >;
 
-export interface GroupCommand<Input, Place> extends Delivery {
+export interface GroupCommand<Input, Place> extends Delivery, Nature<Input> {
   rank: Rank;
   /** An archived group is read-only, but for these. */
   whenArchived?: boolean;
@@ -70,7 +70,7 @@ export function groupCommand<Shape extends z.ZodRawShape>(
     ],
     run(ctx: Context<string>, input: Input) {
       const place = enterGroup(ctx, input.groupId, definition.rank);
-      if (place.group.archived && !definition.whenArchived) refuse("group_archived");
+      if (place.group.archived && !definition.whenArchived) ctx.object("group_archived");
       definition.run(ctx, input, place);
     },
   };

@@ -11,6 +11,7 @@ declare module "../engine/refusal" {
 export const editGroup = groupCommand(
   { changes: groupFields.partial() },
   {
+    kind: "request",
     rank: "owner",
     run(ctx, { groupId, changes }) {
       ctx.budget.allow(0, "cancels_booked_game");

@@ -63,6 +63,7 @@ export function capacityOf(group: Pick<Group, "capacity" | "playersPerTeam">): n
 }
 
 export const createGroup = command({
+  kind: "record",
   input: groupFields.extend({ key: newRowId }),
   scopes: ({ key }, userId) => [groupIdOf(userId, key), userId],
   reads: ({ key }, userId) => [
@@ -108,6 +109,7 @@ export function changedFields(before: GroupFields, after: GroupFields): Partial<
 export const archiveGroup = groupCommand(
   { archived: z.boolean(), feeSeenCents: z.int().min(0).default(0) },
   {
+    kind: "request",
     rank: "owner",
     whenArchived: true,
     locksUser: true,

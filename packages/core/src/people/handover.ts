@@ -26,6 +26,7 @@ declare module "../notices/rows" {
 export const offerGroup = groupCommand(
   { membershipId: rowId.nullable() },
   {
+    kind: "request",
     rank: "owner",
     run(ctx, { groupId, membershipId }, { group, me }) {
       const heir = membershipId ? onRoster(ctx, groupId, membershipId) : null;
@@ -39,6 +40,7 @@ export const offerGroup = groupCommand(
 export const answerGroupOffer = groupCommand(
   { accept: z.boolean() },
   {
+    kind: "request",
     rank: "player",
     locksUser: true,
     serverOnly: true,

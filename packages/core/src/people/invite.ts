@@ -43,6 +43,7 @@ export function needRoomOnRoster(ctx: Context, groupId: string): void {
 }
 
 export const joinGroup = command({
+  kind: "request",
   input: z.object({
     code: z
       .string()
@@ -70,6 +71,7 @@ export const joinGroup = command({
 export const replaceInviteLink = groupCommand(
   {},
   {
+    kind: "request",
     rank: "admin",
     run(ctx, { groupId }) {
       ctx.update("groups", groupId, { inviteCode: newInviteCode(ctx) });

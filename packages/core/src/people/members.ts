@@ -25,6 +25,7 @@ export function onRoster(ctx: Context, groupId: string, membershipId: string): M
 export const setRole = groupCommand(
   { membershipId: rowId, role: z.enum(["coadmin", "player"]) },
   {
+    kind: "request",
     rank: "owner",
     reads,
     run(ctx, { groupId, membershipId, role }) {
@@ -38,6 +39,7 @@ export const setRole = groupCommand(
 export const setBilling = groupCommand(
   { membershipId: rowId, billing: z.enum(["monthly", "daily"]) },
   {
+    kind: "request",
     rank: "owner",
     reads,
     run(ctx, { groupId, membershipId, billing }) {
@@ -49,6 +51,7 @@ export const setBilling = groupCommand(
 export const setRating = groupCommand(
   { membershipId: rowId, rating: z.number().min(1).max(5) },
   {
+    kind: "request",
     rank: "admin",
     reads,
     run(ctx, { groupId, membershipId, rating }) {
@@ -67,6 +70,7 @@ export function canRemove(me: Membership, person: Membership): boolean {
 export const removeMember = groupCommand(
   { membershipId: rowId },
   {
+    kind: "request",
     rank: "admin",
     reads,
     run(ctx, { groupId, membershipId }, { me }) {
@@ -86,6 +90,7 @@ export const removeMember = groupCommand(
 export const allowBack = groupCommand(
   { membershipId: rowId },
   {
+    kind: "request",
     rank: "admin",
     reads,
     run(ctx, { groupId, membershipId }) {
@@ -100,6 +105,7 @@ export const allowBack = groupCommand(
 export const leaveGroup = groupCommand(
   {},
   {
+    kind: "request",
     rank: "player",
     whenArchived: true,
     run(ctx, _, { me }) {

@@ -22,6 +22,7 @@ function save(ctx: Context<string>, patch: Partial<NoticeSettings>): void {
 }
 
 export const muteReminder = command({
+  kind: "request",
   input: z.object({
     kind: z.string().max(40).regex(/^\w+$/).refine(isReminder),
     muted: z.boolean(),
@@ -34,6 +35,7 @@ export const muteReminder = command({
 });
 
 export const setUrgentByContact = command({
+  kind: "request",
   input: z.object({ on: z.boolean() }),
   reads,
   run: (ctx, { on }) => save(ctx, { urgentByContact: on }),
@@ -41,6 +43,7 @@ export const setUrgentByContact = command({
 
 /** A new key revokes the old address, and null revokes it for good. Neither holds until sent. */
 export const setCalendarKey = command({
+  kind: "request",
   input: z.object({ key: newRowId.nullable() }),
   serverOnly: true,
   reads,

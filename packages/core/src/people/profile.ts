@@ -31,6 +31,7 @@ export const profileFields = z.object({
 });
 
 export const saveProfile = command({
+  kind: "record",
   input: profileFields,
   reads: (_, userId) => [byId("users", userId)],
   run(ctx, fields) {

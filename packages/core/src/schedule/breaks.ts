@@ -46,6 +46,7 @@ export function planBreak(db: Reader, series: Series, { from, to }: Break, now: 
 export const takeBreak = groupCommand(
   { from: isoDate, to: isoDate, feeSeenCents: feeSeen },
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, from, to, feeSeenCents }, { group }) {
@@ -70,6 +71,7 @@ export const takeBreak = groupCommand(
 export const endBreak = groupCommand(
   { date: isoDate },
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, date }, { group }) {

@@ -36,6 +36,7 @@ export function whyNotCancel(game: Session, now: number): "game_has_result" | "g
 export const cancelGame = gameCommand(
   { reason: line(MAX_REASON_LENGTH, 0).default(""), feeSeenCents: feeSeen },
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, sessionId, reason, feeSeenCents }, { game }) {
@@ -56,6 +57,7 @@ export function whyNotRestore(game: Session, now: number): "game_over" | null {
 export const restoreGame = gameCommand(
   {},
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, sessionId }, { game }) {

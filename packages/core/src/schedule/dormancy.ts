@@ -19,6 +19,7 @@ export function awaitsOpening(series: Series, now: number): boolean {
 export const openGroup = groupCommand(
   {},
   {
+    kind: "request",
     rank: "player",
     quiet: true,
     reads: ({ groupId }) => [byId("series", groupId)],
@@ -48,6 +49,7 @@ function resume(ctx: Context, groupId: string): void {
 export const wakeGroup = groupCommand(
   {},
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId }) {

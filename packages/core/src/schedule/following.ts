@@ -89,6 +89,7 @@ const pinOf = ({ lat, lng }: Group) => ({ lat, lng });
 export const changeFollowing = gameCommand(
   { changes: gameChanges },
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, changes }, { group, game }) {

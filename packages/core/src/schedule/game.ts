@@ -108,7 +108,7 @@ export function gameCommand<Shape extends z.ZodRawShape>(
   return groupCommand(
     { ...shape, sessionId: rowId },
     {
-      ...definition,
+      ...(definition as GroupCommand<object, InGame>),
       reads: (input, userId) => [
         byId("sessions", (input as Input).sessionId),
         ...(definition.reads?.(input as Input, userId) ?? []),

@@ -72,6 +72,7 @@ export function planChange(
 export const changeGame = gameCommand(
   { changes: gameChanges },
   {
+    kind: "request",
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, sessionId, changes }, { game: before }) {
@@ -106,6 +107,7 @@ export function planExtra(
 export const addGame = groupCommand(
   { ...gameChanges.shape, id: newRowId, date: gameFields.shape.date },
   {
+    kind: "record",
     rank: "admin",
     reads: (input) => [byId("sessions", input.id), ...scheduleReads(input)],
     run(ctx, { groupId, id, ...fields }) {

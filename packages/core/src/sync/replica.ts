@@ -6,7 +6,7 @@ import { nextBatch, settleOutbox } from "./outbox";
 import type { QueuedOp } from "./outbox";
 import type { Cursor, Op, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
 import { isKnown, scopeFor } from "./scopes";
-import { commandOf, runStep, stepOf } from "./step";
+import { asSeenBy, commandOf, runStep, stepOf } from "./step";
 
 export interface SavedReplica {
   rows: TableRow[];
@@ -49,8 +49,9 @@ export class Replica {
   }
 
   /** Queues an op and shows its effect, unless the rules refuse it already. */
-  dispatch(op: Op): Refusal | null {
-    const refusal = this.guess(op);
+  dispatch(tapped: Op): Refusal | null {
+    const op = asSeenBy({ db: this.rowSet, userId: this.userId }, tapped);
+    const refusal = this.guess(op, true);
     if (!refusal) this.queue = [...this.queue, { ...op, state: "waiting", refusal: null }];
     return refusal;
   }
@@ -110,14 +111,14 @@ export class Replica {
     for (const op of this.queue) if (op.state !== "refused") this.guess(op);
   }
 
-  private guess(op: Op): Refusal | null {
+  private guess(op: Op, atTap = false): Refusal | null {
     const command = commandOf(op);
     if (command?.serverOnly) {
       return command.input.safeParse(op.input).success ? null : { code: "invalid" };
     }
     try {
       const step = stepOf(op, this.userId);
-      return runStep(step, this.rowSet, () => true, { now: op.actedAt, guessing: true });
+      return runStep(step, this.rowSet, () => true, { now: op.actedAt, guessing: true, atTap });
     } catch (error) {
       this.report(error);
       return null;

@@ -1,7 +1,7 @@
 import type { Command } from "../engine/command";
 import { Context } from "../engine/context";
 import type { Occasion } from "../engine/context";
-import type { Query } from "../engine/query";
+import type { Query, Sight } from "../engine/query";
 import { refuse, Refused } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
 import type { RowSet } from "../engine/row-set";
@@ -17,6 +17,7 @@ export interface Step {
   seed: string;
   userId: string | null;
   actedAt?: number;
+  isRecord?: boolean;
   scopes: string[];
   reads: Query[];
   /** Run in order, each followed by the reactions to what it changed. */
@@ -34,6 +35,15 @@ function readsOf(command: Command, input: unknown, userId: string): Query[] {
   return [command, ...further].flatMap((each) => each.reads?.(input, userId) ?? []);
 }
 
+/** The op as it is queued: its input also holds what its user saw. */
+export function asSeenBy(sight: Omit<Sight, "now">, op: Op): Op {
+  const command = commandOf(op);
+  const parsed = command?.sees && command.input.safeParse(op.input);
+  if (!parsed?.success) return op;
+  const seen = command?.sees?.({ ...sight, now: op.actedAt }, parsed.data, op.id);
+  return { ...op, input: { ...seen, ...(op.input as object) } };
+}
+
 export function stepOf(op: Op, userId: string): Step {
   const command = commandOf(op);
   const parsed = command?.input.safeParse(op.input);
@@ -43,6 +53,7 @@ export function stepOf(op: Op, userId: string): Step {
     seed: `${userId}/${op.id}`,
     userId,
     actedAt: op.actedAt,
+    isRecord: command?.kind === "record",
     scopes: (valid && command.scopes?.(parsed.data, userId)) || [userId],
     reads: valid ? readsOf(command, parsed.data, userId) : [],
     phases: [
@@ -56,12 +67,14 @@ export function runStep(
   step: Step,
   rows: RowSet,
   isLoaded: (query: Query) => boolean,
-  { now, guessing }: Pick<Occasion, "now" | "guessing">,
+  { now, guessing, atTap = false }: Pick<Occasion, "now" | "guessing"> & { atTap?: boolean },
 ): Refusal | null {
   const start = rows.mark;
   const actedAt = Math.min(step.actedAt ?? now, now);
   const { seed, userId } = step;
-  const ctx = new Context(tables, rows, isLoaded, { seed, userId, now, actedAt, guessing });
+  const happened = !!step.isRecord && !atTap;
+  const occasion = { seed, userId, now, actedAt, guessing, happened };
+  const ctx = new Context(tables, rows, isLoaded, occasion);
   try {
     for (const phase of step.phases) {
       const mark = rows.mark;
