@@ -34,7 +34,7 @@ const SIDE_BY_SIDE: Part[] = [
     // One after the other, because NativeWind writes both builds' styles to one folder.
     run: () => buildWebApp({ quick: true }).then(exportPhoneBundles),
   },
-  { name: "Server: PGlite", run: () => serverTests("pglite") },
+  { name: "Server: PGlite", run: () => requireProgram("Caddy").then(() => serverTests("pglite")) },
   {
     name: "Server: PostgreSQL",
     run: () => requireProgram("PostgreSQL").then(() => serverTests("postgres")),

@@ -18,6 +18,11 @@ const PROGRAMS = {
     debianPackage: "chromium",
     advice: "Install Chromium or Google Chrome. If it is not on the PATH, set CHROMIUM_PATH to it.",
   },
+  Caddy: {
+    isInstalled: () => which.sync("caddy", { nothrow: true }) !== null,
+    debianPackage: "caddy",
+    advice: "Install version 2.6 or newer (`sudo apt install caddy`, or `brew install caddy`).",
+  },
   PostgreSQL: {
     isInstalled: () =>
       which.sync("initdb", { nothrow: true }) !== null ||

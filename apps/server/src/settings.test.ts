@@ -7,7 +7,7 @@ test("with nothing set, the server is private and embedded", () => {
     port: 3000,
     databaseUrl: undefined,
     publicUrl: undefined,
-    trustedProxies: [],
+    trustedProxies: ["loopback"],
     localBilling: true,
   });
 });
@@ -37,9 +37,11 @@ test.each([
   ["DATABASE_URL", "mysql://localhost/pelada", "such as postgres://"],
   ["SMTP_URL", "mail.example.com:587", "such as smtps://"],
   ["SMS_WEBHOOK_URL", "ftp://example.com", "such as https://"],
+  ["SMS_WEBHOOK_URL", "http://sms.example.com", "must be https"],
   ["MAIL_FROM", "Pelada", "sender"],
   ["TRUST_PROXY", "true", "addresses"],
   ["TRUST_PROXY", "10.0.0.0/33", "addresses"],
+  ["TRUST_PROXY", "0.0.0.0/0", "addresses"],
   ["DAILY_CODE_LIMIT", "-1", "whole number"],
   ["LOCAL_BILLING", "no", "on or off"],
   ["APPLE_APP_ID", "app.pelada", "TEAM_ID"],

@@ -2,6 +2,7 @@ import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { z } from "zod";
 import { DEFAULT_WEB_DIR } from "./paths";
+import { isLoopback } from "./senders/loopback";
 import { StartupError } from "./startup-error";
 
 function wholeNumber(max: number) {
@@ -23,12 +24,15 @@ function list(isValid: (item: string) => boolean, error: string) {
     .refine((items) => items.every(isValid), error);
 }
 
-function isAddressRange(text: string): boolean {
-  if (["loopback", "linklocal", "uniquelocal"].includes(text)) return true;
-  const [, address = "", bits] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
-  const family = isIP(address);
-  return family !== 0 && Number(bits ?? 0) <= (family === 4 ? 32 : 128);
-}
+const addressRange = z
+  .union([
+    z.enum(["loopback", "linklocal", "uniquelocal"]),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ])
+  .refine((range) => !range.endsWith("/0"));
 
 const variables = z.object({
   PORT: wholeNumber(65_535).default(3000),
@@ -44,10 +48,13 @@ const variables = z.object({
     .refine(({ href, origin }) => href === `${origin}/`, "must have no path, query or password")
     .transform(({ origin }) => origin)
     .optional(),
+  // Only this machine's own programs can connect from loopback, and a proxy there is the usual set-up.
   TRUST_PROXY: list(
-    isAddressRange,
-    "must list the proxies' addresses, such as loopback or 10.0.0.0/8",
-  ).default([]),
+    (item) => item === "none" || addressRange.safeParse(item).success,
+    "must list the proxies' addresses, such as loopback or 10.0.0.0/8, or be none",
+  )
+    .transform((items) => items.filter((item) => item !== "none"))
+    .default(["loopback"]),
   WEB_DIR: z.string().default(DEFAULT_WEB_DIR),
   DATA_DIR: z.string().default(".data"),
   DATABASE_URL: url(["postgres:", "postgresql:"], "postgres://user:password@host/name").optional(),
@@ -59,7 +66,12 @@ const variables = z.object({
       "must be a sender such as Pelada <pelada@example.com>",
     )
     .optional(),
-  SMS_WEBHOOK_URL: url(["https:", "http:"], "https://sms.example.com/send").optional(),
+  SMS_WEBHOOK_URL: url(["https:", "http:"], "https://sms.example.com/send")
+    .refine((text) => {
+      const gateway = new URL(text);
+      return gateway.protocol === "https:" || isLoopback(gateway);
+    }, "must be https unless the gateway is on this machine, since it carries sign-in codes")
+    .optional(),
   DAILY_CODE_LIMIT: wholeNumber(1e9).default(2000),
   DAILY_NOTICE_LIMIT: wholeNumber(1e9).default(2000),
   LOCAL_BILLING: z.enum(["on", "off"], "must be on or off").default("on"),

@@ -1,3 +1,6 @@
+// Not rate-limiter-flexible or @fastify/rate-limit: they count one key at a time, outside the
+// caller's transaction and by the wall clock. A code is judged and counted against several limits
+// in one transaction, all or none, by the server's injected clock.
 import { inArray, sql } from "drizzle-orm";
 import { ApiError, countUse, waitForUse, type RateLimit } from "@pelada/core";
 import type { Connection } from "./connection";
@@ -7,6 +10,8 @@ import { counters } from "./schema/sign-in";
 export interface Allowance {
   key: string;
   limit: RateLimit;
+  /** For a limit of the whole server: what the log says, once a window, when it is used up. */
+  reached?: string;
 }
 
 /** The locks to hold from `readAllowances` to `spend`. */
@@ -37,15 +42,35 @@ export async function readAllowances(
     },
     /** Counts one use of each of `spent`, which must be among those read. */
     async spend(spent = allowances): Promise<void> {
+      const uses = spent.map((each) => ({
+        ...each,
+        ...countUse(counterOf(each.key), each.limit, now),
+      }));
       await connection.orm
         .insert(counters)
-        .values(spent.map(({ key, limit }) => ({ key, ...countUse(counterOf(key), limit, now) })))
+        .values(uses.map(({ key, count, resetsAt }) => ({ key, count, resetsAt })))
         .onConflictDoUpdate({
           target: counters.key,
           set: { count: sql`excluded.count`, resetsAt: sql`excluded."resetsAt"` },
         });
+      for (const use of uses) if (use.count >= use.limit.max) await logReached(connection, use);
     },
   };
+}
+
+/** A refund can take a limit back under its mark, so a row remembers that this window was logged. */
+async function logReached(
+  connection: Connection,
+  { key, reached, resetsAt }: Allowance & { resetsAt: number },
+): Promise<void> {
+  if (!reached) return;
+  const first = await connection.orm
+    .insert(counters)
+    .values({ key: `reached:${key}:${resetsAt}`, count: 1, resetsAt })
+    .onConflictDoNothing()
+    .returning();
+  if (first.length > 0)
+    console.warn(`${reached} It resets at ${new Date(resetsAt).toISOString()}.`);
 }
 
 /** Gives back a use that came to nothing. */

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from "@pelada/core";
 import { foundQuinta, withKeepers } from "@pelada/core/testing";
 import { afterEach, describe, expect, it, vi } from "vitest";
+import { Unconfirmed } from "../senders/senders";
 import { startTestServer } from "../testing/test-server";
 import { createTestClock } from "../testing/test-clock";
 import { createTestDatabase } from "../testing/test-database";
@@ -179,7 +180,7 @@ describe("urgent notices", () => {
 
   it("are not repeated to a gateway that may only have answered late", async () => {
     vi.spyOn(console, "error").mockImplementation(() => undefined);
-    const send = vi.fn().mockRejectedValue(new DOMException("Too slow", "TimeoutError"));
+    const send = vi.fn().mockRejectedValue(new Unconfirmed("Too slow"));
     const fc = await tuesday({ send });
     await fc.p(1).do("cancelGame");
     for (const minutes of [1, 7]) await fc.after(minutes * MINUTE).then(fc.settled);

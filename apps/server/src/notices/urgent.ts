@@ -4,7 +4,7 @@ import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { logFailure } from "../log";
 import { repeat } from "../repeat";
-import type { Senders } from "../senders/senders";
+import { Unconfirmed, type Senders } from "../senders/senders";
 import { claimDue, giveBack } from "./claims";
 import type { Claim } from "./claims";
 import { noticeMessage } from "./message";
@@ -36,7 +36,7 @@ export function createUrgentNotices(parts: UrgentParts) {
     } catch (error) {
       logFailure("Sending an urgent notice", error);
       // A gateway that only answered late may have sent it, and each repeat would be paid for.
-      if (error instanceof DOMException && error.name === "TimeoutError") return;
+      if (error instanceof Unconfirmed) return;
       await giveBack(database, claim, clock());
     }
   }

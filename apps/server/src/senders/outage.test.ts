@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { createServer as createSocketServer } from "node:net";
-import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { readSettings } from "../settings";
 import { startTestServer } from "../testing/test-server";
 import { createSenders } from "./senders";
@@ -55,4 +55,46 @@ describe.each([
     expect((await server.call("GET", "/health")).status).toBe(200);
     waiting.length = 0;
   });
+});
+
+async function listening(sender) {
+  await once(sender.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void sender.close());
+  return `127.0.0.1:${sender.address().port}`;
+}
+
+test("a gateway that takes each SMS and answers too late sends a number ten codes, not forty", async () => {
+  vi.spyOn(console, "error").mockImplementation(() => undefined);
+  let taken = 0;
+  const host = await listening(createServer(() => taken++));
+  const settings = readSettings({ SMS_WEBHOOK_URL: `http://${host}` });
+  const own = await startTestServer({ senders: createSenders(settings, 200) });
+  onTestFinished(() => own.close());
+
+  const statuses = [];
+  for (let count = 0; count < 40; count++) {
+    const body = { contact: "11 98765-4321" };
+    statuses.push((await own.call("POST", "/auth/code", { body })).status);
+  }
+  expect(statuses).toEqual([...Array(10).fill(502), ...Array(30).fill(429)]);
+  expect(taken).toBeGreaterThan(0);
+  expect(taken).toBeLessThanOrEqual(10);
+});
+
+test("a mail server that never ends its answer gets a 502, and is hung up on", async () => {
+  vi.spyOn(console, "error").mockImplementation(() => undefined);
+  const trickling = createSocketServer({ allowHalfOpen: true }, (socket) => {
+    socket.write("220 ready\r\n");
+    const lines = setInterval(() => socket.write("250-one moment\r\n"), 20);
+    socket.on("error", () => undefined).on("close", () => clearInterval(lines));
+  });
+  const settings = readSettings({ SMTP_URL: `smtp://${await listening(trickling)}` });
+  const own = await startTestServer({ senders: createSenders(settings, 500) });
+  const asked = own.call("POST", "/auth/code", { body: { contact: "ze@example.com" } });
+  const [socket] = await once(trickling, "connection");
+
+  // As at SIGTERM, with the request under way.
+  await own.close();
+  expect(await asked).toMatchObject(FAILED);
+  await expect.poll(() => socket.closed).toBe(true);
 });

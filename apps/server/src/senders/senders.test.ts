@@ -5,7 +5,8 @@ import { json, text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { readSettings } from "../settings";
-import { createSenders } from "./senders";
+import { mayBePlain } from "./mail";
+import { createSenders, Unconfirmed } from "./senders";
 
 const mail = { address: "ze@example.com", subject: "Pelada", text: "123456 is your code" };
 const sms = { ...mail, address: "+5511987654321" };
@@ -20,12 +21,33 @@ async function listening(server) {
 function mailServer(handlers) {
   return listening(
     new SMTPServer({
-      disabledCommands: ["STARTTLS"],
+      logger: false,
       disableReverseLookup: true,
       authOptional: true,
       ...handlers,
     }).server,
   );
+}
+
+const PLAIN = { disabledCommands: ["STARTTLS"], allowInsecureAuth: true };
+/** The mail server's certificate is one that it made for itself. */
+const TRUSTING = "?tls.rejectUnauthorized=false";
+
+/** A mail server that keeps all that it is told. */
+async function listener(options) {
+  const heard = [];
+  const host = await mailServer({
+    ...options,
+    onAuth({ password }, _session, done) {
+      heard.push(password);
+      done(null, { user: "quadra" });
+    },
+    onMailFrom(_from, { hostNameAppearsAs }, done) {
+      heard.push(hostNameAppearsAs);
+      done();
+    },
+  });
+  return { host, heard };
 }
 
 function watchTerminal() {
@@ -41,24 +63,70 @@ describe("by SMTP", () => {
     const host = await mailServer({
       onAuth: ({ username, password }, _session, done) =>
         done(null, { user: `${username}/${password}` }),
-      async onData(stream, { user, envelope }, done) {
+      async onData(stream, { user, envelope, secure }, done) {
         received.push({
           user,
+          secure,
           to: envelope.rcptTo.map((to) => to.address),
           raw: await text(stream),
         });
         done();
       },
     });
-    const env = { SMTP_URL: `smtp://quadra:p%40ss@${host}`, MAIL_FROM: "Pelada <oi@example.com>" };
+    const env = {
+      SMTP_URL: `smtp://quadra:p%40ss@${host}${TRUSTING}`,
+      MAIL_FROM: "Pelada <oi@example.com>",
+    };
     await sendersFor(env).send(mail);
-    expect(received).toMatchObject([{ user: "quadra/p@ss", to: ["ze@example.com"] }]);
+    expect(received).toMatchObject([{ user: "quadra/p@ss", secure: true, to: ["ze@example.com"] }]);
     expect(received[0].raw).toMatch(/From: Pelada <oi@example.com>.*Subject: Pelada.*123456 is/s);
     expect(log).not.toHaveBeenCalled();
   });
 
+  test.each(["", "?requireTLS=false", "?ignoreTLS=true", "?opportunisticTLS=true"])(
+    "a server with no STARTTLS gets neither the password nor the code, at smtp://…%s",
+    async (query) => {
+      vi.spyOn(console, "warn").mockImplementation(() => undefined);
+      const { host, heard } = await listener(PLAIN);
+      const sending = sendersFor({ SMTP_URL: `smtp://quadra:segredo@${host}${query}` }).send(mail);
+      await expect(sending).rejects.toMatchObject({ code: "ETLS" });
+      expect(heard).toEqual([]);
+    },
+  );
+
+  test("nor does one whose certificate nobody vouches for", async () => {
+    const { host, heard } = await listener({});
+    const sending = sendersFor({ SMTP_URL: `smtp://quadra:segredo@${host}` }).send(mail);
+    await expect(sending).rejects.toThrow(/certificate/);
+    expect(heard).toEqual([]);
+  });
+
+  test.each([
+    ["localhost:25", true],
+    ["127.0.0.2", true],
+    ["[::1]:25", true],
+    ["quadra:segredo@localhost", false],
+    ["mail.example.com", false],
+    ["127.0.0.1.example.com", false],
+    ["10.0.0.5", false],
+  ])("whether smtp://%s may be plain is %s", (host, plain) => {
+    expect(mayBePlain(`smtp://${host}`)).toBe(plain);
+  });
+
+  test.each([
+    ["https://pelada.example.com:8443", "pelada.example.com"],
+    ["http://203.0.113.7", "[203.0.113.7]"],
+    ["http://[2001:db8::1]", "[ipv6:2001:db8::1]"],
+  ])("a server at %s greets as %s", async (PUBLIC_URL, name) => {
+    const { host, heard } = await listener(PLAIN);
+    const env = { PUBLIC_URL, SMTP_URL: `smtp://${host}`, MAIL_FROM: "oi@example.com" };
+    await sendersFor(env).send(mail);
+    expect(heard).toEqual([name]);
+  });
+
   test("a refusal is a failure", async () => {
     const host = await mailServer({
+      ...PLAIN,
       onRcptTo: (_to, _session, done) => done(new Error("No such user")),
     });
     await expect(sendersFor({ SMTP_URL: `smtp://${host}` }).send(mail)).rejects.toThrow(
@@ -68,11 +136,16 @@ describe("by SMTP", () => {
 
   test("a silent server is given up on", async () => {
     const host = await listening(createSocketServer());
-    const started = sendersFor({ SMTP_URL: `smtp://${host}` }, 100).send(mail);
-    const stillWaiting = new Promise((resolve) => setTimeout(resolve, 15_000).unref());
-    await expect(Promise.race([started, stillWaiting])).rejects.toMatchObject({
-      code: "ETIMEDOUT",
+    await expect(sendersFor({ SMTP_URL: `smtp://${host}` }, 100).send(mail)).rejects.toMatchObject({
+      code: "EABORT",
     });
+  });
+
+  test("one that falls silent after it has the message may have sent it", async () => {
+    const host = await mailServer({ ...PLAIN, onData: (stream) => stream.resume() });
+    await expect(sendersFor({ SMTP_URL: `smtp://${host}` }, 2000).send(mail)).rejects.toThrow(
+      Unconfirmed,
+    );
   });
 });
 
@@ -104,7 +177,17 @@ describe("by the SMS webhook", () => {
   test("a silent gateway is given up on", async () => {
     const host = await listening(createServer());
     await expect(sendersFor({ SMS_WEBHOOK_URL: `http://${host}` }, 100).send(sms)).rejects.toThrow(
-      /timeout/,
+      Unconfirmed,
+    );
+  });
+
+  test.each([
+    ["hangs up", ({ socket }) => socket.destroy()],
+    ["is behind a proxy that gives up", (_, response) => response.writeHead(504).end()],
+  ])("a gateway that %s may have sent it", async (_name, answer) => {
+    const host = await listening(createServer(answer));
+    await expect(sendersFor({ SMS_WEBHOOK_URL: `http://${host}` }).send(sms)).rejects.toThrow(
+      Unconfirmed,
     );
   });
 });

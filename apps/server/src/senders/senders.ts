@@ -1,61 +1,20 @@
-import { createTransport } from "nodemailer";
 import type { Contact } from "@pelada/core";
 import type { Settings } from "../settings";
+import { bySmtp } from "./mail";
+import type { Message, Send } from "./message";
+import { byWebhook } from "./sms";
 
-/** `address` is a canonical contact. An SMS has no subject. */
-export interface Message {
-  address: string;
-  subject: string;
-  text: string;
-}
+export { Unconfirmed, type Message } from "./message";
 
 export interface Senders {
   /** The channels that `send` can reach. */
   channels: readonly Contact["channel"][];
-  /** Rejects if the message was refused, or not accepted in time. */
+  /** Rejects with `Unconfirmed` if the message may have left, and with any other error if not. */
   send(message: Message): Promise<void>;
 }
 
-type Send = Senders["send"];
-
-const SEND_TIMEOUT_MS = 10_000;
-
-function bySmtp(url: string, from: string, timeoutMs: number): Send {
-  const transport = createTransport({
-    url,
-    dnsTimeout: timeoutMs,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
-  });
-  return async ({ address, subject, text }) => {
-    await transport.sendMail({ from, to: { name: "", address }, subject, text });
-  };
-}
-
-function byWebhook(address: string, timeoutMs: number): Send {
-  const url = new URL(address);
-  const headers = new Headers({ "content-type": "application/json" });
-  if (url.username || url.password) {
-    // fetch refuses an address that holds credentials.
-    const credentials = Buffer.from(decodeURIComponent(`${url.username}:${url.password}`));
-    headers.set("authorization", `Basic ${credentials.toString("base64")}`);
-    url.username = url.password = "";
-  }
-  return async ({ address: to, text }) => {
-    const response = await fetch(url, {
-      method: "POST",
-      headers,
-      body: JSON.stringify({ to, text }),
-      redirect: "manual",
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    await response.body?.cancel();
-    if (!response.ok) {
-      throw Object.assign(new Error("The SMS gateway refused."), { responseCode: response.status });
-    }
-  };
-}
+/** For a whole message: a limit on silence alone never ends a server that trickles its answer. */
+const DEADLINE_MS = 10_000;
 
 const toTerminal: Send = ({ address, text }) => {
   console.log(`Message to ${address}: ${text}`);
@@ -63,12 +22,12 @@ const toTerminal: Send = ({ address, text }) => {
 };
 
 /** A configured sender is always used. The terminal stands in only on a server that is not public. */
-export function createSenders(settings: Settings, timeoutMs = SEND_TIMEOUT_MS): Senders {
-  const { smsWebhookUrl, smtpUrl, mailFrom, publicUrl } = settings;
+export function createSenders(settings: Settings, deadlineMs = DEADLINE_MS): Senders {
+  const { smsWebhookUrl, smtpUrl, publicUrl } = settings;
   const standIn = publicUrl ? undefined : toTerminal;
   const senders = {
-    sms: smsWebhookUrl ? byWebhook(smsWebhookUrl, timeoutMs) : standIn,
-    email: smtpUrl ? bySmtp(smtpUrl, mailFrom, timeoutMs) : standIn,
+    sms: smsWebhookUrl ? byWebhook(smsWebhookUrl, deadlineMs) : standIn,
+    email: smtpUrl ? bySmtp(smtpUrl, settings, deadlineMs) : standIn,
   };
   return {
     channels: (["sms", "email"] as const).filter((channel) => senders[channel]),

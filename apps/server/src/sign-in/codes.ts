@@ -21,7 +21,7 @@ import type { Database } from "../database/database";
 import { codes } from "../database/schema/sign-in";
 import { digest } from "../digest";
 import { logFailure } from "../log";
-import type { Senders } from "../senders/senders";
+import { Unconfirmed, type Senders } from "../senders/senders";
 import { openSession, type Session } from "./accounts";
 import { codeMessage } from "./code-message";
 
@@ -82,7 +82,9 @@ export async function sendCode(
   } catch (error) {
     logFailure(`Sending a sign-in code by ${channel}`, error);
     // Retrying through an outage must not leave someone locked out once it ends.
-    await database.transaction(keysOf(messages), (tx) => refund(tx, messages));
+    if (!(error instanceof Unconfirmed)) {
+      await database.transaction(keysOf(messages), (tx) => refund(tx, messages));
+    }
     throw new ApiError({ error: "sender_failed" });
   }
   return { contact: address, expiresInSeconds: CODE_LIFETIME_MS / 1000 };

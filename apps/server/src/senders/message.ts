@@ -1,0 +1,15 @@
+/** `address` is a canonical contact. An SMS has no subject. */
+export interface Message {
+  address: string;
+  subject: string;
+  text: string;
+}
+
+export type Send = (message: Message) => Promise<void>;
+
+/** The sender said neither yes nor no. The message may arrive, and be paid for, all the same. */
+export class Unconfirmed extends Error {
+  constructor(cause: unknown) {
+    super("The sender did not say whether it took the message.", { cause });
+  }
+}
