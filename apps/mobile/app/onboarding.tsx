@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -7,6 +6,8 @@ import { Loading } from "@/component/loading";
 import { Screen } from "@/component/screen";
 import { SwitchRow } from "@/component/switch-row";
 import { Text } from "@/component/text";
+import { useDraft } from "@/data/drafts";
+import { useFormDraft } from "@/data/form-draft";
 import { act, syncNow } from "@/data/ops";
 import { prefer } from "@/data/preferences";
 import { useStatus } from "@/data/status";
@@ -37,7 +38,8 @@ export function Onboarding() {
 function FirstProfile() {
   const { t } = useTranslation();
   const form = useProfileForm(null);
-  const [keeper, setKeeper] = useState(false);
+  useFormDraft("first-profile", form);
+  const [keeper, setKeeper] = useDraft("first-profile/keeper", false);
   const save = form.handleSubmit((fields) => {
     prefer({ mode: keeper ? "keeper" : "player" });
     act("saveProfile", { ...fields, isGoalkeeperFreelancer: keeper, language: currentLanguage() });

@@ -7,6 +7,7 @@ import { callApi } from "./api";
 import type { Call } from "./api";
 import type { createDevice } from "./create-device";
 import type { Device, DeviceEvents, Unsaved } from "./device";
+import { forgetDrafts } from "./drafts";
 import { prefer, usePreferences } from "./preferences";
 import { NOBODY, useStatus } from "./status";
 import type { Account } from "./status";
@@ -94,6 +95,7 @@ async function clearDevice(): Promise<void> {
   await forget(ACCOUNT);
   await closeAccount({ wipe: true });
   prefer({ mode: "player" });
+  forgetDrafts();
   setStatus({ phase: "signedOut" });
 }
 

@@ -2,6 +2,7 @@ import { foundQuinta } from "@pelada/core/testing";
 import { act, cleanupAsync, render } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { RootLayout } from "@/app/layout";
+import { forgetDrafts } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { queryClient } from "@/data/looks";
@@ -39,6 +40,7 @@ export async function quitApp() {
   await useStatus.getState().device?.stop();
   useStatus.setState(useStatus.getInitialState());
   queryClient.clear();
+  forgetDrafts();
 }
 
 afterEach(async () => {

@@ -10,6 +10,7 @@ import { Tabs } from "@/component/tabs";
 import { Text } from "@/component/text";
 import { useAndroidBack } from "@/component/use-android-back";
 import { Wordmark } from "@/component/wordmark";
+import { useDraft } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
 import { requestCode, useChannels } from "@/data/sign-in";
 import { CodeForm } from "./code-form";
@@ -25,10 +26,10 @@ export function SignIn() {
   const { t } = useTranslation();
   const invite = usePreferences((preferences) => preferences.invite);
   const channels = useChannels();
-  const [chosen, setChosen] = useState<keyof typeof INPUTS>("sms");
-  const [typed, setTyped] = useState({ sms: "", email: "" });
+  const [chosen, setChosen] = useDraft<keyof typeof INPUTS>("sign-in/channel", "sms");
+  const [typed, setTyped] = useDraft("sign-in/contact", { sms: "", email: "" });
   const [mistyped, setMistyped] = useState(false);
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [sentTo, setSentTo] = useDraft<string | null>("sign-in/sent-to", null);
   const send = useServerCall((contact: string) =>
     requestCode(contact).then(() => setSentTo(contact)),
   );
@@ -100,7 +101,7 @@ export function SignIn() {
               loading={send.busy}
               onPress={askForCode}
             />
-            {/* A cheap phone reloads the page while its owner reads the message. */}
+            {/* An in-app browser closes while its owner reads the message. */}
             <Button
               variant="text"
               color="sky"

@@ -13,6 +13,7 @@ import { useDiscardGuard } from "@/component/use-discard-guard";
 import { useView } from "@/data/views";
 import { CityField } from "@/app/shared/input/city-field";
 import { PixKeyField } from "@/app/shared/input/pix-key-field";
+import { useFormDraft } from "@/data/form-draft";
 import { changeKeeperProfile } from "./change-profile";
 import { Hours } from "./hours";
 import { Terms } from "./terms";
@@ -22,10 +23,12 @@ export function EditKeeperProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const defaultValues = typedFrom(useView(ownKeeperProfile), useView(profileView));
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(keeperForm),
     defaultValues,
   });
+  const { control, handleSubmit, formState } = form;
+  useFormDraft("keeper-profile", form);
   const { field: place, fieldState } = useController({ control, name: "place" });
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const save = handleSubmit((fields) => {

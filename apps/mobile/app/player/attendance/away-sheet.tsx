@@ -10,6 +10,7 @@ import { ListRow } from "@/component/list-row";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
+import { useFormDraft } from "@/data/form-draft";
 import { act, dispatch, refusalText, serverNow } from "@/data/ops";
 import { useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
@@ -22,9 +23,11 @@ export function AwaySheet({ group, person, onClose }: Props) {
   const { t } = useTranslation();
   const absences = useView(absencesView, group.id, person.id);
   const today = localDate(serverNow(), group.zone);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     defaultValues: { firstDate: today, lastDate: "" },
   });
+  const { control, handleSubmit, setError, formState } = form;
+  useFormDraft(`away/${person.id}`, form);
   const firstDate = useWatch({ control, name: "firstDate" });
 
   const save = handleSubmit((range) => {

@@ -9,6 +9,7 @@ import { FieldFrame } from "@/component/field-frame";
 import { Sheet } from "@/component/sheet";
 import { SwitchRow } from "@/component/switch-row";
 import { showToast } from "@/component/toast";
+import { useFormDraft } from "@/data/form-draft";
 import { act, dispatch, refusalText } from "@/data/ops";
 import { readView, useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
@@ -30,9 +31,11 @@ type Props = {
 export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Props) {
   const { t } = useTranslation();
   const { hosts, earlier } = useView(guestChoicesView, groupId, sessionId);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     defaultValues: { name: walkIn ?? "", hostId: NOBODY, keeper: false },
   });
+  const { control, handleSubmit, setError, formState } = form;
+  useFormDraft(`guest/${sessionId}`, form);
   const typed = useWatch({ control, name: "name" });
   const suggested = earlier.filter(({ person }) => answersTo(person, typed)).slice(0, SUGGESTIONS);
   const ids = { groupId, sessionId };

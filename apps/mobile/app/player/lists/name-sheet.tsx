@@ -7,6 +7,7 @@ import { z } from "zod";
 import { Button } from "@/component/button";
 import { FormField } from "@/component/form-field";
 import { Sheet } from "@/component/sheet";
+import { useFormDraft } from "@/data/form-draft";
 
 const fields = z.object({ name: personName });
 
@@ -24,6 +25,7 @@ type Props = {
 export function NameSheet({ name = "", action, onSave, onClose, children, ...titles }: Props) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(fields), defaultValues: { name } });
+  useFormDraft(`name/${name}`, form);
   const save = () => void form.handleSubmit((values) => onSave(values.name) && onClose())();
   return (
     <Sheet

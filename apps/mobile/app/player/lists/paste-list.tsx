@@ -17,6 +17,7 @@ import { readView, useView } from "@/data/views";
 import { newId } from "@/services/ids";
 import { NoGroup } from "../people/no-group";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
+import { useDraft } from "@/data/drafts";
 import { PastePreview } from "./paste-preview";
 
 type Params = { groupId: string; sessionId?: string };
@@ -34,7 +35,7 @@ export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>
   const navigation = useNavigation();
   const { groupId, sessionId } = params;
   const allowed = useView(keepsListsView, groupId);
-  const [text, setText] = useState("");
+  const [text, setText] = useDraft(`paste/${sessionId ?? groupId}`, "");
   const [error, setError] = useState<string>();
   // Read once, so that what the admin accepts is what they were shown.
   const [preview, setPreview] = useState<Preview | null>(null);

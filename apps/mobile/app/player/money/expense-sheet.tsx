@@ -11,8 +11,9 @@ import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { newId } from "@/services/ids";
 import { typed } from "@/app/shared/input/typed";
+import { useFormDraft } from "@/data/form-draft";
 
-const form = expenseFields.extend({
+const expenseForm = expenseFields.extend({
   description: typed(expenseFields.shape.description, "money.expense.badDescription"),
   amountCents: typed(expenseFields.shape.amountCents, "money.expense.badAmount", parseMoney),
 });
@@ -30,10 +31,12 @@ export function ExpenseSheet({ groupId, today, date, onSaved, onClose }: Props) 
   const { t } = useTranslation();
   // One id for the whole visit, so that a double tap cannot add two.
   const [expenseId] = useState(newId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(form),
+  const form = useForm({
+    resolver: zodResolver(expenseForm),
     defaultValues: { description: "", amountCents: "", date },
   });
+  const { control, handleSubmit, formState } = form;
+  useFormDraft(`expense/${groupId}`, form);
   const save = handleSubmit((fields) => {
     if (!act("addExpense", { groupId, expenseId, ...fields })) return;
     showToast({ text: t("money.expense.added"), tone: "success" });

@@ -33,6 +33,7 @@ function Editing({ group, owner }: { group: Group; owner: string | null }) {
   const [before] = useState(group);
   return (
     <GroupForm
+      groupId={group.id}
       title={t("people.form.edit")}
       action={t("common.save")}
       draft={{ ...before, payeeName: before.payeeName ?? owner }}

@@ -1,6 +1,5 @@
 import { cleanText, gameCancellationFee, MAX_REASON_LENGTH } from "@pelada/core";
 import type { Session } from "@pelada/core";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ChoiceChips } from "@/component/chip";
@@ -12,6 +11,7 @@ import { KeeperFee } from "./keeper-fee";
 import { cancelGame } from "./news";
 import type { ChangeProps } from "./news";
 import { whenText } from "@/app/shared/schedule/wording";
+import { useDraft } from "@/data/drafts";
 
 const USUAL_REASONS = ["rain", "holiday", "court", "few"] as const;
 
@@ -20,7 +20,10 @@ type Props = ChangeProps & { game: Session; holiday: string | null };
 export function CancelSheet({ frame, game, holiday, onClose, onDone }: Props) {
   const { t } = useTranslation();
   const reasons = USUAL_REASONS.map((key) => t(`schedule.cancel.reasons.${key}`));
-  const [reason, setReason] = useState(holiday ? t("schedule.cancel.reasons.holiday") : "");
+  const [reason, setReason] = useDraft(
+    `cancel/${game.id}`,
+    holiday ? t("schedule.cancel.reasons.holiday") : "",
+  );
   const feeCents = useView(gameCancellationFee, game.id);
   const cancel = () => {
     const news = cancelGame(frame.group, game, cleanText(reason), feeCents);

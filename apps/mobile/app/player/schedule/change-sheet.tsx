@@ -14,6 +14,7 @@ import { MovesPreview } from "./moves-preview";
 import { changeFollowing, changeGame } from "./news";
 import type { ChangeProps } from "./news";
 import { whenText } from "@/app/shared/schedule/wording";
+import { useFormDraft } from "@/data/form-draft";
 
 type Draft = ChangePreview & { changes: GameChanges };
 
@@ -23,6 +24,7 @@ export function ChangeSheet({ frame, chosen, onClose, onDone }: ChangeProps & { 
   const [reach, setReach] = useState<"one" | "following">("one");
   const [draft, setDraft] = useState<Draft | null>(null);
   const form = useGameForm(game);
+  useFormDraft(`change/${game.id}`, form);
   const following = reach === "following";
 
   function save({ moves, changes }: Draft) {

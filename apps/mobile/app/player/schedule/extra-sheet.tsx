@@ -2,6 +2,7 @@ import { extraPreview } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Sheet } from "@/component/sheet";
+import { useFormDraft } from "@/data/form-draft";
 import { readView } from "@/data/views";
 import { newId } from "@/services/ids";
 import { GameFields } from "./game-fields";
@@ -13,6 +14,7 @@ export function ExtraSheet({ frame, date, onClose, onDone }: ChangeProps & { dat
   const { t } = useTranslation();
   const shown = { ...frame.usual, date };
   const form = useGameForm(shown);
+  useFormDraft(`extra/${frame.group.id}/${date}`, form);
 
   const submit = form.handleSubmit((filled) => {
     const fields = { ...changesIn(filled, shown), date: filled.date };

@@ -1,13 +1,12 @@
 import { cleanMultilineText, MAX_MESSAGE_LENGTH } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
-import { create } from "zustand";
 import { Chip, ChipRow } from "@/component/chip";
 import { colors } from "@/component/colors";
 import { IconButton } from "@/component/icon-button";
 import { Text } from "@/component/text";
+import { useLastingDraft } from "@/data/drafts";
 import { act } from "@/data/ops";
-import { useStatus } from "@/data/status";
 import { newId } from "@/services/ids";
 
 export interface ChannelProps {
@@ -16,16 +15,11 @@ export interface ChannelProps {
   quickReplies?: string[];
 }
 
-/** By person and channel, so that a look at another tab loses no half-written message. */
-const useDrafts = create<Record<string, string>>(() => ({}));
-
 type Props = ChannelProps & { onSent: () => void };
 
 export function Composer({ groupId, channelId, quickReplies = [], onSent }: Props) {
   const { t } = useTranslation();
-  const key = `${useStatus((status) => status.account?.userId ?? "")}/${channelId}`;
-  const draft = useDrafts((drafts) => drafts[key] ?? "");
-  const write = (text: string) => useDrafts.setState({ [key]: text });
+  const [draft, write] = useLastingDraft(`message/${channelId}`, "");
   const text = cleanMultilineText(draft);
   const excess = text.length - MAX_MESSAGE_LENGTH;
 

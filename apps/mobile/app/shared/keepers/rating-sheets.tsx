@@ -1,11 +1,11 @@
 import { cleanText, MAX_RATING_TEXT } from "@pelada/core";
 import type { Invite } from "@pelada/core";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Field } from "@/component/field";
 import { Sheet } from "@/component/sheet";
 import { StarsInput } from "@/component/stars";
+import { useDraft } from "@/data/drafts";
 import { act } from "@/data/ops";
 import { Rating } from "./rating";
 
@@ -41,8 +41,8 @@ const fits = (text: string) => cleanText(text).length <= MAX_RATING_TEXT;
 
 export function RatingSheet({ invite, onClose }: Props) {
   const { t } = useTranslation();
-  const [stars, setStars] = useState(0);
-  const [comment, setComment] = useState("");
+  const [stars, setStars] = useDraft(`stars/${invite.id}`, 0);
+  const [comment, setComment] = useDraft(`comment/${invite.id}`, "");
   const send = () => act("rateKeeper", { inviteId: invite.id, stars, comment }) && onClose();
   return (
     <Sheet
@@ -65,7 +65,7 @@ export function RatingSheet({ invite, onClose }: Props) {
 
 export function ReplySheet({ invite, onClose }: Props) {
   const { t } = useTranslation();
-  const [reply, setReply] = useState("");
+  const [reply, setReply] = useDraft(`reply/${invite.id}`, "");
   const send = () => act("replyToRating", { inviteId: invite.id, reply }) && onClose();
   return (
     <Sheet

@@ -5,6 +5,7 @@ import { Button } from "@/component/button";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
 import { useDiscardGuard } from "@/component/use-discard-guard";
+import { useFormDraft } from "@/data/form-draft";
 import { useView } from "@/data/views";
 import { SyncBadge } from "../sync/sync-badge";
 import { changeProfile } from "./change-profile";
@@ -14,6 +15,7 @@ export function EditProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useProfileForm(useView(profileView));
+  useFormDraft("profile", form);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const save = form.handleSubmit((fields) => {
     if (!changeProfile(fields)) return;

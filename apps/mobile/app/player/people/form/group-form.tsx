@@ -14,6 +14,7 @@ import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
+import { useFormDraft } from "@/data/form-draft";
 import { Essentials } from "./essentials";
 import { Fees } from "./fees";
 import { Format } from "./format";
@@ -39,13 +40,16 @@ interface Props {
   title: string;
   action: string;
   draft: Draft;
+  groupId?: string;
   /** Calls `allowLeaving` once the fields are saved, before it navigates. */
   onSave: (fields: GroupFields, allowLeaving: () => void) => void | Promise<void>;
 }
 
-export function GroupForm({ title, action, draft, onSave }: Props) {
+export function GroupForm({ title, action, draft, groupId = "new", onSave }: Props) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit, setValue } = useGroupForm(draft);
+  const form = useGroupForm(draft);
+  const { control, formState, handleSubmit, setValue } = form;
+  useFormDraft(`group/${groupId}`, form);
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const [unfolded, setUnfolded] = useState<Partial<Record<string, boolean>>>({});
   const pin = useWatch({ control, name: "pin" });
