@@ -8,7 +8,8 @@ import { Screen } from "@/component/screen";
 import { startApp } from "@/data/account";
 import { captureInvites } from "@/data/sign-in";
 import { useStatus } from "@/data/status";
-import { queryClient, refreshViews, VIEW_TICK_MS } from "@/data/looks";
+import { refreshViews, VIEW_TICK_MS } from "@/data/looks";
+import { queryClient } from "@/data/query-client";
 import { reportCrash, startCrashReports } from "@/services/crash-reports";
 import { KeyboardProvider } from "@/services/keyboard";
 import { loadAccountPart } from "./account-part";
@@ -28,7 +29,7 @@ export function RootLayout() {
     };
     const stopCapturing = captureInvites();
     startApp(loadDevice).catch(reportCrash).finally(startCrashReports);
-    const tick = setInterval(refreshViews, VIEW_TICK_MS);
+    const tick = setInterval(() => refreshViews(), VIEW_TICK_MS);
     return () => {
       stopCapturing();
       clearInterval(tick);

@@ -87,7 +87,7 @@ export function SignedIn() {
     <Navigation
       ref={root}
       linking={linking}
-      onStateChange={refreshViews}
+      onStateChange={() => refreshViews()}
       documentTitle={{ formatter: () => "Pelada" }}
       // A screen that a link or a reload opened has none beneath it.
       onUnhandledAction={({ type }) => {

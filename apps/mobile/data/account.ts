@@ -11,7 +11,7 @@ import { forgetDrafts } from "./drafts";
 import { prefer, usePreferences } from "./preferences";
 import { NOBODY, useStatus } from "./status";
 import type { Account } from "./status";
-import { queryClient } from "./looks";
+import { queryClient } from "./query-client";
 
 const ACCOUNT = "account";
 /** A token whose sign-out has yet to reach the server. */

@@ -5,7 +5,7 @@ import { Device } from "./device";
 import type { DeviceEvents } from "./device";
 import { refusalText } from "./ops";
 import { useStatus } from "./status";
-import { showChange } from "./looks";
+import { afterPaint, refreshViews } from "./looks";
 
 /** The screens of these commands show a refusal themselves. */
 const EXPLAINED_IN_PLACE: string[] = [
@@ -14,9 +14,10 @@ const EXPLAINED_IN_PLACE: string[] = [
   "grantPro",
 ] satisfies CommandName[];
 
-function showStatus(): void {
+function showChange(): void {
   const { device } = useStatus.getState();
   if (!device) return;
+  refreshViews();
   const { online, loadingHistory, replica } = device;
   const { hasPulled, outbox } = replica;
   useStatus.setState({ online, loadingHistory, hasPulled, outbox });
@@ -25,8 +26,11 @@ function showStatus(): void {
 /** A device whose events reach the screens. */
 export function createDevice(userId: string, turnedAway: DeviceEvents["turnedAway"]): Device {
   const device: Device = new Device(userId, {
-    changed() {
-      if (useStatus.getState().device === device) showChange(showStatus);
+    changed(showFirst) {
+      if (useStatus.getState().device !== device) return;
+      if (!showFirst) return showChange();
+      refreshViews(showFirst);
+      afterPaint(showChange);
     },
     refused({ command, refusal }) {
       if (refusal && !EXPLAINED_IN_PLACE.includes(command))

@@ -6,6 +6,7 @@ import { openLine } from "./line";
 import type { Line } from "./line";
 import { LocalStore } from "./local-store";
 import type { Answer } from "./local-store";
+import type { AnyView } from "./looks";
 import { Sender } from "./sender";
 
 export interface Sent {
@@ -17,7 +18,7 @@ export interface Sent {
 }
 
 export interface DeviceEvents {
-  changed(): void;
+  changed(showFirst?: AnyView): void;
   refused(op: QueuedOp): void;
   saveFailed(): void;
   turnedAway(why: "signed_out" | "account_deleted"): void;
@@ -118,7 +119,7 @@ export class Device {
     });
   }
 
-  dispatch(command: string, input: unknown): Sent {
+  dispatch(command: string, input: unknown, showFirst?: AnyView): Sent {
     // A correction of the clock must not put an act before the one that it follows.
     const waiting = this.replica.outbox.findLast(({ state }) => state === "waiting");
     const op: Op = {
@@ -130,7 +131,7 @@ export class Device {
     const refusal = this.replica.dispatch(op);
     if (refusal) return { id: op.id, refusal, verdict: Promise.resolve(refusal) };
     const verdict = new Promise<Refusal | null>((resolve) => this.verdicts.set(op.id, resolve));
-    this.outboxChanged();
+    this.outboxChanged(showFirst);
     return { id: op.id, refusal, verdict };
   }
 
@@ -160,8 +161,8 @@ export class Device {
     this.savedOps = new Set(outbox.map(({ id }) => id));
   }
 
-  private outboxChanged(): void {
-    this.on.changed();
+  private outboxChanged(showFirst?: AnyView): void {
+    this.on.changed(showFirst);
     this.inTurn(async () => this.running && this.save(this.running.store)).catch((error: unknown) =>
       this.saveFailed(error),
     );

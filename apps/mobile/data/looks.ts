@@ -1,28 +1,18 @@
 import type { Reader, Sight } from "@pelada/core";
-import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Device } from "./device";
 
 /** How stale the time may be in a view that reads it. */
 export const VIEW_TICK_MS = 10_000;
 
-export const queryClient = new QueryClient();
-
-// A tap's effect is rendered once, with the tap's other updates, and not after a timer.
-notifyManager.setScheduler((notify) => notify());
-
 export type Argument = string | number | boolean | null | undefined | object;
 export type View<Args extends Argument[], Value> = (sight: Sight, ...args: Args) => Value;
+export type AnyView = View<never, unknown>;
 
-export interface Look<Value> {
+interface Look<Value> {
   value: Value;
   /** A new look if anything that this one read has changed. */
   again(): Look<Value> | null;
-}
-
-/** The `meta` of a query that holds a look. */
-export interface Watcher {
-  view: object;
-  screen: { isFocused(): boolean } | undefined;
 }
 
 export function look<Args extends Argument[], Value>(
@@ -54,27 +44,91 @@ export function look<Args extends Argument[], Value>(
   };
 }
 
-function refresh(only: object | null): void {
-  notifyManager.batch(() => {
-    for (const query of queryClient.getQueryCache().getAll()) {
-      const { view, screen } = (query.meta ?? {}) as Partial<Watcher>;
-      if (!view || (only && view !== only) || screen?.isFocused() === false) continue;
-      try {
-        const fresh = (query.state.data as Look<unknown>).again();
-        if (fresh) queryClient.setQueryData(query.queryKey, fresh);
-      } catch (error) {
-        // It fails its screen, and not the tap or the answer that changed the rows.
-        query.setState({ status: "error", error: error as Error });
-      }
+interface Subject<Args extends Argument[], Value> {
+  device: Device;
+  view: View<Args, Value>;
+  args: Args;
+  screen: { isFocused(): boolean } | undefined;
+}
+
+/** One view on one screen, as a store for `useSyncExternalStore`. */
+interface Watch<Value> {
+  device: Device;
+  subscribe: (listener: () => void) => () => void;
+  read: () => Value;
+  refresh(only?: AnyView): void;
+}
+
+/** Those that React listens to. */
+const watched = new Set<Watch<unknown>>();
+/** Those that are fit for one more component to join, by their keys. */
+const joinable = new Map<string, Watch<unknown>>();
+
+function startWatch<Args extends Argument[], Value>(
+  key: string,
+  { device, view, args, screen }: Subject<Args, Value>,
+): Watch<Value> {
+  const listeners = new Set<() => void>();
+  let latest = look(device, view, args);
+  let { value } = latest;
+  let failure: { error: unknown } | null = null;
+
+  function lookAgain(): void {
+    const [valueBefore, failureBefore] = [value, failure];
+    try {
+      const fresh = latest.again();
+      if (fresh) [latest, value] = [fresh, replaceEqualDeep(value, fresh.value)];
+      failure = null;
+    } catch (error) {
+      // It fails its screen, and not the tap or the answer that changed the rows.
+      failure = { error };
     }
-  });
+    if (value === valueBefore && failure === failureBefore) return;
+    for (const listener of listeners) listener();
+  }
+
+  const watch: Watch<Value> = {
+    device,
+    subscribe(listener) {
+      listeners.add(listener);
+      // The rows may have changed since the render.
+      if (!watched.has(watch) && joinable.get(key) !== watch) lookAgain();
+      watched.add(watch);
+      joinable.set(key, watch);
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size === 0) watched.delete(watch);
+      };
+    },
+    read() {
+      if (failure) throw failure.error;
+      return value;
+    },
+    refresh(only) {
+      if ((!only || only === view) && screen?.isFocused() !== false) lookAgain();
+    },
+  };
+  joinable.set(key, watch);
+  return watch;
+}
+
+/** Components that give the same `key` share one run of the view. */
+export function watchView<Args extends Argument[], Value>(
+  key: string,
+  subject: Subject<Args, Value>,
+): Watch<Value> {
+  const watch = joinable.get(key);
+  return watch?.device === subject.device ? (watch as Watch<Value>) : startWatch(key, subject);
 }
 
 /**
  * Works out again only the views whose rows, or time, have changed. Those of a covered screen
  * wait until it shows, so that a tap pays for one screen however many lie beneath it.
  */
-export const refreshViews = () => refresh(null);
+export function refreshViews(only?: AnyView): void {
+  for (const [key, watch] of joinable) if (!watched.has(watch)) joinable.delete(key);
+  for (const watch of watched) watch.refresh(only);
+}
 
 const following: (() => void)[] = [];
 
@@ -86,26 +140,4 @@ export function afterPaint(update: () => void): void {
       for (const each of following.splice(0)) each();
     }),
   );
-}
-
-let leading: object | null = null;
-
-/** Shows a change of the rows. `alongside` updates whatever else the screens read. */
-export function showChange(alongside: () => void): void {
-  refresh(leading);
-  if (leading) afterPaint(() => showChange(alongside));
-  else alongside();
-}
-
-/**
- * For the taps that are made most often. What `change` does shows at once through this
- * view, and on the rest of the screen a frame later.
- */
-export function showFirst<T>(view: View<never, unknown>, change: () => T): T {
-  leading = view;
-  try {
-    return change();
-  } finally {
-    leading = null;
-  }
 }

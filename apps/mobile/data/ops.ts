@@ -4,6 +4,7 @@ import { t } from "i18next";
 import { useShallow } from "zustand/react/shallow";
 import { showToast } from "@/component/toast";
 import type { Sent } from "./device";
+import type { AnyView } from "./looks";
 import { currentDevice, useStatus } from "./status";
 
 export type OpOf<Name extends CommandName> = QueuedOp & { input: InputOf<Name> };
@@ -13,9 +14,16 @@ export function dispatch<Name extends CommandName>(command: Name, input: InputOf
   return currentDevice().dispatch(command, input);
 }
 
-/** Like `dispatch`, but says why in a toast if the rules refuse it. False in that case. */
-export function act<Name extends CommandName>(command: Name, input: InputOf<Name>): boolean {
-  const { refusal } = dispatch(command, input);
+/**
+ * Like `dispatch`, but says why in a toast if the rules refuse it. False in that case. For the
+ * taps that are made most often, `showFirst` names a view to paint a frame ahead of the rest.
+ */
+export function act<Name extends CommandName>(
+  command: Name,
+  input: InputOf<Name>,
+  { showFirst }: { showFirst?: AnyView } = {},
+): boolean {
+  const { refusal } = currentDevice().dispatch(command, input, showFirst);
   if (refusal) showToast({ text: refusalText(refusal), tone: "error" });
   return !refusal;
 }

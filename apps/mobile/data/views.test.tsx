@@ -1,10 +1,8 @@
 import { profileView } from "@pelada/core";
-import { QueryClientProvider } from "@tanstack/react-query";
 import { act, render, screen } from "@testing-library/react-native";
 import { ErrorBoundary } from "@/app/error-boundary";
 import { Text } from "@/component/text";
 import { renderApp, standInQuinta } from "@/testing/app";
-import { queryClient } from "./looks";
 import { dispatch } from "./ops";
 import { readView, useView } from "./views";
 
@@ -20,12 +18,12 @@ test("a view that throws at a change fails its own screen, and holds up nothing 
   const fc = await standInQuinta({ players: 1 });
   await renderApp(fc, fc.p(1));
   render(
-    <QueryClientProvider client={queryClient}>
+    <>
       <ErrorBoundary>
         <Shows view={brokenView} />
       </ErrorBoundary>
       <Shows view={nicknameView} />
-    </QueryClientProvider>,
+    </>,
   );
 
   await act(() => dispatch("saveProfile", { ...readView(profileView), nickname: "Zé" }).verdict);

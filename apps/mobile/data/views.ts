@@ -1,20 +1,18 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
-import { use } from "react";
-import { look } from "./looks";
-import type { Argument, Look, View, Watcher } from "./looks";
+import { hashKey } from "@tanstack/react-query";
+import { use, useMemo, useSyncExternalStore } from "react";
+import { look, watchView } from "./looks";
+import type { Argument, View } from "./looks";
 import { currentDevice } from "./status";
 
 const numbers = new WeakMap<object, number>();
 let numbered = 0;
 
-/** A query's key cannot hold a function or a screen itself. */
+/** A key cannot hold a function or a screen itself. */
 function numberOf(thing: object): number | undefined {
   if (!numbers.has(thing)) numbers.set(thing, ++numbered);
   return numbers.get(thing);
 }
-
-const valueOf = <Value>({ value }: Look<Value>) => value;
 
 /**
  * What one of core's views shows now, kept up to date while its screen shows. `view` must be a
@@ -26,18 +24,13 @@ export function useView<Args extends Argument[], Value>(
   ...args: Args
 ): Value {
   const screen = use(NavigationContext);
-  const read = () => look(currentDevice(), view, args);
-  return useQuery({
-    queryKey: ["view", numberOf(view), screen && numberOf(screen), ...args],
-    meta: { view, screen } satisfies Watcher,
-    queryFn: read,
-    initialData: read,
-    select: valueOf<Value>,
-    throwOnError: true,
-    staleTime: Infinity,
-    gcTime: 0,
-    networkMode: "always",
-  }).data;
+  const key = hashKey([numberOf(view), screen && numberOf(screen), ...args]);
+  const { subscribe, read } = useMemo(
+    () => watchView(key, { device: currentDevice(), view, args, screen }),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The key stands for all of them.
+    [key],
+  );
+  return useSyncExternalStore(subscribe, read);
 }
 
 /** A view's value at this moment, for a handler that needs it once. */

@@ -5,7 +5,7 @@ import { RootLayout } from "@/app/layout";
 import { forgetDrafts } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
-import { queryClient } from "@/data/looks";
+import { queryClient } from "@/data/query-client";
 import { remember } from "@/services/secrets";
 import { startStandIn } from "./server";
 

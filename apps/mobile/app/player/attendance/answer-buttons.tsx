@@ -10,7 +10,6 @@ import { Icon, type IconName } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { useAnnouncement } from "@/component/use-announcement";
-import { showFirst } from "@/data/looks";
 import { act, isUnsent } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
 import { useStatus } from "@/data/status";
@@ -83,7 +82,7 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
   const { membershipId, revision, status } = own;
   const mine = { groupId, sessionId, membershipId };
   const answer = (going: boolean) =>
-    showFirst(ownAnswerView, () => act("answer", { ...mine, going, revision }));
+    act("answer", { ...mine, going, revision }, { showFirst: ownAnswerView });
   const arrive = () => {
     if (!act("checkIn", { ...mine, checkedIn: true })) return;
     const onPress = () => act("checkIn", { ...mine, checkedIn: false });

@@ -6,7 +6,6 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
-import { showFirst } from "@/data/looks";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
@@ -34,7 +33,7 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
     : status !== "hired" && t(`attendance.person.status.${status}`);
 
   const set = (checkedIn: boolean) =>
-    showFirst(arrivalView, () => act("checkIn", { ...ids, checkedIn }));
+    act("checkIn", { ...ids, checkedIn }, { showFirst: arrivalView });
   const toggle = async () => {
     if (!here) {
       if (await mayCheckIn(sessionId, status === "hired" ? 0 : 1)) set(true);

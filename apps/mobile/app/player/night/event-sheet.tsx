@@ -1,11 +1,10 @@
-import { scorelineView } from "@pelada/core";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ListRow } from "@/component/list-row";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
-import { afterPaint, showFirst } from "@/data/looks";
+import { afterPaint } from "@/data/looks";
 import { scoreText } from "./scoreboard";
 import { teamName } from "./shirt";
 import { clockText } from "./use-clock";
@@ -84,7 +83,7 @@ export function EventSheet({ match, sheet }: Props) {
     // The button outlives the goal by a frame.
     if (scoring.current) return;
     scoring.current = true;
-    const goalId = showFirst(scorelineView, () => match.score(player.id, side.shirt, own));
+    const goalId = match.score(player.id, side.shirt, own);
     afterPaint(() => {
       scoring.current = false;
       show(goalId && !own && teammates.length > 0 ? { kind: "assister", goalId } : null);

@@ -1,4 +1,4 @@
-import { advanceQueue, playedMsAt } from "@pelada/core";
+import { advanceQueue, playedMsAt, scorelineView } from "@pelada/core";
 import type { Goal, LiveMatch, Side } from "@pelada/core";
 import { act, serverNow } from "@/data/ops";
 import { newId } from "@/services/ids";
@@ -20,8 +20,7 @@ export function useMatch(ids: NightIds, live: LiveMatch) {
   const regulationMin = court.regulationMin ?? live.regulationMin;
   const playedMs = () => (clock ? playedMsAt(clock, serverNow()) : 0);
 
-  const kickOff = () =>
-    act("startMatch", { ...aim, home: lineUp(home), away: lineUp(away), regulationMin });
+  const start = { ...aim, home: lineUp(home), away: lineUp(away), regulationMin };
 
   return {
     ...live,
@@ -29,7 +28,7 @@ export function useMatch(ids: NightIds, live: LiveMatch) {
     away,
     regulationMin,
     court,
-    kickOff,
+    kickOff: () => act("startMatch", start),
     setRunning: (running: boolean) =>
       act("setMatchClock", { ...aim, running, playedMs: playedMs() }),
     addMinute: () => act("setAddedTime", { ...aim, addedMin: (clock?.addedSec ?? 0) / 60 + 1 }),
@@ -37,7 +36,10 @@ export function useMatch(ids: NightIds, live: LiveMatch) {
     score: (membershipId: string, shirt: number, own: boolean) => {
       const goal = { eventId: newId(), membershipId, shirt, own };
       const clockSec = Math.floor(playedMs() / 1000);
-      const recorded = (clock ?? kickOff()) && act("recordGoal", { ...aim, ...goal, clockSec });
+      const quickly = { showFirst: scorelineView };
+      const recorded =
+        (clock ?? act("startMatch", start, quickly)) &&
+        act("recordGoal", { ...aim, ...goal, clockSec }, quickly);
       return recorded ? goal.eventId : null;
     },
     assist: ({ id, shirt }: Goal, membershipId: string) =>

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { push } from "@/data/push";
-import { queryClient } from "@/data/looks";
+import { queryClient } from "@/data/query-client";
 import { reportCrash } from "@/services/crash-reports";
 import { readPermission } from "@/services/notifications";
 
