@@ -172,21 +172,6 @@ export const pt = {
     cancelAway: "Remover datas fora",
     nudgeSilent: "Lembrete a quem não respondeu",
   },
-  noticeKinds: {
-    promoted: "Abriu vaga! Você está confirmado: {{group}}, {{when}}.",
-    demoted: "As vagas diminuíram: {{group}}, {{when}}. Você foi para o começo da espera.",
-    guest_promoted: "Abriu vaga para {{person}}, seu convidado: {{group}}, {{when}}.",
-    guest_demoted:
-      "As vagas diminuíram: {{group}}, {{when}}. {{person}}, seu convidado, foi para a espera.",
-    late_drop_out: "{{person}} desistiu e não tem ninguém na espera: {{group}}, {{when}}.",
-    reminder_list_open: "A lista abriu: {{group}}, {{when}}. Você vai?",
-    reminder_still_silent: "Falta você responder: {{group}}, {{when}}. Você vai?",
-    reminder_game_soon: "Tem jogo daqui a pouco: {{group}}, {{when}}, em {{venue}}.",
-    reminder_nudge: "A turma quer saber se você vai: {{group}}, {{when}}.",
-    reminder_few_players:
-      "Falta gente: {{group}}, {{when}}. Só {{coming}} de {{needed}} para fechar dois times.",
-    reminder_few_keepers: "Falta goleiro: {{group}}, {{when}}. Tem {{coming}} de {{needed}}.",
-  },
 };
 
 export const en: typeof pt = {
@@ -362,20 +347,5 @@ export const en: typeof pt = {
     markAway: "Away dates",
     cancelAway: "Remove away dates",
     nudgeSilent: "Nudge",
-  },
-  noticeKinds: {
-    promoted: "A place came free! You are confirmed for {{group}}, {{when}}.",
-    demoted: "{{group}} has fewer places on {{when}}. You moved to the head of the waitlist.",
-    guest_promoted: "A place came free for {{person}}, your guest at {{group}}, {{when}}.",
-    guest_demoted:
-      "{{group}} has fewer places on {{when}}. {{person}}, your guest, moved to the waitlist.",
-    late_drop_out: "{{person}} dropped out of {{group}}, {{when}}, and nobody is waiting.",
-    reminder_list_open: "The list for {{group}} is open: {{when}}. Are you in?",
-    reminder_still_silent: "You have not answered yet: {{group}}, {{when}}. Are you in?",
-    reminder_game_soon: "You play soon: {{group}}, {{when}}, at {{venue}}.",
-    reminder_nudge: "{{group}} wants to know if you are in: {{when}}.",
-    reminder_few_players:
-      "{{group}} is short on {{when}}: {{coming}} of the {{needed}} for two teams.",
-    reminder_few_keepers: "{{group}} is short of keepers on {{when}}: {{coming}} of {{needed}}.",
   },
 };

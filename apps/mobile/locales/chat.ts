@@ -31,7 +31,6 @@ export const pt = {
     sendMessage: "Mensagem",
     readChat: "Ler a conversa",
   },
-  noticeKinds: {},
 };
 
 export const en: typeof pt = {
@@ -67,5 +66,4 @@ export const en: typeof pt = {
     sendMessage: "Message",
     readChat: "Read the chat",
   },
-  noticeKinds: {},
 };

@@ -1,37 +1,11 @@
 import type { Group } from "@pelada/core";
+import { DATE_WORDS } from "@pelada/core/signed-out";
 import { t } from "i18next";
 import { currentLanguage } from "./index";
 
-// Days are "YYYY-MM-DD" strings already in the right zone. Tables stand in for Intl.DateTimeFormat,
-// which is slow on Hermes and spells differently on each system.
-const NAMES = {
-  pt: {
-    weekdays:
-      "Domingo Segunda-feira Terça-feira Quarta-feira Quinta-feira Sexta-feira Sábado".split(" "),
-    months:
-      "Janeiro Fevereiro Março Abril Maio Junho Julho Agosto Setembro Outubro Novembro Dezembro".split(
-        " ",
-      ),
-  },
-  en: {
-    weekdays: "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" "),
-    months:
-      "January February March April May June July August September October November December".split(
-        " ",
-      ),
-  },
-};
+const words = () => DATE_WORDS[currentLanguage()];
 
-const inPortuguese = () => currentLanguage() === "pt";
-const weekdayOf = (date: string) => new Date(`${date}T00:00:00Z`).getUTCDay();
-const dayOf = (date: string) => Number(date.slice(8, 10));
-const monthName = (date: string) =>
-  NAMES[currentLanguage()].months[Number(date.slice(5, 7)) - 1] ?? "";
-
-/** 0 is Sunday: "Quinta-feira", "Thursday". */
-export function weekdayName(weekday: number): string {
-  return NAMES[currentLanguage()].weekdays[weekday] ?? "";
-}
+export const weekdayName = (weekday: number) => words().weekdayName(weekday);
 
 /** "Qui", "Thu". */
 export function weekdayShort(weekday: number): string {
@@ -43,46 +17,22 @@ export function weeklySlot({ weekday, startTime }: Pick<Group, "weekday" | "star
   return t("people.weekly", { weekday: weekdayName(weekday), time: startTime });
 }
 
-/** "13/05", "May 13". */
-export function dayAndMonth(date: string): string {
-  return inPortuguese()
-    ? `${date.slice(8, 10)}/${date.slice(5, 7)}`
-    : `${monthName(date).slice(0, 3)} ${dayOf(date)}`;
-}
+export const dayAndMonth = (date: string) => words().dayAndMonth(date);
 
-/** "qui., 13/05", "Thu, May 13". */
-export function shortDate(date: string): string {
-  const weekday = weekdayShort(weekdayOf(date));
-  return `${inPortuguese() ? `${weekday.toLowerCase()}.` : weekday}, ${dayAndMonth(date)}`;
-}
+export const shortDate = (date: string) => words().shortDate(date);
 
-/** "qui., 13/05 às 20:00", for use in a sentence. */
-export function dateAndTime(date: string, time: string): string {
-  return `${shortDate(date)} ${inPortuguese() ? "às" : "at"} ${time}`;
-}
+export const dateAndTime = (date: string, time: string) => words().dateAndTime(date, time);
 
-/** "Quinta-feira, 13/05", "Thursday, May 13". */
-export function longDate(date: string): string {
-  return `${weekdayName(weekdayOf(date))}, ${dayAndMonth(date)}`;
-}
+export const longDate = (date: string) => words().longDate(date);
 
 /** "Quinta-feira, 13/05 · 20:00", which a narrow screen breaks only after the comma. */
 export function withTime(day: string, time: string): string {
   return `${day} · ${time}`.replace(/([^,]) /g, "$1\u00a0");
 }
 
-/** "13 de maio de 2027", "May 13, 2027". */
-export function fullDate(date: string): string {
-  const year = date.slice(0, 4);
-  return inPortuguese()
-    ? `${dayOf(date)} de ${monthName(date).toLowerCase()} de ${year}`
-    : `${monthName(date)} ${dayOf(date)}, ${year}`;
-}
+export const fullDate = (date: string) => words().fullDate(date);
 
-/** From "2027-05" or any day of it: "Maio de 2027", "May 2027". */
-export function monthTitle(month: string): string {
-  return `${monthName(month)}${inPortuguese() ? " de" : ""} ${month.slice(0, 4)}`;
-}
+export const monthTitle = (month: string) => words().monthTitle(month);
 
 /** "45 min", "1h", "1h30". */
 export function duration(minutes: number): string {

@@ -39,6 +39,7 @@ export function setLanguage(language: Language | null): void {
   void i18next.changeLanguage(language ?? deviceLanguage());
 }
 
-export function currentLanguage(): Language {
-  return i18next.language === "en" ? "en" : "pt";
-}
+export const languageOf = ({ language }: { language: string }): Language =>
+  language === "en" ? "en" : "pt";
+
+export const currentLanguage = () => languageOf(i18next);

@@ -210,33 +210,6 @@ export const pt = {
     favourKeeper: "Favoritar goleiro",
     inviteKeepers: "Convidar goleiros",
   },
-  noticeKinds: {
-    keeper_invited: "{{group}} quer você no gol: {{when}}, {{venue}}, por {{amount}}.",
-    keeper_accepted: "{{keeper}} aceitou e vai pro gol: {{when}}.",
-    keeper_declined: "{{keeper}} recusou o convite para {{when}}.",
-    keeper_unavailable: "{{keeper}} não está mais disponível para {{when}}.",
-    keeper_invite_expired: "O convite de {{keeper}} para {{when}} expirou.",
-    keeper_slot_filled: "Outro goleiro ficou com a vaga de {{group}} para {{when}}.",
-    keeper_cancelled: "{{group}} cancelou seu convite para {{when}}.",
-    keeper_game_cancelled: "{{group}} cancelou o jogo de {{when}}.",
-    keeper_withdrew: "{{keeper}} desistiu do jogo de {{when}}. Chame outro goleiro.",
-    keeper_game_changed: "O jogo de {{group}} mudou: {{when}}, {{venue}}. Você ainda vai?",
-    keeper_accepted_change: "{{keeper}} aceitou a mudança do jogo de {{when}}.",
-    keeper_refused_change: "{{keeper}} recusou a mudança do jogo de {{when}}. Chame outro goleiro.",
-    keeper_change_unanswered:
-      "{{keeper}} não aceitou a mudança a tempo. O convite de {{when}} foi cancelado.",
-    keeper_no_show:
-      "{{group}} informou que você faltou ao jogo de {{when}}. Você tem 48 h para contestar.",
-    keeper_contested: "{{keeper}} contestou a falta de {{when}}.",
-    keeper_payment_claimed: "{{group}} diz que pagou {{amount}}. Confira no seu banco.",
-    keeper_payment_received: "{{keeper}} recebeu {{amount}}.",
-    keeper_payment_disputed: "{{keeper}} diz que não recebeu {{amount}}.",
-    keeper_payment_waived: "{{keeper}} abriu mão do pagamento de {{when}}.",
-    keeper_payment_overdue: "O pagamento de {{amount}} de {{group}} a {{keeper}} está atrasado.",
-    keeper_refunded: "{{group}} recebeu a devolução de {{amount}}.",
-    keeper_rated: "{{group}} avaliou seu jogo de {{when}}.",
-    keeper_replied: "{{keeper}} respondeu à sua avaliação.",
-  },
 };
 
 export const en: typeof pt = {
@@ -449,33 +422,5 @@ export const en: typeof pt = {
     saveKeeperProfile: "Save keeper profile",
     favourKeeper: "Favourite keeper",
     inviteKeepers: "Invite keepers",
-  },
-  noticeKinds: {
-    keeper_invited: "{{group}} wants you in goal: {{when}}, {{venue}}, for {{amount}}.",
-    keeper_accepted: "{{keeper}} will play in goal on {{when}}.",
-    keeper_declined: "{{keeper}} declined the invite for {{when}}.",
-    keeper_unavailable: "{{keeper}} is no longer available for {{when}}.",
-    keeper_invite_expired: "{{keeper}}'s invite for {{when}} has expired.",
-    keeper_slot_filled: "Another keeper took the slot at {{group}} on {{when}}.",
-    keeper_cancelled: "{{group}} cancelled your invite for {{when}}.",
-    keeper_game_cancelled: "{{group}} cancelled the game on {{when}}.",
-    keeper_withdrew: "{{keeper}} withdrew from the game on {{when}}. Find another keeper.",
-    keeper_game_changed:
-      "The game at {{group}} has changed: {{when}}, {{venue}}. Can you still play?",
-    keeper_accepted_change: "{{keeper}} accepted the change to the game on {{when}}.",
-    keeper_refused_change:
-      "{{keeper}} refused the change to the game on {{when}}. Find another keeper.",
-    keeper_change_unanswered:
-      "{{keeper}} did not accept the change in time. The booking for {{when}} is cancelled.",
-    keeper_no_show: "{{group}} reported you as a no-show on {{when}}. You have 48 h to contest it.",
-    keeper_contested: "{{keeper}} contested the no-show on {{when}}.",
-    keeper_payment_claimed: "{{group}} says it paid {{amount}}. Check with your bank.",
-    keeper_payment_received: "{{keeper}} received {{amount}}.",
-    keeper_payment_disputed: "{{keeper}} says {{amount}} did not arrive.",
-    keeper_payment_waived: "{{keeper}} waived the payment for {{when}}.",
-    keeper_payment_overdue: "The payment of {{amount}} from {{group}} to {{keeper}} is overdue.",
-    keeper_refunded: "{{group}} received your refund of {{amount}}.",
-    keeper_rated: "{{group}} rated your game on {{when}}.",
-    keeper_replied: "{{keeper}} replied to your rating.",
   },
 };

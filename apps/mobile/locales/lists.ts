@@ -80,7 +80,6 @@ export const pt = {
     linkPerson: "Vincular a uma conta",
     applyPastedList: "Colar lista",
   },
-  noticeKinds: {},
 };
 
 export const en: typeof pt = {
@@ -171,5 +170,4 @@ export const en: typeof pt = {
     linkPerson: "Link to an account",
     applyPastedList: "Paste a list",
   },
-  noticeKinds: {},
 };

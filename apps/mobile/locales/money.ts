@@ -39,11 +39,6 @@ export const pt = {
     addExpense: "Nova despesa",
     deleteExpense: "Excluir despesa",
   },
-  noticeKinds: {
-    charge_claimed: "{{person}} avisou que pagou {{amount}} em {{group}}. Confira e confirme.",
-    claim_confirmed: "Seu pagamento de {{amount}} em {{group}} foi confirmado.",
-    claim_rejected: "{{group}} não encontrou seu Pix de {{amount}}. Confira no seu banco.",
-  },
   status: {
     open: "Em aberto",
     late: "Atrasado",
@@ -158,11 +153,6 @@ export const en: typeof pt = {
     rejectPixCard: "Pix not received",
     addExpense: "New expense",
     deleteExpense: "Delete an expense",
-  },
-  noticeKinds: {
-    charge_claimed: "{{person}} says they paid {{amount}} in {{group}}. Check and confirm.",
-    claim_confirmed: "Your payment of {{amount}} in {{group}} was confirmed.",
-    claim_rejected: "{{group}} did not find your Pix of {{amount}}. Check with your bank.",
   },
   status: {
     open: "Unpaid",

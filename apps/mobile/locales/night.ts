@@ -201,7 +201,6 @@ export const pt = {
     endMatch: "Fim da partida",
     endNight: "Fim da noite",
   },
-  noticeKinds: {},
 };
 
 export const en: typeof pt = {
@@ -406,5 +405,4 @@ export const en: typeof pt = {
     endMatch: "End of match",
     endNight: "End of night",
   },
-  noticeKinds: {},
 };

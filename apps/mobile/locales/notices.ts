@@ -8,13 +8,6 @@ export const pt = {
   empty: "Nenhum aviso",
   emptyText: "Lista aberta, vaga liberada, jogo que mudou: tudo aparece aqui, por 90 dias.",
   unknown: "Há uma novidade. Atualize o app para ver.",
-  missing: {
-    group: "grupo",
-    when: "outra data",
-    venue: "quadra",
-    person: "Alguém",
-    keeper: "O goleiro",
-  },
   settings: {
     title: "Avisos",
     reminders: "Lembretes",
@@ -26,14 +19,6 @@ export const pt = {
     phoneBlocked: "As notificações estão desligadas neste celular. Os avisos continuam no app.",
     openSystem: "Abrir ajustes do celular",
   },
-  reminders: {
-    reminder_list_open: "Quando a lista abre",
-    reminder_still_silent: "Um dia antes, se eu não respondi",
-    reminder_nudge: "Quando pedem minha resposta",
-    reminder_game_soon: "Três horas antes do jogo",
-    reminder_few_players: "Quando falta jogador",
-    reminder_few_keepers: "Quando falta goleiro",
-  },
   channel: "Lembretes de jogo",
   refusals: {},
   commands: {
@@ -42,7 +27,6 @@ export const pt = {
     setUrgentByContact: "Avisos por SMS ou e-mail",
     setCalendarKey: "Endereço do calendário",
   },
-  noticeKinds: {},
 };
 
 export const en: typeof pt = {
@@ -56,13 +40,6 @@ export const en: typeof pt = {
   emptyText:
     "A list that opens, a place that frees up, a game that moves: it all shows here, for 90 days.",
   unknown: "Something is new. Update the app to see it.",
-  missing: {
-    group: "a group",
-    when: "another date",
-    venue: "the venue",
-    person: "Someone",
-    keeper: "The keeper",
-  },
   settings: {
     title: "Notices",
     reminders: "Reminders",
@@ -74,14 +51,6 @@ export const en: typeof pt = {
     phoneBlocked: "Notifications are off on this phone. Notices still show in the app.",
     openSystem: "Open the phone's settings",
   },
-  reminders: {
-    reminder_list_open: "When the list opens",
-    reminder_still_silent: "A day before, if I have not answered",
-    reminder_nudge: "When I am asked for my answer",
-    reminder_game_soon: "Three hours before the game",
-    reminder_few_players: "When players are short",
-    reminder_few_keepers: "When keepers are short",
-  },
   channel: "Game reminders",
   refusals: {},
   commands: {
@@ -90,5 +59,4 @@ export const en: typeof pt = {
     setUrgentByContact: "Notices by SMS or e-mail",
     setCalendarKey: "Calendar address",
   },
-  noticeKinds: {},
 };

@@ -187,10 +187,6 @@ export const pt = {
     offerGroup: "Passar o grupo",
     answerGroupOffer: "Responder à oferta do grupo",
   },
-  noticeKinds: {
-    group_offered: "Querem passar {{group}} para você organizar.",
-    group_inherited: "Agora é você quem organiza {{group}}.",
-  },
 };
 
 export const en: typeof pt = {
@@ -375,9 +371,5 @@ export const en: typeof pt = {
     leaveGroup: "Leave group",
     offerGroup: "Hand over group",
     answerGroupOffer: "Answer the group's offer",
-  },
-  noticeKinds: {
-    group_offered: "You have been offered {{group}} to run.",
-    group_inherited: "You now run {{group}}.",
   },
 };

@@ -83,7 +83,6 @@ export const pt = {
     formerPlayer: "Ex-jogador",
   },
   refusals: {},
-  noticeKinds: {},
 };
 
 export const en: typeof pt = {
@@ -171,5 +170,4 @@ export const en: typeof pt = {
     formerPlayer: "Former player",
   },
   refusals: {},
-  noticeKinds: {},
 };

@@ -161,18 +161,6 @@ export const pt = {
     openGroup: "Abrir grupo",
     wakeGroup: "Reativar grupo",
   },
-  noticeKinds: {
-    game_cancelled: "O jogo de {{when}} foi cancelado.",
-    game_restored: "Vai ter jogo: o cancelamento de {{when}} foi desfeito.",
-    game_changed: "O jogo mudou: {{when}}, {{venue}}.",
-    game_added: "Jogo extra: {{when}}, {{venue}}.",
-    schedule_changed: "A pelada mudou a partir de {{when}}, {{venue}}.",
-    break_taken: "Pausa na pelada: sem jogo de {{from}} a {{to}}.",
-    break_ended: "A pausa acabou. Os jogos voltaram.",
-    group_archived: "{{group}} foi arquivado e os próximos jogos, cancelados.",
-    group_reopened: "{{group}} foi reaberto. Os jogos voltaram.",
-    group_asleep: "Ninguém abriu {{group}} por oito semanas. Reative para voltar a ter jogos.",
-  },
 };
 
 export const en: typeof pt = {
@@ -337,17 +325,5 @@ export const en: typeof pt = {
     endBreak: "End a break",
     openGroup: "Open the group",
     wakeGroup: "Wake the group",
-  },
-  noticeKinds: {
-    game_cancelled: "The game of {{when}} was cancelled.",
-    game_restored: "The game of {{when}} is back on.",
-    game_changed: "The game changed: {{when}}, {{venue}}.",
-    game_added: "Extra game: {{when}}, {{venue}}.",
-    schedule_changed: "The weekly game changed, from {{when}}, {{venue}}.",
-    break_taken: "A break: no games from {{from}} to {{to}}.",
-    break_ended: "The break is over. Games are back.",
-    group_archived: "{{group}} was archived, and its coming games cancelled.",
-    group_reopened: "{{group}} was reopened. Games are back.",
-    group_asleep: "Nobody opened {{group}} for eight weeks. Wake it to have games again.",
   },
 };

@@ -1,4 +1,4 @@
-import type { CommandName, NoticeKind, RefusalCode } from "@pelada/core";
+import type { CommandName, RefusalCode } from "@pelada/core";
 import i18next from "i18next";
 import "./index";
 import type { Language } from "./index";
@@ -70,19 +70,6 @@ const texts = (language: Language) => ({
     ...night[language].commands,
     ...notices[language].commands,
   } satisfies Record<CommandName, string>,
-  noticeKinds: {
-    ...sync[language].noticeKinds,
-    ...people[language].noticeKinds,
-    ...schedule[language].noticeKinds,
-    ...attendance[language].noticeKinds,
-    ...lists[language].noticeKinds,
-    ...money[language].noticeKinds,
-    ...plans[language].noticeKinds,
-    ...keepers[language].noticeKinds,
-    ...chat[language].noticeKinds,
-    ...night[language].noticeKinds,
-    ...notices[language].noticeKinds,
-  } satisfies Record<NoticeKind, string>,
 });
 
 declare module "i18next" {

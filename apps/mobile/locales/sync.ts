@@ -24,7 +24,6 @@ export const pt = {
     failed: "O servidor não conseguiu fazer isso.",
   },
   commands: {},
-  noticeKinds: {},
 };
 
 export const en: typeof pt = {
@@ -53,5 +52,4 @@ export const en: typeof pt = {
     failed: "The server could not do that.",
   },
   commands: {},
-  noticeKinds: {},
 };

@@ -1,5 +1,6 @@
 // All that the app needs before sign-in, which a browser downloads without the rest of the rules.
 export * from "./input/contact";
+export * from "./input/date-words";
 export * from "./input/invite-link";
 export * from "./input/phone";
 export * from "./sign-in/api";

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, perDay, URGENT_WITHIN } from "@pelada/core";
-import type { Language, NoticeKind } from "@pelada/core";
+import type { Language } from "@pelada/core";
 import { eq } from "drizzle-orm";
 import { readAllowances, refund } from "../database/allowances";
 import type { Allowance } from "../database/allowances";
@@ -19,7 +19,7 @@ const LOCK = "urgent notices";
 interface DueNotice {
   id: string;
   userId: string;
-  kind: NoticeKind;
+  kind: string;
   language: Language;
   /** Null when the person turned these off, or has deleted their account. */
   address: string | null;
@@ -64,7 +64,7 @@ function findDue(sql: Connection, now: number, most: number): Promise<DueNotice[
   );
 }
 
-const CALLS_OFF: NoticeKind[] = ["game_cancelled", "break_taken", "group_archived"];
+const CALLS_OFF: string[] = ["game_cancelled", "break_taken", "group_archived"];
 
 /** An invite that has closed, a place that was lost, or an undone cancellation is no longer true. */
 function isOvertaken({ kind, booking, cancelled, confirmed }: DueNotice): boolean {

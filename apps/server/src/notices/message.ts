@@ -1,4 +1,4 @@
-import type { Language, NoticeKind } from "@pelada/core";
+import type { Language } from "@pelada/core";
 
 /** Fixed words only, so that nobody can make the server send a text of their own. */
 const TEMPLATES = {
@@ -11,7 +11,7 @@ const TEMPLATES = {
   other: { pt: "Há novidade sobre o seu jogo", en: "There is news about your game" },
 };
 
-const TEMPLATE_OF: Partial<Record<NoticeKind, keyof typeof TEMPLATES>> = {
+const TEMPLATE_OF: Partial<Record<string, keyof typeof TEMPLATES>> = {
   promoted: "promoted",
   demoted: "list",
   guest_promoted: "list",
@@ -29,9 +29,9 @@ const TEMPLATE_OF: Partial<Record<NoticeKind, keyof typeof TEMPLATES>> = {
   keeper_refused_change: "withdrawal",
 };
 
-export const isInvite = (kind: NoticeKind) => TEMPLATE_OF[kind] === "invite";
+export const isInvite = (kind: string) => TEMPLATE_OF[kind] === "invite";
 
-export function noticeMessage(kind: NoticeKind, language: Language, link: string) {
+export function noticeMessage(kind: string, language: Language, link: string) {
   const subject = `Pelada: ${TEMPLATES[TEMPLATE_OF[kind] ?? "other"][language]}`;
   return { subject, text: `${subject}. ${link}` };
 }

@@ -5,6 +5,7 @@ import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR } from "../engine/time";
+import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
 import { adminsOf, personIn } from "../people/access";
 import type { Membership } from "../people/rows";
@@ -12,8 +13,8 @@ import { isAdmin } from "../people/viewer";
 import { gameCommand } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
-import { aboutGame, inOrder, joinList, leaveList, listReads } from "./places";
-import type { AboutGame } from "./places";
+import { attendanceNotices } from "./notices";
+import { inOrder, joinList, leaveList, listReads } from "./places";
 import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
 import type { Attendance } from "./rows";
 
@@ -24,12 +25,6 @@ declare module "../engine/refusal" {
     guests_not_allowed: true;
     one_guest_each: true;
     already_hired: true;
-  }
-}
-
-declare module "../notices/rows" {
-  interface NoticeDetails {
-    late_drop_out: AboutGame & { membershipId: string };
   }
 }
 
@@ -51,7 +46,7 @@ export function decline(
   ctx.update("attendances", attendance.id, { droppedLate: true });
   if (replaced) return;
   const details = { ...aboutGame(game), membershipId: attendance.membershipId };
-  notify(ctx, adminsOf(ctx, game.groupId), "late_drop_out", details);
+  notify(ctx, adminsOf(ctx, game.groupId), attendanceNotices.late_drop_out, details);
 }
 
 /** A member who is this game's hired keeper takes no place as a player too. */

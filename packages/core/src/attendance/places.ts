@@ -2,28 +2,14 @@ import type { Context } from "../engine/context";
 import { byId, query } from "../engine/query";
 import type { Query, Reader } from "../engine/query";
 import { HOUR } from "../engine/time";
+import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
 import type { Group, Membership } from "../people/rows";
 import type { Session } from "../schedule/rows";
 import { log } from "./log";
+import { attendanceNotices } from "./notices";
 import { isOnList } from "./rows";
 import type { Attendance, AttendanceStatus } from "./rows";
-
-export interface AboutGame {
-  groupId: string;
-  sessionId: string;
-}
-
-declare module "../notices/rows" {
-  interface NoticeDetails {
-    promoted: AboutGame;
-    demoted: AboutGame;
-    guest_promoted: AboutGame & { membershipId: string };
-    guest_demoted: AboutGame & { membershipId: string };
-  }
-}
-
-export const aboutGame = ({ groupId, id }: Session): AboutGame => ({ groupId, sessionId: id });
 
 /** What nearly every change to a game's list reads. */
 export const listReads = (sessionId: string): Query[] => [
@@ -63,14 +49,13 @@ function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number 
 /** A guest's news goes to their host. Nobody is told about a game that is off or over. */
 function tell(ctx: Context, game: Session, person: Membership, news: "promoted" | "demoted") {
   if (game.cancelledAt !== null || game.finishedAt !== null || ctx.now >= game.endsAt) return;
-  const urgency = { urgent: true };
   if (person.hostId === null) {
-    notify(ctx, [person], news, aboutGame(game), urgency);
+    notify(ctx, [person], attendanceNotices[news], aboutGame(game));
     return;
   }
   const host = ctx.need("memberships", person.hostId);
   const details = { ...aboutGame(game), membershipId: person.id };
-  if (host.active) notify(ctx, [host], `guest_${news}`, details, urgency);
+  if (host.active) notify(ctx, [host], attendanceNotices[`guest_${news}`], details);
 }
 
 function promote(ctx: Context, game: Session, attendance: Attendance, isNews: boolean): void {

@@ -86,7 +86,7 @@ describe("reminders", () => {
         userId: fc.p(3).userId,
         now: when("11/05 09:00"),
       })
-        .filter(({ sessionId }) => sessionId === fc.sessionId)
+        .filter(({ details }) => details.sessionId === fc.sessionId)
         .map(({ kind, at }) => [kind, at]);
     expect(await foreseen()).toEqual([["reminder_still_silent", when("12/05 20:00")]]);
     await fc.confirm(fc.p(3));

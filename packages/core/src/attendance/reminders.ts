@@ -4,30 +4,18 @@ import type { Reader, Sight } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR, MINUTE } from "../engine/time";
 import { timer } from "../engine/topic";
+import { aboutGame } from "../notices/facts";
+import type { OfGame } from "../notices/facts";
 import { notify } from "../notices/notify";
-import { subjectOf } from "../notices/rows";
-import type { Notice, NoticeKind } from "../notices/rows";
 import { adminsOf, roster } from "../people/access";
-import { membershipIdOf } from "../people/rows";
 import type { Group, Membership } from "../people/rows";
 import { currentGames, gameCommand, isDormant } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { keepersComing, whoIsComing } from "./hired";
-import { aboutGame, monthlyFirstUntil, preloadPeople, settlePlaces } from "./places";
-import type { AboutGame } from "./places";
+import { attendanceNotices } from "./notices";
+import { monthlyFirstUntil, preloadPeople, settlePlaces } from "./places";
 import { attendanceIdOf } from "./rows";
 import type { AttendanceStatus, RollCall } from "./rows";
-
-declare module "../notices/rows" {
-  interface NoticeDetails {
-    reminder_list_open: AboutGame;
-    reminder_still_silent: AboutGame;
-    reminder_game_soon: AboutGame;
-    reminder_nudge: AboutGame;
-    reminder_few_players: AboutGame & { coming: number; needed: number };
-    reminder_few_keepers: AboutGame & { coming: number; needed: number };
-  }
-}
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -54,6 +42,8 @@ const remindersPast = (game: Session, now: number) =>
   remindersOf(game).filter(({ at }) => at <= now).length;
 
 const isOn = (game: Session) => game.cancelledAt === null && game.finishedAt === null;
+
+const factsOf = (game: Session) => ({ ...aboutGame(game), venueName: game.venueName });
 
 function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
   const answers = new Map(
@@ -96,7 +86,7 @@ function alertAdmins(ctx: Context, group: Group, game: Session): void {
   ] as const;
   for (const [kind, count, needed] of counts) {
     const details = { ...aboutGame(game), coming: count, needed };
-    if (count < needed) notify(ctx, adminsOf(ctx, group.id), kind, details);
+    if (count < needed) notify(ctx, adminsOf(ctx, group.id), attendanceNotices[kind], details);
   }
 }
 
@@ -108,7 +98,8 @@ function remind(ctx: Context, game: Session, { remindersDone }: RollCall): void 
   ctx.update("rollCalls", game.id, { remindersDone: past });
   const group = ctx.need("groups", game.groupId);
   if (ctx.now >= game.startsAt || isDormant(ctx, group.id)) return;
-  notify(ctx, whoAnswered(ctx, game, reminder.to), reminder.kind, aboutGame(game));
+  const kind = attendanceNotices[reminder.kind];
+  notify(ctx, whoAnswered(ctx, game, reminder.to), kind, factsOf(game));
   if (reminder.alertsAdmins) alertAdmins(ctx, group, game);
 }
 
@@ -160,27 +151,18 @@ export const nudgeSilent = gameCommand(
       const until = nudgeRestsUntil(ctx, game.id, ctx.now);
       if (until) refuse("nudged_recently", { minutes: Math.ceil((until - ctx.now) / MINUTE) });
       if (ctx.get("rollCalls", game.id)) ctx.update("rollCalls", game.id, { nudgedAt: ctx.now });
-      notify(ctx, whoAnswered(ctx, game, "none"), "reminder_nudge", aboutGame(game));
+      notify(
+        ctx,
+        whoAnswered(ctx, game, "none"),
+        attendanceNotices.reminder_nudge,
+        aboutGame(game),
+      );
     },
   },
 );
 
-const ASK_FOR_AN_ANSWER: NoticeKind[] = [
-  "reminder_list_open",
-  "reminder_still_silent",
-  "reminder_nudge",
-];
-
-/** A reminder has nothing more to say once its question is answered, or its game is past or off. */
-export function isSpent(sight: Sight, reminder: Notice): boolean {
-  const { db, userId } = sight;
-  const game = db.get("sessions", subjectOf(reminder).sessionId ?? "");
-  if (!game || !isOn(game) || sight.now >= game.startsAt) return true;
-  const own = db.get("attendances", attendanceIdOf(game.id, membershipIdOf(game.groupId, userId)));
-  return ASK_FOR_AN_ANSWER.includes(reminder.kind) && (own?.status ?? "none") !== "none";
-}
-
-export interface ForeseenReminder extends AboutGame {
+export interface ForeseenReminder {
+  details: OfGame;
   kind: ReturnType<typeof remindersOf>[number]["kind"];
   at: number;
 }
@@ -197,7 +179,7 @@ export function foreseenReminders({ db, userId, now }: Sight): ForeseenReminder[
         return remindersOf(game)
           .slice(db.get("rollCalls", game.id)?.remindersDone ?? 0)
           .filter(({ at, to }) => at > now && to === status)
-          .map(({ kind, at }) => ({ ...aboutGame(game), kind, at }));
+          .map(({ kind, at }) => ({ kind, at, details: factsOf(game) }));
       });
   });
   return foreseen.sort((a, b) => a.at - b.at);

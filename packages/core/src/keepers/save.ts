@@ -1,26 +1,27 @@
 import type { Context } from "../engine/context";
-import { HOUR } from "../engine/time";
 import { timer } from "../engine/topic";
+import { whatWas } from "../notices/facts";
 import { notify } from "../notices/notify";
 import { adminsOf } from "../people/access";
 import { asOf, nextDeadline } from "./lifecycle";
+import { aboutInvite, keeperNotices } from "./notices";
 import type { Invite, InviteEvent, InviteSide, InviteStep } from "./rows";
 
-type News = [kind: `keeper_${string}`, to: InviteSide | "both", urgent?: "urgent"];
+type News = [kind: keyof typeof keeperNotices, to: InviteSide | "both"];
 
-const NEWS = {
-  sent: ["keeper_invited", "keeper", "urgent"],
+const NEWS: Partial<Record<InviteEvent, News>> = {
+  sent: ["keeper_invited", "keeper"],
   accepted: ["keeper_accepted", "group"],
   declined: ["keeper_declined", "group"],
   unavailable: ["keeper_unavailable", "group"],
   expired: ["keeper_invite_expired", "group"],
   filled: ["keeper_slot_filled", "keeper"],
-  cancelled: ["keeper_cancelled", "keeper", "urgent"],
-  gameCancelled: ["keeper_game_cancelled", "keeper", "urgent"],
-  withdrawn: ["keeper_withdrew", "group", "urgent"],
-  changed: ["keeper_game_changed", "keeper", "urgent"],
+  cancelled: ["keeper_cancelled", "keeper"],
+  gameCancelled: ["keeper_game_cancelled", "keeper"],
+  withdrawn: ["keeper_withdrew", "group"],
+  changed: ["keeper_game_changed", "keeper"],
   acceptedChange: ["keeper_accepted_change", "group"],
-  changeRefused: ["keeper_refused_change", "group", "urgent"],
+  changeRefused: ["keeper_refused_change", "group"],
   changeUnanswered: ["keeper_change_unanswered", "both"],
   noShow: ["keeper_no_show", "keeper"],
   contested: ["keeper_contested", "group"],
@@ -32,36 +33,30 @@ const NEWS = {
   refunded: ["keeper_refunded", "keeper"],
   rated: ["keeper_rated", "keeper"],
   replied: ["keeper_replied", "group"],
-} as const satisfies Partial<Record<InviteEvent, News>>;
+};
 
-type KeeperNews = (typeof NEWS)[keyof typeof NEWS][0];
-
-declare module "../notices/rows" {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-  interface NoticeDetails extends Record<KeeperNews, { inviteId: string; cents: number }> {}
-}
-
-/** A game further off than this can wait until the keeper next opens the app. */
-const URGENT_WITHIN = 72 * HOUR;
-
-export function tell(ctx: Context, invite: Invite, { event, cents }: InviteStep): void {
-  if (ctx.guessing || !(event in NEWS)) return;
-  const [kind, to, urgency] = NEWS[event as keyof typeof NEWS];
+/** Tells of a step of an invite that is stored already. */
+export function tell(ctx: Context, invite: Invite, step: InviteStep, before = invite): void {
+  const news = NEWS[step.event];
+  if (ctx.guessing || !news) return;
+  const [kind, to] = news;
   const keeper = to === "group" || invite.keeperName === null ? [] : [{ userId: invite.keeperId }];
   const admins = to === "keeper" ? [] : adminsOf(ctx, invite.groupId);
-  const cannotWait =
-    event === "sent" ||
-    event === "withdrawn" ||
-    (invite.acceptedAt !== null && invite.startsAt - ctx.now <= URGENT_WITHIN);
-  const details = { inviteId: invite.id, cents: cents ?? invite.owedCents };
-  notify(ctx, [...keeper, ...admins], kind, details, { urgent: !!urgency && cannotWait });
+  notify(ctx, [...keeper, ...admins], keeperNotices[kind], {
+    ...aboutInvite(invite),
+    venueName: invite.venueName,
+    cents: step.cents ?? invite.owedCents,
+    ...(step.event === "changed" && { was: whatWas(before, invite) }),
+  });
 }
 
 /** Stores the invite, and tells the other side of each step that is new. */
 export function saveInvite(ctx: Context, invite: Invite): Invite {
-  const known = new Set(ctx.need("invites", invite.id).history);
-  for (const step of invite.history) if (!known.has(step)) tell(ctx, invite, step);
-  return ctx.update("invites", invite.id, invite);
+  const before = ctx.need("invites", invite.id);
+  const saved = ctx.update("invites", invite.id, invite);
+  const known = new Set(before.history);
+  for (const step of invite.history) if (!known.has(step)) tell(ctx, invite, step, before);
+  return saved;
 }
 
 export const inviteDeadlines = timer("invites", {

@@ -1,7 +1,8 @@
 import type { Reader } from "../engine/query";
 import { cleanText, foldText } from "../input";
+import type { Language } from "../input/language";
 import { roster } from "../people/access";
-import type { Language, Membership } from "../people/rows";
+import type { Membership } from "../people/rows";
 import { displayName } from "../people/views";
 
 const WORDS = {

@@ -1,7 +1,7 @@
 import { attendanceIdOf } from "../attendance/rows";
 import type { Reader, Sight } from "../engine/query";
+import { LANGUAGES } from "../input/language";
 import { personIn } from "../people/access";
-import { LANGUAGES } from "../people/rows";
 import type { Membership } from "../people/rows";
 import { aliasIdOf } from "./aliases";
 import { alreadyAnswered } from "./apply";

@@ -2,7 +2,7 @@ import { inOrder } from "../attendance/places";
 import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
 import { invitePath } from "../input";
-import type { Language } from "../people/rows";
+import type { Language } from "../input/language";
 import { labelsOf, peopleOfGame } from "./labels";
 import { MAX_LIST_PEOPLE } from "./limits";
 

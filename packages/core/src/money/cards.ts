@@ -8,20 +8,13 @@ import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
 import type { InGroup } from "../people/access";
 import { centsOf, isPaidSince, receive, saveCharge } from "./ledger";
+import { moneyNotices } from "./notices";
 import type { CardLine, PixCard } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
     no_pix_key: true;
     claim_answered: true;
-  }
-}
-
-declare module "../notices/rows" {
-  interface NoticeDetails {
-    charge_claimed: { groupId: string; membershipId: string; cents: number; tab: "finance" };
-    claim_confirmed: { groupId: string; cents: number; tab: "finance" };
-    claim_rejected: { groupId: string; cents: number; tab: "finance" };
   }
 }
 
@@ -116,7 +109,7 @@ export const claimPixCard = groupCommand(
       }
       if (claim.length === 0) return;
       ctx.update("pixCards", cardId, { state: "claimed", claim });
-      notify(ctx, adminsOf(ctx, groupId), "charge_claimed", {
+      notify(ctx, adminsOf(ctx, groupId), moneyNotices.charge_claimed, {
         groupId,
         membershipId: me.id,
         cents: centsOf(claim),
@@ -131,7 +124,7 @@ export function closeAnsweredClaim(ctx: Context, cardId: string, { group }: InGr
   const card = cardIn(ctx, group.id, cardId);
   if (unanswered(ctx, card).length > 0) return;
   ctx.update("pixCards", cardId, { state: "confirmed" });
-  notify(ctx, [ctx.need("memberships", card.payerId)], "claim_confirmed", {
+  notify(ctx, [ctx.need("memberships", card.payerId)], moneyNotices.claim_confirmed, {
     groupId: group.id,
     cents: centsOf(card.claim),
     tab: "finance",
@@ -170,7 +163,7 @@ export const rejectPixCard = groupCommand(
       const lines = unanswered(ctx, card);
       for (const { chargeId } of lines) saveCharge(ctx, chargeId, { claimId: null });
       ctx.update("pixCards", cardId, { state: "rejected" });
-      notify(ctx, [ctx.need("memberships", card.payerId)], "claim_rejected", {
+      notify(ctx, [ctx.need("memberships", card.payerId)], moneyNotices.claim_rejected, {
         groupId,
         cents: centsOf(lines),
         tab: "finance",

@@ -1,4 +1,5 @@
 export * from "./addresses";
+export type { Subject } from "./facts";
 export { MAX_SEEN_AT_ONCE } from "./inbox";
-export { subjectOf } from "./rows";
-export type { Notice, NoticeDetails, NoticeKind, Subject } from "./rows";
+export { asEmail, asSms } from "./message";
+export type { Notice } from "./rows";

@@ -87,7 +87,7 @@ describe("notices", () => {
     expect(await fc.p(3).try("muteReminder", { kind: "game_cancelled", muted: true })).toBe(
       "invalid",
     );
-    expect(phoneRemindersView(fc.sight(fc.p(3)))[0].kind).toBe("reminder_still_silent");
+    expect(phoneRemindersView(fc.sight(fc.p(3)), "pt")[0].kind).toBe("reminder_still_silent");
     await fc.at("10/05 20:00");
     expect(fc.inbox(fc.p(3), "reminder_list_open")).toEqual([]);
     expect(fc.inbox(fc.p(4), "reminder_list_open")).toHaveLength(1);
@@ -100,7 +100,7 @@ describe("notices", () => {
       const [{ inviteCode }] = fc.db.where("groups", { ownerId: person.userId });
       await fc.p(1).do("joinGroup", { code: inviteCode });
     }
-    const times = phoneRemindersView(fc.sight(fc.p(1))).map(({ at }) => at);
+    const times = phoneRemindersView(fc.sight(fc.p(1)), "pt").map(({ at }) => at);
     expect(times).toHaveLength(60);
     expect(times[0]).toBe(when("10/05 20:00"));
   });

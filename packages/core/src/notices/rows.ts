@@ -1,31 +1,13 @@
 import type { Reader } from "../engine/query";
 import { toSelf } from "../engine/table";
 import type { Table } from "../engine/table";
+import type { Facts } from "./facts";
 
-/**
- * What each kind of notice holds: ids and figures, never a name, so that deleting an account
- * reaches it. Each topic adds its own kinds.
- */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface NoticeDetails {}
-
-export type NoticeKind = keyof NoticeDetails;
-
-/** The details that the inbox knows by name. Any other is a number or a date for the text. */
-export interface Subject {
-  groupId?: string;
-  sessionId?: string;
-  membershipId?: string;
-  inviteId?: string;
-  cents?: number;
-  tab?: string;
-}
-
-export interface Notice<Kind extends NoticeKind = NoticeKind> {
+export interface Notice {
   id: string;
   userId: string;
-  kind: Kind;
-  details: NoticeDetails[Kind];
+  kind: string;
+  details: Facts;
   /** Also goes to the person's sign-in contact if it stays unseen. */
   urgent: boolean;
   createdAt: number;
@@ -57,8 +39,6 @@ export const notices: Table<Notice> = {
 };
 
 export const noticeSettings: Table<NoticeSettings> = { scopes: ["id"], current: {}, show: toSelf };
-
-export const subjectOf = (notice: Pick<Notice, "details">): Subject => notice.details;
 
 export const isReminder = (kind: string) => kind.startsWith("reminder_");
 

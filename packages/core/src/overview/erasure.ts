@@ -3,6 +3,7 @@ import { notify } from "../notices/notify";
 import { roster } from "../people/access";
 import { handOver } from "../people/handover";
 import { depart } from "../people/members";
+import { peopleNotices } from "../people/notices";
 import type { Group, Membership, User } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 
@@ -43,7 +44,7 @@ function passOn(ctx: Context, group: Group): void {
   const heir = successorOf(roster(ctx, group.id));
   if (heir?.userId) {
     handOver(ctx, group, heir.userId);
-    notify(ctx, [heir], "group_inherited", { groupId: group.id });
+    notify(ctx, [heir], peopleNotices.group_inherited, { groupId: group.id });
   } else {
     // Archiving first calls off its games, which tells any keeper who was booked.
     ctx.update("groups", group.id, { archived: true });

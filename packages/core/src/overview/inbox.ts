@@ -1,10 +1,14 @@
-import { foreseenReminders, isSpent } from "../attendance/reminders";
+import { foreseenReminders } from "../attendance/reminders";
 import type { Sight } from "../engine/query";
-import { isReminder, settingsOf, subjectOf } from "../notices/rows";
-import type { Notice, NoticeSettings, Subject } from "../notices/rows";
+import type { Language } from "../input/language";
+import type { Subject } from "../notices/facts";
+import { settingsOf } from "../notices/rows";
+import type { Notice, NoticeSettings } from "../notices/rows";
+import { termsOf } from "../notices/terms";
 import { isAdmin } from "../people/viewer";
-import { groupView } from "../people/views";
+import { displayName, groupView } from "../people/views";
 import { nextGame } from "../schedule/game";
+import { kindOf, NOTICE_KINDS } from "./notice-kinds";
 
 /** Newest first. */
 export function inboxView({ db, userId }: Sight): Notice[] {
@@ -12,18 +16,18 @@ export function inboxView({ db, userId }: Sight): Notice[] {
 }
 
 export function unseenNoticesView(sight: Sight): Notice[] {
-  return inboxView(sight).filter(
-    (notice) => notice.seenAt === null && !(isReminder(notice.kind) && isSpent(sight, notice)),
-  );
+  return inboxView(sight).filter((notice) => {
+    if (notice.seenAt !== null) return false;
+    const kind = kindOf(notice);
+    return !kind?.reminder || (kind.holds?.(notice.details, sight) ?? true);
+  });
 }
 
 export function unseenCountView(sight: Sight): number {
   return unseenNoticesView(sight).length;
 }
 
-/** These lead to the game, where one tap invites others, rather than to the ended invite. */
-export const callsForAnotherKeeper = ({ kind }: Notice) =>
-  kind === "keeper_withdrew" || kind === "keeper_refused_change";
+export const opensGame = (notice: Notice) => kindOf(notice)?.opensGame ?? false;
 
 /** The unseen notices that someone has as good as read by opening this invite, game or tab. */
 export function noticesAboutView(sight: Sight, opened: Subject): string[] {
@@ -31,9 +35,9 @@ export function noticesAboutView(sight: Sight, opened: Subject): string[] {
   const showsNextGame = !opened.sessionId && groupId && tab === "game";
   const sessionId = showsNextGame ? nextGame(sight.db, groupId, sight.now)?.id : opened.sessionId;
   const isAbout = (notice: Notice) => {
-    const subject = subjectOf(notice);
+    const subject = notice.details;
     if (subject.inviteId) {
-      const invite = callsForAnotherKeeper(notice) && sight.db.get("invites", subject.inviteId);
+      const invite = opensGame(notice) && sight.db.get("invites", subject.inviteId);
       return subject.inviteId === inviteId || (!!invite && invite.sessionId === sessionId);
     }
     if (subject.tab) return subject.groupId === groupId && subject.tab === tab;
@@ -59,22 +63,50 @@ export function subjectView(sight: Sight, subject: Subject) {
   };
 }
 
-export type SubjectRows = ReturnType<typeof subjectView>;
+/** A notice in words, under its group's name. The text is null for a kind that only a newer app has. */
+export function wordingView(
+  sight: Sight,
+  notice: Pick<Notice, "kind" | "details">,
+  language: Language,
+) {
+  const { details } = notice;
+  const { group, person, invite } = subjectView(sight, details);
+  const names = {
+    group: group?.name ?? invite?.groupName,
+    person: (person && displayName(person)) ?? undefined,
+    keeper: invite?.keeperName ?? undefined,
+  };
+  return {
+    title: names.group ?? "Pelada",
+    text: kindOf(notice)?.[language](termsOf(details, names, language), details) ?? null,
+  };
+}
 
 /** iOS keeps an app's 64 soonest notifications and drops the rest. */
 const MAX_SCHEDULED = 60;
 
 /** The reminders for the phone to raise by itself, soonest first. */
-export function phoneRemindersView(sight: Sight) {
+export function phoneRemindersView(sight: Sight, language: Language) {
   const { muted } = noticeSettingsView(sight);
   return foreseenReminders(sight)
     .filter(({ kind }) => !muted.includes(kind))
     .slice(0, MAX_SCHEDULED)
-    .map((reminder) => ({ ...reminder, rows: subjectView(sight, reminder) }));
+    .map((reminder) => {
+      const { groupId, sessionId } = reminder.details;
+      const { title, text } = wordingView(sight, reminder, language);
+      return { kind: reminder.kind, at: reminder.at, groupId, sessionId, title, body: text ?? "" };
+    });
 }
 
-export function isAnyAdminView({ db, userId }: Sight): boolean {
-  return db.where("memberships", { userId }).some(isAdmin);
+/** The reminders that the user can get, each with its switch. */
+export function reminderSwitchesView({ db, userId }: Sight, language: Language) {
+  const { muted } = settingsOf(db, userId);
+  const isAnyAdmin = db.where("memberships", { userId }).some(isAdmin);
+  return NOTICE_KINDS.flatMap(({ name, reminder }) =>
+    reminder && (isAnyAdmin || !reminder.adminsOnly)
+      ? { kind: name, label: reminder[language], on: !muted.includes(name) }
+      : [],
+  );
 }
 
 export function noticeSettingsView({ db, userId }: Sight): NoticeSettings {

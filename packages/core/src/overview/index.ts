@@ -1,3 +1,4 @@
+export * from "./deliveries";
 export * from "./glance";
 export * from "./groups";
 export * from "./inbox";

@@ -5,6 +5,7 @@ import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { groupCommand } from "./access";
 import { onRoster } from "./members";
+import { peopleNotices } from "./notices";
 import { needRoomInPlan } from "./plan";
 import { membershipIdOf } from "./rows";
 import type { Group } from "./rows";
@@ -12,13 +13,6 @@ import type { Group } from "./rows";
 declare module "../engine/refusal" {
   interface Refusals {
     offer_withdrawn: true;
-  }
-}
-
-declare module "../notices/rows" {
-  interface NoticeDetails {
-    group_offered: { groupId: string };
-    group_inherited: { groupId: string };
   }
 }
 
@@ -31,7 +25,8 @@ export const offerGroup = groupCommand(
     run(ctx, { groupId, membershipId }, { group, me }) {
       const heir = membershipId ? onRoster(ctx, groupId, membershipId) : null;
       if (heir && (heir.kind !== "member" || heir.id === me.id)) refuse("not_allowed");
-      if (heir && heir.id !== group.heirId) notify(ctx, [heir], "group_offered", { groupId });
+      if (heir && heir.id !== group.heirId)
+        notify(ctx, [heir], peopleNotices.group_offered, { groupId });
       ctx.update("groups", groupId, { heirId: heir?.id ?? null });
     },
   },

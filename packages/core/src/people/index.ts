@@ -6,6 +6,6 @@ export { canRemove } from "./members";
 export { canOwnAnotherGroup, isPro } from "./plan";
 export { profileFields, roundCoordinate } from "./profile";
 export { GAME_TYPES, groupIdOf, membershipIdOf, POSITIONS } from "./rows";
-export type { GameType, Group, Language, Membership, Position, Role, User } from "./rows";
+export type { GameType, Group, Membership, Position, Role, User } from "./rows";
 export { isAdmin, viewerOf } from "./viewer";
 export * from "./views";

@@ -6,7 +6,8 @@ import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
 import { STATE_CODES } from "../input";
-import { LANGUAGES, POSITIONS } from "./rows";
+import { LANGUAGES } from "../input/language";
+import { POSITIONS } from "./rows";
 import type { Membership, User } from "./rows";
 
 declare module "../engine/refusal" {

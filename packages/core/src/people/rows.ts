@@ -2,15 +2,13 @@ import { derivedId } from "../engine/ids";
 import { isMember, toSelf } from "../engine/table";
 import type { Table } from "../engine/table";
 import type { StateCode } from "../input";
+import type { Language } from "../input/language";
 
 export const POSITIONS = ["GK", "DEF", "MID", "FWD"] as const;
 export type Position = (typeof POSITIONS)[number];
 
 export const GAME_TYPES = ["five", "futsal", "field", "court"] as const;
 export type GameType = (typeof GAME_TYPES)[number];
-
-export const LANGUAGES = ["pt", "en"] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 export type Role = "owner" | "coadmin" | "player";
 export type Billing = "monthly" | "daily";

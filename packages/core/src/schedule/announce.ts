@@ -1,48 +1,34 @@
 import type { Context } from "../engine/context";
 import { HOUR } from "../engine/time";
+import { aboutGame, whatWas } from "../notices/facts";
+import type { OfGame, OfGroup } from "../notices/facts";
+import type { Kind } from "../notices/kind";
 import { notify } from "../notices/notify";
-import type { NoticeDetails } from "../notices/rows";
 import { roster } from "../people/access";
+import type { Near } from "./notices";
 import type { Session } from "./rows";
 
-interface OfGroup {
-  groupId: string;
-}
-
-interface OfGame extends OfGroup {
-  sessionId: string;
-}
-
-interface ScheduleNotices {
-  game_cancelled: OfGame;
-  game_restored: OfGame;
-  game_changed: OfGame;
-  game_added: OfGame;
-  /** Names the first game that changed. */
-  schedule_changed: OfGame;
-  break_taken: OfGroup & { from: string; to: string };
-  break_ended: OfGroup;
-  group_archived: OfGroup;
-  group_reopened: OfGroup;
-}
-
-declare module "../notices/rows" {
-  interface NoticeDetails extends ScheduleNotices {
-    group_asleep: OfGroup;
-  }
-}
-
+/** News of a game further off than this can wait until people next open the app. */
 export const URGENT_WITHIN = 72 * HOUR;
 
-/** Tells every member once. It is urgent if any of the games, as it was or is, is close. */
-export function announce<Kind extends keyof ScheduleNotices>(
+export function aboutChange(before: Session, after: Session): OfGame {
+  const { zone, venueName, durationMin, capacity } = after;
+  const details = { zone, venueName, durationMin, capacity };
+  return { ...aboutGame(after), ...details, was: whatWas(before, after) };
+}
+
+/** Tells every member once of what happened to these games, given as they were or are. */
+export function announce<F extends OfGroup>(
   ctx: Context,
-  kind: Kind,
-  details: NoticeDetails[Kind],
-  games: readonly Session[] = [],
+  kind: Kind<F & Near>,
+  facts: NoInfer<F>,
+  games: readonly Session[],
 ): void {
-  const urgent = games.some(
-    ({ startsAt, endsAt }) => ctx.now < endsAt && startsAt - ctx.now <= URGENT_WITHIN,
-  );
-  notify(ctx, roster(ctx, details.groupId), kind, details, { urgent });
+  const close = games
+    .filter(({ startsAt, endsAt }) => ctx.now < endsAt && startsAt - ctx.now <= URGENT_WITHIN)
+    .sort((a, b) => a.startsAt - b.startsAt);
+  const [soonest] = close;
+  const when = soonest && { date: soonest.date, startTime: soonest.startTime };
+  const near = [...new Set(close.map(({ id }) => id))];
+  notify(ctx, roster(ctx, facts.groupId), kind, { ...when, ...facts, near });
 }

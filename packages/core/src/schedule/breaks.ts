@@ -9,6 +9,7 @@ import { feeSeen, gamesAhead, gamesBackOn } from "./cancel";
 import { lastDate } from "./details";
 import { calledOff, saveGames, scheduleReads } from "./game";
 import { addDays, localDate } from "./local-time";
+import { scheduleNotices } from "./notices";
 import type { Break, Series, Session } from "./rows";
 
 declare module "../engine/refusal" {
@@ -62,7 +63,7 @@ export const takeBreak = groupCommand(
         ctx,
         games.map((game) => calledOff(game, "break", ctx.now)),
       );
-      announce(ctx, "break_taken", { groupId, ...taken }, games);
+      announce(ctx, scheduleNotices.break_taken, { groupId, ...taken }, games);
     },
   },
 );
@@ -90,7 +91,7 @@ export const endBreak = groupCommand(
         (game) => game.cancelCause === "break" && !!breakOn([ended], game.date),
       );
       saveGames(ctx, games);
-      announce(ctx, "break_ended", { groupId }, games);
+      announce(ctx, scheduleNotices.break_ended, { groupId }, games);
     },
   },
 );

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { line } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
+import { aboutGame } from "../notices/facts";
 import { announce } from "./announce";
 import {
   backOn,
@@ -15,6 +16,7 @@ import {
   saveGames,
   scheduleReads,
 } from "./game";
+import { scheduleNotices } from "./notices";
 import type { Session } from "./rows";
 
 declare module "../engine/refusal" {
@@ -45,7 +47,7 @@ export const cancelGame = gameCommand(
       if (why) refuse(why);
       ctx.budget.allow(feeSeenCents);
       saveGames(ctx, [{ ...calledOff(game, "admin", ctx.now), cancelReason: reason || null }]);
-      announce(ctx, "game_cancelled", { groupId, sessionId }, [game]);
+      announce(ctx, scheduleNotices.game_cancelled, aboutGame(game), [game]);
     },
   },
 );
@@ -60,13 +62,13 @@ export const restoreGame = gameCommand(
     kind: "request",
     rank: "admin",
     reads: scheduleReads,
-    run(ctx, { groupId, sessionId }, { game }) {
+    run(ctx, { groupId }, { game }) {
       if (isLive(game)) return;
       const why = whyNotRestore(game, ctx.now);
       if (why) refuse(why);
       if (overlapping(game, currentGames(ctx, groupId))) refuse("games_overlap");
       saveGames(ctx, [backOn(game)]);
-      announce(ctx, "game_restored", { groupId, sessionId }, [game]);
+      announce(ctx, scheduleNotices.game_restored, aboutGame(game), [game]);
     },
   },
 );

@@ -8,6 +8,7 @@ import { announce } from "./announce";
 import { sleepsAt } from "./break-days";
 import { gamesAhead, gamesBackOn } from "./cancel";
 import { calledOff, saveGames, scheduleReads } from "./game";
+import { scheduleNotices } from "./notices";
 import type { Series } from "./rows";
 import { firstDate, makeGames } from "./series";
 
@@ -34,7 +35,7 @@ export const fallAsleep = timer("series", {
   dueAt: (series) => (series.makeAt === null ? null : sleepsAt(series)),
   run(ctx, { id }) {
     ctx.update("series", id, { asleep: true, makeAt: null });
-    notify(ctx, adminsOf(ctx, id), "group_asleep", { groupId: id });
+    notify(ctx, adminsOf(ctx, id), scheduleNotices.group_asleep, { groupId: id });
   },
 });
 
@@ -64,11 +65,11 @@ export const gamesFollowArchiving = whenSaved("groups", (ctx, { id, archived }, 
     const games = gamesAhead(ctx, id, ctx.now).map((game) => calledOff(game, "archive", ctx.now));
     saveGames(ctx, games);
     ctx.update("series", id, { makeAt: null });
-    announce(ctx, "group_archived", { groupId: id }, games);
+    announce(ctx, scheduleNotices.group_archived, { groupId: id }, games);
   } else {
     const games = gamesBackOn(ctx, id, ctx.now, (game) => game.cancelCause === "archive");
     saveGames(ctx, games);
     resume(ctx, id);
-    announce(ctx, "group_reopened", { groupId: id }, games);
+    announce(ctx, scheduleNotices.group_reopened, { groupId: id }, games);
   }
 });

@@ -4,11 +4,12 @@ import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
 import type { Group } from "../people/rows";
-import { announce } from "./announce";
+import { aboutChange, announce } from "./announce";
 import { gameChanges, timesOf, whyNotThen, withPin } from "./details";
 import type { GameChanges } from "./details";
 import { currentGames, gameCommand, hasStarted, isLive, saveGames, scheduleReads } from "./game";
 import { addDays, instantOf, weekdayOf } from "./local-time";
+import { scheduleNotices } from "./notices";
 import type { Pattern, Series, Session } from "./rows";
 import { makeGames, patternOf } from "./series";
 import { isNews, planSeries } from "./series-plan";
@@ -31,7 +32,7 @@ function apply(ctx: Context, { moves, series }: SeriesPlan): void {
   const first = news.find(({ after }) => isLive(after)) ?? news[0];
   if (!first) return;
   const games = news.flatMap(({ before, after }) => [before, after]);
-  announce(ctx, "schedule_changed", { groupId: series.id, sessionId: first.after.id }, games);
+  announce(ctx, scheduleNotices.schedule_changed, aboutChange(first.before, first.after), games);
 }
 
 export interface FollowingPlan extends SeriesPlan {

@@ -3,8 +3,9 @@ import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
+import { aboutGame } from "../notices/facts";
 import { groupCommand } from "../people/access";
-import { announce } from "./announce";
+import { aboutChange, announce } from "./announce";
 import {
   changedDetails,
   gameChanges,
@@ -16,6 +17,7 @@ import {
 import type { GameChanges } from "./details";
 import { currentGames, gameCommand, isLive, overlapping, saveGames, scheduleReads } from "./game";
 import { addDays } from "./local-time";
+import { scheduleNotices } from "./notices";
 import { DETAILS } from "./rows";
 import type { Series, Session } from "./rows";
 import { foreseenGame, newGame } from "./series";
@@ -75,13 +77,13 @@ export const changeGame = gameCommand(
     kind: "request",
     rank: "admin",
     reads: scheduleReads,
-    run(ctx, { groupId, sessionId, changes }, { game: before }) {
+    run(ctx, { groupId, changes }, { game: before }) {
       const series = ctx.need("series", groupId);
       const { game, problem } = planChange(ctx, series, before, changes, ctx.now);
       if (problem) refuse(problem);
       saveGames(ctx, [game]);
       if (changedDetails(before, game).length === 0) return;
-      announce(ctx, "game_changed", { groupId, sessionId }, [before, game]);
+      announce(ctx, scheduleNotices.game_changed, aboutChange(before, game), [before, game]);
     },
   },
 );
@@ -114,7 +116,9 @@ export const addGame = groupCommand(
       const { game, problem } = planExtra(ctx, ctx.need("series", groupId), id, fields, ctx.now);
       if (problem) refuse(problem);
       ctx.insert("sessions", game);
-      announce(ctx, "game_added", { groupId, sessionId: id });
+      announce(ctx, scheduleNotices.game_added, { ...aboutGame(game), venueName: game.venueName }, [
+        game,
+      ]);
     },
   },
 );

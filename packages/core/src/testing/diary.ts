@@ -1,4 +1,3 @@
-import type { NoticeKind } from "../notices/rows";
 import { currentGames, nextGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import type { quinta } from "./quinta";
@@ -18,7 +17,7 @@ export function diaryOf({ db, groupId, backend, weekly }: InMemory) {
       const game = nextGame(db, groupId, backend.clock.now());
       return game && entryOf(game);
     },
-    notices: (kind: NoticeKind) => db.where("notices", { kind }),
+    notices: (kind: string) => db.where("notices", { kind }),
     sight: (userId: string) => ({ db, userId, now: backend.clock.now() }),
   };
 }

@@ -3,7 +3,6 @@ import { inOrder } from "../attendance/places";
 import { recordView } from "../attendance/record";
 import { attendanceIdOf } from "../attendance/rows";
 import type { AttendanceStatus } from "../attendance/rows";
-import type { NoticeKind } from "../notices/rows";
 import type { Phone } from "./phone";
 import { quinta } from "./quinta";
 import type { QuintaOptions } from "./quinta";
@@ -33,7 +32,7 @@ export async function quintaWithLists(options?: QuintaOptions) {
     attendance: (membershipId: string, sessionId = fc.sessionId) =>
       db.get("attendances", attendanceIdOf(sessionId, membershipId)),
     /** Who was sent this kind of notice about the game, once for each notice. */
-    told: (kind: NoticeKind) =>
+    told: (kind: string) =>
       db
         .where("notices", { kind })
         .filter(({ details }) => "sessionId" in details && details.sessionId === fc.sessionId)

@@ -1,4 +1,4 @@
-import { addDays, localDate, localTime, subjectOf, subjectView } from "@pelada/core";
+import { addDays, localDate, localTime, subjectView, wordingView } from "@pelada/core";
 import type { Notice } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "i18next";
@@ -11,12 +11,12 @@ import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { serverNow } from "@/data/ops";
 import { useView } from "@/data/views";
+import { languageOf } from "@/locales";
 import { dayAndMonth } from "@/locales/dates";
 import { openNotice } from "./open-notice";
-import { groupNameOf, noticeText } from "./wording";
 
 function iconOf(notice: Notice): IconName {
-  const { inviteId, cents, sessionId } = subjectOf(notice);
+  const { inviteId, cents, sessionId } = notice.details;
   if (inviteId) return "hand-left";
   if (cents !== undefined) return "cash";
   if (notice.kind.startsWith("reminder_")) return "alarm";
@@ -30,10 +30,10 @@ function arrivalText(at: number, zone: string): string {
 }
 
 export function NoticeRow({ notice, unseen }: { notice: Notice; unseen: boolean }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const subject = subjectOf(notice);
-  const rows = useView(subjectView, subject);
+  const rows = useView(subjectView, notice.details);
+  const { title, text } = useView(wordingView, notice, languageOf(i18n));
   const arrival = arrivalText(notice.createdAt, (rows.group ?? rows.invite)?.zone ?? "system");
   return (
     <Card outline={unseen ? "blue" : "plain"} onPress={() => openNotice(navigation, notice)}>
@@ -43,12 +43,12 @@ export function NoticeRow({ notice, unseen }: { notice: Notice; unseen: boolean 
           color={!unseen ? "steel" : notice.urgent ? "warn" : "primary"}
         />
         <Text variant="label" color="muted" numberOfLines={1} className="flex-1">
-          {groupNameOf(rows) ?? "Pelada"}
+          {title}
         </Text>
         {unseen && <Pill text={t("notices.isNew")} tone="done" />}
         <Text variant="caption">{arrival}</Text>
       </View>
-      <Text variant={unseen ? "strong" : "body"}>{noticeText(notice.kind, subject, rows)}</Text>
+      <Text variant={unseen ? "strong" : "body"}>{text ?? t("notices.unknown")}</Text>
     </Card>
   );
 }

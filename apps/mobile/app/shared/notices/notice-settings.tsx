@@ -1,26 +1,18 @@
-import { isAnyAdminView, noticeSettingsView } from "@pelada/core";
-import type { NoticeKind } from "@pelada/core";
+import { noticeSettingsView, reminderSwitchesView } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
 import { SectionTitle } from "@/component/section-title";
 import { SwitchRow } from "@/component/switch-row";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
+import { languageOf } from "@/locales";
 import { CalendarFeed } from "./calendar-feed";
 import { PermissionOffer } from "./permission-offer";
 
-const FOR_EVERYONE = [
-  "reminder_list_open",
-  "reminder_still_silent",
-  "reminder_nudge",
-  "reminder_game_soon",
-] as const satisfies NoticeKind[];
-const FOR_ADMINS = ["reminder_few_players", "reminder_few_keepers"] as const satisfies NoticeKind[];
-
 export function NoticeSettings() {
-  const { t } = useTranslation();
-  const { muted, urgentByContact } = useView(noticeSettingsView);
-  const kinds = useView(isAnyAdminView) ? [...FOR_EVERYONE, ...FOR_ADMINS] : FOR_EVERYONE;
+  const { t, i18n } = useTranslation();
+  const { urgentByContact } = useView(noticeSettingsView);
+  const reminders = useView(reminderSwitchesView, languageOf(i18n));
   return (
     <>
       <SectionTitle title={t("notices.settings.title")} />
@@ -35,12 +27,12 @@ export function NoticeSettings() {
       </Card>
       <SectionTitle title={t("notices.settings.reminders")} />
       <Card>
-        {kinds.map((kind) => (
+        {reminders.map(({ kind, label, on }) => (
           <SwitchRow
             key={kind}
-            label={t(`notices.reminders.${kind}`)}
-            value={!muted.includes(kind)}
-            onChange={(on) => act("muteReminder", { kind, muted: !on })}
+            label={label}
+            value={on}
+            onChange={(wanted) => act("muteReminder", { kind, muted: !wanted })}
           />
         ))}
       </Card>

@@ -1,4 +1,4 @@
-import { noticesAboutView, subjectOf, subjectView } from "@pelada/core";
+import { noticesAboutView, wordingView } from "@pelada/core";
 import type { Subject } from "@pelada/core";
 import { NavigationContainerRefContext } from "@react-navigation/native";
 import type { NavigationContainerRef, ParamListBase } from "@react-navigation/native";
@@ -8,11 +8,11 @@ import { AppState } from "react-native";
 import { showToast } from "@/component/toast";
 import { push } from "@/data/push";
 import { readView, useView } from "@/data/views";
+import { currentLanguage } from "@/locales";
 import { watchReminderTaps } from "@/services/notifications";
 import { destinationOf, markSeen, openNotice } from "./open-notice";
 import { PhoneReminders } from "./phone-reminders";
 import { checkPermission } from "./use-permission";
-import { noticeText } from "./wording";
 
 type Navigation = NavigationContainerRef<ParamListBase>;
 
@@ -37,11 +37,10 @@ function watch(navigation: Navigation, setOpened: (opened: Subject) => void): ((
     push.onNotification((notice) => {
       // The screen on top says it better.
       if (readView(noticesAboutView, onShow(navigation)).includes(notice.id)) return;
-      const subject = subjectOf(notice);
-      const rows = readView(subjectView, subject);
+      const { text } = readView(wordingView, notice, currentLanguage());
       const action = { label: t("notices.open"), onPress: () => openNotice(navigation, notice) };
       showToast({
-        text: noticeText(notice.kind, subject, rows),
+        text: text ?? t("notices.unknown"),
         action: destinationOf(notice) ? action : undefined,
       });
     }),

@@ -69,7 +69,7 @@ it("words a notice whose game is out of sight", async () => {
   await fc.p(1).do("cancelGame");
   await fc.p(3).do("leaveGroup");
   await renderApp(fc, fc.p(3), "notices");
-  fireEvent.press(await screen.findByText("O jogo de outra data foi cancelado."));
+  fireEvent.press(await screen.findByText("O jogo de qui., 13/05 às 20:00 foi cancelado."));
   await sync();
   const [notice] = fc.db.where("notices", { userId: fc.p(3).userId, kind: "game_cancelled" });
   expect(notice.seenAt).not.toBeNull();

@@ -1,4 +1,4 @@
-import { callsForAnotherKeeper, MAX_SEEN_AT_ONCE, subjectOf, subjectView } from "@pelada/core";
+import { MAX_SEEN_AT_ONCE, opensGame, subjectView } from "@pelada/core";
 import type { Notice } from "@pelada/core";
 import { CommonActions } from "@react-navigation/native";
 import { dispatch } from "@/data/ops";
@@ -14,9 +14,9 @@ export function markSeen(ids: readonly string[]): void {
 
 /** The most exact screen that the user can still open; null if there is none. */
 export function destinationOf(notice: Notice): Action | null {
-  const { tab } = subjectOf(notice);
-  const { invite, game, group, isMember } = readView(subjectView, subjectOf(notice));
-  if (invite && !callsForAnotherKeeper(notice))
+  const { tab } = notice.details;
+  const { invite, game, group, isMember } = readView(subjectView, notice.details);
+  if (invite && !opensGame(notice))
     return CommonActions.navigate("Invite", { inviteId: invite.id });
   if (!group || !isMember) return null;
   if (game && !tab)

@@ -3,10 +3,10 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
+import { languageOf } from "@/locales";
 import { reportCrash } from "@/services/crash-reports";
 import { scheduleOnly } from "@/services/notifications";
 import { usePermission } from "./use-permission";
-import { groupNameOf, noticeText } from "./wording";
 
 // Not on unmounting, which Android also does when it closes the app's window.
 useStatus.subscribe(({ phase }, before) => {
@@ -16,15 +16,10 @@ useStatus.subscribe(({ phase }, before) => {
 /** Mounted only where the phone allows it, so that no one else pays for working them out. */
 function ScheduledReminders() {
   const { i18n } = useTranslation();
-  const foreseen = useView(phoneRemindersView);
+  const reminders = useView(phoneRemindersView, languageOf(i18n));
   useEffect(() => {
-    const reminders = foreseen.map(({ rows, kind, at, groupId, sessionId }) => ({
-      ...{ kind, at, groupId, sessionId },
-      title: groupNameOf(rows) ?? "Pelada",
-      body: noticeText(kind, { groupId, sessionId }, rows),
-    }));
     scheduleOnly(reminders).catch(reportCrash);
-  }, [foreseen, i18n.language]);
+  }, [reminders]);
   return null;
 }
 

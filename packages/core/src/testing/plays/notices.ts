@@ -1,4 +1,5 @@
 import type { notices } from "../../notices/topic";
+import { kindOf } from "../../overview/notice-kinds";
 import { must } from "../play";
 import type { Play } from "../play";
 
@@ -10,7 +11,8 @@ export const noticesPlay: Play<typeof notices> = {
     },
   },
   check(db) {
-    for (const { createdAt, seenAt } of db.where("notices", {})) {
+    for (const { kind, createdAt, seenAt } of db.where("notices", {})) {
+      must(!!kindOf({ kind }), "each topic's kinds are listed in overview/notice-kinds.ts");
       must(seenAt === null || seenAt >= createdAt, "a notice is seen after it is made");
     }
     for (const { id, muted } of db.where("noticeSettings", {})) {

@@ -1,0 +1,21 @@
+import { attendanceNotices } from "../attendance/notices";
+import { chatNotices } from "../chat/notices";
+import { keeperNotices } from "../keepers/notices";
+import { moneyNotices } from "../money/notices";
+import type { Kind } from "../notices/kind";
+import { peopleNotices } from "../people/notices";
+import { scheduleNotices } from "../schedule/notices";
+
+export const NOTICE_KINDS: readonly Kind[] = [
+  peopleNotices,
+  scheduleNotices,
+  attendanceNotices,
+  moneyNotices,
+  keeperNotices,
+  chatNotices,
+].flatMap((topic) => Object.values<Kind>(topic));
+
+const byName = new Map(NOTICE_KINDS.map((kind) => [kind.name, kind]));
+
+/** Undefined for a kind that only a newer server has. */
+export const kindOf = (notice: { kind: string }) => byName.get(notice.kind);
