@@ -4,7 +4,18 @@ const library = (...names) => `(^|/)node_modules/(${names.join("|")})/`;
 // Lowest first. docs/architecture.md draws them.
 const CORE_LAYERS = [
   ...["input", "engine", "notices", "people", "sign-in", "schedule", "attendance", "lists"],
-  ...["night", "money", "keepers", "chat", "overview", "rulebook", "sync", "service", "testing"],
+  ...[
+    "night",
+    "money",
+    "keepers",
+    "chat",
+    "overview",
+    "rulebook",
+    "sync",
+    "upgrades",
+    "service",
+    "testing",
+  ],
 ];
 const inCore = (layers) => `^packages/core/src/(${layers.join("|")})(/|\\.ts$)`;
 

@@ -1,6 +1,7 @@
-import { currency } from "@pelada/core";
+import { currency, PROTOCOL, scopeFor, upgradeOutbox, upgradeRows } from "@pelada/core";
 import type { Cursor, QueuedOp, SavedReplica, SyncResponse, TableRow } from "@pelada/core";
 import type { SQLiteDatabase } from "expo-sqlite";
+import { reportCrash } from "@/services/crash-reports";
 import { openDatabase } from "@/services/database";
 import type { OpenDatabase } from "@/services/database";
 
@@ -21,6 +22,7 @@ const MIGRATIONS = [
    CREATE TABLE cursors (scope TEXT PRIMARY KEY, json TEXT NOT NULL);
    CREATE TABLE outbox (position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, json TEXT NOT NULL);
    CREATE TABLE owner (userId TEXT NOT NULL, clockOffset INTEGER NOT NULL);`,
+  "ALTER TABLE owner ADD protocol INTEGER NOT NULL DEFAULT 1",
 ];
 
 const WIPE = "DELETE FROM rows; DELETE FROM cursors; DELETE FROM outbox; DELETE FROM owner";
@@ -71,21 +73,46 @@ export class LocalStore {
         sql.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
       );
     }
-    if (await sql.getFirstAsync("SELECT 1 FROM owner WHERE userId = ?", userId)) return;
+    const owner = await sql.getFirstAsync<{ protocol: number }>(
+      "SELECT protocol FROM owner WHERE userId = ?",
+      userId,
+    );
+    if (owner?.protocol === PROTOCOL) return;
     await sql.withTransactionAsync(async () => {
+      if (owner) return this.upgrade(owner.protocol);
       await sql.execAsync(WIPE);
-      await sql.runAsync("INSERT INTO owner VALUES (?, 0)", userId);
+      await sql.runAsync(
+        "INSERT INTO owner (userId, clockOffset, protocol) VALUES (?, 0, ?)",
+        userId,
+        PROTOCOL,
+      );
     });
+  }
+
+  /** Unsent ops are stored data too, so the server need not know any shape but today's. */
+  private async upgrade(from: number): Promise<void> {
+    if (from > PROTOCOL) throw new Error("A newer version of the app wrote this store");
+    const { sql, userId } = this;
+    const rows = upgradeRows(from, await this.list<TableRow>(asList("SELECT json FROM rows")));
+    const outbox = upgradeOutbox(from, { userId, rows, outbox: await this.queued() }, reportCrash);
+    await sql.execAsync("DELETE FROM rows; DELETE FROM outbox");
+    await this.putRows(rows.map((entry) => this.stored(entry, scopeFor(userId, entry) ?? "")));
+    await this.putOps(outbox);
+    await sql.runAsync("UPDATE owner SET protocol = ?", PROTOCOL);
+  }
+
+  private async queued(): Promise<QueuedOp[]> {
+    const queued = await this.sql.getAllAsync<{ json: string }>(
+      "SELECT json FROM outbox ORDER BY position",
+    );
+    return queued.map(({ json }) => JSON.parse(json) as QueuedOp);
   }
 
   /** Enough to show the next game, whatever the size of the history. */
   async loadCurrent(): Promise<SavedReplica & { clockOffset: number }> {
     const rows = await this.list<TableRow>(CURRENT_ROWS);
     const cursors = await this.list<Cursor>(asList("SELECT json FROM cursors"));
-    const queued = await this.sql.getAllAsync<{ json: string }>(
-      "SELECT json FROM outbox ORDER BY position",
-    );
-    const outbox = queued.map(({ json }) => JSON.parse(json) as QueuedOp);
+    const outbox = await this.queued();
     const owner = await this.sql.getFirstAsync<{ clockOffset: number }>(
       "SELECT clockOffset FROM owner",
     );
@@ -112,11 +139,7 @@ export class LocalStore {
     if (changed.length + gone.length === 0 && !answer) return;
     await this.sql.withTransactionAsync(async () => {
       await this.each(gone, "DELETE FROM outbox WHERE id IN (SELECT value FROM json_each(?))");
-      await this.each(
-        changed.map((op) => [op.id, JSON.stringify(op)]),
-        `INSERT INTO outbox (id, json) SELECT value ->> 0, value ->> 1 FROM json_each(?) ORDER BY key
-         ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
-      );
+      await this.putOps(changed);
       if (!answer) return;
       await this.savePages(answer.response);
       await this.sql.runAsync("UPDATE owner SET clockOffset = ?", answer.clockOffset);
@@ -135,14 +158,28 @@ export class LocalStore {
       pages.flatMap(({ gone }) => gone.map(({ table, id }) => [table, id])),
       "DELETE FROM rows WHERE (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))",
     );
-    await this.each(
+    await this.putRows(
       pages.flatMap(({ rows, cursor }) => rows.map((entry) => this.stored(entry, cursor.scope))),
-      `INSERT OR REPLACE INTO rows
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?)`,
     );
     await this.each(
       pages.map(({ cursor }) => cursor),
       "INSERT OR REPLACE INTO cursors SELECT value ->> 'scope', value FROM json_each(?)",
+    );
+  }
+
+  private putOps(ops: QueuedOp[]): Promise<void> {
+    return this.each(
+      ops.map((op) => [op.id, JSON.stringify(op)]),
+      `INSERT INTO outbox (id, json) SELECT value ->> 0, value ->> 1 FROM json_each(?) ORDER BY key
+       ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
+    );
+  }
+
+  private putRows(stored: unknown[][]): Promise<void> {
+    return this.each(
+      stored,
+      `INSERT OR REPLACE INTO rows
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?)`,
     );
   }
 

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { upgradeOutbox, upgradeRows } from "@pelada/core";
 import { screen, waitFor } from "@testing-library/react-native";
 import { quitApp, renderApp } from "@/testing/app";
 import { setOnline } from "@/testing/device";
@@ -18,7 +19,7 @@ test.each(versions)(
   "a phone left by %s opens whole, and sends what it had not",
   async (version) => {
     const read = (name) => readFileSync(join(FIXTURES, version, name));
-    const { phone } = JSON.parse(read("release.json"));
+    const { phone, protocol = 1 } = JSON.parse(read("release.json"));
     await importDatabase("pelada.db", read("phone.db"));
     for (const entry of Object.entries(phone.secrets)) secrets.set(...entry);
     jest.spyOn(Date, "now").mockReturnValue(phone.now);
@@ -32,17 +33,21 @@ test.each(versions)(
     await startApp(async () => createDevice);
     const device = currentDevice();
     await waitFor(() => expect(device.loadingHistory).toBe(false));
-    for (const { table, row } of JSON.parse(read("phone-rows.json"))) {
+    const rows = upgradeRows(protocol, JSON.parse(read("phone-rows.json")));
+    for (const { table, row } of rows) {
       expect({ table, row: device.replica.rows.get(table, row.id) }).toMatchObject({ table, row });
     }
-    expect(device.replica.outbox).toMatchObject(phone.outbox);
+    const { userId, outbox } = device.replica;
+    const upgraded = upgradeOutbox(protocol, { userId, rows, outbox: phone.outbox }, () => {});
+    expect(outbox).toMatchObject(upgraded);
+    const { ops } = device.replica.request();
+    expect(ops.map(({ id }) => id)).toEqual(phone.request.ops.map(({ id }) => id));
 
     await quitApp();
     setOnline(true);
     await renderApp(null, null);
     expect(await screen.findAllByText(/Quinta FC/)).not.toHaveLength(0);
     const { token } = JSON.parse(phone.secrets.account);
-    const { ops } = phone.request;
     expect(sent[0].token).toBe(token);
     // Showing a screen may queue more behind them.
     expect(sent[0].body.ops.slice(0, ops.length)).toEqual(ops);

@@ -16,3 +16,4 @@ export { createSyncService } from "./service";
 export type { SyncService } from "./service";
 export * from "./sign-in";
 export * from "./sync";
+export * from "./upgrades";

@@ -4,7 +4,7 @@ export type { QueuedOp } from "./outbox";
 export * from "./protocol";
 export { Replica } from "./replica";
 export type { SavedReplica } from "./replica";
-export { currency, definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
+export { currency, definitionOf, scopeColumns, scopeFor, TABLE_NAMES, visibleRow } from "./scopes";
 export { commandOf } from "./step";
 export type * from "./store";
 export { scopesOfChange } from "./versions";

@@ -1,3 +1,4 @@
+import { PROTOCOL } from "../engine/protocol";
 import type { Query } from "../engine/query";
 import { selfViewer } from "../engine/table";
 import type { TableName, TableRow, Viewer } from "../engine/table";
@@ -60,7 +61,7 @@ function scopesFor(
     viewers.set(membership.groupId, viewerOf(userId, membership));
   return [...viewers].map(([id, viewer]) => {
     const head = heads.find((each) => each.id === id) ?? { id, version: 0, tables: {} };
-    const view = `${epoch}/${viewer.access}/${viewer.joinedAt}/${viewer.owes}`;
+    const view = `${epoch}/${PROTOCOL}/${viewer.access}/${viewer.joinedAt}/${viewer.owes}`;
     const cursor = cursors.find(
       (each) => each.scope === id && each.view === view && each.version <= head.version,
     );

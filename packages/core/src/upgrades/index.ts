@@ -1,0 +1,1 @@
+export { upgradeOutbox, upgradeRows } from "./apply";

@@ -1,0 +1,3 @@
+import type { Upgrade } from "../upgrade";
+
+export const night: Upgrade = {};
