@@ -1,5 +1,6 @@
 import { ApiError, apiErrorSchema } from "@pelada/core/signed-out";
 import type { z } from "zod";
+import { deviceKeyHeader } from "@/services/device-key";
 import { keepsToken } from "@/services/secrets";
 import { serverAddress } from "@/services/server-address";
 
@@ -20,6 +21,7 @@ export async function callApi<Answer>(
   schema: z.ZodType<Answer>,
   { body, token }: Call = {},
 ): Promise<Answer> {
+  const device = method === "POST" && path.startsWith("/auth/") ? await deviceKeyHeader() : {};
   // React Native has no AbortSignal.timeout.
   const abort = new AbortController();
   const timeout = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS);
@@ -32,6 +34,7 @@ export async function callApi<Answer>(
       credentials: keepsToken ? "omit" : "same-origin",
       headers: {
         "content-type": "application/json",
+        ...device,
         ...(token ? { authorization: `Bearer ${token}` } : {}),
       },
     });

@@ -2,7 +2,7 @@
 // caller's transaction and by the wall clock. A code is judged and counted against several limits
 // in one transaction, all or none, by the server's injected clock.
 import { inArray, sql } from "drizzle-orm";
-import { ApiError, countUse, waitForUse, type RateLimit } from "@pelada/core";
+import { ApiError, countUse, usesLeft, waitForUse, type RateLimit } from "@pelada/core";
 import type { Connection } from "./connection";
 import { counters } from "./schema/sign-in";
 
@@ -29,22 +29,28 @@ export async function readAllowances(
     .from(counters)
     .where(inArray(counters.key, keysOf(allowances)));
   const counterOf = (key: string) => rows.find((row) => row.key === key);
-  const waitMs = Math.max(
-    ...allowances.map(({ key, limit }) => waitForUse(counterOf(key), limit, now)),
-  );
+  const waitFor = (some: readonly Allowance[]) =>
+    Math.max(...some.map(({ key, limit }) => waitForUse(counterOf(key), limit, now)));
+  const left = (some = allowances) =>
+    Math.min(...some.map(({ key, limit }) => usesLeft(counterOf(key), limit, now)));
 
+  // Each takes some of the allowances that were read, or else all of them.
   return {
     /** How long until every allowance has room: 0 if they have it now. */
-    waitMs,
-    refuseIfSpent(): void {
+    waitMs: waitFor(allowances),
+    /** How many uses they all have room for. */
+    left,
+    /** Whether there are any, and they have room. */
+    hasReserve: (some: readonly Allowance[]) => some.length > 0 && left(some) > 0,
+    refuseIfSpent(some = allowances): void {
+      const waitMs = waitFor(some);
       if (waitMs === 0) return;
       throw new ApiError({ error: "rate_limited", retryAfterSeconds: Math.ceil(waitMs / 1000) });
     },
-    /** Counts one use of each of `spent`, which must be among those read. */
-    async spend(spent = allowances): Promise<void> {
-      const uses = spent.map((each) => ({
+    async spend(some = allowances, times = 1): Promise<void> {
+      const uses = some.map((each) => ({
         ...each,
-        ...countUse(counterOf(each.key), each.limit, now),
+        ...countUse(counterOf(each.key), each.limit, now, times),
       }));
       await connection.orm
         .insert(counters)
@@ -74,9 +80,13 @@ async function logReached(
 }
 
 /** Gives back a use that came to nothing. */
-export async function refund(tx: Connection, allowances: readonly Allowance[]): Promise<void> {
+export async function refund(
+  tx: Connection,
+  allowances: readonly Allowance[],
+  times = 1,
+): Promise<void> {
   await tx.orm
     .update(counters)
-    .set({ count: sql`greatest(${counters.count} - 1, 0)` })
+    .set({ count: sql`greatest(${counters.count} - ${times}, 0)` })
     .where(inArray(counters.key, keysOf(allowances)));
 }

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { eq, lt } from "drizzle-orm";
 import { ApiError, TOKEN_LIFETIME_MS } from "@pelada/core";
 import type { Connection } from "../database/database";
-import { accounts, codes, counters, tokens } from "../database/schema/sign-in";
+import { accounts, codes, counters, knownDevices, tokens } from "../database/schema/sign-in";
 import { digest } from "../digest";
 
 /** A use is recorded only this often, and a token is given as much extra life to make up for it. */
@@ -50,13 +50,16 @@ export async function renewToken(database: Connection, token: string, now: numbe
     .where(eq(tokens.tokenHash, digest(token)));
 }
 
-/** Gives whether there was such a token. */
-export async function revokeToken(database: Connection, token: string): Promise<boolean> {
-  const revoked = await database.orm
+/** Gives whose token it was, if there was one. */
+export async function revokeToken(
+  database: Connection,
+  token: string,
+): Promise<string | undefined> {
+  const [revoked] = await database.orm
     .delete(tokens)
     .where(eq(tokens.tokenHash, digest(token)))
     .returning({ userId: tokens.accountId });
-  return revoked.length > 0;
+  return revoked?.userId;
 }
 
 /** Null once the account is deleted. */
@@ -71,6 +74,7 @@ export async function closeAccount(database: Connection, id: string, now: number
     .update(accounts)
     .set({ contact: null, deletedAt: now })
     .where(eq(accounts.id, id));
+  await database.orm.delete(knownDevices).where(eq(knownDevices.accountId, id));
 }
 
 export async function forgetExpired(database: Connection, now: number): Promise<void> {

@@ -184,6 +184,7 @@ describe("limits", () => {
   test("the server's daily ceiling counts only the codes that left", async () => {
     const log = vi.spyOn(console, "error").mockImplementation(() => undefined);
     onTestFinished(() => log.mockRestore());
+    const warned = vi.spyOn(console, "warn").mockImplementation(() => undefined);
     const send = vi.fn().mockRejectedValue(new Error("550 no mailbox ze@example.com"));
     const own = await ownServer({
       env: { DAILY_CODE_LIMIT: "2" },
@@ -200,6 +201,7 @@ describe("limits", () => {
     expect((await ask("ze@example.com", undefined, own)).status).toBe(200);
     expect((await ask("bia@example.com", undefined, own)).status).toBe(200);
     expect((await ask("rui@example.com", undefined, own)).status).toBe(429);
+    expect(warned.mock.calls.filter(([line]) => line.includes("to everyone"))).toHaveLength(1);
   });
 });
 

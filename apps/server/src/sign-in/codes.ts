@@ -1,13 +1,11 @@
-import { randomInt } from "node:crypto";
-import { eq } from "drizzle-orm";
+import { randomInt, randomUUID } from "node:crypto";
 import {
   ApiError,
   CODE_DIGITS,
   CODE_LIFETIME_MS,
+  isLive,
   judgeCode,
   newCode,
-  perDay,
-  SIGN_IN_LIMITS,
   type CodeAnswer,
   type CodeRequest,
   type VerifyRequest,
@@ -18,12 +16,13 @@ import {
 import type { Clock } from "../clock";
 import { keysOf, readAllowances, refund, type Allowance } from "../database/allowances";
 import type { Database } from "../database/database";
-import { codes } from "../database/schema/sign-in";
-import { digest } from "../digest";
 import { logFailure } from "../log";
 import { Unconfirmed, type Senders } from "../senders/senders";
 import { openSession, type Session } from "./accounts";
+import { ceilingsOf, limitsOf, type Asker } from "./code-limits";
 import { codeMessage } from "./code-message";
+import { rememberDevice, standingOf } from "./known-devices";
+import { hashOfCode, readCodes, storeCodes, withNewCode } from "./sent-codes";
 
 export interface CodeParts {
   database: Database;
@@ -32,93 +31,121 @@ export interface CodeParts {
   dailyCodeLimit: number;
 }
 
-function allowance(name: keyof typeof SIGN_IN_LIMITS, who: string): Allowance {
-  return { key: `${name}:${digest(who)}`, limit: SIGN_IN_LIMITS[name] };
-}
-
 function contactOf(text: string): Contact {
   const contact = parseContact(text);
   if (!contact) throw new ApiError({ error: "invalid_contact" });
   return contact;
 }
 
-/** `caller` is the network address that asks. The answer is the same with or without an account. */
+/** The answer is the same with or without an account. */
 export async function sendCode(
   { database, clock, senders, dailyCodeLimit }: CodeParts,
   request: CodeRequest,
-  caller: string,
+  asker: Asker,
 ): Promise<CodeAnswer> {
-  const { channel, address } = contactOf(request.contact);
+  const { channel, address: contact } = contactOf(request.contact);
   if (!senders.channels.includes(channel)) throw new ApiError({ error: "channel_unavailable" });
 
-  const messages = [
-    allowance("codesPerContactHourly", address),
-    allowance("codesPerContactDaily", address),
-    { key: "codesPerServer", limit: perDay(dailyCodeLimit) },
+  const standing = await standingOf(database, contact, asker.deviceKey);
+  const { codes, tries } = limitsOf(contact, asker, standing);
+  const { newcomers, own } = ceilingsOf(channel, dailyCodeLimit, standing);
+  const ceilings = standing === "newcomer" ? [...own, newcomers] : own;
+  const ofContact = [...codes.ofContact, ...codes.reserve];
+  const all = [
+    ...ofContact,
+    ...codes.ofAddress,
+    ...own,
+    newcomers,
+    tries.ofContact,
+    ...tries.reserve,
   ];
-  const spent = [
-    ...messages,
-    allowance("codesPerAddressHourly", caller),
-    allowance("codesPerAddressDaily", caller),
-  ];
-  // With no tries left, a new code would be of no use.
-  const checked = [...spent, allowance("wrongTriesPerContact", address)];
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+  const codeHash = hashOfCode(contact, code);
 
-  await database.transaction(keysOf(checked), async (tx) => {
+  const { accountsOnly, goes } = await database.transaction(keysOf(all), async (tx) => {
     const now = clock();
-    const allowances = await readAllowances(tx, checked, now);
-    allowances.refuseIfSpent();
-    await allowances.spend(spent);
-    const sent = newCode(digest(`${address} ${code}`), now);
-    await tx.orm
-      .insert(codes)
-      .values({ contactHash: digest(address), ...sent })
-      .onConflictDoUpdate({ target: codes.contactHash, set: sent });
+    const allowances = await readAllowances(tx, all, now);
+    allowances.refuseIfSpent(own);
+    if (!allowances.hasReserve(codes.reserve)) {
+      allowances.refuseIfSpent([...codes.ofContact, ...codes.ofAddress]);
+    }
+    // With no tries left, a new code would be of no use.
+    if (!allowances.hasReserve(tries.reserve)) allowances.refuseIfSpent([tries.ofContact]);
+
+    // Refusing newcomers alone would tell anyone who has an account. All are told of the limit
+    // instead, and a newcomer's code is one that nobody can type.
+    const accountsOnly = allowances.left([newcomers]) === 0;
+    const goes = !accountsOnly || standing !== "newcomer";
+    await allowances.spend([...ofContact, ...codes.ofAddress, ...(goes ? ceilings : [])]);
+    const fresh = newCode(goes ? codeHash : hashOfCode(contact, randomUUID()), now);
+    await storeCodes(tx, contact, withNewCode(await readCodes(tx, contact), fresh, now));
+    return { accountsOnly, goes };
   });
 
-  try {
-    await senders.send({ address, ...codeMessage(code, request.language) });
-  } catch (error) {
-    logFailure(`Sending a sign-in code by ${channel}`, error);
-    // Retrying through an outage must not leave someone locked out once it ends.
-    if (!(error instanceof Unconfirmed)) {
-      await database.transaction(keysOf(messages), (tx) => refund(tx, messages));
-    }
-    throw new ApiError({ error: "sender_failed" });
+  function settle(left: boolean, refunded: Allowance[] = []) {
+    return database.transaction(keysOf([tries.ofContact, ...refunded]), async (tx) => {
+      if (refunded.length > 0) await refund(tx, refunded);
+      const sent = await readCodes(tx, contact);
+      const at = sent.findIndex((each) => each.codeHash === codeHash);
+      if (at >= 0)
+        await storeCodes(tx, contact, left ? sent.slice(0, at + 1) : sent.toSpliced(at, 1));
+    });
   }
-  return { contact: address, expiresInSeconds: CODE_LIFETIME_MS / 1000 };
+
+  if (goes) {
+    await senders.send({ address: contact, ...codeMessage(code, request.language) }).then(
+      () => settle(true),
+      async (error: unknown) => {
+        logFailure(`Sending a sign-in code by ${channel}`, error);
+        // Retrying through an outage must not leave someone locked out once it ends.
+        if (!(error instanceof Unconfirmed)) await settle(false, [...ofContact, ...ceilings]);
+        throw new ApiError({ error: "sender_failed" });
+      },
+    );
+  }
+  const expiresInSeconds = CODE_LIFETIME_MS / 1000;
+  return { contact, expiresInSeconds, ...(accountsOnly && { accountsOnly }) };
 }
 
 export async function redeemCode(
   { database, clock }: Pick<CodeParts, "database" | "clock">,
   request: VerifyRequest,
-  caller: string,
+  asker: Asker,
 ): Promise<Session> {
-  const { address } = contactOf(request.contact);
+  const { address: contact } = contactOf(request.contact);
   const code = parseSignInCode(request.code);
   if (!code) throw new ApiError({ error: "invalid_code" });
 
-  // The contact's lock is one that `sendCode` takes too, so it guards the code's row as well.
-  const guesses = [
-    allowance("wrongTriesPerContact", address),
-    allowance("wrongTriesPerAddress", caller),
-  ];
-  const ofContact = eq(codes.contactHash, digest(address));
+  const { tries } = limitsOf(contact, asker, await standingOf(database, contact, asker.deviceKey));
+  const shared = [tries.ofContact, tries.ofAddress];
+  const all = [...shared, ...tries.reserve];
 
-  const outcome = await database.transaction(keysOf(guesses), async (tx) => {
+  const outcome = await database.transaction(keysOf(all), async (tx) => {
     const now = clock();
-    const allowances = await readAllowances(tx, guesses, now);
-    allowances.refuseIfSpent();
-    const [sent] = await tx.orm.select().from(codes).where(ofContact);
-    const verdict = judgeCode(sent, digest(`${address} ${code}`), now);
+    const allowances = await readAllowances(tx, all, now);
+    const reserved = allowances.hasReserve(tries.reserve) ? allowances.left(tries.reserve) : 0;
+    if (reserved === 0) allowances.refuseIfSpent(shared);
+
+    // A try at two codes is two guesses, so that keeping the earlier one helps no guesser.
+    const sent = await readCodes(tx, contact);
+    const room = Math.max(reserved, allowances.left(shared));
+    const tried = sent.filter((each) => isLive(each, now)).slice(0, room);
+    const codeHash = hashOfCode(contact, code);
+    const verdict = judgeCode(
+      tried.find((each) => each.codeHash === codeHash) ?? tried[0] ?? sent[0],
+      codeHash,
+      now,
+    );
     if (verdict.accepted) {
-      await tx.orm.delete(codes).where(ofContact);
-      return openSession(tx, address, now);
+      await storeCodes(tx, contact, []);
+      const session = await openSession(tx, contact, now);
+      if (asker.deviceKey) await rememberDevice(tx, session.userId, asker.deviceKey, now);
+      return session;
     }
-    if (verdict.wrongTries !== undefined) {
-      await tx.orm.update(codes).set({ wrongTries: verdict.wrongTries }).where(ofContact);
-      await allowances.spend();
+    if (tried.length > 0) {
+      for (const each of tried) each.wrongTries++;
+      await storeCodes(tx, contact, sent);
+      await allowances.spend(all, tried.length);
     }
     // Thrown only after the commit, or the wrong try would be rolled back.
     return new ApiError(verdict.refusal);

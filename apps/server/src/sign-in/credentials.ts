@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 import { fastifyCookie } from "@fastify/cookie";
 import type { FastifyReply } from "fastify";
-import { ApiError } from "@pelada/core";
+import { z } from "zod";
+import { ApiError, DEVICE_KEY_HEADER } from "@pelada/core";
 import type { Settings } from "../settings";
 
 /** The longest that browsers allow. The token's own lifetime is what counts. */
@@ -14,6 +16,7 @@ export function createCredentials({ publicUrl, port }: Settings) {
   const secure = publicUrl?.startsWith("https:") ?? false;
   // Cookies ignore ports, so two local servers would sign each other's users out.
   const name = secure ? "__Host-pelada" : `pelada-${port}`;
+  const deviceCookie = `${name}-device`;
   const attributes = { path: "/", httpOnly: true, sameSite: "lax", secure } as const;
 
   /** SameSite alone would let in a sibling subdomain, or another port of this host. */
@@ -37,6 +40,15 @@ export function createCredentials({ publicUrl, port }: Settings) {
     },
     setCookie(reply: FastifyReply, token: string): void {
       reply.setCookie(name, token, { ...attributes, maxAge: COOKIE_SECONDS });
+    },
+    /** A device with no key yet gets a new one, which counts once `keepDeviceKey` has given it. */
+    deviceKey(headers: IncomingHttpHeaders): string {
+      const key =
+        headers[DEVICE_KEY_HEADER] ?? fastifyCookie.parse(headers.cookie ?? "")[deviceCookie];
+      return z.uuid().safeParse(key).data ?? randomUUID();
+    },
+    keepDeviceKey(reply: FastifyReply, key: string): void {
+      reply.setCookie(deviceCookie, key, { ...attributes, maxAge: COOKIE_SECONDS });
     },
     clearCookie(reply: FastifyReply): void {
       reply.clearCookie(name, attributes);

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import {
   ApiError,
@@ -15,6 +16,7 @@ import { answers, SIGNED_IN } from "../http/openapi";
 import { closeAccount, contactOfAccount, revokeToken } from "./accounts";
 import { redeemCode, sendCode, type CodeParts } from "./codes";
 import type { Credentials } from "./credentials";
+import { rememberDevice } from "./known-devices";
 
 export interface SignInParts extends CodeParts {
   credentials: Credentials;
@@ -27,6 +29,10 @@ const done = z.object({ ok: z.literal(true) });
 
 export function addSignInRoutes(app: App, parts: SignInParts): void {
   const { database, clock, senders, credentials, game } = parts;
+  const askerOf = (request: FastifyRequest) => ({
+    address: addressOf(request),
+    deviceKey: credentials.deviceKey(request.headers),
+  });
 
   app.get(
     "/auth/channels",
@@ -48,7 +54,7 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
         response: answers(codeAnswerSchema),
       },
     },
-    (request) => sendCode(parts, request.body, addressOf(request)),
+    (request) => sendCode(parts, request.body, askerOf(request)),
   );
 
   app.post(
@@ -61,9 +67,11 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
       },
     },
     async (request, reply) => {
-      const { token, userId } = await redeemCode(parts, request.body, addressOf(request));
+      const asker = askerOf(request);
+      const { token, userId } = await redeemCode(parts, request.body, asker);
       const firstTime = !(await game.hasProfile(userId));
       credentials.setCookie(reply, token);
+      credentials.keepDeviceKey(reply, asker.deviceKey);
       return { token, firstTime, userId };
     },
   );
@@ -79,10 +87,15 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     },
     async (request, reply) => {
       const presented = credentials.read(request.headers);
-      if (presented) {
-        if (await revokeToken(database, presented.token))
-          parts.onSignedOut?.(digest(presented.token));
-        credentials.clearCookie(reply);
+      if (!presented) return { ok: true } as const;
+      credentials.clearCookie(reply);
+      const userId = await revokeToken(database, presented.token);
+      if (userId) {
+        parts.onSignedOut?.(digest(presented.token));
+        // Its sign-in may be older than a cookie lasts, and now is when it will need a code again.
+        const deviceKey = credentials.deviceKey(request.headers);
+        await rememberDevice(database, userId, deviceKey, clock());
+        credentials.keepDeviceKey(reply, deviceKey);
       }
       return { ok: true } as const;
     },

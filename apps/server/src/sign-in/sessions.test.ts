@@ -24,7 +24,7 @@ async function signInByBrowser(contact, on = server) {
   await on.call("POST", "/auth/code", { body: { contact } });
   const body = { contact, code: on.lastCode(contact) };
   const answer = await on.call("POST", "/auth/verify", { body });
-  const setCookie = answer.headers.get("set-cookie");
+  const [setCookie] = answer.headers.getSetCookie();
   return { ...answer.body, setCookie, cookie: setCookie.split(";")[0] };
 }
 

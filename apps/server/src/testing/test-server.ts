@@ -62,8 +62,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
         senders: keeping,
         dailyCodeLimit: Infinity,
       };
-      await sendCode(parts, { contact }, contact);
-      const session = await redeemCode(parts, { contact, code: lastCode(contact) }, contact);
+      const asker = { address: contact };
+      await sendCode(parts, { contact }, asker);
+      const session = await redeemCode(parts, { contact, code: lastCode(contact) }, asker);
       const callAs: Call = (method, path, rest) =>
         call(method, path, { token: session.token, ...rest });
       return { ...session, call: callAs };

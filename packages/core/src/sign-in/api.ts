@@ -55,7 +55,15 @@ export const codeRequestSchema = z.object({
   contact: typed,
   language: z.string().max(35).optional(),
 });
-export const codeAnswerSchema = z.object({ contact: z.string(), expiresInSeconds: z.number() });
+export const codeAnswerSchema = z.object({
+  contact: z.string(),
+  expiresInSeconds: z.number(),
+  /** The channel has run out of codes for new accounts today: one went only if there is an account. */
+  accountsOnly: z.boolean().optional(),
+});
+
+/** A phone sends its own random key under this name when signing in or out. A browser has a cookie. */
+export const DEVICE_KEY_HEADER = "pelada-device-key";
 
 export const verifyRequestSchema = z.object({ contact: typed, code: typed });
 export const verifyAnswerSchema = z.object({

@@ -5,7 +5,7 @@ export const CODE_LIFETIME_MS = 10 * 60_000;
 export const TRIES_PER_CODE = 5;
 export const TOKEN_LIFETIME_MS = 180 * 24 * 3_600_000;
 
-/** A contact's newest code. It is dropped once used, and replaced by a resend. */
+/** It is dropped once used, and replaced by a resend that is known to have left. */
 export interface SentCode {
   codeHash: string;
   expiresAt: number;
@@ -14,6 +14,10 @@ export interface SentCode {
 
 export function newCode(codeHash: string, now: number): SentCode {
   return { codeHash, expiresAt: now + CODE_LIFETIME_MS, wrongTries: 0 };
+}
+
+export function isLive({ expiresAt, wrongTries }: SentCode, now: number): boolean {
+  return now < expiresAt && wrongTries < TRIES_PER_CODE;
 }
 
 export type CodeVerdict =

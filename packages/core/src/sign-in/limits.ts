@@ -23,6 +23,9 @@ export const SIGN_IN_LIMITS = {
   codesPerAddressDaily: perDay(500),
   wrongTriesPerContact: perDay(20),
   wrongTriesPerAddress: { max: 300, windowMs: HOUR },
+  /** Kept for the devices on which an account has been signed in, whatever others have used up. */
+  codesOnKnownDevices: perDay(10),
+  wrongTriesOnKnownDevices: perDay(5),
   unknownInvitesPerAddress: { max: 60, windowMs: HOUR },
 } satisfies Record<string, RateLimit>;
 
@@ -36,12 +39,17 @@ export function waitForUse(
   return counter.count < limit.max ? 0 : counter.resetsAt - now;
 }
 
+export function usesLeft(counter: RateCounter | undefined, limit: RateLimit, now: number): number {
+  return Math.max(0, limit.max - (counter && now < counter.resetsAt ? counter.count : 0));
+}
+
 export function countUse(
   counter: RateCounter | undefined,
   limit: RateLimit,
   now: number,
+  times = 1,
 ): RateCounter {
   return counter && now < counter.resetsAt
-    ? { count: counter.count + 1, resetsAt: counter.resetsAt }
-    : { count: 1, resetsAt: now + limit.windowMs };
+    ? { count: counter.count + times, resetsAt: counter.resetsAt }
+    : { count: times, resetsAt: now + limit.windowMs };
 }

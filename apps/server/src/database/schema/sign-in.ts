@@ -1,4 +1,5 @@
-import { bigint, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { SentCode } from "@pelada/core";
+import { bigint, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 const instant = () => bigint({ mode: "number" });
 
@@ -18,6 +19,8 @@ export const codes = pgTable(
     codeHash: text().notNull(),
     expiresAt: instant().notNull(),
     wrongTries: integer().notNull(),
+    /** The code before it, until this one is known to have left. */
+    earlier: jsonb().$type<SentCode>(),
   },
   (table) => [index().on(table.expiresAt)],
 );
@@ -32,6 +35,19 @@ export const tokens = pgTable(
     lastUsedAt: instant().notNull(),
   },
   (table) => [index().on(table.accountId), index().on(table.lastUsedAt)],
+);
+
+/** Where an account has been signed in. It opens nothing: it only keeps a few tries in reserve. */
+export const knownDevices = pgTable(
+  "knownDevices",
+  {
+    keyHash: text().primaryKey(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    usedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.accountId)],
 );
 
 /** Rate limits, kept here so that every process counts alike. */
