@@ -6,6 +6,8 @@ const server = process.env.EXPO_PUBLIC_API_URL;
 // Both systems verify app links over HTTPS only.
 const linkHost = server?.startsWith("https://") ? new URL(server).hostname : undefined;
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+// A free Apple account cannot sign an app that has Associated Domains.
+const appleLinks = linkHost && process.env.APPLE_FREE_ACCOUNT !== "1";
 const appId = process.env.APP_ID ?? "app.pelada";
 
 // Motion is never asked for, but expo-location links its API and the App Store then wants a text.
@@ -42,13 +44,15 @@ const config: ExpoConfig = {
   locales: { "pt-BR": permissionTexts(reasons.pt), en: permissionTexts(reasons.en) },
   ios: {
     bundleIdentifier: appId,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    associatedDomains: appleLinks ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: "pt-BR", CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.navy },
+    // Without it, Android may hold back the notification of a match's end for minutes.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     // Added by Expo's template and libraries. The calendar's own form and the share sheet need none.
     blockedPermissions: [
       "READ_CALENDAR",
@@ -74,9 +78,24 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png", lang: "pt-BR" },
   plugins: [
+    // Built with the iOS 27 SDK, an app without the scene life cycle dies at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "./plugins/release-key",
     "expo-font",
+    "expo-asset",
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     // Android draws only an icon's outline, so the launcher's would be a blank shape.
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: palette.brand }],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/notification-icon.png",
+        color: palette.brand,
+        sounds: ["./assets/whistle.wav"],
+      },
+    ],
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],

@@ -94,6 +94,8 @@ export const pt = {
     addMinute: "+1 min",
     end: "Encerrar",
     regulation: "Duração",
+    endNotice: "Abra o Pelada para encerrar a partida.",
+    allowEndNotice: "Ative as notificações para ouvir o apito final com a tela bloqueada.",
     clock: {
       ready: "Vai começar",
       on: "Bola rolando",
@@ -298,6 +300,8 @@ export const en: typeof pt = {
     addMinute: "+1 min",
     end: "End",
     regulation: "Length",
+    endNotice: "Open Pelada to end the match.",
+    allowEndNotice: "Allow notifications to hear the final whistle with the screen locked.",
     clock: {
       ready: "Not started",
       on: "Playing",

@@ -4,8 +4,11 @@ import { Platform } from "react-native";
 import { z } from "zod";
 import { reportCrash } from "./crash-reports";
 import type { GameIds, Permission, Reminder } from "./reminder";
+import { HARD_VIBRATION } from "./vibration";
 
 const CHANNEL = "reminders";
+const MATCH_END = "match-end";
+const WHISTLE = "whistle.wav";
 const gameIds = z.object({ groupId: z.string(), sessionId: z.string() });
 
 function standingOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) {
@@ -36,6 +39,7 @@ const idOf = ({ kind, sessionId, at }: Reminder) => `${kind}/${sessionId}/${at}`
 async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
   const missing = new Map(reminders.map((reminder) => [idOf(reminder), reminder]));
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (identifier === MATCH_END) continue;
     const wanted = missing.get(identifier);
     if (wanted?.title === content.title && wanted.body === content.body) missing.delete(identifier);
     else await Notifications.cancelScheduledNotificationAsync(identifier);
@@ -57,14 +61,45 @@ async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
 
 let latest: Promise<unknown> = Promise.resolve();
 
+function inTurn(task: () => Promise<void>): Promise<void> {
+  const run = latest.then(task);
+  latest = run.catch(() => undefined);
+  return run;
+}
+
 /**
  * Leaves exactly these on the phone, touching only what differs. They do not show while the app is
  * open, which gets the server's own notice instead.
  */
 export function scheduleOnly(reminders: readonly Reminder[]): Promise<void> {
-  const run = latest.then(() => replaceWith(reminders));
-  latest = run.catch(() => undefined);
-  return run;
+  return inTurn(() => replaceWith(reminders));
+}
+
+/** Whistles in `msLeft` if the phone is locked or in another app by then. Null calls that off. */
+export function notifyOfMatchEnd(msLeft: number | null): Promise<void> {
+  const date = Date.now() + (msLeft ?? 0);
+  return inTurn(async () => {
+    await Notifications.cancelScheduledNotificationAsync(MATCH_END);
+    // iOS throws at a time that is past.
+    if (date - Date.now() < 1000) return;
+    if (Platform.OS === "android") {
+      await Notifications.setNotificationChannelAsync(MATCH_END, {
+        name: t("night.live.clock.up"),
+        importance: Notifications.AndroidImportance.HIGH,
+        sound: WHISTLE,
+        vibrationPattern: HARD_VIBRATION,
+      });
+    }
+    await Notifications.scheduleNotificationAsync({
+      identifier: MATCH_END,
+      content: { title: t("night.live.clock.up"), body: t("night.live.endNotice"), sound: WHISTLE },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId: MATCH_END,
+      },
+    });
+  });
 }
 
 /** Hands over the game of the reminder that started the app, and of each one tapped later. */

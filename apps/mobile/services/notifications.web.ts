@@ -4,4 +4,5 @@ import type * as Phone from "./notifications";
 export const readPermission: typeof Phone.readPermission = () => Promise.resolve("none");
 export const askPermission: typeof Phone.askPermission = () => Promise.resolve("none");
 export const scheduleOnly: typeof Phone.scheduleOnly = () => Promise.resolve();
+export const notifyOfMatchEnd: typeof Phone.notifyOfMatchEnd = () => Promise.resolve();
 export const watchReminderTaps: typeof Phone.watchReminderTaps = () => () => undefined;

@@ -8,6 +8,10 @@ jest.mock("expo-sqlite", () => jest.requireActual("./sqlite"));
 jest.mock("expo-secure-store", () => jest.requireActual("./secure-store"));
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./netinfo"));
 jest.mock("expo-notifications", () => jest.requireActual("./notifications"));
+jest.mock("expo-audio", () => {
+  const player = { seekTo: async () => undefined, play: jest.fn() };
+  return { useAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
+});
 jest.mock("expo-calendar/legacy", () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),

@@ -1,16 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { notificationAsync } from "expo-haptics";
+import { useAudioPlayer } from "expo-audio";
 import { useKeepAwake } from "expo-keep-awake";
+import { Vibration } from "react-native";
 import { syncNow } from "@/data/ops";
+import { scheduleOnly } from "@/services/notifications";
 import { renderApp, standInQuinta } from "@/testing/app";
+import { phone } from "@/testing/notifications";
 
-jest.mock("expo-haptics", () => ({
-  NotificationFeedbackType: {},
-  notificationAsync: jest.fn(() => Promise.resolve()),
-}));
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
-it("stays awake, then vibrates and asks for the result when regulation ends", async () => {
+it("stays awake, then whistles, vibrates and asks for the result when regulation ends", async () => {
+  const vibrate = jest.spyOn(Vibration, "vibrate").mockReturnValue();
+  const { play } = useAudioPlayer();
+  phone.granted = true;
   const fc = await standInQuinta({ players: 9, group: { playersPerTeam: 3 } });
   await fc.at("13/05 20:00");
   const ids = fc.people.map(({ id }) => id);
@@ -23,12 +25,25 @@ it("stays awake, then vibrates and asks for the result when regulation ends", as
 
   await screen.findByText("Bola rolando");
   expect(useKeepAwake).toHaveBeenCalled();
-  expect(notificationAsync).not.toHaveBeenCalled();
+  expect(play).not.toHaveBeenCalled();
 
-  await fc.at("13/05 20:03:05");
+  const notifiesInMin = () =>
+    (phone.scheduled.get("match-end")?.trigger.date - Date.now()) / 60_000;
+  await waitFor(() => expect(notifiesInMin()).toBeGreaterThan(2));
+  expect(notifiesInMin()).toBeLessThanOrEqual(3);
+  await scheduleOnly([]);
+  expect(phone.scheduled.has("match-end")).toBe(true);
+  fireEvent.press(screen.getByRole("button", { name: "Pausar" }));
+  await waitFor(() => expect(phone.scheduled.has("match-end")).toBe(false));
+  fireEvent.press(screen.getByRole("button", { name: "Seguir" }));
+  await waitFor(() => expect(phone.scheduled.has("match-end")).toBe(true));
+  await act(syncNow);
+
+  await fc.at("13/05 20:04");
   await act(syncNow);
   await screen.findByLabelText("Quem sai?");
-  await waitFor(() => expect(notificationAsync).toHaveBeenCalledTimes(3));
+  await waitFor(() => expect(play).toHaveBeenCalledTimes(1));
+  expect(vibrate).toHaveBeenCalledTimes(1);
 
   expect(screen.getByRole("button", { name: "Confirmar resultado" })).toBeDisabled();
   fireEvent.press(screen.getByRole("radio", { name: "Azul" }));

@@ -1,7 +1,6 @@
 import { liveMatchView, nightView } from "@pelada/core";
 import type { LiveMatch, Night } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useKeepAwake } from "expo-keep-awake";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,13 +10,14 @@ import { Pane, Screen } from "@/component/screen";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
+import { useScreenAwake } from "@/services/keep-awake";
 import type { NightIds } from "./ids";
 import { NightActions } from "./night-actions";
 import { NoNight } from "./no-night";
 import { GoalLog, NextUp, Players } from "./on-court";
 import { BeforeKickOff, ClockButtons, RefereeSheets } from "./referee";
 import { Scoreboard } from "./scoreboard";
-import { useTimeUp } from "./use-clock";
+import { useFinalWhistle } from "./use-final-whistle";
 import { useMatch } from "./use-match";
 
 export function LiveMatchScreen({ route }: StaticScreenProps<NightIds>) {
@@ -44,9 +44,9 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
   const { t } = useTranslation();
   const ids = { groupId: group.id, sessionId: game.id };
   const match = useMatch(ids, live);
-  const timeUp = useTimeUp(live.clock);
+  const timeUp = useFinalWhistle(live.clock, admin);
   const refused = useStatus(({ outbox }) => outbox.some(({ state }) => state === "refused"));
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   const { clock, court } = match;
   const { playersPerTeam } = group;

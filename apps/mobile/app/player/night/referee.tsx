@@ -2,6 +2,7 @@ import { REGULATION_MIN } from "@pelada/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { PermissionOffer } from "@/app/shared/notices/permission-offer";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { askToConfirm } from "@/component/dialog";
@@ -74,6 +75,7 @@ export function BeforeKickOff({ match, ids }: { match: MatchInHand; ids: NightId
           onChange={(regulationMin) => match.court.change({ regulationMin })}
         />
       </Card>
+      <PermissionOffer text={t("night.live.allowEndNotice")} />
       {match.number === 1 ? (
         <Button
           variant="outline"

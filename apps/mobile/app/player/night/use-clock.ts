@@ -1,14 +1,9 @@
 import { msLeftAt } from "@pelada/core";
 import type { MatchClock } from "@pelada/core";
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
-import { useEffect, useRef, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import { serverNow } from "@/data/ops";
-import { reportCrash } from "@/services/crash-reports";
 
 const TICK_MS = 200;
-
-/** One buzz is lost beside a court. */
-const BUZZES_AT_MS = [0, 500, 1000];
 
 function everyTick(onTick: () => void) {
   const ticker = setInterval(onTick, TICK_MS);
@@ -21,23 +16,12 @@ export function useSecondsLeft(clock: MatchClock | null): number | null {
   return useSyncExternalStore(everyTick, () => clock && secondsLeft(clock));
 }
 
-/** Whether the time has run out. The phone vibrates as it does, and at regulation's end. */
-export function useTimeUp(clock: MatchClock | null): boolean {
-  const periodsOver = useSyncExternalStore(everyTick, () => {
+/** 1 once regulation has run out, and 2 once the added time has too. */
+export function usePeriodsOver(clock: MatchClock | null): number {
+  return useSyncExternalStore(everyTick, () => {
     if (!clock) return 0;
     return [{ ...clock, addedSec: 0 }, clock].filter((each) => secondsLeft(each) <= 0).length;
   });
-  const before = useRef(periodsOver);
-  useEffect(() => {
-    if (periodsOver > before.current) {
-      for (const delay of BUZZES_AT_MS) {
-        const buzz = () => notificationAsync(NotificationFeedbackType.Warning).catch(reportCrash);
-        setTimeout(() => void buzz(), delay);
-      }
-    }
-    before.current = periodsOver;
-  }, [periodsOver]);
-  return periodsOver === 2;
 }
 
 /** "09:05" */
