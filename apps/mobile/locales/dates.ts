@@ -1,4 +1,3 @@
-import type { Group } from "@pelada/core";
 import { DATE_WORDS } from "@pelada/core/signed-out";
 import { t } from "i18next";
 import { currentLanguage } from "./index";
@@ -12,9 +11,14 @@ export function weekdayShort(weekday: number): string {
   return weekdayName(weekday).slice(0, 3);
 }
 
-/** "Quinta-feira, 20:00". */
-export function weeklySlot({ weekday, startTime }: Pick<Group, "weekday" | "startTime">): string {
-  return t("people.weekly", { weekday: weekdayName(weekday), time: startTime });
+/** "Quinta-feira, 20:00", or "Qui, 20:00 · Sáb, 09:00". */
+export function weeklySlots(days: readonly { weekday: number; startTime: string }[]): string {
+  const name = days.length > 1 ? weekdayShort : weekdayName;
+  return days
+    .map(({ weekday, startTime }) =>
+      t("people.weekly", { weekday: name(weekday), time: startTime }),
+    )
+    .join(" · ");
 }
 
 export const dayAndMonth = (date: string) => words().dayAndMonth(date);

@@ -21,7 +21,11 @@ const versions = readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
  * What a migration does on purpose and `upgrades` does not tell, such as to a server's own table
  * or a due time. By table: what an old row becomes, or null if it goes.
  */
-const REWRITTEN = {};
+const REWRITTEN = {
+  // A row that a migration adds takes its scope's next version.
+  scopes: (row) => ({ ...row, version: expect.toSatisfy((version) => version >= row.version) }),
+  series: (row) => ({ ...row, dueAt: row.makeAt }),
+};
 
 /** A connection that runs no migration. */
 async function connect({ DATABASE_URL, DATA_DIR }) {
@@ -130,7 +134,7 @@ describe.each(versions)("a database left by %s", (version) => {
       const reloaded = await synced({ rows: [], cursors, outbox: [] });
       for (const { table, row } of rows) {
         const sent = reloaded.rows.get(table, row.id);
-        const old = held.find((each) => each.table === table && each.row.id === row.id).row;
+        const old = held.find((each) => each.table === table && each.row.id === row.id)?.row ?? row;
         const hint = `${table} needs an upgrade`;
         expect(Object.keys(row).sort(), hint).toEqual(Object.keys(sent ?? {}).sort());
         for (const name of Object.keys(row).filter((each) => each in old)) {

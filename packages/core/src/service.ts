@@ -1,6 +1,8 @@
 import { byId, query } from "./engine/query";
+import { RowSet } from "./engine/row-set";
 import { deleteAbandonedGroups, eraseAccount } from "./overview/erasure";
-import { invitePreview } from "./people/invite";
+import { invitePreview } from "./overview/invite-preview";
+import { scheduleReads } from "./schedule/game";
 import { createWritePath } from "./sync/service";
 import type { SyncServiceOptions } from "./sync/service";
 
@@ -8,7 +10,7 @@ export type SyncService = ReturnType<typeof createSyncService>;
 
 /** All that a server asks of the rules: the write path, and the work that no op starts. */
 export function createSyncService(options: SyncServiceOptions) {
-  const { store } = options;
+  const { store, clock } = options;
   const path = createWritePath(options);
   return {
     ...path,
@@ -30,7 +32,11 @@ export function createSyncService(options: SyncServiceOptions) {
 
     previewInvite: async (inviteCode: string) => {
       const [found] = (await store.fetch({ queries: [query("groups", { inviteCode })] })).rows;
-      return found?.table === "groups" ? invitePreview(found.row) : null;
+      if (found?.table !== "groups") return null;
+      const db = new RowSet();
+      const { rows } = await store.fetch({ queries: scheduleReads({ groupId: found.row.id }) });
+      for (const { table, row } of [found, ...rows]) db.put(table, row.id, row);
+      return invitePreview(db, found.row, clock());
     },
   };
 }

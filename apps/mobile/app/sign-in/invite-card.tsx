@@ -6,7 +6,7 @@ import { Card } from "@/component/card";
 import { Text } from "@/component/text";
 import { prefer } from "@/data/preferences";
 import { useInvitePreview } from "@/data/sign-in";
-import { weeklySlot } from "@/locales/dates";
+import { weeklySlots } from "@/locales/dates";
 
 /** All that a link tells someone who has not signed in. */
 export function InviteCard({ code }: { code: string }) {
@@ -33,7 +33,7 @@ export function InviteCard({ code }: { code: string }) {
             <>
               <Text variant="heading">{group.name}</Text>
               <Text variant="caption" color="ink">
-                {t(`people.gameTypes.${group.gameType}`)} · {weeklySlot(group)}
+                {t(`people.gameTypes.${group.gameType}`)} · {weeklySlots([group])}
               </Text>
             </>
           )}

@@ -2,4 +2,5 @@ export * from "./deliveries";
 export * from "./glance";
 export * from "./groups";
 export * from "./inbox";
+export type { InvitePreview } from "./invite-preview";
 export * from "./previews";

@@ -2,13 +2,15 @@ import { displacedBy } from "../attendance/list-views";
 import type { Sight } from "../engine/query";
 import type { RefusalCode } from "../engine/refusal";
 import { keeperFeeFor } from "../keepers/game-fees";
-import type { GroupFields } from "../people/group";
 import { planBreak } from "../schedule/breaks";
 import { changedDetails } from "../schedule/details";
 import type { GameChanges } from "../schedule/details";
-import { planFollowing, planGroupEdit } from "../schedule/following";
+import { planFollowing } from "../schedule/following";
 import { isLive } from "../schedule/game";
+import { planGroupEdit } from "../schedule/group";
+import type { GroupFields } from "../schedule/group";
 import { planChange, planExtra } from "../schedule/one-game";
+import { weeklyOf } from "../schedule/pattern";
 import type { Break } from "../schedule/rows";
 import { isNews } from "../schedule/series-plan";
 import type { Move } from "../schedule/series-plan";
@@ -42,23 +44,21 @@ export function changePreview(
 ): ChangePreview {
   const { db, now } = sight;
   const before = db.get("sessions", sessionId);
-  const group = before && db.get("groups", before.groupId);
-  const series = group && db.get("series", group.id);
-  if (!before || !group || !series) return previewOf(sight, [], "not_found");
+  const weekly = before && weeklyOf(db, before.groupId, before.seriesId);
+  if (!before || !weekly) return previewOf(sight, [], "not_found");
   if (following) {
-    const { moves, problem } = planFollowing(db, { group, series }, before, changes, now);
+    const { moves, problem } = planFollowing(db, weekly, before, changes, now);
     const unseenFee = moves.some((move) => costsAFee(sight, move));
     return previewOf(sight, moves, problem ?? (unseenFee ? "cancels_booked_game" : null));
   }
-  const { game: after, problem } = planChange(db, series, before, changes, now);
+  const { game: after, problem } = planChange(db, weekly, before, changes, now);
   return previewOf(sight, [{ before, after }], problem);
 }
 
 export function groupEditPreview(sight: Sight, groupId: string, changes: Partial<GroupFields>) {
   const { db, now } = sight;
   const group = db.get("groups", groupId);
-  const series = db.get("series", groupId);
-  const plan = group && series && planGroupEdit(db, series, { ...group, ...changes }, now);
+  const plan = group && planGroupEdit(db, group, { changes }, now);
   return previewOf(sight, plan?.moves ?? []);
 }
 
@@ -68,14 +68,14 @@ export function extraPreview(
   id: string,
   fields: GameChanges & { date: string },
 ) {
-  const series = db.get("series", groupId);
-  return series ? planExtra(db, series, id, fields, now) : null;
+  const weekly = weeklyOf(db, groupId);
+  return weekly ? planExtra(db, weekly, id, fields, now) : null;
 }
 
 export function breakPreview({ db, now }: Sight, groupId: string, dates: Break) {
-  const series = db.get("series", groupId);
-  if (!series) return null;
-  const plan = planBreak(db, series, dates, now);
+  const group = db.get("groups", groupId);
+  if (!group) return null;
+  const plan = planBreak(db, group, dates, now);
   const feeCents = plan.games.reduce((sum, { id }) => sum + keeperFeeFor(db, id, now), 0);
   return { ...plan, feeCents };
 }

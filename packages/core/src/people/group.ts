@@ -1,7 +1,7 @@
 import { IANAZone } from "luxon";
 import { z } from "zod";
 import { command } from "../engine/command";
-import { cents, clockTime, latitude, line, longitude, newRowId } from "../engine/fields";
+import { cents, line, newRowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { isCanonicalPixKey, STATE_CODES } from "../input";
 import { groupCommand } from "./access";
@@ -9,17 +9,11 @@ import { newInviteCode } from "./invite";
 import { needRoomInPlan } from "./plan";
 import { profileOf, publicFace } from "./profile";
 import { GAME_TYPES, groupIdOf, membershipIdOf, newMembership } from "./rows";
-import type { Group } from "./rows";
 
-export const groupFields = z.object({
+/** All of a group but its weekly game, which is the schedule's. */
+export const houseFields = z.object({
   name: line(60),
   gameType: z.enum(GAME_TYPES),
-  weekday: z.int().min(0).max(6),
-  startTime: clockTime,
-  durationMin: z.int().min(10).max(720),
-  venueName: line(80),
-  lat: latitude.nullable(),
-  lng: longitude.nullable(),
   city: line(60),
   state: z.enum(STATE_CODES),
   zone: z
@@ -28,9 +22,7 @@ export const groupFields = z.object({
     .regex(/^[\w/+-]+$/)
     .refine((zone) => IANAZone.isValidZone(zone)),
   playersPerTeam: z.int().min(3).max(11),
-  capacity: z.int().min(2).max(200).nullable(),
   monthlyFeeCents: cents.nullable(),
-  dailyFeeCents: cents.nullable(),
   pixKey: z.string().max(77).refine(isCanonicalPixKey).nullable(),
   payeeName: line(60).nullable(),
   monthlyFirstHours: z.int().min(1).max(71).nullable(),
@@ -38,33 +30,11 @@ export const groupFields = z.object({
   selfCheckIn: z.boolean(),
   firstToTwo: z.boolean(),
 });
-export type GroupFields = z.infer<typeof groupFields>;
 
-/** Only the name, weekday, time, venue and city have no default. */
-export const GROUP_DEFAULTS = {
-  gameType: "five",
-  durationMin: 60,
-  lat: null,
-  lng: null,
-  playersPerTeam: 5,
-  capacity: null,
-  monthlyFeeCents: null,
-  dailyFeeCents: null,
-  pixKey: null,
-  payeeName: null,
-  monthlyFirstHours: null,
-  guestsAllowed: false,
-  selfCheckIn: false,
-  firstToTwo: false,
-} satisfies Partial<GroupFields>;
-
-export function capacityOf(group: Pick<Group, "capacity" | "playersPerTeam">): number {
-  return group.capacity ?? 3 * group.playersPerTeam;
-}
-
-export const createGroup = command({
+/** The first half of `createGroup`, which the schedule completes with a weekly game. */
+export const foundGroup = command({
   kind: "record",
-  input: groupFields.extend({ key: newRowId }),
+  input: houseFields.extend({ key: newRowId }),
   scopes: ({ key }, userId) => [groupIdOf(userId, key), userId],
   reads: ({ key }, userId) => [
     byId("users", userId),
@@ -98,13 +68,6 @@ export const createGroup = command({
     );
   },
 });
-
-export function changedFields(before: GroupFields, after: GroupFields): Partial<GroupFields> {
-  const changed = Object.entries(after).filter(
-    ([name, value]) => before[name as keyof GroupFields] !== value,
-  );
-  return Object.fromEntries(changed);
-}
 
 export const archiveGroup = groupCommand(
   { archived: z.boolean(), feeSeenCents: z.int().min(0).default(0) },

@@ -1,7 +1,4 @@
 export { hasRank, roster } from "./access";
-export { capacityOf, changedFields, GROUP_DEFAULTS, groupFields } from "./group";
-export type { GroupFields } from "./group";
-export type { InvitePreview } from "./invite";
 export { canRemove } from "./members";
 export { canOwnAnotherGroup, isPro } from "./plan";
 export { profileFields, roundCoordinate } from "./profile";

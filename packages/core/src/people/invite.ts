@@ -7,7 +7,6 @@ import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from "../input";
 import { groupCommand } from "./access";
 import { profileOf, publicFace } from "./profile";
 import { membershipIdOf, newMembership } from "./rows";
-import type { Group } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -18,14 +17,6 @@ declare module "../engine/refusal" {
 }
 
 const MAX_ROSTER = 300;
-
-export type InvitePreview = Pick<Group, "name" | "gameType" | "weekday" | "startTime">;
-
-/** All that a link shows to someone who has not signed in. */
-export function invitePreview(group: Group): InvitePreview | null {
-  const { name, gameType, weekday, startTime, archived } = group;
-  return archived ? null : { name, gameType, weekday, startTime };
-}
 
 /** Hashed from the op's random id, so it can be shared offline, yet nobody can choose a code. */
 export function newInviteCode(ctx: Context): string {

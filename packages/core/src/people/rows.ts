@@ -36,21 +36,11 @@ export interface Group {
   ownerId: string;
   name: string;
   gameType: GameType;
-  /** 0 is Sunday. */
-  weekday: number;
-  startTime: string;
-  durationMin: number;
-  venueName: string;
-  lat: number | null;
-  lng: number | null;
   city: string;
   state: StateCode;
   zone: string;
   playersPerTeam: number;
-  /** Null means three teams. */
-  capacity: number | null;
   monthlyFeeCents: number | null;
-  dailyFeeCents: number | null;
   pixKey: string | null;
   payeeName: string | null;
   inviteCode: string;
@@ -161,16 +151,8 @@ function whatADebtorNeeds({
     ...{ id, name, city, state, zone, pixKey, payeeName, archived },
     ownerId: "",
     gameType: "five",
-    weekday: 0,
-    startTime: "00:00",
-    durationMin: 0,
-    venueName: "",
-    lat: null,
-    lng: null,
     playersPerTeam: 0,
-    capacity: null,
     monthlyFeeCents: null,
-    dailyFeeCents: null,
     inviteCode: "",
     monthlyFirstHours: null,
     guestsAllowed: false,

@@ -1,6 +1,5 @@
 import type { Topic } from "../engine/topic";
-import { editGroup } from "./edit-group";
-import { archiveGroup, createGroup } from "./group";
+import { archiveGroup } from "./group";
 import { answerGroupOffer, offerGroup } from "./handover";
 import { joinGroup, replaceInviteLink } from "./invite";
 import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";
@@ -12,8 +11,6 @@ export const people = {
   tables: { users, groups, memberships },
   commands: {
     saveProfile,
-    createGroup,
-    editGroup,
     archiveGroup,
     joinGroup,
     replaceInviteLink,

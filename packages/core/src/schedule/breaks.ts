@@ -3,14 +3,15 @@ import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
 import { groupCommand } from "../people/access";
+import type { Group } from "../people/rows";
 import { announce } from "./announce";
-import { breakOn } from "./break-days";
+import { breakOn, saveSchedule } from "./break-days";
 import { feeSeen, gamesAhead, gamesBackOn } from "./cancel";
 import { lastDate } from "./details";
 import { calledOff, saveGames, scheduleReads } from "./game";
 import { addDays, localDate } from "./local-time";
 import { scheduleNotices } from "./notices";
-import type { Break, Series, Session } from "./rows";
+import type { Break, Session } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -28,8 +29,9 @@ export interface BreakPlan {
   problem: RefusalCode | null;
 }
 
-export function planBreak(db: Reader, series: Series, { from, to }: Break, now: number): BreakPlan {
-  const { zone } = series.pattern;
+export function planBreak(db: Reader, group: Group, { from, to }: Break, now: number): BreakPlan {
+  const { id, zone } = group;
+  const breaks = db.get("schedules", id)?.breaks ?? [];
   const today = localDate(now, zone);
   // One that was set with no signal may arrive after its first day.
   const taken = { from: from < today ? today : from, to };
@@ -37,10 +39,10 @@ export function planBreak(db: Reader, series: Series, { from, to }: Break, now: 
     if (to < from) return "break_backwards";
     if (to < today) return "in_the_past";
     if (to > lastDate(now, zone)) return "too_far_ahead";
-    const overlaps = series.breaks.some((other) => other.from <= to && taken.from <= other.to);
+    const overlaps = breaks.some((other) => other.from <= to && taken.from <= other.to);
     return overlaps ? "breaks_overlap" : null;
   };
-  const games = gamesAhead(db, series.id, now).filter(({ date }) => breakOn([taken], date));
+  const games = gamesAhead(db, id, now).filter(({ date }) => breakOn([taken], date));
   return { taken, games, problem: whyNot() };
 }
 
@@ -51,14 +53,14 @@ export const takeBreak = groupCommand(
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, from, to, feeSeenCents }, { group }) {
-      const series = ctx.need("series", groupId);
-      const { taken, games, problem } = planBreak(ctx, series, { from, to }, ctx.now);
+      const schedule = ctx.need("schedules", groupId);
+      const { taken, games, problem } = planBreak(ctx, group, { from, to }, ctx.now);
       if (problem) refuse(problem);
       ctx.budget.allow(feeSeenCents);
       const forgotten = addDays(localDate(ctx.now, group.zone), -REMEMBERED_DAYS);
-      const breaks = [...series.breaks.filter((each) => each.to > forgotten), taken];
+      const breaks = [...schedule.breaks.filter((each) => each.to > forgotten), taken];
       breaks.sort((a, b) => (a.from < b.from ? -1 : 1));
-      ctx.update("series", groupId, { breaks, openedAt: ctx.now });
+      saveSchedule(ctx, group, { breaks, openedAt: ctx.now });
       saveGames(
         ctx,
         games.map((game) => calledOff(game, "break", ctx.now)),
@@ -76,14 +78,14 @@ export const endBreak = groupCommand(
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, date }, { group }) {
-      const series = ctx.need("series", groupId);
-      const ended = breakOn(series.breaks, date);
+      const schedule = ctx.need("schedules", groupId);
+      const ended = breakOn(schedule.breaks, date);
       const yesterday = addDays(localDate(ctx.now, group.zone), -1);
       if (!ended || ended.to <= yesterday) return;
-      const breaks = series.breaks
+      const breaks = schedule.breaks
         .map((each) => (each === ended ? { ...each, to: yesterday } : each))
         .filter(({ from, to }) => from <= to);
-      ctx.update("series", groupId, { breaks, openedAt: ctx.now });
+      saveSchedule(ctx, group, { breaks, openedAt: ctx.now });
       const games = gamesBackOn(
         ctx,
         groupId,

@@ -8,15 +8,16 @@ import { currentGames, gameState, hasStarted, isLive, nextGame } from "./game";
 import { holidayOn } from "./holidays";
 import { datesOfMonth, localDate } from "./local-time";
 import { whyNotChange } from "./one-game";
+import { weeklyOf } from "./pattern";
 import type { Session } from "./rows";
-import { foreseenGame } from "./series";
+import { foreseenGames } from "./series";
 
 /** The frame of the Schedule screen, which opens on the named game or else the next. */
 export function scheduleView(sight: Sight, groupId: string, sessionId?: string) {
   const { db, now } = sight;
   const place = groupView(sight, groupId);
-  const series = db.get("series", groupId);
-  if (!place?.me.active || !series) return null;
+  const weekly = weeklyOf(db, groupId);
+  if (!place?.me.active || !weekly) return null;
   const { group, me } = place;
   const today = localDate(now, group.zone);
   const named = sessionId ? db.get("sessions", sessionId) : undefined;
@@ -24,7 +25,7 @@ export function scheduleView(sight: Sight, groupId: string, sessionId?: string) 
   const ahead = currentGames(db, groupId).find(({ date }) => date >= today);
   return {
     group,
-    usual: series.pattern,
+    usual: weekly.usual,
     mayChange: isAdmin(me) && !group.archived,
     today,
     lastDate: lastDate(now, group.zone),
@@ -45,8 +46,6 @@ function kindOf(game: Session, now: number): DayKind {
 
 export function dayView({ db, now }: Sight, groupId: string, date: string) {
   const group = db.get("groups", groupId);
-  const series = db.get("series", groupId);
-  const foreseen = series && foreseenGame(series, date, now);
   const games = [...db.where("sessions", { groupId, date })]
     .sort((a, b) => a.startsAt - b.startsAt)
     .map((game) => ({
@@ -60,8 +59,8 @@ export function dayView({ db, now }: Sight, groupId: string, date: string) {
   return {
     games,
     /** A weekly game more than eight weeks away, which does not exist yet. */
-    foreseen: foreseen && isLive(foreseen) ? foreseen : null,
-    onBreak: breakOn(series?.breaks ?? [], date) ?? null,
+    foreseen: foreseenGames(db, groupId, date, now).find(isLive) ?? null,
+    onBreak: breakOn(db.get("schedules", groupId)?.breaks ?? [], date) ?? null,
     holiday: group ? holidayOn(date, group.state) : null,
   };
 }

@@ -1,9 +1,10 @@
 import type { z } from "zod";
 import { isoDate } from "../engine/fields";
 import { MINUTE } from "../engine/time";
-import { groupFields } from "../people/group";
 import { LIST_OPENS_BEFORE } from "./game";
 import { addDays, instantOf, localDate } from "./local-time";
+import { patternFields } from "./pattern";
+import type { Usual } from "./pattern";
 import { DETAILS } from "./rows";
 import type { Detail, Pattern, Session } from "./rows";
 
@@ -18,14 +19,14 @@ declare module "../engine/refusal" {
 }
 
 /** A game's details as the forms and the commands take them. */
-export const gameFields = groupFields
+export const gameFields = patternFields
   .pick({ startTime: true, durationMin: true, venueName: true, lat: true, lng: true })
-  .extend({ date: isoDate, capacity: groupFields.shape.capacity.unwrap() });
+  .extend({ date: isoDate, capacity: patternFields.shape.capacity.unwrap() });
 
 export const gameChanges = gameFields.partial();
 export type GameChanges = z.infer<typeof gameChanges>;
 
-export type Details = Partial<Omit<Pattern, "weekday"> & { date: string }>;
+export type Details = Partial<Omit<Usual, "weekday"> & { date: string }>;
 
 const DAYS_AHEAD = 366;
 

@@ -4,17 +4,19 @@ import { DAY } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand } from "../people/access";
+import type { Group } from "../people/rows";
 import { announce } from "./announce";
-import { sleepsAt } from "./break-days";
+import { saveSchedule } from "./break-days";
 import { gamesAhead, gamesBackOn } from "./cancel";
 import { calledOff, saveGames, scheduleReads } from "./game";
 import { scheduleNotices } from "./notices";
-import type { Series } from "./rows";
+import { weekliesOf } from "./pattern";
+import type { Schedule } from "./rows";
 import { firstDate, makeGames } from "./series";
 
 /** Once a day for the whole group is enough, and spares every phone a pull. */
-export function awaitsOpening(series: Series, now: number): boolean {
-  return !series.asleep && now - series.openedAt >= DAY;
+export function awaitsOpening({ sleepsAt, openedAt }: Schedule, now: number): boolean {
+  return sleepsAt !== null && now - openedAt >= DAY;
 }
 
 export const openGroup = groupCommand(
@@ -23,28 +25,33 @@ export const openGroup = groupCommand(
     kind: "request",
     rank: "player",
     quiet: true,
-    reads: ({ groupId }) => [byId("series", groupId)],
-    run(ctx, { groupId }) {
-      const series = ctx.need("series", groupId);
-      if (awaitsOpening(series, ctx.now)) ctx.update("series", groupId, { openedAt: ctx.now });
+    reads: ({ groupId }) => [byId("schedules", groupId)],
+    run(ctx, { groupId }, { group }) {
+      if (!awaitsOpening(ctx.need("schedules", groupId), ctx.now)) return;
+      saveSchedule(ctx, group, { openedAt: ctx.now });
     },
   },
 );
 
-export const fallAsleep = timer("series", {
-  dueAt: (series) => (series.makeAt === null ? null : sleepsAt(series)),
+export const fallAsleep = timer("schedules", {
+  dueAt: (schedule) => schedule.sleepsAt,
   run(ctx, { id }) {
-    ctx.update("series", id, { asleep: true, makeAt: null });
+    // First the games that a punctual sweep would have made by then.
+    makeGames(ctx, id);
+    saveSchedule(ctx, ctx.need("groups", id), { asleep: true });
+    makeGames(ctx, id);
     notify(ctx, adminsOf(ctx, id), scheduleNotices.group_asleep, { groupId: id });
   },
 });
 
 /** The weeks that passed meanwhile get no games. */
-function resume(ctx: Context, groupId: string): void {
-  const series = ctx.need("series", groupId);
-  const first = firstDate(series.pattern, ctx.now);
-  const nextDate = series.nextDate > first ? series.nextDate : first;
-  makeGames(ctx, ctx.update("series", groupId, { nextDate, asleep: false, openedAt: ctx.now }));
+function resume(ctx: Context, group: Group): void {
+  for (const { series, usual } of weekliesOf(ctx, group.id)) {
+    const first = firstDate(usual, ctx.now);
+    if (series.nextDate < first) ctx.update("series", series.id, { nextDate: first });
+  }
+  saveSchedule(ctx, group, { asleep: false, openedAt: ctx.now });
+  makeGames(ctx, group.id);
 }
 
 export const wakeGroup = groupCommand(
@@ -53,23 +60,26 @@ export const wakeGroup = groupCommand(
     kind: "request",
     rank: "admin",
     reads: scheduleReads,
-    run(ctx, { groupId }) {
-      if (ctx.need("series", groupId).asleep) resume(ctx, groupId);
+    run(ctx, { groupId }, { group }) {
+      if (ctx.need("schedules", groupId).asleep) resume(ctx, group);
     },
   },
 );
 
-export const gamesFollowArchiving = whenSaved("groups", (ctx, { id, archived }, before) => {
-  if (!before || before.archived === archived || !ctx.get("series", id)) return;
+export const gamesFollowArchiving = whenSaved("groups", (ctx, group, before) => {
+  const { id, archived } = group;
+  if (!before || before.archived === archived) return;
+  ctx.preload(scheduleReads({ groupId: id }));
   if (archived) {
     const games = gamesAhead(ctx, id, ctx.now).map((game) => calledOff(game, "archive", ctx.now));
     saveGames(ctx, games);
-    ctx.update("series", id, { makeAt: null });
+    saveSchedule(ctx, group, {});
+    makeGames(ctx, id);
     announce(ctx, scheduleNotices.group_archived, { groupId: id }, games);
   } else {
     const games = gamesBackOn(ctx, id, ctx.now, (game) => game.cancelCause === "archive");
     saveGames(ctx, games);
-    resume(ctx, id);
+    resume(ctx, group);
     announce(ctx, scheduleNotices.group_reopened, { groupId: id }, games);
   }
 });

@@ -48,7 +48,7 @@ describe("changing this and all following", () => {
       "01/06 20:00",
     ]);
     expect(diary.game(2)).toMatchObject({ venueName: "Arena Lapa", revision: 0 });
-    expect(fc.db.get("groups", fc.groupId)).toMatchObject({ weekday: 2, lat: null });
+    expect(fc.db.get("series", fc.groupId).pattern).toMatchObject({ weekday: 2, lat: null });
     expect(diary.notices("schedule_changed")).toMatchObject([{ urgent: false }, { urgent: false }]);
   });
 

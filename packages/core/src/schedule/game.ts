@@ -59,14 +59,15 @@ export function saveGames(ctx: Context, games: readonly Session[]): void {
 
 /** What most changes to a schedule read. */
 export const scheduleReads = ({ groupId }: { groupId: string }) => [
-  byId("series", groupId),
+  byId("schedules", groupId),
+  query("series", { groupId }),
   query("sessions", { groupId, closed: false }),
   query("memberships", { groupId, active: true }),
 ];
 
 /** Archived or asleep: no new games, charges or reminders. */
 export function isDormant(db: Reader, groupId: string): boolean {
-  return !!db.get("groups", groupId)?.archived || !!db.get("series", groupId)?.asleep;
+  return !!db.get("groups", groupId)?.archived || !!db.get("schedules", groupId)?.asleep;
 }
 
 /** The games that are not history yet, earliest first. */

@@ -18,9 +18,11 @@ import type { GameChanges } from "./details";
 import { currentGames, gameCommand, isLive, overlapping, saveGames, scheduleReads } from "./game";
 import { addDays } from "./local-time";
 import { scheduleNotices } from "./notices";
+import { weeklyOf } from "./pattern";
+import type { Weekly } from "./pattern";
 import { DETAILS } from "./rows";
-import type { Series, Session } from "./rows";
-import { foreseenGame, newGame } from "./series";
+import type { Session } from "./rows";
+import { foreseenGames, newGame } from "./series";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -35,9 +37,9 @@ export interface GamePlan {
 }
 
 /** Also looks at the weekly games that are not made yet. */
-function clashes(db: Reader, series: Series, game: Session, now: number): boolean {
-  const foreseen = [-1, 0, 1].flatMap(
-    (days) => foreseenGame(series, addDays(game.date, days), now) ?? [],
+function clashes(db: Reader, game: Session, now: number): boolean {
+  const foreseen = [-1, 0, 1].flatMap((days) =>
+    foreseenGames(db, game.groupId, addDays(game.date, days), now),
   );
   return !!overlapping(game, [...currentGames(db, game.groupId), ...foreseen]);
 }
@@ -49,13 +51,13 @@ export function whyNotChange(game: Session, now: number): "game_cancelled" | "ga
 
 export function planChange(
   db: Reader,
-  series: Series,
+  weekly: Weekly,
   before: Session,
   changes: GameChanges,
   now: number,
 ): GamePlan {
-  const after = withDetails(before, withPin(changes, before.venueName, series.pattern), now);
-  const usual = { ...series.pattern, date: before.weeklyDate };
+  const after = withDetails(before, withPin(changes, before.venueName, weekly.usual), now);
+  const usual = { ...weekly.usual, date: before.weeklyDate };
   const changed = changedDetails(before, after);
   const own = DETAILS.filter((detail) =>
     changed.includes(detail) ? after[detail] !== usual[detail] : before.own.includes(detail),
@@ -65,9 +67,7 @@ export function planChange(
     return before.matchRunning || before.hasResult ? "game_started" : whyNotThen(after, now);
   };
   const problem =
-    whyNotChange(before, now) ??
-    whyNotMove() ??
-    (clashes(db, series, after, now) ? "games_overlap" : null);
+    whyNotChange(before, now) ?? whyNotMove() ?? (clashes(db, after, now) ? "games_overlap" : null);
   return { game: { ...after, own }, problem };
 }
 
@@ -78,8 +78,8 @@ export const changeGame = gameCommand(
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, changes }, { game: before }) {
-      const series = ctx.need("series", groupId);
-      const { game, problem } = planChange(ctx, series, before, changes, ctx.now);
+      const weekly = weeklyOf(ctx, groupId, before.seriesId) ?? refuse("not_found");
+      const { game, problem } = planChange(ctx, weekly, before, changes, ctx.now);
       if (problem) refuse(problem);
       saveGames(ctx, [game]);
       if (changedDetails(before, game).length === 0) return;
@@ -90,18 +90,18 @@ export const changeGame = gameCommand(
 
 export function planExtra(
   db: Reader,
-  series: Series,
+  weekly: Weekly,
   id: string,
   fields: GameChanges & { date: string },
   now: number,
 ): GamePlan {
-  const { pattern } = series;
+  const { usual: pattern } = weekly;
   const details = { ...pattern, ...withPin(fields, pattern.venueName, pattern) };
   const own = DETAILS.filter((detail) => detail === "date" || details[detail] !== pattern[detail]);
-  const game = { ...newGame(id, series.id, fields.date, details), own };
+  const game = { ...newGame(id, fields.date, { ...weekly, usual: details }), own };
   const problem =
-    (series.asleep ? "group_asleep" : whyNotThen(game, now)) ??
-    (clashes(db, series, game, now) ? "games_overlap" : null);
+    (weekly.schedule.asleep ? "group_asleep" : whyNotThen(game, now)) ??
+    (clashes(db, game, now) ? "games_overlap" : null);
   return { game, problem };
 }
 
@@ -113,7 +113,8 @@ export const addGame = groupCommand(
     rank: "admin",
     reads: (input) => [byId("sessions", input.id), ...scheduleReads(input)],
     run(ctx, { groupId, id, ...fields }) {
-      const { game, problem } = planExtra(ctx, ctx.need("series", groupId), id, fields, ctx.now);
+      const weekly = weeklyOf(ctx, groupId) ?? refuse("not_found");
+      const { game, problem } = planExtra(ctx, weekly, id, fields, ctx.now);
       if (problem) refuse(problem);
       ctx.insert("sessions", game);
       announce(ctx, scheduleNotices.game_added, { ...aboutGame(game), venueName: game.venueName }, [

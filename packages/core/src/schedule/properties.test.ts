@@ -94,8 +94,10 @@ it("has no duplicate, no missing week and no changed past game, whatever the edi
           else if (previous) expect(weeklyDate).toBe(addDays(previous, 7));
         });
         expect(nextDate).toBe(addDays(weekly.at(-1).weeklyDate, 7));
-        expect(nextDate >= localDate(now + 8 * WEEK - DAY, pattern.zone)).toBe(true);
-        expect(weekdayOf(nextDate)).toBe(db.get("groups", groupId).weekday);
+        expect(nextDate >= localDate(now + 8 * WEEK - DAY, db.get("groups", groupId).zone)).toBe(
+          true,
+        );
+        expect(weekdayOf(nextDate)).toBe(pattern.weekday);
 
         for (const game of currentGames(db, groupId)) {
           const start = DateTime.fromMillis(game.startsAt, { zone: game.zone });

@@ -13,6 +13,8 @@ export type Detail = (typeof DETAILS)[number];
 export interface Session {
   id: string;
   groupId: string;
+  /** The weekly game that it is one of or, for an extra game, a copy of. */
+  seriesId: string;
   /** Its place in the weekly series; null for an extra game. */
   ordinal: number | null;
   /** The date that the series gives it, even if it was moved singly. */
@@ -49,11 +51,16 @@ export interface Session {
   closed: boolean;
 }
 
-/** What a group's weekly games are like. */
-export type Pattern = { weekday: number } & Pick<
+/** What the games of a series are like. */
+export interface Pattern extends Pick<
   Session,
-  "startTime" | "zone" | "durationMin" | "venueName" | "lat" | "lng" | "capacity" | "dailyFeeCents"
->;
+  "startTime" | "durationMin" | "venueName" | "lat" | "lng" | "dailyFeeCents"
+> {
+  /** 0 is Sunday. */
+  weekday: number;
+  /** Null means three teams. */
+  capacity: number | null;
+}
 
 /** Both ends included. */
 export interface Break {
@@ -61,19 +68,26 @@ export interface Break {
   to: string;
 }
 
-/** How far a group's weekly games have been made. Its id is the group's. */
+/** One of a group's weekly games, and how far it has been made. The first has the group's id. */
 export interface Series {
   id: string;
+  groupId: string;
+  pattern: Pattern;
   nextOrdinal: number;
   nextDate: string;
   /** When that game comes within eight weeks; null while no games are being made. */
   makeAt: number | null;
-  /** The group's pattern as the games last took it, which tells an edit from its own echo. */
-  pattern: Pattern;
+}
+
+/** What holds for all of a group's games. Its id is the group's. */
+export interface Schedule {
+  id: string;
   /** Earliest first. They never overlap. */
   breaks: Break[];
   /** When a member last opened the group, to within a day. */
   openedAt: number;
+  /** When it falls asleep if nobody opens it; null while it is asleep or archived. */
+  sleepsAt: number | null;
   asleep: boolean;
 }
 
@@ -81,6 +95,7 @@ declare module "../engine/table" {
   interface Rows {
     sessions: Session;
     series: Series;
+    schedules: Schedule;
   }
 }
 
@@ -91,4 +106,11 @@ export const sessions: Table<Session> = {
   show: toMembers,
 };
 
-export const series: Table<Series> = { scopes: ["id"], current: {}, show: toMembers };
+export const series: Table<Series> = {
+  scopes: ["groupId"],
+  lookups: [["groupId"]],
+  current: {},
+  show: toMembers,
+};
+
+export const schedules: Table<Schedule> = { scopes: ["id"], current: {}, show: toMembers };

@@ -3,13 +3,16 @@ import { changedDetails, withDetails } from "./details";
 import type { Details } from "./details";
 import { backOn, calledOff, hasStarted, isLive, overlapping } from "./game";
 import { addDays } from "./local-time";
-import type { Detail, Pattern, Series, Session } from "./rows";
+import type { Break, Detail, Series, Session } from "./rows";
 
 /** A change to many games at once, from "this and following" or from editing the group. */
 export interface SeriesChange {
+  /** With its new pattern. */
+  series: Series;
   details: Omit<Details, "date">;
   /** The weekly game that takes a new date; those after it follow week by week. */
   anchor?: { ordinal: number; date: string };
+  /** Asked of the series' own games. */
   reaches: (game: Session) => boolean;
 }
 
@@ -21,7 +24,7 @@ export interface Move {
 export interface SeriesPlan {
   /** Every game that the change reaches, earliest first, whether it differs or not. */
   moves: Move[];
-  series: Series;
+  series: Series[];
 }
 
 /** The detail which, once set for one game alone, shields each field from the series. */
@@ -57,10 +60,10 @@ function followed(game: Session, change: SeriesChange, now: number): Session {
 }
 
 /** A break belongs to its dates, so a game that moves into or out of one is off or on again. */
-function heedingBreaks({ before, after }: Move, series: Series, now: number): Session {
+function heedingBreaks({ before, after }: Move, breaks: Break[], now: number): Session {
   const byHand = before.cancelCause === "admin" || before.cancelCause === "archive";
   if (after.date === before.date || byHand) return after;
-  if (!breakOn(series.breaks, after.date)) return backOn(after);
+  if (!breakOn(breaks, after.date)) return backOn(after);
   return calledOff(after, "break", after.cancelledAt ?? now);
 }
 
@@ -98,20 +101,23 @@ function markedOnce(moves: Move[], now: number): Move[] {
 
 export function planSeries(
   games: readonly Session[],
-  series: Series,
-  pattern: Pattern,
-  change: SeriesChange,
+  breaks: Break[],
+  changes: SeriesChange[],
   now: number,
 ): SeriesPlan {
-  const reached = games.filter((game) => !hasStarted(game, now) && change.reaches(game));
-  const moves = reached
-    .map((before) => ({ before, after: followed(before, change, now) }))
-    .map((move) => ({ ...move, after: heedingBreaks(move, series, now) }));
-  const untouched = games.filter((game) => !reached.includes(game));
+  const moves = games.flatMap((before) => {
+    const change = changes.find(({ series }) => series.id === before.seriesId);
+    if (!change?.reaches(before) || hasStarted(before, now)) return [];
+    const after = followed(before, change, now);
+    return { before, after: heedingBreaks({ before, after }, breaks, now) };
+  });
+  const untouched = games.filter((game) => !moves.some(({ before }) => before === game));
   const settled = withoutOverlaps(moves, untouched, now);
-  const nextDate = dateInSeries(change, series.nextOrdinal) ?? series.nextDate;
   return {
     moves: settled.some(isNews) ? markedOnce(settled, now) : settled,
-    series: { ...series, pattern, nextDate },
+    series: changes.map((change) => {
+      const { series } = change;
+      return { ...series, nextDate: dateInSeries(change, series.nextOrdinal) ?? series.nextDate };
+    }),
   };
 }

@@ -1,33 +1,29 @@
 import type { Context } from "../engine/context";
 import { derivedId } from "../engine/ids";
 import { byId } from "../engine/query";
+import type { Reader } from "../engine/query";
 import { WEEK } from "../engine/time";
-import { timer, whenSaved } from "../engine/topic";
-import { capacityOf } from "../people/group";
-import type { Group } from "../people/rows";
-import { breakOn, sleepsAt } from "./break-days";
+import { timer } from "../engine/topic";
+import { breakOn } from "./break-days";
 import { timesOf } from "./details";
-import { calledOff, currentGames, isDormant, overlapping } from "./game";
+import { calledOff, currentGames, overlapping, scheduleReads } from "./game";
 import { addDays, instantOf, localDate, weekdayOf } from "./local-time";
-import type { Pattern, Series, Session } from "./rows";
+import { weekliesOf } from "./pattern";
+import type { Usual, Weekly } from "./pattern";
+import type { Session } from "./rows";
 
 const MADE_AHEAD = 8 * WEEK;
 
-export function weeklyGameId(groupId: string, ordinal: number): string {
-  return derivedId("game", groupId, ordinal);
-}
-
-export function patternOf(group: Group): Pattern {
-  const { weekday, startTime, zone, durationMin, venueName, lat, lng, dailyFeeCents } = group;
-  const capacity = capacityOf(group);
-  return { weekday, startTime, zone, durationMin, venueName, lat, lng, capacity, dailyFeeCents };
+export function weeklyGameId(seriesId: string, ordinal: number): string {
+  return derivedId("game", seriesId, ordinal);
 }
 
 /** A game like the weekly ones, but outside the series. */
-export function newGame(id: string, groupId: string, date: string, pattern: Pattern): Session {
-  const { startTime, zone, durationMin, venueName, lat, lng, capacity, dailyFeeCents } = pattern;
+export function newGame(id: string, date: string, { series, usual }: Weekly): Session {
+  const { startTime, zone, durationMin, venueName, lat, lng, capacity, dailyFeeCents } = usual;
   return {
-    ...{ id, groupId, date, startTime, zone, durationMin, venueName, lat, lng, capacity },
+    ...{ id, groupId: series.groupId, seriesId: series.id },
+    ...{ date, startTime, zone, durationMin, venueName, lat, lng, capacity },
     ...timesOf({ date, startTime, zone, durationMin }),
     dailyFeeCents,
     ordinal: null,
@@ -47,44 +43,51 @@ export function newGame(id: string, groupId: string, date: string, pattern: Patt
 }
 
 /** The weekly game that is not made yet, so many weeks after the first such. */
-function unmadeGame(series: Series, weeks: number, now: number): Session {
+function unmadeGame(weekly: Weekly, weeks: number, now: number): Session {
+  const { series, schedule } = weekly;
   const ordinal = series.nextOrdinal + weeks;
   const date = addDays(series.nextDate, 7 * weeks);
-  const id = weeklyGameId(series.id, ordinal);
-  const game = { ...newGame(id, series.id, date, series.pattern), ordinal, weeklyDate: date };
-  return breakOn(series.breaks, date) ? calledOff(game, "break", now) : game;
+  const game = {
+    ...newGame(weeklyGameId(series.id, ordinal), date, weekly),
+    ordinal,
+    weeklyDate: date,
+  };
+  return breakOn(schedule.breaks, date) ? calledOff(game, "break", now) : game;
 }
 
-/** The weekly game that will be made for this date, when its time comes. */
-export function foreseenGame(series: Series, date: string, now: number): Session | undefined {
-  // Date-only strings parse as UTC, where every week is as long as any other.
-  const weeks = (Date.parse(date) - Date.parse(series.nextDate)) / WEEK;
-  const foreseen = series.makeAt !== null && weeks >= 0 && Number.isInteger(weeks);
-  return foreseen ? unmadeGame(series, weeks, now) : undefined;
+/** The weekly games that will be made for this date, when their time comes. */
+export function foreseenGames(db: Reader, groupId: string, date: string, now: number): Session[] {
+  return weekliesOf(db, groupId).flatMap((weekly) => {
+    // Date-only strings parse as UTC, where every week is as long as any other.
+    const weeks = (Date.parse(date) - Date.parse(weekly.series.nextDate)) / WEEK;
+    const foreseen = weekly.series.makeAt !== null && weeks >= 0 && Number.isInteger(weeks);
+    return foreseen ? unmadeGame(weekly, weeks, now) : [];
+  });
 }
 
 /** The first date with this weekday, from today, whose start is not behind. */
-export function firstDate({ weekday, startTime, zone }: Pattern, now: number): string {
+export function firstDate({ weekday, startTime, zone }: Usual, now: number): string {
   const today = localDate(now, zone);
   const date = addDays(today, (weekday - weekdayOf(today) + 7) % 7);
   return instantOf(date, startTime, zone) >= now ? date : addDays(date, 7);
 }
 
-export function makeGames(ctx: Context, series: Series): void {
-  if (isDormant(ctx, series.id)) {
+function extend(ctx: Context, weekly: Weekly): void {
+  const { series, schedule } = weekly;
+  if (schedule.sleepsAt === null) {
     ctx.update("series", series.id, { makeAt: null });
     return;
   }
   // A late sweep makes just the games that a punctual one would have made.
-  const horizon = Math.min(ctx.now, sleepsAt(series)) + MADE_AHEAD;
+  const horizon = Math.min(ctx.now, schedule.sleepsAt) + MADE_AHEAD;
   const games: Session[] = [];
-  let next = unmadeGame(series, 0, ctx.now);
+  let next = unmadeGame(weekly, 0, ctx.now);
   while (next.startsAt <= horizon) {
     games.push(next);
-    next = unmadeGame(series, games.length, ctx.now);
+    next = unmadeGame(weekly, games.length, ctx.now);
   }
   ctx.preload(games.map((game) => byId("sessions", game.id)));
-  const others = currentGames(ctx, series.id);
+  const others = currentGames(ctx, series.groupId);
   for (const game of games) {
     const clashes = game.cancelledAt === null && overlapping(game, others);
     ctx.insert("sessions", clashes ? calledOff(game, "overlap", ctx.now) : game);
@@ -96,20 +99,13 @@ export function makeGames(ctx: Context, series: Series): void {
   });
 }
 
-export const startSeries = whenSaved("groups", (ctx, group, before) => {
-  if (before) return;
-  const pattern = patternOf(group);
-  const series = ctx.insert("series", {
-    id: group.id,
-    nextOrdinal: 0,
-    nextDate: firstDate(pattern, ctx.now),
-    makeAt: null,
-    pattern,
-    breaks: [],
-    openedAt: ctx.now,
-    asleep: false,
-  });
-  makeGames(ctx, series);
-});
+/** Brings each of the group's series to eight weeks ahead or, if it is dormant, stops them. */
+export function makeGames(ctx: Context, groupId: string): void {
+  ctx.preload([byId("groups", groupId), ...scheduleReads({ groupId })]);
+  for (const weekly of weekliesOf(ctx, groupId)) extend(ctx, weekly);
+}
 
-export const extendSeries = timer("series", { dueAt: (row) => row.makeAt, run: makeGames });
+export const extendSeries = timer("series", {
+  dueAt: (series) => series.makeAt,
+  run: (ctx, { groupId }) => makeGames(ctx, groupId),
+});

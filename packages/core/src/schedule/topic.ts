@@ -2,15 +2,18 @@ import type { Topic } from "../engine/topic";
 import { endBreak, takeBreak } from "./breaks";
 import { cancelGame, restoreGame } from "./cancel";
 import { fallAsleep, gamesFollowArchiving, openGroup, wakeGroup } from "./dormancy";
-import { changeFollowing, gamesFollowGroup } from "./following";
+import { changeFollowing } from "./following";
 import { closeGames } from "./game";
+import { createGroup, editGroup } from "./group";
 import { addGame, changeGame } from "./one-game";
-import { series, sessions } from "./rows";
-import { extendSeries, startSeries } from "./series";
+import { schedules, series, sessions } from "./rows";
+import { extendSeries } from "./series";
 
 export const schedule = {
-  tables: { sessions, series },
+  tables: { schedules, series, sessions },
   commands: {
+    createGroup,
+    editGroup,
     cancelGame,
     restoreGame,
     changeGame,
@@ -21,6 +24,6 @@ export const schedule = {
     openGroup,
     wakeGroup,
   },
-  reactions: [startSeries, gamesFollowGroup, gamesFollowArchiving],
+  reactions: [gamesFollowArchiving],
   timers: [extendSeries, fallAsleep, closeGames],
 } satisfies Topic;

@@ -1,5 +1,5 @@
-import { GROUP_DEFAULTS } from "../people/group";
-import type { GroupFields } from "../people/group";
+import { GROUP_DEFAULTS } from "../schedule/group";
+import type { GroupFields } from "../schedule/group";
 import { groupIdOf, membershipIdOf } from "../people/rows";
 import { instantOf } from "../schedule/local-time";
 import { weeklyGameId } from "../schedule/series";

@@ -28,6 +28,7 @@ export function upgradeRows(protocol: number, rows: TableRow[]): TableRow[] {
       }, row);
       return upgraded ? tableRow(table, upgraded) : [];
     });
+    rows.push(...topics.flatMap((topic) => topic.adds?.(old as unknown as OldRows) ?? []));
   }
   return rows.filter(({ table }) => isKnown(table));
 }

@@ -1,5 +1,5 @@
 import type { Reader } from "../engine/query";
-import type { Rows, TableName } from "../engine/table";
+import type { Rows, TableName, TableRow } from "../engine/table";
 import type { Op } from "../sync/protocol";
 
 /** A row or an input in a shape that today's types no longer describe. */
@@ -30,6 +30,8 @@ export interface Upgrade {
    * server's migration makes of it, as far as a phone can tell. Null drops it.
    */
   rows?: { [T in TableName]?: (row: Rows[T] & Old, old: OldRows) => Rows[T] | null };
+  /** The rows of a new table that take over part of an old row. */
+  adds?(old: OldRows): TableRow[];
   /** By the command's old name, the input of an op that a phone holds. */
   inputs?: Record<string, Input["upgrade"]>;
   /** Runs on every op after `inputs`: to rename a command, or change many alike. Null drops it. */

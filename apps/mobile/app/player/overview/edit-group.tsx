@@ -1,5 +1,5 @@
-import { changedFields, groupView, hasRank } from "@pelada/core";
-import type { Group } from "@pelada/core";
+import { changedFields, groupFieldsView, groupView, hasRank } from "@pelada/core";
+import type { GroupFields } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
@@ -17,8 +17,9 @@ import { NoGroup } from "../people/no-group";
 export function EditGroupScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const { t } = useTranslation();
   const place = useView(groupView, route.params.groupId);
-  if (!place?.me.active) return <NoGroup />;
-  if (hasRank(place.me, "owner")) return <Editing group={place.group} owner={place.me.name} />;
+  const group = useView(groupFieldsView, route.params.groupId);
+  if (!place?.me.active || !group) return <NoGroup />;
+  if (hasRank(place.me, "owner")) return <Editing group={group} owner={place.me.name} />;
   return (
     <Screen header={<Header title={t("people.form.edit")} />}>
       <EmptyState title={t("people.form.ownerOnly")} />
@@ -26,7 +27,7 @@ export function EditGroupScreen({ route }: StaticScreenProps<{ groupId: string }
   );
 }
 
-function Editing({ group, owner }: { group: Group; owner: string | null }) {
+function Editing({ group, owner }: { group: GroupFields & { id: string }; owner: string | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Compared with what the form started from, so that what arrives meanwhile is not undone.
@@ -38,7 +39,7 @@ function Editing({ group, owner }: { group: Group; owner: string | null }) {
       action={t("common.save")}
       draft={{ ...before, payeeName: before.payeeName ?? owner }}
       onSave={async (fields, allowLeaving) => {
-        const changes = changedFields(before, fields);
+        const changes = changedFields<GroupFields>(before, fields);
         if (Object.keys(changes).length > 0) {
           if (!(await confirmGroupEdit(group.id, changes))) return;
           if (!act("editGroup", { groupId: group.id, changes })) return;

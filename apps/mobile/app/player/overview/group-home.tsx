@@ -1,4 +1,4 @@
-import { groupView, isAloneView, nextGameIdView } from "@pelada/core";
+import { groupView, isAloneView, nextGameIdView, playingDaysView } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
@@ -10,7 +10,7 @@ import { IconButton } from "@/component/icon-button";
 import { Pane, Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
 import { useView } from "@/data/views";
-import { weeklySlot } from "@/locales/dates";
+import { weeklySlots } from "@/locales/dates";
 import { GroupChatPane } from "./group-chat-pane";
 import { useUnreadMessages } from "@/app/shared/chat/use-unread";
 import { MoneyPane } from "../money/money-pane";
@@ -33,6 +33,7 @@ export function GroupHomeScreen({ route: { params } }: Props) {
   const navigation = useNavigation();
   const { groupId } = params;
   const place = useView(groupView, groupId);
+  const days = useView(playingDaysView, groupId);
   const unread = useUnreadMessages(groupId);
   if (!place?.me.active) return <NoGroup />;
 
@@ -44,7 +45,7 @@ export function GroupHomeScreen({ route: { params } }: Props) {
       header={
         <Header
           title={group.name}
-          subtitle={group.archived ? t("people.isArchived") : weeklySlot(group)}
+          subtitle={group.archived ? t("people.isArchived") : weeklySlots(days)}
           right={
             <>
               <SyncBadge />

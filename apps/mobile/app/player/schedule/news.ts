@@ -110,8 +110,8 @@ export function changeGame(group: Group, move: Move, changes: GameChanges) {
 }
 
 export function changeFollowing(group: Group, { after: game }: Move, changes: GameChanges) {
-  const { date, startTime = group.startTime, venueName = group.venueName, ...others } = changes;
-  const weekday = weekdayName(date ? weekdayOf(date) : group.weekday);
+  const { date: _, startTime = game.startTime, venueName = game.venueName, ...others } = changes;
+  const weekday = weekdayName(weekdayOf(game.date));
   return send(
     group,
     "changeFollowing",

@@ -88,7 +88,7 @@ test("showing a group keeps it awake, and its venue opens in the phone's maps", 
   );
   await sync();
   await waitFor(() =>
-    expect(fc.db.get("series", fc.groupId).openedAt).toBe(fc.backend.clock.now()),
+    expect(fc.db.get("schedules", fc.groupId).openedAt).toBe(fc.backend.clock.now()),
   );
 });
 

@@ -1,5 +1,5 @@
 import { CANCEL_CAUSES } from "@pelada/core";
-import type { Series, Session } from "@pelada/core";
+import type { Schedule, Series, Session } from "@pelada/core";
 import {
   boolean,
   date,
@@ -20,6 +20,7 @@ export const sessions = pgTable(
   {
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
+    seriesId: uuid().notNull(),
     ordinal: integer(),
     weeklyDate: date(),
     date: date().notNull(),
@@ -52,7 +53,7 @@ export const sessions = pgTable(
     byVersion(table.groupId, table.version),
     byDueAt(table.dueAt),
     index().on(table.groupId, table.closed),
-    uniqueIndex().on(table.groupId, table.ordinal),
+    uniqueIndex().on(table.seriesId, table.ordinal),
     oneOf("sessions_cancel_cause", table.cancelCause, CANCEL_CAUSES),
   ],
 );
@@ -60,13 +61,25 @@ export const sessions = pgTable(
 export const series = pgTable(
   "series",
   {
-    id: partOf(() => groups.id).primaryKey(),
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    pattern: json().$type<Series["pattern"]>().notNull(),
     nextOrdinal: integer().notNull(),
     nextDate: date().notNull(),
     makeAt: instant(),
-    pattern: json().$type<Series["pattern"]>().notNull(),
-    breaks: json().$type<Series["breaks"]>().notNull(),
+    version: version().notNull(),
+    dueAt: dueAt(),
+  },
+  (table) => [byVersion(table.groupId, table.version), byDueAt(table.dueAt)],
+);
+
+export const schedules = pgTable(
+  "schedules",
+  {
+    id: partOf(() => groups.id).primaryKey(),
+    breaks: json().$type<Schedule["breaks"]>().notNull(),
     openedAt: instant().notNull(),
+    sleepsAt: instant(),
     asleep: boolean().notNull(),
     version: version().notNull(),
     dueAt: dueAt(),

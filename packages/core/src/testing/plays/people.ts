@@ -1,4 +1,3 @@
-import { GROUP_DEFAULTS } from "../../people/group";
 import { POSITIONS } from "../../people/rows";
 import type { people } from "../../people/topic";
 import { must } from "../play";
@@ -22,34 +21,6 @@ export const peoplePlay: Play<typeof people> = {
         }
       );
     },
-    createGroup: ({ dice, newId }) =>
-      dice.chance(20)
-        ? {
-            ...GROUP_DEFAULTS,
-            key: newId(),
-            name: "Racha",
-            weekday: dice.between(0, 6),
-            startTime: "19:30",
-            venueName: "Campinho",
-            city: "Manaus",
-            state: "AM",
-            zone: "America/Manaus",
-          }
-        : null,
-    editGroup: ({ place, dice }) =>
-      place && {
-        groupId: place.group.id,
-        changes: dice.pick([
-          { capacity: dice.between(2, 6) },
-          { venueName: dice.pick(["Quadra Pompeia", "Arena Lapa"]) },
-          { weekday: dice.between(0, 6) },
-          { startTime: dice.pick(["19:00", "20:00", "23:30"]) },
-          { dailyFeeCents: dice.pick([null, 1000, 1250]) },
-          { monthlyFirstHours: dice.pick([null, 24]) },
-          { guestsAllowed: dice.chance(70), selfCheckIn: dice.chance(70) },
-          { pixKey: dice.pick([null, "caixa@example.com"]) },
-        ]),
-      },
     archiveGroup: ({ place, dice }) =>
       place && { groupId: place.group.id, archived: dice.chance(10) },
     joinGroup: ({ inviteCode }) => ({ code: inviteCode }),

@@ -1,5 +1,6 @@
 import type { GameChanges } from "../../schedule/details";
 import { currentGames, isLive, overlapping } from "../../schedule/game";
+import { GROUP_DEFAULTS } from "../../schedule/group";
 import { addDays, instantOf, localDate, weekdayOf } from "../../schedule/local-time";
 import type { schedule } from "../../schedule/topic";
 import { must } from "../play";
@@ -28,6 +29,34 @@ function changeOf(turn: Turn) {
 
 export const schedulePlay: Play<typeof schedule> = {
   moves: {
+    createGroup: ({ dice, newId }) =>
+      dice.chance(20)
+        ? {
+            ...GROUP_DEFAULTS,
+            key: newId(),
+            name: "Racha",
+            weekday: dice.between(0, 6),
+            startTime: "19:30",
+            venueName: "Campinho",
+            city: "Manaus",
+            state: "AM",
+            zone: "America/Manaus",
+          }
+        : null,
+    editGroup: ({ place, dice }) =>
+      place && {
+        groupId: place.group.id,
+        changes: dice.pick([
+          { capacity: dice.between(2, 6) },
+          { venueName: dice.pick(["Quadra Pompeia", "Arena Lapa"]) },
+          { weekday: dice.between(0, 6) },
+          { startTime: dice.pick(["19:00", "20:00", "23:30"]) },
+          { dailyFeeCents: dice.pick([null, 1000, 1250]) },
+          { monthlyFirstHours: dice.pick([null, 24]) },
+          { guestsAllowed: dice.chance(70), selfCheckIn: dice.chance(70) },
+          { pixKey: dice.pick([null, "caixa@example.com"]) },
+        ]),
+      },
     cancelGame: (turn) => {
       const game = turn.dice.chance(50) ? ofGame(turn) : null;
       return game && { ...game, reason: "Chuva", feeSeenCents: turn.dice.pick([0, 100_000]) };
@@ -51,19 +80,19 @@ export const schedulePlay: Play<typeof schedule> = {
       return group && { ...group, from, to: addDays(from, turn.dice.between(0, 20)) };
     },
     endBreak: ({ db, place, dice }) => {
-      const taken = place && dice.pick(db.get("series", place.group.id)?.breaks ?? []);
+      const taken = place && dice.pick(db.get("schedules", place.group.id)?.breaks ?? []);
       return taken && { groupId: place.group.id, date: taken.to };
     },
     openGroup: ofGroup,
     wakeGroup: ofGroup,
   },
   check(db) {
-    for (const { id, nextOrdinal, nextDate, pattern } of db.where("series", {})) {
-      const games = db.where("sessions", { groupId: id });
-      const weekly = games.filter(({ ordinal }) => ordinal !== null);
+    for (const { id, groupId, nextOrdinal, nextDate, pattern } of db.where("series", {})) {
+      const games = db.where("sessions", { groupId });
+      const weekly = games.filter(({ seriesId, ordinal }) => seriesId === id && ordinal !== null);
       must(weekly.length === nextOrdinal, "each week has its one game");
       must(weekdayOf(nextDate) === pattern.weekday, "the series goes on, on the group's weekday");
-      for (const game of currentGames(db, id)) {
+      for (const game of currentGames(db, groupId)) {
         must(!isLive(game) || !overlapping(game, games), "a group's games never overlap");
         must(isLive(game) === (game.cancelCause === null), "a cancelled game has a cause");
         must(
