@@ -8,7 +8,7 @@ import { StartupError } from "./startup-error";
 
 const USAGE = `Usage:
   pelada serve         Run the server and the browser app
-  pelada backup FILE   Save the embedded database of a stopped server
+  pelada backup FILE   Save the embedded database, whether or not the server is running
   pelada restore FILE  Go back to a backup; with DATABASE_URL, copy it into an empty PostgreSQL
 
 Settings are environment variables: see docs/settings.md.`;
@@ -35,14 +35,22 @@ async function serve(): Promise<void> {
   }
   await stopped;
   await server.close();
+  // A frozen database or mail server never hangs up, and its sockets would keep the process alive.
+  process.exit();
+}
+
+/** Ctrl-C takes the unfinished file with it. */
+function backUpUntilStopped(file: string): Promise<string> {
+  const stopping = new AbortController();
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => stopping.abort());
+  return backUp(readSettings(process.env), file, Date.now(), stopping.signal);
 }
 
 const [command = "", file, ...rest] = process.argv.slice(2);
 try {
   const withFile = file !== undefined && rest.length === 0;
   if (command === "serve" && file === undefined) await serve();
-  else if (command === "backup" && withFile)
-    console.log(await backUp(readSettings(process.env), file, Date.now()));
+  else if (command === "backup" && withFile) console.log(await backUpUntilStopped(file));
   else if (command === "restore" && withFile)
     console.log(await restore(readSettings(process.env), file, confirm));
   else if (["help", "--help", "-h"].includes(command)) console.log(USAGE);

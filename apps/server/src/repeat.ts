@@ -1,21 +1,23 @@
 import { logFailure } from "./log";
 
-/** Runs at intervals, never twice at once. Stopping waits for the run under way. */
+/** Runs at intervals, never twice at once. Stopping signals the run under way, and waits for it. */
 export function repeat(
   what: string,
   everyMs: number,
-  work: () => Promise<unknown>,
+  work: (stop: AbortSignal) => Promise<unknown>,
   { firstAfterMs = 0 } = {},
 ) {
   let running: Promise<unknown> | null = null;
+  const stopping = new AbortController();
   const run = () => {
-    running ??= work()
-      .catch((error: unknown) => logFailure(what, error))
+    running ??= work(stopping.signal)
+      .catch((error: unknown) => stopping.signal.aborted || logFailure(what, error))
       .finally(() => (running = null));
   };
   const interval = setInterval(run, everyMs);
   const first = setTimeout(run, firstAfterMs);
   return async (): Promise<void> => {
+    stopping.abort();
     clearTimeout(first);
     clearInterval(interval);
     await running;

@@ -1,5 +1,5 @@
 import { addCalendarRoutes } from "./calendar/routes";
-import { keepDailySnapshot } from "./backup/snapshots";
+import { discardSnapshotDrafts, keepDailySnapshot } from "./backup/snapshots";
 import type { Clock } from "./clock";
 import { openDatabase, type Database } from "./database/database";
 import { createApp } from "./http/app";
@@ -24,7 +24,7 @@ import { addInviteRoutes } from "./web/invites";
 
 const FORGET_EVERY_MS = 3_600_000;
 const SNAPSHOT_CHECK_EVERY_MS = 3_600_000;
-/** A snapshot pauses the server for a moment, so it is kept away from the start. */
+/** A server that keeps restarting must not fill a day's snapshot from a troubled start. */
 const FIRST_SNAPSHOT_AFTER_MS = 600_000;
 const SWEEP_EVERY_MS = 5_000;
 
@@ -41,6 +41,7 @@ async function serve(database: Database, options: ServerOptions) {
   const { dailyCodeLimit, webDir } = settings;
   const origin = (): string => settings.publicUrl ?? url;
 
+  await discardSnapshotDrafts(settings);
   const credentials = createCredentials(settings);
   const { signedIn, authenticate } = createAuthentication(database, clock, credentials);
   const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
@@ -78,14 +79,12 @@ async function serve(database: Database, options: ServerOptions) {
   const stopSnapshots = repeat(
     "The daily snapshot",
     SNAPSHOT_CHECK_EVERY_MS,
-    () => keepDailySnapshot(database, settings.dataDir, clock()),
+    (stop) => keepDailySnapshot(settings, clock(), stop),
     { firstAfterMs: FIRST_SNAPSHOT_AFTER_MS },
   );
 
   async function shutDown(): Promise<void> {
-    await stopSnapshots();
-    await stopSweeping();
-    await stopForgetting();
+    await Promise.all([stopSnapshots(), stopSweeping(), stopForgetting()]);
     await stopListening(app).finally(() => database.close());
   }
   let closing: Promise<void> | undefined;

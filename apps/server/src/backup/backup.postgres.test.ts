@@ -61,9 +61,9 @@ it("says what a restore undoes; afterwards a device ends equal to the server and
 
 it("keeps the last seven daily snapshots of a running server", async () => {
   const snapshots = join(dataDir, "snapshots");
-  await keepDailySnapshot(server.database, dataDir, server.clock());
+  await keepDailySnapshot({ dataDir }, server.clock());
   for (let day = 1; day <= 6; day++) await writeFile(join(snapshots, `2027-05-0${day}.tar.gz`), "");
-  await keepDailySnapshot(server.database, dataDir, server.clock() + DAY);
+  await keepDailySnapshot({ dataDir }, server.clock() + DAY);
   const kept = await readdir(snapshots);
   expect([kept.length, kept[0], kept[6]]).toEqual([7, "2027-05-02.tar.gz", "2027-05-12.tar.gz"]);
 

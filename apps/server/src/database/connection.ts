@@ -24,7 +24,11 @@ export interface Database extends Connection {
     work: (tx: Transaction) => Promise<T>,
     options?: { eager: boolean },
   ): Promise<T>;
-  /** The embedded database's files, as a .tar.gz. PostgreSQL has its own tools for this. */
-  dump?: () => Promise<Blob>;
+  /** Runs work that can wait, a few pieces at a time, when no request is using the database. */
+  unhurried: <T>(work: () => Promise<T>) => Promise<T>;
+  /** How many groups' timers one transaction can take without holding up a request for long. */
+  sweepScopes: number;
+  /** Throws if the embedded database's disk is too full to write to. */
+  checkRoom?: () => Promise<void>;
   close(): Promise<void>;
 }

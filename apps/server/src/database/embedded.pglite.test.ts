@@ -1,6 +1,8 @@
 import fs from "node:fs";
 import { join } from "node:path";
+import { PGlite } from "@electric-sql/pglite";
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { durableOptions } from "../../embedded/durable";
 import { readSettings } from "../settings";
 import { createTestDatabase } from "../testing/test-database";
 import { openDatabase } from "./database";
@@ -19,11 +21,16 @@ afterAll(async () => {
 });
 
 test("each commit syncs the write-ahead log before it resolves", async () => {
-  const log = join(place.env.DATA_DIR, "database", "pg_wal");
+  // Opened in this thread, where its calls can be seen.
+  const copy = await createTestDatabase();
+  const database = await PGlite.create(durableOptions(join(copy.env.DATA_DIR, "database")));
+  onTestFinished(() => database.close().then(copy.remove));
+  await database.query("create table goals (minute int)");
+  const log = join(copy.env.DATA_DIR, "database", "pg_wal");
   const fsync = vi.spyOn(fs, "fsyncSync");
   onTestFinished(() => fsync.mockRestore());
   for (let minute = 0; minute < 5; minute++) {
-    await database.transaction([], async (tx) => {
+    await database.transaction(async (tx) => {
       await tx.query("insert into goals values ($1)", [minute]);
       fsync.mockClear();
     });

@@ -1,11 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { ApiError, type ApiErrorBody } from "@pelada/core";
+import { isUnavailable } from "../database/unavailable";
 import { logFailure } from "../log";
 
 const MAX_DETAIL_LENGTH = 300;
 
 function explain(error: FastifyError): ApiErrorBody {
   const { statusCode = 500 } = error;
+  if (isUnavailable(error)) return { error: "unavailable" };
   if (statusCode >= 500) return { error: "server_error" };
   if (statusCode === 413) return { error: "too_large" };
   if (statusCode === 415) return { error: "not_json" };
@@ -14,11 +16,12 @@ function explain(error: FastifyError): ApiErrorBody {
   return { error: "invalid_request", detail: error.message.slice(0, MAX_DETAIL_LENGTH) };
 }
 
-/** Every failure leaves as `{error: code}`. What caused a 500 goes only to the log. */
+/** Every failure leaves as `{error: code}`. What caused a 500 or a 503 goes only to the log. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, body } = error instanceof ApiError ? error : new ApiError(explain(error));
   // A phone that loses its signal in mid-answer is no fault of the server's.
-  if (body.error === "server_error" && error.code !== "ERR_STREAM_PREMATURE_CLOSE") {
+  const unforeseen = status >= 500 && !(error instanceof ApiError);
+  if (unforeseen && error.code !== "ERR_STREAM_PREMATURE_CLOSE") {
     logFailure(`${request.method} ${request.routeOptions.url ?? "(no route)"}`, error);
   }
   if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);

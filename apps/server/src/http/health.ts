@@ -7,14 +7,17 @@ import { answers } from "./openapi";
 
 export function addHealthRoute(app: App, database: Database): void {
   const schema = {
-    summary: "Whether the server can reach its database",
+    summary: "Whether the server can read and write its database",
     response: answers(z.object({ ok: z.literal(true) })),
   };
   app.get("/health", { schema }, async () => {
-    await database.query("select 1").catch((error: unknown) => {
+    try {
+      await database.query("select 1");
+      await database.checkRoom?.();
+    } catch (error) {
       logFailure("The health check", error);
       throw new ApiError({ error: "unavailable" });
-    });
+    }
     return { ok: true } as const;
   });
 }
