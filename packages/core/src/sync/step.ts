@@ -1,6 +1,7 @@
 import type { Command } from "../engine/command";
 import { Context } from "../engine/context";
 import type { Occasion } from "../engine/context";
+import { Unloaded } from "../engine/query";
 import type { Query, Sight } from "../engine/query";
 import { refuse, Refused } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
@@ -96,10 +97,18 @@ function react(ctx: Context, rows: RowSet, mark: number, round = 0): void {
   if (changes.length === 0) return;
   if (round === MAX_REACTION_ROUNDS) throw new Error("Reactions do not settle");
   const next = rows.mark;
+  // Goes on past a reaction that lacks rows, so that one fetch serves the whole round.
+  const missing: Query[] = [];
   for (const reaction of reactions) {
     for (const { table, before, after } of changes) {
-      if (table === reaction.table && after) reaction.run(ctx, after, before);
+      try {
+        if (table === reaction.table && after) reaction.run(ctx, after, before);
+      } catch (error) {
+        if (error instanceof Unloaded) missing.push(...error.queries);
+        else if (missing.length === 0) throw error;
+      }
     }
   }
+  if (missing.length > 0) throw new Unloaded(missing);
   react(ctx, rows, next, round + 1);
 }
