@@ -13,7 +13,7 @@ export const pt = {
     reminders: "Lembretes",
     urgent: "Urgentes por SMS ou e-mail",
     urgentHint:
-      "Vaga liberada, jogo cancelado ou mudado, convite de goleiro: vão para o seu contato se você não vir no app em 1 minuto.",
+      "Vaga liberada, jogo cancelado ou mudado, convite ou recado de goleiro: vão para o seu contato se você não vir no app em 1 minuto.",
     phoneOff: "Ative as notificações para receber os lembretes com o app fechado.",
     allow: "Ativar notificações",
     phoneBlocked: "As notificações estão desligadas neste celular. Os avisos continuam no app.",
@@ -45,7 +45,7 @@ export const en: typeof pt = {
     reminders: "Reminders",
     urgent: "Urgent ones by SMS or e-mail",
     urgentHint:
-      "A freed place, a cancelled or changed game, a keeper invite: they go to your contact if you have not seen them in the app within a minute.",
+      "A freed place, a cancelled or changed game, a keeper invite or message: they go to your contact if you have not seen them in the app within a minute.",
     phoneOff: "Turn on notifications to get reminders while the app is closed.",
     allow: "Turn on notifications",
     phoneBlocked: "Notifications are off on this phone. Notices still show in the app.",

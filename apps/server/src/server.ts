@@ -6,7 +6,7 @@ import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
 import { addKeeperRoutes } from "./keepers/routes";
-import { addUrgentNotices } from "./notices/urgent";
+import { addDeliveries } from "./notices/sending";
 import { repeat } from "./repeat";
 import { createSenders, type Senders } from "./senders/senders";
 import type { Settings } from "./settings";
@@ -63,7 +63,7 @@ async function serve(database: Database, options: ServerOptions) {
   });
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
   addCalendarRoutes(app, { database, clock, origin });
-  addUrgentNotices(app, { ...settings, database, clock, senders, origin });
+  addDeliveries(app, { ...settings, database, clock, senders, origin });
   addKeeperRoutes(app, database);
   addAppLinkRoutes(app, settings);
   await addBrowserBuild(app, webDir);

@@ -1,4 +1,4 @@
-import { scopesOfChange, TABLE_NAMES } from "@pelada/core";
+import { deliveriesOf, scopesOfChange, TABLE_NAMES } from "@pelada/core";
 import type { Commit, VersionedChange } from "@pelada/core";
 import type { Transaction } from "../database/database";
 import { LAYOUTS } from "./tables";
@@ -59,6 +59,11 @@ export function writeCommit(tx: Transaction, commit: Commit): void {
     "deletions",
     ["scope", "version", '"table"', "id"],
     changes.filter(({ after }) => !after).flatMap(tombstones),
+  );
+  saving.insert(
+    "deliveries",
+    ['"noticeId"', '"userId"', "source", '"dueAt"'],
+    deliveriesOf(changes),
   );
   saving.replace("scopes", ['"id"', "version", "tables"], heads);
   saving.insert(

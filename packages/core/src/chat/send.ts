@@ -11,6 +11,7 @@ import { sideOf } from "../keepers/side";
 import { enterGroup, ofGroup } from "../people/access";
 import { whenErased } from "../people/erasure";
 import { membershipIdOf } from "../people/rows";
+import { tellOfMessage } from "./notices";
 import { markIdOf, pageOf } from "./rows";
 import type { ChatMark } from "./rows";
 
@@ -93,6 +94,7 @@ export const sendMessage = command({
     const { count: number } = ctx.update("channels", channelId, { count: channel.count + 1 });
     const place = { groupId, keeperId, channelId, number, page: pageOf(number) };
     ctx.insert("messages", { id, ...place, authorId: ctx.userId, text, createdAt: ctx.now });
+    if (keeperId) tellOfMessage(ctx, ctx.need("invites", channelId));
   },
 });
 

@@ -48,6 +48,6 @@ export function whatWas(before: GameDetails, after: GameDetails): GameDetails {
   return Object.fromEntries(changed.map((name) => [name, before[name]]));
 }
 
-/** The details as one value, equal for two games that are alike. */
-export const detailsKey = (game: GameDetails) =>
-  JSON.stringify(GAME_DETAILS.map((name) => game[name]));
+/** What differs between the game as it is and as it was before the change that these facts tell. */
+export const changedSince = (facts: Facts, game: GameDetails) =>
+  whatWas({ ...facts, ...facts.was }, game);

@@ -15,7 +15,7 @@ interface Urgency<F> extends Record<Language, (terms: PlainTerms) => string> {
   /** Asked as it is sent. Without it, every notice of the kind is urgent. */
   if?(facts: F, at: Pick<Sight, "db" | "now">): boolean;
   /** Of unseen notices on one matter only the last goes, and none if it ends as it began. */
-  turns?(facts: F): Turn[] | undefined;
+  turns?(facts: F): Turn[];
   /** For a kind that strangers can cause: the most messages that it brings a person in a day. */
   perDay?: number;
 }

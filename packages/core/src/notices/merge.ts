@@ -1,4 +1,3 @@
-import { whatWas } from "./facts";
 import type { Facts } from "./facts";
 import type { Kind, Turn } from "./kind";
 import type { Notice } from "./rows";
@@ -38,7 +37,7 @@ export function merged(all: readonly Told[]): Told[] {
     const matter = open.find(({ last }) => last === told);
     if (!matter?.was) return matter ? told : [];
     const { notice, kind } = told;
-    const details = { ...notice.details, was: whatWas(matter.was, notice.details) };
+    const details = { ...notice.details, was: matter.was };
     return { kind, notice: { ...notice, details } };
   });
 }

@@ -1,7 +1,12 @@
+import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
+import { readEach } from "../engine/read-each";
+import type { Source } from "../engine/read-each";
 import type { Change } from "../engine/row-set";
 import { HOUR, MINUTE } from "../engine/time";
 import { noticePath } from "../notices/addresses";
+import { changedSince } from "../notices/facts";
+import type { Facts } from "../notices/facts";
 import { merged } from "../notices/merge";
 import type { News } from "../notices/message";
 import { settingsOf } from "../notices/rows";
@@ -43,12 +48,17 @@ export interface Dispatch extends News {
   limits: { name: string; perDay: number }[];
 }
 
+/** People act on a message, so it gives the game's time as it is when it leaves. */
+function upToDate(db: Reader, facts: Facts): Facts {
+  const { inviteId, sessionId, was } = facts;
+  const game = inviteId ? db.get("invites", inviteId) : sessionId && db.get("sessions", sessionId);
+  if (!game) return facts;
+  const { date, startTime } = game;
+  return { ...facts, date, startTime, was: was && changedSince(facts, game) };
+}
+
 /** What is still worth telling someone of these notices; null if nothing is. */
-export function dispatchOf(
-  db: Reader,
-  { userId, noticeIds }: Parcel,
-  now: number,
-): Dispatch | null {
+function dispatchOf(db: Reader, { userId, noticeIds }: Parcel, now: number): Dispatch | null {
   const user = db.get("users", userId);
   if (!user || !settingsOf(db, userId).urgentByContact) return null;
   const all = noticeIds.flatMap((id) => {
@@ -61,7 +71,7 @@ export function dispatchOf(
     ({ notice, kind }) => kind.holds?.(notice.details, { db, userId, now }) ?? true,
   );
   const [first, ...rest] = news.flatMap(({ notice, kind }) => {
-    const text = kind.urgent?.[language](plainTermsOf(notice.details, language));
+    const text = kind.urgent?.[language](plainTermsOf(upToDate(db, notice.details), language));
     return text ? { text, path: noticePath(notice.id) } : [];
   });
   if (!first) return null;
@@ -71,4 +81,15 @@ export function dispatchOf(
   // Other news is not held back because it travels with a kind that has reached its limit.
   const isAllLimited = limits.every((limit) => limit !== null);
   return { language, lines: [first, ...rest], limits: isAllLimited ? limits : [] };
+}
+
+/** One for each parcel, from the server's rows as they are now. */
+export function dispatchesOf(source: Source, parcels: readonly Parcel[], now: number) {
+  const expected = parcels.flatMap(({ userId, noticeIds }) => [
+    byId("users", userId),
+    byId("noticeSettings", userId),
+    ...noticeIds.map((id) => byId("notices", id)),
+  ]);
+  const rules = parcels.map((parcel) => (db: Reader) => dispatchOf(db, parcel, now));
+  return readEach(source, expected, rules);
 }

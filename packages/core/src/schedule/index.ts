@@ -1,4 +1,3 @@
-export { URGENT_WITHIN } from "./announce";
 export { currentGames, gameState, isDormant, nextGame } from "./game";
 export type { GameState } from "./game";
 export * from "./local-time";

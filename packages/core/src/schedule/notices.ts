@@ -1,5 +1,5 @@
 import type { Sight } from "../engine/query";
-import { detailsKey, whatWas } from "../notices/facts";
+import { changedSince } from "../notices/facts";
 import type { OfGame, OfGroup } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
 import type { PlainTerms } from "../notices/terms";
@@ -43,20 +43,12 @@ export const changeWords: Words = {
 const changing = {
   ...changeWords,
   if: isNear,
-  turns: (facts: OfGame) =>
-    facts.was && [
-      {
-        of: `details ${facts.sessionId}`,
-        from: detailsKey({ ...facts, ...facts.was }),
-        to: detailsKey(facts),
-      },
-    ],
+  turns: ({ sessionId }: OfGame) => [{ of: `details ${sessionId}`, from: "known", to: "changed" }],
 };
 
-/** The game, if it still is when the notice says. */
-function stillThen({ sessionId, date, startTime }: OfGame, { db }: Sight) {
-  const game = db.get("sessions", sessionId);
-  return game && Object.keys(whatWas({ date, startTime }, game)).length === 0 ? game : undefined;
+function isStillChanged(facts: OfGame, { db }: Sight): boolean {
+  const game = db.get("sessions", facts.sessionId);
+  return !!game && (!facts.was || Object.keys(changedSince(facts, game)).length > 0);
 }
 
 export const scheduleNotices = kinds({
@@ -80,7 +72,9 @@ export const scheduleNotices = kinds({
     pt: ({ when, venue, before }) => `O jogo mudou: ${when}, ${venue}.${before}`,
     en: ({ when, venue, before }) => `The game changed: ${when}, ${venue}.${before}`,
     urgent: changing,
-    holds: (facts, sight) => stillThen(facts, sight)?.cancelledAt === null,
+    holds: (facts, sight) =>
+      isStillChanged(facts, sight) &&
+      sight.db.get("sessions", facts.sessionId)?.cancelledAt === null,
   }),
   game_added: kind<OfGame>({
     pt: ({ when, venue }) => `Jogo extra: ${when}, ${venue}.`,
@@ -91,7 +85,7 @@ export const scheduleNotices = kinds({
     pt: ({ when, venue, before }) => `A pelada mudou a partir de ${when}, ${venue}.${before}`,
     en: ({ when, venue, before }) => `The weekly game changed, from ${when}, ${venue}.${before}`,
     urgent: changing,
-    holds: (facts, sight) => !!stillThen(facts, sight),
+    holds: isStillChanged,
   }),
   break_taken: kind<OfGroup & Near & { from: string; to: string }>({
     pt: ({ from, to }) => `Pausa na pelada: sem jogo de ${from} a ${to}.`,

@@ -20,13 +20,15 @@ import { otherSideOf } from "./other-side";
 
 const QUICK_REPLIES = ["first", "second", "third"] as const;
 
-export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string }>) {
+export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string; tab?: "chat" }>) {
   const { t } = useTranslation();
   const { inviteId } = route.params;
   const detail = useView(inviteDetail, inviteId);
   const loading = useStatus((status) => status.loadingHistory && status.online);
   const unread = useUnreadMessages(inviteId);
-  const [tab, setTab] = useState<"invite" | "chat">("invite");
+  const [tab, setTab] = useState<"invite" | "chat">(
+    route.params.tab === "chat" ? "chat" : "invite",
+  );
 
   const header = (subtitle?: string) => (
     <Header title={t("invite.title")} subtitle={subtitle} right={<SyncBadge />} />

@@ -17,7 +17,7 @@ export function destinationOf(notice: Notice): Action | null {
   const { tab } = notice.details;
   const { invite, game, group, isMember } = readView(subjectView, notice.details);
   if (invite && !opensGame(notice))
-    return CommonActions.navigate("Invite", { inviteId: invite.id });
+    return CommonActions.navigate("Invite", { inviteId: invite.id, tab });
   if (!group || !isMember) return null;
   if (game && !tab)
     return CommonActions.navigate("Game", { groupId: group.id, sessionId: game.id });

@@ -1,5 +1,4 @@
 import type { Notice } from "@pelada/core";
-import { sql } from "drizzle-orm";
 import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { byDueAt, byVersion, dueAt, instant, partOf, version } from "../columns";
 import { groups, memberships, users } from "./people";
@@ -17,13 +16,7 @@ export const notices = pgTable(
     version: version().notNull(),
     dueAt: dueAt(),
   },
-  (table) => [
-    byVersion(table.userId, table.version),
-    byDueAt(table.dueAt),
-    index()
-      .on(table.createdAt)
-      .where(sql`${table.urgent} and ${table.seenAt} is null`),
-  ],
+  (table) => [byVersion(table.userId, table.version), byDueAt(table.dueAt)],
 );
 
 export const noticeSettings = pgTable("noticeSettings", {
@@ -34,12 +27,17 @@ export const noticeSettings = pgTable("noticeSettings", {
   version: version().notNull(),
 });
 
-/** An urgent notice that some process has taken on. No device sees this table. */
-export const noticeClaims = pgTable("noticeClaims", {
-  noticeId: partOf(() => notices.id).primaryKey(),
-  /** Set only after the sender failed. */
-  retryAt: instant(),
-});
+/** The notices that wait to leave by SMS or e-mail. No device sees this table. */
+export const deliveries = pgTable(
+  "deliveries",
+  {
+    noticeId: partOf(() => notices.id).primaryKey(),
+    userId: uuid().notNull(),
+    source: uuid().notNull(),
+    dueAt: instant().notNull(),
+  },
+  (table) => [index().on(table.dueAt), index().on(table.userId, table.source)],
+);
 
 export const aliases = pgTable(
   "aliases",

@@ -1,19 +1,20 @@
-import { noticePath } from "@pelada/core";
+import { asEmail, asSms } from "@pelada/core";
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { logFailure } from "../log";
 import { repeat } from "../repeat";
 import { Unconfirmed, type Senders } from "../senders/senders";
-import { claimDue, giveBack } from "./claims";
-import type { Claim } from "./claims";
-import { noticeMessage } from "./message";
+import { putBack, takeDue } from "./queue";
+import type { Delivery } from "./queue";
 
 const LOOK_EVERY_MS = 10_000;
 /** Mail servers turn away a client that opens a connection for each of a group's members at once. */
 const MAX_UNDER_WAY = 10;
 
-export interface UrgentParts {
+const channelOf = (address: string) => (address.includes("@") ? "email" : "sms");
+
+export interface DeliveryParts {
   database: Database;
   clock: Clock;
   senders: Senders;
@@ -22,28 +23,31 @@ export interface UrgentParts {
   origin: () => string;
 }
 
-/** Sends the urgent notices that stay unseen to each person's sign-in contact. */
-export function createUrgentNotices(parts: UrgentParts) {
+/** Drains the queue of deliveries to each person's sign-in contact. Core says what each holds. */
+export function createDeliveries(parts: DeliveryParts) {
   const { database, clock, senders, dailyNoticeLimit, origin } = parts;
   const underWay = new Set<Promise<void>>();
-  const canReach = (address: string) =>
-    senders.channels.includes(address.includes("@") ? "email" : "sms");
+  const canReach = (address: string) => senders.channels.includes(channelOf(address));
 
-  async function send(claim: Claim): Promise<void> {
-    const { id, kind, language, address } = claim;
+  async function send(delivery: Delivery): Promise<void> {
+    const { address, dispatch } = delivery;
+    const message =
+      channelOf(address) === "email"
+        ? asEmail(dispatch, origin())
+        : { subject: "", text: asSms(dispatch, origin()) };
     try {
-      await senders.send({ address, ...noticeMessage(kind, language, origin() + noticePath(id)) });
+      await senders.send({ address, ...message });
     } catch (error) {
-      logFailure("Sending an urgent notice", error);
+      logFailure("Sending a notice", error);
       // A gateway that only answered late may have sent it, and each repeat would be paid for.
       if (error instanceof Unconfirmed) return;
-      await giveBack(database, claim, clock());
+      await putBack(database, delivery, clock());
     }
   }
 
-  function start(claim: Claim): void {
-    const sending: Promise<void> = send(claim)
-      .catch((error: unknown) => logFailure("Putting back an urgent notice", error))
+  function start(delivery: Delivery): void {
+    const sending: Promise<void> = send(delivery)
+      .catch((error: unknown) => logFailure("Putting back a notice", error))
       .finally(() => underWay.delete(sending));
     underWay.add(sending);
   }
@@ -55,9 +59,9 @@ export function createUrgentNotices(parts: UrgentParts) {
         if (underWay.size >= MAX_UNDER_WAY) await Promise.race(underWay);
         if (stopping?.aborted) return;
         const room = { most: MAX_UNDER_WAY - underWay.size, dailyLimit: dailyNoticeLimit };
-        const claims = await claimDue(database, clock(), { ...room, canReach });
-        if (!claims) return;
-        claims.forEach(start);
+        const deliveries = await takeDue(database, clock(), { ...room, canReach });
+        if (!deliveries) return;
+        deliveries.forEach(start);
       }
     },
     settled: () => Promise.all(underWay),
@@ -65,12 +69,12 @@ export function createUrgentNotices(parts: UrgentParts) {
 }
 
 /** Keeps sending for as long as the server listens. */
-export function addUrgentNotices(app: App, parts: UrgentParts): void {
-  const { sendDue, settled } = createUrgentNotices(parts);
+export function addDeliveries(app: App, parts: DeliveryParts): void {
+  const { sendDue, settled } = createDeliveries(parts);
   const stopping = new AbortController();
   let stop: (() => Promise<void>) | undefined;
   app.addHook("onListen", (done) => {
-    stop = repeat("Looking for urgent notices", LOOK_EVERY_MS, () => sendDue(stopping.signal));
+    stop = repeat("Looking for notices to send", LOOK_EVERY_MS, () => sendDue(stopping.signal));
     done();
   });
   app.addHook("onClose", async () => {
