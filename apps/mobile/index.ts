@@ -4,9 +4,13 @@ import "./services/validation";
 import "./locales";
 import { registerRootComponent } from "expo";
 import { RootLayout } from "./app/layout";
+import { watchBackButton } from "./services/back-button";
+import { fitAboveKeyboard } from "./services/keyboard";
 import { keepShellOffline } from "./services/offline-shell";
 import { actOnLifting } from "./services/quick-taps";
 
 keepShellOffline();
+watchBackButton();
+fitAboveKeyboard();
 actOnLifting();
 registerRootComponent(RootLayout);

@@ -58,6 +58,14 @@ test("Settings mutes a reminder, and makes and revokes the calendar's address", 
   await button(page, "Copiar endereço").click();
   await expect(page.getByText(/^Copiado/)).toBeVisible();
   const address = await clipboard(page);
+  await page.evaluate("window.open = () => null");
+  await button(page, "Abrir no calendário").click();
+  await expect(page.getByText(/^Não abriu\?/)).toBeVisible();
+  const android = await open(fc.p(3), "/settings", {
+    userAgent: "Mozilla/5.0 (Linux; Android 13)",
+  });
+  await expect(android.getByText(/^O app do Google Agenda não aceita/)).toBeVisible();
+  await expect(button(android, "Abrir no calendário")).toHaveCount(0);
   expect(await (await fetch(address)).text()).toContain("SUMMARY:Quinta FC");
   expect((await fc.p(3).phone()).rows.where("noticeSettings", {})).toMatchObject([
     { muted: ["reminder_list_open"], urgentByContact: false },

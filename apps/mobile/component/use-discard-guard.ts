@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { t } from "i18next";
 import { useCallback, useRef } from "react";
 import { askToConfirm } from "./dialog";
+import { useBrowserStays } from "./use-browser-back";
 
 export function askToDiscard(): Promise<boolean> {
   return askToConfirm({
@@ -20,6 +21,7 @@ export function askToDiscard(): Promise<boolean> {
 export function useDiscardGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
+  useBrowserStays(dirty);
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (saved.current) leave();

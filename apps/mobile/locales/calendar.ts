@@ -5,13 +5,16 @@ export const pt = {
   needsPermission: "Libere o acesso ao calendário nos ajustes do celular.",
   feed: {
     title: "Calendário",
-    text: "Seus jogos no Google Agenda, no iPhone ou no Outlook, com as mudanças e os cancelamentos.",
+    text: "Seus jogos no seu calendário, com as mudanças e os cancelamentos.",
     create: "Criar endereço do calendário",
     secret: "Quem tiver este endereço vê onde e quando você joga.",
     subscribe: "Abrir no calendário",
     copy: "Copiar endereço",
-    copied: "Copiado. No seu calendário, use “adicionar por URL”.",
-    noApp: "Nenhum calendário abriu. Copie o endereço e use “adicionar por URL”.",
+    copied: "Copiado.",
+    noApp:
+      "Não abriu? Copie o endereço e use “adicionar por URL” no seu calendário. No Google Agenda, isso só existe no site, pelo computador.",
+    onAndroid:
+      "O app do Google Agenda não aceita endereços. Copie este e, em um computador, cole em calendar.google.com › Outras agendas › Do URL. Depois, no app, ative Sincronizar na agenda Pelada.",
     replace: "Trocar endereço",
     revoke: "Desativar",
     sure: "O endereço atual para de funcionar",
@@ -27,13 +30,16 @@ export const en: typeof pt = {
   needsPermission: "Allow calendar access in the phone's settings.",
   feed: {
     title: "Calendar",
-    text: "Your games in Google Calendar, on the iPhone or in Outlook, with changes and cancellations.",
+    text: "Your games in your calendar, with changes and cancellations.",
     create: "Create a calendar address",
     secret: "Whoever has this address sees where and when you play.",
     subscribe: "Open in calendar",
     copy: "Copy address",
-    copied: "Copied. In your calendar, use “add from URL”.",
-    noApp: "No calendar opened. Copy the address and use “add from URL”.",
+    copied: "Copied.",
+    noApp:
+      "Nothing opened? Copy the address and use “add from URL” in your calendar. Google Calendar has that only on its website, on a computer.",
+    onAndroid:
+      "The Google Calendar app takes no addresses. Copy this one and, on a computer, paste it at calendar.google.com › Other calendars › From URL. Then turn on Sync for Pelada in the app.",
     replace: "Replace address",
     revoke: "Turn off",
     sure: "The current address will stop working",

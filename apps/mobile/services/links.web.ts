@@ -8,5 +8,5 @@ export function watchLinks(onLink: (url: string) => void): () => void {
 export const openingLink = (): string | null => null;
 
 export function forgetLink(): void {
-  window.history.replaceState(null, "", "/");
+  window.history.replaceState(window.history.state, "", "/");
 }

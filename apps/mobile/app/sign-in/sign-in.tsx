@@ -8,7 +8,7 @@ import { Field } from "@/component/field";
 import { Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
 import { Text } from "@/component/text";
-import { useAndroidBack } from "@/component/use-android-back";
+import { useBackStep } from "@/component/use-back-step";
 import { Wordmark } from "@/component/wordmark";
 import { useDraft } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
@@ -34,7 +34,7 @@ export function SignIn() {
     requestCode(contact).then(() => setSentTo(contact)),
   );
   const channel = channels.includes(chosen) ? chosen : (channels[0] ?? chosen);
-  useAndroidBack(sentTo !== null, () => setSentTo(null));
+  useBackStep(sentTo !== null, () => setSentTo(null));
 
   const withContact = (next: (contact: string) => void) => () => {
     const contact = parseContact(typed[channel]);

@@ -40,6 +40,7 @@ describe("the calendar feed", () => {
     const feed = await subscribe(fc.p(3));
     const before = await feed.read();
     expect((await feed.get()).headers.get("content-type")).toBe("text/calendar; charset=utf-8");
+    expect((await feed.get()).body).toMatch(/\r\nEND:VCALENDAR\r\n$/);
     expect(eventOf(before, fc.sessionId)).toMatchObject({
       summary: "Quinta FC",
       location: "Arena Lapa",

@@ -20,7 +20,7 @@ export interface Edition {
 /** Times are in UTC, which every calendar shows in its own zone. */
 export function toICalendar(events: CalendarEvent[], { language, origin, now, feed }: Edition) {
   const words = WORDS[language];
-  return ical({
+  const calendar = ical({
     prodId: { company: "Pelada", product: "Pelada", language: language.toUpperCase() },
     ...(feed ? { name: "Pelada", ttl: REFRESH_SECONDS } : {}),
     events: events.map(({ lat, lng, cancelled, ...event }) => ({
@@ -40,5 +40,7 @@ export function toICalendar(events: CalendarEvent[], { language, origin, now, fe
       },
       url: origin + event.path,
     })),
-  }).toString();
+  });
+  // The library leaves out the last line's end, which RFC 5545 asks for.
+  return `${calendar.toString()}\r\n`;
 }

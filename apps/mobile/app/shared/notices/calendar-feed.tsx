@@ -1,4 +1,5 @@
 import { calendarFeedPath, noticeSettingsView } from "@pelada/core";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
 import { Banner } from "@/component/banner";
@@ -7,12 +8,12 @@ import { Card } from "@/component/card";
 import { askToConfirm } from "@/component/dialog";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
-import { showToast } from "@/component/toast";
 import { act, useOps } from "@/data/ops";
 import { useView } from "@/data/views";
 import { copyText } from "@/services/clipboard";
 import { newId } from "@/services/ids";
 import { serverAddress } from "@/services/server-address";
+import { isAndroid } from "@/services/system";
 
 export function CalendarFeed() {
   const { t } = useTranslation();
@@ -42,10 +43,12 @@ export function CalendarFeed() {
 
 function FeedActions({ address }: { address: string }) {
   const { t } = useTranslation();
-  const subscribe = () =>
-    Linking.openURL(address.replace(/^https?/, "webcal")).catch(() =>
-      showToast({ text: t("calendar.feed.noApp") }),
-    );
+  // A browser cannot tell whether anything took the link, so the other way is shown regardless.
+  const [tried, setTried] = useState(false);
+  const subscribe = () => {
+    setTried(true);
+    Linking.openURL(address.replace(/^https?/, "webcal")).catch(() => null);
+  };
   const revoke = async (action: "replace" | "revoke") => {
     const sure = await askToConfirm({
       title: t("calendar.feed.sure"),
@@ -58,12 +61,9 @@ function FeedActions({ address }: { address: string }) {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          small
-          className="grow"
-          title={t("calendar.feed.subscribe")}
-          onPress={() => void subscribe()}
-        />
+        {!isAndroid && (
+          <Button small className="grow" title={t("calendar.feed.subscribe")} onPress={subscribe} />
+        )}
         <Button
           small
           className="grow"
@@ -72,6 +72,9 @@ function FeedActions({ address }: { address: string }) {
           onPress={() => void copyText(address, t("calendar.feed.copied"))}
         />
       </View>
+      {(isAndroid || tried) && (
+        <Banner text={t(isAndroid ? "calendar.feed.onAndroid" : "calendar.feed.noApp")} />
+      )}
       <Text variant="caption">{t("calendar.feed.secret")}</Text>
       <View className="flex-row flex-wrap justify-between">
         {(["replace", "revoke"] as const).map((action) => (

@@ -1,1 +1,0 @@
-export const useAndroidBack: (enabled: boolean, goBack: () => void) => void = () => undefined;

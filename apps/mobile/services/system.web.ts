@@ -1,0 +1,1 @@
+export const isAndroid = navigator.userAgent.includes("Android");
