@@ -7,10 +7,10 @@ import { RootLayout } from "./app/layout";
 import { watchBackButton } from "./services/back-button";
 import { fitAboveKeyboard } from "./services/keyboard";
 import { keepShellOffline } from "./services/offline-shell";
-import { actOnLifting } from "./services/quick-taps";
+import { watchTaps } from "./services/quick-taps";
 
 keepShellOffline();
 watchBackButton();
 fitAboveKeyboard();
-actOnLifting();
+watchTaps();
 registerRootComponent(RootLayout);

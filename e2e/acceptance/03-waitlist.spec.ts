@@ -1,5 +1,5 @@
 import { gamePath } from "../attendance/paths";
-import { button, radio } from "../support/controls";
+import { button, confirm, radio } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("the 16th to confirm waits, and is confirmed when someone declines", async ({
@@ -19,6 +19,7 @@ test("the 16th to confirm waits, and is confirmed when someone declines", async 
   await radio(third, "Espera 1").click();
   await expect(third.getByText("P16", { exact: true })).toBeVisible();
   await button(third, "Não vou").click();
+  await confirm(third, "Liberar sua vaga?", "Liberar a vaga");
 
   await expect(sixteenth.getByText("Você está confirmado", { exact: true })).toBeVisible();
   await expect(radio(third, "Espera 0")).toBeVisible();

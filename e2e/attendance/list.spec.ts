@@ -1,4 +1,4 @@
-import { button, radio } from "../support/controls";
+import { button, confirm, radio } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 import { gamePath } from "./paths";
 
@@ -8,6 +8,7 @@ test("an admin sees a promotion, and then that it was seen", async ({ quinta, op
   const admin = await open(fc.p(2), gamePath(fc));
   await admin.getByRole("button", { name: /P03/ }).click();
   await button(admin, "Não vai").click();
+  await confirm(admin, "Liberar a vaga de P03?", "Liberar a vaga");
   await expect(admin.getByRole("button", { name: /P16/ })).toContainText("Não viu que entrou");
 
   const promoted = await open(fc.p(16), gamePath(fc));

@@ -13,6 +13,7 @@ test("“I paid”, nothing came: only the keeper's word settles it", async ({ q
 
   await button(admin, "Já paguei").click();
   await button(keeper, "Não recebi").click();
+  await confirm(keeper, "O Pix não chegou?", "Não recebi");
 
   await expect(admin.getByText("O goleiro não recebeu")).toBeVisible();
   await expect(button(admin, "Recebi")).toHaveCount(0);

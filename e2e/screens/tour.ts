@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import type { Locator, Page } from "@playwright/test";
 import { test as base, expect } from "../support/fixtures";
+import { addTails, doubleTapFlaws } from "../taps/on-tour";
 import { accessFlaws, visibleFlaws } from "./flaws";
 
 export { expect };
@@ -71,6 +72,7 @@ export async function look(name: string, sign: Locator): Promise<void> {
   }
   // Roles, names and contrast do not depend on the size or the language.
   expect.soft(await accessFlaws(page), name).toEqual([]);
+  expect.soft(await doubleTapFlaws(page), `${name}, tapped twice`).toEqual([]);
 }
 
 /** Moves to another address as the browser's own buttons do, which is far quicker than loading it. */
@@ -84,7 +86,7 @@ export async function visit(page: Page, path: string): Promise<void> {
 /** Chromium logs these itself, for a refused request or a lost signal that the app then handles. */
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection/;
 
-/** The usual fixtures, where a console error also fails the test. */
+/** The usual fixtures, where every press gets a second tap and a console error fails the test. */
 export const test = base.extend({
   async open({ open }, provide) {
     const errors: string[] = [];
@@ -94,6 +96,7 @@ export const test = base.extend({
         const text = message.text();
         if (message.type() === "error" && !NETWORK_NOISE.test(text)) errors.push(text);
       });
+      await addTails(page);
       await page.goto(path);
       return page;
     });

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Loading } from "@/component/loading";
 import { Overlays } from "@/component/overlays";
 import { Screen } from "@/component/screen";
+import { TapGuard } from "@/component/tap-guard";
 import { startApp } from "@/data/account";
 import { captureInvites } from "@/data/sign-in";
 import { useStatus } from "@/data/status";
@@ -40,10 +41,12 @@ export function RootLayout() {
     <SafeAreaProvider>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <ErrorBoundary>
-            <Entrance Account={Account} />
-          </ErrorBoundary>
-          <Overlays />
+          <TapGuard>
+            <ErrorBoundary>
+              <Entrance Account={Account} />
+            </ErrorBoundary>
+            <Overlays />
+          </TapGuard>
         </QueryClientProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -1,6 +1,7 @@
 import { createStaticNavigation, useNavigationContainerRef } from "@react-navigation/native";
 import type { ParamListBase, StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { MarkedInFront } from "@/component/marked-in-front";
 import { refreshViews } from "@/data/looks";
 import { openingLink } from "@/services/links";
 import { serverAddress } from "@/services/server-address";
@@ -36,6 +37,7 @@ const TAB_PATHS = {
 const Stack = createNativeStackNavigator({
   initialRouteName: "Home",
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <MarkedInFront>{children}</MarkedInFront>,
   layout: ({ children }) => (
     <>
       {children}

@@ -1,4 +1,5 @@
 import { ActivityIndicator, Pressable } from "react-native";
+import { takeNextTap } from "@/services/second-tap";
 import { colors, type Color } from "./colors";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -19,6 +20,8 @@ type Props = {
   /** A pill, for a card's or row's own action. */
   small?: boolean;
   icon?: IconName;
+  /** Every tap counts, however quick, as on a stepper. Others ignore the tail of a double tap. */
+  repeats?: boolean;
   disabled?: boolean;
   loading?: boolean;
   /** What a screen reader says when the title alone is ambiguous, as in a list. */
@@ -33,6 +36,7 @@ export function Button({
   color = "primary",
   small = false,
   icon,
+  repeats,
   disabled = false,
   loading = false,
   label,
@@ -48,7 +52,12 @@ export function Button({
       aria-label={label ?? title}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      // A phone must see both taps land on the same view, and not one on the icon.
+      pointerEvents={repeats ? "box-only" : undefined}
+      onPress={() => {
+        if (repeats) takeNextTap();
+        onPress();
+      }}
       className={`flex-row items-center justify-center border-[1.5px] active:opacity-70 ${shape} ${fill} ${
         variant === "text" ? "px-2" : "px-4"
       } ${disabled ? "opacity-40" : ""} ${className}`}

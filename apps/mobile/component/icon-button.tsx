@@ -1,4 +1,5 @@
 import { Pressable } from "react-native";
+import { takeNextTap } from "@/services/second-tap";
 import type { Color } from "./colors";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -17,6 +18,8 @@ type Props = {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   color?: Color;
+  /** Every tap counts, however quick, as on a stepper. Others ignore the tail of a double tap. */
+  repeats?: boolean;
   disabled?: boolean;
 };
 
@@ -27,6 +30,7 @@ export function IconButton({
   onPress,
   variant = "plain",
   color,
+  repeats,
   disabled,
 }: Props) {
   const ink = color ?? (variant === "filled" ? "white" : "ink");
@@ -35,7 +39,12 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      // A phone must see both taps land on the same view, and not one on the icon.
+      pointerEvents={repeats ? "box-only" : undefined}
+      onPress={() => {
+        if (repeats) takeNextTap();
+        onPress();
+      }}
       className={`h-11 min-w-11 items-center justify-center active:opacity-60 ${VARIANTS[variant]} ${
         disabled ? "opacity-40" : ""
       }`}

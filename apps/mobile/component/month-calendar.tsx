@@ -50,6 +50,7 @@ export function MonthCalendar({ onMonthChange, ...days }: Props) {
     <View className="bg-card pb-2">
       <View className="flex-row items-center p-1">
         <IconButton
+          repeats
           icon="chevron-back"
           color="primary"
           label={t("common.previousMonth")}
@@ -60,6 +61,7 @@ export function MonthCalendar({ onMonthChange, ...days }: Props) {
           {monthTitle(month)}
         </Text>
         <IconButton
+          repeats
           icon="chevron-forward"
           color="primary"
           label={t("common.nextMonth")}

@@ -8,7 +8,7 @@ import {
   KeyboardStickyView,
 } from "@/services/keyboard";
 import { StatusBar } from "./status-bar";
-import { useToastsAbove } from "./toast";
+import { ToastHost } from "./toast";
 
 const GROUNDS = { page: "bg-page", navy: "bg-navy", slate: "bg-slate" };
 const GUTTER = 16;
@@ -54,7 +54,6 @@ export function Pane({
   const insets = useSafeAreaInsets();
   const tabBar = use(TabBarHeight);
   const [footerHeight, setFooterHeight] = useState(0);
-  useToastsAbove(footer ? footerHeight : 0);
   // A tab bar already stands clear of the home bar.
   const homeBar = tabBar === undefined ? insets.bottom : 0;
 
@@ -77,7 +76,8 @@ export function Pane({
         style={{ flex: 1 }}
       >
         <View className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
-          {children}
+          <View className="flex-1">{children}</View>
+          <ToastHost />
         </View>
         {actions}
       </KeyboardAvoidingView>
@@ -102,9 +102,10 @@ export function Pane({
       >
         {children}
       </KeyboardAwareScrollView>
-      {actions && (
-        <KeyboardStickyView offset={{ opened: tabBar ?? homeBar }}>{actions}</KeyboardStickyView>
-      )}
+      <KeyboardStickyView offset={{ opened: tabBar ?? homeBar }}>
+        <ToastHost clear={footer ? 0 : homeBar} />
+        {actions}
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { KEYBOARD_SCROLLS, KeyboardAvoidingView } from "@/services/keyboard";
 import { IconButton } from "./icon-button";
 import { Overlays } from "./overlays";
 import { Text } from "./text";
+import { ToastHost } from "./toast";
 import { useBrowserBack } from "./use-browser-back";
 import { askToDiscard } from "./use-discard-guard";
 
@@ -74,6 +75,7 @@ function Window({
             className="grow"
             style={{ minHeight: insets.top + 32 }}
           />
+          <ToastHost inSheet />
           <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: insets.bottom }}>
             <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
               <View className="flex-1">

@@ -35,6 +35,7 @@ export function Stepper({
         {!!hint && <Text variant="caption">{hint}</Text>}
       </View>
       <IconButton
+        repeats
         icon="remove"
         variant="square"
         color="primary"
@@ -46,6 +47,7 @@ export function Stepper({
         {format(value)}
       </Text>
       <IconButton
+        repeats
         icon="add"
         variant="square"
         color="primary"

@@ -1,4 +1,5 @@
 import { Pressable, Switch, View } from "react-native";
+import { dropTail } from "@/services/second-tap";
 import { colors } from "./colors";
 import { Text } from "./text";
 
@@ -36,7 +37,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled, dark }: Prop
       <Switch
         aria-label={label}
         value={value}
-        onValueChange={onChange}
+        // A phone's switch takes its touches from the system, past the guard.
+        onValueChange={(on) => (dropTail() ? undefined : onChange(on))}
         disabled={disabled}
         trackColor={{ false: colors.steel, true: colors.primary }}
         ios_backgroundColor={colors.steel}

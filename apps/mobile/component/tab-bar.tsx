@@ -4,6 +4,7 @@ import { use, type ReactNode } from "react";
 import { colors } from "./colors";
 import { Icon } from "./icon";
 import type { IconName } from "./icon";
+import { MarkedInFront } from "./marked-in-front";
 import { TabBarHeight } from "./screen";
 
 const screenOptions: BottomTabNavigationOptions = {
@@ -17,7 +18,11 @@ const screenOptions: BottomTabNavigationOptions = {
 };
 
 function AboveTabBar({ children }: { children: ReactNode }) {
-  return <TabBarHeight value={use(TabBarLayoutContext)?.height}>{children}</TabBarHeight>;
+  return (
+    <TabBarHeight value={use(TabBarLayoutContext)?.height}>
+      <MarkedInFront>{children}</MarkedInFront>
+    </TabBarHeight>
+  );
 }
 
 /** The props of a tab navigator. */

@@ -1,10 +1,10 @@
-import { useEffect, useId } from "react";
+import { createContext, use, useEffect, useId, useLayoutEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
-import { KeyboardStickyView } from "@/services/keyboard";
 import { Button } from "./button";
 import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { useAnnouncement } from "./use-announcement";
 
@@ -25,33 +25,40 @@ export function showToast(toast: Toast): void {
 
 const hideToast = () => useToast.setState({ toast: null });
 
-/** Clears a tab bar. */
-const LEAST_LIFT = 84;
-const GAP = 12;
+/** False inside a screen or tab that another covers. */
+export const InFront = createContext(true);
 
-/** The footer of each screen or tab that is mounted, oldest first. */
-const useFooters = create<{ heights: Record<string, number> }>(() => ({ heights: {} }));
+type Host = { id: string; inSheet: boolean };
 
-/** Keeps toasts above this footer, home bar included, while its screen is the newest. */
-export function useToastsAbove(height: number): void {
+/** Oldest first. */
+const useHosts = create<{ hosts: Host[] }>(() => ({ hosts: [] }));
+
+const topmost = (hosts: Host[]) => hosts.findLast(({ inSheet }) => inSheet) ?? hosts.at(-1);
+
+type Props = {
+  inSheet?: boolean;
+  /** Room to leave beneath a toast, for the home bar. */
+  clear?: number;
+};
+
+/**
+ * The place for toasts in a pane or a sheet. A toast takes its room from the scrolling area, as a
+ * footer does, so it lies over nothing and moves no button.
+ */
+export function ToastHost({ inSheet = false, clear = 0 }: Props) {
   const id = useId();
-  useEffect(() => {
-    useFooters.setState(({ heights }) => ({ heights: { ...heights, [id]: height } }));
-  }, [id, height]);
-  useEffect(
-    () => () =>
-      useFooters.setState(({ heights }) => ({
-        heights: Object.fromEntries(Object.entries(heights).filter(([other]) => other !== id)),
-      })),
-    [id],
-  );
+  const inFront = use(InFront);
+  useLayoutEffect(() => {
+    if (!inFront) return;
+    useHosts.setState(({ hosts }) => ({ hosts: [...hosts, { id, inSheet }] }));
+    return () => useHosts.setState(({ hosts }) => ({ hosts: hosts.filter((h) => h.id !== id) }));
+  }, [id, inSheet, inFront]);
+  return useHosts(({ hosts }) => topmost(hosts)?.id === id) && <Toasts clear={clear} />;
 }
 
-export function ToastHost({ atTop }: { atTop: boolean }) {
+function Toasts({ clear }: { clear: number }) {
+  const { t } = useTranslation();
   const toast = useToast((state) => state.toast);
-  const insets = useSafeAreaInsets();
-  const footer = useFooters(({ heights }) => Object.values(heights).at(-1) ?? 0);
-  const bottom = Math.max(insets.bottom + LEAST_LIFT, footer + GAP);
   useAnnouncement(toast?.text);
   useEffect(() => {
     if (!toast) return;
@@ -60,47 +67,38 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
   }, [toast]);
 
   const action = toast?.action;
-  // The live region stays mounted, or screen readers would miss its first text. Only the action
-  // takes touches, so a toast never blocks the row beneath it.
+  // The live region stays mounted, or screen readers would miss its first text.
   return (
-    <KeyboardStickyView
-      enabled={!atTop}
-      pointerEvents="box-none"
-      style={[
-        { position: "absolute", left: 16, right: 16 },
-        atTop ? { top: insets.top + 12 } : { bottom },
-      ]}
-    >
-      <View role="status" aria-live="polite" pointerEvents="box-none">
-        {toast && (
-          <View
-            pointerEvents="box-none"
-            className={`min-h-12 flex-row items-center rounded-xl border border-white/20 pl-4 pr-2 ${
-              toast.tone === "error" ? "bg-danger" : "bg-ink"
-            }`}
-          >
-            <View pointerEvents="none" className="flex-1 flex-row items-center gap-2 py-3 pr-2">
-              {toast.tone === "success" && <Icon name="checkmark-circle" color="mint" />}
-              {toast.tone === "error" && <Icon name="alert-circle" color="white" />}
-              <Text variant="caption" color="white" className="flex-1">
-                {toast.text}
-              </Text>
-            </View>
-            {action && (
-              <Button
-                small
-                variant="text"
-                color={toast.tone === "error" ? "white" : "sky"}
-                title={action.label}
-                onPress={() => {
-                  hideToast();
-                  action.onPress();
-                }}
-              />
-            )}
+    <View role="status" aria-live="polite">
+      {toast && (
+        <View
+          className={`mx-2 mt-2 flex-row items-center rounded-xl border border-white/20 pl-3 ${
+            toast.tone === "error" ? "bg-danger" : "bg-ink"
+          }`}
+          style={{ marginBottom: clear + 8 }}
+        >
+          <View className="flex-1 flex-row items-center gap-2 py-2">
+            {toast.tone === "success" && <Icon name="checkmark-circle" color="mint" />}
+            {toast.tone === "error" && <Icon name="alert-circle" color="white" />}
+            <Text variant="caption" color="white" className="flex-1">
+              {toast.text}
+            </Text>
           </View>
-        )}
-      </View>
-    </KeyboardStickyView>
+          {action && (
+            <Button
+              small
+              variant="text"
+              color={toast.tone === "error" ? "white" : "sky"}
+              title={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+          <IconButton icon="close" color="white" label={t("common.dismiss")} onPress={hideToast} />
+        </View>
+      )}
+    </View>
   );
 }

@@ -23,6 +23,20 @@ export const pt = {
     promoted: "Abriu uma vaga: você saiu da espera e está confirmado.",
     dropLate: "Sair agora é desistir em cima da hora",
   },
+  dropOut: {
+    place: {
+      own: "Liberar sua vaga?",
+      theirs: "Liberar a vaga de {{name}}?",
+      text: "Tem gente na espera para ficar com ela. Quem sai e volta vai para o fim da fila.",
+      confirm: "Liberar a vaga",
+    },
+    turn: {
+      own: "Sair da espera?",
+      theirs: "Tirar {{name}} da espera?",
+      text: "Quem sai e volta vai para o fim da fila.",
+      confirm: "Sair da espera",
+    },
+  },
   list: {
     filter: "Mostrar",
     confirmed: "Confirmados",
@@ -198,6 +212,20 @@ export const en: typeof pt = {
     arrived: "Arrival recorded.",
     promoted: "A place came free: you are off the waitlist and confirmed.",
     dropLate: "Leaving now counts as a late drop-out",
+  },
+  dropOut: {
+    place: {
+      own: "Give up your place?",
+      theirs: "Give up {{name}}'s place?",
+      text: "Someone is waiting to take it. Whoever leaves and comes back joins the end of the line.",
+      confirm: "Give up the place",
+    },
+    turn: {
+      own: "Leave the waitlist?",
+      theirs: "Take {{name}} off the waitlist?",
+      text: "Whoever leaves and comes back joins the end of the line.",
+      confirm: "Leave the waitlist",
+    },
   },
   list: {
     filter: "Show",

@@ -20,6 +20,8 @@ export const pt = {
   confirmed: "Pagamento confirmado",
   confirmedText: "{{amount}} de {{name}} entrou no caixa.",
   reject: "Não recebi",
+  rejectTitle: "O Pix não chegou?",
+  rejectText: "Confira antes no seu banco. {{name}} recebe um aviso e continua devendo {{amount}}.",
   rejectFrom: "Não recebi o Pix de {{name}}",
   confirmFrom: "Confirmar o Pix de {{name}}",
   refusals: {
@@ -135,6 +137,8 @@ export const en: typeof pt = {
   confirmed: "Payment confirmed",
   confirmedText: "{{amount}} from {{name}} is in the books.",
   reject: "Not received",
+  rejectTitle: "The Pix did not arrive?",
+  rejectText: "Check with your bank first. {{name}} is told, and still owes {{amount}}.",
   rejectFrom: "Not received from {{name}}",
   confirmFrom: "Confirm the Pix from {{name}}",
   refusals: {

@@ -1,2 +1,2 @@
-/** A phone already acts as the finger lifts; see the `.web.ts` twin. */
-export function actOnLifting(): void {}
+/** A phone already acts as the finger lifts, and has `TapGuard`; see the `.web.ts` twin. */
+export function watchTaps(): void {}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { render } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Overlays } from "@/component/overlays";
+import { ToastHost } from "@/component/toast";
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
@@ -12,6 +13,7 @@ export function renderScreen(element) {
   const navigation = createNavigationContainerRef();
   render(
     <SafeAreaProvider>
+      <ToastHost />
       <NavigationContainer
         ref={navigation}
         initialState={{ index: 1, routes: [{ name: "Home" }, { name: "Screen" }] }}

@@ -11,6 +11,7 @@ export {
   mayAnswerFor,
   newsView,
   ownAnswerView,
+  wouldLoseTurnView,
   wouldWaitView,
 } from "./list-views";
 export type { GameList, Listed, OwnAnswer } from "./list-views";

@@ -182,6 +182,15 @@ export function wouldWaitView({ db, now }: Sight, sessionId: string, billing: Bi
   return held || inOrder(db, sessionId, "confirmed").length >= game.capacity;
 }
 
+/** What someone who dropped out could not get back by answering again, as others are waiting. */
+export function wouldLoseTurnView({ db }: Sight, sessionId: string, membershipId: string) {
+  const attendance = db.get("attendances", attendanceIdOf(sessionId, membershipId));
+  const lastInLine = inOrder(db, sessionId, "waitlist").at(-1);
+  if (!lastInLine || lastInLine === attendance) return null;
+  if (attendance?.status === "confirmed") return "place";
+  return attendance?.status === "waitlist" ? "turn" : null;
+}
+
 /** Who would go back to the waitlist if the game had this capacity. */
 export function displacedBy({ db }: Sight, sessionId: string, capacity: number): Membership[] {
   return inOrder(db, sessionId, "confirmed")

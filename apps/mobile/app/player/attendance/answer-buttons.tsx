@@ -14,6 +14,7 @@ import { act, isUnsent } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
+import { dropOut } from "./drop-out";
 import { momentText } from "./words";
 
 type Standing = { text: string; icon: IconName; color: Color; hint?: string | false };
@@ -134,7 +135,7 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
               variant={declined ? "danger" : "outline"}
               color={dark ? "white" : "danger"}
               title={t("attendance.notGoing")}
-              onPress={() => answer(false)}
+              onPress={() => dropOut(mine, () => answer(false))}
             />
           )}
           {children}

@@ -13,6 +13,7 @@ import { nameOf } from "@/locales/names";
 import { LinkPerson } from "../lists/link-person";
 import { AttendanceRecord } from "./attendance-record";
 import { AwaySheet } from "./away-sheet";
+import { dropOut } from "./drop-out";
 import { traitsOf } from "./words";
 
 type Props = { list: GameList; listed: Listed; onClose: () => void };
@@ -50,7 +51,7 @@ export function PersonSheet({ list, listed, onClose }: Props) {
           variant="outline"
           color="danger"
           title={t(`attendance.person.${person.kind === "guest" ? "takeOff" : "notGoing"}`)}
-          onPress={() => answer(false)}
+          onPress={() => dropOut({ ...ids, sessionId: game.id }, () => answer(false), name)}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import { formatMoney } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
-import { showGoodNews } from "@/component/dialog";
+import { askToConfirm, showGoodNews } from "@/component/dialog";
 import { act } from "@/data/ops";
 
 type Props = { groupId: string; cardId: string; name: string; cents: number };
@@ -14,6 +14,16 @@ export function ClaimButtons({ groupId, cardId, name, cents }: Props) {
     const text = t("money.confirmedText", { name, amount: formatMoney(cents) });
     showGoodNews({ title: t("money.confirmed"), text });
   }
+  async function reject() {
+    const sure = await askToConfirm({
+      title: t("money.rejectTitle"),
+      text: t("money.rejectText", { name, amount: formatMoney(cents) }),
+      confirm: t("money.reject"),
+      cancel: t("common.back"),
+      danger: true,
+    });
+    if (sure) act("rejectPixCard", { groupId, cardId });
+  }
   return (
     <View className="flex-row gap-2">
       <Button
@@ -23,7 +33,7 @@ export function ClaimButtons({ groupId, cardId, name, cents }: Props) {
         className="flex-1"
         title={t("money.reject")}
         label={t("money.rejectFrom", { name })}
-        onPress={() => act("rejectPixCard", { groupId, cardId })}
+        onPress={() => void reject()}
       />
       <Button
         small

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp, standInQuinta } from "@/testing/app";
 
 async function press(name) {
-  const button = await screen.findByRole("button", { name });
+  const button = await screen.findByRole("button", { name, disabled: false });
   await act(async () => fireEvent.press(button));
 }
 

@@ -16,6 +16,7 @@ export function MonthPicker({
   return (
     <View className="-my-1 flex-row items-center">
       <IconButton
+        repeats
         icon="chevron-back"
         label={t("common.previousMonth")}
         onPress={() => onChange(addMonths(period, -1))}
@@ -24,6 +25,7 @@ export function MonthPicker({
         {monthTitle(period)}
       </Text>
       <IconButton
+        repeats
         icon="chevron-forward"
         label={t("common.nextMonth")}
         onPress={() => onChange(addMonths(period, 1))}

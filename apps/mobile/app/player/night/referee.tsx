@@ -33,6 +33,7 @@ export function ClockButtons({ match }: { match: MatchInHand }) {
       <Button
         variant="outline"
         color="white"
+        repeats
         title={t("night.live.addMinute")}
         disabled={!canAddTime(match)}
         onPress={match.addMinute}

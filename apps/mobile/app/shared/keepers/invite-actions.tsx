@@ -30,6 +30,12 @@ function warningFor(action: PlainAction, detail: InviteDetail): string | null {
         : null;
     case "blockOtherSide":
       return t(`invite.warn.block.${side}`);
+    case "declineInvite":
+      return t("invite.warn.declineInvite", {
+        group: invite.groupName,
+        date: withTime(longDate(invite.date), invite.startTime),
+      });
+    case "disputeKeeperPayment":
     case "reportNoShow":
     case "waiveKeeperPayment":
     case "concedeDispute":
@@ -38,6 +44,12 @@ function warningFor(action: PlainAction, detail: InviteDetail): string | null {
     default:
       return null;
   }
+}
+
+/** For the actions whose own name makes no question. */
+function questionFor(action: PlainAction): string | null {
+  if (action === "confirmKeeperPayment") return t("invite.warn.unclaimedTitle");
+  return action === "disputeKeeperPayment" ? t("invite.warn.disputeTitle") : null;
 }
 
 function titleOf(action: InviteAction, { invite }: InviteDetail): string {
@@ -49,7 +61,7 @@ async function takeAction(action: PlainAction, detail: InviteDetail): Promise<vo
   const confirm = titleOf(action, detail);
   const text = warningFor(action, detail);
   const receiving = action === "confirmKeeperPayment";
-  const title = receiving ? t("invite.warn.unclaimedTitle") : `${confirm}?`;
+  const title = questionFor(action) ?? `${confirm}?`;
   const question = { title, confirm, cancel: t("common.back"), danger: !receiving };
   if (text && !(await askToConfirm({ ...question, text }))) return;
 

@@ -60,12 +60,14 @@ export function NightChart({ nights }: { nights: PlayerNight[] }) {
           {t("night.profile.chart", { years })}
         </Text>
         <IconButton
+          repeats
           icon="chevron-back"
           label={t("night.profile.earlier")}
           disabled={skipped + NIGHTS_A_PAGE >= nights.length}
           onPress={() => setSkipped(skipped + NIGHTS_A_PAGE)}
         />
         <IconButton
+          repeats
           icon="chevron-forward"
           label={t("night.profile.later")}
           disabled={skipped === 0}
