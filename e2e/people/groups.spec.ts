@@ -13,6 +13,7 @@ test("a removed member loses sight of the group, and rejoins only once allowed",
   await button(admin, /P03/).click();
   await button(admin, "Remover do grupo").click();
   await confirm(admin, "Remover P03?", "Remover");
+  await confirm(admin, "Trocar o link de convite?", "Manter o link");
   await expect(player.getByText("Você não está neste grupo")).toBeVisible();
 
   await player.goto(`/j/${fc.inviteCode}`);

@@ -10,7 +10,7 @@ import { useDraft } from "@/data/drafts";
 import { useFormDraft } from "@/data/form-draft";
 import { act, syncNow } from "@/data/ops";
 import { prefer } from "@/data/preferences";
-import { useStatus } from "@/data/status";
+import { useExpired, useStatus } from "@/data/status";
 import { currentLanguage } from "@/locales";
 import { ProfileFields, useProfileForm } from "./shared/people/profile-form";
 import { askToSignOut } from "./shared/people/sign-out";
@@ -20,13 +20,18 @@ export function Onboarding() {
   const { t } = useTranslation();
   const hasPulled = useStatus((status) => status.hasPulled);
   const online = useStatus((status) => status.online);
+  const expired = useExpired();
   if (hasPulled) return <FirstProfile />;
   return (
     <Screen ground="slate">
       {online ? (
         <Loading dark />
       ) : (
-        <EmptyState dark title={t("sync.offline")} text={t("signIn.onboarding.offline")}>
+        <EmptyState
+          dark
+          title={t(expired ? "sync.expired" : "sync.offline")}
+          text={t(expired ? "sync.expiredText" : "signIn.onboarding.offline")}
+        >
           <Button title={t("common.retry")} onPress={() => void syncNow()} />
           <OtherAccount />
         </EmptyState>

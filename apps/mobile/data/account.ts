@@ -1,4 +1,4 @@
-import { verifyAnswerSchema } from "@pelada/core/signed-out";
+import { ApiError, verifyAnswerSchema } from "@pelada/core/signed-out";
 import { z } from "zod";
 import { reportCrash } from "@/services/crash-reports";
 import { canStore, isHidden, watchTurns } from "@/services/database";
@@ -140,7 +140,13 @@ export function callAsUser<Answer>(
   schema: z.ZodType<Answer>,
   body?: Call["body"],
 ): Promise<Answer> {
-  return callApi(method, path, schema, { body, token: status().account?.token });
+  return callApi(method, path, schema, { body, token: status().account?.token }).catch(
+    (error: unknown) => {
+      const code = error instanceof ApiError && error.body.error;
+      if (code === "signed_out" || code === "account_deleted") turnedAway(code);
+      throw error;
+    },
+  );
 }
 
 async function leave(why: "hidden" | "taken"): Promise<void> {

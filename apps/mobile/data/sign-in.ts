@@ -22,9 +22,13 @@ export function useChannels() {
   return data?.channels ?? (["sms", "email"] as const);
 }
 
-export async function requestCode(contact: string): Promise<void> {
+/** What is known of a code, named as the text that says so. */
+export type Sending = "sentTo" | "accountsOnly" | "typeIt";
+
+export async function requestCode(contact: string): Promise<Sending> {
   const body = { contact, language: currentLanguage() };
-  await callApi("POST", "/auth/code", codeAnswerSchema, { body });
+  const { accountsOnly } = await callApi("POST", "/auth/code", codeAnswerSchema, { body });
+  return accountsOnly ? "accountsOnly" : "sentTo";
 }
 
 /** Null for a link that leads nowhere; undefined until the server has said. */

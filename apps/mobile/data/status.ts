@@ -41,3 +41,6 @@ export function currentDevice(): Device {
   if (!device) throw new Error("Nobody is signed in");
   return device;
 }
+
+/** The server cannot be reached then either, but it is not the signal that will mend it. */
+export const useExpired = () => useStatus(({ account }) => account?.expired ?? false);

@@ -16,8 +16,13 @@ export const pt = {
   ratingHint: "Equilibra o sorteio. Só admins veem.",
   remove: "Remover do grupo",
   removeTitle: "Remover {{name}}?",
-  removeText:
-    "Perde as vagas nas listas e só volta se um admin liberar. O que deve continua valendo.",
+  removeText: "Perde as vagas nas listas. O que deve continua valendo.",
+  removeAccount: "Avisamos a pessoa, e a conta dela só volta se um admin liberar.",
+  newLink: {
+    title: "Trocar o link de convite?",
+    text: "{{name}} ainda tem o link, e pode voltar com outra conta. Quem está no grupo continua.",
+    keep: "Manter o link",
+  },
   removed: "Removidos",
   allowBack: "Liberar volta",
   allowedBack: "{{name}} já pode entrar de novo pelo link.",
@@ -41,8 +46,13 @@ export const en: typeof pt = {
   ratingHint: "Balances the draw. Only admins see it.",
   remove: "Remove from group",
   removeTitle: "Remove {{name}}?",
-  removeText:
-    "They lose their places, and can only come back if an admin allows it. What they owe still stands.",
+  removeText: "They lose their places. What they owe still stands.",
+  removeAccount: "They are told, and their account only comes back if an admin allows it.",
+  newLink: {
+    title: "Replace the invite link?",
+    text: "{{name}} still has the link, and could come back with another account. Members stay in.",
+    keep: "Keep the link",
+  },
   removed: "Removed",
   allowBack: "Allow back",
   allowedBack: "{{name}} can join by the link again.",

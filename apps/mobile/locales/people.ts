@@ -29,6 +29,12 @@ export const pt = {
     whichState: "Há mais de uma cidade com esse nome. Escolha a sua.",
     unknown: "Não achamos essa cidade. Pode manter assim e escolher o estado.",
     required: "Informe a cidade.",
+    moved: {
+      title: "Tirar o ponto antigo do mapa?",
+      text: "A cidade mudou para {{to}}, mas o ponto, que mede as distâncias, ainda é o de {{from}}.",
+      remove: "Tirar o ponto",
+      keep: "Manter o ponto",
+    },
     needsState: "Escolha a cidade na lista, ou o estado.",
   },
   pix: {
@@ -36,6 +42,12 @@ export const pt = {
     hint: "CPF, CNPJ, celular, e-mail ou chave aleatória.",
     invalid: "Essa chave não parece certa. Confira o que digitou.",
     ambiguous: "Esse número pode ser CPF ou celular. Escolha abaixo.",
+    changed: {
+      title: "A nova chave é de {{name}}?",
+      text: "A chave Pix mudou para {{key}}, e o nome de quem recebe continua o mesmo.",
+      same: "É a mesma pessoa",
+      other: "Trocar o nome",
+    },
     types: { cpf: "CPF", cnpj: "CNPJ", phone: "Celular", email: "E-mail", evp: "Chave aleatória" },
   },
   answers: {
@@ -88,8 +100,9 @@ export const pt = {
     choose: "Escolha quem vai organizar no seu lugar.",
     nobody: "Ainda não há outro membro com conta. Convide alguém, ou arquive o grupo.",
     question: "Passar o grupo para {{name}}?",
-    text: "Só vale quando a pessoa aceitar. Você continua como admin e aí pode sair, se quiser.",
+    text: "Só vale quando a pessoa aceitar, e avisamos a resposta. Você continua como admin e aí pode sair, se quiser.",
     offer: "Oferecer",
+    keyCleared: "A chave Pix do grupo é apagada, e {{name}} cadastra a sua.",
     waitingFor: "Aguardando {{name}} aceitar.",
     withdraw: "Retirar a oferta",
   },
@@ -217,6 +230,12 @@ export const en: typeof pt = {
     whichState: "More than one town has this name. Choose yours.",
     unknown: "We did not find this town. You can keep it and choose the state.",
     required: "Enter the city.",
+    moved: {
+      title: "Remove the old map pin?",
+      text: "The city is now {{to}}, but the pin, from which distances are measured, is still the one from {{from}}.",
+      remove: "Remove the pin",
+      keep: "Keep the pin",
+    },
     needsState: "Choose the town from the list, or its state.",
   },
   pix: {
@@ -224,6 +243,12 @@ export const en: typeof pt = {
     hint: "CPF, CNPJ, mobile, e-mail or random key.",
     invalid: "This key does not look right. Check what you typed.",
     ambiguous: "This number could be a CPF or a mobile. Choose below.",
+    changed: {
+      title: "Is the new key {{name}}'s?",
+      text: "The Pix key is now {{key}}, and the payee's name is still the same.",
+      same: "Same person",
+      other: "Change the name",
+    },
     types: { cpf: "CPF", cnpj: "CNPJ", phone: "Mobile", email: "E-mail", evp: "Random key" },
   },
   answers: {
@@ -276,8 +301,9 @@ export const en: typeof pt = {
     choose: "Choose who will run it in your place.",
     nobody: "No other member has an account yet. Invite someone, or archive the group.",
     question: "Hand the group to {{name}}?",
-    text: "It only happens once they accept. You stay on as a co-admin, and can then leave if you like.",
+    text: "It only happens once they accept, and you will hear their answer. You stay on as a co-admin, and can then leave if you like.",
     offer: "Offer it",
+    keyCleared: "The group's Pix key is cleared, and {{name}} sets their own.",
     waitingFor: "Waiting for {{name}} to accept.",
     withdraw: "Withdraw the offer",
   },

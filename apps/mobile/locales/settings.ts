@@ -33,6 +33,10 @@ export const pt = {
       passed: "Passa para {{heir}}, sem a chave Pix.",
       deleted: "Não há mais ninguém com conta nele: o grupo é apagado.",
     },
+    owes: "Você ainda deve {{amount}} em {{group}}. A dívida fica no caixa, em nome de “Ex-jogador”, e você não poderá mais pagá-la pelo app.",
+    toReceive: "Você tem {{amount}} a receber como goleiro, e abre mão desse valor.",
+    offerMade: "Sua oferta a {{name}} ainda não teve resposta e é retirada.",
+    offerReceived: "A oferta para você organizá-lo é recusada.",
     erased: {
       title: "O que é apagado",
       text: "Nome, contato, localização, chave Pix, perfil de goleiro e o texto das suas mensagens, no servidor e nos aparelhos dos outros.",
@@ -84,6 +88,10 @@ export const en: typeof pt = {
       passed: "Passes to {{heir}}, without the Pix key.",
       deleted: "Nobody else in it has an account: the group is deleted.",
     },
+    owes: "You still owe {{amount}} in {{group}}. The debt stays in its books, under “Former player”, and you can no longer pay it in the app.",
+    toReceive: "You are owed {{amount}} as a keeper, and give it up.",
+    offerMade: "Your offer to {{name}} has no answer yet, and is withdrawn.",
+    offerReceived: "The offer for you to run it is declined.",
     erased: {
       title: "What is erased",
       text: "Your name, contact, location, Pix key, keeper profile and the text of your messages, on the server and on other people's devices.",

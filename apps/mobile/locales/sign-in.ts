@@ -1,6 +1,7 @@
 export const pt = {
   title: "Entre para jogar",
   invited: "Chamaram você para a pelada",
+  dismissInvite: "Dispensar o convite",
   sms: {
     tab: "Celular",
     label: "Seu celular",
@@ -18,6 +19,9 @@ export const pt = {
   haveCode: "Já tenho o código",
   codeTitle: "Confira suas mensagens",
   sentTo: "Enviamos 6 números para {{contact}}. Valem por 10 minutos.",
+  typeIt: "Digite os 6 números que chegaram em {{contact}}.",
+  accountsOnly:
+    "Hoje os códigos para contas novas acabaram por aqui. Se {{contact}} já tem conta, o código chega; se não, use outro tipo de contato ou volte amanhã.",
   code: "Código",
   enter: "Entrar",
   resend: "Enviar de novo",
@@ -74,6 +78,7 @@ export const pt = {
 export const en: typeof pt = {
   title: "Sign in to play",
   invited: "You are invited to a game",
+  dismissInvite: "Dismiss the invite",
   sms: {
     tab: "Mobile",
     label: "Your mobile",
@@ -91,6 +96,9 @@ export const en: typeof pt = {
   haveCode: "I already have a code",
   codeTitle: "Check your messages",
   sentTo: "We sent 6 digits to {{contact}}. They last 10 minutes.",
+  typeIt: "Type the 6 digits that came to {{contact}}.",
+  accountsOnly:
+    "Today's codes for new accounts have run out here. If {{contact}} has an account, the code will come; if not, use another kind of contact or come back tomorrow.",
   code: "Code",
   enter: "Sign in",
   resend: "Send again",

@@ -6,6 +6,9 @@ export const pt = {
   title: "Envios",
   offlineText:
     "Pode continuar usando. Tudo fica guardado no aparelho e segue quando o sinal voltar.",
+  expired: "Acesso vencido",
+  expiredText:
+    "Toque em Entrar de novo, no alto da tela. O que você fez está guardado e segue depois.",
   allSent: "Tudo enviado.",
   failedTitle: "Não aceitos",
   waitingTitle: "Aguardando envio",
@@ -33,6 +36,9 @@ export const en: typeof pt = {
   failed_other: "{{count}} failed",
   title: "Outbox",
   offlineText: "Carry on. Everything is kept on this device and goes out when the signal is back.",
+  expired: "Sign-in expired",
+  expiredText:
+    "Tap Sign in again, at the top of the screen. What you did is kept, and goes out then.",
   allSent: "Everything is sent.",
   failedTitle: "Failed",
   waitingTitle: "Waiting to send",

@@ -15,13 +15,17 @@ export function createSyncService(options: SyncServiceOptions) {
   return {
     ...path,
 
-    eraseAccount: async (userId: string): Promise<void> => {
+    /** The `contact` that it signed in with may also be a group's Pix key. */
+    eraseAccount: async (userId: string, contact?: string): Promise<void> => {
       await path.perform({
         seed: userId,
         userId,
         scopes: [userId],
         reads: [byId("users", userId)],
-        phases: [(ctx) => eraseAccount(ctx, userId), (ctx) => deleteAbandonedGroups(ctx, userId)],
+        phases: [
+          (ctx) => eraseAccount(ctx, userId, contact),
+          (ctx) => deleteAbandonedGroups(ctx, userId),
+        ],
       });
     },
 

@@ -7,22 +7,27 @@ import { Button } from "@/component/button";
 import { Field } from "@/component/field";
 import { Text } from "@/component/text";
 import { signIn } from "@/data/account";
-import { requestCode } from "@/data/sign-in";
+import { requestCode, type Sending } from "@/data/sign-in";
 import { useServerCall } from "./use-server-call";
 
+interface Props {
+  contact: string;
+  sending: Sending;
+  dark?: boolean;
+}
+
 /** Signs in as soon as six digits are there, typed, pasted or filled in by the phone. */
-export function CodeForm({ contact, dark }: { contact: string; dark?: boolean }) {
+export function CodeForm({ contact, sending, dark }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [incomplete, setIncomplete] = useState(false);
-  const [resent, setResent] = useState(false);
+  const [resent, setResent] = useState<Sending | null>(null);
   const verify = useServerCall((code: string) => signIn(contact, code));
   const resend = useServerCall(async () => {
-    setResent(false);
-    await requestCode(contact);
+    setResent(null);
+    setResent(await requestCode(contact));
     verify.reset();
     setTyped("");
-    setResent(true);
   });
 
   function submit(text: string) {
@@ -34,7 +39,7 @@ export function CodeForm({ contact, dark }: { contact: string; dark?: boolean })
   return (
     <View className="gap-4">
       <Text color={dark ? "mist" : "muted"}>
-        {t("signIn.sentTo", { contact: formatPhone(contact) })}
+        {t(`signIn.${resent ?? sending}`, { contact: formatPhone(contact) })}
       </Text>
       <Field
         autoFocus
@@ -54,7 +59,7 @@ export function CodeForm({ contact, dark }: { contact: string; dark?: boolean })
         onSubmitEditing={() => submit(typed)}
       />
       {!!resend.problem && <Banner tone="error" text={resend.problem} />}
-      {resent && <Banner tone="success" text={t("signIn.resent")} />}
+      {resent === "sentTo" && <Banner tone="success" text={t("signIn.resent")} />}
       <Button title={t("signIn.enter")} loading={verify.busy} onPress={() => submit(typed)} />
       <Button
         variant="text"

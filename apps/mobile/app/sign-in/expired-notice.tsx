@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { Button } from "@/component/button";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
-import { requestCode } from "@/data/sign-in";
+import { requestCode, type Sending } from "@/data/sign-in";
 import { useStatus } from "@/data/status";
 import { CodeForm } from "./code-form";
 import { useServerCall } from "./use-server-call";
@@ -26,8 +26,8 @@ export function ExpiredNotice({ children }: { children: ReactNode }) {
 
 function SignInAgain({ contact, top }: { contact: string; top: number }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const send = useServerCall(() => requestCode(contact).then(() => setOpen(true)));
+  const [sending, setSending] = useState<Sending | null>(null);
+  const send = useServerCall(() => requestCode(contact).then(setSending));
   return (
     <View className="bg-warn-soft" style={{ paddingTop: top }}>
       <View className="flex-row items-center gap-3 px-4 py-2">
@@ -36,8 +36,8 @@ function SignInAgain({ contact, top }: { contact: string; top: number }) {
         </Text>
         <Button small title={t("signIn.expired.action")} loading={send.busy} onPress={send.run} />
       </View>
-      <Sheet visible={open} title={t("signIn.codeTitle")} onClose={() => setOpen(false)}>
-        <CodeForm contact={contact} />
+      <Sheet visible={!!sending} title={t("signIn.codeTitle")} onClose={() => setSending(null)}>
+        <CodeForm contact={contact} sending={sending ?? "sentTo"} />
       </Sheet>
     </View>
   );

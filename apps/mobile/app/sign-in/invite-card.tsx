@@ -3,10 +3,13 @@ import { View } from "react-native";
 import { Avatar } from "@/component/avatar";
 import { Banner } from "@/component/banner";
 import { Card } from "@/component/card";
+import { IconButton } from "@/component/icon-button";
 import { Text } from "@/component/text";
 import { prefer } from "@/data/preferences";
 import { useInvitePreview } from "@/data/sign-in";
 import { weeklySlots } from "@/locales/dates";
+
+const dismiss = () => prefer({ invite: null });
 
 /** All that a link tells someone who has not signed in. */
 export function InviteCard({ code }: { code: string }) {
@@ -18,7 +21,7 @@ export function InviteCard({ code }: { code: string }) {
         tone="error"
         title={t("people.join.invalid")}
         text={t("people.refusals.invite_invalid")}
-        action={{ label: t("common.tabs.groups"), onPress: () => prefer({ invite: null }) }}
+        action={{ label: t("common.tabs.groups"), onPress: dismiss }}
       />
     );
   }
@@ -37,6 +40,9 @@ export function InviteCard({ code }: { code: string }) {
               </Text>
             </>
           )}
+        </View>
+        <View className="-mr-2">
+          <IconButton icon="close" label={t("signIn.dismissInvite")} onPress={dismiss} />
         </View>
       </View>
     </Card>

@@ -12,7 +12,7 @@ import { useBackStep } from "@/component/use-back-step";
 import { Wordmark } from "@/component/wordmark";
 import { useDraft } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
-import { requestCode, useChannels } from "@/data/sign-in";
+import { requestCode, useChannels, type Sending } from "@/data/sign-in";
 import { CodeForm } from "./code-form";
 import { InviteCard } from "./invite-card";
 import { useServerCall } from "./use-server-call";
@@ -30,8 +30,13 @@ export function SignIn() {
   const [typed, setTyped] = useDraft("sign-in/contact", { sms: "", email: "" });
   const [mistyped, setMistyped] = useState(false);
   const [sentTo, setSentTo] = useDraft<string | null>("sign-in/sent-to", null);
-  const send = useServerCall((contact: string) =>
-    requestCode(contact).then(() => setSentTo(contact)),
+  const [sending, setSending] = useDraft<Sending>("sign-in/sending", "typeIt");
+  function awaitCode(contact: string, how: Sending = "typeIt") {
+    setSending(how);
+    setSentTo(contact);
+  }
+  const send = useServerCall(async (contact: string) =>
+    awaitCode(contact, await requestCode(contact)),
   );
   const channel = channels.includes(chosen) ? chosen : (channels[0] ?? chosen);
   useBackStep(sentTo !== null, () => setSentTo(null));
@@ -55,7 +60,7 @@ export function SignIn() {
         </Text>
         {sentTo ? (
           <>
-            <CodeForm dark contact={sentTo} />
+            <CodeForm dark contact={sentTo} sending={sending} />
             <Button
               variant="text"
               color="sky"
@@ -106,7 +111,7 @@ export function SignIn() {
               variant="text"
               color="sky"
               title={t("signIn.haveCode")}
-              onPress={withContact(setSentTo)}
+              onPress={withContact(awaitCode)}
               className="-mt-2"
             />
           </>

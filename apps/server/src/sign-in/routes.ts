@@ -126,7 +126,7 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     },
     async ({ userId }, reply) => {
       // In this order, a failure leaves an account that can still ask again.
-      await game.eraseAccount(userId);
+      await game.eraseAccount(userId, (await contactOfAccount(database, userId)) ?? undefined);
       await closeAccount(database, userId, clock());
       credentials.clearCookie(reply);
       return { ok: true } as const;

@@ -1,11 +1,10 @@
 import type { Context } from "../engine/context";
-import { notify } from "../notices/notify";
 import { roster } from "../people/access";
 import { handOver } from "../people/handover";
 import { depart } from "../people/members";
-import { peopleNotices } from "../people/notices";
 import type { Group, Membership, User } from "../people/rows";
 import { isAdmin } from "../people/viewer";
+import { stopPaying } from "./payee";
 
 /** The longest-serving co-admin, else member. */
 export function successorOf(members: readonly Membership[]): Membership | undefined {
@@ -26,7 +25,7 @@ const BLANK = {
   proUntil: null,
 } satisfies Partial<User>;
 
-export function eraseAccount(ctx: Context, userId: string): void {
+export function eraseAccount(ctx: Context, userId: string, contact?: string): void {
   const user = ctx.get("users", userId);
   const erased = { ...BLANK, deletedAt: ctx.now };
   if (!user) {
@@ -34,7 +33,10 @@ export function eraseAccount(ctx: Context, userId: string): void {
     ctx.insert("users", { ...erased, id: userId, language: "pt", createdAt: ctx.now });
   } else if (user.deletedAt === null) {
     for (const group of ctx.where("groups", { ownerId: userId })) passOn(ctx, group);
-    for (const membership of ctx.where("memberships", { userId })) depart(ctx, membership);
+    for (const membership of ctx.where("memberships", { userId })) {
+      stopPaying(ctx, membership, userId, contact);
+      depart(ctx, membership);
+    }
     ctx.update("users", userId, erased);
   }
 }
@@ -44,7 +46,6 @@ function passOn(ctx: Context, group: Group): void {
   const heir = successorOf(roster(ctx, group.id));
   if (heir?.userId) {
     handOver(ctx, group, heir.userId);
-    notify(ctx, [heir], peopleNotices.group_inherited, { groupId: group.id });
   } else {
     // Archiving first calls off its games, which tells any keeper who was booked.
     ctx.update("groups", group.id, { archived: true });

@@ -59,9 +59,16 @@ export function archiveFeeView({ db, now }: Sight, groupId: string): number {
 
 /** What deleting the account would do to each of the user's groups. */
 export function erasureView(sight: Sight) {
-  return ownGroupsView(sight).map(({ group: { id, name }, me }) => {
-    if (me.role !== "owner") return { id, name, fate: "left", heir: null } as const;
+  return ownGroupsView(sight).map(({ group: { id, name, heirId }, me }) => {
+    // Only an unanswered offer that the user made or was made is any concern of theirs.
+    const concerned = heirId && (me.role === "owner" || heirId === me.id);
+    const common = {
+      id,
+      name,
+      offeredTo: (concerned && sight.db.get("memberships", heirId)) || null,
+    };
+    if (me.role !== "owner") return { ...common, fate: "left", heir: null } as const;
     const heir = successorOf(roster(sight.db, id)) ?? null;
-    return { id, name, fate: heir ? "passed" : "deleted", heir } as const;
+    return { ...common, fate: heir ? "passed" : "deleted", heir } as const;
   });
 }

@@ -42,9 +42,12 @@ export const answerGroupOffer = groupCommand(
     run(ctx, { accept }, { group, me }) {
       if (group.heirId !== me.id) refuse("offer_withdrawn");
       ctx.update("groups", group.id, { heirId: null });
-      if (!accept) return;
+      const owner = [{ userId: group.ownerId }];
+      const facts = { groupId: group.id, membershipId: me.id };
+      if (!accept) return notify(ctx, owner, peopleNotices.offer_declined, facts);
       needRoomInPlan(ctx);
       handOver(ctx, group, ctx.userId);
+      notify(ctx, owner, peopleNotices.offer_accepted, { ...facts, keyCleared: !!group.pixKey });
     },
   },
 );
@@ -54,4 +57,6 @@ export function handOver(ctx: Context, group: Group, userId: string): void {
   ctx.update("memberships", membershipIdOf(group.id, group.ownerId), { role: "coadmin" });
   ctx.update("memberships", membershipIdOf(group.id, userId), { role: "owner" });
   ctx.update("groups", group.id, { ownerId: userId, heirId: null, pixKey: null, payeeName: null });
+  const facts = { groupId: group.id, keyCleared: !!group.pixKey };
+  notify(ctx, [{ userId }], peopleNotices.group_inherited, facts);
 }

@@ -3,8 +3,10 @@ import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
+import { notify } from "../notices/notify";
 import { groupCommand, hasRank, personIn } from "./access";
 import { needRoomOnRoster } from "./invite";
+import { peopleNotices } from "./notices";
 import type { Membership } from "./rows";
 
 declare module "../engine/refusal" {
@@ -82,6 +84,7 @@ export const removeMember = groupCommand(
       if (!canRemove(me, person)) refuse("not_allowed");
       depart(ctx, person);
       ctx.update("memberships", person.id, { barred: true });
+      if (person.active) notify(ctx, [person], peopleNotices.removed_from_group, { groupId });
     },
   },
 );
@@ -117,6 +120,11 @@ export const leaveGroup = groupCommand(
 
 export function depart(ctx: Context, person: Membership): void {
   ctx.update("memberships", person.id, { active: false, role: "player", billing: "daily" });
-  const { heirId } = ctx.need("groups", person.groupId);
-  if (heirId === person.id) ctx.update("groups", person.groupId, { heirId: null });
+  const { id: groupId, heirId, ownerId } = ctx.need("groups", person.groupId);
+  if (heirId !== person.id) return;
+  ctx.update("groups", groupId, { heirId: null });
+  notify(ctx, [{ userId: ownerId }], peopleNotices.offer_declined, {
+    groupId,
+    membershipId: heirId,
+  });
 }

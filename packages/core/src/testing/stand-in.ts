@@ -107,7 +107,7 @@ export function createStandIn() {
     "GET /me": ({ token }) => callerOf(token),
     "DELETE /me": async ({ token }) => {
       const { id, contact } = callerOf(token);
-      await service.eraseAccount(id);
+      await service.eraseAccount(id, contact);
       accounts.delete(contact);
       return { ok: true };
     },

@@ -12,6 +12,7 @@ import { SectionTitle } from "@/component/section-title";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { useView } from "@/data/views";
 import { CityField } from "@/app/shared/input/city-field";
+import { isPayeeRight, withPinChecked } from "@/app/shared/input/left-behind";
 import { PixKeyField } from "@/app/shared/input/pix-key-field";
 import { useFormDraft } from "@/data/form-draft";
 import { changeKeeperProfile } from "./change-profile";
@@ -22,7 +23,8 @@ import { keeperForm, typedFrom } from "./values";
 export function EditKeeperProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const defaultValues = typedFrom(useView(ownKeeperProfile), useView(profileView));
+  const [keeper, user] = [useView(ownKeeperProfile), useView(profileView)];
+  const defaultValues = typedFrom(keeper, user);
   const form = useForm({
     resolver: zodResolver(keeperForm),
     defaultValues,
@@ -31,7 +33,13 @@ export function EditKeeperProfileScreen() {
   useFormDraft("keeper-profile", form);
   const { field: place, fieldState } = useController({ control, name: "place" });
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const save = handleSubmit((fields) => {
+  const save = handleSubmit(async (typed) => {
+    if (!(await isPayeeRight(keeper, typed))) {
+      form.setValue("payeeName", "", { shouldDirty: true });
+      form.setError("payeeName", { message: "keeperMode.form.needsPayee" }, { shouldFocus: true });
+      return;
+    }
+    const fields = await withPinChecked(keeper ?? user, typed);
     if (!changeKeeperProfile(fields)) return;
     allowLeaving();
     navigation.goBack();

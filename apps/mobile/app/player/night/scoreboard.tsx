@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { isUnsent, useOps } from "@/data/ops";
-import { useStatus } from "@/data/status";
+import { useExpired, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import type { NightIds } from "./ids";
 import { Shirt, teamName } from "./shirt";
@@ -63,13 +63,20 @@ const Goals = memo(function Goals({ side }: { side: Side }) {
 function UnsentEvents() {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
+  const expired = useExpired();
   const ops = useOps("recordGoal", "recordAssist", "undoEvent").filter(isUnsent);
   const count = new Set(ops.map(({ input }) => input.eventId)).size;
   if (count > 0) {
     const icon = online ? "cloud-upload" : "cloud-offline";
     return <Pill tone="warn" icon={icon} text={t("night.live.unsent", { count })} />;
   }
-  return online ? null : <Pill tone="warn" icon="cloud-offline" text={t("night.live.offline")} />;
+  return online ? null : (
+    <Pill
+      tone="warn"
+      icon="cloud-offline"
+      text={t(expired ? "sync.expired" : "night.live.offline")}
+    />
+  );
 }
 
 export const scoreText = (home: Side, away: Side) =>

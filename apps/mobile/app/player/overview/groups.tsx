@@ -50,7 +50,11 @@ export function GroupsScreen() {
           variant={current.length > 0 || onlyKeeps ? "outline" : "primary"}
           icon="add-circle-outline"
           title={t("people.create")}
-          onPress={() => navigation.navigate(readView(roomInPlanView) ? "CreateGroup" : "Paywall")}
+          onPress={() =>
+            readView(roomInPlanView)
+              ? navigation.navigate("CreateGroup")
+              : navigation.navigate("Paywall", { for: "group" })
+          }
         />
         <Button
           variant={current.length > 0 ? "text" : "outline"}

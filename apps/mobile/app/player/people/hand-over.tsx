@@ -11,16 +11,18 @@ import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 
 /** The owner's side: choose who is offered the group, or withdraw the offer. */
-export function HandOver({ group: { id: groupId, heirId } }: { group: Group }) {
+export function HandOver({ group: { id: groupId, heirId, pixKey } }: { group: Group }) {
   const { t } = useTranslation();
   const candidates = useView(membersView, groupId).members.filter(
     ({ kind, role }) => kind === "member" && role !== "owner",
   );
 
   async function offer(person: Membership) {
+    const name = nameOf(person);
+    const key = pixKey ? [t("people.handOver.keyCleared", { name })] : [];
     const confirmed = await askToConfirm({
-      title: t("people.handOver.question", { name: nameOf(person) }),
-      text: t("people.handOver.text"),
+      title: t("people.handOver.question", { name }),
+      text: [t("people.handOver.text"), ...key].join(" "),
       confirm: t("people.handOver.offer"),
     });
     if (confirmed) act("offerGroup", { groupId, membershipId: person.id });

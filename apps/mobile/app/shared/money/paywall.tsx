@@ -1,5 +1,6 @@
 import { formatMoney, proUntilView } from "@pelada/core";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
@@ -10,7 +11,8 @@ import { Header } from "@/component/header";
 import { ListRow } from "@/component/list-row";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
-import { useStatus } from "@/data/status";
+import { isUnsent, useOps } from "@/data/ops";
+import { useExpired, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 import type { PlanId } from "@/services/billing";
@@ -34,16 +36,25 @@ function Benefits() {
   );
 }
 
-export function PaywallScreen() {
+/** `for: "group"` goes on to the new group's form, which is what the person set out to do. */
+export function PaywallScreen({ route }: StaticScreenProps<{ for?: "group" } | undefined>) {
   const proUntil = useView(proUntilView);
-  return proUntil ? <Subscribed until={proUntil} /> : <Offers />;
+  return proUntil ? (
+    <Subscribed until={proUntil} forGroup={route.params?.for === "group"} />
+  ) : (
+    <Offers />
+  );
 }
 
-function Subscribed({ until }: { until: string }) {
+function Subscribed({ until, forGroup }: { until: string; forGroup: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openGroups = useOpenGroups();
-  const leave = () => (navigation.canGoBack() ? navigation.goBack() : openGroups());
+  function leave() {
+    if (forGroup) navigation.dispatch(StackActions.replace("CreateGroup"));
+    else if (navigation.canGoBack()) navigation.goBack();
+    else openGroups();
+  }
   return (
     <Screen
       header={<Header title={t("plans.pro")} />}
@@ -63,6 +74,8 @@ function Subscribed({ until }: { until: string }) {
 function Offers() {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
+  const expired = useExpired();
+  const queued = useOps("grantPro").some(isUnsent);
   const offers = useOffers();
   const { mutate, isPending, isError, variables, data: outcome } = usePurchase();
   const [planId, setPlanId] = useState<PlanId>("annual");
@@ -73,12 +86,17 @@ function Offers() {
       header={<Header title={t("plans.pro")} />}
       footer={
         <>
-          {!online && <Banner tone="warn" text={t("plans.offline")} />}
+          {!online && (
+            <Banner
+              tone="warn"
+              text={t(expired ? "sync.expiredText" : queued ? "plans.queued" : "plans.offline")}
+            />
+          )}
           {problem && <Banner tone="error" text={t(`plans.${problem}`)} />}
           <Button
             title={t("plans.subscribe")}
-            disabled={!online || !offers.data || isPending}
-            loading={isPending && variables !== "restore"}
+            disabled={!online || !offers.data || isPending || queued}
+            loading={online && (queued || (isPending && variables !== "restore"))}
             onPress={() => mutate(planId)}
           />
         </>

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { discardOps, dispatch, serverNow } from "@/data/ops";
+import { currentDevice } from "@/data/status";
 import { localBilling, type PlanId } from "@/services/billing";
 
-const billing = localBilling(serverNow);
+const billing = localBilling(serverNow, () => currentDevice().userId);
 
 export const useOffers = () =>
   useQuery({ queryKey: ["offers"], queryFn: () => billing.getOffers(), networkMode: "always" });

@@ -1,4 +1,4 @@
-import { erasureView } from "@pelada/core";
+import { erasureView, formatMoney, keeperToReceive, ownDebtsView } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
@@ -10,10 +10,12 @@ import { Screen } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";
 import { showToast } from "@/component/toast";
 import { deleteAccount } from "@/data/account";
+import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { forgetLink } from "@/services/links";
 import { useServerCall } from "@/app/sign-in/use-server-call";
+import { countAtStake } from "./sign-out";
 
 const EFFECTS = [
   ["erased", "trash-outline"],
@@ -24,6 +26,18 @@ const EFFECTS = [
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const groups = useView(erasureView);
+  const unsent = useStatus(countAtStake);
+  const { totalCents } = useView(keeperToReceive);
+  const warnings = [
+    ...useView(ownDebtsView).map(({ group, openCents, claimedCents }) =>
+      t("settings.erase.owes", {
+        group: group.name,
+        amount: formatMoney(openCents + claimedCents),
+      }),
+    ),
+    ...(totalCents > 0 ? [t("settings.erase.toReceive", { amount: formatMoney(totalCents) })] : []),
+    ...(unsent > 0 ? [t("settings.signOut.unsent", { count: unsent })] : []),
+  ];
   const erase = useServerCall(async () => {
     await deleteAccount();
     forgetLink();
@@ -55,14 +69,29 @@ export function DeleteAccountScreen() {
         </>
       }
     >
+      {warnings.map((text, index) => (
+        <Banner key={index} tone="warn" text={text} />
+      ))}
       {groups.length > 0 && (
         <Card flush>
-          {groups.map(({ id, name, fate, heir }) => (
+          {groups.map(({ id, name, fate, heir, offeredTo }) => (
             <ListRow
               key={id}
               icon="football-outline"
               title={name}
-              subtitle={t(`settings.erase.fates.${fate}`, { heir: nameOf(heir) })}
+              subtitle={[
+                t(`settings.erase.fates.${fate}`, { heir: nameOf(heir) }),
+                ...(offeredTo
+                  ? [
+                      t(
+                        fate === "left"
+                          ? "settings.erase.offerReceived"
+                          : "settings.erase.offerMade",
+                        { name: nameOf(offeredTo) },
+                      ),
+                    ]
+                  : []),
+              ].join(" ")}
             />
           ))}
         </Card>

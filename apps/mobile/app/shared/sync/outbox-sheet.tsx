@@ -11,7 +11,7 @@ import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
 import { discardOps, isUnsent, refusalText, retryOps, syncNow } from "@/data/ops";
-import { useStatus } from "@/data/status";
+import { useExpired, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 
 /** A whole night can be refused at once; the rest show as these are dealt with. */
@@ -21,6 +21,7 @@ const labelOf = ({ command }: QueuedOp) => t(`commands.${command as CommandName}
 
 export function OutboxSheet({ onClose }: { onClose: () => void }) {
   const online = useStatus((status) => status.online);
+  const expired = useExpired();
   const outbox = useStatus((status) => status.outbox);
   const failed = outbox.filter(({ state }) => state === "refused");
   const waiting = outbox.filter(isUnsent).map(labelOf);
@@ -55,9 +56,9 @@ export function OutboxSheet({ onClose }: { onClose: () => void }) {
       {!online && (
         <Banner
           tone="warn"
-          icon="cloud-offline"
-          title={t("sync.offline")}
-          text={t("sync.offlineText")}
+          icon={expired ? "lock-closed" : "cloud-offline"}
+          title={t(expired ? "sync.expired" : "sync.offline")}
+          text={t(expired ? "sync.expiredText" : "sync.offlineText")}
         />
       )}
       {failed.length + waiting.length === 0 && <Banner tone="success" text={t("sync.allSent")} />}

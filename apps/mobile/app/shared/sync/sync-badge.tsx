@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { isUnsent } from "@/data/ops";
-import { useStatus } from "@/data/status";
+import { useExpired, useStatus } from "@/data/status";
 import { OutboxSheet } from "./outbox-sheet";
 
 /** With a signal an op is gone well before this, and the badge should not blink at every tap. */
@@ -29,6 +29,7 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const online = useStatus((status) => status.online);
+  const expired = useExpired();
   // Every tap changes the count, and each screen beneath has a badge of its own.
   const shown = useIsFocused();
   const unsent = useStatus(({ outbox }) => (shown ? outbox.filter(isUnsent).length : 0));
@@ -36,11 +37,17 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
   const slow = useLasting(unsent > 0);
 
   const words = [
-    !online && t("sync.offline"),
+    !online && t(expired ? "sync.expired" : "sync.offline"),
     unsent > 0 && (slow || !online) && t("sync.unsent", { count: unsent }),
     failed > 0 && t("sync.failed", { count: failed }),
   ].filter(Boolean);
-  const icon = failed ? "alert-circle" : online ? "cloud-upload" : "cloud-offline";
+  const icon = failed
+    ? "alert-circle"
+    : online
+      ? "cloud-upload"
+      : expired
+        ? "lock-closed"
+        : "cloud-offline";
   const color = failed ? "danger" : "warn";
   const ground = dark ? "bg-card" : failed ? "bg-danger-soft" : "bg-warn-soft";
 

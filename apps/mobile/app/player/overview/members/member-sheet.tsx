@@ -8,6 +8,7 @@ import { askToConfirm } from "@/component/dialog";
 import { Sheet } from "@/component/sheet";
 import { Stepper } from "@/component/stepper";
 import { SwitchRow } from "@/component/switch-row";
+import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { bothNamesOf, nameOf } from "@/locales/names";
 import { MonthChargeOffer } from "../../money/month-charge-offer";
@@ -33,14 +34,30 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
   const owner = hasRank(me, "owner") && !group.archived;
   const name = nameOf(person);
 
+  async function offerNewLink() {
+    const replace = await askToConfirm({
+      title: t("members.newLink.title"),
+      text: t("members.newLink.text", { name }),
+      confirm: t("people.menu.replaceLink.action"),
+      cancel: t("members.newLink.keep"),
+    });
+    if (replace && act("replaceInviteLink", { groupId: group.id }))
+      showToast({ text: t("people.menu.linkReplaced") });
+  }
+
   async function remove() {
+    const hasAccount = person.kind === "member";
     const confirmed = await askToConfirm({
       title: t("members.removeTitle", { name }),
-      text: t("members.removeText"),
+      text: [t("members.removeText"), ...(hasAccount ? [t("members.removeAccount")] : [])].join(
+        " ",
+      ),
       confirm: t("common.remove"),
       danger: true,
     });
-    if (confirmed && act("removeMember", who)) onClose();
+    if (!confirmed || !act("removeMember", who)) return;
+    onClose();
+    if (hasAccount) await offerNewLink();
   }
 
   return (

@@ -13,6 +13,7 @@ import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { useDiscardGuard } from "@/component/use-discard-guard";
+import { isPayeeRight, withPinChecked } from "@/app/shared/input/left-behind";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { useFormDraft } from "@/data/form-draft";
 import { Essentials } from "./essentials";
@@ -48,7 +49,7 @@ interface Props {
 export function GroupForm({ title, action, draft, groupId = "new", onSave }: Props) {
   const { t } = useTranslation();
   const form = useGroupForm(draft);
-  const { control, formState, handleSubmit, setValue } = form;
+  const { control, formState, handleSubmit, setError, setValue } = form;
   useFormDraft(`group/${groupId}`, form);
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const [unfolded, setUnfolded] = useState<Partial<Record<string, boolean>>>({});
@@ -57,7 +58,13 @@ export function GroupForm({ title, action, draft, groupId = "new", onSave }: Pro
   const pinLeftBehind = !!pin && dirtyFields.venueName && !dirtyFields.pin;
 
   const save = handleSubmit(
-    (fields) => onSave(fields, allowLeaving),
+    async (fields) => {
+      if (await isPayeeRight(draft, fields))
+        return onSave(await withPinChecked(draft, fields), allowLeaving);
+      setUnfolded({ ...unfolded, fees: true });
+      setValue("payeeName", "", { shouldDirty: true });
+      setError("payeeName", { message: "people.form.errors.payee" }, { shouldFocus: true });
+    },
     (errors) => {
       const wrong = FOLDS.filter(({ typed }) => typed.some((field) => field in errors));
       setUnfolded({ ...unfolded, ...Object.fromEntries(wrong.map(({ name }) => [name, true])) });
