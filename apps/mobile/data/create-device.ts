@@ -18,9 +18,10 @@ function showChange(): void {
   const { device } = useStatus.getState();
   if (!device) return;
   refreshViews();
-  const { online, loadingHistory, replica } = device;
+  const { online, outdated, loadingHistory, replica } = device;
   const { hasPulled, outbox } = replica;
-  useStatus.setState({ online, loadingHistory, hasPulled, outbox });
+  const { wentBack } = replica.progress;
+  useStatus.setState({ online, outdated, wentBack, loadingHistory, hasPulled, outbox });
 }
 
 /** A device whose events reach the screens. */

@@ -1,8 +1,16 @@
-import { ApiError, Replica, settleOutbox } from "@pelada/core";
-import type { Op, QueuedOp, Refusal, ScopeChanged, SyncRequest, SyncResponse } from "@pelada/core";
+import { ApiError, PROTOCOL, Replica, settle, upgradeOutbox } from "@pelada/core";
+import type {
+  Op,
+  QueuedOp,
+  Refusal,
+  ScopeChanged,
+  Sending,
+  SyncRequest,
+  SyncResponse,
+} from "@pelada/core";
 import { reportCrash } from "@/services/crash-reports";
 import { newId } from "@/services/ids";
-import { openLine } from "./line";
+import { openLine, outdatedBy } from "./line";
 import type { Line } from "./line";
 import { LocalStore } from "./local-store";
 import type { Answer } from "./local-store";
@@ -26,6 +34,8 @@ export interface DeviceEvents {
 
 /** How the outbox on screen differs from the one on disk. */
 export interface Unsaved {
+  /** Missing if 0.1.0 left them. */
+  protocol?: number;
   added: QueuedOp[];
   removed: string[];
 }
@@ -41,6 +51,8 @@ export class Device {
   replica: Replica;
   /** Whether the last attempt reached the server. */
   online = true;
+  /** Which side must be updated before they can sync, by the last answer. */
+  outdated: "app" | "server" | null = null;
   private historyOn = { disk: true, server: false };
   private clockOffset = 0;
   private running: Running | null = null;
@@ -70,7 +82,7 @@ export class Device {
     const shown = new Set(outbox.map(({ id }) => id));
     const added = outbox.filter(({ id }) => !this.savedOps.has(id));
     const removed = [...this.savedOps].filter((id) => !shown.has(id));
-    return added.length + removed.length > 0 ? { added, removed } : null;
+    return added.length + removed.length > 0 ? { protocol: PROTOCOL, added, removed } : null;
   }
 
   /** Reads the disk afresh, as another tab may have used it. `rescued` is a closed tab's `unsaved`. */
@@ -84,8 +96,12 @@ export class Device {
       });
       const ops = new Map(saved.outbox.map((op) => [op.id, op]));
       for (const unsaved of [rescued, this.unsaved]) {
-        for (const op of unsaved?.added ?? []) ops.set(op.id, op);
-        for (const id of unsaved?.removed ?? []) ops.delete(id);
+        if (!unsaved) continue;
+        const held = { userId: this.userId, rows: saved.rows, outbox: unsaved.added };
+        const from = unsaved.protocol ?? 1;
+        const added = from === PROTOCOL ? unsaved.added : upgradeOutbox(from, held, reportCrash);
+        for (const op of added) if (!ops.has(op.id)) ops.set(op.id, op);
+        for (const id of unsaved.removed) ops.delete(id);
       }
       this.savedOps = new Set(saved.outbox.map(({ id }) => id));
       this.replica = new Replica(this.userId, { ...saved, outbox: [...ops.values()] }, reportCrash);
@@ -145,6 +161,12 @@ export class Device {
     this.outboxChanged();
   }
 
+  /** The person has read that the server went back. */
+  acknowledgeRestore(): void {
+    this.replica.progress = { ...this.replica.progress, wentBack: false };
+    this.outboxChanged();
+  }
+
   /** Resolves when there is nothing left to send or fetch, or the attempt has failed. */
   async sync(): Promise<void> {
     await this.running?.sender.reconnected();
@@ -156,8 +178,9 @@ export class Device {
     return this.sync();
   }
 
-  private async save(store: LocalStore, outbox = this.replica.outbox, answer?: Answer) {
-    await store.save(outbox, answer);
+  private async save(store: LocalStore, sending: Sending = this.replica, answer?: Answer) {
+    const { outbox } = sending;
+    await store.save(sending, answer);
     this.savedOps = new Set(outbox.map(({ id }) => id));
   }
 
@@ -192,6 +215,7 @@ export class Device {
       const code = error instanceof ApiError ? error.body.error : null;
       if (this.running !== running) return false;
       if (code === "signed_out" || code === "account_deleted") this.on.turnedAway(code);
+      if (error instanceof ApiError) this.setOutdated(outdatedBy(error) ?? this.outdated);
       this.setOnline(false);
       throw error;
     }
@@ -218,6 +242,7 @@ export class Device {
       const [head] = request.ops;
       const code = error instanceof ApiError ? error.body.error : null;
       if (!head || (code !== "invalid_request" && code !== "too_large")) throw error;
+      if (outdatedBy(error as ApiError)) throw error;
       if (request.ops.length > 1) return this.send(line, { ...request, ops: [head] });
       const pulled = await line.exchange({ ...request, ops: [] });
       return { ...pulled, results: [{ id: head.id, refusal: { code: "invalid" } }] };
@@ -228,7 +253,7 @@ export class Device {
   private async take(store: LocalStore, answer: Answer): Promise<void> {
     const { response, clockOffset } = answer;
     try {
-      await this.save(store, settleOutbox(this.replica.outbox, response), answer);
+      await this.save(store, settle(this.replica, response), answer);
     } catch (error) {
       this.saveFailed(error);
       throw error;
@@ -237,6 +262,7 @@ export class Device {
     this.replica.receive(response);
     this.historyOn.server = response.more;
     this.online = true;
+    this.outdated = null;
     this.on.changed();
     for (const op of this.replica.outbox) {
       if (op.state === "refused" && response.results.some(({ id }) => id === op.id))
@@ -259,6 +285,12 @@ export class Device {
       return chunk.next;
     });
     if (next !== null) await this.readHistory(running, next);
+  }
+
+  private setOutdated(outdated: Device["outdated"]): void {
+    if (this.outdated === outdated) return;
+    this.outdated = outdated;
+    this.on.changed();
   }
 
   private setOnline(online: boolean): void {

@@ -16,6 +16,13 @@ export interface LineEvents {
   changed(change: ScopeChanged): void;
 }
 
+/** A 0.1.0 server calls today's requests malformed, and names no protocol of its own. */
+export function outdatedBy({ body: { error, protocol } }: ApiError): "app" | "server" | null {
+  if (error === "app_outdated") return "app";
+  const older = error === "server_outdated" || (error === "invalid_request" && !protocol);
+  return older ? "server" : null;
+}
+
 export type Line = ReturnType<typeof openLine>;
 
 /** A signed-in device's connection to the server, by HTTP and by socket. */

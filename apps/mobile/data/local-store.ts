@@ -1,5 +1,21 @@
-import { currency, PROTOCOL, scopeFor, upgradeOutbox, upgradeRows } from "@pelada/core";
-import type { Cursor, QueuedOp, SavedReplica, SyncResponse, TableRow } from "@pelada/core";
+import {
+  currency,
+  NO_PROGRESS,
+  PROTOCOL,
+  scopeFor,
+  upgradeOutbox,
+  upgradeRows,
+} from "@pelada/core";
+import type {
+  Cursor,
+  KeptOp,
+  Progress,
+  QueuedOp,
+  SavedReplica,
+  Sending,
+  SyncResponse,
+  TableRow,
+} from "@pelada/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 import { reportCrash } from "@/services/crash-reports";
 import { openDatabase } from "@/services/database";
@@ -23,9 +39,13 @@ const MIGRATIONS = [
    CREATE TABLE outbox (position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, json TEXT NOT NULL);
    CREATE TABLE owner (userId TEXT NOT NULL, clockOffset INTEGER NOT NULL);`,
   "ALTER TABLE owner ADD protocol INTEGER NOT NULL DEFAULT 1",
+  `ALTER TABLE owner ADD progress TEXT;
+   CREATE TABLE kept (id TEXT PRIMARY KEY, json TEXT NOT NULL)`,
 ];
 
-const WIPE = "DELETE FROM rows; DELETE FROM cursors; DELETE FROM outbox; DELETE FROM owner";
+const WIPE = ["rows", "cursors", "outbox", "kept", "owner"]
+  .map((table) => `DELETE FROM ${table}`)
+  .join(";");
 
 /** Each read crosses to the database's thread as one string, however many rows it has. */
 const asList = (from: string) =>
@@ -33,6 +53,8 @@ const asList = (from: string) =>
 
 const CURRENT_ROWS = asList(`SELECT json FROM rows WHERE loads IN (
   SELECT 'current' UNION ALL SELECT id FROM rows WHERE loads = 'current' AND kind = 'sessions')`);
+
+type OpTable = "outbox" | "kept";
 
 export interface Answer {
   response: SyncResponse;
@@ -42,8 +64,8 @@ export interface Answer {
 /** The device's disk. Its caller makes one call at a time: overlapping transactions are unsafe. */
 export class LocalStore {
   private readonly sql: SQLiteDatabase;
-  /** The outbox as it is on disk. */
-  private saved = new Map<string, QueuedOp>();
+  /** As it is on disk. */
+  private saved: Sending = { outbox: [], kept: [], progress: NO_PROGRESS };
 
   private constructor(
     private readonly database: OpenDatabase,
@@ -94,30 +116,36 @@ export class LocalStore {
     if (from > PROTOCOL) throw new Error("A newer version of the app wrote this store");
     const { sql, userId } = this;
     const rows = upgradeRows(from, await this.list<TableRow>(asList("SELECT json FROM rows")));
-    const outbox = upgradeOutbox(from, { userId, rows, outbox: await this.queued() }, reportCrash);
-    await sql.execAsync("DELETE FROM rows; DELETE FROM outbox");
+    const upgraded = async (table: OpTable) =>
+      upgradeOutbox(from, { userId, rows, outbox: await this.ops(table) }, reportCrash);
+    const [outbox, kept] = [await upgraded("outbox"), await upgraded("kept")];
+    await sql.execAsync("DELETE FROM rows; DELETE FROM outbox; DELETE FROM kept");
     await this.putRows(rows.map((entry) => this.stored(entry, scopeFor(userId, entry) ?? "")));
-    await this.putOps(outbox);
+    await this.saveOps("outbox", [], outbox);
+    await this.saveOps("kept", [], kept);
     await sql.runAsync("UPDATE owner SET protocol = ?", PROTOCOL);
   }
 
-  private async queued(): Promise<QueuedOp[]> {
-    const queued = await this.sql.getAllAsync<{ json: string }>(
-      "SELECT json FROM outbox ORDER BY position",
+  /** By number, since a record that is sent again goes before those that waited. */
+  private async ops<Op extends QueuedOp>(table: OpTable): Promise<Op[]> {
+    const found = await this.sql.getAllAsync<{ json: string }>(
+      `SELECT json FROM ${table} ORDER BY json ->> 'seq', rowid`,
     );
-    return queued.map(({ json }) => JSON.parse(json) as QueuedOp);
+    return found.map(({ json }) => JSON.parse(json) as Op);
   }
 
   /** Enough to show the next game, whatever the size of the history. */
   async loadCurrent(): Promise<SavedReplica & { clockOffset: number }> {
     const rows = await this.list<TableRow>(CURRENT_ROWS);
     const cursors = await this.list<Cursor>(asList("SELECT json FROM cursors"));
-    const outbox = await this.queued();
-    const owner = await this.sql.getFirstAsync<{ clockOffset: number }>(
-      "SELECT clockOffset FROM owner",
+    const outbox = await this.ops("outbox");
+    const kept = await this.ops<KeptOp>("kept");
+    const owner = await this.sql.getFirstAsync<{ clockOffset: number; progress: string | null }>(
+      "SELECT clockOffset, progress FROM owner",
     );
-    this.saved = new Map(outbox.map((op) => [op.id, op]));
-    return { rows, cursors, outbox, clockOffset: owner?.clockOffset ?? 0 };
+    const progress = owner?.progress ? (JSON.parse(owner.progress) as Progress) : NO_PROGRESS;
+    this.saved = { outbox, kept, progress };
+    return { rows, cursors, outbox, kept, progress, clockOffset: owner?.clockOffset ?? 0 };
   }
 
   /** The rest, in chunks. `next` is null after the last. */
@@ -126,25 +154,41 @@ export class LocalStore {
       `SELECT group_concat(json) AS list, max(at) AS last FROM (
          SELECT rowid AS at, json FROM rows WHERE rowid > ? AND loads <> 'current' ORDER BY rowid LIMIT ?)`,
       after,
-      HISTORY_CHUNK + ROWS_PER_QUEUED_OP * this.saved.size,
+      HISTORY_CHUNK + ROWS_PER_QUEUED_OP * this.saved.outbox.length,
     );
     return { rows: JSON.parse(`[${chunk?.list ?? ""}]`) as TableRow[], next: chunk?.last ?? null };
   }
 
-  /** Makes the disk match the outbox, together with the server's answer if there is one. */
-  async save(outbox: readonly QueuedOp[], answer?: Answer) {
-    const next = new Map(outbox.map((op) => [op.id, op]));
-    const changed = outbox.filter((op) => this.saved.get(op.id) !== op);
-    const gone = [...this.saved.keys()].filter((id) => !next.has(id));
-    if (changed.length + gone.length === 0 && !answer) return;
-    await this.sql.withTransactionAsync(async () => {
-      await this.each(gone, "DELETE FROM outbox WHERE id IN (SELECT value FROM json_each(?))");
-      await this.putOps(changed);
-      if (!answer) return;
-      await this.savePages(answer.response);
-      await this.sql.runAsync("UPDATE owner SET clockOffset = ?", answer.clockOffset);
+  /** Makes the disk match, together with the server's answer if there is one. */
+  async save({ outbox, kept, progress }: Sending, answer?: Answer) {
+    const { saved, sql } = this;
+    if (outbox === saved.outbox && progress === saved.progress && !answer) return;
+    await sql.withTransactionAsync(async () => {
+      await this.saveOps("outbox", saved.outbox, outbox);
+      await this.saveOps("kept", saved.kept, kept);
+      if (!answer && progress === saved.progress) return;
+      if (answer) await this.savePages(answer.response);
+      await sql.runAsync(
+        "UPDATE owner SET progress = ?, clockOffset = coalesce(?, clockOffset)",
+        JSON.stringify(progress),
+        answer?.clockOffset ?? null,
+      );
     });
-    this.saved = next;
+    this.saved = { outbox, kept, progress };
+  }
+
+  private async saveOps(table: OpTable, before: readonly QueuedOp[], after: readonly QueuedOp[]) {
+    if (before === after) return;
+    const [unchanged, staying] = [new Set(before), new Set(after.map(({ id }) => id))];
+    await this.each(
+      before.flatMap(({ id }) => (staying.has(id) ? [] : id)),
+      `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+    );
+    await this.each(
+      after.filter((op) => !unchanged.has(op)).map((op) => [op.id, JSON.stringify(op)]),
+      `INSERT INTO ${table} (id, json) SELECT value ->> 0, value ->> 1 FROM json_each(?) ORDER BY key
+       ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
+    );
   }
 
   private async savePages({ pages, dropped }: SyncResponse): Promise<void> {
@@ -164,14 +208,6 @@ export class LocalStore {
     await this.each(
       pages.map(({ cursor }) => cursor),
       "INSERT OR REPLACE INTO cursors SELECT value ->> 'scope', value FROM json_each(?)",
-    );
-  }
-
-  private putOps(ops: QueuedOp[]): Promise<void> {
-    return this.each(
-      ops.map((op) => [op.id, JSON.stringify(op)]),
-      `INSERT INTO outbox (id, json) SELECT value ->> 0, value ->> 1 FROM json_each(?) ORDER BY key
-       ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
     );
   }
 

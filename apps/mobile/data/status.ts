@@ -17,6 +17,9 @@ export interface Status {
   account: Account | null;
   device: Device | null;
   online: boolean;
+  outdated: Device["outdated"];
+  /** The server was restored from a copy, and the person has yet to read that. */
+  wentBack: boolean;
   /** Whether the server has ever answered, so that no rows means that there are none. */
   hasPulled: boolean;
   loadingHistory: boolean;
@@ -27,6 +30,8 @@ export const NOBODY = {
   account: null,
   device: null,
   online: true,
+  outdated: null,
+  wentBack: false,
   hasPulled: false,
   loadingHistory: true,
   outbox: [],

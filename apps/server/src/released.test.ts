@@ -131,7 +131,7 @@ describe.each(versions)("a database left by %s", (version) => {
 
       const held = JSON.parse(read("phone-rows.json"));
       const rows = upgradeRows(protocol, held);
-      const { cursors } = phone.request;
+      const cursors = phone.request.since ?? phone.request.cursors;
       const reloaded = await synced({ rows: [], cursors, outbox: [] });
       for (const { table, row } of rows) {
         const sent = reloaded.rows.get(table, row.id);

@@ -15,7 +15,10 @@ describe("a running server", () => {
   });
 
   test("is healthy only while its database answers", async () => {
-    expect(await server.call("GET", "/health")).toMatchObject({ status: 200, body: { ok: true } });
+    expect(await server.call("GET", "/health")).toMatchObject({
+      status: 200,
+      body: { ok: true, protocol: 2 },
+    });
     onTestFinished(() => void vi.restoreAllMocks());
     vi.spyOn(console, "error").mockImplementation(() => undefined);
     vi.spyOn(server.database, "query").mockRejectedValue(new Error("gone"));

@@ -14,6 +14,7 @@ import { forgetExpired } from "./sign-in/accounts";
 import { createAuthentication } from "./sign-in/authentication";
 import { createCredentials } from "./sign-in/credentials";
 import { addSignInRoutes } from "./sign-in/routes";
+import { forgetOldSyncing } from "./sync/forgetting";
 import { createPace } from "./sync/pace";
 import { addSyncRoute } from "./sync/route";
 import { createSync } from "./sync/service";
@@ -72,9 +73,10 @@ async function serve(database: Database, options: ServerOptions) {
     await app.close();
     throw error;
   });
-  const stopForgetting = repeat("Forgetting expired sign-ins", FORGET_EVERY_MS, () =>
-    forgetExpired(database, clock()),
-  );
+  const stopForgetting = repeat("Forgetting what has expired", FORGET_EVERY_MS, async () => {
+    await forgetExpired(database, clock());
+    await forgetOldSyncing(database, clock());
+  });
   const stopSweeping = repeat("The sweep", SWEEP_EVERY_MS, sync.sweep);
   const stopSnapshots = repeat(
     "The daily snapshot",

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { listView } from "@pelada/core";
-import { foundQuinta } from "@pelada/core/testing";
+import { foundQuinta, requestOf } from "@pelada/core/testing";
 import { expect, onTestFinished, test } from "vitest";
 import { startServerProcess } from "../testing/server-process";
 import { startTestServer } from "../testing/test-server";
@@ -28,7 +28,7 @@ test("the last place: 14 confirm at once through two servers, and one gets it", 
         input: { ...defaults, going: true },
         actedAt: now,
       };
-      const body = { userId, ops: [op], cursors: [] };
+      const body = requestOf(userId, [op]);
       return servers[index % 2].call("POST", "/sync", { token, body });
     }),
   );

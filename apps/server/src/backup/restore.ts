@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
@@ -9,6 +8,7 @@ import { syncFolder } from "../database/disk";
 import { clusterIn } from "../database/embedded";
 import { lockFolder } from "../database/folder-lock";
 import { StartupError } from "../startup-error";
+import { beginEpoch } from "../sync/epoch";
 import { copyDatabase } from "./copy";
 
 /** Opens the backup in a folder of its own, migrated, under a new epoch so that devices reload. */
@@ -22,7 +22,7 @@ async function unpack(
     await mkdir(folder);
     const { takenAt } = await unpackCluster(file, clusterIn(folder));
     backup = await openDatabase({ dataDir: folder });
-    await backup.query("update epoch set value = $1", [randomUUID()]);
+    await beginEpoch(backup);
     return { backup, takenAt: new Date(takenAt).toISOString() };
   } catch (cause) {
     await backup?.close();
@@ -45,9 +45,9 @@ export async function restore(
     const { backup, takenAt } = await unpack(file, folder);
     if (databaseUrl) {
       const target = await openDatabase(place, { patient: true });
-      await copyDatabase(backup, target).finally(() =>
-        Promise.all([backup.close(), target.close()]),
-      );
+      await copyDatabase(backup, target)
+        .then(() => beginEpoch(target))
+        .finally(() => Promise.all([backup.close(), target.close()]));
       return `Copied the backup of ${takenAt} into PostgreSQL.`;
     }
     await backup.close();

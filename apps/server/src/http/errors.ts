@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { ApiError, type ApiErrorBody } from "@pelada/core";
+import { ApiError, PROTOCOL, type ApiErrorBody } from "@pelada/core";
 import { isUnavailable } from "../database/unavailable";
 import { logFailure } from "../log";
 
@@ -13,7 +13,8 @@ function explain(error: FastifyError): ApiErrorBody {
   if (statusCode === 415) return { error: "not_json" };
   // The file server says 403 of a path that leaves its folder.
   if (statusCode === 403 || statusCode === 404) return { error: "not_found" };
-  return { error: "invalid_request", detail: error.message.slice(0, MAX_DETAIL_LENGTH) };
+  const detail = error.message.slice(0, MAX_DETAIL_LENGTH);
+  return { error: "invalid_request", detail, protocol: PROTOCOL };
 }
 
 /** Every failure leaves as `{error: code}`. What caused a 500 or a 503 goes only to the log. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ApiError } from "@pelada/core";
+import { ApiError, PROTOCOL } from "@pelada/core";
 import type { Database } from "../database/database";
 import { logFailure } from "../log";
 import type { App } from "./app";
@@ -8,7 +8,7 @@ import { answers } from "./openapi";
 export function addHealthRoute(app: App, database: Database): void {
   const schema = {
     summary: "Whether the server can read and write its database",
-    response: answers(z.object({ ok: z.literal(true) })),
+    response: answers(z.object({ ok: z.literal(true), protocol: z.int() })),
   };
   app.get("/health", { schema }, async () => {
     try {
@@ -18,6 +18,6 @@ export function addHealthRoute(app: App, database: Database): void {
       logFailure("The health check", error);
       throw new ApiError({ error: "unavailable" });
     }
-    return { ok: true } as const;
+    return { ok: true, protocol: PROTOCOL } as const;
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { OP_EVENTS } from "@pelada/core";
-import { foundQuinta, withKeepers } from "@pelada/core/testing";
+import { foundQuinta, requestOf, withKeepers } from "@pelada/core/testing";
 import { io } from "socket.io-client";
 import { afterEach, expect, it } from "vitest";
 import { startTestServer } from "../testing/test-server";
@@ -28,7 +28,7 @@ async function listener(server, fc, person, keeperIds) {
   async function askForAll() {
     for (const path of paths) heard.push((await call("GET", path)).body);
     for (let cursors = [], more = true; more;) {
-      const { body } = await call("POST", "/sync", { body: { userId, ops: [], cursors } });
+      const { body } = await call("POST", "/sync", { body: requestOf(userId, [], cursors) });
       heard.push(body);
       const latest = [...cursors, ...body.pages.map(({ cursor }) => cursor)];
       cursors = [...new Map(latest.map((cursor) => [cursor.scope, cursor])).values()];
@@ -41,7 +41,7 @@ async function listener(server, fc, person, keeperIds) {
       history: 0,
     }));
     for (const event of OP_EVENTS)
-      heard.push(await socket.emitWithAck(event, { userId, ops: [], cursors }));
+      heard.push(await socket.emitWithAck(event, requestOf(userId, [], cursors)));
   }
   return { person, askForAll, text: () => JSON.stringify(heard) };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { foundQuinta, QUINTA_FC, withKeepers } from "@pelada/core/testing";
+import { foundQuinta, QUINTA_FC, requestOf, withKeepers } from "@pelada/core/testing";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { startServerProcess } from "../testing/server-process";
 import { startTestServer } from "../testing/test-server";
@@ -34,7 +34,7 @@ function race(acceptances) {
       };
       const { body } = await processes[n % 2].call("POST", "/sync", {
         token: tokens.get(keeper),
-        body: { userId: keeper.userId, ops: [op], cursors: [] },
+        body: requestOf(keeper.userId, [op]),
       });
       return body.results[0].refusal?.code ?? null;
     }),

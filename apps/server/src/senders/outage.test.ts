@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { createServer as createSocketServer } from "node:net";
+import { requestOf } from "@pelada/core/testing";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { readSettings } from "../settings";
 import { startTestServer } from "../testing/test-server";
@@ -41,7 +42,7 @@ describe.each([
     const asked = Array.from({ length: CROWD }, (_, n) => ask(contactOf(n)));
     await expect.poll(() => waiting.length).toBe(CROWD);
 
-    const { status } = await call("POST", "/sync", { body: { userId, ops: [], cursors: [] } });
+    const { status } = await call("POST", "/sync", { body: requestOf(userId) });
     expect(status).toBe(200);
     for (const socket of waiting.splice(0)) socket.destroy();
     expect(await Promise.all(asked)).toMatchObject(Array(CROWD).fill(FAILED));

@@ -1,4 +1,4 @@
-import { foundQuinta, withKeepers } from "@pelada/core/testing";
+import { foundQuinta, requestOf, withKeepers } from "@pelada/core/testing";
 import { io } from "socket.io-client";
 import { expect, it, onTestFinished } from "vitest";
 import { startTestServer } from "../testing/test-server";
@@ -32,7 +32,7 @@ it("Chat on a bad line: a resent message is kept once, and only its two sides he
 
   for (const op of [first, first, second]) {
     const { socket } = await connect(k1);
-    const request = { userId: k1.userId, ops: [op], cursors: [] };
+    const request = requestOf(k1.userId, [op]);
     const { results } = await socket.emitWithAck("message:send", request);
     expect(results).toEqual([{ id: op.id, refusal: null }]);
     socket.close();

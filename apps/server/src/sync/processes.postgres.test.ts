@@ -24,7 +24,7 @@ async function listenerFor({ contact }) {
 
 async function expectToHearAChange({ heard }, rating) {
   await fc.p(1).do("setRating", { rating });
-  const { cursors } = (await fc.p(1).phone()).request();
+  const { since: cursors } = (await fc.p(1).phone()).request();
   const { scope, version } = cursors.find((each) => each.scope === fc.groupId);
   await expect.poll(() => heard).toContainEqual({ scope, version });
 }

@@ -1,6 +1,7 @@
 import { TABLE_NAMES, tableRow } from "@pelada/core";
 import type {
   AnyRow,
+  DeviceRecord,
   DueRow,
   Fetch,
   Fetched,
@@ -13,6 +14,8 @@ import type {
   VersionRange,
 } from "@pelada/core";
 import type { Connection } from "../database/database";
+import { SEALED_EPOCH } from "./epoch";
+import { Restored } from "./outage";
 import { LAYOUTS, quoted } from "./tables";
 
 // Only names from the schema go into these statements' text. Every value is a parameter.
@@ -31,9 +34,9 @@ async function inOnePiece<Row extends unknown[]>(
   return answer?.rows ?? [];
 }
 
-/** Rows, heads, op results and a standing, in one round trip. */
+/** Rows, heads, a device and a standing, in one round trip. */
 export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
-  const { queries, heads, results, standingOf } = fetch;
+  const { queries, heads, device, results, standingOf } = fetch;
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
   const parts = [...alike(queries)].map(({ table, columns, matches }) => {
@@ -48,6 +51,10 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
     parts.push(`select '#head' as source, to_json(found) as row from unnest(${bind(heads)}::uuid[]) wanted,
       lateral (select * from scopes where id = wanted offset 0) found`);
   }
+  if (device) {
+    parts.push(`select '#device' as source, to_json(found) as row from (select id, seq, recent
+      from devices where "userId" = ${bind(device.userId)}::uuid and id = ${bind(device.id)}::uuid) found`);
+  }
   if (results) {
     parts.push(`select '#result' as source, to_json(found) as row from unnest(${bind(results.opIds)}::uuid[]) wanted,
       lateral (select id, refusal from ops where "userId" = ${bind(results.userId)}::uuid and id = wanted offset 0) found`);
@@ -59,7 +66,7 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
   }
   const fetched: Fetched = { rows: [], heads: [], results: [] };
   if (parts.length === 0) return fetched;
-  type Found = [source: TableName | "#head" | "#result" | "#standing", row: unknown];
+  type Found = [source: TableName | "#head" | "#device" | "#result" | "#standing", row: unknown];
   const found = await inOnePiece<Found>(
     sql,
     "source, piece.row",
@@ -68,8 +75,9 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
   );
   for (const [source, row] of found) {
     if (source === "#head") fetched.heads.push(row as Head);
+    else if (source === "#device") fetched.device = row as DeviceRecord;
     else if (source === "#result") fetched.results.push(row as OpResult);
-    else if (source === "#standing") fetched.standing = row as UserStanding;
+    else if (source === "#standing") fetched.standing = sealed(row as UserStanding);
     else fetched.rows.push(tableRow(source, row as AnyRow));
   }
   return fetched;
@@ -90,7 +98,7 @@ function alike(queries: Query[]) {
 
 const selectStanding = (userId: string) => `
   with mine as (select ${LAYOUTS.memberships.fields} from memberships where "userId" = ${userId}::uuid)
-  select (select value from epoch) as epoch,
+  select ${SEALED_EPOCH} as epoch,
     (select coalesce(json_agg(mine), '[]') from mine) as memberships,
     (select coalesce(json_agg(found), '[]')
       from (select "groupId" as id from mine union all select ${userId}::uuid) wanted,
@@ -99,7 +107,12 @@ const selectStanding = (userId: string) => `
 const STANDING = selectStanding("$1");
 
 export async function readStanding(sql: Sql, userId: string): Promise<UserStanding> {
-  return (await sql.query<UserStanding>(STANDING, [userId]))[0] as UserStanding;
+  return sealed((await sql.query<UserStanding>(STANDING, [userId]))[0]);
+}
+
+function sealed(standing: UserStanding | undefined): UserStanding {
+  if (!standing?.epoch) throw new Restored("The database has been restored");
+  return standing;
 }
 
 export async function readRange(sql: Sql, range: VersionRange): Promise<VersionedRow[]> {
@@ -116,11 +129,15 @@ export async function readRange(sql: Sql, range: VersionRange): Promise<Versione
     );
   });
   if (!history) {
-    parts.push(`(select "table", version, to_json(id) as row
+    parts.push(`(select "table", version, json_build_array(id, audience) as row
       from deletions ${within("scope", "version")} ${order})`);
   }
   const found = await inOnePiece<
-    [table: TableName, version: number, rowOrDeletedId: AnyRow | string]
+    [
+      table: TableName,
+      version: number,
+      row: AnyRow | [deletedId: string, audience: string[] | null],
+    ]
   >(
     sql,
     '"table", version, piece.row',
@@ -128,8 +145,8 @@ export async function readRange(sql: Sql, range: VersionRange): Promise<Versione
     [scope, after, upTo, limit],
   );
   return found.map(([table, version, row]) =>
-    typeof row === "string"
-      ? { table, id: row, version, row: null }
+    Array.isArray(row)
+      ? { table, id: row[0], version, row: null, audience: row[1] ?? undefined }
       : { table, id: row.id, version, row },
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { HOUR } from "@pelada/core";
-import { foundQuinta } from "@pelada/core/testing";
+import { foundQuinta, requestOf } from "@pelada/core/testing";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
 import { startTestServer } from "../testing/test-server";
 
@@ -15,7 +15,7 @@ const op = (command, input) => ({ id: randomUUID(), command, input, actedAt: ser
 
 async function senderFor({ contact, userId }) {
   const { call } = await server.signIn(contact);
-  return (...ops) => call("POST", "/sync", { body: { userId, ops, cursors: [] } });
+  return (...ops) => call("POST", "/sync", { body: requestOf(userId, ops) });
 }
 
 const codesOf = ({ body }) => body.results.map(({ refusal }) => refusal?.code ?? null);
@@ -61,9 +61,9 @@ it("answers 503 while the database is at fault, and takes the same op afterwards
   const send = await senderFor(fc.p(1));
   const rating = rate(4, 5);
 
-  await server.database.query("alter table ops rename to away");
+  await server.database.query("alter table devices rename to away");
   expect((await send(rating)).status).toBe(503);
-  await server.database.query("alter table away rename to ops");
+  await server.database.query("alter table away rename to devices");
   expect(codesOf(await send(rating))).toEqual([null]);
   expect(await ratingOf(4)).toBe(5);
   logged.mockRestore();

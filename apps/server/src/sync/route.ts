@@ -1,4 +1,11 @@
-import { ApiError, SIGN_IN_LIMITS, syncRequestSchema, syncResponseSchema } from "@pelada/core";
+import {
+  ApiError,
+  mismatchOf,
+  PROTOCOL,
+  SIGN_IN_LIMITS,
+  syncRequestSchema,
+  syncResponseSchema,
+} from "@pelada/core";
 import type { Op, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
 import type { Clock } from "../clock";
 import { keysOf, readAllowances, refund } from "../database/allowances";
@@ -6,8 +13,8 @@ import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { logFailure } from "../log";
+import { Outage } from "./outage";
 import type { Pace } from "./pace";
-import { Outage } from "./store";
 
 export interface SyncParts {
   sync: SyncService;
@@ -69,6 +76,11 @@ export function addSyncRoute(app: App, parts: SyncParts): void {
       onRequest: async (request, reply) => {
         await app.signedIn(request, reply);
         parts.pace(request.userId, "requests");
+      },
+      // Before the schema, or an app of another version would take a 400 for a fault of its ops.
+      preValidation: (request, _reply, next) => {
+        const error = mismatchOf(request.body);
+        next(error ? new ApiError({ error, protocol: PROTOCOL }) : undefined);
       },
       schema: {
         summary: "Run ops in order, then get the rows that changed since the cursors",

@@ -1,21 +1,56 @@
 import { createSyncService } from "@pelada/core";
-import type { SyncService } from "@pelada/core";
+import type { SyncRequest, SyncResponse, SyncService } from "@pelada/core";
+import journal from "../../migrations/meta/_journal.json" with { type: "json" };
+import manifest from "../../package.json" with { type: "json" };
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
 import { logFailure } from "../log";
 import type { Settings } from "../settings";
-import { openStore, Outage } from "./store";
+import { watchEpoch } from "./epoch";
+import { Outage, Restored } from "./outage";
+import { openStore } from "./store";
+
+/** Any release may change a `show` rule, and any migration may fill rows in without a version. */
+const EDITION = `${manifest.version}+${journal.entries.length}`;
 
 export async function createSync(parts: {
   database: Database;
   clock: Clock;
   settings: Pick<Settings, "localBilling">;
+  /** Undoes what a restore by PostgreSQL's own tools brought back, before any device is served. */
+  afterRestore?: (sync: SyncService) => Promise<void>;
 }): Promise<SyncService> {
-  return createSyncService({
+  const service = createSyncService({
     store: await openStore(parts.database),
     clock: parts.clock,
     report: (error) => logFailure("A command or timer", error),
     isOutage: (error) => error instanceof Outage,
     disabled: parts.settings.localBilling ? [] : ["grantPro"],
+    edition: EDITION,
   });
+  const epoch = watchEpoch({ ...parts, afterRestore: async () => parts.afterRestore?.(service) });
+  await epoch.check();
+
+  /** The request that shows a restore gets no answer: its own sign-in may have just ended. */
+  async function sync(request: SyncRequest): Promise<SyncResponse> {
+    const response = await service.sync(request).catch(async (error: unknown) => {
+      if (error instanceof Restored) await epoch.check();
+      throw error;
+    });
+    const [sent, { device }] = [request.device, response];
+    if (sent && device?.id === sent.id && device.seq < sent.seq) {
+      if (await epoch.heedLoss(request.userId, sent)) throw new Restored("The database went back");
+    } else if (device && response.results.length > 0) {
+      response.device = epoch.withReceipt(request.userId, device);
+    }
+    return response;
+  }
+
+  return {
+    ...service,
+    sync,
+    async sweep(...args) {
+      if (await epoch.check()) await service.sweep(...args);
+    },
+  };
 }

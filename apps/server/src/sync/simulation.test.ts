@@ -24,7 +24,7 @@ afterAll(async () => {
 
 async function emptyBackend() {
   const names = TABLE_NAMES.map((table) => LAYOUTS[table].name);
-  await database.query(`truncate ${names.join()}, scopes, ops, deletions cascade`);
+  await database.query(`truncate ${names.join()}, scopes, devices, deletions cascade`);
   const { clock, account } = memoryBackend();
   const store = await openStore(database);
   const service = createSyncService({

@@ -1,4 +1,4 @@
-import { ApiError, OP_EVENTS, syncRequestSchema } from "@pelada/core";
+import { ApiError, OP_EVENTS, readSyncRequest } from "@pelada/core";
 import type { ApiErrorBody } from "@pelada/core";
 import { Server } from "socket.io";
 import type { Socket } from "socket.io";
@@ -51,9 +51,9 @@ export function addSockets(app: App, parts: SocketParts) {
   /** The token is checked for every op, since it can be revoked while the socket is open. */
   async function runOps(socket: Socket, body: unknown) {
     const { userId } = await callerOf(socket);
-    const request = syncRequestSchema.safeParse(body);
-    if (!request.success) throw new ApiError({ error: "invalid_request" });
-    return answerSync(parts, userId, request.data);
+    const request = readSyncRequest(body);
+    if ("error" in request) throw new ApiError(request);
+    return answerSync(parts, userId, request);
   }
 
   io.use((socket, next) => {

@@ -1,11 +1,9 @@
-import { randomUUID } from "node:crypto";
 import type { Store } from "@pelada/core";
 import type { Connection, Database, Transaction } from "../database/database";
+import { beginFirstEpoch } from "./epoch";
+import { Outage } from "./outage";
 import { fetchRows, readDue, readRange, readStanding } from "./reading";
 import { writeCommit } from "./writing";
-
-/** The database failed, not the op: the device must send it again. */
-export class Outage extends Error {}
 
 /** The SQLSTATE classes of cardinality, bad data, broken constraints and statement limits. */
 const OWN_FAULT = /^(21|22|23|54)\w{3}$/;
@@ -23,11 +21,7 @@ function blaming(connection: Connection): Pick<Connection, "query"> {
 }
 
 export async function openStore(database: Database): Promise<Store> {
-  await database.transaction(["epoch"], (tx) =>
-    tx.query("insert into epoch (value) select $1::uuid where not exists (select from epoch)", [
-      randomUUID(),
-    ]),
-  );
+  await beginFirstEpoch(database);
   const sql = blaming(database);
   return {
     fetch: (fetch) => fetchRows(sql, fetch),

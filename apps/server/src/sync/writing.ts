@@ -40,7 +40,7 @@ function stored({ after, versions: [version, secondVersion], dueAt }: VersionedC
 }
 
 export function writeCommit(tx: Transaction, commit: Commit): void {
-  const { changes, heads, userId, results } = commit;
+  const { changes, heads, now, userId, device } = commit;
   const saving = new Statement();
   const deleting = new Statement();
   const touched = new Set(changes.map(({ table }) => table));
@@ -57,8 +57,8 @@ export function writeCommit(tx: Transaction, commit: Commit): void {
   }
   saving.insert(
     "deletions",
-    ["scope", "version", '"table"', "id"],
-    changes.filter(({ after }) => !after).flatMap(tombstones),
+    ["scope", "version", '"table"', "id", "audience", "at"],
+    changes.filter(({ after }) => !after).flatMap((change) => tombstones(change, now)),
   );
   saving.insert(
     "deliveries",
@@ -66,19 +66,22 @@ export function writeCommit(tx: Transaction, commit: Commit): void {
     deliveriesOf(changes),
   );
   saving.replace("scopes", ['"id"', "version", "tables"], heads);
+  // Never backwards: a number that falls is taken for a restore.
   saving.insert(
-    "ops",
-    ['"userId"', "id", "refusal"],
-    results.map(({ id, refusal }) => ({ userId, id, refusal })),
+    "devices",
+    ['"userId"', "id", "seq", "recent"],
+    device ? [{ userId, ...device }] : [],
+    `on conflict ("userId", id) do update set seq = excluded.seq, recent = excluded.recent
+     where devices.seq < excluded.seq`,
   );
   saving.sendWith(tx);
   // Deleting comes last, so that its cascades also reach the rows just saved.
   deleting.sendWith(tx);
 }
 
-function tombstones(change: VersionedChange): object[] {
-  const { table, id, versions } = change;
+function tombstones(change: VersionedChange, at: number): object[] {
+  const { table, id, versions, audience } = change;
   return scopesOfChange(change).flatMap((scope, index) =>
-    scope ? { scope, version: versions[index], table, id } : [],
+    scope ? { scope, version: versions[index], table, id, audience, at } : [],
   );
 }

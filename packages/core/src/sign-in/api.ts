@@ -16,10 +16,12 @@ export const API_ERROR_STATUS = {
   account_deleted: 410,
   too_large: 413,
   not_json: 415,
+  app_outdated: 426,
   rate_limited: 429,
   server_error: 500,
   sender_failed: 502,
   unavailable: 503,
+  server_outdated: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUS;
@@ -32,6 +34,8 @@ export const apiErrorSchema = z.object({
   triesLeft: z.number().optional(),
   /** With `invalid_request`: which field is wrong, in English, for the caller's developer. */
   detail: z.string().optional(),
+  /** With `invalid_request`, `app_outdated` and `server_outdated`: the server's own. */
+  protocol: z.number().optional(),
 });
 
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;

@@ -1,9 +1,11 @@
 export type { Rooms } from "./announce";
-export { settleOutbox } from "./outbox";
-export type { QueuedOp } from "./outbox";
+export type { DeviceRecord } from "./devices";
+export { NO_PROGRESS, settle } from "./outbox";
+export type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 export * from "./protocol";
 export { Replica } from "./replica";
 export type { SavedReplica } from "./replica";
+export { mismatchOf, readSyncRequest } from "./request";
 export { currency, definitionOf, scopeColumns, scopeFor, TABLE_NAMES, visibleRow } from "./scopes";
 export { commandOf } from "./step";
 export type * from "./store";

@@ -3,13 +3,13 @@ import type { Query } from "../engine/query";
 import { selfViewer } from "../engine/table";
 import type { TableName, TableRow, Viewer } from "../engine/table";
 import { viewerOf } from "../rulebook";
-import type { Cursor, Page, SyncResponse } from "./protocol";
+import type { Cursor, Page, SyncRequest, SyncResponse } from "./protocol";
 import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
 import type { Commit, Head, UserStanding, Store, VersionedRow } from "./store";
-import type { Outcome } from "./transact";
+import { isAmong } from "./tombstones";
 import { rangeWrittenBy } from "./versions";
 
-type Pulled = Pick<SyncResponse, "pages" | "dropped" | "caughtUp" | "more">;
+type Pulled = Pick<SyncResponse, "epoch" | "pages" | "dropped" | "caughtUp" | "more">;
 
 interface Scope {
   head: Head;
@@ -21,20 +21,19 @@ interface Scope {
 
 /** What changed for this user since the cursors. History follows once every scope is current. */
 export async function pull(
-  store: Store,
-  userId: string,
-  cursors: Cursor[],
-  pageRows: number,
-  /** The request's own last transaction, which often knows all that the device lacks. */
-  own?: Outcome,
+  { store, pageRows, edition }: { store: Store; pageRows: number; edition: string },
+  { userId, since: cursors }: SyncRequest,
+  standing: UserStanding,
+  /** The request's own last commit, which often holds all that the device lacks. */
+  own?: Commit,
 ): Promise<Pulled> {
-  const scopes = scopesFor(own?.standing ?? (await store.standing(userId)), userId, cursors);
+  const scopes = scopesFor(standing, edition, userId, cursors);
   const behind = scopes.filter(({ head, cursor }) => cursor?.version !== head.version);
   const pages: Page[] = [];
   let room = pageRows;
   for (const scope of behind.length > 0 ? behind : scopes.filter(lacksHistory)) {
     if (room <= 0) break;
-    const page = await nextPage(store, scope, room, own?.commit);
+    const page = await nextPage(store, scope, room, own);
     pages.push(page);
     scope.cursor = page.cursor;
     room -= page.rows.length + page.gone.length;
@@ -42,6 +41,7 @@ export async function pull(
   const visible = new Set(scopes.map(({ head }) => head.id));
   const caughtUp = scopes.every(({ head, cursor }) => cursor?.version === head.version);
   return {
+    epoch: standing.epoch,
     pages,
     dropped: cursors.map(({ scope }) => scope).filter((scope) => !visible.has(scope)),
     caughtUp,
@@ -53,6 +53,7 @@ const lacksHistory = ({ cursor }: Scope) => cursor !== undefined && cursor.histo
 
 function scopesFor(
   { epoch, memberships, heads }: UserStanding,
+  edition: string,
   userId: string,
   cursors: Cursor[],
 ): Scope[] {
@@ -60,11 +61,11 @@ function scopesFor(
   for (const membership of memberships)
     viewers.set(membership.groupId, viewerOf(userId, membership));
   return [...viewers].map(([id, viewer]) => {
-    const head = heads.find((each) => each.id === id) ?? { id, version: 0, tables: {} };
-    const view = `${epoch}/${PROTOCOL}/${viewer.access}/${viewer.joinedAt}/${viewer.owes}`;
-    const cursor = cursors.find(
-      (each) => each.scope === id && each.view === view && each.version <= head.version,
-    );
+    const head: Head = heads.find((each) => each.id === id) ?? { id, version: 0, tables: {} };
+    const view = `${epoch}/${PROTOCOL}.${edition}/${viewer.access}/${viewer.joinedAt}/${viewer.owes}`;
+    const cursor = cursors
+      .filter(({ version }) => (head.forgotten ?? 0) <= version && version <= head.version)
+      .find((each) => each.scope === id && each.view === view);
     return { head, viewer, view, cursor };
   });
 }
@@ -92,7 +93,9 @@ async function nextPage(store: Store, scope: Scope, limit: number, own?: Commit)
       ? { ...cursor, history: (cutAt ?? 1) - 1 }
       : { ...cursor, version: cutAt ?? head.version },
     reload: false,
-    gone: found.filter(({ row }) => !row).map(({ table, id }) => ({ table, id })),
+    gone: found
+      .filter(({ row, audience }) => !row && (!audience || isAmong(viewer, audience)))
+      .map(({ table, id }) => ({ table, id })),
     rows: shown(found.filter(isPresent)),
   };
 }

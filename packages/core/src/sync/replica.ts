@@ -1,9 +1,10 @@
+import { PROTOCOL } from "../engine/protocol";
 import type { Reader } from "../engine/query";
 import type { Refusal } from "../engine/refusal";
 import { RowSet } from "../engine/row-set";
 import type { TableRow } from "../engine/table";
-import { nextBatch, settleOutbox } from "./outbox";
-import type { QueuedOp } from "./outbox";
+import { nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
+import type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 import type { Cursor, Op, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
 import { isKnown, scopeFor } from "./scopes";
 import { asSeenBy, commandOf, runStep, stepOf } from "./step";
@@ -12,13 +13,17 @@ export interface SavedReplica {
   rows: TableRow[];
   cursors: Cursor[];
   outbox: QueuedOp[];
+  kept?: KeptOp[];
+  progress?: Progress;
 }
 
 /** What a device knows: the server's rows, with its unconfirmed ops replayed on top. */
-export class Replica {
+export class Replica implements Sending {
   private readonly rowSet = new RowSet();
   private readonly cursors = new Map<string, Cursor>();
   private queue: readonly QueuedOp[];
+  kept: readonly KeptOp[];
+  progress: Progress;
 
   constructor(
     readonly userId: string,
@@ -28,6 +33,8 @@ export class Replica {
   ) {
     for (const cursor of saved.cursors) this.cursors.set(cursor.scope, cursor);
     this.queue = saved.outbox;
+    this.kept = saved.kept ?? [];
+    this.progress = saved.progress ?? NO_PROGRESS;
     this.restore(saved.rows);
   }
 
@@ -52,7 +59,7 @@ export class Replica {
   dispatch(tapped: Op): Refusal | null {
     const op = asSeenBy({ db: this.rowSet, userId: this.userId }, tapped);
     const refusal = this.guess(op, true);
-    if (!refusal) this.queue = [...this.queue, { ...op, state: "waiting", refusal: null }];
+    if (!refusal) this.queue = [...this.queue, this.waiting(op)];
     return refusal;
   }
 
@@ -60,7 +67,7 @@ export class Replica {
   retry(opId: string, newId: string): void {
     const op = this.queue.find(({ id, state }) => id === opId && state === "refused");
     if (!op) return;
-    const again: QueuedOp = { ...op, id: newId, state: "waiting", refusal: null };
+    const again = this.waiting({ ...op, id: newId });
     this.queue = [...this.queue.filter((each) => each !== op), again];
     this.guess(again);
   }
@@ -70,11 +77,17 @@ export class Replica {
   }
 
   request(): SyncRequest {
-    return { userId: this.userId, ops: nextBatch(this.queue), cursors: [...this.cursors.values()] };
+    return {
+      protocol: PROTOCOL,
+      userId: this.userId,
+      device: this.progress.device,
+      ops: nextBatch(this.queue),
+      since: [...this.cursors.values()],
+    };
   }
 
   receive(response: SyncResponse): void {
-    this.queue = settleOutbox(this.queue, response);
+    ({ outbox: this.queue, kept: this.kept, progress: this.progress } = settle(this, response));
     this.rebase(() => {
       const reloaded = response.pages.flatMap(({ reload, cursor }) => (reload ? cursor.scope : []));
       this.forget([...response.dropped, ...reloaded]);
@@ -89,6 +102,10 @@ export class Replica {
   /** Takes more of the rows that the device had stored. */
   restore(rows: TableRow[]): void {
     this.rebase(() => this.put(rows));
+  }
+
+  private waiting(op: Op): QueuedOp {
+    return { ...op, seq: nextSeq(this), state: "waiting", refusal: null };
   }
 
   private put(rows: TableRow[]): void {

@@ -2,14 +2,15 @@ import { refuse } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
 import { announce, roomsOf } from "./announce";
 import type { Rooms } from "./announce";
-import type { Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
+import { inOrder, markAfterLoss, OutOfStep } from "./devices";
+import type { DeviceMark, Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
 import { pull } from "./pull";
 import { stepOf } from "./step";
 import type { Step } from "./step";
-import type { Commit, Store } from "./store";
+import type { Commit, Store, UserStanding } from "./store";
 import { sweep } from "./sweep";
 import { transact } from "./transact";
-import type { Outcome } from "./transact";
+import type { Outcome, SentStep } from "./transact";
 
 export interface SyncServiceOptions {
   store: Store;
@@ -21,49 +22,78 @@ export interface SyncServiceOptions {
   /** Commands that this server's operator has turned off. */
   disabled?: readonly string[];
   pageRows?: number;
+  /** Names this build of the rules and tables. Rows that another one sent are loaded again. */
+  edition?: string;
 }
 
 /** The one write path, over any store. */
 export function createWritePath(options: SyncServiceOptions) {
-  const { store, clock, report, isOutage, disabled = [], pageRows = 500 } = options;
+  const { store, clock, report, isOutage, disabled = [], pageRows = 500, edition = "" } = options;
   const listeners = new Set<(commit: Commit) => void>();
 
-  async function commit(steps: Step[]) {
+  async function commit(steps: SentStep[]) {
     const outcome = await transact(store, steps, clock);
     if (outcome.commit.changes.length > 0) for (const listen of listeners) listen(outcome.commit);
     return outcome;
   }
 
   /** No op can jam the queue: a run that throws is redone singly, and the culprit refused. */
-  async function settle(run: Step[]): Promise<Outcome[]> {
+  async function settle(run: SentStep[], outcomes: Outcome[]): Promise<void> {
     try {
-      return [await commit(run)];
+      outcomes.push(await commit(run));
     } catch (error) {
-      if (isOutage?.(error)) throw error;
+      if (error instanceof OutOfStep || isOutage?.(error)) throw error;
       if (run.length === 1) {
         report(error);
-        return [await commit(run.map((step) => refused(step, "failed")))];
-      }
-      const outcomes = [];
-      for (const step of run) outcomes.push(...(await settle([step])));
-      return outcomes;
+        outcomes.push(await commit(run.map((step) => refused(step, "failed"))));
+      } else for (const step of run) await settle([step], outcomes);
     }
   }
 
-  async function apply(userId: string, ops: Op[]) {
-    const steps = ops.map((op) =>
-      disabled.includes(op.command)
-        ? refused(stepOf(op, userId), "not_allowed")
-        : stepOf(op, userId),
-    );
+  const stepFor = (op: Op, userId: string) =>
+    disabled.includes(op.command) ? refused(stepOf(op, userId), "not_allowed") : stepOf(op, userId);
+
+  /** Stops at an op that is out of step, and gives the mark that the device must take. */
+  async function apply(ops: Op[], steps: SentStep[]) {
     const outcomes: Outcome[] = [];
-    for (const run of runsOf(steps)) outcomes.push(...(await settle(run)));
+    let correction: DeviceMark | undefined;
+    try {
+      for (const run of runsOf(steps)) await settle(run, outcomes);
+    } catch (error) {
+      if (!(error instanceof OutOfStep)) throw error;
+      correction = error.mark;
+    }
     const refusals = outcomes.flatMap((outcome) => outcome.refusals);
-    const results = ops.map(({ id }, index): OpResult => ({
-      id,
-      refusal: refusals[index] ?? null,
+    const results = ops
+      .slice(0, refusals.length)
+      .map(({ id }, index): OpResult => ({ id, refusal: refusals[index] ?? null }));
+    return { results, correction, last: outcomes.at(-1) };
+  }
+
+  /** A request with no ops also learns whether the server still has those sent before. */
+  async function listen({ userId, device: mark }: SyncRequest) {
+    const asked = mark ? { userId, id: mark.id } : undefined;
+    const found = await store.fetch({ queries: [], standingOf: userId, device: asked });
+    const device = (mark && markAfterLoss(mark, found.device)) ?? mark;
+    return { results: [], device, standing: found.standing as UserStanding, own: undefined };
+  }
+
+  async function answer(request: SyncRequest) {
+    const { userId } = request;
+    const ops = inOrder(request.ops);
+    if (!ops[0]) return listen(request);
+    const mark = request.device ?? { id: ops[0].id, seq: 0 };
+    const steps = ops.map((op) => ({
+      ...stepFor(op, userId),
+      sent: { mark, id: op.id, seq: op.seq },
     }));
-    return { results, last: outcomes.at(-1) };
+    const { results, correction, last } = await apply(ops, steps);
+    return {
+      results,
+      device: correction ?? { id: mark.id, seq: Math.max(mark.seq, ops.at(-1)?.seq ?? 0) },
+      standing: last?.standing ?? (await store.standing(userId)),
+      own: last?.commit,
+    };
   }
 
   /** Work of the server's own, under the same locks, reactions and versions as an op. */
@@ -75,12 +105,17 @@ export function createWritePath(options: SyncServiceOptions) {
   }
 
   return {
-    push: async (userId: string, ops: Op[]) => (await apply(userId, ops)).results,
+    /** Runs ops that come from no device, so a repeat runs again. */
+    async push(userId: string, ops: Op[]): Promise<OpResult[]> {
+      const steps = ops.map((op) => stepFor(op, userId));
+      return (await apply(ops, steps)).results;
+    },
     perform,
 
-    async sync({ userId, ops, cursors }: SyncRequest): Promise<SyncResponse> {
-      const { results, last } = await apply(userId, ops);
-      return { results, ...(await pull(store, userId, cursors, pageRows, last)), now: clock() };
+    async sync(request: SyncRequest): Promise<SyncResponse> {
+      const { results, device, standing, own } = await answer(request);
+      const pulled = await pull({ store, pageRows, edition }, request, standing, own);
+      return { results, device, ...pulled, now: clock() };
     },
 
     sweep: () =>
@@ -101,13 +136,13 @@ export function createWritePath(options: SyncServiceOptions) {
   };
 }
 
-function refused(step: Step, code: Refusal["code"]): Step {
+function refused(step: SentStep, code: Refusal["code"]): SentStep {
   return { ...step, reads: [], phases: [() => refuse(code)] };
 }
 
 /** Consecutive ops for one scope share a transaction. */
-function runsOf(steps: Step[]): Step[][] {
-  const runs: Step[][] = [];
+function runsOf(steps: SentStep[]): SentStep[][] {
+  const runs: SentStep[][] = [];
   for (const step of steps) {
     const run = runs.at(-1);
     if (run && run[0]?.scopes[0] === step.scopes[0]) run.push(step);

@@ -1,6 +1,7 @@
 import type { Query } from "../engine/query";
 import type { Change } from "../engine/row-set";
 import type { AnyRow, Rows, TableName, TableRow } from "../engine/table";
+import type { DeviceRecord } from "./devices";
 import type { OpResult } from "./protocol";
 
 /** A scope's latest version, and the latest that touched each table. */
@@ -8,19 +9,24 @@ export interface Head {
   id: string;
   version: number;
   tables: Partial<Record<TableName, number>>;
+  /** Tombstones up to this version may be gone. */
+  forgotten?: number;
 }
 
 export interface VersionedChange extends Change {
   /** One for each of the table's scope columns; null where that column is. */
   versions: (number | null)[];
   dueAt: number | null;
+  /** Of a deletion: who could see the row. */
+  audience?: string[];
 }
 
 export interface Commit {
   changes: VersionedChange[];
   heads: Head[];
+  now: number;
   userId: string | null;
-  results: OpResult[];
+  device?: DeviceRecord;
 }
 
 /** A user's memberships and the heads of all their scopes, from one snapshot. */
@@ -33,6 +39,8 @@ export interface UserStanding {
 export interface Fetch {
   queries: Query[];
   heads?: string[];
+  device?: { userId: string; id: string };
+  /** Of ops that 0.1.0 ran, which kept a result for each. */
   results?: { userId: string; opIds: string[] };
   standingOf?: string;
 }
@@ -41,6 +49,7 @@ export interface Fetched {
   rows: TableRow[];
   heads: Head[];
   results: OpResult[];
+  device?: DeviceRecord;
   standing?: UserStanding;
 }
 
@@ -60,6 +69,8 @@ export interface VersionedRow {
   version: number;
   /** Null for a deletion. */
   row: AnyRow | null;
+  /** Who is told of a deletion. If missing, all who pull the scope. */
+  audience?: string[];
 }
 
 export interface DueRow {

@@ -3,11 +3,18 @@ import type { Query } from "../engine/query";
 import { QuerySet } from "../engine/query-set";
 import type { Refusal } from "../engine/refusal";
 import { RowSet } from "../engine/row-set";
-import type { OpResult } from "./protocol";
+import { checkStep, recordAfter } from "./devices";
+import { MAX_OPS_PER_REQUEST } from "./protocol";
+import type { DeviceMark, OpResult } from "./protocol";
 import { runStep } from "./step";
 import type { Step } from "./step";
 import type { Commit, LockedStore, UserStanding, Store } from "./store";
 import { scopesOfChange, standingAfter, versioned } from "./versions";
+
+/** A step that a device sent, which runs once however often it comes. */
+export interface SentStep extends Step {
+  sent?: { mark: DeviceMark; id: string; seq: number };
+}
 
 export interface Outcome {
   /** One for each step. */
@@ -21,7 +28,11 @@ export interface Outcome {
  * Runs one user's steps in one transaction: lock, fetch, decide in memory, write. If they write to
  * scopes that were not locked, it starts again with those locked too.
  */
-export async function transact(store: Store, steps: Step[], clock: () => number): Promise<Outcome> {
+export async function transact(
+  store: Store,
+  steps: SentStep[],
+  clock: () => number,
+): Promise<Outcome> {
   const locks = new Set<string>();
   const reads = new QuerySet();
   for (const step of steps) {
@@ -38,19 +49,24 @@ export async function transact(store: Store, steps: Step[], clock: () => number)
 
 async function attempt(
   store: LockedStore,
-  steps: Step[],
+  steps: SentStep[],
   locks: Set<string>,
   reads: QuerySet,
   clock: () => number,
 ): Promise<Outcome | null> {
   const userId = steps[0]?.userId ?? null;
-  const opIds = steps.flatMap((step) => step.opId ?? []);
+  const sent = steps.flatMap((step) => step.sent ?? []);
+  const mark = sent[0]?.mark;
+  // The head of a queue that 0.1.0 left may have been run, and its answer lost.
+  const opIds = sent.filter(({ seq }) => seq <= MAX_OPS_PER_REQUEST).map(({ id }) => id);
   const first = await store.fetch({
     queries: reads.all,
     heads: [...locks],
-    results: userId ? { userId, opIds } : undefined,
-    standingOf: userId && opIds.length > 0 ? userId : undefined,
+    ...(userId && mark && { device: { userId, id: mark.id }, standingOf: userId }),
+    ...(userId && opIds.length > 0 && { results: { userId, opIds } }),
   });
+  if (mark) checkStep(mark, sent, first.device);
+  const recorded = [...first.results, ...(first.device?.recent ?? [])];
   const now = clock();
   // The server's own steps come back to the same row, so the scopes' versions tell them apart.
   const moment = first.heads.reduce((sum, head) => sum + head.version, 0);
@@ -61,7 +77,7 @@ async function attempt(
   let fetched = first.rows;
   for (;;) {
     for (const { table, row } of fetched) rows.put(table, row.id, row);
-    const { refusals, results, missing } = decide(seeded, rows, reads, first.results, now);
+    const { refusals, missing } = decide(seeded, rows, reads, recorded, now);
     if (missing.length > 0) {
       rows.undo();
       reads.add(missing);
@@ -74,8 +90,10 @@ async function attempt(
       for (const scope of scopesOfChange(change)) if (scope) locks.add(scope);
     }
     if (locks.size > locked) return null;
-    const commit = { userId, results, ...versioned(changes, first.heads) };
-    if (changes.length + results.length > 0) store.write(commit);
+    const answered = sent.map(({ id, seq }, at) => ({ id, seq, refusal: refusals[at] ?? null }));
+    const device = mark && recordAfter(mark, answered, first.device);
+    const commit = { now, userId, device, ...versioned(changes, first.heads) };
+    if (changes.length > 0 || device) store.write(commit);
     return { refusals, commit, standing: first.standing && standingAfter(commit, first.standing) };
   }
 }
@@ -85,16 +103,12 @@ function decide(steps: Step[], rows: RowSet, reads: QuerySet, recorded: OpResult
   const isLoaded = (read: Query) => reads.has(read);
   const known = new Map(recorded.map((result) => [result.id, result.refusal]));
   const missing = new QuerySet();
-  const results: OpResult[] = [];
   const refusals = steps.map((step) => {
     const earlier = step.opId ? known.get(step.opId) : undefined;
     if (earlier !== undefined) return earlier;
     try {
       const refusal = runStep(step, rows, isLoaded, { now, guessing: false });
-      if (step.opId) {
-        known.set(step.opId, refusal);
-        results.push({ id: step.opId, refusal });
-      }
+      if (step.opId) known.set(step.opId, refusal);
       return refusal;
     } catch (error) {
       if (error instanceof Unloaded) missing.add(error.queries);
@@ -102,5 +116,5 @@ function decide(steps: Step[], rows: RowSet, reads: QuerySet, recorded: OpResult
       return null;
     }
   });
-  return { refusals, results, missing: missing.all };
+  return { refusals, missing: missing.all };
 }

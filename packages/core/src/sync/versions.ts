@@ -3,6 +3,7 @@ import type { AnyRow, TableName } from "../engine/table";
 import { timers } from "../rulebook";
 import { scopesOf } from "./scopes";
 import type { Commit, Head, UserStanding, VersionedRow, VersionRange } from "./store";
+import { audienceOf } from "./tombstones";
 
 export function scopesOfChange({ table, before, after }: Change): (string | null)[] {
   const row = after ?? before;
@@ -15,8 +16,8 @@ export function versioned(changes: Change[], stored: Head[]): Pick<Commit, "chan
   function advance(id: string, table: TableName): number {
     let head = heads.get(id);
     if (!head) {
-      const { version = 0, tables } = stored.find((each) => each.id === id) ?? {};
-      heads.set(id, (head = { id, version, tables: { ...tables } }));
+      const { version = 0, tables, forgotten } = stored.find((each) => each.id === id) ?? {};
+      heads.set(id, (head = { id, version, tables: { ...tables }, forgotten }));
     }
     return (head.tables[table] = ++head.version);
   }
@@ -26,7 +27,9 @@ export function versioned(changes: Change[], stored: Head[]): Pick<Commit, "chan
       const versions = scopesOfChange(change).map((scope) =>
         scope ? advance(scope, table) : null,
       );
-      return { table, id, before, after, versions, dueAt: after ? nextDue(table, after) : null };
+      const dueAt = after ? nextDue(table, after) : null;
+      const audience = before && !after ? audienceOf(table, before) : undefined;
+      return { table, id, before, after, versions, dueAt, audience };
     }),
     heads: [...heads.values()],
   };
@@ -59,8 +62,8 @@ export function rangeWrittenBy(commit: Commit, range: VersionRange): VersionedRo
   const written: VersionedRow[] = [];
   for (const change of commit.changes) {
     const version = change.versions[scopesOfChange(change).indexOf(scope)];
-    const { table, id } = change;
-    if (version) written.push({ table, id, version, row: change.after ?? null });
+    const { table, id, audience } = change;
+    if (version) written.push({ table, id, version, row: change.after ?? null, audience });
   }
   return written.length === upTo - after ? written.slice(0, limit) : undefined;
 }

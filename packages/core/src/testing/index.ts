@@ -11,3 +11,4 @@ export { keeperFields, withKeepers } from "./hiring";
 export { newKeeperProfile } from "../keepers/profile";
 export { searchKeepers } from "./search-in-memory";
 export { sampleGroup } from "./sample";
+export { requestOf } from "./request";

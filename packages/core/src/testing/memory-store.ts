@@ -1,7 +1,7 @@
 import { RowSet } from "../engine/row-set";
 import type { TableName } from "../engine/table";
 import { tableRow } from "../engine/table";
-import type { OpResult } from "../sync/protocol";
+import type { DeviceRecord } from "../sync/devices";
 import { scopesOf } from "../sync/scopes";
 import type {
   Commit,
@@ -22,7 +22,7 @@ export class MemoryStore implements Store, LockedStore {
   readonly rows = new RowSet();
   epoch = "1";
   private readonly heads = new Map<string, Head>();
-  private readonly results = new Map<string, OpResult>();
+  private readonly devices = new Map<string, DeviceRecord>();
   private readonly versions = new Map<string, Map<string, VersionedRow>>();
   private readonly timed = new Map<string, DueRow & { dueAt: number }>();
   private turn: Promise<unknown> = Promise.resolve();
@@ -33,26 +33,28 @@ export class MemoryStore implements Store, LockedStore {
     return done;
   }
 
-  fetch({ queries, heads = [], results, standingOf }: Fetch): Promise<Fetched> {
+  fetch({ queries, heads = [], device, standingOf }: Fetch): Promise<Fetched> {
     return Promise.resolve({
       rows: queries.flatMap(({ table, match }) =>
         this.rows.where(table, match).map((row) => tableRow(table, row)),
       ),
       heads: heads.flatMap((id) => this.heads.get(id) ?? []),
-      results: results?.opIds.flatMap((id) => this.results.get(results.userId + id) ?? []) ?? [],
+      results: [],
+      device: device && this.devices.get(device.userId + device.id),
       standing: standingOf ? this.standingOf(standingOf) : undefined,
     });
   }
 
-  write({ changes, heads, userId, results }: Commit): void {
+  write({ changes, heads, userId, device }: Commit): void {
     for (const change of changes) {
-      const { table, id, after, versions, dueAt } = change;
+      const { table, id, after, versions, dueAt, audience } = change;
       this.rows.put(table, id, after);
       this.timed.delete(table + id);
       scopesOfChange(change).forEach((scope, index) => {
         if (!scope) return;
         const log = this.versions.get(scope) ?? new Map<string, VersionedRow>();
-        log.set(table + id, { table, id, version: versions[index] ?? 0, row: after ?? null });
+        const version = versions[index] ?? 0;
+        log.set(table + id, { table, id, version, row: after ?? null, audience });
         this.versions.set(scope, log);
         if (dueAt !== null && !this.timed.has(table + id)) {
           this.timed.set(table + id, { table, id, scope, dueAt });
@@ -61,7 +63,7 @@ export class MemoryStore implements Store, LockedStore {
     }
     for (const { table, id, after } of changes) if (table === "groups" && !after) this.cascade(id);
     for (const head of heads) this.heads.set(head.id, head);
-    for (const result of results) this.results.set(`${userId ?? ""}${result.id}`, result);
+    if (userId && device) this.devices.set(userId + device.id, device);
   }
 
   standing(userId: string): Promise<UserStanding> {

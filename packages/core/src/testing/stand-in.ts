@@ -12,7 +12,7 @@ import {
   verifyRequestSchema,
 } from "../sign-in";
 import type { ApiErrorBody, SentCode } from "../sign-in";
-import { syncRequestSchema } from "../sync/protocol";
+import { readSyncRequest } from "../sync/request";
 import { memoryBackend } from "./backend";
 import { marketplaceRoutes } from "./search-in-memory";
 import { StandInRooms } from "./stand-in-rooms";
@@ -72,7 +72,8 @@ export function createStandIn() {
 
   function sync({ token, body }: Request) {
     const { id } = callerOf(token);
-    const request = read(syncRequestSchema, body);
+    const request = readSyncRequest(body);
+    if ("error" in request) throw new ApiError(request);
     return request.userId === id ? service.sync(request) : fail("signed_out");
   }
 

@@ -6,6 +6,7 @@ import type { QueuedOp } from "../sync/outbox";
 import type { Op } from "../sync/protocol";
 import { Replica } from "../sync/replica";
 import { isKnown } from "../sync/scopes";
+import { asSeenBy } from "../sync/step";
 import { TO_2 } from "./to-2";
 import type { Old, OldRows, Upgrade } from "./upgrade";
 
@@ -47,7 +48,7 @@ export function upgradeOp(protocol: number, made: Op, db: Reader, userId: string
       op = next;
     }
   }
-  return op;
+  return asSeenBy({ db, userId }, op);
 }
 
 /**
@@ -60,7 +61,9 @@ export function upgradeOutbox(
   report: (error: unknown) => void,
 ): QueuedOp[] {
   const phone = new Replica(userId, { rows, cursors: [], outbox: [] }, report);
-  return outbox.flatMap((queued) => {
+  return outbox.flatMap((stored, index) => {
+    // 0.1.0 did not number its ops.
+    const queued = protocol === 1 ? { ...stored, seq: index + 1 } : stored;
     try {
       const op = upgradeOp(protocol, queued, phone.rows, userId);
       if (op && queued.state !== "refused") phone.dispatch(op);
