@@ -1,6 +1,9 @@
 import { logFailure } from "./log";
 
-/** Runs at intervals, never twice at once. Stopping signals the run under way, and waits for it. */
+/**
+ * Runs at intervals, never twice at once. Stopping signals the run under way and waits for it, so
+ * that the database can close after it, which is what schedulers such as croner do not offer.
+ */
 export function repeat(
   what: string,
   everyMs: number,

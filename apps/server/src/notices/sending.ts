@@ -26,6 +26,7 @@ export interface DeliveryParts {
 /** Drains the queue of deliveries to each person's sign-in contact. Core says what each holds. */
 export function createDeliveries(parts: DeliveryParts) {
   const { database, clock, senders, dailyNoticeLimit, origin } = parts;
+  // Not p-limit or p-queue: what waits must stay in the database, where any process can take it.
   const underWay = new Set<Promise<void>>();
   const canReach = (address: string) => senders.channels.includes(channelOf(address));
 

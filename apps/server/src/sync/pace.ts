@@ -13,7 +13,10 @@ export const SYNC_LIMITS = {
 
 export type Pace = ReturnType<typeof createPace>;
 
-/** Counted in memory: a counter in the database would add a write to every pull. */
+/**
+ * Counted in memory: a counter in the database would add a write to every pull. The stores of
+ * rate-limiter-flexible and @fastify/rate-limit read the wall clock, and take no injected one.
+ */
 export function createPace(clock: Clock) {
   const counters = new Map<string, RateCounter>();
 

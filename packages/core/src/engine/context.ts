@@ -1,3 +1,4 @@
+import { dequal } from "dequal/lite";
 import { Budget } from "./budget";
 import { idFromName } from "./ids";
 import { byId, Unloaded } from "./query";
@@ -103,7 +104,7 @@ export class Context<UserId extends string | null = string | null> implements Re
   update<T extends TableName>(table: T, id: string, patch: Partial<Rows[T]>): Rows[T] {
     const before = this.need(table, id);
     const unchanged = Object.keys(patch).every((name) =>
-      isSame(column(before, name), column(patch, name)),
+      dequal(column(before, name), column(patch, name)),
     );
     if (unchanged) return before;
     const after = { ...before, ...patch };
@@ -121,14 +122,4 @@ export class Context<UserId extends string | null = string | null> implements Re
     this.made.set(purpose, count + 1);
     return idFromName(`${this.seed}/${purpose}/${count}`);
   }
-}
-
-/** Whatever the order of an object's keys, which the database does not keep. */
-function isSame(a: unknown, b: unknown): boolean {
-  if (typeof a !== "object" || typeof b !== "object" || !a || !b) return a === b;
-  const keys = Object.keys(a);
-  return (
-    keys.length === Object.keys(b).length &&
-    keys.every((key) => isSame(column(a, key), column(b, key)))
-  );
 }

@@ -3,6 +3,7 @@ import { parse, v5 } from "uuid";
 const NAMESPACE = parse("6f1b6c0e-5d0a-4c53-9a57-3e1c1f7a9b42");
 const MAX_REMEMBERED = 10_000;
 
+/** Emptied when full. An LRU cache would do bookkeeping on every hit, which is the hot path. */
 const remembered = new Map<string, string>();
 
 /** A hash of the name, so that nobody can choose a name whose id is another row's. */
