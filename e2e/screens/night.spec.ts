@@ -38,6 +38,10 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await button(page, "Encerrar a noite").click();
   await confirm(page, "Acabou por hoje?", "Encerrar a noite");
   await look("night/night-summary", button(page, "Compartilhar imagem"));
+  await page.evaluate(`Object.defineProperty(navigator, "userAgent", { value: "Android" })`);
+  await button(page, "Compartilhar imagem").click();
+  await look("files/download-sheet", page.getByRole("img", { name: "A imagem" }));
+  await closeSheet(page);
 
   await visit(page, statsPath(fc));
   await look("stats/stats-pane", button(page, /^1\. /));

@@ -21,6 +21,7 @@ import { noticesRoutes } from "./shared/notices/routes";
 import { settingsRoutes } from "./shared/overview/routes";
 import { accountRoutes } from "./shared/people/routes";
 import { InviteOpener } from "./player/people/invite-opener";
+import { DownloadSheet } from "./shared/files/download-sheet";
 import { NoticeWatcher } from "./shared/notices/notice-watcher";
 
 const TAB_PATHS = {
@@ -43,6 +44,7 @@ const Stack = createNativeStackNavigator({
       {children}
       <InviteOpener />
       <NoticeWatcher />
+      <DownloadSheet />
     </>
   ),
   screens: {

@@ -6,6 +6,7 @@ import * as attendance from "./attendance";
 import * as calendar from "./calendar";
 import * as chat from "./chat";
 import * as common from "./common";
+import * as files from "./files";
 import * as people from "./people";
 import * as keepers from "./keepers";
 import * as intro from "./intro";
@@ -28,6 +29,7 @@ const texts = (language: Language) => ({
   calendar: calendar[language],
   chat: chat[language],
   common: common[language],
+  files: files[language],
   people: people[language],
   keepers: keepers[language],
   intro: intro[language],

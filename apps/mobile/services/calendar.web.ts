@@ -2,8 +2,7 @@ import { gameFilePath } from "@pelada/core";
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
 import type * as Phone from "./calendar";
-
-const KEEP_FILE_MS = 60_000;
+import { handOver } from "./hand-over.web";
 
 /** Downloads the game as an .ics file, which any calendar opens. */
 export const addToCalendar: typeof Phone.addToCalendar = async (game) => {
@@ -16,7 +15,8 @@ export const addToCalendar: typeof Phone.addToCalendar = async (game) => {
     });
     return;
   }
-  const href = URL.createObjectURL(file);
-  Object.assign(document.createElement("a"), { href, download: `pelada-${game.date}.ics` }).click();
-  setTimeout(() => URL.revokeObjectURL(href), KEEP_FILE_MS);
+  await handOver(
+    new File([file], `pelada-${game.date}.ics`, { type: "text/calendar" }),
+    "download",
+  );
 };

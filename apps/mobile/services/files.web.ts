@@ -1,10 +1,4 @@
-const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
+import { handOver } from "./hand-over.web";
 
-export function shareCsv(name: string, text: string): Promise<void> {
-  const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: "text/csv;charset=utf-8" }));
-  link.download = name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
-  return Promise.resolve();
-}
+export const shareCsv = (name: string, text: string) =>
+  handOver(new File([text], name, { type: "text/csv" }), "download");

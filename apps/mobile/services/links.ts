@@ -1,4 +1,4 @@
-import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
+import { addEventListener, clearInitialURL, getLinkingURL, openURL } from "expo-linking";
 
 /** Hands over the link that started the app, and each later one. Returns how to stop. */
 export function watchLinks(onLink: (url: string) => void): () => void {
@@ -15,3 +15,5 @@ export const openingLink = (): string | null => getLinkingURL();
 export function forgetLink(): void {
   clearInitialURL();
 }
+
+export const followLink = (url: string): void => void openURL(url);

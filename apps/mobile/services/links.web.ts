@@ -10,3 +10,6 @@ export const openingLink = (): string | null => null;
 export function forgetLink(): void {
   window.history.replaceState(window.history.state, "", "/");
 }
+
+/** In this tab, since a browser inside another app may open no second one. */
+export const followLink = (url: string): void => window.location.assign(url);

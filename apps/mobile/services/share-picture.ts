@@ -3,8 +3,13 @@ import type { RefObject } from "react";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-/** Opens the share sheet with a PNG of the view, which must not be collapsable. */
-export async function sharePicture(view: RefObject<View | null>, name: string): Promise<void> {
-  const uri = await captureRef(view, { format: "png", result: "tmpfile", fileName: name });
-  await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
+/** Opens the share sheet with a PNG of the view, which must not be collapsable. Null until it can. */
+export function usePictureSharing(
+  view: RefObject<View | null>,
+  name: string,
+): (() => Promise<void>) | null {
+  return async () => {
+    const uri = await captureRef(view, { format: "png", result: "tmpfile", fileName: name });
+    await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
+  };
 }

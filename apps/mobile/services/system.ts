@@ -1,3 +1,3 @@
 import { Platform } from "react-native";
 
-export const isAndroid = Platform.OS === "android";
+export const isAndroid = (): boolean => Platform.OS === "android";

@@ -2,6 +2,7 @@ import { addCalendarRoutes } from "./calendar/routes";
 import { discardSnapshotDrafts, keepDailySnapshot } from "./backup/snapshots";
 import type { Clock } from "./clock";
 import { openDatabase, type Database } from "./database/database";
+import { addDownloadRoutes } from "./downloads/routes";
 import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
@@ -65,6 +66,7 @@ async function serve(database: Database, options: ServerOptions) {
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
   addCalendarRoutes(app, { database, clock, origin });
   addDeliveries(app, { ...settings, database, clock, senders, origin });
+  addDownloadRoutes(app, database, clock);
   addKeeperRoutes(app, database);
   addAppLinkRoutes(app, settings);
   await addBrowserBuild(app, webDir);

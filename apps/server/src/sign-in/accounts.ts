@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { eq, lt } from "drizzle-orm";
 import { ApiError, TOKEN_LIFETIME_MS } from "@pelada/core";
 import type { Connection } from "../database/database";
+import { downloads } from "../database/schema/downloads";
 import { accounts, codes, counters, knownDevices, tokens } from "../database/schema/sign-in";
 import { digest } from "../digest";
 
@@ -74,11 +75,13 @@ export async function closeAccount(database: Connection, id: string, now: number
     .update(accounts)
     .set({ contact: null, deletedAt: now })
     .where(eq(accounts.id, id));
+  await database.orm.delete(downloads).where(eq(downloads.accountId, id));
   await database.orm.delete(knownDevices).where(eq(knownDevices.accountId, id));
 }
 
 export async function forgetExpired(database: Connection, now: number): Promise<void> {
   await database.orm.delete(codes).where(lt(codes.expiresAt, now));
+  await database.orm.delete(downloads).where(lt(downloads.expiresAt, now));
   await database.orm.delete(counters).where(lt(counters.resetsAt, now));
   await database.orm.delete(tokens).where(lt(tokens.lastUsedAt, now - TOKEN_DIES_AFTER_MS));
 }

@@ -1,23 +1,21 @@
 import { nightSummaryView, nightView } from "@pelada/core";
 import type { Leaders } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "@/component/button";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
-import { showToast } from "@/component/toast";
 import { Wordmark } from "@/component/wordmark";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
-import { sharePicture } from "@/services/share-picture";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";
 import { playerName } from "./player-name";
+import { SharePictureButton } from "./share-picture-button";
 
 function Leader({ of, leaders }: { of: "goals" | "assists"; leaders: Leaders }) {
   const { t } = useTranslation();
@@ -43,7 +41,6 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
   const night = useView(nightView, groupId, sessionId);
   const { results, scorers, assisters } = useView(nightSummaryView, sessionId);
   const picture = useRef<View>(null);
-  const [sharing, setSharing] = useState(false);
   const title = t("night.summary.title");
 
   if (!night) return <NoNight title={title} reason="missing" />;
@@ -51,24 +48,10 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
   if (results.length === 0) return <NoNight title={title} reason="noResults" />;
   const { group, game } = night;
 
-  function share() {
-    setSharing(true);
-    sharePicture(picture, `pelada-${game.date}`)
-      .catch(() => showToast({ text: t("common.shareFailed"), tone: "error" }))
-      .finally(() => setSharing(false));
-  }
-
   return (
     <Screen
       header={<Header title={title} right={<SyncBadge />} />}
-      footer={
-        <Button
-          icon="share-social"
-          title={t("night.summary.share")}
-          loading={sharing}
-          onPress={share}
-        />
-      }
+      footer={<SharePictureButton view={picture} name={`pelada-${game.date}`} />}
     >
       {/* The picture has square corners; only the screen rounds them. */}
       <View className="overflow-hidden rounded-2xl">

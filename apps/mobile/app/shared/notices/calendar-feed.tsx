@@ -61,7 +61,7 @@ function FeedActions({ address }: { address: string }) {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        {!isAndroid && (
+        {!isAndroid() && (
           <Button small className="grow" title={t("calendar.feed.subscribe")} onPress={subscribe} />
         )}
         <Button
@@ -72,8 +72,8 @@ function FeedActions({ address }: { address: string }) {
           onPress={() => void copyText(address, t("calendar.feed.copied"))}
         />
       </View>
-      {(isAndroid || tried) && (
-        <Banner text={t(isAndroid ? "calendar.feed.onAndroid" : "calendar.feed.noApp")} />
+      {(isAndroid() || tried) && (
+        <Banner text={t(isAndroid() ? "calendar.feed.onAndroid" : "calendar.feed.noApp")} />
       )}
       <Text variant="caption">{t("calendar.feed.secret")}</Text>
       <View className="flex-row flex-wrap justify-between">
