@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { noticePath } from "@pelada/core";
+import { withKeepers } from "@pelada/core/testing";
 import { button, clipboard, confirm, toggle } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
@@ -44,6 +45,20 @@ test("opening the game, or an urgent message's link, marks the notice as seen", 
   expect(await unseen(fc.p(2))).toHaveLength(1);
   await open(fc.p(2), `/g/${fc.groupId}/game/${fc.sessionId}`);
   await expect.poll(() => unseen(fc.p(2))).toEqual([]);
+});
+
+test("a keeper's message close to the game is a notice that opens the chat", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ players: 3 });
+  const { k1, book } = await withKeepers(fc);
+  const channelId = await book(k1);
+  await fc.at("13/05 19:00");
+  await k1.do("sendMessage", { id: fc.backend.newId(), channelId, text: "Qual é o portão?" });
+  const page = await open(fc.p(2), "/inbox");
+  await page.getByRole("button", { name: /Mensagem nova .* qui\., 13\/05 às 20:00/ }).click();
+  await expect(page.getByText("Qual é o portão?")).toBeVisible();
 });
 
 test("Settings mutes a reminder, and makes and revokes the calendar's address", async ({

@@ -27,6 +27,8 @@ export interface Facts extends Subject, GameDetails {
   to?: string;
   /** What the details that changed used to be. */
   was?: GameDetails;
+  /** When it was done, if before it reached the server. Orders notices that were made at once. */
+  actedAt?: number;
 }
 
 export type OfGroup = Facts & { groupId: string };

@@ -70,6 +70,19 @@ describe("notices", () => {
     expect(noticesAboutView(fc.sight(fc.p(2)), { sessionId: fc.sessionId })).toEqual([id]);
   });
 
+  it("stand in the order of the changes, when a phone sends several at once", async () => {
+    const fc = await group();
+    const phone = await fc.p(1).phone();
+    const venues = ["Arena A", "Arena B", "Arena C", "Arena D", "Arena E"];
+    for (const [minute, venueName] of venues.entries()) {
+      await fc.at(`10/05 10:0${minute}`);
+      phone.tap("changeGame", { changes: { venueName } });
+    }
+    await phone.sync();
+    const told = fc.inbox(fc.p(3), "game_changed").map(({ details }) => details.venueName);
+    expect(told).toEqual(venues.reverse());
+  });
+
   it("last 90 days, and leave phones too", async () => {
     const fc = await group();
     await fc.p(1).do("cancelGame");

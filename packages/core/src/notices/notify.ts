@@ -13,7 +13,7 @@ export function notify<F extends Facts>(
   ctx: Context,
   people: readonly { userId: string | null }[],
   kind: Kind<F>,
-  details: NoInfer<F>,
+  facts: NoInfer<F>,
 ): void {
   if (ctx.guessing) return;
   const { name } = kind;
@@ -22,11 +22,12 @@ export function notify<F extends Facts>(
     ctx.preload(userIds.map((userId) => byId("noticeSettings", userId)));
     userIds = userIds.filter((userId) => !settingsOf(ctx, userId).muted.includes(name));
   }
-  const urgent = !!kind.urgent && (kind.urgent.if?.(details, { db: ctx, now: ctx.now }) ?? true);
+  const urgent = !!kind.urgent && (kind.urgent.if?.(facts, { db: ctx, now: ctx.now }) ?? true);
+  const details = ctx.actedAt < ctx.now ? { ...facts, actedAt: ctx.actedAt } : facts;
   for (const userId of userIds) {
     if (userId === ctx.userId && !kind.actorToo) continue;
     const notice = { userId, kind: name, details, urgent, createdAt: ctx.now, seenAt: null };
-    const id = kind.once && derivedId("notice", name, userId, JSON.stringify(details));
+    const id = kind.once && derivedId("notice", name, userId, JSON.stringify(facts));
     if (!id) ctx.append("notices", notice);
     else if (!ctx.get("notices", id)) ctx.insert("notices", { id, ...notice });
   }

@@ -10,9 +10,13 @@ import { displayName, groupView } from "../people/views";
 import { nextGame } from "../schedule/game";
 import { kindOf, NOTICE_KINDS } from "./notice-kinds";
 
+const actedAt = ({ details, createdAt }: Notice) => details.actedAt ?? createdAt;
+
 /** Newest first. */
 export function inboxView({ db, userId }: Sight): Notice[] {
-  return [...db.where("notices", { userId })].sort((a, b) => b.createdAt - a.createdAt);
+  return [...db.where("notices", { userId })].sort(
+    (a, b) => b.createdAt - a.createdAt || actedAt(b) - actedAt(a),
+  );
 }
 
 export function unseenNoticesView(sight: Sight): Notice[] {
