@@ -40,6 +40,19 @@ export default {
       to: { path: "^packages/core/", pathNot: inCore(["engine", "rulebook", "sync"]) },
     },
     {
+      name: "no-circles-between-folders",
+      comment: "Move what both need to a folder below them, or what composes them to overview.",
+      scope: "folder",
+      from: { path: "^apps/mobile/app/" },
+      to: { circular: true },
+    },
+    {
+      name: "roles-stay-apart",
+      comment: "What both roles use belongs in app/shared.",
+      from: { path: "^apps/mobile/app/(player|keeper|shared)/" },
+      to: { path: "^apps/mobile/app/", pathNot: "^apps/mobile/app/($1|shared|sign-in)/" },
+    },
+    {
       name: "no-unresolved-imports",
       comment: "An import that cannot be followed would escape every other rule.",
       from: {},

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import type { Locator, Page } from "@playwright/test";
 
 const DOWN_MS = 50;
@@ -46,14 +47,15 @@ export async function tapInTurn(page: Page, points: Point[], apartMs: number): P
 }
 
 /** The second touch lands a little off the first, as a finger's does. */
-export async function doubleTap(target: Locator): Promise<void> {
-  const { x, y } = await centreOf(target);
-  await tapInTurn(
-    target.page(),
-    [
-      { x, y },
-      { x: x + 4, y: y - 5 },
-    ],
-    180,
-  );
+export async function doubleTap(target: Locator, { presses = 1 } = {}): Promise<void> {
+  const page = target.page();
+  const first = await centreOf(target);
+  const pressed = await page.evaluateHandle(() => {
+    const names: string[] = [];
+    const note = (click: Event) => names.push((click.target as Element).textContent);
+    document.addEventListener("click", note, true);
+    return names;
+  });
+  await tapInTurn(page, [first, { x: first.x + 4, y: first.y - 5 }], 180);
+  expect(await pressed.jsonValue(), `What ${String(target)} pressed`).toHaveLength(presses);
 }

@@ -4,7 +4,7 @@ import { HOUR } from "../engine/time";
 import { quintaWithLists } from "../testing/lists";
 import { when } from "../testing/quinta";
 import { doorView } from "./check-in-views";
-import { displacedBy, listView, ownAnswerView, wouldWaitView } from "./list-views";
+import { displacedBy, listView, ownAnswerView, wouldLoseTurnView, wouldWaitView } from "./list-views";
 
 const ownAnswer = (fc, phone) => ownAnswerView(fc.sight(phone), fc.groupId, fc.sessionId);
 
@@ -195,4 +195,17 @@ it("foresees who would wait: daily players while they are held, and anyone once 
   expect(await waits()).toEqual([false, true]);
   await fc.confirm(...fc.people);
   expect(await waits()).toEqual([true, true]);
+});
+
+it("foresees what dropping out would lose for good: a place or a turn that another wants", async () => {
+  const fc = await quintaWithLists({ players: 5, group: { capacity: 2 } });
+  await fc.at("11/05 09:00");
+  const losses = async () => {
+    const sight = fc.sight(await fc.p(1).phone());
+    return fc.people.map(({ id }) => wouldLoseTurnView(sight, fc.sessionId, id));
+  };
+  await fc.confirm(...fc.range(1, 2));
+  expect(await losses()).toEqual([null, null, null, null, null]);
+  await fc.confirm(...fc.range(3, 4));
+  expect(await losses()).toEqual(["place", "place", "turn", null, null]);
 });
