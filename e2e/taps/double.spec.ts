@@ -26,7 +26,7 @@ test("the list and the schedule: nothing beneath a sheet or in its place is pres
   await button(page, "Cancelar jogo").dblclick();
   await doubleTap(button(page, "Cancelar e avisar"));
   await doubleTap(button(page, "Pronto"));
-  await expect(button(page, "Desfazer")).toBeVisible();
+  await expect(button(page, "Desfazer cancelamento")).toBeVisible();
   await doubleTap(button(page, "Próximo mês"), { presses: 2 });
   await expect(shown(page, /^julho/i)).toBeVisible();
 });
@@ -47,8 +47,11 @@ test("the night: no kick-off or added minute, while a quick assist counts", asyn
   const goal = await centreOf(button(page, "Gol"));
   await tapInTurn(page, [goal, { x: goal.x, y: goal.y - 75 }], 200);
   await expect(scoreboard(page, "Azul 1 × 0 Vermelho")).toBeVisible();
-  const events = async () => (await fc.p(1).phone()).rows.where("matchEvents", { sessionId: fc.sessionId });
-  await expect.poll(async () => (await events()).map(({ type }) => type).sort()).toEqual(["assist", "goal"]);
+  const events = async () =>
+    (await fc.p(1).phone()).rows.where("matchEvents", { sessionId: fc.sessionId });
+  await expect
+    .poll(async () => (await events()).map(({ type }) => type).sort())
+    .toEqual(["assist", "goal"]);
 });
 
 test("a keeper declines one invite of two, and sends a quick reply once", async ({
@@ -63,7 +66,8 @@ test("a keeper declines one invite of two, and sends a quick reply once", async 
   await button(page, "Abrir Modo goleiro").click();
   await doubleTap(button(page, "Recusar").first());
   await doubleTap(button(dialog(page, "Recusar?"), "Recusar"));
-  const states = () => Promise.all(invites.map(async (id) => (await seenBy(k1, id)).invite.booking));
+  const states = () =>
+    Promise.all(invites.map(async (id) => (await seenBy(k1, id)).invite.booking));
   await expect.poll(states).toEqual(["declined", "sent"]);
 
   await visit(page, `/invite/${invites[1]}`);

@@ -4,7 +4,13 @@ import { HOUR } from "../engine/time";
 import { quintaWithLists } from "../testing/lists";
 import { when } from "../testing/quinta";
 import { doorView } from "./check-in-views";
-import { displacedBy, listView, ownAnswerView, wouldLoseTurnView, wouldWaitView } from "./list-views";
+import {
+  displacedBy,
+  listView,
+  ownAnswerView,
+  wouldLoseTurnView,
+  wouldWaitView,
+} from "./list-views";
 
 const ownAnswer = (fc, phone) => ownAnswerView(fc.sight(phone), fc.groupId, fc.sessionId);
 
