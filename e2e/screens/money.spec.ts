@@ -12,6 +12,7 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   await look("chat/conversation empty", shown(admin, "Nenhuma mensagem ainda"));
 
   await fc.at("10/06 19:50");
+  await fc.confirm(fc.p(4));
   const [gone, guest] = [fc.backend.newId(), fc.backend.newId()];
   for (const guestId of [gone, guest]) {
     const name = guestId === gone ? "Primo do Wanderleysson Bittencourt" : "Zé";
@@ -22,7 +23,7 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   await owner.do("checkIn", { membershipId: gone, checkedIn: false });
   const description = "Aluguel da quadra coberta, com iluminação e vestiário, de junho a agosto";
   const expense = { description, amountCents: 1_234_567, date: "2027-06-10" };
-  await owner.do("addExpense", { expenseId: fc.backend.newId(), ...expense });
+  await owner.do("addExpense", { expenseId: fc.backend.newId(), ...expense, monthly: true });
   await fc.at("12/06 10:00");
   for (const text of ["Mensalidade venceu, pessoal!", `Pago já, k${"k".repeat(60)}`]) {
     const message = { id: fc.backend.newId(), channelId: fc.groupId, text };
@@ -40,10 +41,34 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   await look("money/money-pane", shown(admin, "Pix para confirmar"));
   await button(admin, /^Ana Carolina/).click();
   await look("money/account-sheet", button(admin, "Isentar"));
+  await button(admin, "Marcar como pago").click();
+  await look("money/mark-paid", dialog(admin, "Foi o Pix ou dinheiro?"));
+  await button(dialog(admin, "Foi o Pix ou dinheiro?"), "Fechar").click();
+  await button(admin, "Outro valor").click();
+  await look("money/amount-sheet", admin.getByLabel("Valor", { exact: true }));
+  await button(dialog(admin, "Receber"), "Fechar").click();
   await closeSheet(admin);
+  await button(admin, "Nova cobrança").click();
+  await admin.getByLabel("Valor").fill("100");
+  await admin.getByRole("checkbox", { name: "Todo o grupo" }).click();
+  await look("money/new-charge-sheet", button(admin, /^Cobrar de 4/));
+  await admin.getByLabel("Descrição").fill("Churrasco de fim de semestre no sítio");
+  await button(admin, /^Cobrar de 4/).click();
+  await button(admin, "Ajustes do caixa").click();
+  await look("money/settings-sheet", admin.getByLabel("Saldo inicial"));
+  await closeSheet(admin);
+  await owner.do("editBooks", { changes: { fineCents: 1000, open: true } });
+  await button(admin, /^O mês por pessoa/).click();
+  await button(admin, /^Faltas e desistências/).scrollIntoViewIfNeeded();
+  await look("money/standings", button(admin, /^Faltas e desistências/));
+  await button(admin, /^Faltas e desistências/).click();
+  await look("money/fines", button(admin, /^Multar/));
+  await closeSheet(admin);
+  await tab(player, "Caixa").click();
+  await look("money/money-pane open to members", shown(player, "Em caixa"));
   await button(admin, "Adicionar despesa").click();
   await button(admin, "Salvar").click();
-  await look("money/expense-sheet with errors", shown(admin, "Diga com o que foi o gasto."));
+  await look("money/entry-sheet with errors", shown(admin, "Escreva uma descrição."));
   await closeSheet(admin);
 
   await button(admin, /^Exportar planilha/).click();

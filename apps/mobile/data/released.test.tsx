@@ -9,6 +9,7 @@ import { startStandIn } from "@/testing/server";
 import { importDatabase } from "@/testing/sqlite";
 import { startApp } from "./account";
 import { createDevice } from "./create-device";
+import { LocalStore } from "./local-store";
 import { currentDevice } from "./status";
 
 const FIXTURES = join(__dirname, "../../../fixtures");
@@ -38,7 +39,10 @@ test.each(versions)(
       expect({ table, row: device.replica.rows.get(table, row.id) }).toMatchObject({ table, row });
     }
     const { userId, outbox } = device.replica;
-    const upgraded = upgradeOutbox(protocol, { userId, rows, outbox: phone.outbox }, () => {});
+    // The recorded rows leave out those that an unsent op had changed, which its upgrade reads.
+    const stored = await (await LocalStore.open(userId)).loadCurrent();
+    const held = { userId, rows: [...rows, ...stored.rows], outbox: phone.outbox };
+    const upgraded = upgradeOutbox(protocol, held, () => {});
     expect(outbox).toMatchObject(upgraded);
     const { ops } = device.replica.request();
     expect(ops.map(({ id }) => id)).toEqual(phone.request.ops.map(({ id }) => id));

@@ -9,7 +9,12 @@ import { unseenBy } from "./seen";
 type Mark = "played" | "noShow" | "lateDropOut";
 
 /** Worked out from the list rather than stored, so that correcting a past game corrects it. */
-function markOf(db: Reader, attendance: Attendance, game: Session, now: number): Mark | null {
+export function markOf(
+  db: Reader,
+  attendance: Attendance,
+  game: Session,
+  now: number,
+): Mark | null {
   if (game.cancelledAt !== null) return null;
   if (attendance.checkedIn) return "played";
   if (attendance.droppedLate) return "lateDropOut";

@@ -5,7 +5,10 @@ import { moneyPlay } from "../testing/plays/money";
 import { quintaWithBooks } from "../testing/quinta-with-books";
 
 const { moves, check } = moneyPlay;
-const OWN_MOVES = ["markPaid", "undoPayments", "waiveCharge", "confirmPixCard", "rejectPixCard"];
+const OWN_MOVES = [
+  ...["markPaid", "markPaid", "undoPayments", "waiveCharge", "payBack", "cancelCharges"],
+  ...["confirmPixCard", "rejectPixCard"],
+];
 
 // The shared simulation spreads over every topic. This one keeps three people's money busy.
 it("holds the books to the cent in any order of check-ins, claims, cancellations and repeats", async () => {
@@ -20,6 +23,7 @@ it("holds the books to the cent in any order of check-ins, claims, cancellations
       for (const { id } of payers)
         await club.p(1).do("setBilling", { membershipId: id, billing: "daily" });
       await club.p(1).do("addGuest", { guestId, name: "Zé", hostId: club.p(3).id });
+      await club.p(1).do("editBooks", { changes: { open: true } });
       const phones = await Promise.all(club.people.map((person) => person.phone()));
 
       for (let turn = 0; turn < 150; turn++) {

@@ -2,18 +2,9 @@ import type { Reader, Sight } from "../engine/query";
 import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { unanswered } from "./cards";
-import type { SeenCharge } from "./cards";
-import { centsOf, dueOn } from "./ledger";
+import { centsOf } from "./ledger";
 import type { Charge, PixCard } from "./rows";
-
-export const asSeen = (charge: Charge): SeenCharge => ({
-  chargeId: charge.id,
-  round: charge.round,
-  cents: dueOn(charge),
-  ...(charge.sessionId && {
-    daily: { sessionId: charge.sessionId, membershipId: charge.membershipId },
-  }),
-});
+import { asSeen } from "./seen";
 
 /** Whose charge it is, if not its payer's own. */
 export const guestOn = (db: Reader, { membershipId, payerId }: Charge) =>
@@ -71,8 +62,8 @@ export function pixCardView(sight: Sight, groupId: string, cardId: string) {
     payer: db.get("memberships", card.payerId) ?? null,
     group,
     keyChanged: card.keyVersion < (db.get("books", groupId)?.keyVersion ?? 0),
-    canClaim: card.payerId === me.id && !group.archived,
-    canAnswer: isAdmin(me) && !group.archived,
+    canClaim: card.payerId === me.id,
+    canAnswer: isAdmin(me),
   };
 }
 

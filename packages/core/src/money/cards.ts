@@ -1,15 +1,16 @@
 import { z } from "zod";
 import type { Context } from "../engine/context";
-import { cents, newRowId, rowId } from "../engine/fields";
+import { newRowId, rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
-import type { InGroup } from "../people/access";
-import { centsOf, isPaidSince, receive, saveCharge } from "./ledger";
+import { centsOf, saveCharge } from "./ledger";
 import { moneyNotices } from "./notices";
+import { receive, sameAs } from "./receipts";
 import type { CardLine, PixCard } from "./rows";
+import { MAX_CHARGES, seenCharges } from "./seen";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -17,25 +18,6 @@ declare module "../engine/refusal" {
     claim_answered: true;
   }
 }
-
-/** The most that one card or one tap covers. */
-export const MAX_CHARGES = 100;
-
-/** Charges as their user saw them, which may be older than what the server has. */
-export const seenCharges = z
-  .array(
-    z.object({
-      chargeId: rowId,
-      round: z.int().min(0).max(1_000_000),
-      cents,
-      /** Whose daily charge it is, since the server may have made it under another id. */
-      daily: z.object({ sessionId: rowId, membershipId: rowId }).optional(),
-    }),
-  )
-  .min(1)
-  .max(MAX_CHARGES);
-
-export type SeenCharge = z.output<typeof seenCharges>[number];
 
 /** The part of a card's claim that no admin has answered. */
 export function unanswered(db: Reader, card: PixCard): CardLine[] {
@@ -59,6 +41,7 @@ export const postPixCard = groupCommand(
   {
     kind: "request",
     rank: "former",
+    whenArchived: true,
     reads: (input) => [
       ...reads(input),
       byId("books", input.groupId),
@@ -86,12 +69,13 @@ export const postPixCard = groupCommand(
   },
 );
 
-/** "I paid". It holds even for a charge voided meanwhile, since the money has left the payer. */
+/** "I paid". It holds even for a charge voided or paid in cash meanwhile: the money has left the payer. */
 export const claimPixCard = groupCommand(
   { cardId: rowId, charges: seenCharges },
   {
     kind: "request",
     rank: "former",
+    whenArchived: true,
     event: "pixcard:claim",
     reads,
     run(ctx, { groupId, cardId, charges }, { me }) {
@@ -99,11 +83,11 @@ export const claimPixCard = groupCommand(
       if (card.payerId !== me.id) refuse("not_allowed");
       if (card.state === "claimed") return;
       const claim: CardLine[] = [];
-      for (const { chargeId, round, cents } of charges) {
+      for (const { chargeId, knew, cents } of charges) {
         if (!card.chargeIds.includes(chargeId)) refuse("not_found");
         const charge = ctx.need("charges", chargeId);
         if (cents > charge.amountCents) refuse("not_allowed");
-        if (isPaidSince(ctx, charge, round) || charge.claimId) continue;
+        if (charge.claimId || sameAs(ctx, charge, { cents, method: "pix" }, knew)) continue;
         saveCharge(ctx, chargeId, { claimId: cardId });
         claim.push({ chargeId, cents });
       }
@@ -120,32 +104,50 @@ export const claimPixCard = groupCommand(
 );
 
 /** Once each of a claim's charges has its payment, the card is confirmed and its payer is told. */
-export function closeAnsweredClaim(ctx: Context, cardId: string, { group }: InGroup): void {
-  const card = cardIn(ctx, group.id, cardId);
+function closeAnsweredClaim(ctx: Context, groupId: string, cardId: string): void {
+  const card = cardIn(ctx, groupId, cardId);
   if (unanswered(ctx, card).length > 0) return;
   ctx.update("pixCards", cardId, { state: "confirmed" });
   notify(ctx, [ctx.need("memberships", card.payerId)], moneyNotices.claim_confirmed, {
-    groupId: group.id,
+    groupId,
     cents: centsOf(card.claim),
     tab: "finance",
   });
 }
 
+/** A Pix that covers what was claimed for a charge is that claim's. */
+export function answerClaim(ctx: Context, chargeId: string, cents: number): void {
+  const { groupId, claimId } = ctx.need("charges", chargeId);
+  const line = claimId && ctx.get("pixCards", claimId)?.claim.find((l) => l.chargeId === chargeId);
+  if (!line || cents < line.cents) return;
+  saveCharge(ctx, chargeId, { claimId: null });
+  closeAnsweredClaim(ctx, groupId, claimId);
+}
+
+/** The admin saw the money in the bank, so it is recorded even if another did not find it. */
 export const confirmPixCard = groupCommand(
   { cardId: rowId },
   {
     kind: "record",
     rank: "admin",
+    whenArchived: true,
     event: "pixcard:confirm",
     reads,
-    run(ctx, { groupId, cardId }, place) {
+    run(ctx, { groupId, cardId }, { group, me }) {
       const card = cardIn(ctx, groupId, cardId);
       if (card.state === "confirmed") return;
-      if (card.state !== "claimed") refuse("claim_answered");
-      for (const { chargeId, cents } of unanswered(ctx, card)) {
-        receive(ctx, place, chargeId, { cents, method: "pix" });
+      if (card.state === "open") refuse("not_found");
+      const rejected = card.state === "rejected";
+      for (const { chargeId, cents } of rejected ? card.claim : unanswered(ctx, card)) {
+        const charge = ctx.need("charges", chargeId);
+        const money = { cents, method: "pix" } as const;
+        if (rejected && sameAs(ctx, charge, money, [])) continue;
+        const mark = { id: ctx.freshId("payments"), recordedBy: me.id, createdAt: ctx.actedAt };
+        receive(ctx, group, { ...mark, ...money, chargeId, membershipId: charge.membershipId });
+        answerClaim(ctx, chargeId, cents);
       }
-      closeAnsweredClaim(ctx, cardId, place);
+      if (ctx.need("pixCards", cardId).state !== "confirmed")
+        closeAnsweredClaim(ctx, groupId, cardId);
     },
   },
 );
@@ -155,6 +157,7 @@ export const rejectPixCard = groupCommand(
   {
     kind: "request",
     rank: "admin",
+    whenArchived: true,
     reads,
     run(ctx, { groupId, cardId }) {
       const card = cardIn(ctx, groupId, cardId);
@@ -162,7 +165,7 @@ export const rejectPixCard = groupCommand(
       if (card.state !== "claimed") refuse("claim_answered");
       const lines = unanswered(ctx, card);
       for (const { chargeId } of lines) saveCharge(ctx, chargeId, { claimId: null });
-      ctx.update("pixCards", cardId, { state: "rejected" });
+      ctx.update("pixCards", cardId, { state: "rejected", claim: lines });
       notify(ctx, [ctx.need("memberships", card.payerId)], moneyNotices.claim_rejected, {
         groupId,
         cents: centsOf(lines),

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { quintaWithBooks } from "../testing/quinta-with-books";
-import { asSeen } from "./card-views";
+import { asSeen } from "./seen";
 import { doorMoneyView } from "./views";
 
 describe("daily charges", () => {

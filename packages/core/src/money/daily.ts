@@ -7,8 +7,12 @@ import type { Query, Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { readsAfter, whenSaved } from "../engine/topic";
 import type { Membership } from "../people/rows";
+import { HOUR, WEEK } from "../engine/time";
+import { aboutGame } from "../notices/facts";
+import { notify } from "../notices/notify";
 import { isAdmin } from "../people/viewer";
 import type { Session } from "../schedule/rows";
+import { billingChangesOf, dateBillingChange, paysFor } from "./billing";
 import {
   creditRead,
   dropCharge,
@@ -16,29 +20,35 @@ import {
   periodOf,
   restoreCharge,
   saveCharge,
+  stands,
   voidUnlessWaived,
 } from "./ledger";
 import { isMerging } from "./merge";
+import { moneyNotices } from "./notices";
 import type { Charge } from "./rows";
 
 const dailyChargeId = (sessionId: string, membershipId: string) =>
   derivedId("daily charge", sessionId, membershipId);
 
 /** Not found by its id, which a charge keeps when it follows a guest to their account. */
-export function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
+function dailyChargeOf(db: Reader, sessionId: string, personId: string): Charge | undefined {
   return db.where("charges", { sessionId, membershipId: personId })[0];
 }
 
-const chargeReads = (sessionId: string, membershipId: string): Query[] => [
+const chargeReads = (groupId: string, sessionId: string, membershipId: string): Query[] => [
   query("charges", { sessionId, membershipId }),
   byId("charges", dailyChargeId(sessionId, membershipId)),
+  query("billingChanges", { membershipId }),
   creditRead(membershipId),
+  byId("books", groupId),
 ];
 
 export const checkInReads = [
-  readsAfter(checkIn, ({ sessionId, membershipId }) => chargeReads(sessionId, membershipId)),
-  readsAfter(checkInMany, ({ sessionId, membershipIds }) =>
-    membershipIds.flatMap((id) => chargeReads(sessionId, id)),
+  readsAfter(checkIn, ({ groupId, sessionId, membershipId }) =>
+    chargeReads(groupId, sessionId, membershipId),
+  ),
+  readsAfter(checkInMany, ({ groupId, sessionId, membershipIds }) =>
+    membershipIds.flatMap((id) => chargeReads(groupId, sessionId, id)),
   ),
 ];
 
@@ -49,59 +59,115 @@ function dodgesFee(ctx: Context, { membershipId, chargedAt }: Charge, checkedOut
   return person.userId === ctx.userId && !isAdmin(person);
 }
 
-/** A game that is history may be corrected long after someone changed how they pay. */
-function paysFor(db: Reader, game: Session, { id, kind, billing }: Membership): boolean {
-  const byTheGame = kind === "guest" || (kind !== "keeper" && billing === "daily");
-  if (!game.closed) return byTheGame;
-  const charges = db
-    .where("charges", { groupId: game.groupId, period: periodOf(game.date) })
-    .filter(({ membershipId }) => membershipId === id);
-  const wasMonthly = charges.some((charge) => charge.kind === "monthly");
-  return charges.some(({ sessionId }) => sessionId === game.id) || (byTheGame && !wasMonthly);
+function chargeForGame(ctx: Context, game: Session, person: Membership, terms: Terms): Charge {
+  const id = dailyChargeId(game.id, person.id);
+  return makeCharge(ctx, person, {
+    id,
+    kind: "daily",
+    date: game.date,
+    sessionId: game.id,
+    ...terms,
+  });
 }
 
-function chargeForGame(ctx: Context, game: Session, person: Membership, amountCents: number) {
-  const id = dailyChargeId(game.id, person.id);
-  const terms = { id, date: game.date, sessionId: game.id, amountCents, lateAt: null };
-  makeCharge(ctx, person, { ...terms, kind: "daily" });
-  return id;
-}
+type Terms = Pick<Charge, "amountCents"> & Partial<Charge>;
+const VOID = { state: "void", owed: false } as const;
 
 /**
  * The charge that a phone with no signal took cash for. If the server made none, because the person
- * had become monthly, the fee was dropped or the game called off, it is made void: the cash is credit.
+ * had become monthly or the fee was dropped, it is made void: the cash is credit.
  */
 export function chargeAtTheDoor(ctx: Context, game: Session, person: Membership, cents: number) {
   const made = dailyChargeOf(ctx, game.id, person.id);
   if (made || person.kind === "keeper") return made;
-  const id = chargeForGame(ctx, game, person, cents);
-  dropCharge(ctx, id, "void");
-  return ctx.need("charges", id);
+  return chargeForGame(ctx, game, person, { ...VOID, amountCents: cents });
+}
+
+/** Gives someone who is checked in the charge that they should have. A cancelled game's waits for it. */
+function bill(ctx: Context, game: Session, person: Membership): void {
+  const charge = dailyChargeOf(ctx, game.id, person.id);
+  const calledOff = game.cancelledAt !== null;
+  if (!paysFor(ctx, game, person)) {
+    if (charge) voidUnlessWaived(ctx, charge.id);
+  } else if (charge?.state === "void") {
+    saveCharge(ctx, charge.id, { chargedAt: ctx.now, calledOff });
+    if (!calledOff) restoreCharge(ctx, charge.id);
+  } else if (!charge && game.dailyFeeCents !== null) {
+    const terms = { amountCents: game.dailyFeeCents, ...(calledOff && { ...VOID, calledOff }) };
+    chargeForGame(ctx, game, person, terms);
+  }
+}
+
+/** Until then, undoing a check-in is mending a slip of that night. */
+export const DEBT_IS_OLD_AFTER = 12 * HOUR;
+
+/** Only the owner voids an old debt, and hears of anyone else's undoing that reaches one. */
+function release(ctx: Context, game: Session, charge: Charge): void {
+  const { id, groupId, membershipId, amountCents: cents } = charge;
+  const oldFrom = Math.max(game.endsAt, charge.chargedAt) + DEBT_IS_OLD_AFTER;
+  if (stands(charge) && ctx.now >= oldFrom) {
+    const { ownerId } = ctx.need("groups", groupId);
+    if (ctx.userId !== null && ctx.userId !== ownerId) {
+      const kept = ctx.actedAt >= oldFrom;
+      const details = { ...aboutGame(game), membershipId, cents, tab: "finance" } as const;
+      notify(
+        ctx,
+        [{ userId: ownerId }],
+        kept ? moneyNotices.old_debt_kept : moneyNotices.old_debt_voided,
+        details,
+      );
+      if (kept) return;
+    }
+  }
+  voidUnlessWaived(ctx, id);
 }
 
 export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before) => {
-  const { sessionId, membershipId, checkedIn } = attendance;
+  const { groupId, sessionId, membershipId, checkedIn } = attendance;
   if (checkedIn === (before?.checkedIn ?? false) || isMerging(ctx)) return;
   ctx.preload([
-    ...chargeReads(sessionId, membershipId),
+    ...chargeReads(groupId, sessionId, membershipId),
     byId("sessions", sessionId),
     byId("memberships", membershipId),
   ]);
-  const charge = dailyChargeOf(ctx, sessionId, membershipId);
-  if (!checkedIn) {
-    if (charge && dodgesFee(ctx, charge, attendance.checkInBy)) refuse("not_allowed");
-    if (charge) voidUnlessWaived(ctx, charge.id);
-    return;
-  }
   const game = ctx.get("sessions", sessionId);
   const person = ctx.get("memberships", membershipId);
-  if (!game || !person || game.cancelledAt !== null || !paysFor(ctx, game, person)) return;
-  if (charge?.state === "void") {
-    saveCharge(ctx, charge.id, { chargedAt: ctx.now });
-    restoreCharge(ctx, charge.id);
-  }
-  if (!charge && game.dailyFeeCents !== null) chargeForGame(ctx, game, person, game.dailyFeeCents);
+  if (!game || !person) return;
+  const charge = dailyChargeOf(ctx, sessionId, membershipId);
+  if (checkedIn) bill(ctx, game, person);
+  else if (charge && dodgesFee(ctx, charge, attendance.checkInBy)) refuse("not_allowed");
+  else if (charge) release(ctx, game, charge);
 });
+
+/** A check-in may reach the server before or after the change that decides its fee. */
+function billAgain(ctx: Context, person: Membership, since: number, period?: string): void {
+  if (!person.active || isMerging(ctx)) return;
+  const present = ctx
+    .where("attendances", { membershipId: person.id })
+    .filter(
+      ({ checkedIn, checkInAt }) => checkedIn && (checkInAt ?? since) > since - CHECKED_IN_AHEAD,
+    );
+  ctx.preload(present.map(({ sessionId }) => byId("sessions", sessionId)));
+  for (const game of present.flatMap(({ sessionId }) => ctx.get("sessions", sessionId) ?? [])) {
+    if (game.endsAt >= since && (!period || game.date.startsWith(period))) bill(ctx, game, person);
+  }
+}
+
+/** Games exist eight weeks ahead, so nobody is checked in earlier than this. */
+const CHECKED_IN_AHEAD = 9 * WEEK;
+
+export const chargesFollowBilling = [
+  whenSaved("memberships", (ctx, person, before) => {
+    if (!before || person.billing === before.billing) return;
+    billAgain(ctx, person, dateBillingChange(ctx, person, before.billing));
+  }),
+  // Waiving the month of someone who has since become daily leaves them its games to pay.
+  whenSaved("charges", (ctx, charge, before) => {
+    if (charge.kind !== "monthly" || !before || stands(charge) === stands(before)) return;
+    const left = billingChangesOf(ctx, charge.membershipId).find(({ was }) => was === "monthly");
+    if (left) billAgain(ctx, ctx.need("memberships", charge.membershipId), left.at, charge.period);
+  }),
+];
 
 /** The charge becomes what it would be had it never been waived. */
 export function liftWaiver(ctx: Context, { id, sessionId, membershipId }: Charge): void {

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { quinta } from "../testing";
-import { asSeen } from "./card-views";
+import { asSeen } from "./seen";
 
 it("shows someone who left the group's Pix key only while they owe", async () => {
   const fc = await quinta({ players: 14 });

@@ -1,37 +1,80 @@
+import { DateTime } from "luxon";
 import { z } from "zod";
 import type { Context } from "../engine/context";
 import { cents, isoDate, line, newRowId, rowId } from "../engine/fields";
 import { derivedId } from "../engine/ids";
 import { byId } from "../engine/query";
+import { timer } from "../engine/topic";
 import { groupCommand, ofGroup } from "../people/access";
-import { localDate } from "../schedule/local-time";
+import { isDormant } from "../schedule/game";
+import { instantOf, localDate } from "../schedule/local-time";
 import { periodOf } from "./ledger";
+import { addMonths } from "./monthly";
+import type { Expense } from "./rows";
+import { restate } from "./statements";
 
-export const EXPENSE_DESCRIPTION_MAX = 80;
+export const DESCRIPTION_MAX = 80;
 
-export const expenseFields = z.object({
-  description: line(EXPENSE_DESCRIPTION_MAX),
+/** What an admin types for an expense, an income or a charge. */
+export const entryFields = z.object({
+  description: line(DESCRIPTION_MAX),
   amountCents: cents,
   date: isoDate.startsWith("20"),
 });
 
 const reads = ({ expenseId }: { expenseId: string }) => [byId("expenses", expenseId)];
 
+function spend(ctx: Context, expense: Omit<Expense, "period" | "deleted">): void {
+  ctx.insert("expenses", { ...expense, period: periodOf(expense.date), deleted: false });
+}
+
+/** The same day of the month after `date`, or that month's last. */
+function nextTurn(firstDate: string, date: string, zone: string) {
+  const month = DateTime.fromISO(addMonths(periodOf(date), 1), { zone: "utc" });
+  const day = Math.min(Number(firstDate.slice(8)), month.daysInMonth ?? 1);
+  const nextDate = month.set({ day }).toISODate() as string;
+  return { nextDate, nextAt: instantOf(nextDate, "00:00", zone) };
+}
+
 export const addExpense = groupCommand(
-  { expenseId: newRowId, ...expenseFields.shape },
+  { expenseId: newRowId, ...entryFields.shape, monthly: z.boolean().default(false) },
   {
     kind: "record",
     rank: "admin",
     reads,
-    run(ctx, { expenseId, groupId, description, amountCents, date }, { me }) {
-      ctx.insert("expenses", {
-        ...{ groupId, description, amountCents, date },
-        id: expenseId,
-        kind: "typed",
-        period: periodOf(date),
-        createdBy: me.id,
-        deleted: false,
+    run(ctx, { expenseId: id, groupId, description, amountCents, date, monthly }, { group, me }) {
+      const entry = { id, groupId, description, amountCents, createdBy: me.id };
+      spend(ctx, { ...entry, date, kind: "typed" });
+      if (!monthly) return;
+      ctx.insert("fixedExpenses", {
+        ...entry,
+        firstDate: date,
+        ...nextTurn(date, date, group.zone),
       });
+    },
+  },
+);
+
+export const repeatExpenses = timer("fixedExpenses", {
+  dueAt: (row) => row.nextAt,
+  run(ctx, { id, groupId, description, amountCents, createdBy, firstDate, nextDate: date }) {
+    if (!isDormant(ctx, groupId)) {
+      const entry = { groupId, description, amountCents, createdBy, date };
+      spend(ctx, { ...entry, id: derivedId("fixed expense", id, date), kind: "typed" });
+    }
+    ctx.update("fixedExpenses", id, nextTurn(firstDate, date, ctx.need("groups", groupId).zone));
+  },
+});
+
+/** The months already added stay. */
+export const stopRepeating = groupCommand(
+  { expenseId: rowId },
+  {
+    kind: "request",
+    rank: "admin",
+    run(ctx, { groupId, expenseId }) {
+      const fixed = ctx.get("fixedExpenses", expenseId);
+      if (fixed) ctx.remove("fixedExpenses", ofGroup(fixed, groupId).id);
     },
   },
 );
@@ -60,18 +103,13 @@ export function setKeeperExpense(
   // A booking outlives its group, and a keeper's device does not have the group.
   const group = ctx.get("groups", groupId);
   if (!group) return;
-  if (cents === 0) ctx.remove("expenses", id);
-  else if (ctx.get("expenses", id)) ctx.update("expenses", id, { amountCents: cents });
+  const made = ctx.get("expenses", id);
+  if (cents === 0) {
+    ctx.remove("expenses", id);
+    restate(ctx, "expenses", undefined, made);
+  } else if (made) ctx.update("expenses", id, { amountCents: cents });
   else {
-    const date = localDate(ctx.now, group.zone);
-    ctx.insert("expenses", {
-      ...{ id, groupId, date },
-      kind: "keeper",
-      description: "",
-      amountCents: cents,
-      period: periodOf(date),
-      createdBy: null,
-      deleted: false,
-    });
+    const entry = { id, groupId, description: "", amountCents: cents, createdBy: null };
+    spend(ctx, { ...entry, kind: "keeper", date: localDate(ctx.now, group.zone) });
   }
 }

@@ -1,13 +1,28 @@
 export * from "./card-views";
-export { EXPENSE_DESCRIPTION_MAX, expenseFields } from "./expenses";
+export { chargeableView, missesView, monthOfferView } from "./charging-views";
+export { DESCRIPTION_MAX, entryFields } from "./expenses";
+export { extraChargeIdOf, splitCents } from "./extras";
+export { centsOf, periodOf } from "./ledger";
+export type { ChargeStatus } from "./ledger";
+export * from "./month-views";
 export { addMonths } from "./monthly";
-export { paymentIdOf } from "./rows";
-export type { Charge, Expense, Payment as ChargePayment, PixCard } from "./rows";
+export * from "./own-views";
+export { proUntilView } from "./pro";
+export { METHODS, paymentIdOf } from "./rows";
+export type {
+  BillingChange,
+  Books,
+  Charge,
+  Expense,
+  ExpenseLine,
+  Figures,
+  Income,
+  Method,
+  Payment as ChargePayment,
+  PixCard,
+} from "./rows";
+export { asSeen, spreadOver } from "./seen";
+export type { SeenCharge } from "./seen";
 export { csvOf, SHEETS, sheetView } from "./sheets";
 export type { SheetName } from "./sheets";
 export * from "./views";
-export { MAX_CHARGES } from "./cards";
-export { centsOf, periodOf } from "./ledger";
-export type { ChargeStatus } from "./ledger";
-export * from "./own-views";
-export { proUntilView } from "./pro";

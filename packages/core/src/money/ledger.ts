@@ -3,11 +3,9 @@ import { query } from "../engine/query";
 import type { Reader } from "../engine/query";
 import type { Match } from "../engine/table";
 import { personIn } from "../people/access";
-import type { InGroup } from "../people/access";
 import type { Membership } from "../people/rows";
 import { localDate } from "../schedule/local-time";
-import { paymentIdOf, reversalIdOf } from "./rows";
-import type { Charge, ChargeState, Payment } from "./rows";
+import type { Charge, ChargeState } from "./rows";
 
 export const periodOf = (date: string) => date.slice(0, 7);
 export const periodAt = (instant: number, zone: string) => periodOf(localDate(instant, zone));
@@ -31,11 +29,20 @@ export function statusOf({ state, lateAt }: Charge, now: number): ChargeStatus {
   return state === "open" && lateAt !== null && now >= lateAt ? "late" : state;
 }
 
+const WORST_FIRST: ChargeStatus[] = ["late", "open", "claimed", "paid", "waived"];
+
+/** A person's status, from those of their charges. */
+export const worstOf = (statuses: readonly ChargeStatus[]) =>
+  WORST_FIRST.find((status) => statuses.includes(status)) ?? "void";
+
 /** The month's charges, and the debts that are older than it. */
 export function chargesOfMonth(db: Reader, whose: Match<Charge>, period: string): Charge[] {
   const older = db.where("charges", { ...whose, owed: true }).filter((c) => c.period < period);
   return [...older, ...db.where("charges", { ...whose, period })].sort(oldestFirst);
 }
+
+export const chargesIn = (db: Reader, membershipId: string, period: string) =>
+  db.where("charges", { membershipId, period });
 
 export const creditOf = (db: Reader, membershipId: string) =>
   db.where("shares", { membershipId, spare: true });
@@ -58,14 +65,16 @@ export function saveCharge(ctx: Context, id: string, patch: Partial<Charge>): Ch
   });
 }
 
-type Terms = Pick<Charge, "id" | "kind" | "date" | "sessionId" | "amountCents" | "lateAt">;
+type Terms = Pick<Charge, "id" | "kind" | "date" | "amountCents"> & Partial<Charge>;
 
 export const creditRead = (membershipId: string) => query("shares", { membershipId, spare: true });
 
-export function makeCharge(ctx: Context, person: Membership, terms: Terms): void {
-  // A guest may go on coming after their host has left.
-  const hostId =
-    person.hostId && ctx.get("memberships", person.hostId)?.active ? person.hostId : null;
+/** Who is asked to pay for a guest, who may go on coming after their host has left. */
+export const payingHostOf = (db: Reader, { hostId }: Membership) =>
+  hostId && db.get("memberships", hostId)?.active ? hostId : null;
+
+export function makeCharge(ctx: Context, person: Membership, terms: Terms): Charge {
+  const hostId = payingHostOf(ctx, person);
   ctx.insert("charges", {
     groupId: person.groupId,
     membershipId: person.id,
@@ -77,12 +86,17 @@ export function makeCharge(ctx: Context, person: Membership, terms: Terms): void
     owed: true,
     calledOff: false,
     claimId: null,
-    round: 0,
+    description: "",
+    sessionId: null,
+    paymentIds: [],
+    createdBy: null,
+    lateAt: null,
     chargedAt: ctx.now,
     paidAt: null,
     ...terms,
   });
   spendCredit(ctx, terms.id);
+  return ctx.need("charges", terms.id);
 }
 
 /** Moves as much of the person's credit onto an open charge as it needs. */
@@ -100,8 +114,11 @@ export function spendCredit(ctx: Context, chargeId: string): void {
   saveCharge(ctx, chargeId, { paidCents: charge.amountCents - due });
 }
 
-/** Money that this charge does not need goes to the person's next, which may exist already. */
-function passCreditOn(ctx: Context, { groupId, membershipId, date }: Charge): void {
+/** Money that is not needed goes to the person's charges from that date on, which may exist already. */
+export function passCreditOn(
+  ctx: Context,
+  { groupId, membershipId, date }: Pick<Charge, "groupId" | "membershipId" | "date">,
+): void {
   const person = personIn(ctx, groupId, membershipId);
   const owed = ctx.where("charges", { membershipId: person.id, owed: true });
   for (const next of owed.filter((each) => each.date >= date).sort(oldestFirst)) {
@@ -133,58 +150,4 @@ export function voidUnlessWaived(ctx: Context, id: string, calledOff = false): v
 export function restoreCharge(ctx: Context, id: string): void {
   saveCharge(ctx, id, { state: "open", calledOff: false });
   spendCredit(ctx, id);
-}
-
-/**
- * Records money that an admin has in hand, which also answers any claim on the charge. If the
- * charge has stopped needing it meanwhile, it is credit.
- */
-export function receive(
-  ctx: Context,
-  { group, me }: InGroup,
-  chargeId: string,
-  { cents, method }: Pick<Payment, "cents" | "method">,
-): void {
-  const charge = ctx.need("charges", chargeId);
-  const person = personIn(ctx, group.id, charge.membershipId);
-  const holder = { groupId: group.id, membershipId: person.id };
-  const { id: paymentId } = ctx.insert("payments", {
-    ...{ ...holder, chargeId, cents, method },
-    id: paymentIdOf(chargeId, charge.round),
-    period: periodAt(ctx.now, group.zone),
-    recordedBy: me.id,
-    createdAt: ctx.now,
-  });
-  const needed = Math.min(cents, dueOn(charge));
-  const share = { ...holder, hostId: person.hostId && charge.hostId, paymentId };
-  if (needed > 0) ctx.append("shares", { ...share, chargeId, spare: false, cents: needed });
-  const paidCents = charge.paidCents + needed;
-  saveCharge(ctx, chargeId, { paidCents, round: charge.round + 1, claimId: null });
-  if (needed === cents) return;
-  ctx.append("shares", { ...share, chargeId: null, spare: true, cents: cents - needed });
-  passCreditOn(ctx, charge);
-}
-
-export const isReversed = (db: Reader, paymentId: string) =>
-  db.get("payments", reversalIdOf(paymentId)) !== undefined;
-
-/** Whether a payment was recorded since someone saw the charge at that round, and still counts. */
-export const isPaidSince = (db: Reader, charge: Charge, round: number) =>
-  round < charge.round && !isReversed(db, paymentIdOf(charge.id, charge.round - 1));
-
-/** Takes a payment's cents back from wherever they are now. */
-export function reverse(ctx: Context, payment: Payment, by: Membership): void {
-  ctx.insert("payments", {
-    ...payment,
-    id: reversalIdOf(payment.id),
-    cents: -payment.cents,
-    recordedBy: by.id,
-    createdAt: ctx.now,
-  });
-  const taken = ctx.where("shares", { paymentId: payment.id });
-  for (const { id } of taken) ctx.remove("shares", id);
-  for (const { chargeId, cents } of taken) {
-    if (!chargeId) continue;
-    saveCharge(ctx, chargeId, { paidCents: ctx.need("charges", chargeId).paidCents - cents });
-  }
 }

@@ -1,7 +1,7 @@
 import type { Context } from "../engine/context";
 import { query } from "../engine/query";
 import { whenSaved } from "../engine/topic";
-import { dropCharge, restoreCharge, saveCharge, spendCredit, voidUnlessWaived } from "./ledger";
+import { dropCharge, restoreCharge, saveCharge, spendCredit } from "./ledger";
 import type { Charge } from "./rows";
 
 const merges = new WeakSet<Context>();
@@ -9,7 +9,10 @@ const merges = new WeakSet<Context>();
 /** A merge moves old check-ins to another person. They are not new, so they charge nothing. */
 export const isMerging = (ctx: Context) => merges.has(ctx);
 
-const occasionOf = (charge: Charge) => charge.sessionId ?? charge.period;
+/** Nobody is charged twice for one game, one month or one day's absence. */
+export function occasionOf({ id, kind, sessionId, date }: Charge): string {
+  return sessionId ?? (kind === "monthly" || kind === "fine" ? `${kind}/${date}` : id);
+}
 
 /** Both were charged for one game or month. The member's own charge stays, with the money. */
 function keepOne(ctx: Context, own: Charge, other: Charge): void {
@@ -41,13 +44,12 @@ function passGuestsOn(ctx: Context, oldId: string, memberId: string): void {
 
 export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) => {
   const memberId = person.linkedTo;
-  if (!memberId || before?.linkedTo) return;
+  if (!memberId || !before || before.linkedTo) return;
   merges.add(ctx);
   ctx.preload([
     query("shares", { membershipId: person.id }),
     query("charges", { membershipId: person.id }),
     query("charges", { membershipId: memberId }),
-    query("attendances", { membershipId: memberId }),
   ]);
   // Made anew, since only its removal takes a row off the former host's phone.
   for (const share of ctx.where("shares", { membershipId: person.id })) {
@@ -60,11 +62,5 @@ export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) 
     const own = owns.find((each) => occasionOf(each) === occasionOf(charge));
     if (own) keepOne(ctx, own, charge);
     else saveCharge(ctx, charge.id, { membershipId: memberId, payerId: memberId });
-  }
-
-  // Where one of the two had a check-in undone later, the merged attendance is out.
-  const absences = ctx.where("attendances", { membershipId: memberId }).filter((a) => !a.checkedIn);
-  for (const { id, sessionId } of ctx.where("charges", { membershipId: memberId })) {
-    if (absences.some((absence) => absence.sessionId === sessionId)) voidUnlessWaived(ctx, id);
   }
 });

@@ -2,7 +2,8 @@ import { describe, expect, it } from "vitest";
 import { BRAZIL_ZONES } from "../input";
 import { when } from "../testing";
 import { quintaWithBooks } from "../testing/quinta-with-books";
-import { monthOfferView, standingsView } from "./views";
+import { monthOfferView } from "./charging-views";
+import { standingsView } from "./month-views";
 
 describe("monthly charges", () => {
   it.each(BRAZIL_ZONES)("are made once, at midnight on the 1st in %s", async (zone) => {
@@ -74,6 +75,7 @@ describe("monthly charges", () => {
     await fc.p(1).do("addNameOnlyMembers", { people: [{ ...tiao, name: "Tião", keeper: false }] });
     await fc.p(1).do("setBilling", { membershipId: tiao.id, billing: "monthly" });
     await fc.checkIn(tiao);
+    await fc.at("13/05 22:00");
     await fc.p(1).do("setBilling", { membershipId: tiao.id, billing: "daily" });
     await fc.p(1).do("linkPerson", { membershipId: tiao.id, memberId: fc.p(14).id });
     expect(fc.db.where("attendances", { membershipId: fc.p(14).id, checkedIn: true })).toHaveLength(

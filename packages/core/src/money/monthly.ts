@@ -44,7 +44,6 @@ function chargeFor(ctx: Context, group: Group, period: string, people: readonly 
       id: monthlyChargeId(period, person.id),
       kind: "monthly",
       date: `${period}-01`,
-      sessionId: null,
       amountCents: group.monthlyFeeCents,
       lateAt: instantOf(`${period}-11`, "00:00", group.zone),
     });
@@ -59,7 +58,14 @@ const turnTo = (nextPeriod: string, zone: string) => ({
 export const booksFollowGroup = whenSaved("groups", (ctx, group, before) => {
   if (!before) {
     const next = turnTo(addMonths(periodAt(ctx.now, group.zone), 1), group.zone);
-    ctx.insert("books", { id: group.id, keyVersion: 0, ...next });
+    ctx.insert("books", {
+      id: group.id,
+      keyVersion: 0,
+      openingCents: 0,
+      fineCents: null,
+      open: false,
+      ...next,
+    });
   } else if (group.zone !== before.zone || group.pixKey !== before.pixKey) {
     const { nextPeriod, keyVersion } = ctx.need("books", group.id);
     ctx.update("books", group.id, {

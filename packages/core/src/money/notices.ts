@@ -1,10 +1,11 @@
-import type { OfGroup } from "../notices/facts";
+import type { OfGame, OfGroup } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
 
 type OfMoney = OfGroup & { cents: number; tab: "finance" };
+type OfPerson = OfMoney & { membershipId: string };
 
 export const moneyNotices = kinds({
-  charge_claimed: kind<OfMoney & { membershipId: string }>({
+  charge_claimed: kind<OfPerson>({
     pt: ({ person, amount, group }) =>
       `${person} avisou que pagou ${amount} em ${group}. Confira e confirme.`,
     en: ({ person, amount, group }) =>
@@ -17,5 +18,35 @@ export const moneyNotices = kinds({
   claim_rejected: kind<OfMoney>({
     pt: ({ amount, group }) => `${group} não encontrou seu Pix de ${amount}. Confira no seu banco.`,
     en: ({ amount, group }) => `${group} did not find your Pix of ${amount}. Check with your bank.`,
+  }),
+  paid_twice: kind<OfPerson>({
+    actorToo: true,
+    pt: ({ person, amount, group }) =>
+      `Uma cobrança de ${person} em ${group} foi paga duas vezes, e ${amount} virou crédito. Confira no Caixa.`,
+    en: ({ person, amount, group }) =>
+      `A charge of ${person} in ${group} was paid twice, and ${amount} became credit. Check it in Finance.`,
+  }),
+  paid_back_too_much: kind<OfPerson>({
+    actorToo: true,
+    pt: ({ person, amount, group }) =>
+      `${person} recebeu de volta ${amount} a mais do que tinha de crédito em ${group}, e ficou devendo.`,
+    en: ({ person, amount, group }) =>
+      `${person} was paid back ${amount} more than their credit in ${group}, and now owes it.`,
+  }),
+  charge_added: kind<OfMoney>({
+    pt: ({ amount, group }) => `Nova cobrança de ${amount} em ${group}.`,
+    en: ({ amount, group }) => `A new charge of ${amount} in ${group}.`,
+  }),
+  old_debt_kept: kind<OfPerson & OfGame>({
+    pt: ({ person, amount, group, when }) =>
+      `O check-in de ${person} em ${group} (${when}) foi desfeito. A diária de ${amount} continua valendo: só você pode isentar.`,
+    en: ({ person, amount, group, when }) =>
+      `The check-in of ${person} in ${group} (${when}) was undone. The fee of ${amount} stands: only you can waive it.`,
+  }),
+  old_debt_voided: kind<OfPerson & OfGame>({
+    pt: ({ person, amount, group, when }) =>
+      `O check-in de ${person} em ${group} (${when}) foi desfeito sem sinal e só chegou agora. A diária de ${amount} foi cancelada.`,
+    en: ({ person, amount, group, when }) =>
+      `The check-in of ${person} in ${group} (${when}) was undone with no signal and has only now arrived. The fee of ${amount} is void.`,
   }),
 });

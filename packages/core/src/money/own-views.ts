@@ -1,8 +1,8 @@
 import type { Reader, Sight } from "../engine/query";
 import { groupView } from "../people/views";
 import { guestOn } from "./card-views";
-import { MAX_CHARGES } from "./cards";
 import { centsOf, chargesOfMonth, creditOf, dueOn, oldestFirst, statusOf, sumOf } from "./ledger";
+import { MAX_CHARGES } from "./seen";
 
 /** What a host paid for guests and was not needed. It pays only that guest's next charge. */
 function guestCredits(db: Reader, hostId: string) {
@@ -41,12 +41,10 @@ export function duesView(sight: Sight, groupId: string) {
 
 export type Dues = NonNullable<ReturnType<typeof duesView>>;
 
-/** What the user owes to each group, also those that they left. An archived one takes no payment. */
+/** What the user owes to each group, also those that they left. */
 export function ownDebtsView(sight: Sight): Dues[] {
   return sight.db
     .where("memberships", { userId: sight.userId })
     .flatMap(({ groupId }) => duesView(sight, groupId) ?? [])
-    .filter(
-      ({ group, openCents, claimedCents }) => !group.archived && openCents + claimedCents > 0,
-    );
+    .filter(({ openCents, claimedCents }) => openCents + claimedCents > 0);
 }

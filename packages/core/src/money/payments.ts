@@ -1,57 +1,97 @@
 import { z } from "zod";
 import type { Context } from "../engine/context";
-import { rowId } from "../engine/fields";
+import { cents, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR } from "../engine/time";
 import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
+import type { InGroup } from "../people/access";
 import type { Membership } from "../people/rows";
-import { closeAnsweredClaim, MAX_CHARGES, seenCharges } from "./cards";
-import type { SeenCharge } from "./cards";
-import { chargeAtTheDoor, liftWaiver } from "./daily";
-import { dropCharge, isPaidSince, isReversed, receive, reverse } from "./ledger";
-import { paymentIdOf, reversalIdOf } from "./rows";
-import type { Charge, Payment } from "./rows";
+import { answerClaim } from "./cards";
+import { chargeAtTheDoor } from "./daily";
+import { isReversed, receive, reverse, sameAs } from "./receipts";
+import type { Receipt } from "./receipts";
+import { METHODS, paymentIdOf, reversalIdOf } from "./rows";
+import type { Charge, Method } from "./rows";
+import { MAX_CHARGES, seenCharges } from "./seen";
+import type { SeenCharge } from "./seen";
 
-declare module "../engine/refusal" {
-  interface Refusals {
-    charge_settled: true;
-  }
+/** A charge may be only a phone's guess, which the server made under another id, or not at all. */
+function chargeMeant(ctx: Context, groupId: string, seen: SeenCharge): Charge | undefined {
+  const charge = ctx.get("charges", seen.chargeId);
+  if (charge) return ofGroup(charge, groupId);
+  const game = seen.sessionId && ctx.get("sessions", seen.sessionId);
+  if (!game || !seen.membershipId) return undefined;
+  const person = personIn(ctx, groupId, seen.membershipId);
+  return chargeAtTheDoor(ctx, ofGroup(game, groupId), person, seen.cents);
 }
 
-/** A daily charge may be only a phone's guess, which the server made under another id, or not at all. */
-function chargeMeant(
+const isRecorded = (ctx: Context, id: string) =>
+  !!(ctx.get("payments", id) ?? ctx.get("secondMarks", id));
+
+function markOne(
   ctx: Context,
-  groupId: string,
-  { chargeId, daily, cents }: SeenCharge,
-): Charge {
-  const charge = ctx.get("charges", chargeId);
-  if (charge || !daily) return ofGroup(charge, groupId);
-  const game = ofGroup(ctx.get("sessions", daily.sessionId), groupId);
-  const person = personIn(ctx, groupId, daily.membershipId);
-  return ofGroup(chargeAtTheDoor(ctx, game, person, cents), groupId);
+  { group, me }: InGroup,
+  id: string,
+  seen: SeenCharge,
+  method: Method,
+) {
+  const charge = chargeMeant(ctx, group.id, seen);
+  const mark = { id, recordedBy: me.id, createdAt: ctx.actedAt };
+  const money = { cents: seen.cents, method };
+  const first = charge && sameAs(ctx, charge, money, seen.knew);
+  if (first) {
+    ctx.insert("secondMarks", { ...mark, groupId: group.id, paymentId: first.id });
+    return;
+  }
+  const membershipId = charge?.membershipId ?? seen.membershipId ?? refuse("not_found");
+  const receipt: Receipt = { ...mark, ...money, membershipId, chargeId: charge?.id ?? null };
+  receive(ctx, group, receipt, seen.knew);
+  if (charge && method === "pix") answerClaim(ctx, charge.id, seen.cents);
 }
+
+const markReads = (id: string) => [byId("payments", id), byId("secondMarks", id)];
 
 /** The money is in hand, so it is always recorded. What its charge does not need is credit. */
 export const markPaid = groupCommand(
-  { charges: seenCharges },
+  {
+    /** Gives the payments their ids, for whoever may want to undo them. */
+    markId: newRowId.optional(),
+    method: z.enum(METHODS).default("cash"),
+    charges: seenCharges,
+  },
   {
     kind: "record",
     rank: "admin",
-    reads: ({ charges }) =>
-      charges.flatMap(({ chargeId, round }) => [
+    whenArchived: true,
+    reads: ({ groupId, markId, charges }) => [
+      byId("books", groupId),
+      ...charges.flatMap(({ chargeId, membershipId }, line) => [
         byId("charges", chargeId),
-        byId("payments", paymentIdOf(chargeId, round)),
+        ...(membershipId ? [byId("memberships", membershipId)] : []),
+        ...(markId ? markReads(paymentIdOf(markId, line)) : []),
       ]),
-    run(ctx, { groupId, charges }, place) {
-      for (const seen of charges) {
-        const { round, cents } = seen;
-        const charge = chargeMeant(ctx, groupId, seen);
-        // Another admin has already recorded this very payment.
-        if (isPaidSince(ctx, charge, round)) continue;
-        receive(ctx, place, charge.id, { cents, method: charge.claimId ? "pix" : "cash" });
-        if (charge.claimId) closeAnsweredClaim(ctx, charge.claimId, place);
-      }
+    ],
+    run(ctx, { markId = ctx.freshId("mark"), method, charges }, place) {
+      charges.forEach((seen, line) => {
+        const id = paymentIdOf(markId, line);
+        if (!isRecorded(ctx, id)) markOne(ctx, place, id, seen, method);
+      });
+    },
+  },
+);
+
+/** Money from someone who owes nothing yet. */
+export const takeAdvance = groupCommand(
+  { paymentId: newRowId, membershipId: rowId, cents, method: z.enum(METHODS) },
+  {
+    kind: "record",
+    rank: "admin",
+    whenArchived: true,
+    run(ctx, { paymentId: id, membershipId, cents, method }, { group, me }) {
+      if (isRecorded(ctx, id)) return;
+      const mark = { id, recordedBy: me.id, createdAt: ctx.actedAt };
+      receive(ctx, group, { ...mark, membershipId, cents, method, chargeId: null });
     },
   },
 );
@@ -59,49 +99,47 @@ export const markPaid = groupCommand(
 const OWN_SLIP_WINDOW = 12 * HOUR;
 
 /** Co-admins delete nothing, but may take back a wrong tap of their own that same night. */
-export function canUndo(me: Membership, payment: Payment, now: number): boolean {
-  if (hasRank(me, "owner")) return true;
-  return payment.recordedBy === me.id && now < payment.createdAt + OWN_SLIP_WINDOW;
+export function canUndo(
+  me: Membership,
+  { recordedBy, createdAt }: { recordedBy: string | null; createdAt: number },
+  at: number,
+): boolean {
+  return hasRank(me, "owner") || (recordedBy === me.id && at < createdAt + OWN_SLIP_WINDOW);
 }
 
+/** Takes back the marks that it names. A payment that another admin marked too then stands on theirs. */
 export const undoPayments = groupCommand(
   {
-    paymentIds: z.array(rowId).min(1).max(MAX_CHARGES),
-    /** The admin saw them as their own. One that is another's got there first, and is no slip. */
+    paymentIds: z
+      .array(rowId)
+      .min(1)
+      .max(4 * MAX_CHARGES),
+    /** Leaves alone any that turns out to be another admin's. */
     own: z.boolean().default(false),
   },
   {
     kind: "record",
     rank: "admin",
+    whenArchived: true,
     reads: ({ paymentIds }) =>
       paymentIds.flatMap((paymentId) => [
-        byId("payments", paymentId),
+        ...markReads(paymentId),
         byId("payments", reversalIdOf(paymentId)),
         query("shares", { paymentId }),
+        query("secondMarks", { paymentId }),
       ]),
-    run(ctx, { groupId, paymentIds, own }, { me }) {
-      for (const paymentId of paymentIds) {
-        const payment = ofGroup(ctx.get("payments", paymentId), groupId);
-        if (own && payment.recordedBy !== me.id) continue;
-        if (payment.cents < 0 || !canUndo(me, payment, ctx.now)) refuse("not_allowed");
-        if (!isReversed(ctx, paymentId)) reverse(ctx, payment, me);
+    run(ctx, { groupId, paymentIds, own }, { group, me }) {
+      // Second marks go first, or they would take the place of a payment that is undone with them.
+      for (const table of ["secondMarks", "payments"] as const) {
+        for (const id of paymentIds) {
+          const mark = ctx.get(table, id);
+          if (!mark || (own && mark.recordedBy !== me.id)) continue;
+          if (!canUndo(me, ofGroup(mark, groupId), ctx.actedAt)) refuse("not_allowed");
+          if (!("cents" in mark)) ctx.remove("secondMarks", id);
+          else if (mark.cents < 0) refuse("not_allowed");
+          else if (!isReversed(ctx, id)) reverse(ctx, group, mark, me);
+        }
       }
-    },
-  },
-);
-
-export const waiveCharge = groupCommand(
-  { chargeId: rowId, waived: z.boolean() },
-  {
-    kind: "request",
-    rank: "owner",
-    reads: ({ chargeId }) => [byId("charges", chargeId)],
-    run(ctx, { groupId, chargeId, waived }) {
-      const charge = ofGroup(ctx.get("charges", chargeId), groupId);
-      if (waived === (charge.state === "waived")) return;
-      if (!waived) liftWaiver(ctx, charge);
-      else if (charge.owed) dropCharge(ctx, chargeId, "waived");
-      else refuse("charge_settled");
     },
   },
 );

@@ -5,7 +5,8 @@ import { rankingView, seasonsView } from "../night/stats";
 import { personIn } from "../people/access";
 import { byName, displayName } from "../people/views";
 import { localDate, localTime } from "../schedule/local-time";
-import { stands, statusOf } from "./ledger";
+import { expectedFrom, paidBackBy } from "./figures";
+import { statusOf } from "./ledger";
 import type { ChargeStatus } from "./ledger";
 
 export const SHEETS = ["finance", "attendance", "statistics"] as const;
@@ -28,6 +29,7 @@ export type SheetWord =
   | ChargeStatus
   | AttendanceStatus
   | ("charge" | "payment" | "reversal" | "expense" | "monthly" | "daily" | "keeper")
+  | ("fine" | "refund" | "income" | "opening")
   | ("byCash" | "byPix" | "yes" | "no" | "formerPlayer");
 
 /** The sheets' fixed words, in the user's language. */
@@ -40,18 +42,20 @@ function nameIn(db: Reader, membershipId: string, words: Words): string {
   return (person && displayName(person)) ?? words.formerPlayer;
 }
 
-/** One line an entry. Summed by month, "charged" gives the expected and "cash" the balance. */
+/**
+ * One line an entry. "cash" sums to what the kitty holds. Summed by month, "charged" gives the
+ * expected and "cash" the balance, so the opening balance is in no month.
+ */
 function financeRows({ db, now }: Sight, groupId: string, words: Words): Sheet["rows"] {
   const zone = db.get("groups", groupId)?.zone ?? "utc";
   const charges = db.where("charges", { groupId }).map((charge) => ({
     ...charge,
     cells: [
-      words.charge,
+      charge.kind === "refund" ? words.refund : words.charge,
       nameIn(db, charge.membershipId, words),
-      words[charge.kind],
+      charge.kind === "extra" ? charge.description : words[charge.kind],
       words[statusOf(charge, now)],
-      stands(charge) ? charge.amountCents : 0,
-      "",
+      ...(charge.kind === "refund" ? ["", -paidBackBy(charge)] : [expectedFrom(charge), ""]),
     ],
   }));
   const payments = db.where("payments", { groupId }).map((payment) => ({
@@ -68,9 +72,15 @@ function financeRows({ db, now }: Sight, groupId: string, words: Words): Sheet["
     ...expense,
     cells: [words.expense, "", expense.description || words.keeper, "", "", -expense.amountCents],
   }));
-  return [...charges, ...payments, ...expenses]
+  const incomes = db.where("incomes", { groupId, deleted: false }).map((income) => ({
+    ...income,
+    cells: [words.income, "", income.description, "", "", income.amountCents],
+  }));
+  const opening = db.get("books", groupId)?.openingCents;
+  const entries = [...charges, ...payments, ...incomes, ...expenses]
     .sort((a, b) => Date.parse(a.date) - Date.parse(b.date))
     .map(({ date, period, cells }) => [brazilian(date), brazilian(period), ...cells]);
+  return opening ? [["", "", words.opening, "", "", "", "", opening], ...entries] : entries;
 }
 
 function attendanceRows({ db }: Sight, groupId: string, words: Words): Sheet["rows"] {

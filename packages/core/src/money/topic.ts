@@ -1,27 +1,63 @@
 import type { Topic } from "../engine/topic";
 import { claimPixCard, confirmPixCard, postPixCard, rejectPixCard } from "./cards";
-import { chargeCheckIns, chargesFollowGames, checkInReads } from "./daily";
+import { chargeCheckIns, chargesFollowBilling, chargesFollowGames, checkInReads } from "./daily";
 import { debtsOfLeavers } from "./debtors";
-import { addExpense, deleteExpense } from "./expenses";
+import { addExpense, deleteExpense, repeatExpenses, stopRepeating } from "./expenses";
+import { addCharges, cancelCharges, chargeFine, payBack, waiveCharge } from "./extras";
+import { addIncome, deleteIncome } from "./incomes";
 import { moneyFollowsLinks } from "./merge";
 import { booksFollowGroup, chargeMonth, chargeOnTheFirst } from "./monthly";
-import { markPaid, undoPayments, waiveCharge } from "./payments";
+import { markPaid, takeAdvance, undoPayments } from "./payments";
 import { grantPro } from "./pro";
-import { books, charges, expenses, payments, pixCards, shares } from "./rows";
+import {
+  billingChanges,
+  books,
+  charges,
+  expenses,
+  fixedExpenses,
+  incomes,
+  payments,
+  pixCards,
+  secondMarks,
+  shares,
+  statements,
+} from "./rows";
+import { editBooks, statementsFollowEntries } from "./statements";
 
 export const money = {
-  tables: { books, charges, payments, shares, pixCards, expenses },
+  tables: {
+    books,
+    billingChanges,
+    charges,
+    payments,
+    secondMarks,
+    shares,
+    pixCards,
+    expenses,
+    fixedExpenses,
+    incomes,
+    statements,
+  },
   commands: {
     markPaid,
+    takeAdvance,
     undoPayments,
+    payBack,
     waiveCharge,
     chargeMonth,
+    addCharges,
+    chargeFine,
+    cancelCharges,
     postPixCard,
     claimPixCard,
     confirmPixCard,
     rejectPixCard,
     addExpense,
     deleteExpense,
+    stopRepeating,
+    addIncome,
+    deleteIncome,
+    editBooks,
     grantPro,
   },
   reactions: [
@@ -29,8 +65,10 @@ export const money = {
     booksFollowGroup,
     moneyFollowsLinks,
     chargeCheckIns,
+    ...chargesFollowBilling,
     chargesFollowGames,
+    ...statementsFollowEntries,
   ],
-  timers: [chargeOnTheFirst],
+  timers: [chargeOnTheFirst, repeatExpenses],
   reads: checkInReads,
 } satisfies Topic;

@@ -1,13 +1,14 @@
-import { hasNamesake, hostOf } from "../attendance/list-views";
-import type { Sight } from "../engine/query";
+import { hostOf } from "../attendance/list-views";
+import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { byName, groupView } from "../people/views";
 import { localDate } from "../schedule/local-time";
-import { asSeen, guestOn } from "./card-views";
+import { guestOn } from "./card-views";
 import { unanswered } from "./cards";
+import { described } from "./charging-views";
+import { canCancel } from "./extras";
 import {
   centsOf,
-  chargesOfMonth,
   creditOf,
   dueOn,
   oldestFirst,
@@ -15,111 +16,121 @@ import {
   stands,
   statusOf,
   sumOf,
+  worstOf,
 } from "./ledger";
-import type { ChargeStatus } from "./ledger";
-import { unchargedAmong } from "./monthly";
 import { canUndo } from "./payments";
-import type { Charge, Share } from "./rows";
-
-/** A person's status is the first of these that one of their charges has. */
-const WORST_FIRST: ChargeStatus[] = ["late", "open", "claimed", "paid", "waived", "void"];
+import { isReversed } from "./receipts";
+import type { Charge } from "./rows";
+import { asSeen, MAX_CHARGES } from "./seen";
+import type { SeenCharge } from "./seen";
 
 export function groupTodayView({ db, now }: Sight, groupId: string): string {
   return localDate(now, db.get("groups", groupId)?.zone ?? "utc");
 }
 
-export function monthSummaryView({ db }: Sight, groupId: string, period: string) {
-  const expenses = db
-    .where("expenses", { groupId, period, deleted: false })
-    .slice()
-    .sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
-  const received = centsOf(db.where("payments", { groupId, period }));
-  const charges = db.where("charges", { groupId, period }).filter(stands);
-  const spent = sumOf(expenses, (expense) => expense.amountCents);
-  return {
-    received,
-    expected: sumOf(charges, (charge) => charge.amountCents),
-    spent,
-    balance: received - spent,
-    expenses,
-  };
+/** Oldest first, and no more than one tap can pay. */
+const debtsOf = (db: Reader, membershipId: string) =>
+  [...db.where("charges", { membershipId, owed: true })].sort(oldestFirst).slice(0, MAX_CHARGES);
+
+/** Everyone who owes, from any month, by name. Those in `keptIds` stay once they have paid. */
+export function debtorsView({ db, now }: Sight, groupId: string, keptIds: string[] = []) {
+  const owing = db.where("charges", { groupId, owed: true }).map((charge) => charge.membershipId);
+  return [...new Set([...owing, ...keptIds])]
+    .flatMap((id) => db.get("memberships", id) ?? [])
+    .sort(byName)
+    .map((person) => {
+      const debts = debtsOf(db, person.id);
+      return {
+        ...described(db, person),
+        status: worstOf(debts.map((charge) => statusOf(charge, now))),
+        dueCents: sumOf(debts, dueOn),
+        charges: debts.map(asSeen),
+      };
+    });
 }
 
-export interface Standing {
-  person: Membership;
-  namesake: boolean;
-  host: Membership | null;
-  /** "void" for someone who has only credit. */
-  status: ChargeStatus;
-  dueCents: number;
-  paidCents: number;
-  creditCents: number;
+export type Debtor = ReturnType<typeof debtorsView>[number];
+
+/** Everyone whom the kitty owes, by name. */
+export function creditorsView({ db }: Sight, groupId: string) {
+  const spare = db.where("shares", { groupId, spare: true });
+  return [...new Set(spare.map(({ membershipId }) => membershipId))]
+    .flatMap((id) => db.get("memberships", id) ?? [])
+    .sort(byName)
+    .map((person) => ({ ...described(db, person), cents: centsOf(creditOf(db, person.id)) }));
 }
 
-/** Where each person stands in a month, those who owe first. */
-export function standingsView({ db, now }: Sight, groupId: string, period: string): Standing[] {
-  const inCredit = db.where("shares", { groupId, spare: true });
-  const byPerson = new Map<string, Charge[]>(inCredit.map((share) => [share.membershipId, []]));
-  for (const charge of chargesOfMonth(db, { groupId }, period)) {
-    byPerson.set(charge.membershipId, [...(byPerson.get(charge.membershipId) ?? []), charge]);
-  }
-  const standings = [...byPerson].flatMap(([membershipId, charges]) => {
-    const person = db.get("memberships", membershipId);
-    const statuses = charges.map((charge) => statusOf(charge, now));
-    const status = WORST_FIRST.find((each) => statuses.includes(each)) ?? "void";
-    const creditCents = centsOf(creditOf(db, membershipId));
-    if (!person || (status === "void" && creditCents === 0)) return [];
-    const paidCents = sumOf(charges, (charge) => charge.paidCents);
-    const dueCents = sumOf(charges, dueOn);
-    return {
-      person,
-      namesake: hasNamesake(db, person),
-      host: hostOf(db, person),
-      status,
-      dueCents,
-      paidCents,
-      creditCents,
-    };
+/** Those of these charges for which someone says that they sent a Pix, each with the amount sent. */
+export function claimedView({ db }: Sight, charges: SeenCharge[]): SeenCharge[] {
+  return charges.flatMap((seen) => {
+    const card = db.get("pixCards", db.get("charges", seen.chargeId)?.claimId ?? "");
+    const line = card?.claim.find(({ chargeId }) => chargeId === seen.chargeId);
+    return line ? { ...seen, cents: line.cents } : [];
   });
-  return standings.sort(
-    (a, b) =>
-      WORST_FIRST.indexOf(a.status) - WORST_FIRST.indexOf(b.status) || byName(a.person, b.person),
-  );
 }
 
-/** One person's charges as an admin manages them, with the payments that this admin may undo. */
+/** The standing payments among these, each with the marks of it that this admin may take back. */
+function paymentsOf({ db, now }: Sight, me: Membership, zone: string, ids: readonly string[]) {
+  return [...new Set(ids)]
+    .flatMap((id) => db.get("payments", id) ?? [])
+    .filter(({ id, cents }) => cents > 0 && !isReversed(db, id))
+    .sort((a, b) => b.createdAt - a.createdAt)
+    .map((payment) => {
+      const marks = [payment, ...db.where("secondMarks", { paymentId: payment.id })];
+      return {
+        payment,
+        date: localDate(payment.createdAt, zone),
+        admins: marks.flatMap(({ recordedBy }) => db.get("memberships", recordedBy) ?? []),
+        undoIds: marks.filter((mark) => canUndo(me, mark, now)).map(({ id }) => id),
+      };
+    });
+}
+
+/** The charges that were made in one go with this one, itself included. */
+function madeWith(db: Reader, charge: Charge): string[] {
+  const { groupId, period, kind, description, chargedAt } = charge;
+  if (kind !== "extra") return [charge.id];
+  return db
+    .where("charges", { groupId, period })
+    .filter(
+      (each) => stands(each) && each.description === description && each.chargedAt === chargedAt,
+    )
+    .map(({ id }) => id);
+}
+
+/** One person as an admin manages them: a month's charges and payments, and all that they owe. */
 export function accountView(sight: Sight, groupId: string, membershipId: string, period: string) {
   const { db, now } = sight;
   const place = groupView(sight, groupId);
   const person = db.get("memberships", membershipId);
   if (!place || !person) return null;
   const { group, me } = place;
-  const undoable = (shares: readonly Share[]) => {
-    const payments = [...new Set(shares.map(({ paymentId }) => paymentId))]
-      .flatMap((id) => db.get("payments", id) ?? [])
-      .filter((payment) => canUndo(me, payment, now));
-    const own = payments.every(({ recordedBy }) => recordedBy === me.id);
-    return { groupId, paymentIds: payments.map(({ id }) => id), own };
-  };
   // An older debt stays in sight once it is paid, so that the payment can be found and undone.
-  const wasOwed = ({ owed, paidAt }: Charge) =>
-    owed || (paidAt !== null && periodAt(paidAt, group.zone) >= period);
+  const paidSince = ({ paidAt }: Charge) =>
+    paidAt !== null && periodAt(paidAt, group.zone) >= period;
   const charges = db
     .where("charges", { membershipId })
-    .filter((charge) => charge.period === period || (charge.period < period && wasOwed(charge)));
+    .filter((c) => c.owed || c.period === period || (c.period < period && paidSince(c)))
+    .filter((charge) => charge.state !== "void" || charge.createdBy === null);
   const credit = creditOf(db, membershipId);
+  const shares = [...credit, ...charges.flatMap(({ id }) => db.where("shares", { chargeId: id }))];
+  const ofMonth = db.where("payments", { membershipId, period }).map(({ id }) => id);
   return {
     ...place,
     person,
     host: hostOf(db, person),
-    credit: { cents: centsOf(credit), undo: undoable(credit) },
+    creditCents: centsOf(credit),
+    debts: debtsOf(db, membershipId).map(asSeen),
     charges: charges.sort(oldestFirst).map((charge) => ({
       charge,
       status: statusOf(charge, now),
-      undo: undoable(db.where("shares", { chargeId: charge.id })),
+      cancelIds: stands(charge) && canCancel(me, charge, now) ? madeWith(db, charge) : [],
     })),
+    payments: paymentsOf(sight, me, group.zone, [...ofMonth, ...shares.map((s) => s.paymentId)]),
   };
 }
+
+export type PersonAccount = NonNullable<ReturnType<typeof accountView>>;
 
 export function claimsView({ db }: Sight, groupId: string) {
   return db
@@ -151,14 +162,4 @@ export function doorMoneyView({ db }: Sight, sessionId: string, membershipId: st
     paid: tonight?.state === "paid",
     earlierCents: sumOf(earlier, dueOn),
   };
-}
-
-/** The current month's fee, if this monthly member has not been charged for it. */
-export function monthOfferView({ db, now }: Sight, groupId: string, membershipId: string) {
-  const group = db.get("groups", groupId);
-  const person = db.get("memberships", membershipId);
-  if (!person?.active || !group?.monthlyFeeCents) return null;
-  const period = periodAt(now, group.zone);
-  const uncharged = unchargedAmong(db, groupId, period, [person]).length > 0;
-  return uncharged ? { period, cents: group.monthlyFeeCents } : null;
 }

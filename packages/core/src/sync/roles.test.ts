@@ -10,11 +10,13 @@ const ROLES = ["stranger", "former", "player", "coadmin", "owner"];
 
 /** The lowest role that may ever send each command. "keeper" is the invite's own keeper. */
 const WHO_MAY = {
-  owner: `editGroup archiveGroup setRole setBilling offerGroup waiveCharge chargeMonth deleteExpense`,
+  owner: `editGroup archiveGroup setRole setBilling offerGroup waiveCharge chargeMonth deleteExpense
+    deleteIncome editBooks`,
   coadmin: `replaceInviteLink setRating removeMember allowBack
     cancelGame restoreGame changeGame changeFollowing addGame takeBreak endBreak wakeGroup
     checkInMany nudgeSilent addNameOnlyMembers renamePerson linkPerson applyPastedList
     markPaid undoPayments confirmPixCard rejectPixCard addExpense
+    takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
     takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent endMatch endNight`,

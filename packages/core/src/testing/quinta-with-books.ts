@@ -1,6 +1,6 @@
-import { asSeen } from "../money/card-views";
+import { asSeen } from "../money/seen";
 import { centsOf, creditOf, oldestFirst } from "../money/ledger";
-import { monthSummaryView } from "../money/views";
+import { monthSummaryView } from "../money/month-views";
 import type { Person } from "./person";
 import { quinta, when } from "./quinta";
 import type { QuintaOptions } from "./quinta";

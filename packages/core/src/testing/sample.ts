@@ -1,5 +1,5 @@
 import { DAY } from "../engine/time";
-import { asSeen } from "../money/card-views";
+import { asSeen } from "../money/seen";
 import type { Backend } from "./backend";
 import { withKeepers } from "./hiring";
 import { foundQuinta, when } from "./quinta";
@@ -69,12 +69,15 @@ async function playOneMatch(fc: Quinta, sessionId: string): Promise<void> {
 async function keepBooks({ p, backend }: Quinta): Promise<void> {
   const { rows } = await p(1).phone();
   const owedBy = (n: number) => rows.where("charges", { membershipId: p(n).id, owed: true });
-  await p(1).do("markPaid", { charges: owedBy(4).map(asSeen) });
+  for (const n of [1, 2]) await p(n).do("markPaid", { charges: owedBy(4).map(asSeen) });
   const cardId = backend.newId();
   await p(3).do("postPixCard", { cardId, chargeIds: owedBy(3).map(({ id }) => id) });
   await p(3).do("claimPixCard", { cardId, charges: owedBy(3).map(asSeen) });
   const rent = { description: "Aluguel da quadra", amountCents: 18_000, date: "2027-01-01" };
-  await p(1).do("addExpense", { expenseId: backend.newId(), ...rent });
+  await p(1).do("addExpense", { expenseId: backend.newId(), ...rent, monthly: true });
+  const raffle = { description: "Rifa", amountCents: 5000, date: "2027-01-01" };
+  await p(1).do("addIncome", { incomeId: backend.newId(), ...raffle });
+  await p(1).do("editBooks", { changes: { openingCents: 64_000, open: true } });
 }
 
 async function converse({ p, backend }: Quinta, channelId: string, text: string): Promise<void> {

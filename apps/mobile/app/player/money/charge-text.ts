@@ -5,16 +5,25 @@ import { nameOf } from "@/locales/names";
 
 /** "Diária 13/05", with the guest's name when it is their host who pays it. */
 export function chargeTitle(charge: Charge, guest: Membership | null = null): string {
-  const title =
-    charge.kind === "daily"
-      ? t("money.dailyOf", { date: dayAndMonth(charge.date) })
-      : t("money.monthlyOf", { month: charge.period.split("-").reverse().join("/") });
-  return guest ? `${title} (${nameOf(guest)})` : title;
+  const title = t(`money.titles.${charge.kind}`, {
+    date: dayAndMonth(charge.date),
+    month: charge.period.split("-").reverse().join("/"),
+  });
+  return [charge.description, title, guest && `(${nameOf(guest)})`].filter(Boolean).join(" ");
 }
 
-/** Its amount, and what is left of it when credit paid a part. */
+/** Its amount, and what is left of it when a part was paid. */
 export function chargeAmount({ amountCents, paidCents, owed }: Charge): string {
   const amount = formatMoney(amountCents);
   if (!owed || paidCents === 0) return amount;
   return t("money.partlyPaid", { amount, due: formatMoney(amountCents - paidCents) });
+}
+
+/** Only a keeper's expense has no description. */
+export const entryTitle = ({ description }: { description: string }) =>
+  description || t("money.expense.keeper");
+
+/** A row's lines under a name: whose guest they are, then their figures. */
+export function linesUnder({ host }: { host: Membership | null }, figures = ""): string {
+  return [host && t("money.guestOf", { name: nameOf(host) }), figures].filter(Boolean).join("\n");
 }

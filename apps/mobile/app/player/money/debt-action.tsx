@@ -6,7 +6,7 @@ import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { AccountSheet } from "./account-sheet";
-import { markPaid } from "./mark-paid";
+import { useMarkPaid } from "./mark-paid";
 
 type Props = { groupId: string; sessionId: string; membershipId: string };
 
@@ -20,6 +20,7 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
   );
   // Held from the tap, since paying in the sheet changes which month the row is about.
   const [shown, show] = useState<string | null>(null);
+  const { mark, question } = useMarkPaid(groupId);
   const name = nameOf(person);
   const debt = earlierCents > 0 && t("money.owes", { amount: formatMoney(earlierCents) });
   const tonight = toCollect
@@ -35,7 +36,7 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
         <Pressable
           role="button"
           aria-label={label.filter(Boolean).join(", ")}
-          onPress={() => (toCollect ? markPaid(groupId, [toCollect]) : show(period))}
+          onPress={() => (toCollect ? mark(name, [toCollect], "cash") : show(period))}
           className={`min-h-11 min-w-16 max-w-36 items-center justify-center rounded-xl border-[1.5px] px-2 active:opacity-70 ${
             toCollect ? "border-action bg-card" : "border-transparent"
           }`}
@@ -55,6 +56,7 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
       {shown !== null && (
         <AccountSheet {...{ groupId, membershipId }} period={shown} onClose={() => show(null)} />
       )}
+      {question}
     </>
   );
 });

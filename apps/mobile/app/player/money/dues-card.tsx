@@ -13,7 +13,7 @@ import { readView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { newId } from "@/services/ids";
 import { ChargeCard } from "./charge-card";
-import { markPaid } from "./mark-paid";
+import { markPaid, offerUndo } from "./mark-paid";
 import { StatusPill } from "./status-pill";
 
 /** What the user owes one group, and the way to pay it. */
@@ -23,7 +23,7 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
   const [shownCardId, showCard] = useState<string | null>(null);
   const { group, me, openCharges, openCents, claimedCents, creditCents } = dues;
   const groupId = group.id;
-  const payable = openCents > 0 && !group.archived;
+  const payable = openCents > 0;
   // The group's key is usually the organizer's own, and they need send no Pix to themselves.
   const owner = hasRank(me, "owner");
 
@@ -31,8 +31,9 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
     const chargeIds = openCharges.map(({ id }) => id);
     const cardId = readView(unpaidCardView, me.id, chargeIds) ?? newId();
     if (!act("postPixCard", { groupId, cardId, chargeIds })) return;
-    // Someone who left has no chat, so their card opens in place.
-    if (me.active) navigation.navigate("GroupHome", { groupId, tab: "chat" }, { pop: true });
+    // Someone who left has no chat, and an archived group's is closed, so the card opens in place.
+    if (me.active && !group.archived)
+      navigation.navigate("GroupHome", { groupId, tab: "chat" }, { pop: true });
     else showCard(cardId);
   }
 
@@ -69,7 +70,7 @@ export function DuesCard({ dues, title }: { dues: Dues; title: string }) {
           variant="outline"
           icon="checkmark"
           title={t("money.markOwnPaid")}
-          onPress={() => markPaid(groupId, openCharges.map(asSeen))}
+          onPress={() => markPaid(groupId, openCharges.map(asSeen), "cash", offerUndo)}
         />
       )}
       {payable && !!group.pixKey && (

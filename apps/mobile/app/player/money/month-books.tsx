@@ -1,71 +1,70 @@
-import { formatMoney, hasRank, monthSummaryView, periodOf } from "@pelada/core";
+import { hasRank, monthSummaryView, statementView } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
-import { Card } from "@/component/card";
 import { SectionTitle } from "@/component/section-title";
-import { ValueRow } from "@/component/value-row";
-import { useView } from "@/data/views";
-import { ExportCsv } from "./export-csv";
-import { ExpenseSheet } from "./expense-sheet";
-import { Expenses } from "./expenses";
+import { useStatus } from "@/data/status";
+import { readView, useView } from "@/data/views";
+import { shareText } from "@/services/sharing";
+import { Entries, FixedExpenses } from "./entries";
+import { Fines } from "./fines";
 import { Standings } from "./standings";
+import { statementText } from "./statement-text";
+import { MonthCard } from "./totals";
 
 type Props = {
   group: Group;
   me: Membership;
-  today: string;
   period: string;
-  onPeriod: (period: string) => void;
+  onOpen: (membershipId: string) => void;
+  onAddIncome: () => void;
 };
 
 /** An admin's view of one month. */
-export function MonthBooks({ group, me, today, period, onPeriod }: Props) {
+export function MonthBooks({ group, me, period, onOpen, onAddIncome }: Props) {
   const { t } = useTranslation();
   const groupId = group.id;
-  const { received, expected, spent, balance, expenses } = useView(
-    monthSummaryView,
-    groupId,
-    period,
-  );
-  const [adding, setAdding] = useState(false);
+  const month = useView(monthSummaryView, groupId, period);
+  // A statement made from part of the history would look complete and be wrong.
+  const incomplete = useStatus((status) => status.loadingHistory);
+  const mayDelete = hasRank(me, "owner") && !group.archived;
+  const share = () =>
+    void shareText(statementText(group.name, period, readView(statementView, groupId, period)));
+
   return (
     <>
-      <Card outline="blue">
-        <ValueRow label={t("money.expected")} value={formatMoney(expected)} />
-        <ValueRow label={t("money.received")} value={formatMoney(received)} color="going" />
-        <ValueRow label={t("money.expenses")} value={formatMoney(spent)} />
-        <ValueRow
-          total
-          label={t("money.balance")}
-          value={formatMoney(balance)}
-          color={balance < 0 ? "danger" : "ink"}
+      <MonthCard month={month}>
+        <Button
+          small
+          variant="outline"
+          color="going"
+          icon="logo-whatsapp"
+          title={t("money.statement.share")}
+          disabled={incomplete}
+          onPress={share}
         />
-        {!group.archived && (
-          <Button
-            small
-            variant="outline"
-            icon="add"
-            title={t("money.expense.add")}
-            onPress={() => setAdding(true)}
-          />
-        )}
-      </Card>
-      <SectionTitle title={t("money.charges")} />
-      <Standings groupId={groupId} period={period} />
-      <SectionTitle title={t("money.monthExpenses")} />
-      <Expenses expenses={expenses} mayDelete={hasRank(me, "owner") && !group.archived} />
-      <ExportCsv group={group} />
-      {adding && (
-        <ExpenseSheet
-          groupId={groupId}
-          today={today}
-          date={today.startsWith(period) ? today : `${period}-01`}
-          onSaved={(date) => onPeriod(periodOf(date))}
-          onClose={() => setAdding(false)}
-        />
-      )}
+      </MonthCard>
+      <Standings {...{ groupId, period, onOpen }} />
+      {!group.archived && <Fines groupId={groupId} period={period} />}
+      <SectionTitle
+        title={t("money.income.list")}
+        right={
+          !group.archived && (
+            <Button
+              small
+              variant="text"
+              icon="add"
+              title={t("money.income.short")}
+              label={t("money.income.add")}
+              onPress={onAddIncome}
+            />
+          )
+        }
+      />
+      <Entries kind="income" entries={month.incomes} {...{ groupId, mayDelete }} />
+      <SectionTitle title={t("money.expense.list")} />
+      <Entries kind="expense" entries={month.expenses} {...{ groupId, mayDelete }} />
+      {!group.archived && <FixedExpenses groupId={groupId} />}
     </>
   );
 }

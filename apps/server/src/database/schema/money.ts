@@ -1,6 +1,14 @@
-import type { Charge, ChargePayment, Expense, PixCard } from "@pelada/core";
+import type {
+  BillingChange,
+  Charge,
+  ChargePayment,
+  Expense,
+  ExpenseLine,
+  PixCard,
+} from "@pelada/core";
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -22,6 +30,9 @@ export const books = pgTable(
     nextPeriod: text().notNull(),
     chargeAt: instant().notNull(),
     keyVersion: integer().notNull(),
+    openingCents: integer().notNull().default(0),
+    fineCents: integer(),
+    open: boolean().notNull().default(false),
     version: version().notNull(),
     dueAt: dueAt(),
   },
@@ -37,6 +48,7 @@ export const charges = pgTable(
     payerId: uuid().notNull(),
     hostId: uuid(),
     kind: text().$type<Charge["kind"]>().notNull(),
+    description: text().notNull().default(""),
     period: text().notNull(),
     date: date().notNull(),
     sessionId: uuid(),
@@ -46,7 +58,8 @@ export const charges = pgTable(
     owed: boolean().notNull(),
     calledOff: boolean().notNull(),
     claimId: uuid(),
-    round: integer().notNull(),
+    paymentIds: jsonb().$type<Charge["paymentIds"]>().notNull().default([]),
+    createdBy: uuid(),
     chargedAt: instant().notNull(),
     lateAt: instant(),
     paidAt: instant(),
@@ -56,6 +69,7 @@ export const charges = pgTable(
     byVersion(table.groupId, table.version),
     uniqueIndex().on(table.sessionId, table.membershipId),
     index().on(table.membershipId, table.owed),
+    index().on(table.membershipId, table.period),
     index().on(table.groupId, table.period),
     index().on(table.groupId, table.owed),
     oneOf("charges_state", table.state, ["open", "claimed", "paid", "waived", "void"]),
@@ -70,7 +84,7 @@ export const payments = pgTable(
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
     membershipId: uuid().notNull(),
-    chargeId: partOf(() => charges.id).notNull(),
+    chargeId: partOf(() => charges.id),
     cents: integer().notNull(),
     method: text().$type<ChargePayment["method"]>().notNull(),
     period: text().notNull(),
@@ -83,6 +97,33 @@ export const payments = pgTable(
     index().on(table.chargeId),
     check("payments_cents", sql`${table.cents} <> 0`),
   ],
+);
+
+export const secondMarks = pgTable(
+  "second_marks",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    paymentId: partOf(() => payments.id).notNull(),
+    recordedBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [byVersion(table.groupId, table.version), index().on(table.paymentId)],
+);
+
+export const billingChanges = pgTable(
+  "billing_changes",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    membershipId: partOf(() => memberships.id).notNull(),
+    was: text().$type<BillingChange["was"]>().notNull(),
+    at: instant().notNull(),
+    turn: integer().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [byVersion(table.groupId, table.version), index().on(table.membershipId)],
 );
 
 export const shares = pgTable(
@@ -143,4 +184,58 @@ export const expenses = pgTable(
     byVersion(table.groupId, table.version),
     check("expenses_amount", sql`${table.amountCents} > 0`),
   ],
+);
+
+export const fixedExpenses = pgTable(
+  "fixed_expenses",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    description: text().notNull(),
+    amountCents: integer().notNull(),
+    firstDate: date().notNull(),
+    nextDate: date().notNull(),
+    nextAt: instant().notNull(),
+    createdBy: uuid().notNull(),
+    version: version().notNull(),
+    dueAt: dueAt(),
+  },
+  (table) => [byVersion(table.groupId, table.version), byDueAt(table.dueAt)],
+);
+
+export const incomes = pgTable(
+  "incomes",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    description: text().notNull(),
+    amountCents: integer().notNull(),
+    date: date().notNull(),
+    period: text().notNull(),
+    createdBy: uuid(),
+    deleted: boolean().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [
+    byVersion(table.groupId, table.version),
+    check("incomes_amount", sql`${table.amountCents} > 0`),
+  ],
+);
+
+/** A month's sums can pass what one amount's column holds. */
+const total = () => bigint({ mode: "number" }).notNull();
+
+export const statements = pgTable(
+  "statements",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    period: text().notNull(),
+    expected: total(),
+    received: total(),
+    spent: total(),
+    expenses: jsonb().$type<ExpenseLine[]>().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [byVersion(table.groupId, table.version)],
 );

@@ -1,49 +1,26 @@
-import type { Reader } from "../../engine/query";
 import { DAY } from "../../engine/time";
-import { asSeen } from "../../money/card-views";
-import { centsOf, periodAt, stands, sumOf } from "../../money/ledger";
-import { reversalIdOf } from "../../money/rows";
-import type { Charge } from "../../money/rows";
+import { periodAt } from "../../money/ledger";
+import { METHODS } from "../../money/rows";
+import { asSeen } from "../../money/seen";
 import type { money } from "../../money/topic";
 import { localDate } from "../../schedule/local-time";
-import { must } from "../play";
 import type { Play, Turn } from "../play";
+import { checkBooks } from "./money-laws";
 
-function checkCharge(db: Reader, charge: Charge): void {
-  const { id, state, sessionId, membershipId, paidCents, amountCents } = charge;
-  const shares = db.where("shares", { chargeId: id });
-  must(centsOf(shares) === paidCents, "a charge is paid by its shares");
-  must(
-    shares.every((share) => share.membershipId === membershipId),
-    "nobody's money pays another's charge",
-  );
-  must(paidCents <= (stands(charge) ? amountCents : 0), "no charge holds more than it needs");
-  must((state === "paid") === (paidCents === amountCents), "paid means paid in full");
-  if (charge.claimId) {
-    must(db.get("pixCards", charge.claimId)?.state === "claimed", "an admin can answer each claim");
-  }
-  const occasion = sessionId ? { sessionId } : { period: charge.period, kind: charge.kind };
-  must(db.where("charges", { membershipId, ...occasion }).length === 1, "one charge an occasion");
-  must(db.get("memberships", membershipId)?.kind !== "keeper", "a hired keeper is never charged");
-  if (!sessionId || !stands(charge)) return;
-  must(db.get("sessions", sessionId)?.cancelledAt === null, "a cancelled game charges nothing");
-  const [attendance] = db.where("attendances", { sessionId, membershipId });
-  must(attendance?.checkedIn === true, "only a check-in is charged");
-}
+const entry = ({ place, dice, now }: Turn) =>
+  place && {
+    groupId: place.group.id,
+    description: "Quadra",
+    amountCents: dice.between(1, 50_000),
+    date: localDate(now - dice.pick([0, 0, 28 * DAY]), place.group.zone),
+  };
 
-function checkBooks(db: Reader): void {
-  for (const charge of db.where("charges", {})) checkCharge(db, charge);
-  for (const payment of db.where("payments", {}).filter(({ cents }) => cents > 0)) {
-    const net = payment.cents + (db.get("payments", reversalIdOf(payment.id))?.cents ?? 0);
-    must(
-      centsOf(db.where("shares", { paymentId: payment.id })) === net,
-      "each cent is in one place",
-    );
-  }
-  const paid = sumOf(db.where("charges", {}), (charge) => charge.paidCents);
-  const credit = centsOf(db.where("shares", { spare: true }));
-  must(centsOf(db.where("payments", {})) === paid + credit, "received is paid plus credit");
-}
+const ofSomeone = ({ place, dice }: Turn) =>
+  place && {
+    groupId: place.group.id,
+    membershipId: place.person.id,
+    cents: dice.pick([500, 1250]),
+  };
 
 const answerClaim = ({ db, dice }: Turn) => {
   const card = dice.pick(db.where("pixCards", { state: "claimed" }));
@@ -59,16 +36,49 @@ export const moneyPlay: Play<typeof money> = {
       await fc.p(1).do("setBilling", { membershipId: id, billing: "daily" });
       await fc.p(1).do("checkIn", { membershipId: id, checkedIn: true });
     }
+    await fc.p(1).do("editBooks", { changes: { open: true } });
     return [fc.p(3), fc.p(4)];
   },
   moves: {
-    markPaid({ db, dice }) {
+    markPaid({ db, dice, newId }) {
       const charge = dice.pick(db.where("charges", { owed: true }));
-      return charge && { groupId: charge.groupId, charges: [asSeen(charge)] };
+      if (!charge) return null;
+      const seen = { ...asSeen(charge), ...(dice.chance(25) && { cents: dice.pick([500, 2000]) }) };
+      return {
+        groupId: charge.groupId,
+        markId: newId(),
+        method: dice.pick(METHODS),
+        charges: [seen],
+      };
+    },
+    takeAdvance(turn) {
+      const money = ofSomeone(turn);
+      return money && { ...money, paymentId: turn.newId(), method: turn.dice.pick(METHODS) };
     },
     undoPayments({ db, dice }) {
-      const payment = dice.pick(db.where("payments", {}));
-      return payment && { groupId: payment.groupId, paymentIds: [payment.id] };
+      const mark = dice.pick([...db.where("payments", {}), ...db.where("secondMarks", {})]);
+      return mark && { groupId: mark.groupId, paymentIds: [mark.id] };
+    },
+    payBack({ db, dice, newId }) {
+      const credit = dice.pick(db.where("shares", { spare: true }));
+      if (!credit) return null;
+      const { groupId, membershipId, cents } = credit;
+      return { groupId, membershipId, cents, refundId: newId() };
+    },
+    addCharges(turn) {
+      const [terms, who] = [entry(turn), ofSomeone(turn)];
+      if (!terms || !who) return null;
+      const { groupId, description, date } = terms;
+      const people = [{ membershipId: who.membershipId, cents: who.cents }];
+      return { groupId, description, date, people, key: turn.newId() };
+    },
+    chargeFine(turn) {
+      const [fine, game] = [ofSomeone(turn), turn.place?.game];
+      return fine && game && { ...fine, sessionId: game.id };
+    },
+    cancelCharges({ db, dice }) {
+      const charge = dice.pick(db.where("charges", {}).filter(({ createdBy }) => createdBy));
+      return charge && { groupId: charge.groupId, chargeIds: [charge.id] };
     },
     waiveCharge({ db, dice }) {
       const charge = dice.pick(db.where("charges", {}));
@@ -93,13 +103,30 @@ export const moneyPlay: Play<typeof money> = {
     },
     confirmPixCard: answerClaim,
     rejectPixCard: answerClaim,
-    addExpense: ({ place, dice, now, newId }) =>
+    addExpense(turn) {
+      const expense = entry(turn);
+      return expense && { ...expense, expenseId: turn.newId(), monthly: turn.dice.chance(40) };
+    },
+    stopRepeating({ db, dice }) {
+      const fixed = dice.pick(db.where("fixedExpenses", {}));
+      return fixed && { groupId: fixed.groupId, expenseId: fixed.id };
+    },
+    addIncome(turn) {
+      const income = entry(turn);
+      return income && { ...income, incomeId: turn.newId() };
+    },
+    deleteIncome({ db, dice }) {
+      const income = dice.pick(db.where("incomes", {}));
+      return income && { groupId: income.groupId, incomeId: income.id, deleted: dice.chance(70) };
+    },
+    editBooks: ({ place, dice }) =>
       place && {
         groupId: place.group.id,
-        expenseId: newId(),
-        description: "Quadra",
-        amountCents: dice.between(1, 50_000),
-        date: localDate(now, place.group.zone),
+        changes: dice.pick([
+          { open: dice.chance(75) },
+          { openingCents: dice.between(-5000, 64_000) },
+          { fineCents: dice.pick([null, 500]) },
+        ]),
       },
     deleteExpense({ db, dice }) {
       const expense = dice.pick(db.where("expenses", {}));

@@ -1,0 +1,149 @@
+import { chargeableView, creditorsView, debtorsView, formatMoney } from "@pelada/core";
+import type { Debtor, Method } from "@pelada/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { Icon } from "@/component/icon";
+import { ListRow } from "@/component/list-row";
+import { SectionTitle } from "@/component/section-title";
+import { Text } from "@/component/text";
+import { useScreenfulFirst } from "@/component/use-screenful";
+import { useView } from "@/data/views";
+import { nameOf } from "@/locales/names";
+import { PersonPicker } from "../lists/person-picker";
+import { linesUnder } from "./charge-text";
+import { MethodChips, undoMark, useMarkPaid, type Marked } from "./mark-paid";
+
+type Props = { groupId: string; onOpen: (membershipId: string) => void };
+
+/** Who owes, from any month. Whoever is ticked stays in place, so the next row is under the thumb. */
+export function Debtors({ groupId, onOpen }: Props) {
+  const { t } = useTranslation();
+  const [ticks, setTicks] = useState<Record<string, Marked>>({});
+  const [method, setMethod] = useState<Method>("cash");
+  const [picking, setPicking] = useState(false);
+  const debtors = useScreenfulFirst(useView(debtorsView, groupId, Object.keys(ticks)));
+  const { mark, question } = useMarkPaid(groupId);
+
+  function toggle({ person, charges }: Debtor) {
+    const tick = ticks[person.id];
+    const keep = (marked: Marked) => setTicks((all) => ({ ...all, [person.id]: marked }));
+    if (charges.length > 0) mark(nameOf(person), charges, method, keep);
+    else if (tick) undoMark(tick);
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={t("money.debtors.title")}
+        right={
+          <Button
+            small
+            variant="text"
+            title={t("money.debtors.other")}
+            onPress={() => setPicking(true)}
+          />
+        }
+      />
+      {debtors.length === 0 ? (
+        <Text variant="caption">{t("money.debtors.none")}</Text>
+      ) : (
+        <>
+          <MethodChips value={method} onChange={setMethod} />
+          <Card flush>
+            {debtors.map((debtor) => (
+              <DebtorRow
+                key={debtor.person.id}
+                debtor={debtor}
+                tick={ticks[debtor.person.id]}
+                onOpen={() => onOpen(debtor.person.id)}
+                onToggle={() => toggle(debtor)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {picking && <Someone {...{ groupId, onOpen }} onClose={() => setPicking(false)} />}
+      {question}
+    </>
+  );
+}
+
+type RowProps = { debtor: Debtor; tick?: Marked; onOpen: () => void; onToggle: () => void };
+
+function DebtorRow({ debtor, tick, onOpen, onToggle }: RowProps) {
+  const { t } = useTranslation();
+  const { person, status, dueCents } = debtor;
+  const paid = dueCents === 0;
+  const cents = paid ? (tick?.cents ?? 0) : dueCents;
+  const figure = t(paid ? "money.paidAmount" : "money.owes", { amount: formatMoney(cents) });
+  const notable = (status === "late" || status === "claimed") && t(`money.status.${status}`);
+  return (
+    <ListRow
+      title={nameOf(person)}
+      subtitle={linesUnder(debtor, figure)}
+      onPress={onOpen}
+      right={
+        notable && (
+          <Text variant="tiny" color={status === "late" ? "danger" : "action"}>
+            {notable}
+          </Text>
+        )
+      }
+      action={
+        <Pressable
+          role="checkbox"
+          aria-checked={paid}
+          aria-label={t("money.debtors.tick", { name: nameOf(person) })}
+          onPress={onToggle}
+          className="h-12 w-12 items-center justify-center active:opacity-60"
+        >
+          <Icon
+            name={paid ? "checkmark-circle" : "ellipse-outline"}
+            size={34}
+            color={paid ? "going" : "steel"}
+          />
+        </Pressable>
+      }
+    />
+  );
+}
+
+function Someone({ groupId, onOpen, onClose }: Props & { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <PersonPicker
+      title={t("money.debtors.whose")}
+      options={useView(chargeableView, groupId).people}
+      describe={(option) => linesUnder(option)}
+      onPick={({ person }) => {
+        onClose();
+        onOpen(person.id);
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function Creditors({ groupId, onOpen }: Props) {
+  const { t } = useTranslation();
+  const creditors = useView(creditorsView, groupId);
+  if (creditors.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t("money.debtors.inCredit")} />
+      <Card flush>
+        {creditors.map((row) => (
+          <ListRow
+            key={row.person.id}
+            title={nameOf(row.person)}
+            subtitle={linesUnder(row, t("money.creditAmount", { amount: formatMoney(row.cents) }))}
+            onPress={() => onOpen(row.person.id)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

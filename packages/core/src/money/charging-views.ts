@@ -1,0 +1,66 @@
+import { hostOf } from "../attendance/list-views";
+import { markOf } from "../attendance/record";
+import type { Reader, Sight } from "../engine/query";
+import { roster } from "../people/access";
+import type { Membership } from "../people/rows";
+import { byName } from "../people/views";
+import { fineOf } from "./extras";
+import { periodAt } from "./ledger";
+import { unchargedAmong } from "./monthly";
+
+const RECENT_GAMES = 3;
+
+export const described = (db: Reader, person: Membership) => ({
+  person,
+  host: hostOf(db, person),
+});
+
+const gamesOf = (db: Reader, groupId: string) =>
+  [...db.where("sessions", { groupId })].sort((a, b) => b.startsAt - a.startsAt);
+
+/** Whom a new charge can be for: the roster, and whoever played in the last few games. */
+export function chargeableView({ db }: Sight, groupId: string) {
+  const people = new Set(roster(db, groupId));
+  const games: { id: string; date: string; playerIds: string[] }[] = [];
+  for (const { id, date, cancelledAt } of gamesOf(db, groupId)) {
+    if (games.length === RECENT_GAMES) break;
+    const players = db
+      .where("attendances", { sessionId: id, checkedIn: true })
+      .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? [])
+      .filter(({ kind }) => kind !== "keeper");
+    if (cancelledAt !== null || players.length === 0) continue;
+    games.push({ id, date, playerIds: players.map((player) => player.id) });
+    for (const player of players) people.add(player);
+  }
+  return { games, people: [...people].sort(byName).map((person) => described(db, person)) };
+}
+
+/** The month's no-shows and late drop-outs, newest first, if the group has a fine. */
+export function missesView({ db, now }: Sight, groupId: string, period: string) {
+  const cents = db.get("books", groupId)?.fineCents;
+  if (!cents) return null;
+  const games = gamesOf(db, groupId).filter(({ date }) => date.startsWith(period));
+  const misses = games.flatMap((game) =>
+    db
+      .where("attendances", { sessionId: game.id })
+      .flatMap((attendance) => {
+        const mark = markOf(db, attendance, game, now);
+        const person = db.get("memberships", attendance.membershipId);
+        if (!person || !mark || mark === "played") return [];
+        const fined = (fineOf(db, person.id, game.date)?.state ?? "void") !== "void";
+        return { sessionId: game.id, date: game.date, person, mark, fined };
+      })
+      .sort((a, b) => byName(a.person, b.person)),
+  );
+  return { cents, misses };
+}
+
+/** The current month's fee, if this monthly member has not been charged for it. */
+export function monthOfferView({ db, now }: Sight, groupId: string, membershipId: string) {
+  const group = db.get("groups", groupId);
+  const person = db.get("memberships", membershipId);
+  if (!person?.active || !group?.monthlyFeeCents) return null;
+  const period = periodAt(now, group.zone);
+  const uncharged = unchargedAmong(db, groupId, period, [person]).length > 0;
+  return uncharged ? { period, cents: group.monthlyFeeCents } : null;
+}

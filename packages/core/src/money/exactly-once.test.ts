@@ -1,0 +1,211 @@
+import { describe, expect, it } from "vitest";
+import { quintaWithBooks } from "../testing/quinta-with-books";
+import { paymentIdOf } from "./rows";
+import { asSeen } from "./seen";
+
+/** Receber, as the app sends it. Gives its Desfazer. */
+function collect(fc, phone, { id }, { method = "cash", cents } = {}) {
+  const [charge] = phone.rows.where("charges", { membershipId: id, owed: true });
+  const markId = fc.backend.newId();
+  const seen = { ...asSeen(charge), ...(cents && { cents }) };
+  expect(phone.tap("markPaid", { markId, method, charges: [seen] })).toBeNull();
+  return () => phone.tap("undoPayments", { paymentIds: [paymentIdOf(markId, 0)], own: true });
+}
+
+async function atTheDoor() {
+  const fc = await quintaWithBooks();
+  await fc.checkIn(fc.p(13));
+  return { fc, edu: fc.p(13), a: await fc.p(1).phone(), b: await fc.p(2).phone() };
+}
+
+async function syncAll(...phones) {
+  for (const phone of phones) expect((await phone.sync()).failed).toEqual([]);
+}
+
+const told = (fc, kind) => fc.db.where("notices", { kind }).map(({ userId }) => userId);
+
+describe.each(["A", "B"])("two admins with no signal, of whom %s syncs first", (first) => {
+  const inOrder = (a, b) => (first === "A" ? syncAll(a, b) : syncAll(b, a));
+
+  it("record R$ 12,50 when A marks it and B taps Receber, Desfazer, Receber", async () => {
+    const { fc, edu, a, b } = await atTheDoor();
+    collect(fc, a, edu);
+    collect(fc, b, edu)();
+    collect(fc, b, edu);
+    await inOrder(a, b);
+    expect([fc.month().received, fc.statesOf(edu), fc.creditOf(edu)]).toEqual([1250, ["paid"], 0]);
+    expect(told(fc, "paid_twice")).toEqual([]);
+  });
+
+  it("each take back only their own mark of one payment", async () => {
+    const { fc, edu, a, b } = await atTheDoor();
+    const undos = [collect(fc, a, edu), collect(fc, b, edu)];
+    await inOrder(a, b);
+    undos[0]();
+    await syncAll(a);
+    expect([fc.month().received, fc.statesOf(edu)]).toEqual([1250, ["paid"]]);
+    undos[1]();
+    await syncAll(b);
+    expect([fc.month().received, fc.statesOf(edu)]).toEqual([0, ["open"]]);
+  });
+
+  it("record cash and a Pix as two, with credit, and are both told", async () => {
+    const { fc, edu, a, b } = await atTheDoor();
+    const undo = collect(fc, a, edu);
+    collect(fc, b, edu, { method: "pix" });
+    await inOrder(a, b);
+    expect([fc.month().received, fc.creditOf(edu)]).toEqual([2500, 1250]);
+    expect(told(fc, "paid_twice").sort()).toEqual([a.userId, b.userId].sort());
+
+    undo();
+    await syncAll(a);
+    expect([fc.month().received, fc.statesOf(edu), fc.creditOf(edu)]).toEqual([1250, ["paid"], 0]);
+  });
+
+  it("record two equal parts as two, though both marked both", async () => {
+    const { fc, edu, a, b } = await atTheDoor();
+    for (const phone of [a, a, b, b]) collect(fc, phone, edu, { cents: 500 });
+    await inOrder(a, b);
+    expect(fc.chargesOf(edu)).toMatchObject([{ state: "open", paidCents: 1000 }]);
+  });
+
+  it("keep a guest's cash beside the Pix of their host", async () => {
+    const fc = await quintaWithBooks();
+    const [gil, host] = [{ id: fc.backend.newId() }, fc.p(3)];
+    await fc
+      .p(1)
+      .do("addGuest", { guestId: gil.id, name: "Gil", hostId: host.id, checkedIn: true });
+    const b = await fc.p(2).phone();
+    const card = await fc.postCard(host);
+    await host.do("claimPixCard", card);
+    const a = await fc.p(1).phone();
+    a.tap("confirmPixCard", card);
+    collect(fc, b, gil);
+    await inOrder(a, b);
+    expect(
+      fc.db
+        .where("payments", {})
+        .map(({ method }) => method)
+        .sort(),
+    ).toEqual(["cash", "pix"]);
+    expect([fc.month().received, fc.creditOf(gil)]).toEqual([2500, 1250]);
+    expect(told(fc, "paid_twice")).toHaveLength(2);
+  });
+});
+
+describe("cash", () => {
+  it("counts in the month in which it was taken, and its undoing is judged as of then", async () => {
+    const { fc, edu, b } = await atTheDoor();
+    collect(fc, b, edu, { cents: 2000 })();
+    collect(fc, b, edu);
+    await fc.at("02/06 09:00");
+    await syncAll(b);
+    expect([fc.month().received, fc.month("2027-06").received]).toEqual([1250, 0]);
+  });
+
+  it("is credit when it was taken for a month that the server never charged", async () => {
+    const fc = await quintaWithBooks();
+    const [caio, a] = [fc.p(3), await fc.p(1).phone()];
+    await fc.p(1).do("setBilling", { membershipId: caio.id, billing: "daily" });
+    a.tap("chargeMonth", { membershipId: caio.id, period: "2027-05" });
+    collect(fc, a, caio);
+    await syncAll(a);
+    expect([fc.month().received, fc.creditOf(caio)]).toEqual([6000, 6000]);
+  });
+
+  it("is taken, like a Pix, for an archived group's debts", async () => {
+    const { fc, edu } = await atTheDoor();
+    await fc.checkIn(fc.p(14));
+    await fc.at("14/05 12:00");
+    await fc.p(1).do("archiveGroup", { archived: true });
+    const card = await fc.postCard(fc.p(14));
+    await fc.p(14).do("claimPixCard", card);
+    const b = await fc.p(2).phone();
+    expect(b.tap("confirmPixCard", card)).toBeNull();
+    collect(fc, b, edu);
+    await syncAll(b);
+    expect([edu, fc.p(14)].map(fc.statesOf)).toEqual([["paid"], ["paid"]]);
+  });
+});
+
+describe.each(["13/05 22:00", "14/05 12:00", "20/06 12:00"])("a check-in synced on %s", (time) => {
+  const owedFor = (fc, who) =>
+    fc
+      .chargesOf(who)
+      .flatMap(({ kind, period, owed }) => (owed && period === "2027-05" ? kind : []));
+
+  it("is one bill for someone charged for May and since made daily", async () => {
+    const fc = await quintaWithBooks();
+    const who = { membershipId: fc.p(3).id };
+    await fc.p(1).do("chargeMonth", { ...who, period: "2027-05" });
+    await fc.p(1).do("setBilling", { ...who, billing: "daily" });
+    const b = await fc.p(2).phone();
+    b.tap("checkIn", { ...who, checkedIn: true });
+    await fc.at(time);
+    await syncAll(b);
+    expect(owedFor(fc, fc.p(3))).toEqual(["monthly"]);
+
+    await fc.p(1).do("waiveCharge", { chargeId: fc.chargesOf(fc.p(3))[0].id, waived: true });
+    expect(owedFor(fc, fc.p(3))).toEqual(["daily"]);
+  });
+
+  it("is charged by how each person paid as the game ended", async () => {
+    const fc = await quintaWithBooks();
+    const b = await fc.p(2).phone();
+    for (const n of [3, 13]) b.tap("checkIn", { membershipId: fc.p(n).id, checkedIn: true });
+    await fc.at("13/05 21:45");
+    await fc.p(1).do("setBilling", { membershipId: fc.p(3).id, billing: "daily" });
+    await fc.p(1).do("setBilling", { membershipId: fc.p(13).id, billing: "monthly" });
+    await fc.at(time);
+    await syncAll(b);
+    expect([owedFor(fc, fc.p(3)), owedFor(fc, fc.p(13))]).toEqual([[], ["daily"]]);
+  });
+
+  it("is charged alike when it is the change of billing that comes late", async () => {
+    const fc = await quintaWithBooks();
+    const a = await fc.p(1).phone();
+    a.tap("setBilling", { membershipId: fc.p(3).id, billing: "daily" });
+    a.tap("setBilling", { membershipId: fc.p(13).id, billing: "monthly" });
+    for (const n of [3, 13]) await fc.checkIn(fc.p(n));
+    await fc.at(time);
+    await syncAll(a);
+    expect([owedFor(fc, fc.p(3)), owedFor(fc, fc.p(13))]).toEqual([["daily"], []]);
+  });
+});
+
+describe("a debt of five weeks ago", () => {
+  async function owing() {
+    const fc = await quintaWithBooks();
+    const who = { membershipId: fc.p(2).id };
+    await fc.p(1).do("setBilling", { ...who, billing: "daily" });
+    await fc.p(2).do("checkIn", { ...who, checkedIn: true });
+    return { fc, who, b: await fc.p(2).phone() };
+  }
+
+  it("outlasts a co-admin's undoing of the check-in, and the owner is told", async () => {
+    const { fc, who } = await owing();
+    await fc.at("17/06 19:00");
+    await fc.p(2).do("checkIn", { ...who, checkedIn: false });
+    expect(fc.db.where("attendances", { checkedIn: true })).toEqual([]);
+    expect([fc.statesOf(fc.p(2)), told(fc, "old_debt_kept")]).toEqual([["open"], [fc.p(1).userId]]);
+  });
+
+  it("is voided by the owner's", async () => {
+    const { fc } = await owing();
+    await fc.at("17/06 19:00");
+    await fc.checkIn(fc.p(2), { checkedIn: false });
+    expect(fc.statesOf(fc.p(2))).toEqual(["void"]);
+  });
+
+  it("is voided by an undoing made that night, and the owner is told if it comes late", async () => {
+    const { fc, who, b } = await owing();
+    await fc.at("13/05 19:40");
+    b.tap("checkIn", { ...who, checkedIn: false });
+    await fc.at("17/06 19:00");
+    await syncAll(b);
+    expect([fc.statesOf(fc.p(2)), told(fc, "old_debt_voided")]).toEqual([
+      ["void"],
+      [fc.p(1).userId],
+    ]);
+  });
+});

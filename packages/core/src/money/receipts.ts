@@ -1,0 +1,108 @@
+import type { Context } from "../engine/context";
+import { byId } from "../engine/query";
+import type { Reader } from "../engine/query";
+import { notify } from "../notices/notify";
+import { adminsOf, personIn } from "../people/access";
+import type { Group, Membership } from "../people/rows";
+import { localDate } from "../schedule/local-time";
+import { dueOn, passCreditOn, payingHostOf, periodOf, saveCharge } from "./ledger";
+import { moneyNotices } from "./notices";
+import { reversalIdOf } from "./rows";
+import type { Charge, Payment } from "./rows";
+
+export const isReversed = (db: Reader, paymentId: string) =>
+  db.get("payments", reversalIdOf(paymentId)) !== undefined;
+
+/** The charge's payments that someone who knew of these had not heard of. */
+function unknownPayments(ctx: Context, charge: Charge, knew: readonly string[]): Payment[] {
+  const others = charge.paymentIds.filter((id) => !knew.includes(id));
+  if (others.length === 0) return [];
+  ctx.preload([
+    ...others.map((id) => byId("payments", id)),
+    ...knew.map((id) => byId("secondMarks", id)),
+  ]);
+  const marked = knew.map((id) => ctx.get("secondMarks", id)?.paymentId);
+  return others.filter((id) => !marked.includes(id)).flatMap((id) => ctx.get("payments", id) ?? []);
+}
+
+/** The payment that is this very money: as much, paid the same way, and unknown to whoever marks it. */
+export function sameAs(
+  ctx: Context,
+  charge: Charge,
+  { cents, method }: Pick<Payment, "cents" | "method">,
+  knew: readonly string[],
+): Payment | undefined {
+  return unknownPayments(ctx, charge, knew).find((p) => p.cents === cents && p.method === method);
+}
+
+export type Receipt = Omit<Payment, "groupId" | "period">;
+
+/** Gives how much of it became credit. */
+function book(ctx: Context, group: Group, receipt: Receipt): number {
+  const { id: paymentId, chargeId, cents } = receipt;
+  const person = personIn(ctx, group.id, receipt.membershipId);
+  const holder = { groupId: group.id, membershipId: person.id };
+  const takenOn = localDate(receipt.createdAt, group.zone);
+  ctx.insert("payments", { ...receipt, ...holder, period: periodOf(takenOn) });
+
+  const charge = chargeId === null ? null : ctx.need("charges", chargeId);
+  const hostId = charge ? person.hostId && charge.hostId : payingHostOf(ctx, person);
+  const share = { ...holder, hostId, paymentId };
+  const needed = charge ? Math.min(cents, dueOn(charge)) : 0;
+  if (needed > 0) ctx.append("shares", { ...share, chargeId, spare: false, cents: needed });
+  if (charge) {
+    const paymentIds = [...charge.paymentIds, paymentId];
+    saveCharge(ctx, charge.id, { paidCents: charge.paidCents + needed, paymentIds });
+  }
+  if (needed === cents) return 0;
+  ctx.append("shares", { ...share, chargeId: null, spare: true, cents: cents - needed });
+  // A postponed game takes its charges to a later date than the cash that was taken for them.
+  const date = !charge ? "" : charge.date < takenOn ? charge.date : takenOn;
+  passCreditOn(ctx, { ...holder, date });
+  return cents - needed;
+}
+
+/**
+ * Records money that an admin has in hand. What its charge does not need is credit, and if that is
+ * because of a payment that the admin did not know of, the admins are told.
+ */
+export function receive(ctx: Context, group: Group, receipt: Receipt, knew: string[] = []): void {
+  const charge = receipt.chargeId === null ? null : ctx.need("charges", receipt.chargeId);
+  const crossed = charge && unknownPayments(ctx, charge, knew).length > 0;
+  const cents = book(ctx, group, receipt);
+  if (!crossed || cents === 0) return;
+  const { id: membershipId } = personIn(ctx, group.id, receipt.membershipId);
+  const details = { groupId: group.id, membershipId, cents, tab: "finance" } as const;
+  notify(ctx, adminsOf(ctx, group.id), moneyNotices.paid_twice, details);
+}
+
+/** Takes a payment's cents back from wherever they are now. Another admin's mark of it stands. */
+export function reverse(ctx: Context, group: Group, payment: Payment, by: Membership): void {
+  ctx.insert("payments", {
+    ...payment,
+    id: reversalIdOf(payment.id),
+    cents: -payment.cents,
+    recordedBy: by.id,
+    createdAt: ctx.actedAt,
+  });
+  const taken = ctx.where("shares", { paymentId: payment.id });
+  for (const { id } of taken) ctx.remove("shares", id);
+  for (const { chargeId, cents } of taken) {
+    if (!chargeId) continue;
+    saveCharge(ctx, chargeId, { paidCents: ctx.need("charges", chargeId).paidCents - cents });
+  }
+  const charge = payment.chargeId && ctx.get("charges", payment.chargeId);
+  if (!charge) return;
+  saveCharge(ctx, charge.id, { paymentIds: charge.paymentIds.filter((id) => id !== payment.id) });
+
+  const marks = [...ctx.where("secondMarks", { paymentId: payment.id })];
+  const [heir, ...others] = marks.sort((a, b) => a.createdAt - b.createdAt);
+  if (heir) {
+    ctx.remove("secondMarks", heir.id);
+    const { id, recordedBy, createdAt } = heir;
+    book(ctx, group, { ...payment, id, recordedBy, createdAt });
+    for (const other of others) ctx.update("secondMarks", other.id, { paymentId: id });
+  }
+  // Of two payments for one charge, the one that had become credit now pays it.
+  passCreditOn(ctx, charge);
+}
