@@ -13,6 +13,7 @@ test("an organizer finds, books, loses and pays keepers", async ({ quinta, open 
 
   const { k1, played, book, tap } = await afterFirstHire(fc);
   await visit(page, `/invite/${played}`);
+  await shown(page, "A confirmar").waitFor();
   await button(page, "Avaliar").click();
   await radio(page, "4 estrelas").click();
   await page.getByRole("textbox").fill("Fechou o gol. ".repeat(20));

@@ -6,8 +6,9 @@ declare global {
   }
 }
 
-/** Runs in the page, before the app. Its touches go through the app's own listeners. */
+/** Runs in the page. Its touches go through the app's own listeners. */
 function install(): void {
+  if (Object.hasOwn(window, "doubleTapEveryControl")) return;
   const CONTROL = "a, input, textarea, [role=button], [role=checkbox], [role=radio], [role=tab]";
   /** What is made to take every tap: steppers, arrows and added time. */
   const REPEATS = /^(Aumentar|Diminuir|Mês anterior|Próximo mês|\+1 min)/;
@@ -81,4 +82,7 @@ function install(): void {
 export const addTails = (page: Page) => page.addInitScript(install);
 
 /** The names of the controls on show that a double tap does not press exactly once. */
-export const doubleTapFlaws = (page: Page) => page.evaluate(() => window.doubleTapEveryControl());
+export async function doubleTapFlaws(page: Page): Promise<string[]> {
+  await page.evaluate(install);
+  return page.evaluate(() => window.doubleTapEveryControl());
+}

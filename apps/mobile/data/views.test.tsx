@@ -4,6 +4,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { ErrorBoundary } from "@/app/error-boundary";
 import { Text } from "@/component/text";
 import { renderApp, standInQuinta } from "@/testing/app";
+import { setOnline } from "@/testing/device";
 import { refreshViews } from "./looks";
 import { act as tap, dispatch } from "./ops";
 import { readView, useView } from "./views";
@@ -41,6 +42,9 @@ const rename = (nickname, options) =>
 async function signIn() {
   const fc = await standInQuinta({ players: 1 });
   await renderApp(fc, fc.p(1));
+  // Leaves the device running, with only the test's own parts on screen.
+  await screen.unmountAsync();
+  setOnline(false);
 }
 
 test("the view that a tap names shows at once, and the others after the paint", async () => {
