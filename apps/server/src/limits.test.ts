@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { MINUTE } from "@pelada/core";
+import { DAY, MINUTE } from "@pelada/core";
 import { foundQuinta, requestOf } from "@pelada/core/testing";
 import { io } from "socket.io-client";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+import { SYNC_LIMITS } from "./sync/pace";
 import { startTestServer } from "./testing/test-server";
 
 let server, fc;
@@ -103,4 +104,29 @@ it("holds 300 people on a roster, by name or by link", async () => {
   expect(await add(99)).toBeNull();
   const late = await group.stranger("Late");
   expect(await late.try("joinGroup", { code: group.inviteCode })).toBe("group_full");
+});
+
+it("refuses an account that has added its day's rows, and nobody else", async () => {
+  const { max } = SYNC_LIMITS.newRows;
+  SYNC_LIMITS.newRows.max = 150;
+  onTestFinished(() => void (SYNC_LIMITS.newRows.max = max));
+  server.clock.advance(DAY);
+  const [owner, admin] = [await deviceOf(fc.p(1)), await deviceOf(fc.p(2))];
+  async function paste(device, count) {
+    const people = Array.from({ length: count }, () => {
+      const id = randomUUID();
+      return { id, name: id, keeper: false };
+    });
+    const input = { groupId: fc.groupId, people };
+    const op = { id: randomUUID(), command: "addNameOnlyMembers", input, actedAt: server.clock() };
+    return (await device.post([op])).body.results[0].refusal;
+  }
+
+  expect([await paste(owner, 100), await paste(owner, 100)]).toEqual([null, null]);
+  const refusal = { code: "too_much_today", figures: { limit: 150, hours: 24 } };
+  expect(await paste(owner, 1)).toEqual(refusal);
+  expect((await owner.post()).status).toBe(200);
+  expect(await paste(admin, 1)).toBeNull();
+  server.clock.advance(DAY);
+  expect(await paste(owner, 1)).toBeNull();
 });

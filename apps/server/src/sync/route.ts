@@ -2,28 +2,15 @@ import {
   ApiError,
   mismatchOf,
   PROTOCOL,
-  SIGN_IN_LIMITS,
   syncRequestSchema,
   syncResponseSchema,
 } from "@pelada/core";
-import type { Op, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
-import type { Clock } from "../clock";
-import { keysOf, readAllowances, refund } from "../database/allowances";
-import type { Database } from "../database/database";
+import type { SyncRequest, SyncResponse } from "@pelada/core";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { logFailure } from "../log";
 import { Outage } from "./outage";
-import type { Pace } from "./pace";
-
-export interface SyncParts {
-  sync: SyncService;
-  database: Database;
-  clock: Clock;
-  pace: Pace;
-}
-
-const isJoin = ({ command }: Op) => command === "joinGroup";
+import { syncWithinLimits, type SyncParts } from "./within-limits";
 
 /** The one handler of ops, whether they come by HTTP or by the chat's socket events. */
 export async function answerSync(
@@ -33,40 +20,12 @@ export async function answerSync(
 ): Promise<SyncResponse> {
   // A browser's cookie may have changed hands: one person's ops are never run as another's.
   if (request.userId !== userId) throw new ApiError({ error: "signed_out" });
-  parts.pace(userId, "ops", request.ops.length);
-  return (
-    request.ops.some(isJoin) ? syncCountingGuesses(parts, request) : parts.sync.sync(request)
-  ).catch((error: unknown) => {
+  parts.pace.ops.spend(userId, request.ops.length);
+  return syncWithinLimits(parts, request).catch((error: unknown) => {
     if (!(error instanceof Outage)) throw error;
     logFailure("Syncing", error);
     throw new ApiError({ error: "unavailable" });
   });
-}
-
-/**
- * An account can guess at invite codes no faster than an address can. Each try is counted before it
- * runs, or many sent at once would all find room, and is given back if the code was real.
- */
-async function syncCountingGuesses({ sync, database, clock }: SyncParts, request: SyncRequest) {
-  const guesses = [
-    {
-      key: `unknownInvitesPerUser:${request.userId}`,
-      limit: SIGN_IN_LIMITS.unknownInvitesPerAddress,
-    },
-  ];
-  const joins = new Set(request.ops.filter(isJoin).map(({ id }) => id));
-  await database.transaction(keysOf(guesses), async (tx) => {
-    for (let count = 0; count < joins.size; count++) {
-      const allowances = await readAllowances(tx, guesses, clock());
-      allowances.refuseIfSpent();
-      await allowances.spend();
-    }
-  });
-  const response = await sync.sync(request);
-  for (const { id, refusal } of response.results) {
-    if (joins.delete(id) && refusal?.code !== "invite_invalid") await refund(database, guesses);
-  }
-  return response;
 }
 
 export function addSyncRoute(app: App, parts: SyncParts): void {
@@ -75,7 +34,7 @@ export function addSyncRoute(app: App, parts: SyncParts): void {
     {
       onRequest: async (request, reply) => {
         await app.signedIn(request, reply);
-        parts.pace(request.userId, "requests");
+        parts.pace.requests.spend(request.userId);
       },
       // Before the schema, or an app of another version would take a 400 for a fault of its ops.
       preValidation: (request, _reply, next) => {

@@ -1,5 +1,5 @@
 import { createSyncService } from "@pelada/core";
-import type { SyncRequest, SyncResponse, SyncService } from "@pelada/core";
+import type { Gate, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
 import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import manifest from "../../package.json" with { type: "json" };
 import type { Clock } from "../clock";
@@ -32,8 +32,8 @@ export async function createSync(parts: {
   await epoch.check();
 
   /** The request that shows a restore gets no answer: its own sign-in may have just ended. */
-  async function sync(request: SyncRequest): Promise<SyncResponse> {
-    const response = await service.sync(request).catch(async (error: unknown) => {
+  async function sync(request: SyncRequest, gate?: Gate): Promise<SyncResponse> {
+    const response = await service.sync(request, gate).catch(async (error: unknown) => {
       if (error instanceof Restored) await epoch.check();
       throw error;
     });

@@ -10,7 +10,7 @@ import type { Authentication } from "../sign-in/authentication";
 import { postgresAdapter } from "./adapter";
 import { roomsOver } from "./rooms";
 import { answerSync } from "./route";
-import type { SyncParts } from "./route";
+import type { SyncParts } from "./within-limits";
 
 interface SocketParts extends SyncParts, Pick<Authentication, "authenticate"> {
   settings: Pick<Settings, "databaseUrl">;
@@ -39,7 +39,7 @@ export function addSockets(app: App, parts: SocketParts) {
     const caller = await authenticate(
       typeof token === "string" ? { authorization: `Bearer ${token}` } : headers,
     );
-    pace(caller.userId, "requests");
+    pace.requests.spend(caller.userId);
     return caller;
   }
 

@@ -1,5 +1,6 @@
 export type { Rooms } from "./announce";
 export type { DeviceRecord } from "./devices";
+export type { Gate } from "./gate";
 export { NO_PROGRESS, settle } from "./outbox";
 export type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 export * from "./protocol";

@@ -3,6 +3,7 @@ import type { Refusal } from "../engine/refusal";
 import { announce, roomsOf } from "./announce";
 import type { Rooms } from "./announce";
 import { inOrder, markAfterLoss, OutOfStep } from "./devices";
+import type { Gate } from "./gate";
 import type { DeviceMark, Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
 import { pull } from "./pull";
 import { stepOf } from "./step";
@@ -45,16 +46,18 @@ export function createWritePath(options: SyncServiceOptions) {
       if (error instanceof OutOfStep || isOutage?.(error)) throw error;
       if (run.length === 1) {
         report(error);
-        outcomes.push(await commit(run.map((step) => refused(step, "failed"))));
+        outcomes.push(await commit(run.map((step) => refused(step, { code: "failed" }))));
       } else for (const step of run) await settle([step], outcomes);
     }
   }
 
-  const stepFor = (op: Op, userId: string) =>
-    disabled.includes(op.command) ? refused(stepOf(op, userId), "not_allowed") : stepOf(op, userId);
+  function stepFor(op: Op, userId: string, gate?: Gate) {
+    const refusal: Refusal | undefined = disabled.includes(op.command) ? { code: "not_allowed" } : gate?.refusalOf(op);
+    return refusal ? refused(stepOf(op, userId), refusal) : stepOf(op, userId);
+  }
 
   /** Stops at an op that is out of step, and gives the mark that the device must take. */
-  async function apply(ops: Op[], steps: SentStep[]) {
+  async function apply(ops: Op[], steps: SentStep[], gate?: Gate) {
     const outcomes: Outcome[] = [];
     let correction: DeviceMark | undefined;
     try {
@@ -63,6 +66,7 @@ export function createWritePath(options: SyncServiceOptions) {
       if (!(error instanceof OutOfStep)) throw error;
       correction = error.mark;
     }
+    gate?.added(outcomes.flatMap(({ commit }) => commit.changes).filter(({ before }) => !before).length);
     const refusals = outcomes.flatMap((outcome) => outcome.refusals);
     const results = ops
       .slice(0, refusals.length)
@@ -78,16 +82,16 @@ export function createWritePath(options: SyncServiceOptions) {
     return { results: [], device, standing: found.standing as UserStanding, own: undefined };
   }
 
-  async function answer(request: SyncRequest) {
+  async function answer(request: SyncRequest, gate?: Gate) {
     const { userId } = request;
     const ops = inOrder(request.ops);
     if (!ops[0]) return listen(request);
     const mark = request.device ?? { id: ops[0].id, seq: 0 };
     const steps = ops.map((op) => ({
-      ...stepFor(op, userId),
+      ...stepFor(op, userId, gate),
       sent: { mark, id: op.id, seq: op.seq },
     }));
-    const { results, correction, last } = await apply(ops, steps);
+    const { results, correction, last } = await apply(ops, steps, gate);
     return {
       results,
       device: correction ?? { id: mark.id, seq: Math.max(mark.seq, ops.at(-1)?.seq ?? 0) },
@@ -112,8 +116,8 @@ export function createWritePath(options: SyncServiceOptions) {
     },
     perform,
 
-    async sync(request: SyncRequest): Promise<SyncResponse> {
-      const { results, device, standing, own } = await answer(request);
+    async sync(request: SyncRequest, gate?: Gate): Promise<SyncResponse> {
+      const { results, device, standing, own } = await answer(request, gate);
       const pulled = await pull({ store, pageRows, edition }, request, standing, own);
       return { results, device, ...pulled, now: clock() };
     },
@@ -136,8 +140,8 @@ export function createWritePath(options: SyncServiceOptions) {
   };
 }
 
-function refused(step: SentStep, code: Refusal["code"]): SentStep {
-  return { ...step, reads: [], phases: [() => refuse(code)] };
+function refused(step: SentStep, { code, figures }: Refusal): SentStep {
+  return { ...step, reads: [], phases: [() => refuse(code, figures)] };
 }
 
 /** Consecutive ops for one scope share a transaction. */

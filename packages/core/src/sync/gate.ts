@@ -1,0 +1,16 @@
+import type { Refusal } from "../engine/refusal";
+import type { Op } from "./protocol";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    too_many_links: true;
+    too_much_today: true;
+  }
+}
+
+/** A server's limits on one request. They refuse single ops, so the rest of the queue goes on. */
+export interface Gate {
+  refusalOf(op: Op): Refusal | undefined;
+  /** Hears how many rows the ops added. */
+  added(rows: number): void;
+}
