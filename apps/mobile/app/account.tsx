@@ -3,6 +3,7 @@ import { profileView } from "@pelada/core";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useView } from "@/data/views";
 import { Onboarding } from "./onboarding";
+import { useAccountLanguage } from "./shared/people/use-account-language";
 import { ExpiredNotice } from "./sign-in/expired-notice";
 import { SignedIn } from "./signed-in";
 
@@ -11,6 +12,7 @@ export { createDevice } from "@/data/create-device";
 /** Everything past sign-in. */
 export function Account() {
   const profile = useView(profileView);
+  useAccountLanguage(profile);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ExpiredNotice>{profile ? <SignedIn /> : <Onboarding />}</ExpiredNotice>

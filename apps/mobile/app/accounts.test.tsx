@@ -18,6 +18,30 @@ async function moveTo(city, state) {
   await screen.findByText(state);
 }
 
+test("a language that was chosen comes along to a device in another", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  await renderApp(fc, fc.p(1), "/settings");
+  await press("English", "radio");
+  await stored(fc, "users", fc.p(1).userId, { chosenLanguage: "en" });
+  await act(signOut);
+  await quitApp();
+  prefer({ language: null });
+
+  await renderApp(fc, fc.p(1), "/settings");
+  await sees("Goalkeeper mode");
+  await press("Device's", "radio");
+  await sees("Modo goleiro");
+});
+
+test("members who share a nickname are told apart, as when handing over", async () => {
+  const fc = await standInQuinta({ players: 3, profile: (n) => (n > 1 ? { nickname: "Zé" } : {}) });
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}`);
+  await press("Opções do grupo");
+  await press(/Passar o grupo/);
+  await press(/^Zé \(P03\)/);
+  await sees("Passar o grupo para Zé (P03)?");
+});
+
 describe("what an edit leaves behind", () => {
   const LAPA = { lat: -23.52, lng: -46.7 };
 

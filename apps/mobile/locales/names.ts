@@ -1,4 +1,4 @@
-import { displayName } from "@pelada/core";
+import { displayName, unsaidName } from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { t } from "i18next";
 
@@ -9,5 +9,6 @@ export function nameOf(person: Parameters<typeof displayName>[0] | null | undefi
 
 /** "Léo (Leonardo Silva)". */
 export function bothNamesOf(person: Membership): string {
-  return person.nickname && person.name ? `${person.nickname} (${person.name})` : nameOf(person);
+  const full = unsaidName(person);
+  return full ? `${nameOf(person)} (${full})` : nameOf(person);
 }

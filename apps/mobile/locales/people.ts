@@ -180,6 +180,8 @@ export const pt = {
     removed_from_group: "Você foi removido deste grupo. Peça a um admin para liberar sua volta.",
     group_full: "O grupo chegou ao limite de {{limit}} pessoas.",
     pro_required: "O plano grátis organiza um grupo. Para mais, assine o Pro.",
+    too_many_groups:
+      "Seu plano guarda até {{limit}} grupos, contando os arquivados. Reabra um deles.",
     owner_must_hand_over: "Passe o grupo para alguém antes de sair.",
     person_left: "Essa pessoa não está mais no grupo.",
     offer_withdrawn: "A oferta do grupo foi retirada.",
@@ -378,6 +380,8 @@ export const en: typeof pt = {
     removed_from_group: "You were removed from this group. Ask an admin to let you back in.",
     group_full: "The group has reached its limit of {{limit}} people.",
     pro_required: "The free plan runs one group. For more, get Pro.",
+    too_many_groups:
+      "Your plan keeps up to {{limit}} groups, archived ones included. Reopen one of them.",
     owner_must_hand_over: "Hand the group to someone before you leave.",
     person_left: "That person is no longer in the group.",
     offer_withdrawn: "The offer of the group was withdrawn.",

@@ -24,8 +24,10 @@ export const pt = {
     not_found: "Isso não existe mais.",
     already_exists: "Isso já foi criado.",
     not_allowed: "Você não tem permissão para isso.",
-too_many_links: "Esta conta tentou muitos links errados. Abra o convite de novo em {{minutes}} min.",
-too_much_today: "Esta conta chegou ao limite de {{limit}} registros novos por dia. Tente de novo em {{hours}} h.",
+    too_many_links:
+      "Esta conta tentou muitos links errados. Abra o convite de novo em {{minutes}} min.",
+    too_much_today:
+      "Esta conta chegou ao limite de {{limit}} registros novos por dia. Tente de novo em {{hours}} h.",
     failed: "O servidor não conseguiu fazer isso.",
   },
   commands: {},
@@ -57,8 +59,10 @@ export const en: typeof pt = {
     not_found: "That no longer exists.",
     already_exists: "That was already created.",
     not_allowed: "You are not allowed to do that.",
-too_many_links: "This account has tried too many wrong links. Open the invite again in {{minutes}} min.",
-too_much_today: "This account has reached the limit of {{limit}} new records a day. Try again in {{hours}} h.",
+    too_many_links:
+      "This account has tried too many wrong links. Open the invite again in {{minutes}} min.",
+    too_much_today:
+      "This account has reached the limit of {{limit}} new records a day. Try again in {{hours}} h.",
     failed: "The server could not do that.",
   },
   commands: {},

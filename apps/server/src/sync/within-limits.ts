@@ -36,7 +36,10 @@ function tooMuchToday({ pace }: SyncParts, userId: string): Refusal | undefined 
 }
 
 /** Syncs, refusing only the ops that are past one of the account's limits. */
-export async function syncWithinLimits(parts: SyncParts, request: SyncRequest): Promise<SyncResponse> {
+export async function syncWithinLimits(
+  parts: SyncParts,
+  request: SyncRequest,
+): Promise<SyncResponse> {
   const { userId, ops } = request;
   const limit = SIGN_IN_LIMITS.unknownInvitesPerAddress;
   const guesses = [{ key: `unknownInvitesPerUser:${userId}`, limit }];

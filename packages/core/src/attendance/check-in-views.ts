@@ -6,7 +6,7 @@ import { isAdmin } from "../people/viewer";
 import { displayName } from "../people/views";
 import { isEarlyToCheckIn } from "./check-in";
 import { isExpected } from "./hired";
-import { gameInSight, hasNamesake, hostOf } from "./list-views";
+import { gameInSight, hostOf } from "./list-views";
 import { playersNeeded } from "./reminders";
 import { isOnList } from "./rows";
 import type { AttendanceStatus } from "./rows";
@@ -33,7 +33,6 @@ function sortKey(person: Membership): string {
 
 export interface AtTheDoor {
   person: Membership;
-  namesake: boolean;
   host: Membership | null;
   status: AttendanceStatus;
   section: (typeof DOOR_SECTIONS)[number];
@@ -58,7 +57,6 @@ export function doorView(sight: Sight, groupId: string, sessionId: string) {
   const rows = [...people].map(([person, status]): AtTheDoor => ({
     person,
     status,
-    namesake: hasNamesake(db, person),
     host: hostOf(db, person),
     section: SECTION_OF[status],
   }));

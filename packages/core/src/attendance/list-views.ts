@@ -26,17 +26,8 @@ export function gameInSight(sight: Sight, groupId: string, sessionId: string): I
 export const hostOf = (db: Reader, { hostId }: Membership) =>
   (hostId === null ? null : db.get("memberships", hostId)) ?? null;
 
-/** Whether someone else in the group goes by this person's nickname, so that it is not enough. */
-export function hasNamesake(db: Reader, { id, groupId, nickname }: Membership): boolean {
-  if (!nickname) return false;
-  return [{ nickname }, { nickname: "", name: nickname }].some((called) =>
-    db.where("memberships", { groupId, active: true, ...called }).some((other) => other.id !== id),
-  );
-}
-
 export interface Listed {
   person: Membership;
-  namesake: boolean;
   host: Membership | null;
   status: AttendanceStatus;
   /** From 1, among the confirmed or among the waiting. */
@@ -50,7 +41,6 @@ export interface Listed {
 function listsOf(db: Reader, { game, me }: InGame, now: number) {
   const listed = (person: Membership, attendance?: Attendance, position?: number): Listed => ({
     person,
-    namesake: hasNamesake(db, person),
     host: hostOf(db, person),
     status: attendance?.status ?? "none",
     position: position ?? null,

@@ -1,5 +1,6 @@
 import fastCheck from "fast-check";
 import { describe, expect, it } from "vitest";
+import { displayName } from "../people/views";
 import { HOUR } from "../engine/time";
 import { quintaWithLists } from "../testing/lists";
 import { when } from "../testing/quinta";
@@ -91,7 +92,11 @@ describe("answering", () => {
     });
     const game = [fc.sight(await fc.p(1).phone()), fc.groupId, fc.sessionId];
     for (const people of [listView(...game).silent, doorView(...game).rows]) {
-      expect(people.map(({ namesake }) => namesake)).toEqual([false, true, true]);
+      expect(people.map(({ person }) => displayName(person))).toEqual([
+        "Beto",
+        "Zé (P02)",
+        "Zé (P03)",
+      ]);
     }
   });
 

@@ -43,12 +43,11 @@ export function labelsOf(
   const labels = new Map<string, string>();
   const taken = new Set<string>();
   for (const person of people) {
-    const shared = uses.get(foldText(short(person))) !== 1;
-    const hasFullName = !!person.nickname && !!person.name && person.name !== person.nickname;
-    const name = shared && hasFullName ? `${short(person)} (${person.name ?? ""})` : short(person);
+    const name = short(person);
     const glove = person.kind === "keeper" || person.position === "GK" ? " 🧤" : "";
     const numbered = (count: number) => (count ? `${name} (${count})` : name);
-    let count = shared && !hasFullName ? 1 : 0;
+    // Members are told apart already. This is for guests, and names that look like a label.
+    let count = uses.get(foldText(name)) === 1 ? 0 : 1;
     while ([numbered(count), numbered(count) + glove].some((each) => taken.has(foldText(each))))
       count++;
     taken.add(foldText(numbered(count))).add(foldText(numbered(count) + glove));

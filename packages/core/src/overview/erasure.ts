@@ -22,6 +22,7 @@ const BLANK = {
   lat: null,
   lng: null,
   isGoalkeeperFreelancer: false,
+  chosenLanguage: null,
   proUntil: null,
 } satisfies Partial<User>;
 

@@ -6,7 +6,7 @@ import { byId, query } from "../engine/query";
 import { isCanonicalPixKey, STATE_CODES } from "../input";
 import { groupCommand } from "./access";
 import { newInviteCode } from "./invite";
-import { needRoomInPlan } from "./plan";
+import { needRoomForGroup, needRoomInPlan } from "./plan";
 import { profileOf, publicFace } from "./profile";
 import { GAME_TYPES, groupIdOf, membershipIdOf, newMembership } from "./rows";
 
@@ -44,7 +44,7 @@ export const foundGroup = command({
   run(ctx, { key, ...fields }) {
     const user = profileOf(ctx);
     const groupId = groupIdOf(user.id, key);
-    needRoomInPlan(ctx);
+    needRoomForGroup(ctx);
     ctx.insert("groups", {
       ...fields,
       id: groupId,

@@ -6,7 +6,7 @@ import { notify } from "../notices/notify";
 import { groupCommand } from "./access";
 import { onRoster } from "./members";
 import { peopleNotices } from "./notices";
-import { needRoomInPlan } from "./plan";
+import { needRoomForGroup } from "./plan";
 import { membershipIdOf } from "./rows";
 import type { Group } from "./rows";
 
@@ -45,7 +45,7 @@ export const answerGroupOffer = groupCommand(
       const owner = [{ userId: group.ownerId }];
       const facts = { groupId: group.id, membershipId: me.id };
       if (!accept) return notify(ctx, owner, peopleNotices.offer_declined, facts);
-      needRoomInPlan(ctx);
+      needRoomForGroup(ctx);
       handOver(ctx, group, ctx.userId);
       notify(ctx, owner, peopleNotices.offer_accepted, { ...facts, keyCleared: !!group.pixKey });
     },

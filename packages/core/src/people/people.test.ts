@@ -284,3 +284,17 @@ describe("deleting an account", () => {
     expect(fc.db.get("groups", fc.groupId)).toBeUndefined();
   });
 });
+
+test("a free account keeps fifty groups, archived ones included, and can still reopen one", async () => {
+  const fc = await quinta({ players: 1 });
+  const owner = fc.p(1);
+  const create = (key = fc.backend.newId()) => owner.try("createGroup", { ...QUINTA_FC, key });
+  await owner.do("archiveGroup", { archived: true });
+  for (let count = 1; count < 50; count++) {
+    const key = fc.backend.newId();
+    expect(await create(key)).toBeNull();
+    await owner.do("archiveGroup", { groupId: groupIdOf(owner.userId, key), archived: true });
+  }
+  expect(await create()).toBe("too_many_groups");
+  expect(await owner.try("archiveGroup", { archived: false })).toBeNull();
+});

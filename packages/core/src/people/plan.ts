@@ -6,6 +6,7 @@ import type { User } from "./rows";
 declare module "../engine/refusal" {
   interface Refusals {
     pro_required: true;
+    too_many_groups: true;
   }
 }
 
@@ -16,6 +17,17 @@ export function canOwnAnotherGroup(db: Reader, userId: string, now: number): boo
   const user = db.get("users", userId);
   if (user && isPro(user, now)) return true;
   return db.where("groups", { ownerId: userId }).every((group) => group.archived);
+}
+
+/** Archived ones count here, since they are stored all the same. Far above what anyone organizes. */
+const MOST_GROUPS = { free: 50, pro: 500 };
+
+/** For a group that the user does not own yet. */
+export function needRoomForGroup(ctx: Context<string>): void {
+  needRoomInPlan(ctx);
+  const limit = MOST_GROUPS[isPro(ctx.need("users", ctx.userId), ctx.now) ? "pro" : "free"];
+  if (ctx.where("groups", { ownerId: ctx.userId }).length >= limit)
+    refuse("too_many_groups", { limit });
 }
 
 /** The command must hold the user's lock, or two at once could both pass. */

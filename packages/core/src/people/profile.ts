@@ -29,6 +29,10 @@ export const profileFields = z.object({
   lng: longitude.overwrite(roundCoordinate).nullable(),
   isGoalkeeperFreelancer: z.boolean(),
   language: z.enum(LANGUAGES),
+  chosenLanguage: z
+    .enum([...LANGUAGES, "device"])
+    .nullable()
+    .optional(),
 });
 
 export const saveProfile = command({
@@ -39,7 +43,14 @@ export const saveProfile = command({
     const id = ctx.userId;
     if (ctx.get("users", id)) ctx.update("users", profileOf(ctx).id, fields);
     else
-      ctx.insert("users", { id, ...fields, proUntil: null, createdAt: ctx.now, deletedAt: null });
+      ctx.insert("users", {
+        id,
+        chosenLanguage: null,
+        ...fields,
+        proUntil: null,
+        createdAt: ctx.now,
+        deletedAt: null,
+      });
   },
 });
 

@@ -23,8 +23,10 @@ export interface User {
   lat: number | null;
   lng: number | null;
   isGoalkeeperFreelancer: boolean;
-  /** For e-mail, SMS and the calendar feed. The app itself follows the device. */
+  /** For e-mail, SMS and the calendar feed: the one that the app last showed this person. */
   language: Language;
+  /** For the app, on every device. Null until they choose, which leaves each device as it is. */
+  chosenLanguage: Language | "device" | null;
   proUntil: number | null;
   createdAt: number;
   /** The row of a deleted account stays, blank, for the rows that point to it. */
@@ -66,6 +68,8 @@ export interface Membership {
   /** Null once the account is deleted: shown as "Former player". */
   name: string | null;
   nickname: string;
+  /** Set while another goes by the same name: `BY_FULL_NAME`, or the number that tells them apart. */
+  namesake: number | null;
   position: Position | null;
   role: Role;
   billing: Billing;
@@ -101,6 +105,8 @@ export function membershipIdOf(groupId: string, userId: string): string {
   return derivedId("membership", groupId, userId);
 }
 
+export const BY_FULL_NAME = 0;
+
 export const DEFAULT_RATING = 3;
 
 /** A daily player of average rating, which is how everyone starts. */
@@ -111,6 +117,7 @@ export function newMembership(
     userId: null,
     keeperId: null,
     nickname: "",
+    namesake: null,
     position: null,
     role: "player",
     billing: "daily",
@@ -165,7 +172,14 @@ function whatADebtorNeeds({
 
 export const memberships: Table<Membership> = {
   scopes: ["groupId"],
-  lookups: [["userId"], ["keeperId"], ["groupId", "active"], ["hostId"], ["linkedTo"]],
+  lookups: [
+    ["userId"],
+    ["keeperId"],
+    ["groupId", "active"],
+    ["groupId", "kind"],
+    ["hostId"],
+    ["linkedTo"],
+  ],
   current: {},
   show(membership, viewer) {
     if (viewer.access === "admin") return membership;

@@ -5,6 +5,7 @@ import { joinGroup, replaceInviteLink } from "./invite";
 import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";
 import { eraseNotices, muteReminder, setCalendarKey, setUrgentByContact } from "./notice-settings";
 import { membershipsFollowProfile, saveProfile } from "./profile";
+import { markNamesakes } from "./namesakes";
 import { groups, memberships, users } from "./rows";
 
 export const people = {
@@ -26,6 +27,6 @@ export const people = {
     setUrgentByContact,
     setCalendarKey,
   },
-  reactions: [membershipsFollowProfile, eraseNotices],
+  reactions: [membershipsFollowProfile, markNamesakes, eraseNotices],
   timers: [],
 } satisfies Topic;

@@ -1,6 +1,6 @@
 import type { Sight } from "../engine/query";
 import { foldText } from "../input";
-import { membershipIdOf } from "./rows";
+import { BY_FULL_NAME, membershipIdOf } from "./rows";
 import type { Group, Membership, User } from "./rows";
 
 export function profileView({ db, userId }: Sight): User | null {
@@ -17,9 +17,15 @@ export function groupView(
   return group && me ? { group, me } : null;
 }
 
-/** What the group calls someone; null for a deleted account. */
-export function displayName(person: Pick<Membership, "name" | "nickname">): string | null {
-  return person.nickname || person.name;
+/** What the group calls someone, with what tells them from a namesake; null for a deleted account. */
+export function displayName({
+  name,
+  nickname,
+  namesake = null,
+}: Pick<Membership, "name" | "nickname"> & Partial<Pick<Membership, "namesake">>): string | null {
+  const called = nickname || name;
+  if (name === null || namesake === null) return called;
+  return `${called} (${namesake === BY_FULL_NAME ? name : namesake})`;
 }
 
 export function byName(a: Membership, b: Membership): number {
@@ -51,4 +57,9 @@ export function membersView({ db }: Sight, groupId: string) {
     members: people.filter(({ active }) => active).sort((a, b) => RANKS[a.role] - RANKS[b.role]),
     removed: people.filter(({ barred, name, linkedTo }) => barred && name !== null && !linkedTo),
   };
+}
+
+/** The full name, where what the group calls them does not already give it. */
+export function unsaidName({ name, nickname, namesake }: Membership): string | null {
+  return nickname && namesake !== BY_FULL_NAME ? name : null;
 }

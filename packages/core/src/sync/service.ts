@@ -52,7 +52,9 @@ export function createWritePath(options: SyncServiceOptions) {
   }
 
   function stepFor(op: Op, userId: string, gate?: Gate) {
-    const refusal: Refusal | undefined = disabled.includes(op.command) ? { code: "not_allowed" } : gate?.refusalOf(op);
+    const refusal: Refusal | undefined = disabled.includes(op.command)
+      ? { code: "not_allowed" }
+      : gate?.refusalOf(op);
     return refusal ? refused(stepOf(op, userId), refusal) : stepOf(op, userId);
   }
 
@@ -66,7 +68,9 @@ export function createWritePath(options: SyncServiceOptions) {
       if (!(error instanceof OutOfStep)) throw error;
       correction = error.mark;
     }
-    gate?.added(outcomes.flatMap(({ commit }) => commit.changes).filter(({ before }) => !before).length);
+    gate?.added(
+      outcomes.flatMap(({ commit }) => commit.changes).filter(({ before }) => !before).length,
+    );
     const refusals = outcomes.flatMap((outcome) => outcome.refusals);
     const results = ops
       .slice(0, refusals.length)

@@ -1,4 +1,4 @@
-import { localDate, localTime } from "@pelada/core";
+import { localDate, localTime, unsaidName } from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { t } from "i18next";
 import { dateAndTime } from "@/locales/dates";
@@ -9,16 +9,16 @@ export function momentText(instant: number, zone: string): string {
   return dateAndTime(localDate(instant, zone), localTime(instant, zone));
 }
 
-type Someone = { person: Membership; host: Membership | null; namesake?: boolean };
+type Someone = { person: Membership; host: Membership | null };
 
-/** What sets someone apart on a list, where two people may both be called Zé. */
-export function traitsOf({ person, host, namesake }: Someone) {
+/** What a list says of someone beside their name. */
+export function traitsOf({ person, host }: Someone) {
   if (person.kind === "keeper") {
     // Their invite goes by the full name, which may be the only one that the group knows.
-    return [t("attendance.person.hired"), ...(person.nickname && person.name ? [person.name] : [])];
+    const full = unsaidName(person);
+    return [t("attendance.person.hired"), ...(full ? [full] : [])];
   }
   const traits: string[] = [];
-  if (namesake && person.name) traits.push(person.name);
   if (host) traits.push(t("attendance.person.guestOf", { host: nameOf(host) }));
   else if (person.kind === "guest") traits.push(t("attendance.person.guest"));
   if (person.position === "GK") traits.push(t("attendance.person.keeper"));

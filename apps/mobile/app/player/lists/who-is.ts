@@ -1,3 +1,4 @@
+import { unsaidName } from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { t } from "i18next";
 import { nameOf } from "@/locales/names";
@@ -6,5 +7,5 @@ import { nameOf } from "@/locales/names";
 export function whoIs(person: Membership, host?: Membership | null): string | undefined {
   if (host) return t("lists.guestOf", { host: nameOf(host) });
   if (person.kind !== "member") return t(`lists.kinds.${person.kind}`);
-  return (person.nickname && person.name) || undefined;
+  return unsaidName(person) ?? undefined;
 }

@@ -74,7 +74,7 @@ export function SettingsScreen() {
           value={language ?? "device"}
           onChange={(chosen) => {
             prefer({ language: chosen === "device" ? null : chosen });
-            changeProfile({ language: currentLanguage() });
+            changeProfile({ language: currentLanguage(), chosenLanguage: chosen });
           }}
         />
       </Card>

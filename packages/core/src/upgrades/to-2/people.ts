@@ -1,3 +1,16 @@
+import { namesakeMarks } from "../../people/namesakes";
+import type { Membership } from "../../people/rows";
 import type { Upgrade } from "../upgrade";
 
-export const people: Upgrade = {};
+export const people: Upgrade = {
+  rows: {
+    users: (user) => ({ ...user, chosenLanguage: user.language === "en" ? "en" : null }),
+    memberships(person, old) {
+      if (person.kind === "guest") return { ...person, namesake: null };
+      const group = old.where("memberships", {
+        groupId: person.groupId,
+      }) as unknown as Membership[];
+      return { ...person, namesake: namesakeMarks(person, group).get(person.id) ?? null };
+    },
+  },
+};
