@@ -1,8 +1,10 @@
+import { isNews, opSubjectView } from "@pelada/core";
 import type { CommandName } from "@pelada/core";
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
 import { Device } from "./device";
 import type { DeviceEvents } from "./device";
+import { subjectText } from "./op-subject";
 import { refusalText } from "./ops";
 import { useStatus } from "./status";
 import { afterPaint, refreshViews } from "./looks";
@@ -33,9 +35,12 @@ export function createDevice(userId: string, turnedAway: DeviceEvents["turnedAwa
       refreshViews(showFirst);
       afterPaint(showChange);
     },
-    refused({ command, refusal }) {
-      if (refusal && !EXPLAINED_IN_PLACE.includes(command))
-        showToast({ text: refusalText(refusal), tone: "error" });
+    refused(op) {
+      if (!op.refusal || EXPLAINED_IN_PLACE.includes(op.command)) return;
+      const sight = { db: device.replica.rows, userId, now: device.now() };
+      const subject = subjectText(opSubjectView(sight, op.input as object));
+      const text = [refusalText(op.refusal), subject].filter(Boolean).join("\n");
+      showToast(isNews(op) ? { text } : { text, tone: "error" });
     },
     saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),
     turnedAway,

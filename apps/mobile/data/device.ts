@@ -1,4 +1,4 @@
-import { ApiError, PROTOCOL, Replica, settle, upgradeOutbox } from "@pelada/core";
+import { ApiError, commandOf, PROTOCOL, Replica, settle, upgradeOutbox } from "@pelada/core";
 import type {
   Op,
   QueuedOp,
@@ -55,6 +55,7 @@ export class Device {
   outdated: "app" | "server" | null = null;
   private historyOn = { disk: true, server: false };
   private clockOffset = 0;
+  private timeLost = 0;
   private running: Running | null = null;
   private savedOps = new Set<string>();
   private tasks: Promise<unknown> = Promise.resolve();
@@ -69,7 +70,11 @@ export class Device {
 
   /** The phone's clock, corrected by its last known distance from the server's. */
   now(): number {
-    return Date.now() + this.clockOffset;
+    const time = Date.now() + this.clockOffset;
+    const behind = (this.replica.progress.heardAt ?? 0) - time;
+    // A clock that was reset, as by a flat battery, runs on from the server's last answer.
+    this.timeLost = behind > 0 ? Math.max(this.timeLost, behind) : 0;
+    return time + this.timeLost;
   }
 
   get loadingHistory(): boolean {
@@ -259,16 +264,15 @@ export class Device {
       throw error;
     }
     this.clockOffset = clockOffset;
+    const sent = this.replica.outbox;
     this.replica.receive(response);
     this.historyOn.server = response.more;
     this.online = true;
     this.outdated = null;
     this.on.changed();
-    for (const op of this.replica.outbox) {
-      if (op.state === "refused" && response.results.some(({ id }) => id === op.id))
-        this.on.refused(op);
-    }
     for (const { id, refusal } of response.results) {
+      const op = refusal && sent.find((each) => each.id === id);
+      if (op && !commandOf(op)?.quiet) this.on.refused({ ...op, state: "refused", refusal });
       this.verdicts.get(id)?.(refusal);
       this.verdicts.delete(id);
     }

@@ -118,6 +118,7 @@ export const pt = {
     ownOnly: "Só o que é sobre você",
     empty: "Nada aconteceu nesta lista ainda.",
     by: "{{when}} · por {{name}}",
+    takenBack: "{{what}} (voltou atrás)",
     acts: {
       confirmed: "{{name}} confirmou",
       waitlisted: "{{name}} entrou na espera",
@@ -308,6 +309,7 @@ export const en: typeof pt = {
     ownOnly: "Only what is about you",
     empty: "Nothing has happened on this list yet.",
     by: "{{when}} · by {{name}}",
+    takenBack: "{{what}} (taken back)",
     acts: {
       confirmed: "{{name}} confirmed",
       waitlisted: "{{name}} joined the waitlist",

@@ -188,6 +188,7 @@ export const pt = {
   },
   commands: {
     saveProfile: "Salvar perfil",
+    editProfile: "Mudar perfil",
     createGroup: "Criar grupo",
     editGroup: "Editar grupo",
     archiveGroup: "Arquivar ou reabrir grupo",
@@ -388,6 +389,7 @@ export const en: typeof pt = {
   },
   commands: {
     saveProfile: "Save profile",
+    editProfile: "Change profile",
     createGroup: "Create group",
     editGroup: "Edit group",
     archiveGroup: "Archive or reopen group",

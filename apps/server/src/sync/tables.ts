@@ -4,6 +4,7 @@ import { getTableColumns, getTableName } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import * as attendance from "../database/schema/attendance";
 import * as chat from "../database/schema/chat";
+import * as edits from "../database/schema/edits";
 import * as keepers from "../database/schema/keepers";
 import * as match from "../database/schema/match";
 import * as money from "../database/schema/money";
@@ -14,6 +15,7 @@ import * as schedule from "../database/schema/schedule";
 /** The compiler checks that each of core's tables is here, with every field of its rows. */
 export const SCHEMA: { [T in TableName]: PgTable & { $inferSelect: Rows[T] } } = {
   ...people,
+  ...edits,
   ...schedule,
   ...attendance,
   ...money,

@@ -55,6 +55,13 @@ function isHired(db: Reader, game: Session, { userId }: Membership): boolean {
   return hired.some(({ membershipId }) => db.get("memberships", membershipId)?.keeperId === userId);
 }
 
+/** Notes when this answer was given. False if a later one has arrived first, which stands. */
+export function isLatestAnswer(ctx: Context, { id, answeredAt }: Attendance): boolean {
+  if (ctx.actedAt < (answeredAt ?? 0)) return false;
+  ctx.update("attendances", id, { answeredAt: ctx.actedAt });
+  return true;
+}
+
 /** Sets anyone's answer. The caller has judged who may, and when. */
 export function setAnswer(
   ctx: Context,
@@ -65,6 +72,7 @@ export function setAnswer(
   if (person.kind === "keeper") refuse("not_allowed");
   if (given === "going" && isHired(ctx, game, person)) return;
   const attendance = attendanceOf(ctx, game, person.id);
+  if (!isLatestAnswer(ctx, attendance)) return;
   if (given === "going") joinList(ctx, game, attendance);
   else if (given === "declined") decline(ctx, game, attendance, "declined");
   else leaveList(ctx, game, attendance, "cleared");
@@ -79,7 +87,7 @@ export function guestsOf(db: Reader, sessionId: string, hostId: string): Members
 
 /** Admins may answer at any time; players, while the list takes that answer. */
 export function needListOpen(ctx: Context, { game, me }: InGame, going: boolean): void {
-  if (game.cancelledAt !== null) refuse("game_cancelled");
+  if (game.cancelledAt !== null) ctx.object("game_cancelled");
   if (isAdmin(me)) return;
   if (ctx.now >= game.startsAt) refuse("list_closed");
   if (going && ctx.now < game.opensAt) refuse("list_not_open");

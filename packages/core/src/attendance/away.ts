@@ -10,7 +10,7 @@ import { isAdmin } from "../people/viewer";
 import { currentGames } from "../schedule/game";
 import { addDays, instantOf, localDate } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
-import { decline } from "./answer";
+import { decline, isLatestAnswer } from "./answer";
 import { leaveList, listReads } from "./places";
 import { attendanceIdOf, attendanceOf } from "./rows";
 import type { Absence } from "./rows";
@@ -97,7 +97,8 @@ export const markAway = groupCommand(
       for (const game of gamesAhead(ctx, groupId, [membershipId])) {
         if (!covers(absence, game)) continue;
         const attendance = attendanceOf(ctx, game, membershipId);
-        if (attendance.status !== "declined") decline(ctx, game, attendance, "away");
+        if (!isLatestAnswer(ctx, attendance) || attendance.status === "declined") continue;
+        decline(ctx, game, attendance, "away");
       }
     },
   },

@@ -38,7 +38,7 @@ function moveAttendance(ctx: Context, old: Attendance, membershipId: string): vo
 
 export const historyFollowsLink = whenSaved("memberships", (ctx, person, before) => {
   const membershipId = person.linkedTo;
-  if (membershipId === null || before?.linkedTo === membershipId) return;
+  if (membershipId === null || before?.linkedTo !== null) return;
   const history = ctx.where("attendances", { membershipId: person.id });
   ctx.preload(
     history.flatMap(({ sessionId }) => [

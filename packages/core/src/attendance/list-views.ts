@@ -211,8 +211,8 @@ export function absencesView({ db }: Sight, groupId: string, membershipId: strin
 export function logView({ db }: Sight, sessionId: string) {
   return logOf(db, sessionId)
     .reverse()
-    .map(({ id, act, at, membershipId, byId }) => ({
-      ...{ id, act, at },
+    .map(({ id, act, at, undone, membershipId, byId }) => ({
+      ...{ id, act, at, undone },
       person: db.get("memberships", membershipId) ?? null,
       by: byId === null || byId === membershipId ? null : (db.get("memberships", byId) ?? null),
     }));

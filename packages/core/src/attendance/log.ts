@@ -10,7 +10,7 @@ export function log(ctx: Context, attendance: Attendance, act: LogAct, at = ctx.
   const actor = BY_THE_RULES.includes(act) ? null : ctx.userId;
   const byId = actor === null ? null : membershipIdOf(groupId, actor);
   const turn = ctx.where("logLines", { sessionId }).length;
-  ctx.append("logLines", { groupId, sessionId, membershipId, act, byId, at, turn });
+  ctx.append("logLines", { groupId, sessionId, membershipId, act, byId, at, turn, undone: false });
 }
 
 /** An offline check-in stands where it was made, not where it arrived. */

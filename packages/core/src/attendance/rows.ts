@@ -19,6 +19,8 @@ export interface Attendance {
   /** Orders the confirmed among themselves, and the waiting among themselves. */
   place: number | null;
   confirmedAt: number | null;
+  /** When the answer that stands was given, by them or for them. Hidden from the other players. */
+  answeredAt: number | null;
   /** Declined by their away dates, not by an answer to this game. */
   away: boolean;
   promotionUnseen: boolean;
@@ -59,6 +61,8 @@ export interface LogLine {
   at: number;
   /** Orders the lines of one instant. */
   turn: number;
+  /** Its author took this check-in or check-out back, so it counts for nothing. */
+  undone: boolean;
 }
 
 /** A range of dates, both included, in which someone will not play. */
@@ -105,7 +109,8 @@ export const attendances: Table<Attendance> = {
   lookups: [["sessionId"], ["membershipId"]],
   current: "with its game",
   show: (row, viewer) =>
-    toOwnerAndAdmins(row, viewer) ?? toMembers({ ...row, droppedLate: false }, viewer),
+    toOwnerAndAdmins(row, viewer) ??
+    toMembers({ ...row, droppedLate: false, answeredAt: null }, viewer),
 };
 
 export const logLines: Table<LogLine> = {
@@ -145,6 +150,7 @@ export function attendanceOf(ctx: Context, game: Session, membershipId: string):
       status: "none",
       place: null,
       confirmedAt: null,
+      answeredAt: null,
       away: false,
       promotionUnseen: false,
       seenRevision: game.revision,

@@ -4,6 +4,7 @@ import { cancelAway, forgetPastAbsences, markAway } from "./away";
 import { checkIn, checkInMany } from "./check-in";
 import { addGuest } from "./guests";
 import { historyFollowsLink } from "./linking";
+import { checkInsStayOnTheirDate } from "./presence";
 import {
   leaversGiveUpPlaces,
   listsFollowGames,
@@ -21,6 +22,7 @@ export const attendance = {
   reactions: [
     listsFollowGames,
     postponingUndoesCheckIns,
+    checkInsStayOnTheirDate,
     listsFollowMonthlyFirst,
     newMonthlyStopWaiting,
     leaversGiveUpPlaces,

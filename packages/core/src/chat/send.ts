@@ -23,8 +23,9 @@ declare module "../engine/refusal" {
 }
 
 export const MAX_MESSAGE_LENGTH = 2000;
-/** Roomy enough for all that someone writes offline, which arrives at once. */
-const BURST = { messages: 100, withinMs: 5 * MINUTE };
+const BURST = { room: 1000, withinMs: 5 * MINUTE };
+/** What waited for a signal arrives all at once, however slowly it was written. */
+const WEIGHT = { live: 10, queued: 1 };
 
 const inChannel = z.object({ groupId: rowId, channelId: rowId });
 type InChannel = z.infer<typeof inChannel>;
@@ -63,9 +64,12 @@ function markOf(ctx: Context<string>, channelId: string): ChatMark {
 
 function countAgainstBurst(ctx: Context<string>, channelId: string): void {
   const { id, burstFrom, burstCount } = markOf(ctx, channelId);
-  if (ctx.now >= burstFrom + BURST.withinMs)
-    ctx.update("chatMarks", id, { burstFrom: ctx.now, burstCount: 1 });
-  else if (burstCount < BURST.messages) ctx.update("chatMarks", id, { burstCount: burstCount + 1 });
+  const weight = ctx.now - ctx.actedAt > BURST.withinMs ? WEIGHT.queued : WEIGHT.live;
+  if (ctx.now >= burstFrom + BURST.withinMs) {
+    ctx.update("chatMarks", id, { burstFrom: ctx.now, burstCount: weight });
+  } else if (burstCount + weight <= BURST.room) {
+    ctx.update("chatMarks", id, { burstCount: burstCount + weight });
+  } else if (ctx.guessing) ctx.object("chat_too_fast");
   else refuse("chat_too_fast");
 }
 
@@ -86,7 +90,8 @@ export const sendMessage = command({
   run(ctx, input) {
     const { id, groupId, channelId, text } = input;
     const { keeperId, closed } = enterChannel(ctx, input);
-    if (closed) refuse(closed);
+    if (closed === "chat_blocked") refuse(closed);
+    if (closed) ctx.object(closed);
     countAgainstBurst(ctx, channelId);
     const channel =
       ctx.get("channels", channelId) ??

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import type { Context } from "./context";
 import type { Query, Sight } from "./query";
+import type { RefusalCode } from "./refusal";
 
 /** The chat's Socket.IO events, which carry ops to the same handler as `POST /sync`. */
 export const OP_EVENTS = ["message:send", "pixcard:claim", "pixcard:confirm"] as const;
@@ -13,6 +14,8 @@ export interface Delivery {
   event?: OpEvent;
   /** Housekeeping that the person did not ask for: never counted as unsent or shown as failed. */
   quiet?: boolean;
+  /** Refusals that only say that someone else was quicker: told once, and never shown as failed. */
+  news?: readonly RefusalCode[];
 }
 
 export interface Nature<Input> {

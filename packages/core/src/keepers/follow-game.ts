@@ -1,6 +1,6 @@
-import { setCheckIn } from "../attendance/check-in";
 import { setHired } from "../attendance/hired";
 import { leaveList } from "../attendance/places";
+import { setCheckIn } from "../attendance/presence";
 import { attendanceIdOf, isOnList } from "../attendance/rows";
 import type { Context } from "../engine/context";
 import { whenSaved } from "../engine/topic";

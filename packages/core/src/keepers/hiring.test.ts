@@ -108,8 +108,7 @@ describe("hiring", () => {
     phone.tap("acceptInvite", { inviteId: late, revision: 0 });
     expect(phone.rows.get("invites", late).booking).toBe("sent");
     fc.backend.clock.set(when("13/05 20:01"));
-    await phone.sync();
-    expect(phone.failed).toMatchObject([{ refusal: { code: "invite_expired" } }]);
+    expect((await phone.send()).results).toMatchObject([{ refusal: { code: "invite_expired" } }]);
   });
 
   it("freezes the price, and keeps the key back until the keeper accepts", async () => {

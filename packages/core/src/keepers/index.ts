@@ -5,7 +5,12 @@ export * from "./group-views";
 export { inviteDetail } from "./invite-views";
 export type { InviteDetail, InviteState } from "./invite-views";
 export * from "./keeper-views";
-export { KEEPER_DEFAULTS, keeperProfileFields, LATE_CANCEL_PERCENTS } from "./profile";
+export {
+  KEEPER_DEFAULTS,
+  keeperProfileChanges,
+  keeperProfileFields,
+  LATE_CANCEL_PERCENTS,
+} from "./profile";
 export type { KeeperProfileFields } from "./profile";
 export { MAX_RATING_TEXT } from "./rating";
 export { BOOKINGS, isBlocked, KEEPER_SLOTS, PAYMENTS } from "./rows";

@@ -48,6 +48,7 @@ export function inviteCommand<Shape extends z.ZodRawShape>(
 ): Command<InviteInput<Shape>> {
   type Input = z.output<z.ZodObject<Shape>> & { inviteId: string };
   const command = {
+    news: ["slot_filled", "invite_expired"],
     ...delivery,
     kind: "request",
     input: z.object({ ...shape, inviteId: rowId }),

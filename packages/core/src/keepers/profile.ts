@@ -5,6 +5,7 @@ import { cents, clockTime, isoDate, latitude, line, longitude } from "../engine/
 import { byId } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import { isCanonicalPixKey, pixText, STATE_CODES } from "../input";
+import { changesOf, editsRead, notOvertaken } from "../people/edits";
 import { profileOf, roundCoordinate } from "../people/profile";
 import type { User } from "../people/rows";
 import { hoursOf, townOf } from "./availability";
@@ -56,20 +57,46 @@ export function newKeeperProfile(
   return { id, name, nickname, ...searchable(fields), ...record };
 }
 
-function searchable(fields: KeeperProfileFields) {
+function searchable<Fields extends Pick<KeeperProfileFields, "city" | "state" | "slots">>(
+  fields: Fields,
+) {
   return { ...fields, town: townOf(fields), hours: hoursOf(fields.slots) };
 }
 
+const WHEREABOUTS = ["city", "state", "lat", "lng"];
+
+const reads = (_: unknown, userId: string) => [
+  byId("users", userId),
+  byId("keeperProfiles", userId),
+  editsRead("keeperProfiles", userId),
+];
+
+function edit(ctx: Context<string>, changes: Partial<KeeperProfileFields>): void {
+  const { id } = ctx.update("users", profileOf(ctx).id, { isGoalkeeperFreelancer: true });
+  const latest = notOvertaken(ctx, { table: "keeperProfiles", id, together: WHEREABOUTS }, changes);
+  ctx.update("keeperProfiles", id, searchable({ ...ctx.need("keeperProfiles", id), ...latest }));
+}
+
+/** The whole profile, as it is first filled in. */
 export const saveKeeperProfile = command({
   kind: "request",
   input: keeperProfileFields,
-  reads: (_, userId) => [byId("users", userId), byId("keeperProfiles", userId)],
+  reads,
   run(ctx, fields) {
+    if (ctx.get("keeperProfiles", ctx.userId)) return edit(ctx, fields);
     const user = ctx.update("users", profileOf(ctx).id, { isGoalkeeperFreelancer: true });
-    const before = ctx.get("keeperProfiles", user.id);
-    if (!before) return void ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
-    ctx.update("keeperProfiles", user.id, searchable(fields));
+    ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
   },
+});
+
+export const keeperProfileChanges = (shown: object, typed: KeeperProfileFields) =>
+  changesOf(shown, typed, WHEREABOUTS);
+
+export const editKeeperProfile = command({
+  kind: "request",
+  input: z.object({ changes: keeperProfileFields.partial() }),
+  reads,
+  run: (ctx, { changes }) => edit(ctx, changes),
 });
 
 export const pixOf = ({ pixKey, payeeName, city }: KeeperProfile) => ({

@@ -88,6 +88,7 @@ export const inviteKeepers = gameCommand(
   { slot: z.literal(KEEPER_SLOTS), keepers: z.array(choice).min(1).max(MAX_OPEN_INVITES) },
   {
     kind: "request",
+    news: ["slot_filled"],
     rank: "admin",
     serverOnly: true,
     reads: ({ groupId, sessionId, keepers }) => [

@@ -4,7 +4,12 @@ import { eraseFromMarketplace } from "./erasure";
 import { invitesFollowCheckIn, invitesFollowGame, listFollowsBookings } from "./follow-game";
 import { cancellingCostsFees } from "./game-fees";
 import * as payment from "./payment";
-import { cardsFollowPixKey, keeperFollowsUser, saveKeeperProfile } from "./profile";
+import {
+  cardsFollowPixKey,
+  editKeeperProfile,
+  keeperFollowsUser,
+  saveKeeperProfile,
+} from "./profile";
 import { rateKeeper, replyToRating } from "./rating";
 import { booksFollowPayments, recordsFollowInvites } from "./records";
 import { invites, keeperProfiles, keeperTies, ownerBlocks, ownerRecords } from "./rows";
@@ -16,6 +21,7 @@ export const keepers = {
   tables: { keeperProfiles, ownerRecords, invites, keeperTies, ownerBlocks },
   commands: {
     saveKeeperProfile,
+    editKeeperProfile,
     favourKeeper,
     inviteKeepers,
     ...booking,

@@ -6,8 +6,8 @@ import { attendanceIdOf, isOnList } from "../attendance/rows";
 import type { Attendance } from "../attendance/rows";
 import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
-import { refuse } from "../engine/refusal";
 import { personIn } from "../people/access";
+import { leadTo } from "../people/twins";
 import { gameCommand } from "../schedule/game";
 import { aliasIdOf, learnAlias } from "./aliases";
 import { peopleOfGame } from "./labels";
@@ -44,7 +44,7 @@ export const applyPastedList = gameCommand(
       ]),
     ],
     run(ctx, { groupId, people }, { game }) {
-      if (game.cancelledAt !== null) refuse("game_cancelled");
+      if (game.cancelledAt !== null) ctx.object("game_cancelled");
       preloadPeople(ctx, ctx.where("attendances", { sessionId: game.id }));
       const added = addedMeanwhile(
         peopleOfGame(ctx, groupId, game.id).filter(
@@ -57,6 +57,7 @@ export const applyPastedList = gameCommand(
         line.kind === "known" && line.answer === "declined" && waiting.has(line.id);
       for (const line of [...people].sort((a, b) => Number(goesFirst(b)) - Number(goesFirst(a)))) {
         const found = line.kind === "known" ? undefined : added(line);
+        if (found) leadTo(ctx, line.id, found);
         if (line.kind === "guest") {
           if (found) continue;
           const { id, name, keeper } = line;

@@ -1,7 +1,7 @@
 import { rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { groupCommand, ofGroup } from "../people/access";
+import { groupCommand, personIn } from "../people/access";
 import { onRoster } from "../people/members";
 import { DEFAULT_RATING } from "../people/rows";
 import type { Membership } from "../people/rows";
@@ -25,9 +25,11 @@ export const linkPerson = groupCommand(
       byId("memberships", memberId),
     ],
     run(ctx, { groupId, membershipId, memberId }) {
-      const person = ofGroup(ctx.get("memberships", membershipId), groupId);
-      if (person.linkedTo === memberId) return;
-      if (person.linkedTo) refuse("already_linked");
+      const person = personIn(ctx, groupId, membershipId);
+      if (person.id !== membershipId && !hasNoAccount(person)) {
+        if (person.id === memberId) return;
+        refuse("already_linked");
+      }
       const member = onRoster(ctx, groupId, memberId);
       if (!hasNoAccount(person) || member.kind !== "member") refuse("not_allowed");
       ctx.update("memberships", person.id, { linkedTo: member.id, active: false, barred: false });

@@ -5,8 +5,10 @@ import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { groupCommand, personIn, roster } from "../people/access";
 import { needRoomOnRoster } from "../people/invite";
+import { editPerson } from "../people/members";
 import { newMembership } from "../people/rows";
 import type { Membership } from "../people/rows";
+import { leadTo } from "../people/twins";
 import { isSameName, wordsOf } from "./likeness";
 import { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
 import { hasNoAccount } from "./link";
@@ -57,7 +59,11 @@ export const addNameOnlyMembers = groupCommand(
     ],
     run(ctx, { groupId, people }) {
       const added = addedMeanwhile(roster(ctx, groupId));
-      for (const person of people) if (!added(person)) addNameOnly(ctx, groupId, person);
+      for (const person of people) {
+        const found = added(person);
+        if (found) leadTo(ctx, person.id, found);
+        else addNameOnly(ctx, groupId, person);
+      }
     },
   },
 );
@@ -71,7 +77,7 @@ export const renamePerson = groupCommand(
     run(ctx, { groupId, membershipId, name }) {
       const person = personIn(ctx, groupId, membershipId);
       if (!hasNoAccount(person)) refuse("not_allowed");
-      ctx.update("memberships", person.id, { name });
+      editPerson(ctx, person, { name });
     },
   },
 );

@@ -7,6 +7,7 @@ import { HOUR } from "../engine/time";
 import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
 import type { InGroup } from "../people/access";
 import type { Membership } from "../people/rows";
+import { leftBehindId } from "../schedule/game-record";
 import { answerClaim } from "./cards";
 import { chargeAtTheDoor } from "./daily";
 import { isReversed, receive, reverse, sameAs } from "./receipts";
@@ -19,8 +20,14 @@ import type { SeenCharge } from "./seen";
 /** A charge may be only a phone's guess, which the server made under another id, or not at all. */
 function chargeMeant(ctx: Context, groupId: string, seen: SeenCharge): Charge | undefined {
   const charge = ctx.get("charges", seen.chargeId);
-  if (charge) return ofGroup(charge, groupId);
-  const game = seen.sessionId && ctx.get("sessions", seen.sessionId);
+  const aimed = seen.sessionId ? ctx.get("sessions", seen.sessionId) : undefined;
+  const left =
+    aimed &&
+    seen.date &&
+    seen.date !== aimed.date &&
+    ctx.get("sessions", leftBehindId(aimed.id, seen.date));
+  if (charge && !left) return ofGroup(charge, groupId);
+  const game = left || aimed;
   if (!game || !seen.membershipId) return undefined;
   const person = personIn(ctx, groupId, seen.membershipId);
   return chargeAtTheDoor(ctx, ofGroup(game, groupId), person, seen.cents);

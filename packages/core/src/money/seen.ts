@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { cents, rowId } from "../engine/fields";
+import { cents, isoDate, rowId } from "../engine/fields";
 import { dueOn } from "./ledger";
 import type { Charge } from "./rows";
 
@@ -19,6 +19,8 @@ export const seenCharges = z
       /** Whose it is and for which game, since it may be only a phone's guess. */
       membershipId: rowId.nullable(),
       sessionId: rowId.nullable(),
+      /** Of that game, which may have left it since. */
+      date: isoDate.optional(),
     }),
   )
   .min(1)
@@ -32,6 +34,7 @@ export const asSeen = (charge: Charge): SeenCharge => ({
   knew: charge.paymentIds,
   membershipId: charge.membershipId,
   sessionId: charge.sessionId,
+  date: charge.date,
 });
 
 /** Lays an amount over charges in their order. The last one that it reaches takes all that is left. */

@@ -1,14 +1,18 @@
 import { z } from "zod";
 import type { Context } from "../engine/context";
 import { newRowId, rowId } from "../engine/fields";
-import { byId } from "../engine/query";
+import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { personIn } from "../people/access";
+import { aboutGame } from "../notices/facts";
+import { notify } from "../notices/notify";
+import { adminsOf, personIn } from "../people/access";
 import { MAX_CLOCK_SEC } from "./clock";
 import { matchNumber, nightCommand, shirt } from "./night";
+import { nightNotices } from "./notices";
 import { matchIdOf } from "./rows";
 import type { MatchEvent } from "./rows";
-import { standingEvents } from "./score";
+import { heldBy, liveEvents } from "./score";
+import { latestGoals, MAX_KNOWN_GOALS, twinOf } from "./twin-goals";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -27,7 +31,7 @@ function isRepeat(ctx: Context, sessionId: string, eventId: string): boolean {
 }
 
 const assistsOf = (ctx: Context, goal: MatchEvent) =>
-  standingEvents(ctx, goal.matchId).filter(({ linkedGoalId }) => linkedGoalId === goal.id);
+  liveEvents(ctx, goal.matchId).filter(({ linkedGoalId }) => linkedGoalId === goal.id);
 
 const byPlayer = { eventId: newRowId, membershipId: rowId, shirt };
 
@@ -42,12 +46,25 @@ export const recordGoal = nightCommand(
     number: matchNumber,
     own: z.boolean(),
     clockSec: z.int().min(0).max(MAX_CLOCK_SEC),
+    /** The match's latest goals on this phone. Any other came from another phone, and may be this one. */
+    knownGoalIds: z.array(rowId).max(MAX_KNOWN_GOALS).optional(),
   },
   {
-    reads,
-    run(ctx, { groupId, sessionId, number, eventId, membershipId, shirt, own, clockSec }) {
+    sees: ({ db }, { sessionId, number }) => ({
+      knownGoalIds: latestGoals(db, matchIdOf(sessionId, number)).map(({ id }) => id),
+    }),
+    reads: (input) => [
+      ...reads(input),
+      query("matchEvents", { matchId: matchIdOf(input.sessionId, input.number) }),
+    ],
+    run(
+      ctx,
+      { groupId, sessionId, number, eventId, membershipId, shirt, own, ...input },
+      { game },
+    ) {
       if (isRepeat(ctx, sessionId, eventId)) return;
-      ctx.insert("matchEvents", {
+      const { clockSec, knownGoalIds } = input;
+      const goal: MatchEvent = {
         id: eventId,
         groupId,
         sessionId,
@@ -57,9 +74,13 @@ export const recordGoal = nightCommand(
         shirt,
         clockSec,
         linkedGoalId: null,
+        twinOf: null,
         deleted: false,
         createdAt: ctx.actedAt,
-      });
+      };
+      const twin = knownGoalIds && twinOf(ctx, goal, knownGoalIds);
+      ctx.insert("matchEvents", { ...goal, twinOf: twin?.id ?? null });
+      if (twin) notify(ctx, adminsOf(ctx, groupId), nightNotices.goals_alike, aboutGame(game));
     },
   },
 );
@@ -75,7 +96,8 @@ export const recordAssist = nightCommand(
       const playerId = personIn(ctx, groupId, membershipId).id;
       const byTeammate =
         goal.shirt === shirt && personIn(ctx, groupId, goal.playerId).id !== playerId;
-      if (goal.type !== "goal" || !byTeammate) refuse("assist_needs_goal");
+      // The two may have turned out to be one person.
+      if (goal.type !== "goal" || !byTeammate) return ctx.object("assist_needs_goal");
       const [rival] = assistsOf(ctx, goal);
       const overruled = rival !== undefined && rival.createdAt > ctx.actedAt;
       if (rival && !overruled) ctx.update("matchEvents", rival.id, { deleted: true });
@@ -101,6 +123,31 @@ export const undoEvent = nightCommand(
       for (const { id } of [event, ...assistsOf(ctx, event)]) {
         ctx.update("matchEvents", id, { deleted: true });
       }
+    },
+  },
+);
+
+/** An admin's word on a goal that looks like another phone's. The first word stands. */
+export const judgeTwinGoal = nightCommand(
+  { eventId: rowId, same: z.boolean() },
+  {
+    reads: ({ eventId }) => [byId("matchEvents", eventId)],
+    run(ctx, { sessionId, eventId, same }) {
+      const goal = eventOf(ctx, sessionId, eventId);
+      const first = goal.deleted ? undefined : heldBy(ctx, goal);
+      if (!first || goal.type === "assist") return;
+      const [assist] = assistsOf(ctx, goal);
+      const verdict = same ? { deleted: true } : { twinOf: null };
+      ctx.update("matchEvents", goal.id, verdict);
+      if (!assist) return;
+      // Only the second phone may have caught who assisted.
+      const fits = first.type === "goal" && first.playerId !== assist.playerId;
+      const moves = same && fits && assistsOf(ctx, first).length === 0;
+      ctx.update(
+        "matchEvents",
+        assist.id,
+        moves ? { linkedGoalId: first.id, twinOf: null } : verdict,
+      );
     },
   },
 );

@@ -14,3 +14,5 @@ export { CATEGORIES, leadersOf, playerHistoryView, rankingView, seasonsView } fr
 export type { Category, Leaders, PlayerNight, Ranked, Season } from "./stats";
 export { nightSummaryView, nightView } from "./summary";
 export type { Night, NightSummary } from "./summary";
+export { twinGoalsView } from "./twin-goals";
+export type { TwinGoals } from "./twin-goals";

@@ -1,10 +1,11 @@
 import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
+import { isAdmin } from "../people/viewer";
 import { REGULATION_MIN } from "./clock";
 import type { MatchClock } from "./clock";
 import { isKeeper, whoAre, whoIs } from "./people";
 import { matchesOf, queueOf, whoLeaves } from "./queue";
-import type { MatchEvent } from "./rows";
+import type { Match, MatchEvent } from "./rows";
 import { scoreOf, standingEvents } from "./score";
 
 export interface Lineup {
@@ -44,6 +45,8 @@ export interface LiveMatch {
   leaving: number | null;
   /** The group plays "first to 2", and a team is there. */
   decided: boolean;
+  /** Another admin who is keeping the score, and the match in which to take over from them. */
+  keptBy: { person: Membership; number: number } | null;
 }
 
 function lineupOf(db: Reader, shirt: number, playerIds: readonly string[]): Lineup {
@@ -64,12 +67,23 @@ function goalsOf(db: Reader, standing: readonly MatchEvent[]): Goal[] {
   });
 }
 
+function keptByAnother(db: Reader, userId: string, latest: Match | undefined): LiveMatch["keptBy"] {
+  const person = latest?.scorerId ? db.get("memberships", latest.scorerId) : undefined;
+  if (!latest || !person || person.userId === userId || !isAdmin(person)) return null;
+  return { person, number: latest.number };
+}
+
 /** The match under way, or else the next one. It reads this night's rows and no others. */
-export function liveMatchView({ db }: Sight, groupId: string, sessionId: string): LiveMatch | null {
+export function liveMatchView(
+  { db, userId }: Sight,
+  groupId: string,
+  sessionId: string,
+): LiveMatch | null {
   const queue = queueOf(db, sessionId).map((team) => lineupOf(db, team.shirt, team.playerIds));
   const played = matchesOf(db, sessionId);
   const latest = played.at(-1);
   const regulationMin = latest ? latest.regulationSec / 60 : REGULATION_MIN.usual;
+  const keptBy = keptByAnother(db, userId, latest);
 
   if (!latest || latest.state === "ended") {
     const [home, away, ...waiting] = queue;
@@ -89,6 +103,7 @@ export function liveMatchView({ db }: Sight, groupId: string, sessionId: string)
       lenders: justLeft?.people ?? [],
       leaving: null,
       decided: false,
+      keptBy,
     };
   }
 
@@ -110,6 +125,7 @@ export function liveMatchView({ db }: Sight, groupId: string, sessionId: string)
     lenders: [],
     leaving: whoLeaves(played.slice(0, -1), latest, score),
     decided: firstToTwo && Math.max(score.home, score.away) >= 2,
+    keptBy,
   };
 }
 

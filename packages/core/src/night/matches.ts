@@ -2,6 +2,7 @@ import { z } from "zod";
 import { query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { personIn } from "../people/access";
+import { isOvertaken } from "../people/edits";
 import { MAX_ADDED_MIN, MAX_CLOCK_SEC, REGULATION_MIN } from "./clock";
 import { blowWhistle, matchNumber, nightCommand, preloadPeople, shirt } from "./night";
 import { matchesOf, queueOf } from "./queue";
@@ -19,7 +20,7 @@ export const startMatch = nightCommand(
     regulationMin: z.int().min(REGULATION_MIN.least).max(REGULATION_MIN.most),
   },
   {
-    run(ctx, { groupId, sessionId, number, home, away, regulationMin }) {
+    run(ctx, { groupId, sessionId, number, home, away, regulationMin }, { me }) {
       const everyone = [...home.playerIds, ...away.playerIds];
       if (home.shirt === away.shirt || !hasNoRepeats(everyone)) refuse("invalid");
       const id = matchIdOf(sessionId, number);
@@ -42,6 +43,7 @@ export const startMatch = nightCommand(
         endedAt: null,
         playedMs: 0,
         clockAt: ctx.actedAt,
+        scorerId: me.id,
       });
     },
   },
@@ -93,6 +95,18 @@ export const endMatch = nightCommand(
       queueOf(ctx, sessionId)
         .sort((a, b) => turn(a.shirt) - turn(b.shirt))
         .forEach(({ id }, queuePos) => ctx.update("teams", id, { queuePos }));
+    },
+  },
+);
+
+/** The latest to take over keeps the score. The other phone's goals are still taken. */
+export const takeOverScore = nightCommand(
+  { number: matchNumber },
+  {
+    run(ctx, { groupId, sessionId, number }, { me }) {
+      const { id } = ctx.need("matches", matchIdOf(sessionId, number));
+      if (isOvertaken(ctx, { table: "matches", id, groupId }, "scorerId")) return;
+      ctx.update("matches", id, { scorerId: me.id });
     },
   },
 );

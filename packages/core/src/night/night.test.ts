@@ -88,9 +88,10 @@ describe("the teams", () => {
   it("need two full sides and an admin", async () => {
     const fc = await drawnNight();
     const ids = fc.people.map(({ id }) => id);
-    const draw = (teams) => fc.p(2).try("confirmDraw", { teams });
-    expect(await draw([ids.slice(0, 3), ids.slice(3, 5)])).toBe("too_few_to_draw");
-    expect(await draw([ids.slice(0, 3), ids.slice(2, 5)])).toBe("invalid");
+    const phone = await fc.p(2).phone();
+    const draw = (teams) => phone.tap("confirmDraw", { teams })?.code;
+    expect(draw([ids.slice(0, 3), ids.slice(3, 5)])).toBe("too_few_to_draw");
+    expect(draw([ids.slice(0, 3), ids.slice(2, 5)])).toBe("invalid");
     expect(await fc.p(3).try("startMatch", fc.fixture())).toBe("not_allowed");
   });
 
@@ -129,7 +130,7 @@ describe("the teams", () => {
     await fc.at("15/05 19:50");
     expect(nightView(fc.sight(), fc.groupId, fc.sessionId).stage).toBe("gathering");
     await fc.draw();
-    expect(fc.live()).toMatchObject({ number: 2, home: { people: { length: 3 } } });
+    expect(fc.live()).toMatchObject({ number: 1, home: { people: { length: 3 } } });
   });
 
   it("stand when another admin's draw arrives after kick-off", async () => {
@@ -194,12 +195,13 @@ describe("a match", () => {
     const fc = await drawnNight();
     await fc.start();
     const [goal, own] = [await fc.goal(fc.p(1).id), await fc.goal(fc.p(2).id, true)];
+    const phone = await fc.p(1).phone();
     for (const [n, what] of [
       [1, goal],
       [4, goal],
       [3, own],
     ]) {
-      expect(await fc.p(1).try("recordAssist", fc.assistBy(fc.p(n).id, what))).toBe(
+      expect(phone.tap("recordAssist", fc.assistBy(fc.p(n).id, what))?.code).toBe(
         "assist_needs_goal",
       );
     }
@@ -263,20 +265,15 @@ describe("the schedule", () => {
     expect(await fc.p(1).try("cancelGame")).toBe("game_has_result");
   });
 
-  it("refuses a cancelled game's match ops, and takes them when it is restored", async () => {
+  it("keeps the unfinished match of a cancelled game, for when it is restored", async () => {
     const fc = await drawnNight();
     const phone = await fc.p(2).phone();
     phone.tap("startMatch", fc.fixture());
     phone.tap("recordGoal", fc.goalBy(fc.p(1).id));
     await fc.p(1).do("cancelGame");
-    await phone.sync();
-    expect(phone.failed.map(({ refusal }) => refusal.code)).toEqual([
-      "game_cancelled",
-      "game_cancelled",
-    ]);
+    expect((await phone.sync()).failed).toEqual([]);
+    expect(fc.game().cancelledAt).not.toBeNull();
     await fc.p(1).do("restoreGame");
-    for (const { id } of phone.failed) phone.retry(id, fc.backend.newId());
-    await phone.sync();
     expect(fc.live().home.score).toBe(1);
   });
 });

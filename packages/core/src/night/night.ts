@@ -1,11 +1,11 @@
 import { z } from "zod";
 import type { Context } from "../engine/context";
 import { byId, query } from "../engine/query";
-import { refuse } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
 import type { GroupCommand } from "../people/access";
-import { gameCommand } from "../schedule/game";
 import type { InGame } from "../schedule/game";
+import { gameRecord } from "../schedule/game-record";
+import type { GameRecordInput } from "../schedule/game-record";
 import { playedMsAt } from "./clock";
 import { MAX_TEAMS } from "./rows";
 import type { Match } from "./rows";
@@ -16,27 +16,18 @@ export const shirt = z
   .max(MAX_TEAMS - 1);
 export const matchNumber = z.int().min(1).max(200);
 
-type NightInput<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>> & {
-  groupId: string;
-  sessionId: string;
-};
-
-/** For admins. It is taken however late it arrives, unless the game is cancelled. */
+/** For admins. It is taken however late it arrives, and whatever became of the game. */
 export function nightCommand<Shape extends z.ZodRawShape>(
   shape: Shape,
-  definition: Pick<GroupCommand<NightInput<Shape>, InGame>, "reads" | "run">,
+  definition: Pick<GroupCommand<GameRecordInput<Shape>, InGame>, "sees" | "reads" | "run">,
 ) {
-  return gameCommand(shape, {
-    kind: "record",
+  return gameRecord(shape, {
+    ...definition,
     rank: "admin",
     reads: (input, userId) => [
       query("matches", { sessionId: input.sessionId }),
       ...(definition.reads?.(input, userId) ?? []),
     ],
-    run(ctx, input, place) {
-      if (place.game.cancelledAt !== null) refuse("game_cancelled");
-      definition.run(ctx, input, place);
-    },
   });
 }
 

@@ -36,6 +36,8 @@ export interface Match {
   /** The clock read `playedMs` at the instant `clockAt`. */
   playedMs: number;
   clockAt: number;
+  /** The admin who keeps its score: whoever kicked off, until another takes over. */
+  scorerId: string | null;
 }
 
 export interface MatchEvent {
@@ -49,6 +51,8 @@ export interface MatchEvent {
   shirt: number;
   clockSec: number;
   linkedGoalId: string | null;
+  /** The goal from another phone that this looks like. It counts only once an admin says that it is another. */
+  twinOf: string | null;
   deleted: boolean;
   createdAt: number;
 }

@@ -7,8 +7,19 @@ export interface Score {
 }
 
 /** The events of a match that have not been undone. */
-export function standingEvents(db: Reader, matchId: string): MatchEvent[] {
+export function liveEvents(db: Reader, matchId: string): MatchEvent[] {
   return db.where("matchEvents", { matchId }).filter(({ deleted }) => !deleted);
+}
+
+/** The goal that keeps this one, or this assist, from counting until an admin has judged them. */
+export function heldBy(db: Reader, { twinOf }: MatchEvent): MatchEvent | undefined {
+  const first = twinOf ? db.get("matchEvents", twinOf) : undefined;
+  return first?.deleted ? undefined : first;
+}
+
+/** The events of a match that count. */
+export function standingEvents(db: Reader, matchId: string): MatchEvent[] {
+  return liveEvents(db, matchId).filter((event) => !heldBy(db, event));
 }
 
 export function scoreOf(match: Match, standing: readonly MatchEvent[]): Score {

@@ -2,7 +2,6 @@ import { z } from "zod";
 import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { query } from "../engine/query";
-import { refuse } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
 import { personIn } from "../people/access";
 import { currentGames } from "../schedule/game";
@@ -113,7 +112,7 @@ export const confirmDraw = nightCommand(
       const draw = teams.map((team) => team.map((id) => personIn(ctx, group.id, id).id));
       // The group's team size may have grown while the draw waited on an offline phone.
       const size = Math.min(group.playersPerTeam, Math.max(...draw.map((team) => team.length)));
-      if (missingForDraw(draw.flat().length, size) > 0) refuse("too_few_to_draw");
+      if (missingForDraw(draw.flat().length, size) > 0) ctx.object("too_few_to_draw");
       // Another admin's teams are already playing: they stand.
       if (game.drawn && matchesOf(ctx, game.id).length > 0) return;
       replaceTeams(ctx, game, draw);

@@ -1,7 +1,8 @@
 import type { Topic } from "../engine/topic";
-import { recordAssist, recordGoal, undoEvent } from "./events";
-import { endMatch, setAddedTime, setMatchClock, startMatch } from "./matches";
+import { judgeTwinGoal, recordAssist, recordGoal, undoEvent } from "./events";
+import { endMatch, setAddedTime, setMatchClock, startMatch, takeOverScore } from "./matches";
 import { endNight, finishedGameEndsMatches, gameFollowsMatches } from "./night";
+import { playedNightsStand } from "./played";
 import { matches, matchEvents, teams } from "./rows";
 import { confirmDraw, teamsFollowCheckIns, teamsFollowLinks } from "./teams";
 
@@ -15,9 +16,17 @@ export const night = {
     recordGoal,
     recordAssist,
     undoEvent,
+    judgeTwinGoal,
+    takeOverScore,
     endMatch,
     endNight,
   },
-  reactions: [teamsFollowCheckIns, teamsFollowLinks, gameFollowsMatches, finishedGameEndsMatches],
+  reactions: [
+    teamsFollowCheckIns,
+    teamsFollowLinks,
+    gameFollowsMatches,
+    finishedGameEndsMatches,
+    playedNightsStand,
+  ],
   timers: [],
 } satisfies Topic;

@@ -4,3 +4,4 @@ export * from "./groups";
 export * from "./inbox";
 export type { InvitePreview } from "./invite-preview";
 export * from "./previews";
+export * from "./op-subject";

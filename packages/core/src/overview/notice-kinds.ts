@@ -2,6 +2,7 @@ import { attendanceNotices } from "../attendance/notices";
 import { chatNotices } from "../chat/notices";
 import { keeperNotices } from "../keepers/notices";
 import { moneyNotices } from "../money/notices";
+import { nightNotices } from "../night/notices";
 import type { Kind } from "../notices/kind";
 import { peopleNotices } from "../people/notices";
 import { scheduleNotices } from "../schedule/notices";
@@ -10,6 +11,7 @@ export const NOTICE_KINDS: readonly Kind[] = [
   peopleNotices,
   scheduleNotices,
   attendanceNotices,
+  nightNotices,
   moneyNotices,
   keeperNotices,
   chatNotices,

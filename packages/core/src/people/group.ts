@@ -3,9 +3,11 @@ import { z } from "zod";
 import { command } from "../engine/command";
 import { cents, line, newRowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
+import { LONGEST_OFFLINE } from "../engine/time";
 import { isCanonicalPixKey, STATE_CODES } from "../input";
 import { groupCommand } from "./access";
-import { newInviteCode } from "./invite";
+import { isOvertaken } from "./edits";
+import { linkKey, newInviteCode, seesLink } from "./invite";
 import { needRoomForGroup, needRoomInPlan } from "./plan";
 import { profileOf, publicFace } from "./profile";
 import { GAME_TYPES, groupIdOf, membershipIdOf, newMembership } from "./rows";
@@ -34,25 +36,28 @@ export const houseFields = z.object({
 /** The first half of `createGroup`, which the schedule completes with a weekly game. */
 export const foundGroup = command({
   kind: "record",
-  input: houseFields.extend({ key: newRowId }),
+  input: houseFields.extend({ key: newRowId, linkKey }),
+  sees: seesLink,
   scopes: ({ key }, userId) => [groupIdOf(userId, key), userId],
   reads: ({ key }, userId) => [
     byId("users", userId),
     byId("groups", groupIdOf(userId, key)),
     query("groups", { ownerId: userId }),
   ],
-  run(ctx, { key, ...fields }) {
+  run(ctx, { key, linkKey, ...fields }) {
     const user = profileOf(ctx);
     const groupId = groupIdOf(user.id, key);
     needRoomForGroup(ctx);
+    // Its first game follows from this, and may have been played by now.
+    const createdAt = Math.max(ctx.actedAt, ctx.now - LONGEST_OFFLINE);
     ctx.insert("groups", {
       ...fields,
       id: groupId,
       ownerId: user.id,
-      inviteCode: newInviteCode(ctx),
+      inviteCode: newInviteCode(ctx, linkKey),
       archived: false,
       heirId: null,
-      createdAt: ctx.now,
+      createdAt,
     });
     ctx.insert(
       "memberships",
@@ -62,7 +67,7 @@ export const foundGroup = command({
         kind: "member",
         userId: user.id,
         role: "owner",
-        joinedAt: ctx.now,
+        joinedAt: createdAt,
         ...publicFace(user),
       }),
     );
@@ -77,6 +82,8 @@ export const archiveGroup = groupCommand(
     whenArchived: true,
     locksUser: true,
     run(ctx, { archived, feeSeenCents }, { group }) {
+      if (isOvertaken(ctx, { table: "groups", id: group.id, groupId: group.id }, "archived"))
+        return;
       ctx.budget.allow(feeSeenCents);
       if (group.archived && !archived) needRoomInPlan(ctx);
       ctx.update("groups", group.id, { archived, heirId: null });

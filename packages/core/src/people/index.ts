@@ -1,8 +1,9 @@
 export { hasRank, roster } from "./access";
 export { canRemove } from "./members";
 export { canOwnAnotherGroup, isPro } from "./plan";
-export { profileFields, roundCoordinate } from "./profile";
+export { profileChanges, profileFields, roundCoordinate } from "./profile";
 export { GAME_TYPES, groupIdOf, membershipIdOf, POSITIONS } from "./rows";
 export type { GameType, Group, Membership, Position, Role, User } from "./rows";
 export { isAdmin, viewerOf } from "./viewer";
 export * from "./views";
+export type { Edits } from "./edits";

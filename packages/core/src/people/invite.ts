@@ -1,10 +1,14 @@
 import { z } from "zod";
 import { command } from "../engine/command";
 import type { Context } from "../engine/context";
+import { rowId } from "../engine/fields";
+import { idFromName } from "../engine/ids";
 import { byId, query } from "../engine/query";
+import type { Sight } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from "../input";
 import { groupCommand } from "./access";
+import { isOvertaken } from "./edits";
 import { profileOf, publicFace } from "./profile";
 import { membershipIdOf, newMembership } from "./rows";
 
@@ -18,9 +22,15 @@ declare module "../engine/refusal" {
 
 const MAX_ROSTER = 300;
 
-/** Hashed from the op's random id, so it can be shared offline, yet nobody can choose a code. */
-export function newInviteCode(ctx: Context): string {
-  const hex = ctx.freshId("inviteCode").replaceAll("-", "");
+/** The id of the op that first made a link. A retry is another op, and must give the same link. */
+export const linkKey = rowId.optional();
+
+export const seesLink = (_sight: Sight, _input: object, opId: string) => ({ linkKey: opId });
+
+/** Hashed from a random id, so it can be shared offline, yet nobody can choose a code. */
+export function newInviteCode(ctx: Context<string>, key: string | undefined): string {
+  const id = key ? idFromName(`${ctx.userId}/${key}/inviteCode/0`) : ctx.freshId("inviteCode");
+  const hex = id.replaceAll("-", "");
   return Array.from({ length: INVITE_CODE_LENGTH }, (_, index) => {
     const chunk = parseInt(hex.slice(index * 4, index * 4 + 4), 16);
     return INVITE_ALPHABET[chunk % INVITE_ALPHABET.length];
@@ -60,12 +70,14 @@ export const joinGroup = command({
 });
 
 export const replaceInviteLink = groupCommand(
-  {},
+  { linkKey },
   {
     kind: "request",
     rank: "admin",
-    run(ctx, { groupId }) {
-      ctx.update("groups", groupId, { inviteCode: newInviteCode(ctx) });
+    sees: seesLink,
+    run(ctx, { groupId, linkKey }) {
+      if (isOvertaken(ctx, { table: "groups", id: groupId, groupId }, "inviteCode")) return;
+      ctx.update("groups", groupId, { inviteCode: newInviteCode(ctx, linkKey) });
     },
   },
 );

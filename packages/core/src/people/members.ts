@@ -5,6 +5,7 @@ import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { groupCommand, hasRank, personIn } from "./access";
+import { editsRead, notOvertaken } from "./edits";
 import { needRoomOnRoster } from "./invite";
 import { peopleNotices } from "./notices";
 import type { Membership } from "./rows";
@@ -16,12 +17,24 @@ declare module "../engine/refusal" {
   }
 }
 
-const reads = ({ membershipId }: { membershipId: string }) => [byId("memberships", membershipId)];
+const reads = ({ membershipId }: { membershipId: string }) => [
+  byId("memberships", membershipId),
+  editsRead("memberships", membershipId),
+];
 
 /** The person that an op names, who must still be on the roster. */
 export function onRoster(ctx: Context, groupId: string, membershipId: string): Membership {
   const person = personIn(ctx, groupId, membershipId);
   return person.active ? person : refuse("person_left");
+}
+
+/** Sets what an admin chose for a person, unless a later choice has arrived first. */
+export function editPerson(
+  ctx: Context,
+  { id, groupId }: Membership,
+  changes: Partial<Membership>,
+) {
+  ctx.update("memberships", id, notOvertaken(ctx, { table: "memberships", id, groupId }, changes));
 }
 
 export const setRole = groupCommand(
@@ -33,7 +46,7 @@ export const setRole = groupCommand(
     run(ctx, { groupId, membershipId, role }) {
       const person = onRoster(ctx, groupId, membershipId);
       if (person.kind !== "member" || person.role === "owner") refuse("not_allowed");
-      ctx.update("memberships", person.id, { role });
+      editPerson(ctx, person, { role });
     },
   },
 );
@@ -45,7 +58,7 @@ export const setBilling = groupCommand(
     rank: "owner",
     reads,
     run(ctx, { groupId, membershipId, billing }) {
-      ctx.update("memberships", onRoster(ctx, groupId, membershipId).id, { billing });
+      editPerson(ctx, onRoster(ctx, groupId, membershipId), { billing });
     },
   },
 );
@@ -57,8 +70,9 @@ export const setRating = groupCommand(
     rank: "admin",
     reads,
     run(ctx, { groupId, membershipId, rating }) {
-      const { id } = onRoster(ctx, groupId, membershipId);
-      ctx.update("memberships", id, { rating: Math.round(rating * 10) / 10 });
+      editPerson(ctx, onRoster(ctx, groupId, membershipId), {
+        rating: Math.round(rating * 10) / 10,
+      });
     },
   },
 );

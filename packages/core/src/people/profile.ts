@@ -7,6 +7,7 @@ import { refuse } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
 import { STATE_CODES } from "../input";
 import { LANGUAGES } from "../input/language";
+import { changesOf, editsRead, notOvertaken } from "./edits";
 import { POSITIONS } from "./rows";
 import type { Membership, User } from "./rows";
 
@@ -35,13 +36,27 @@ export const profileFields = z.object({
     .optional(),
 });
 
+const WHEREABOUTS = ["city", "state", "lat", "lng"];
+
+const reads = (_: unknown, userId: string) => [byId("users", userId), editsRead("users", userId)];
+
+function edit(ctx: Context<string>, changes: Partial<User>): void {
+  const { id } = profileOf(ctx);
+  const edited = { table: "users", id, together: WHEREABOUTS } as const;
+  ctx.update("users", id, notOvertaken(ctx, edited, changes));
+}
+
+export const profileChanges = <Fields extends object>(shown: object, typed: Fields) =>
+  changesOf(shown, typed, WHEREABOUTS);
+
+/** The whole profile, as it is first filled in. */
 export const saveProfile = command({
   kind: "record",
   input: profileFields,
-  reads: (_, userId) => [byId("users", userId)],
+  reads,
   run(ctx, fields) {
     const id = ctx.userId;
-    if (ctx.get("users", id)) ctx.update("users", profileOf(ctx).id, fields);
+    if (ctx.get("users", id)) edit(ctx, fields);
     else
       ctx.insert("users", {
         id,
@@ -52,6 +67,14 @@ export const saveProfile = command({
         deletedAt: null,
       });
   },
+});
+
+/** Carries only the fields that its user changed, so one device undoes nothing of another's. */
+export const editProfile = command({
+  kind: "request",
+  input: z.object({ changes: profileFields.partial() }),
+  reads,
+  run: (ctx, { changes }) => edit(ctx, changes),
 });
 
 export function profileOf(ctx: Context<string>): User {

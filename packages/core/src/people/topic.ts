@@ -1,17 +1,19 @@
 import type { Topic } from "../engine/topic";
+import { edits, eraseEdits } from "./edits";
 import { archiveGroup } from "./group";
 import { answerGroupOffer, offerGroup } from "./handover";
 import { joinGroup, replaceInviteLink } from "./invite";
 import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";
 import { eraseNotices, muteReminder, setCalendarKey, setUrgentByContact } from "./notice-settings";
-import { membershipsFollowProfile, saveProfile } from "./profile";
+import { editProfile, membershipsFollowProfile, saveProfile } from "./profile";
 import { markNamesakes } from "./namesakes";
 import { groups, memberships, users } from "./rows";
 
 export const people = {
-  tables: { users, groups, memberships },
+  tables: { users, groups, memberships, edits },
   commands: {
     saveProfile,
+    editProfile,
     archiveGroup,
     joinGroup,
     replaceInviteLink,
@@ -27,6 +29,6 @@ export const people = {
     setUrgentByContact,
     setCalendarKey,
   },
-  reactions: [membershipsFollowProfile, markNamesakes, eraseNotices],
+  reactions: [eraseEdits, membershipsFollowProfile, markNamesakes, eraseNotices],
   timers: [],
 } satisfies Topic;

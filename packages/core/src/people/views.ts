@@ -33,17 +33,6 @@ export function byName(a: Membership, b: Membership): number {
   return first === second ? 0 : first < second ? -1 : 1;
 }
 
-/** The names of the person and the group that an op is about, as far as the user can see them. */
-export function opSubjectView(
-  { db }: Sight,
-  { membershipId = "", groupId = "" }: { membershipId?: string | null; groupId?: string },
-): string[] {
-  const person = db.get("memberships", membershipId ?? "");
-  return [person && displayName(person), db.get("groups", groupId)?.name].flatMap(
-    (name) => name || [],
-  );
-}
-
 export function isAloneView({ db }: Sight, groupId: string): boolean {
   return db.where("memberships", { groupId, active: true }).length === 1;
 }

@@ -1,8 +1,10 @@
 import { z } from "zod";
+import type { Context } from "../engine/context";
 import { line } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { aboutGame } from "../notices/facts";
+import { isOvertaken } from "../people/edits";
 import { announce } from "./announce";
 import {
   backOn,
@@ -30,6 +32,9 @@ export const MAX_REASON_LENGTH = 120;
 /** What the admin was shown that the keepers would be owed. */
 export const feeSeen = z.int().min(0).default(0);
 
+const isDecidedSince = (ctx: Context, { id, groupId }: Session) =>
+  isOvertaken(ctx, { table: "sessions", id, groupId }, "cancelledAt");
+
 export function whyNotCancel(game: Session, now: number): "game_has_result" | "game_over" | null {
   if (game.hasResult) return "game_has_result";
   return gameState(game, now) === "finished" ? "game_over" : null;
@@ -42,7 +47,7 @@ export const cancelGame = gameCommand(
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId, sessionId, reason, feeSeenCents }, { game }) {
-      if (!isLive(game)) return;
+      if (isDecidedSince(ctx, game) || !isLive(game)) return;
       const why = whyNotCancel(game, ctx.now);
       if (why) refuse(why);
       ctx.budget.allow(feeSeenCents);
@@ -63,7 +68,7 @@ export const restoreGame = gameCommand(
     rank: "admin",
     reads: scheduleReads,
     run(ctx, { groupId }, { game }) {
-      if (isLive(game)) return;
+      if (isDecidedSince(ctx, game) || isLive(game)) return;
       const why = whyNotRestore(game, ctx.now);
       if (why) refuse(why);
       if (overlapping(game, currentGames(ctx, groupId))) refuse("games_overlap");

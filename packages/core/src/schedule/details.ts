@@ -26,6 +26,8 @@ export const gameFields = patternFields
 export const gameChanges = gameFields.partial();
 export type GameChanges = z.infer<typeof gameChanges>;
 
+export const VENUE = ["venueName", "lat", "lng"];
+
 export type Details = Partial<Omit<Usual, "weekday"> & { date: string }>;
 
 const DAYS_AHEAD = 366;

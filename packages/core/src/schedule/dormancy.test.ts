@@ -43,7 +43,7 @@ describe("a group that nobody opens", () => {
     await fc.p(3).do("openGroup");
     expect(await fc.p(3).try("wakeGroup")).toBe("not_allowed");
     const extra = { id: fc.backend.newId(), date: "2027-11-06" };
-    expect(await fc.p(1).try("addGame", extra)).toBe("group_asleep");
+    expect((await fc.p(1).phone()).tap("addGame", extra)?.code).toBe("group_asleep");
     expect(diaryOf(fc).games()).toEqual([]);
     await fc.p(2).do("wakeGroup");
     expect(await dormantAt(fc, "01/11 09:01")).toBe(false);

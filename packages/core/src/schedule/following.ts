@@ -2,8 +2,9 @@ import type { Context } from "../engine/context";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
+import { notOvertaken } from "../people/edits";
 import { aboutChange, announce } from "./announce";
-import { gameChanges, timesOf, whyNotThen, withPin } from "./details";
+import { gameChanges, timesOf, VENUE, whyNotThen, withPin } from "./details";
 import type { GameChanges } from "./details";
 import { currentGames, gameCommand, hasStarted, isLive, saveGames, scheduleReads } from "./game";
 import { weekdayOf } from "./local-time";
@@ -95,6 +96,16 @@ export function planFollowing(
   return { ...plan, problem };
 }
 
+/** Editing the group and "this and following" change the same weekly game. */
+export function latestOfSeries<Changes extends object>(
+  ctx: Context,
+  groupId: string,
+  id: string,
+  changes: Changes,
+) {
+  return notOvertaken(ctx, { table: "series", id, groupId, together: VENUE }, changes);
+}
+
 /** `changes.date` is the chosen game's new date, which also gives the new weekday. */
 export const changeFollowing = gameCommand(
   { changes: gameChanges },
@@ -104,7 +115,13 @@ export const changeFollowing = gameCommand(
     reads: scheduleReads,
     run(ctx, { groupId, changes }, { game }) {
       const weekly = weeklyOf(ctx, groupId, game.seriesId) ?? refuse("not_found");
-      const plan = planFollowing(ctx, weekly, game, changes, ctx.now);
+      const plan = planFollowing(
+        ctx,
+        weekly,
+        game,
+        latestOfSeries(ctx, groupId, game.seriesId, changes),
+        ctx.now,
+      );
       if (plan.problem) refuse(plan.problem);
       applyPlan(ctx, groupId, plan);
     },

@@ -20,9 +20,12 @@ const FINISHES_AFTER = 12 * HOUR;
 
 export type GameState = "scheduled" | "open" | "drawn" | "playing" | "finished" | "cancelled";
 
+/** When a night that nobody ends is over. */
+export const finishesAt = (game: Session) => game.endsAt + FINISHES_AFTER;
+
 export function gameState(game: Session, now: number): GameState {
   if (game.cancelledAt !== null) return "cancelled";
-  if (game.finishedAt !== null || now >= game.endsAt + FINISHES_AFTER) return "finished";
+  if (game.finishedAt !== null || now >= finishesAt(game)) return "finished";
   if (game.matchRunning || game.hasResult) return "playing";
   if (game.drawn) return "drawn";
   return now >= game.opensAt ? "open" : "scheduled";
@@ -85,10 +88,10 @@ export function nextGame(db: Reader, groupId: string, now: number): Session | nu
 }
 
 export const closeGames = timer("sessions", {
-  dueAt: (game) => (game.closed ? null : game.endsAt + FINISHES_AFTER),
+  dueAt: (game) => (game.closed ? null : finishesAt(game)),
   run(ctx, game) {
     const played = game.cancelledAt === null;
-    const finishedAt = game.finishedAt ?? (played ? game.endsAt + FINISHES_AFTER : null);
+    const finishedAt = game.finishedAt ?? (played ? finishesAt(game) : null);
     ctx.update("sessions", game.id, { closed: true, finishedAt });
   },
 });

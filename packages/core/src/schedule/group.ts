@@ -3,11 +3,12 @@ import { command } from "../engine/command";
 import { rowId } from "../engine/fields";
 import type { Reader } from "../engine/query";
 import { groupCommand } from "../people/access";
+import { notOvertaken } from "../people/edits";
 import { foundGroup, houseFields } from "../people/group";
 import { groupIdOf } from "../people/rows";
 import type { Group } from "../people/rows";
 import { saveSchedule } from "./break-days";
-import { applyPlan } from "./following";
+import { applyPlan, latestOfSeries } from "./following";
 import { currentGames, hasStarted, scheduleReads } from "./game";
 import { addDays, instantOf, weekdayOf } from "./local-time";
 import { patternFields, usualOf, weekliesOf } from "./pattern";
@@ -115,6 +116,8 @@ export function planGroupEdit(db: Reader, group: Group, edit: GroupEdit, now: nu
   return planSeries(games, weeklies[0]?.schedule.breaks ?? [], changes, now);
 }
 
+const WHEREABOUTS = ["city", "state", "zone"];
+
 /** Carries only the fields that its user changed, so a late edit undoes nobody else's. */
 export const editGroup = groupCommand(
   { changes: groupFields.partial(), seriesId: rowId.optional() },
@@ -122,9 +125,18 @@ export const editGroup = groupCommand(
     kind: "request",
     rank: "owner",
     reads: scheduleReads,
-    run(ctx, edit, { group }) {
-      const plan = planGroupEdit(ctx, group, edit, ctx.now);
-      saveSchedule(ctx, ctx.update("groups", group.id, split(edit.changes).house), {});
+    run(ctx, { groupId, seriesId, changes }, { group }) {
+      const { pattern, house } = split(changes);
+      const ofGroup = { table: "groups", id: groupId, groupId, together: WHEREABOUTS } as const;
+      const latest = notOvertaken(ctx, ofGroup, house);
+      const ofSeries = latestOfSeries(ctx, groupId, seriesId ?? groupId, pattern);
+      const plan = planGroupEdit(
+        ctx,
+        group,
+        { seriesId, changes: { ...latest, ...ofSeries } },
+        ctx.now,
+      );
+      saveSchedule(ctx, ctx.update("groups", groupId, latest), {});
       applyPlan(ctx, group.id, plan);
     },
   },

@@ -80,6 +80,11 @@ export const scheduleNotices = kinds({
     pt: ({ when, venue }) => `Jogo extra: ${when}, ${venue}.`,
     en: ({ when, venue }) => `Extra game: ${when}, ${venue}.`,
   }),
+  extra_game_overlaps: kind<OfGame>({
+    pt: ({ when }) => `O jogo extra de ${when} ficou cancelado: já havia outro nesse horário.`,
+    en: ({ when }) => `The extra game of ${when} is cancelled: another was already at that time.`,
+    actorToo: true,
+  }),
   /** Names the first game that changed. */
   schedule_changed: kind<OfGame & Near>({
     pt: ({ when, venue, before }) => `A pelada mudou a partir de ${when}, ${venue}.${before}`,

@@ -3,19 +3,32 @@ import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
+import { LONGEST_OFFLINE } from "../engine/time";
 import { aboutGame } from "../notices/facts";
-import { groupCommand } from "../people/access";
+import { notify } from "../notices/notify";
+import { adminsOf, groupCommand } from "../people/access";
+import { notOvertaken } from "../people/edits";
 import { aboutChange, announce } from "./announce";
 import {
   changedDetails,
   gameChanges,
   gameFields,
+  lastDate,
+  VENUE,
   whyNotThen,
   withDetails,
   withPin,
 } from "./details";
 import type { GameChanges } from "./details";
-import { currentGames, gameCommand, isLive, overlapping, saveGames, scheduleReads } from "./game";
+import {
+  calledOff,
+  currentGames,
+  gameCommand,
+  isLive,
+  overlapping,
+  saveGames,
+  scheduleReads,
+} from "./game";
 import { addDays } from "./local-time";
 import { scheduleNotices } from "./notices";
 import { weeklyOf } from "./pattern";
@@ -79,7 +92,9 @@ export const changeGame = gameCommand(
     reads: scheduleReads,
     run(ctx, { groupId, changes }, { game: before }) {
       const weekly = weeklyOf(ctx, groupId, before.seriesId) ?? refuse("not_found");
-      const { game, problem } = planChange(ctx, weekly, before, changes, ctx.now);
+      const edited = { table: "sessions", id: before.id, groupId, together: VENUE } as const;
+      const latest = notOvertaken(ctx, edited, changes);
+      const { game, problem } = planChange(ctx, weekly, before, latest, ctx.now);
       if (problem) refuse(problem);
       saveGames(ctx, [game]);
       if (changedDetails(before, game).length === 0) return;
@@ -105,21 +120,32 @@ export function planExtra(
   return { game, problem };
 }
 
-/** Whatever is left out is as in the weekly games. */
+/** Whatever is left out is as in the weekly games. It may arrive with its night already played. */
 export const addGame = groupCommand(
   { ...gameChanges.shape, id: newRowId, date: gameFields.shape.date },
   {
     kind: "record",
     rank: "admin",
+    sees({ db }, { groupId }) {
+      const usual = weeklyOf(db, groupId)?.usual;
+      return usual ? { startTime: usual.startTime, durationMin: usual.durationMin } : {};
+    },
     reads: (input) => [byId("sessions", input.id), ...scheduleReads(input)],
-    run(ctx, { groupId, id, ...fields }) {
+    run(ctx, { groupId, id, ...fields }, { group }) {
       const weekly = weeklyOf(ctx, groupId) ?? refuse("not_found");
       const { game, problem } = planExtra(ctx, weekly, id, fields, ctx.now);
-      if (problem) refuse(problem);
-      ctx.insert("sessions", game);
-      announce(ctx, scheduleNotices.game_added, { ...aboutGame(game), venueName: game.venueName }, [
-        game,
-      ]);
+      if (problem) ctx.object(problem);
+      if (game.date > lastDate(ctx.now, game.zone)) refuse("too_far_ahead");
+      if (game.startsAt < ctx.now - LONGEST_OFFLINE) refuse("in_the_past");
+      const facts = { ...aboutGame(game), venueName: game.venueName };
+      if (clashes(ctx, game, ctx.now)) {
+        ctx.insert("sessions", calledOff(game, "overlap", ctx.now));
+        notify(ctx, adminsOf(ctx, groupId), scheduleNotices.extra_game_overlaps, facts);
+      } else if (group.archived) ctx.insert("sessions", calledOff(game, "archive", ctx.now));
+      else {
+        ctx.insert("sessions", game);
+        if (ctx.now < game.endsAt) announce(ctx, scheduleNotices.game_added, facts, [game]);
+      }
     },
   },
 );

@@ -19,6 +19,8 @@ export interface Session {
   ordinal: number | null;
   /** The date that the series gives it, even if it was moved singly. */
   weeklyDate: string | null;
+  /** For a game that holds what happened on a date which another game left: that other game. */
+  movedToId: string | null;
   /** The date and time in `zone`. */
   date: string;
   startTime: string;

@@ -28,6 +28,7 @@ export function newGame(id: string, date: string, { series, usual }: Weekly): Se
     dailyFeeCents,
     ordinal: null,
     weeklyDate: null,
+    movedToId: null,
     revision: 0,
     own: [],
     was: {},

@@ -11,3 +11,4 @@ export { currency, definitionOf, scopeColumns, scopeFor, TABLE_NAMES, visibleRow
 export { commandOf } from "./step";
 export type * from "./store";
 export { scopesOfChange } from "./versions";
+export { isNews } from "./refusals";

@@ -2,6 +2,7 @@ import type { Refusal } from "../engine/refusal";
 import { DAY } from "../engine/time";
 import { MAX_OPS_PER_REQUEST } from "./protocol";
 import type { DeviceMark, NumberedOp, SyncResponse } from "./protocol";
+import { staysFailed } from "./refusals";
 import { commandOf } from "./step";
 
 /** Half of the server's limit on a body, which leaves room for wide characters and cursors. */
@@ -27,6 +28,8 @@ export interface Progress {
   device: DeviceMark | null;
   /** The server's, when it last answered. */
   epoch: string | null;
+  /** The time of that answer. Whatever the device does next is later, whatever its clock says. */
+  heardAt?: number;
   /** The server was put back to an earlier copy, and the person has yet to be told. */
   wentBack: boolean;
 }
@@ -72,12 +75,19 @@ export function settle(before: Sending, response: SyncResponse): Sending {
   });
   const isDone = (op: QueuedOp) => op.state === "accepted" && caughtUp;
   return {
-    outbox: judged.filter((op) => !isDone(op) && !(op.state === "refused" && commandOf(op)?.quiet)),
+    outbox: judged.filter(
+      (op) => !isDone(op) && (op.state !== "refused" || staysFailed(op, judged)),
+    ),
     kept: [
       ...kept.filter(({ keptAt }) => now - keptAt < RECORDS_KEPT_FOR),
       ...judged.filter((op) => isDone(op) && isRecord(op)).map((op) => ({ ...op, keptAt: now })),
     ],
-    progress: { device, epoch, wentBack: was.wentBack || lost || (was.epoch ?? epoch) !== epoch },
+    progress: {
+      device,
+      epoch,
+      heardAt: now,
+      wentBack: was.wentBack || lost || (was.epoch ?? epoch) !== epoch,
+    },
   };
 }
 

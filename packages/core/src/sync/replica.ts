@@ -57,7 +57,8 @@ export class Replica implements Sending {
 
   /** Queues an op and shows its effect, unless the rules refuse it already. */
   dispatch(tapped: Op): Refusal | null {
-    const op = asSeenBy({ db: this.rowSet, userId: this.userId }, tapped);
+    const actedAt = Math.max(tapped.actedAt, this.progress.heardAt ?? 0);
+    const op = asSeenBy({ db: this.rowSet, userId: this.userId }, { ...tapped, actedAt });
     const refusal = this.guess(op, true);
     if (!refusal) this.queue = [...this.queue, this.waiting(op)];
     return refusal;

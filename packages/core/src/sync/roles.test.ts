@@ -19,14 +19,15 @@ const WHO_MAY = {
     takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
     takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
-    confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent endMatch endNight`,
+    confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
+    judgeTwinGoal takeOverScore endMatch endNight`,
   player: `leaveGroup answerGroupOffer openGroup answer checkIn addGuest seeGame markAway cancelAway
     sendMessage readChat`,
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow
     confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating`,
   /** These act on the sender's own account, and on nobody else's rows. */
-  anyone: `saveProfile createGroup joinGroup grantPro saveKeeperProfile
+  anyone: `saveProfile editProfile createGroup joinGroup grantPro saveKeeperProfile editKeeperProfile
     seeNotices muteReminder setUrgentByContact setCalendarKey`,
 };
 

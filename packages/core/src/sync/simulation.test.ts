@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { selfViewer } from "../engine";
 import { viewerOf } from "../people";
-import { Dice, memoryBackend, PLAYS, simulate } from "../testing";
+import { Dice, memoryBackend, PLAYS, simulate, Witness } from "../testing";
 import { TABLE_NAMES, visibleRow } from "./scopes";
 
 const RUNS = 10;
@@ -69,22 +69,25 @@ function serverWithTwin(accepted) {
 }
 
 describe.each(Object.keys(PLAYS))("phones on a bad line, mostly busy with %s", (focus) => {
-  it("end equal to the server, with every op applied exactly once and no rule broken", async () => {
+  it("end equal to the server, with every op applied exactly once, no record lost and no rule broken", async () => {
     const accepted = new Set();
     const property = fc.asyncProperty(
       fc.noShrink(fc.noBias(fc.infiniteStream(fc.nat()))),
       async (numbers) => {
         const { backend, twin } = serverWithTwin(accepted);
         const { rows } = backend.store;
-        const phones = await simulate(backend, {
+        const witness = new Witness(rows);
+        const phones = await simulate(witness.beside(backend), {
           focus,
           turns: TURNS,
           dice: new Dice(() => numbers.next().value),
+          onTap: (phone, op) => witness.tapped(phone, op),
           afterTurn: () => {
             for (const play of Object.values(PLAYS)) play.check?.(rows, backend.clock.now());
           },
         });
 
+        witness.check();
         expect(tablesOf(rows)).toEqual(tablesOf(twin.store.rows));
         for (const phone of phones) {
           expect(phone.outbox.filter(({ state }) => state !== "refused")).toEqual([]);

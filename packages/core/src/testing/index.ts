@@ -12,3 +12,4 @@ export { newKeeperProfile } from "../keepers/profile";
 export { searchKeepers } from "./search-in-memory";
 export { sampleGroup } from "./sample";
 export { requestOf } from "./request";
+export { Witness } from "./witness";

@@ -89,6 +89,7 @@ async function tidyUp({ p, backend }: Quinta): Promise<void> {
   const careca = { kind: "known", id: p(7).id, answer: "going", alias: "Careca" };
   await p(1).do("applyPastedList", { people: [careca] });
   await p(5).do("addGuest", { guestId: backend.newId(), name: "Primo do Zé" });
+  await p(1).do("setRating", { membershipId: p(6).id, rating: 4 });
   await p(1).do("setCalendarKey", { key: backend.newId() });
   const [kept, dropped] = [backend.newId(), backend.newId()];
   await p(8).do("markAway", { absenceId: kept, firstDate: "2027-01-10", lastDate: "2027-01-20" });

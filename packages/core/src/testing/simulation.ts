@@ -1,7 +1,10 @@
 import { DAY, HOUR, MINUTE } from "../engine/time";
 import type { CommandName } from "../rulebook";
 import { currentGames, nextGame } from "../schedule/game";
+import type { Op } from "../sync/protocol";
 import type { Backend } from "./backend";
+import { meddling, wholeNight } from "./offline-night";
+import type { Tap } from "./offline-night";
 import type { Phone } from "./phone";
 import type { Dice, Play, Turn } from "./play";
 import { attendancePlay } from "./plays/attendance";
@@ -36,13 +39,17 @@ export interface Simulation {
   turns: number;
   dice: Dice;
   afterTurn?: () => void;
+  /** Hears of each op that a phone queues, as the phone shows things just after it. */
+  onTap?: (phone: Phone, op: Op) => void;
 }
 
 /**
  * Several phones send random commands over a bad line: they stay offline, lose answers and repeat
- * requests, while time passes and the sweep runs. In the end all sync, and are returned.
+ * requests, while time passes and the sweep runs. One admin plays a whole night out of reach.
+ * In the end all sync, and are returned.
  */
-export async function simulate(backend: Backend, { focus, turns, dice, afterTurn }: Simulation) {
+export async function simulate(backend: Backend, simulation: Simulation) {
+  const { focus, turns, dice, afterTurn, onTap } = simulation;
   const fc = await foundQuinta(backend, { players: 7, group: { playersPerTeam: 3, capacity: 4 } });
   await fc.at(dice.pick(["11/05 09:00", "13/05 15:00", "13/05 19:40"]));
   const others = (await PLAYS[focus]?.setUp?.(fc)) ?? [];
@@ -52,13 +59,42 @@ export async function simulate(backend: Backend, { focus, turns, dice, afterTurn
   for (const person of cast) phones.push(await person.phone());
   const busiest = [...phones.slice(0, 3), ...phones.slice(phones.length - others.length)];
 
+  function tap(phone: Phone, [name, input]: Tap): void {
+    if (!input) return;
+    const refusal = phone.tap(name, input);
+    if (refusal?.code === "invalid") throw new Error(`The move for ${name} is not a valid input`);
+    const op = phone.outbox.at(-1);
+    if (!refusal && op) onTap?.(phone, op);
+  }
+
+  /** One admin plays a night with no signal, while another, who has one, changes things. */
+  async function playOffline(phone: Phone, other: Phone): Promise<void> {
+    const see = (who = phone) => turnOf(backend, who, dice, fc.inviteCode);
+    await phone.sync();
+    const game = nextGame(phone.rows, fc.groupId, backend.clock.now());
+    for (const each of wholeNight(see, fc.groupId)) {
+      tap(phone, each);
+      if (!game || !dice.chance(8)) continue;
+      await fc.at(backend.clock.now() + MINUTE);
+      tap(await other.sync(), meddling(see(other), game));
+      await other.sync();
+      afterTurn?.();
+    }
+    await fc.at(backend.clock.now() + pause(dice));
+  }
+
+  const nightAt = dice.between(0, turns);
   for (let count = 0; count < turns; count++) {
+    const [first, , second] = phones;
+    if (count === nightAt && first && second) {
+      await (dice.chance(50) ? playOffline(first, second) : playOffline(second, first));
+    }
     const phone = dice.pick(
       dice.chance(60) ? busiest.filter((each) => phones.includes(each)) : phones,
     );
     if (!phone) continue;
     if (dice.chance(50)) await phone.sync();
-    move(phone, turnOf(backend, phone, dice, fc.inviteCode), focus);
+    for (const each of move(turnOf(backend, phone, dice, fc.inviteCode), focus)) tap(phone, each);
     await useTheLine(backend, phone, dice);
     if (dice.chance(15)) await fc.at(backend.clock.now() + pause(dice));
     if (dice.between(1, 4 * turns) === 1) {
@@ -73,16 +109,19 @@ export async function simulate(backend: Backend, { focus, turns, dice, afterTurn
 
 const pause = (dice: Dice) => dice.pick([MINUTE, 5 * MINUTE, 20 * MINUTE, HOUR, 3 * HOUR, DAY]);
 
-function move(phone: Phone, turn: Turn, focus: string): void {
+/** One tap, and now and then the Undo that its screen offers. */
+function move(turn: Turn, focus: string): Tap[] {
   const topic = turn.dice.chance(65) ? PLAYS[focus] : turn.dice.pick(Object.values(PLAYS));
   const moves = Object.entries(topic?.moves ?? {}).flatMap(([name, choose]) => {
     const input = choose(turn);
     return input ? [{ name: name as CommandName, input }] : [];
   });
   const chosen = turn.dice.pick(moves);
-  if (chosen && phone.tap(chosen.name, chosen.input)?.code === "invalid") {
-    throw new Error(`The move for ${chosen.name} is not a valid input`);
-  }
+  if (!chosen) return [];
+  const { name, input } = chosen;
+  const isUndone = "checkedIn" in input && name.startsWith("checkIn") && turn.dice.chance(20);
+  const undo: Tap[] = isUndone ? [[name, { ...input, checkedIn: !input.checkedIn }]] : [];
+  return [[name, input], ...undo];
 }
 
 async function useTheLine(backend: Backend, phone: Phone, dice: Dice): Promise<void> {

@@ -1,10 +1,17 @@
-import { KEEPER_DEFAULTS, keeperProfileFields, ownKeeperProfile } from "@pelada/core";
+import {
+  KEEPER_DEFAULTS,
+  keeperProfileChanges,
+  keeperProfileFields,
+  ownKeeperProfile,
+} from "@pelada/core";
 import type { KeeperProfileFields } from "@pelada/core";
 import { act } from "@/data/ops";
 import { readView } from "@/data/views";
 
 export function changeKeeperProfile(changes: Partial<KeeperProfileFields>): boolean {
-  const fields = { ...KEEPER_DEFAULTS, ...readView(ownKeeperProfile), ...changes };
+  const profile = readView(ownKeeperProfile);
   // Parsing rounds the position before it leaves the phone.
-  return act("saveKeeperProfile", keeperProfileFields.parse(fields));
+  const fields = keeperProfileFields.parse({ ...KEEPER_DEFAULTS, ...profile, ...changes });
+  if (!profile) return act("saveKeeperProfile", fields);
+  return act("editKeeperProfile", { changes: keeperProfileChanges(profile, fields) });
 }

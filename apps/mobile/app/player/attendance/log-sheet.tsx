@@ -20,12 +20,13 @@ export function LogSheet({ game, me, onClose }: Props) {
       subtitle={isAdmin(me) ? undefined : t("attendance.log.ownOnly")}
       onClose={onClose}
     >
-      {lines.map(({ id, act, at, person, by }) => {
+      {lines.map(({ id, act, at, undone, person, by }) => {
         const when = momentText(at, game.zone);
+        const what = t(`attendance.log.acts.${act}`, { name: nameOf(person) });
         return (
           <ListRow
             key={id}
-            title={t(`attendance.log.acts.${act}`, { name: nameOf(person) })}
+            title={undone ? t("attendance.log.takenBack", { what }) : what}
             subtitle={by ? t("attendance.log.by", { when, name: nameOf(by) }) : when}
           />
         );

@@ -17,6 +17,7 @@ import { NoNight } from "./no-night";
 import { GoalLog, NextUp, Players } from "./on-court";
 import { BeforeKickOff, ClockButtons, RefereeSheets } from "./referee";
 import { Scoreboard } from "./scoreboard";
+import { SameGoal, TakeOver } from "./two-phones";
 import { useFinalWhistle } from "./use-final-whistle";
 import { useMatch } from "./use-match";
 
@@ -44,11 +45,12 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
   const { t } = useTranslation();
   const ids = { groupId: group.id, sessionId: game.id };
   const match = useMatch(ids, live);
-  const timeUp = useFinalWhistle(live.clock, admin);
+  const scoring = admin && !live.keptBy;
+  const timeUp = useFinalWhistle(live.clock, scoring);
   const refused = useStatus(({ outbox }) => outbox.some(({ state }) => state === "refused"));
   useScreenAwake();
 
-  const { clock, court } = match;
+  const { clock, court, keptBy } = match;
   const { playersPerTeam } = group;
   const { change } = court;
   const choose = useCallback(
@@ -72,12 +74,23 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
       }
     >
       {/* Keyed, so that each match starts scrolled to its players. */}
-      <Pane key={match.number} ground="navy" footer={admin && <ClockButtons match={match} />}>
+      <Pane
+        key={match.number}
+        ground="navy"
+        footer={
+          admin &&
+          (keptBy ? <TakeOver ids={ids} keptBy={keptBy} /> : <ClockButtons match={match} />)
+        }
+      >
         <View className="-mt-2 flex-row gap-2">
           {(["home", "away"] as const).map((end) => (
             <View key={end} className="flex-1 gap-1.5">
-              <Players side={match[end]} goals={match.goals} onPress={admin ? choose : undefined} />
-              {admin && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
+              <Players
+                side={match[end]}
+                goals={match.goals}
+                onPress={scoring ? choose : undefined}
+              />
+              {scoring && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
                 <Button
                   variant="outline"
                   color="sky"
@@ -90,11 +103,12 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
             </View>
           ))}
         </View>
+        {admin && <SameGoal ids={ids} />}
         <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
         <GoalLog goals={match.goals} />
-        {admin && !clock && <BeforeKickOff match={match} ids={ids} />}
+        {scoring && !clock && <BeforeKickOff match={match} ids={ids} />}
       </Pane>
-      {admin && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
+      {scoring && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
     </Screen>
   );
 }

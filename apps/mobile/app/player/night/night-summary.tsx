@@ -14,6 +14,7 @@ import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";
+import { SameGoal } from "./two-phones";
 import { playerName } from "./player-name";
 import { SharePictureButton } from "./share-picture-button";
 
@@ -53,6 +54,7 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
       header={<Header title={title} right={<SyncBadge />} />}
       footer={<SharePictureButton view={picture} name={`pelada-${game.date}`} />}
     >
+      {night.admin && <SameGoal ids={{ groupId, sessionId }} />}
       {/* The picture has square corners; only the screen rounds them. */}
       <View className="overflow-hidden rounded-2xl">
         <View ref={picture} collapsable={false} className="gap-3 bg-navy p-4">

@@ -1,8 +1,6 @@
-import { profileFields, profileView } from "@pelada/core";
 import type { InputOf } from "@pelada/core";
 import { act } from "@/data/ops";
-import { readView } from "@/data/views";
 
-export function changeProfile(changes: Partial<InputOf<"saveProfile">>): boolean {
-  return act("saveProfile", profileFields.parse({ ...readView(profileView), ...changes }));
+export function changeProfile(changes: InputOf<"editProfile">["changes"]): boolean {
+  return Object.keys(changes).length === 0 || act("editProfile", { changes });
 }

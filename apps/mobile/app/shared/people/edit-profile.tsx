@@ -1,5 +1,6 @@
-import { profileView } from "@pelada/core";
+import { profileChanges, profileView } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Header } from "@/component/header";
@@ -14,11 +15,13 @@ import { ProfileFields, useProfileForm } from "./profile-form";
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useProfileForm(useView(profileView));
+  // As the form opened: what another device changes meanwhile is not this user's edit.
+  const [shown] = useState(useView(profileView));
+  const form = useProfileForm(shown);
   useFormDraft("profile", form);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const save = form.handleSubmit((fields) => {
-    if (!changeProfile(fields)) return;
+    if (!changeProfile(profileChanges(shown ?? {}, fields))) return;
     allowLeaving();
     navigation.goBack();
   });

@@ -10,6 +10,7 @@ import { SectionTitle } from "@/component/section-title";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
+import { subjectText } from "@/data/op-subject";
 import { discardOps, isUnsent, refusalText, retryOps, syncNow } from "@/data/ops";
 import { useExpired, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
@@ -82,12 +83,12 @@ export function OutboxSheet({ onClose }: { onClose: () => void }) {
 }
 
 function FailedOp({ op }: { op: QueuedOp }) {
-  const subject = useView(opSubjectView, op.input as object);
+  const subject = subjectText(useView(opSubjectView, op.input as object));
   return (
     <Card>
       <View>
         <Text variant="strong">{labelOf(op)}</Text>
-        {subject.length > 0 && <Text variant="caption">{subject.join(" · ")}</Text>}
+        {!!subject && <Text variant="caption">{subject}</Text>}
       </View>
       <Text variant="caption" color="danger">
         {refusalText(op.refusal ?? { code: "failed" })}

@@ -24,6 +24,7 @@ export const attendances = pgTable(
     status: text().$type<Attendance["status"]>().notNull(),
     place: integer(),
     confirmedAt: instant(),
+    answeredAt: instant(),
     away: boolean().notNull(),
     promotionUnseen: boolean().notNull(),
     seenRevision: integer().notNull(),
@@ -59,6 +60,7 @@ export const logLines = pgTable(
     byId: uuid(),
     at: instant().notNull(),
     turn: integer().notNull(),
+    undone: boolean().notNull().default(false),
     version: version().notNull(),
   },
   (table) => [

@@ -52,6 +52,7 @@ export const matches = pgTable(
     endedAt: instant(),
     playedMs: integer().notNull(),
     clockAt: instant().notNull(),
+    scorerId: uuid(),
   },
   (table) => [
     byVersion(table.groupId, table.version),
@@ -70,6 +71,7 @@ export const matchEvents = pgTable(
     shirt: integer().notNull(),
     clockSec: integer().notNull(),
     linkedGoalId: uuid(),
+    twinOf: uuid(),
     deleted: boolean().notNull(),
     createdAt: instant().notNull(),
   },

@@ -23,6 +23,7 @@ export const sessions = pgTable(
     seriesId: uuid().notNull(),
     ordinal: integer(),
     weeklyDate: date(),
+    movedToId: uuid(),
     date: date().notNull(),
     startTime: text().notNull(),
     zone: text().notNull(),

@@ -43,6 +43,10 @@ export const keepersPlay: Play<typeof keepers> = {
             lateCancelPercent: dice.pick([0, 50, 100]),
           })
         : null,
+    editKeeperProfile: ({ db, userId, dice }) =>
+      db.get("keeperProfiles", userId) && dice.chance(20)
+        ? { changes: { radiusKm: dice.pick([15, 30]) } }
+        : null,
     favourKeeper: ({ place, dice }) => {
       const keeperId = dice.pick(keeperIds);
       if (!place || !keeperId || dice.chance(80)) return null;

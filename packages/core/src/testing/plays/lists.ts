@@ -44,7 +44,7 @@ export const listsPlay: Play<typeof lists> = {
     for (const { linkedTo, active } of db.where("memberships", {})) {
       if (!linkedTo) continue;
       must(!active, "a linked person is off the roster");
-      must(db.get("memberships", linkedTo)?.kind === "member", "a link leads to an account");
+      must(!!db.get("memberships", linkedTo), "a link leads to someone");
     }
   },
 };

@@ -6,6 +6,7 @@ import type { Lineup } from "../../night/live";
 import { arrivals, whoAre } from "../../night/people";
 import { advanceQueue } from "../../night/queue";
 import type { night } from "../../night/topic";
+import { twinGoalsView } from "../../night/twin-goals";
 import { must } from "../play";
 import type { Play, Turn } from "../play";
 
@@ -80,6 +81,15 @@ export const nightPlay: Play<typeof night> = {
     undoEvent(turn) {
       const live = underWay(turn);
       return live?.lastEvent && { ...live.ids, eventId: live.lastEvent.id };
+    },
+    judgeTwinGoal(turn) {
+      const ids = idsOf(turn);
+      const twins = ids && turn.dice.pick(twinGoalsView(turn, ids.sessionId));
+      return twins && { ...ids, eventId: twins.second.id, same: turn.dice.chance(60) };
+    },
+    takeOverScore(turn) {
+      const live = court(turn);
+      return live?.keptBy && { ...live.ids, number: live.keptBy.number };
     },
     endMatch(turn) {
       const live = underWay(turn);

@@ -21,6 +21,9 @@ export const peoplePlay: Play<typeof people> = {
         }
       );
     },
+    editProfile: ({ dice }) => ({
+      changes: dice.pick([{ nickname: dice.pick(["", "Zé"]) }, { language: "en" }]),
+    }),
     archiveGroup: ({ place, dice }) =>
       place && { groupId: place.group.id, archived: dice.chance(10) },
     joinGroup: ({ inviteCode }) => ({ code: inviteCode }),

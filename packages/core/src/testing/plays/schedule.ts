@@ -92,8 +92,12 @@ export const schedulePlay: Play<typeof schedule> = {
       const weekly = games.filter(({ seriesId, ordinal }) => seriesId === id && ordinal !== null);
       must(weekly.length === nextOrdinal, "each week has its one game");
       must(weekdayOf(nextDate) === pattern.weekday, "the series goes on, on the group's weekday");
+      const unplayed = games.filter(({ hasResult }) => !hasResult);
       for (const game of currentGames(db, groupId)) {
-        must(!isLive(game) || !overlapping(game, games), "a group's games never overlap");
+        must(
+          !isLive(game) || game.hasResult || !overlapping(game, unplayed),
+          "the games that are yet to be played never overlap",
+        );
         must(isLive(game) === (game.cancelCause === null), "a cancelled game has a cause");
         must(
           game.startsAt === instantOf(game.date, game.startTime, game.zone),

@@ -1,3 +1,8 @@
 import type { Upgrade } from "../upgrade";
 
-export const attendance: Upgrade = {};
+export const attendance: Upgrade = {
+  rows: {
+    attendances: (attendance) => ({ ...attendance, answeredAt: null }),
+    logLines: (line) => ({ ...line, undone: false }),
+  },
+};

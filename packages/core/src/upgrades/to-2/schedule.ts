@@ -14,7 +14,7 @@ export const schedule: Upgrade = {
       Object.fromEntries(
         Object.entries(group).filter((field) => !ofPattern(field)),
       ) as typeof group,
-    sessions: (game) => ({ ...game, seriesId: game.groupId }),
+    sessions: (game) => ({ ...game, seriesId: game.groupId, movedToId: null }),
     series({ id, nextOrdinal, nextDate, makeAt }, old) {
       const fields = Object.entries(old.get("groups", id) ?? {}).filter(ofPattern);
       const pattern = Object.fromEntries(fields) as Pattern & Old;

@@ -1,0 +1,78 @@
+import { twinGoalsView } from "@pelada/core";
+import type { LiveMatch, TwinGoals } from "@pelada/core";
+import { t } from "i18next";
+import { View } from "react-native";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { askToConfirm } from "@/component/dialog";
+import { Text } from "@/component/text";
+import { act } from "@/data/ops";
+import { useView } from "@/data/views";
+import { nameOf } from "@/locales/names";
+import type { NightIds } from "./ids";
+import { clockText } from "./use-clock";
+
+type KeptBy = NonNullable<LiveMatch["keptBy"]>;
+
+/** Stands in for the clock's buttons while another admin keeps the score. */
+export function TakeOver({ ids, keptBy: { person, number } }: { ids: NightIds; keptBy: KeptBy }) {
+  const name = nameOf(person);
+  async function takeOver() {
+    const sure = await askToConfirm({
+      title: t("night.twoPhones.takeOverTitle"),
+      text: t("night.twoPhones.takeOverText", { name }),
+      confirm: t("night.twoPhones.takeOver"),
+    });
+    if (sure) act("takeOverScore", { ...ids, number });
+  }
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="strong" color="white" numberOfLines={2} aria-live="polite" className="flex-1">
+        {t("night.twoPhones.keptBy", { name })}
+      </Text>
+      <Button
+        variant="outline"
+        color="white"
+        title={t("night.twoPhones.takeOver")}
+        onPress={() => void takeOver()}
+      />
+    </View>
+  );
+}
+
+const lineOf = ({ type, clockSec, person }: TwinGoals["first"]) =>
+  `${clockText(clockSec)} ${t(`night.event.${type}`, { name: nameOf(person) })}`;
+
+/** Asks about one pair at a time, so that the players stay in sight. */
+export function SameGoal({ ids }: { ids: NightIds }) {
+  const [twins, ...others] = useView(twinGoalsView, ids.sessionId);
+  if (!twins) return null;
+  const { number, first, second } = twins;
+  const judge = (same: boolean) => act("judgeTwinGoal", { ...ids, eventId: second.id, same });
+  return (
+    <Card key={second.id} outline="blue">
+      <View>
+        <Text role="heading" variant="heading">
+          {t("night.twoPhones.sameGoal")}
+        </Text>
+        <Text variant="caption">{t("night.twoPhones.sameGoalText", { number })}</Text>
+      </View>
+      <View>
+        <Text variant="strong">{lineOf(first)}</Text>
+        <Text variant="strong">{lineOf(second)}</Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button className="grow" title={t("night.twoPhones.same")} onPress={() => judge(true)} />
+        <Button
+          className="grow"
+          variant="outline"
+          title={t("night.twoPhones.two")}
+          onPress={() => judge(false)}
+        />
+      </View>
+      {others.length > 0 && (
+        <Text variant="caption">{t("night.twoPhones.more", { count: others.length })}</Text>
+      )}
+    </Card>
+  );
+}

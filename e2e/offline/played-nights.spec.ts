@@ -1,0 +1,69 @@
+import type { Page } from "@playwright/test";
+import { checkInPath } from "../attendance/paths";
+import { endMatch, goal, statsPath } from "../night/court";
+import { button, checkbox, shown } from "../support/controls";
+import { expect, goOffline, goOnline, test } from "../support/fixtures";
+import { SIX_A_NIGHT, takeCash, untilSent } from "./steps";
+
+/** Checks everyone in, takes P06's cash, and plays one match that P03 wins. */
+async function playTheNight(page: Page, people: { name: string }[]) {
+  for (const { name } of people) await checkbox(page, name).click();
+  await takeCash(page, "P06");
+  await button(page, "Sortear times").click();
+  await button(page, "Confirmar").click();
+  await goal(page, "P03");
+  await endMatch(page);
+}
+
+for (const [what, command, input, news] of [
+  ["cancels the game", "cancelGame", {}, /13\/05.*estava cancelado, mas foi jogado/],
+  [
+    "postpones it to 15/05",
+    "changeGame",
+    { changes: { date: "2027-05-15" } },
+    /13\/05.*tinha mudado de data, mas foi jogado/,
+  ],
+] as const) {
+  test(`the night stands on 13/05 though a co-admin ${what}`, async ({ quinta, open }) => {
+    const fc = await quinta(SIX_A_NIGHT);
+    await fc.p(1).do("setBilling", { membershipId: fc.p(6).id, billing: "daily" });
+    await fc.at("13/05 19:50");
+    const court = await open(fc.p(1), checkInPath(fc));
+    await expect(checkbox(court, "P03")).toBeVisible();
+    await goOffline(court);
+    await fc.p(2).do(command, input);
+    await playTheNight(court, fc.people);
+
+    await fc.at("14/05 10:00");
+    await goOnline(court);
+    const coadmin = await open(fc.p(2), "/inbox");
+    await button(coadmin, news).click();
+    await expect(shown(coadmin, /13\/05/).first()).toBeVisible();
+    await coadmin.goto(statsPath(fc));
+    await button(coadmin, /^1\. P03: 1 gol/).click();
+    await expect(coadmin.getByRole("img", { name: "13 de maio de 2027: 1 gol" })).toBeVisible();
+
+    await court.goto(statsPath(fc));
+    await untilSent(court);
+    const { rows } = await fc.p(1).phone();
+    expect(rows.where("charges", { kind: "daily", state: "paid" })).toMatchObject([
+      { membershipId: fc.p(6).id, date: "2027-05-13" },
+    ]);
+  });
+}
+
+test('"Cheguei" with no signal counts after the night was ended', async ({ quinta, open }) => {
+  const fc = await quinta({ players: 3, group: { selfCheckIn: true } });
+  await fc.at("13/05 19:50");
+  const player = await open(fc.p(3));
+  await expect(button(player, "Cheguei")).toBeVisible();
+  await goOffline(player);
+  await button(player, "Cheguei").click();
+  await fc.at("13/05 21:30");
+  await fc.p(1).do("endNight");
+
+  const admin = await open(fc.p(1), checkInPath(fc));
+  await goOnline(player);
+  await expect(checkbox(admin, "P03")).toContainText(/Chegou às 19:5\d/);
+  await untilSent(player);
+});
