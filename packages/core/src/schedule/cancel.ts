@@ -46,7 +46,7 @@ export const cancelGame = gameCommand(
     kind: "request",
     rank: "admin",
     reads: scheduleReads,
-    run(ctx, { groupId, sessionId, reason, feeSeenCents }, { game }) {
+    run(ctx, { reason, feeSeenCents }, { game }) {
       if (isDecidedSince(ctx, game) || !isLive(game)) return;
       const why = whyNotCancel(game, ctx.now);
       if (why) refuse(why);
