@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { DAY } from "@pelada/core";
 import type { Quinta } from "@pelada/core/testing";
-import type { Page } from "@playwright/test";
 import { button, dialog, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
+import { figure } from "./caixa";
 
 const NAMES = ["Beto", "Caio", "João Conceição", "=Duda", "Edu"];
 const options = { players: 5, game: 5, profile: (n: number) => ({ name: NAMES[n - 1] }) };
@@ -16,15 +16,13 @@ async function playJune(fc: Quinta) {
   for (const who of daily) await fc.p(1).do("checkIn", { ...who, checkedIn: true });
 }
 
-const figure = (page: Page, label: string) => page.getByText(label, { exact: true }).locator("..");
-
 test("a month's books are kept offline, and add up on another phone", async ({ quinta, open }) => {
   const fc = await quinta(options);
   await playJune(fc);
   await fc.at("12/06 10:00");
   const page = await open(fc.p(1), `/g/${fc.groupId}?tab=finance`);
   await expect(figure(page, "Previsto")).toContainText("R$ 205,00");
-  await expect(page.getByText("Atrasado")).toHaveCount(3);
+  await expect(button(page, /Atrasado/)).toHaveCount(3);
   await goOffline(page);
 
   await button(page, /^João Conceição/).click();

@@ -39,7 +39,7 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
 
   await tab(admin, "Caixa").click();
   await look("money/money-pane", shown(admin, "Pix para confirmar"));
-  await button(admin, /^Ana Carolina/).click();
+  await button(admin, /^João Pedro/).click();
   await look("money/account-sheet", button(admin, "Isentar"));
   await button(admin, "Marcar como pago").click();
   await look("money/mark-paid", dialog(admin, "Foi o Pix ou dinheiro?"));

@@ -148,6 +148,7 @@ export const pt = {
     share: "Enviar prestação de contas",
     title: "Prestação de contas: {{month}}",
     before: "Caixa no início do mês",
+    after: "Caixa no fim do mês",
     balance: "Saldo do mês",
   },
   entry: {
@@ -376,6 +377,7 @@ export const en: typeof pt = {
     share: "Send the statement",
     title: "Statement: {{month}}",
     before: "Kitty as the month began",
+    after: "Kitty at the month's end",
     balance: "The month's balance",
   },
   entry: {

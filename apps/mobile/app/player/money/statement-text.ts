@@ -21,6 +21,6 @@ export function statementText(groupName: string, period: string, month: MonthSta
     ...expenses,
     line(t("money.statement.balance"), month.balance),
     "",
-    `*${line(t("money.kitty"), month.after)}*`,
+    `*${line(t("money.statement.after"), month.after)}*`,
   ].join("\n");
 }
