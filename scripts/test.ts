@@ -3,7 +3,7 @@ import { stripVTControlCharacters } from "node:util";
 import { ESLINT, SHORT_CHECKS } from "./lib/checks";
 import { type Part, printSummary, runParts } from "./lib/parts";
 import { exportPhoneBundles } from "./lib/phone-bundles";
-import { requireProgram } from "./lib/programs";
+import { requireBrowsers, requireProgram } from "./lib/programs";
 import { buildWebApp } from "./lib/web-build";
 import { MOBILE, tool } from "./lib/workspace";
 
@@ -34,6 +34,8 @@ const SIDE_BY_SIDE: Part[] = [
     // One after the other, because NativeWind writes both builds' styles to one folder.
     run: () => buildWebApp({ quick: true }).then(exportPhoneBundles),
   },
+  // Installing mostly waits on the network, which the other lanes' work hides.
+  { name: "Browsers: installed", run: requireBrowsers },
   { name: "Server: PGlite", run: () => requireProgram("Caddy").then(() => serverTests("pglite")) },
   {
     name: "Server: PostgreSQL",
@@ -58,7 +60,7 @@ const SIDE_BY_SIDE: Part[] = [
 const BROWSER: Part = {
   name: "Browser",
   async run() {
-    await requireProgram("Chromium");
+    await requireBrowsers();
     await buildWebApp({ quick: true });
     return counted(tool`playwright test --config e2e --forbid-only`);
   },

@@ -10,6 +10,13 @@ const hiding = (hidden: boolean) => `
 const locks = (page: Page, state: "held" | "pending") =>
   page.evaluate<number>(`navigator.locks.query().then(({ ${state} }) => ${state}.length)`);
 
+const holdLock = (page: Page) =>
+  page.evaluate(
+    `new Promise((held) => navigator.locks.request("pelada.db", () => new Promise(() => held())))`,
+  );
+
+const ONLINE_ONLY = "Esta aba não guarda nada offline";
+
 test("a hidden tab lets go, and shows what another did when it comes back", async ({
   open,
   quinta,
@@ -55,9 +62,7 @@ test("a tab that is overtaken while it waits for the database says so", async ({
 }) => {
   const fc = await quinta({ players: 1 });
   const slow = await open(fc.p(1), "/health");
-  await slow.evaluate(
-    `new Promise((held) => navigator.locks.request("pelada.db", () => new Promise(() => held())))`,
-  );
+  await holdLock(slow);
   // However busy the machine is, neither tab gives up waiting.
   await slow.context().addInitScript("AbortSignal.timeout = () => new AbortController().signal");
   const [older, newer] = [await slow.context().newPage(), await slow.context().newPage()];
@@ -69,4 +74,44 @@ test("a tab that is overtaken while it waits for the database says so", async ({
   await slow.close();
   await expect(newer.getByText("Seus grupos")).toBeVisible();
   await expect(button(older, "Usar aqui")).toBeVisible();
+});
+
+test("a tab that is frozen as it is hidden has let go, and has sent its last tap", async ({
+  open,
+  quinta,
+}) => {
+  const fc = await quinta({ players: 2 });
+  await fc.at("11/05 09:00");
+  const older = await open(fc.p(2));
+  await expect(button(older, "Vou")).toBeVisible();
+  await older.route("**/sync", (route) => route.abort());
+  await button(older, "Vou").click();
+  await expect(button(older, /Sem conexão, 1 para enviar/)).toBeVisible();
+  await older.unroute("**/sync");
+  const tools = await older.context().newCDPSession(older);
+  await older.evaluate(hiding(true));
+  await tools.send("Page.setWebLifecycleState", { state: "frozen" });
+  const answers = async () =>
+    (await fc.p(1).phone()).rows.where("attendances", { sessionId: fc.sessionId });
+  await expect.poll(answers).toHaveLength(1);
+
+  const newer = await older.context().newPage();
+  await newer.goto("/");
+  await expect(button(newer, /Quinta FC/)).toContainText("Você vai");
+  await expect(newer.getByText(ONLINE_ONLY)).toHaveCount(0);
+});
+
+test("a link still opens, online, when another tab never lets go", async ({ open, quinta }) => {
+  const fc = await quinta({ players: 1 });
+  const stuck = await open(fc.p(1), "/health");
+  await holdLock(stuck);
+  const page = await stuck.context().newPage();
+  await page.goto("/");
+  await expect(button(page, /Quinta FC/)).toBeVisible();
+  await expect(page.getByText(ONLINE_ONLY)).toBeVisible();
+
+  await stuck.close();
+  await page.reload();
+  await expect(button(page, /Quinta FC/)).toBeVisible();
+  await expect(page.getByText(ONLINE_ONLY)).toHaveCount(0);
 });

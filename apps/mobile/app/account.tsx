@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useView } from "@/data/views";
 import { Onboarding } from "./onboarding";
 import { useAccountLanguage } from "./shared/people/use-account-language";
+import { OnlineOnlyNotice } from "./shared/sync/online-only-notice";
 import { ExpiredNotice } from "./sign-in/expired-notice";
 import { SignedIn } from "./signed-in";
 
@@ -15,6 +16,7 @@ export function Account() {
   useAccountLanguage(profile);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
+      <OnlineOnlyNotice />
       <ExpiredNotice>{profile ? <SignedIn /> : <Onboarding />}</ExpiredNotice>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,4 @@
-import { ApiError, verifyAnswerSchema } from "@pelada/core/signed-out";
+import { ApiError, meAnswerSchema, verifyAnswerSchema } from "@pelada/core/signed-out";
 import { z } from "zod";
 import { reportCrash } from "@/services/crash-reports";
 import { canStore, isHidden, watchTurns } from "@/services/database";
@@ -16,8 +16,6 @@ import { queryClient } from "./query-client";
 const ACCOUNT = "account";
 /** A token whose sign-out has yet to reach the server. */
 const TO_REVOKE = "to-revoke";
-/** How long a hidden tab goes on sending before it lets go of the database. */
-const LAST_WORDS_MS = 2_500;
 
 const unsavedKey = ({ userId }: Device) => `unsaved-${userId}`;
 
@@ -51,7 +49,7 @@ async function openAccount(): Promise<void> {
   if (account?.userId !== status().account?.userId) await closeAccount();
   if (!account) {
     setStatus({ phase: "signedOut" });
-    return revoke();
+    return (await recall(TO_REVOKE)) === null ? resumeByCookie() : revoke();
   }
   const create = await loadDevice().catch(reportCrash);
   if (!create) {
@@ -65,8 +63,20 @@ async function openAccount(): Promise<void> {
   setStatus({ account, device });
   const rescued = await recall(unsavedKey(device));
   await device.start(account.token, JSON.parse(rescued ?? "null") as Unsaved | null);
-  if (rescued) await forget(unsavedKey(device));
+  if (rescued && !device.onlineOnly) await forget(unsavedKey(device));
   if (turn === mine) setStatus({ phase: "ready" });
+}
+
+/** Safari clears the storage of a site that is not visited for a week, and keeps its cookie. */
+async function resumeByCookie(): Promise<void> {
+  const me = keepsToken ? null : await callApi("GET", "/me", meAnswerSchema).catch(() => null);
+  // Someone may have signed in, or out, while the answer was on its way.
+  if (!me || (await recall(ACCOUNT)) !== null || (await recall(TO_REVOKE)) !== null) return;
+  const account: Account = { userId: me.id, contact: me.contact, token: null, expired: false };
+  await remember(ACCOUNT, JSON.stringify(account));
+  setStatus({ phase: "starting" });
+  prefer({ introSeen: true });
+  await openAccount();
 }
 
 const turnedAway: DeviceEvents["turnedAway"] = (why) =>
@@ -149,15 +159,25 @@ export function callAsUser<Answer>(
   );
 }
 
+/**
+ * A person taps "Vou" and goes straight back to WhatsApp. The tab cannot hold the disk for the
+ * answer, since it may be frozen first: the ops stay in the outbox, and are answered when repeated.
+ */
+function sendLastWords({ replica }: Device): void {
+  const request = replica.request();
+  if (request.ops.length > 0)
+    callApi("POST", "/sync", z.unknown(), { body: request }).catch(() => null);
+}
+
 async function leave(why: "hidden" | "taken"): Promise<void> {
-  const { device } = status();
+  const { device, phase } = status();
+  if (device?.onlineOnly && phase === "ready") return;
   const mine = ++turn;
   if (!device) return;
   // The page may be unloading, and only this write is done before it has gone.
   if (device.unsaved) await remember(unsavedKey(device), JSON.stringify(device.unsaved));
   if (why === "taken") setStatus({ phase: "otherTab" });
-  // A person taps "Vou" and goes straight back to WhatsApp.
-  else await Promise.race([device.sync(), new Promise((done) => setTimeout(done, LAST_WORDS_MS))]);
+  else if (phase === "ready") sendLastWords(device);
   if (turn === mine) await device.stop();
 }
 

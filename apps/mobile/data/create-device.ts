@@ -2,10 +2,11 @@ import { isNews, opSubjectView } from "@pelada/core";
 import type { CommandName } from "@pelada/core";
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
+import { askNotToEvict } from "@/services/database";
 import { Device } from "./device";
 import type { DeviceEvents } from "./device";
 import { subjectText } from "./op-subject";
-import { refusalText } from "./ops";
+import { isUnsent, refusalText } from "./ops";
 import { useStatus } from "./status";
 import { afterPaint, refreshViews } from "./looks";
 
@@ -20,10 +21,11 @@ function showChange(): void {
   const { device } = useStatus.getState();
   if (!device) return;
   refreshViews();
-  const { online, outdated, loadingHistory, replica } = device;
+  const { online, onlineOnly, outdated, loadingHistory, replica } = device;
   const { hasPulled, outbox } = replica;
   const { wentBack } = replica.progress;
-  useStatus.setState({ online, outdated, wentBack, loadingHistory, hasPulled, outbox });
+  useStatus.setState({ online, onlineOnly, outdated, wentBack, loadingHistory, hasPulled, outbox });
+  if (!online && !onlineOnly && outbox.some(isUnsent)) askNotToEvict();
 }
 
 /** A device whose events reach the screens. */

@@ -12,10 +12,11 @@ import { reportCrash } from "@/services/crash-reports";
 import { newId } from "@/services/ids";
 import { openLine, outdatedBy } from "./line";
 import type { Line } from "./line";
-import { LocalStore } from "./local-store";
 import type { Answer } from "./local-store";
 import type { AnyView } from "./looks";
 import { Sender } from "./sender";
+import { openStore, TabStore } from "./tab-store";
+import type { Store } from "./tab-store";
 
 export interface Sent {
   id: string;
@@ -41,7 +42,7 @@ export interface Unsaved {
 }
 
 interface Running {
-  store: LocalStore;
+  store: Store;
   line: Line;
   sender: Sender;
 }
@@ -51,6 +52,8 @@ export class Device {
   replica: Replica;
   /** Whether the last attempt reached the server. */
   online = true;
+  /** This tab has no disk, so what the server does not have is lost with it. */
+  onlineOnly = false;
   /** Which side must be updated before they can sync, by the last answer. */
   outdated: "app" | "server" | null = null;
   private historyOn = { disk: true, server: false };
@@ -94,13 +97,14 @@ export class Device {
   start(token: string | null, rescued: Unsaved | null = null): Promise<void> {
     return this.inTurn(async () => {
       if (this.running) return;
-      const store = await LocalStore.open(this.userId);
+      const store = await openStore(this.userId);
       const saved = await store.loadCurrent().catch(async (error: unknown) => {
         await store.close();
         throw error;
       });
       const ops = new Map(saved.outbox.map((op) => [op.id, op]));
-      for (const unsaved of [rescued, this.unsaved]) {
+      this.onlineOnly = store instanceof TabStore;
+      for (const unsaved of [this.onlineOnly ? null : rescued, this.unsaved]) {
         if (!unsaved) continue;
         const held = { userId: this.userId, rows: saved.rows, outbox: unsaved.added };
         const from = unsaved.protocol ?? 1;
@@ -131,7 +135,7 @@ export class Device {
       this.running = null;
       running?.sender.stop();
       running?.line.close();
-      const store = running?.store ?? (await LocalStore.open(this.userId));
+      const store = running?.store ?? (await openStore(this.userId));
       try {
         await (wipe ? store.wipe() : this.save(store));
       } finally {
@@ -183,7 +187,7 @@ export class Device {
     return this.sync();
   }
 
-  private async save(store: LocalStore, sending: Sending = this.replica, answer?: Answer) {
+  private async save(store: Store, sending: Sending = this.replica, answer?: Answer) {
     const { outbox } = sending;
     await store.save(sending, answer);
     this.savedOps = new Set(outbox.map(({ id }) => id));
@@ -255,7 +259,7 @@ export class Device {
   }
 
   /** Disk first: were memory ahead of it, a later cursor would be saved over missing rows. */
-  private async take(store: LocalStore, answer: Answer): Promise<void> {
+  private async take(store: Store, answer: Answer): Promise<void> {
     const { response, clockOffset } = answer;
     try {
       await this.save(store, settle(this.replica, response), answer);

@@ -1,12 +1,12 @@
 import { useCallback, useEffect } from "react";
 import { create } from "zustand";
-import { readDrafts, writeDrafts } from "@/services/draft-storage";
+import { readFromTab, writeToTab } from "@/services/tab-storage";
 import { useStatus } from "./status";
 
 type Draft<Value> = [Value, (value: Value) => void];
 
-const useDrafts = create<Record<string, unknown>>(readDrafts);
-useDrafts.subscribe(writeDrafts);
+const useDrafts = create<Record<string, unknown>>(() => ({ ...(readFromTab("drafts") as object) }));
+useDrafts.subscribe((drafts) => writeToTab("drafts", drafts));
 
 /** Another tab can change who is signed in. */
 const keyOf = (name: string) => `${useStatus.getState().account?.userId ?? ""}/${name}`;

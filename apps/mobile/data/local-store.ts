@@ -75,8 +75,10 @@ export class LocalStore {
   }
 
   /** Anything that another person left is cleared, so their ops are never sent as this one's. */
-  static async open(userId: string): Promise<LocalStore> {
-    const store = new LocalStore(await openDatabase(), userId);
+  static async open(userId: string): Promise<LocalStore | null> {
+    const database = await openDatabase();
+    if (!database) return null;
+    const store = new LocalStore(database, userId);
     await store.prepare().catch(async (error: unknown) => {
       await store.close();
       throw error;

@@ -17,6 +17,7 @@ export interface Status {
   account: Account | null;
   device: Device | null;
   online: boolean;
+  onlineOnly: Device["onlineOnly"];
   outdated: Device["outdated"];
   /** The server was restored from a copy, and the person has yet to read that. */
   wentBack: boolean;
@@ -30,6 +31,7 @@ export const NOBODY = {
   account: null,
   device: null,
   online: true,
+  onlineOnly: false,
   outdated: null,
   wentBack: false,
   hasPulled: false,

@@ -60,7 +60,7 @@ export const pt = {
   },
   storeFailed: {
     title: "Não deu para abrir seus dados",
-    text: "Feche as outras abas do Pelada, saia da navegação anônima ou libere espaço no aparelho.",
+    text: "Feche as outras abas do Pelada ou libere espaço no aparelho.",
     action: "Tentar de novo",
   },
   downloadFailed: {
@@ -137,7 +137,7 @@ export const en: typeof pt = {
   },
   storeFailed: {
     title: "Could not open your data",
-    text: "Close Pelada's other tabs, leave private browsing, or free some space on this device.",
+    text: "Close Pelada's other tabs, or free some space on this device.",
     action: "Try again",
   },
   downloadFailed: {

@@ -9,6 +9,13 @@ export const pt = {
   expired: "Acesso vencido",
   expiredText:
     "Toque em Entrar de novo, no alto da tela. O que você fez está guardado e segue depois.",
+  onlineOnly: {
+    idle: "Esta aba não guarda nada offline",
+    saving: "Salvando…",
+    unsaved_one: "{{count}} alteração não salva. Não feche a aba",
+    unsaved_other: "{{count}} alterações não salvas. Não feche a aba",
+    text: "Esta aba não consegue guardar dados, como acontece na navegação anônima. O que não foi enviado se perde se ela for fechada.",
+  },
   allSent: "Tudo enviado.",
   failedTitle: "Não aceitos",
   waitingTitle: "Aguardando envio",
@@ -43,6 +50,13 @@ export const en: typeof pt = {
   expired: "Sign-in expired",
   expiredText:
     "Tap Sign in again, at the top of the screen. What you did is kept, and goes out then.",
+  onlineOnly: {
+    idle: "This tab keeps nothing offline",
+    saving: "Saving…",
+    unsaved_one: "{{count}} change not saved. Keep this tab open",
+    unsaved_other: "{{count}} changes not saved. Keep this tab open",
+    text: "This tab cannot store data, as happens in private browsing. Whatever is not sent is lost if it is closed.",
+  },
   allSent: "Everything is sent.",
   failedTitle: "Failed",
   waitingTitle: "Waiting to send",

@@ -15,11 +15,15 @@ export interface Turns {
 
 export const canStore: boolean = true;
 
-export async function openDatabase(): Promise<OpenDatabase> {
+/** Null only in a browser: one with no disk, or whose disk a frozen tab is holding. */
+export async function openDatabase(): Promise<OpenDatabase | null> {
   const sql = await openDatabaseAsync("pelada.db");
   await sql.execAsync("PRAGMA journal_mode = WAL");
   return { sql, close: () => sql.closeAsync() };
 }
+
+/** Only a browser deletes an app's files when space runs low. */
+export function askNotToEvict(): void {}
 
 /** A phone runs one copy of the app, whose turn never ends. */
 export const watchTurns: (turns: Turns) => void = () => undefined;

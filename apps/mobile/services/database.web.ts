@@ -2,7 +2,8 @@ import { openDatabaseAsync } from "expo-sqlite";
 import type { OpenDatabase, Turns } from "./database";
 
 const NAME = "pelada.db";
-const LOCK_WAIT_MS = 10_000;
+const HAS_DISK = "has-disk";
+const LOCK_WAIT_MS = 5_000;
 const OPEN_TRIES = 15;
 const OPEN_PAUSE_MS = 200;
 
@@ -46,16 +47,39 @@ function endWorker(): void {
 
 const tabs = canStore ? new BroadcastChannel(NAME) : null;
 
-/** Asks the tab that has the database to let go, and waits until it has. */
-function takeLock(): Promise<() => void> {
-  return new Promise((granted, failed) => {
+/** Private tabs and older browsers have none, and expo-sqlite needs one even for `:memory:`. */
+async function hasDisk(): Promise<boolean> {
+  if (localStorage.getItem(HAS_DISK)) return true;
+  const probe = new RealWorker("/disk-probe.js");
+  const works = await new Promise<boolean | null>((answer) => {
+    probe.onmessage = ({ data }: MessageEvent<boolean>) => answer(data);
+    // With no signal to fetch the probe, the disk is the only hope.
+    probe.onerror = () => answer(null);
+  });
+  probe.terminate();
+  if (works) localStorage.setItem(HAS_DISK, "yes");
+  return works ?? true;
+}
+
+let askedNotToEvict = false;
+
+/** Firefox puts the question to the person, so it waits until there are unsent changes to lose. */
+export function askNotToEvict(): void {
+  if (askedNotToEvict) return;
+  askedNotToEvict = true;
+  navigator.storage.persist().catch(() => null);
+}
+
+/** Asks the tab that has the database to let go, and waits until it has. Null if it never does. */
+function takeLock(): Promise<(() => void) | null> {
+  return new Promise((granted) => {
     navigator.locks
       .request(
         NAME,
         { signal: AbortSignal.timeout(LOCK_WAIT_MS) },
         () => new Promise<void>((release) => granted(release)),
       )
-      .catch(failed);
+      .catch(() => granted(null));
     tabs?.postMessage("wanted");
   });
 }
@@ -68,12 +92,18 @@ function openOnce() {
   return Promise.race([openDatabaseAsync(NAME), failure]);
 }
 
-export async function openDatabase(): Promise<OpenDatabase> {
-  const release = await takeLock();
+export async function openDatabase(): Promise<OpenDatabase | null> {
+  const release = (await hasDisk()) && (await takeLock());
+  if (!release) return null;
   for (let tries = 1; ; tries++) {
     try {
       const sql = await openOnce();
-      return { sql, close: () => sql.closeAsync().finally(endWorker).finally(release) };
+      // Every commit is on disk already, and a tab may be frozen before the worker could answer.
+      const close = async () => {
+        endWorker();
+        release();
+      };
+      return { sql, close };
     } catch (error) {
       // The files of a worker that has just been ended stay busy for a moment.
       endWorker();

@@ -1,9 +1,9 @@
-/** Lets the page reload with no signal, and asks the browser not to evict unsent changes. */
+/** Lets the page reload with no signal. */
 export function keepShellOffline(): void {
   // The development server has no sw.js.
   if (__DEV__) return;
-  // Insecure origins, and some in-app and private browsers, lack or refuse these.
-  void Promise.allSettled([installWorker(), askToPersist()]);
+  // Insecure origins, and some in-app and private browsers, lack or refuse it.
+  installWorker().catch(() => null);
 }
 
 async function installWorker() {
@@ -17,8 +17,4 @@ async function installWorker() {
   const { waiting } = await serviceWorker.register("/sw.js");
   // A release fetched on an earlier visit takes over now, before anything has been typed.
   waiting?.postMessage({ type: "SKIP_WAITING" });
-}
-
-async function askToPersist() {
-  await navigator.storage.persist();
 }

@@ -26,13 +26,14 @@ export function ExpiredNotice({ children }: { children: ReactNode }) {
 
 function SignInAgain({ contact, top }: { contact: string; top: number }) {
   const { t } = useTranslation();
+  const onlineOnly = useStatus((status) => status.onlineOnly);
   const [sending, setSending] = useState<Sending | null>(null);
   const send = useServerCall(() => requestCode(contact).then(setSending));
   return (
     <View className="bg-warn-soft" style={{ paddingTop: top }}>
       <View className="flex-row items-center gap-3 px-4 py-2">
         <Text role="alert" variant="caption" color="ink" className="flex-1">
-          {send.problem ?? t("signIn.expired.text")}
+          {send.problem ?? t(onlineOnly ? "signIn.errors.signed_out" : "signIn.expired.text")}
         </Text>
         <Button small title={t("signIn.expired.action")} loading={send.busy} onPress={send.run} />
       </View>

@@ -23,6 +23,7 @@ const labelOf = ({ command }: QueuedOp) => t(`commands.${command as CommandName}
 export function OutboxSheet({ onClose }: { onClose: () => void }) {
   const online = useStatus((status) => status.online);
   const expired = useExpired();
+  const onlineOnly = useStatus((status) => status.onlineOnly);
   const outbox = useStatus((status) => status.outbox);
   const failed = outbox.filter(({ state }) => state === "refused");
   const waiting = outbox.filter(isUnsent).map(labelOf);
@@ -54,7 +55,8 @@ export function OutboxSheet({ onClose }: { onClose: () => void }) {
         )
       }
     >
-      {!online && (
+      {onlineOnly && <Banner tone="warn" text={t("sync.onlineOnly.text")} />}
+      {!online && !onlineOnly && (
         <Banner
           tone="warn"
           icon={expired ? "lock-closed" : "cloud-offline"}

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
@@ -7,22 +7,7 @@ import { Text } from "@/component/text";
 import { isUnsent } from "@/data/ops";
 import { useExpired, useStatus } from "@/data/status";
 import { OutboxSheet } from "./outbox-sheet";
-
-/** With a signal an op is gone well before this, and the badge should not blink at every tap. */
-const PATIENCE_MS = 1_500;
-
-function useLasting(condition: boolean): boolean {
-  const [lasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setLasted(true), PATIENCE_MS);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [condition]);
-  return lasted;
-}
+import { useSlow } from "./use-slow";
 
 /** Shows only when there is something to say: no signal, unsent ops, or refused ones. */
 export function SyncBadge({ dark }: { dark?: boolean }) {
@@ -34,7 +19,7 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
   const shown = useIsFocused();
   const unsent = useStatus(({ outbox }) => (shown ? outbox.filter(isUnsent).length : 0));
   const failed = useStatus(({ outbox }) => outbox.filter((op) => op.state === "refused").length);
-  const slow = useLasting(unsent > 0);
+  const slow = useSlow(unsent > 0);
 
   const words = [
     !online && t(expired ? "sync.expired" : "sync.offline"),
