@@ -1,3 +1,4 @@
+import { beginEpoch } from "../../apps/server/src/sync/epoch";
 import { randomUUID } from "node:crypto";
 import { groupIdOf } from "@pelada/core";
 import { QUINTA_FC } from "@pelada/core/testing";
@@ -100,7 +101,18 @@ test("a sign-in that has expired", async ({ quinta, open }) => {
   await expect(heading(page, "Seus grupos")).toBeVisible();
   await page.context().clearCookies();
   await page.reload();
-  await look("sign-in/expired-notice", shown(page, "Seu acesso venceu"));
+  await look("sign-in/sign-in-again", shown(page, "Seu acesso venceu"));
   await button(page, "Entrar de novo").click();
-  await look("sign-in/expired-notice with its code", field(page, "Código"));
+  await look("sign-in/sign-in-again with its code", field(page, "Código"));
+});
+
+test("a server that went back to an earlier copy", async ({ quinta, open, stage }) => {
+  const fc = await quinta({ players: 1, ...longNames });
+  const page = await open(fc.p(1));
+  await expect(heading(page, "Seus grupos")).toBeVisible();
+  await beginEpoch(stage.database);
+  await page.reload();
+  await look("top-notices after a restore", shown(page, "O servidor voltou"));
+  await button(page, "Entendi").click();
+  await expect(shown(page, "O servidor voltou")).toBeHidden();
 });

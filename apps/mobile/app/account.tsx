@@ -5,8 +5,8 @@ import { useView } from "@/data/views";
 import { Onboarding } from "./onboarding";
 import { useAccountLanguage } from "./shared/people/use-account-language";
 import { OnlineOnlyNotice } from "./shared/sync/online-only-notice";
-import { ExpiredNotice } from "./sign-in/expired-notice";
 import { SignedIn } from "./signed-in";
+import { TopNotices } from "./top-notices";
 
 export { createDevice } from "@/data/create-device";
 
@@ -17,7 +17,7 @@ export function Account() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <OnlineOnlyNotice />
-      <ExpiredNotice>{profile ? <SignedIn /> : <Onboarding />}</ExpiredNotice>
+      <TopNotices>{profile ? <SignedIn /> : <Onboarding />}</TopNotices>
     </GestureHandlerRootView>
   );
 }

@@ -10,7 +10,7 @@ import { useDraft } from "@/data/drafts";
 import { useFormDraft } from "@/data/form-draft";
 import { act, syncNow } from "@/data/ops";
 import { prefer } from "@/data/preferences";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { currentLanguage } from "@/locales";
 import { ProfileFields, useProfileForm } from "./shared/people/profile-form";
 import { askToSignOut } from "./shared/people/sign-out";
@@ -20,7 +20,7 @@ export function Onboarding() {
   const { t } = useTranslation();
   const hasPulled = useStatus((status) => status.hasPulled);
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   if (hasPulled) return <FirstProfile />;
   return (
     <Screen ground="slate">
@@ -29,8 +29,8 @@ export function Onboarding() {
       ) : (
         <EmptyState
           dark
-          title={t(expired ? "sync.expired" : "sync.offline")}
-          text={t(expired ? "sync.expiredText" : "signIn.onboarding.offline")}
+          title={t(heldUp ? `sync.${heldUp}` : "sync.offline")}
+          text={t(heldUp ? `sync.${heldUp}Text` : "signIn.onboarding.offline")}
         >
           <Button title={t("common.retry")} onPress={() => void syncNow()} />
           <OtherAccount />

@@ -30,6 +30,7 @@ export function act<Name extends CommandName>(
 
 export const retryOps = (opIds: string[]) => currentDevice().retry(opIds);
 export const discardOps = (opIds: string[]) => currentDevice().discard(opIds);
+export const acknowledgeRestore = () => currentDevice().acknowledgeRestore();
 export const syncNow = () => currentDevice().syncNow();
 
 /** The time on the server's clock, as well as the device knows it. */

@@ -49,5 +49,8 @@ export function currentDevice(): Device {
   return device;
 }
 
-/** The server cannot be reached then either, but it is not the signal that will mend it. */
-export const useExpired = () => useStatus(({ account }) => account?.expired ?? false);
+/** Why the server cannot be reached, when it is not the signal that will mend it. */
+export const useHeldUp = () =>
+  useStatus(({ account, outdated }) =>
+    account?.expired ? "expired" : outdated && (`${outdated}Outdated` as const),
+  );

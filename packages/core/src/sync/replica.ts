@@ -6,7 +6,7 @@ import type { TableRow } from "../engine/table";
 import { nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
 import type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 import type { Cursor, Op, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
-import { isKnown, scopeFor } from "./scopes";
+import { scopeFor } from "./scopes";
 import { asSeenBy, commandOf, runStep, stepOf } from "./step";
 
 export interface SavedReplica {
@@ -110,7 +110,7 @@ export class Replica implements Sending {
   }
 
   private put(rows: TableRow[]): void {
-    for (const { table, row } of rows) if (isKnown(table)) this.rowSet.put(table, row.id, row);
+    for (const { table, row } of rows) this.rowSet.put(table, row.id, row);
   }
 
   private forget(scopes: string[]): void {

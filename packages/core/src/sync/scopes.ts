@@ -4,9 +4,6 @@ import { tables } from "../rulebook";
 
 export const TABLE_NAMES = Object.keys(tables) as TableName[];
 
-/** A server may be newer than the app, and send rows of a table that the app does not have yet. */
-export const isKnown = (table: string) => table in tables;
-
 export function definitionOf(table: TableName): Table<Record<string, unknown>> {
   return tables[table] as unknown as Table<Record<string, unknown>>;
 }
@@ -35,7 +32,6 @@ export function visibleRow(entry: TableRow, scope: string, viewer: Viewer): Tabl
 
 /** Whether a row loads before the history: always, never, or while this game is current. */
 export function currency({ table, row }: TableRow): boolean | { sessionId: string } {
-  if (!isKnown(table)) return false;
   const { current } = definitionOf(table);
   if (current === "with its game") return { sessionId: column(row, "sessionId") as string };
   return current !== undefined && matches(row, current);

@@ -91,6 +91,22 @@ export class MemoryStore implements Store, LockedStore {
     return Promise.resolve(due.slice(0, limit));
   }
 
+  /** Gives the way to put this copy back, as `pelada restore` does. */
+  backUp(): () => void {
+    const rows = this.rows.all();
+    const logs = [...this.versions].map(([scope, log]) => [scope, [...log]] as const);
+    const others: Map<string, unknown>[] = [this.heads, this.devices, this.timed];
+    const copies = others.map((map) => [map, [...map]] as const);
+    return () => {
+      this.epoch += "'";
+      for (const { table, row } of this.rows.all()) this.rows.put(table, row.id, undefined);
+      for (const { table, row } of rows) this.rows.put(table, row.id, row);
+      for (const map of [this.versions, ...others]) map.clear();
+      for (const [scope, log] of logs) this.versions.set(scope, new Map(log));
+      for (const [map, entries] of copies) for (const entry of entries) map.set(...entry);
+    };
+  }
+
   private cascade(groupId: string): void {
     const onlyHere = (table: TableName, row: { id: string }) =>
       scopesOf(table, row).every((scope) => scope === groupId || scope === null);

@@ -5,7 +5,7 @@ import type { AnyRow, TableRow } from "../engine/table";
 import type { QueuedOp } from "../sync/outbox";
 import type { Op } from "../sync/protocol";
 import { Replica } from "../sync/replica";
-import { isKnown } from "../sync/scopes";
+import { TABLE_NAMES } from "../sync/scopes";
 import { asSeenBy } from "../sync/step";
 import { TO_2 } from "./to-2";
 import type { Old, OldRows, Upgrade } from "./upgrade";
@@ -31,7 +31,7 @@ export function upgradeRows(protocol: number, rows: TableRow[]): TableRow[] {
     });
     rows.push(...topics.flatMap((topic) => topic.adds?.(old as unknown as OldRows) ?? []));
   }
-  return rows.filter(({ table }) => isKnown(table));
+  return rows.filter(({ table }) => TABLE_NAMES.includes(table));
 }
 
 /** An op made under an earlier protocol, as today's app would have made it. */

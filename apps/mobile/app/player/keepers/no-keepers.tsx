@@ -3,7 +3,7 @@ import { Button } from "@/component/button";
 import { EmptyState } from "@/component/empty-state";
 import { Loading } from "@/component/loading";
 import type { useKeeperSearch } from "@/data/keeper-search";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { serverAddress } from "@/services/server-address";
 import { shareText } from "@/services/sharing";
 
@@ -17,7 +17,7 @@ export function NoKeepers({
 }) {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   if (search.data) {
     return (
       <EmptyState
@@ -33,7 +33,7 @@ export function NoKeepers({
       </EmptyState>
     );
   }
-  if (expired) return <EmptyState title={t("sync.expired")} text={t("sync.expiredText")} />;
+  if (heldUp) return <EmptyState title={t(`sync.${heldUp}`)} text={t(`sync.${heldUp}Text`)} />;
   if (!online)
     return <EmptyState title={t("keepers.find.offline")} text={t("keepers.find.offlineText")} />;
   if (search.isFetching || !search.isError) return <Loading />;

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { isUnsent, useOps } from "@/data/ops";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import type { NightIds } from "./ids";
 import { Shirt, teamName } from "./shirt";
@@ -63,7 +63,7 @@ const Goals = memo(function Goals({ side }: { side: Side }) {
 function UnsentEvents() {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   const ops = useOps("recordGoal", "recordAssist", "undoEvent").filter(isUnsent);
   const count = new Set(ops.map(({ input }) => input.eventId)).size;
   if (count > 0) {
@@ -74,7 +74,7 @@ function UnsentEvents() {
     <Pill
       tone="warn"
       icon="cloud-offline"
-      text={t(expired ? "sync.expired" : "night.live.offline")}
+      text={t(heldUp ? `sync.${heldUp}` : "night.live.offline")}
     />
   );
 }

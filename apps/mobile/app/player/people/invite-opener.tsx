@@ -10,7 +10,7 @@ import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { discardOps, dispatch, refusalText, retryOps, syncNow, useOps } from "@/data/ops";
 import { prefer, usePreferences } from "@/data/preferences";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { readView, useView } from "@/data/views";
 import { useOpenGroups } from "@/app/shared/people/use-open-groups";
 
@@ -46,7 +46,7 @@ function Following({ code, gameId }: InviteLink) {
   const navigation = useNavigation();
   const openGroups = useOpenGroups();
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   const groupId = useView(invitedGroupIdView, code, gameId);
   // The op is found in the outbox, not remembered, so that a restart does not queue a second.
   const join = useOps("joinGroup").findLast(({ input }) => input.code === code);
@@ -77,7 +77,7 @@ function Following({ code, gameId }: InviteLink) {
           <Banner
             tone="warn"
             icon="cloud-offline"
-            text={t(expired ? "sync.expiredText" : "people.join.offline")}
+            text={t(heldUp ? `sync.${heldUp}Text` : "people.join.offline")}
             action={{ label: t("common.retry"), onPress: () => void syncNow() }}
           />
         )}

@@ -7,7 +7,7 @@ import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { shareText } from "@/services/sharing";
 import type { News } from "./news";
@@ -18,7 +18,7 @@ type Props = { news: News; onUndone: (news: News | null) => void; onClose: () =>
 export function NewsSheet({ news, onUndone, onClose }: Props) {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   const { game, undo } = news;
   // WhatsApp shows the first line, which is between asterisks, in bold.
   const [title = "", ...lines] = news.message.split("\n");
@@ -50,7 +50,7 @@ export function NewsSheet({ news, onUndone, onClose }: Props) {
     <Sheet
       title={news.title}
       subtitle={t(
-        online ? "schedule.news.told" : expired ? "sync.expiredText" : "schedule.news.toldLater",
+        online ? "schedule.news.told" : heldUp ? `sync.${heldUp}Text` : "schedule.news.toldLater",
       )}
       onClose={onClose}
       footer={footer}

@@ -12,7 +12,7 @@ import { ListRow } from "@/component/list-row";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { isUnsent, useOps } from "@/data/ops";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 import type { PlanId } from "@/services/billing";
@@ -74,7 +74,7 @@ function Subscribed({ until, forGroup }: { until: string; forGroup: boolean }) {
 function Offers() {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   const queued = useOps("grantPro").some(isUnsent);
   const offers = useOffers();
   const { mutate, isPending, isError, variables, data: outcome } = usePurchase();
@@ -89,7 +89,7 @@ function Offers() {
           {!online && (
             <Banner
               tone="warn"
-              text={t(expired ? "sync.expiredText" : queued ? "plans.queued" : "plans.offline")}
+              text={t(heldUp ? `sync.${heldUp}Text` : queued ? "plans.queued" : "plans.offline")}
             />
           )}
           {problem && <Banner tone="error" text={t(`plans.${problem}`)} />}

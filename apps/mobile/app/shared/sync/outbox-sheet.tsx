@@ -12,7 +12,7 @@ import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
 import { subjectText } from "@/data/op-subject";
 import { discardOps, isUnsent, refusalText, retryOps, syncNow } from "@/data/ops";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 
 /** A whole night can be refused at once; the rest show as these are dealt with. */
@@ -22,8 +22,8 @@ const labelOf = ({ command }: QueuedOp) => t(`commands.${command as CommandName}
 
 export function OutboxSheet({ onClose }: { onClose: () => void }) {
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
   const onlineOnly = useStatus((status) => status.onlineOnly);
+  const heldUp = useHeldUp();
   const outbox = useStatus((status) => status.outbox);
   const failed = outbox.filter(({ state }) => state === "refused");
   const waiting = outbox.filter(isUnsent).map(labelOf);
@@ -59,9 +59,9 @@ export function OutboxSheet({ onClose }: { onClose: () => void }) {
       {!online && !onlineOnly && (
         <Banner
           tone="warn"
-          icon={expired ? "lock-closed" : "cloud-offline"}
-          title={t(expired ? "sync.expired" : "sync.offline")}
-          text={t(expired ? "sync.expiredText" : "sync.offlineText")}
+          icon={heldUp === "expired" ? "lock-closed" : "cloud-offline"}
+          title={t(heldUp ? `sync.${heldUp}` : "sync.offline")}
+          text={t(heldUp ? `sync.${heldUp}Text` : "sync.offlineText")}
         />
       )}
       {failed.length + waiting.length === 0 && <Banner tone="success" text={t("sync.allSent")} />}

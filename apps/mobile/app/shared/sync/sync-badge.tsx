@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { isUnsent } from "@/data/ops";
-import { useExpired, useStatus } from "@/data/status";
+import { useHeldUp, useStatus } from "@/data/status";
 import { OutboxSheet } from "./outbox-sheet";
 import { useSlow } from "./use-slow";
 
@@ -14,7 +14,7 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const online = useStatus((status) => status.online);
-  const expired = useExpired();
+  const heldUp = useHeldUp();
   // Every tap changes the count, and each screen beneath has a badge of its own.
   const shown = useIsFocused();
   const unsent = useStatus(({ outbox }) => (shown ? outbox.filter(isUnsent).length : 0));
@@ -22,7 +22,7 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
   const slow = useSlow(unsent > 0);
 
   const words = [
-    !online && t(expired ? "sync.expired" : "sync.offline"),
+    !online && t(heldUp ? `sync.${heldUp}` : "sync.offline"),
     unsent > 0 && (slow || !online) && t("sync.unsent", { count: unsent }),
     failed > 0 && t("sync.failed", { count: failed }),
   ].filter(Boolean);
@@ -30,7 +30,7 @@ export function SyncBadge({ dark }: { dark?: boolean }) {
     ? "alert-circle"
     : online
       ? "cloud-upload"
-      : expired
+      : heldUp === "expired"
         ? "lock-closed"
         : "cloud-offline";
   const color = failed ? "danger" : "warn";
