@@ -23,7 +23,7 @@ export const pt = {
   serverOutdatedText:
     "O servidor ainda não tem esta versão. O que você fizer fica guardado e segue depois.",
   wentBack:
-    "O servidor voltou para uma cópia anterior. Check-ins, pagamentos e partidas deste aparelho foram reenviados. Confira respostas e mudanças recentes.",
+    "O servidor voltou a uma cópia antiga. Reenviamos seus check-ins, pagamentos e partidas. Confira o resto.",
   understood: "Entendi",
   allSent: "Tudo enviado.",
   failedTitle: "Não aceitos",
@@ -72,7 +72,7 @@ export const en: typeof pt = {
   serverOutdated: "Server out of date",
   serverOutdatedText: "The server does not have this version yet. What you do is kept for later.",
   wentBack:
-    "The server went back to an earlier copy. This device's check-ins, payments and matches were sent again. Check recent answers and changes.",
+    "The server went back to an old copy. We sent your check-ins, payments and matches again. Check the rest.",
   understood: "Got it",
   allSent: "Everything is sent.",
   failedTitle: "Failed",

@@ -13,3 +13,4 @@ export { searchKeepers } from "./search-in-memory";
 export { sampleGroup } from "./sample";
 export { requestOf } from "./request";
 export { Witness } from "./witness";
+export { breachesOfPrivacy } from "./privacy";
