@@ -68,5 +68,7 @@ test("a browser that is too old for the server updates itself, and loses nothing
   await expect(field(page, "Mensagem")).toHaveValue("Quem leva a bo");
   const sent = async () => (await fc.p(1).phone()).rows.where("messages", {});
   await expect.poll(sent).toMatchObject([{ text: "Sem sinal aqui" }]);
-  expect(await page.evaluate("navigator.serviceWorker.ready.then(({ waiting }) => waiting)")).toBeNull();
+  expect(
+    await page.evaluate("navigator.serviceWorker.ready.then(({ waiting }) => waiting)"),
+  ).toBeNull();
 });

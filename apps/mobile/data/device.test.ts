@@ -228,4 +228,3 @@ test("a full disk is told of, and what it could not take arrives once there is r
   await device.syncNow();
   expect(isIn(device.replica.rows, 3)).toBe(true);
 });
-

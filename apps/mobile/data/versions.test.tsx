@@ -13,7 +13,9 @@ async function atTheCourt() {
     server,
     sync,
     async checkIn(n: number) {
-      await act(() => void currentDevice().dispatch("checkIn", { ...fc.p(n).defaults, checkedIn: true }));
+      await act(
+        () => void currentDevice().dispatch("checkIn", { ...fc.p(n).defaults, checkedIn: true }),
+      );
       await sync();
     },
     onServer: (n: number) =>
@@ -29,18 +31,21 @@ test.each([
   ["newer", 426, { error: "app_outdated", protocol: PROTOCOL + 1 }, /^Atualize o app/],
   ["older", 503, { error: "server_outdated", protocol: PROTOCOL - 1 }, /^O servidor ainda não/],
   ["0.1.0", 400, { error: "invalid_request" }, /^O servidor ainda não/],
-])("with a %s server the app says so, keeps its queue, and sends it later", async (_, status, body, words) => {
-  const { server, sync, checkIn, onServer } = await atTheCourt();
-  server.intercept = () => ({ status, body });
-  await checkIn(3);
-  await checkIn(4);
-  expect(screen.getByText(words)).toBeTruthy();
-  expect(currentDevice().replica.outbox.filter(({ state }) => state !== "waiting")).toEqual([]);
+])(
+  "with a %s server the app says so, keeps its queue, and sends it later",
+  async (_, status, body, words) => {
+    const { server, sync, checkIn, onServer } = await atTheCourt();
+    server.intercept = () => ({ status, body });
+    await checkIn(3);
+    await checkIn(4);
+    expect(screen.getByText(words)).toBeTruthy();
+    expect(currentDevice().replica.outbox.filter(({ state }) => state !== "waiting")).toEqual([]);
 
-  server.intercept = () => undefined;
-  await sync();
-  expect([onServer(3), onServer(4), screen.queryByText(words)]).toEqual([true, true, null]);
-});
+    server.intercept = () => undefined;
+    await sync();
+    expect([onServer(3), onServer(4), screen.queryByText(words)]).toEqual([true, true, null]);
+  },
+);
 
 test("records outlive a restart, go again to a restored server, and the person is told until they answer", async () => {
   const { server, sync, checkIn, onServer, restart } = await atTheCourt();

@@ -16,12 +16,14 @@ export function SignInAgain({ contact }: { contact: string }) {
   const send = useServerCall(() => requestCode(contact).then(setSending));
   return (
     <>
-<Strip text={send.problem ?? t(onlineOnly ? "signIn.errors.signed_out" : "signIn.expired.text")}>
+      <Strip
+        text={send.problem ?? t(onlineOnly ? "signIn.errors.signed_out" : "signIn.expired.text")}
+      >
         <Button small title={t("signIn.expired.action")} loading={send.busy} onPress={send.run} />
-</Strip>
-<Sheet visible={!!sending} title={t("signIn.codeTitle")} onClose={() => setSending(null)}>
+      </Strip>
+      <Sheet visible={!!sending} title={t("signIn.codeTitle")} onClose={() => setSending(null)}>
         <CodeForm contact={contact} sending={sending ?? "sentTo"} />
       </Sheet>
-</>
+    </>
   );
 }

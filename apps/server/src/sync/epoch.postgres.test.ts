@@ -133,13 +133,18 @@ it("notices a copy of the database's files when a phone shows a receipt for what
 });
 
 it("takes no restart, vacuum or phone's own claim for a restore", async () => {
-  const { place, database, checkIn, owner, player, afterRestore, restartOn, backend } = await atTheCourt();
+  const { place, database, checkIn, owner, player, afterRestore, restartOn, backend } =
+    await atTheCourt();
   await checkIn(3);
   await database.query("vacuum (full, freeze) seal");
   await restartOn(place);
 
   const { device, ...request } = owner.request();
-  for (const claim of [{ seq: 99 }, { id: randomUUID() }, { seq: 99, receipt: "9999999999999.x" }]) {
+  for (const claim of [
+    { seq: 99 },
+    { id: randomUUID() },
+    { seq: 99, receipt: "9999999999999.x" },
+  ]) {
     await backend.service.sync({ ...request, device: device && { ...device, ...claim } });
   }
   await player.sync();

@@ -32,7 +32,9 @@ it("keeps one row for a device, however many ops it sends", async () => {
     rate(phone, rating);
     await phone.sync();
   }
-  const devices = await server.database.query("select seq, json_array_length(recent) as recent from devices");
+  const devices = await server.database.query(
+    "select seq, json_array_length(recent) as recent from devices",
+  );
   expect([devices, await count("ops")]).toEqual([[{ seq: 3, recent: 1 }], 0]);
 });
 
@@ -40,7 +42,10 @@ it("does not run again what 0.1.0 ran before a phone's update", async () => {
   const phone = await fc.p(1).phone();
   const before = ratingOn(phone);
   rate(phone, 5);
-  await server.database.query("insert into ops values ($1, $2)", [phone.userId, phone.outbox[0]?.id]);
+  await server.database.query("insert into ops values ($1, $2)", [
+    phone.userId,
+    phone.outbox[0]?.id,
+  ]);
   await phone.sync();
   expect([ratingOn(phone), phone.outbox]).toEqual([before, []]);
 });
@@ -88,7 +93,9 @@ it("forgets old tombstones: a phone away that long reloads, and still sends each
 
   await absent.sync();
   expect([absent.rows.get("absences", away.absenceId), ratingOn(absent)]).toEqual([undefined, 1]);
-  expect((await present.send()).pages.filter(({ cursor }) => cursor.scope === fc.groupId)).toEqual([]);
+  expect((await present.send()).pages.filter(({ cursor }) => cursor.scope === fc.groupId)).toEqual(
+    [],
+  );
 });
 
 it("forgets a deleted account's devices", async () => {

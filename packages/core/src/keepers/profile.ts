@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { changesTo } from "../engine/changes";
 import { command } from "../engine/command";
 import type { Context } from "../engine/context";
 import { cents, clockTime, isoDate, latitude, line, longitude } from "../engine/fields";
@@ -94,7 +95,7 @@ export const keeperProfileChanges = (shown: object, typed: KeeperProfileFields) 
 
 export const editKeeperProfile = command({
   kind: "request",
-  input: z.object({ changes: keeperProfileFields.partial() }),
+  input: z.object({ changes: changesTo(keeperProfileFields) }),
   reads,
   run: (ctx, { changes }) => edit(ctx, changes),
 });

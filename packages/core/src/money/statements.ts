@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { changesTo } from "../engine/changes";
 import type { Context } from "../engine/context";
 import { cents } from "../engine/fields";
 import { derivedId } from "../engine/ids";
@@ -72,7 +73,7 @@ export const bookSettings = z.object({
 
 /** Carries only the settings that the owner changed. */
 export const editBooks = groupCommand(
-  { changes: bookSettings.partial() },
+  { changes: changesTo(bookSettings) },
   {
     kind: "request",
     rank: "owner",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { changesTo } from "../engine/changes";
 import { command } from "../engine/command";
 import type { Context } from "../engine/context";
 import { latitude, line, longitude } from "../engine/fields";
@@ -72,7 +73,7 @@ export const saveProfile = command({
 /** Carries only the fields that its user changed, so one device undoes nothing of another's. */
 export const editProfile = command({
   kind: "request",
-  input: z.object({ changes: profileFields.partial() }),
+  input: z.object({ changes: changesTo(profileFields) }),
   reads,
   run: (ctx, { changes }) => edit(ctx, changes),
 });

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { changesTo } from "../engine/changes";
 import { isoDate } from "../engine/fields";
 import { MINUTE } from "../engine/time";
 import { LIST_OPENS_BEFORE } from "./game";
@@ -23,7 +24,7 @@ export const gameFields = patternFields
   .pick({ startTime: true, durationMin: true, venueName: true, lat: true, lng: true })
   .extend({ date: isoDate, capacity: patternFields.shape.capacity.unwrap() });
 
-export const gameChanges = gameFields.partial();
+export const gameChanges = changesTo(gameFields);
 export type GameChanges = z.infer<typeof gameChanges>;
 
 export const VENUE = ["venueName", "lat", "lng"];

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { changesTo } from "../engine/changes";
 import { command } from "../engine/command";
 import { rowId } from "../engine/fields";
 import type { Reader } from "../engine/query";
@@ -120,7 +121,7 @@ const WHEREABOUTS = ["city", "state", "zone"];
 
 /** Carries only the fields that its user changed, so a late edit undoes nobody else's. */
 export const editGroup = groupCommand(
-  { changes: groupFields.partial(), seriesId: rowId.optional() },
+  { changes: changesTo(groupFields), seriesId: rowId.optional() },
   {
     kind: "request",
     rank: "owner",

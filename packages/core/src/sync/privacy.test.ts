@@ -41,11 +41,15 @@ it("notices a rule that shows too much or too little", async () => {
   expect(found).toEqual(["memberships.rating leaks", "aliases leaks", "teams is missing"]);
 });
 
-it.each(Object.keys(PLAYS))("holds for phones that were mostly busy with %s", async (focus) => {
-  const backend = memoryBackend();
-  const [numbers] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed: 1, numRuns: 1 });
-  const dice = new Dice(() => numbers?.next().value as number);
-  for (const { rows, userId } of await simulate(backend, { focus, turns: 160, dice })) {
-    expect(breachesOfPrivacy(backend.store.rows, rows, userId)).toEqual([]);
-  }
-}, 60_000);
+it.each(Object.keys(PLAYS))(
+  "holds for phones that were mostly busy with %s",
+  async (focus) => {
+    const backend = memoryBackend();
+    const [numbers] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed: 1, numRuns: 1 });
+    const dice = new Dice(() => numbers?.next().value as number);
+    for (const { rows, userId } of await simulate(backend, { focus, turns: 160, dice })) {
+      expect(breachesOfPrivacy(backend.store.rows, rows, userId)).toEqual([]);
+    }
+  },
+  60_000,
+);

@@ -10,6 +10,7 @@ interface Who {
   admin(groupId: string): boolean;
   /** Their membership, kept after they leave. */
   in(groupId: string): Rows["memberships"] | undefined;
+  booksAreOpen(groupId: string): boolean;
   /** Whether one of these people is them. */
   among(groupId: string, ...people: (string | null)[]): boolean;
 }
@@ -51,13 +52,14 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
     return members(row, who) && { but: ["rating", "barred", "leftOwing"] };
   },
   aliases: admins,
+  edits: () => false,
 
   schedules: ({ id }, who) => who.member(id),
   series: members,
   sessions: members,
   rollCalls: members,
   attendances: (row, who) =>
-    thatPersonAndAdmins(row, who) || (members(row, who) && { but: ["droppedLate"] }),
+    thatPersonAndAdmins(row, who) || (members(row, who) && { but: ["droppedLate", "answeredAt"] }),
   absences: thatPersonAndAdmins,
   logLines: thatPersonAndAdmins,
 
@@ -65,12 +67,20 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
   matches: members,
   matchEvents: members,
 
-  books: ({ id }, who) => who.in(id) !== undefined,
+  books({ id }, who) {
+    if (who.member(id)) return who.admin(id) || who.booksAreOpen(id) || { but: ["openingCents"] };
+    return who.in(id) !== undefined && { only: ["id", "nextPeriod", "chargeAt", "keyVersion"] };
+  },
+  statements: (row, who) => members(row, who) && who.booksAreOpen(row.groupId),
+  billingChanges: (row, who) => admins(row, who) || who.among(row.groupId, row.membershipId),
   charges: payerHostAndAdmins,
   shares: payerHostAndAdmins,
   pixCards: (row, who) => admins(row, who) || who.among(row.groupId, row.payerId),
   payments: admins,
+  secondMarks: admins,
   expenses: admins,
+  fixedExpenses: admins,
+  incomes: admins,
 
   keeperProfiles: you,
   ownerRecords: you,
@@ -97,6 +107,7 @@ function whoIs(userId: string, server: Reader): Who {
     member,
     admin: (groupId) => member(groupId) && ["owner", "coadmin"].includes(mine(groupId)?.role ?? ""),
     in: mine,
+    booksAreOpen: (groupId) => server.get("books", groupId)?.open === true,
     among: (groupId, ...people) => people.some((id) => id !== null && id === mine(groupId)?.id),
   };
 }
@@ -115,12 +126,15 @@ export function breachesOfPrivacy(server: Reader, phone: Reader, userId: string)
     const faults = server.where(table, {}).flatMap((row) => {
       const knows = mayKnow(row, who);
       const held = phone.get(table, row.id) as Fields | undefined;
-      if (!knows || !held) return !knows === !held ? [] : `${table} ${held ? "leaks" : "is missing"}`;
+      if (!knows || !held)
+        return !knows === !held ? [] : `${table} ${held ? "leaks" : "is missing"}`;
       const isOpen = (name: string) =>
         knows === true || ("only" in knows ? knows.only.includes(name) : !knows.but.includes(name));
       return Object.entries(row).flatMap(([name, value]) => {
         if (!isOpen(name)) return isBlank(held[name]) ? [] : `${table}.${name} leaks`;
-        return JSON.stringify(held[name]) === JSON.stringify(value) ? [] : `${table}.${name} differs`;
+        return JSON.stringify(held[name]) === JSON.stringify(value)
+          ? []
+          : `${table}.${name} differs`;
       });
     });
     return [...phantoms.map(() => `${table} outlives its deletion`), ...faults];
