@@ -107,8 +107,7 @@ export class Device {
       for (const unsaved of [this.onlineOnly ? null : rescued, this.unsaved]) {
         if (!unsaved) continue;
         const held = { userId: this.userId, rows: saved.rows, outbox: unsaved.added };
-        const from = unsaved.protocol ?? 1;
-        const added = from === PROTOCOL ? unsaved.added : upgradeOutbox(from, held, reportCrash);
+        const added = upgradeOutbox(unsaved.protocol ?? 1, held, reportCrash);
         for (const op of added) if (!ops.has(op.id)) ops.set(op.id, op);
         for (const id of unsaved.removed) ops.delete(id);
       }

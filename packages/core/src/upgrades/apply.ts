@@ -1,3 +1,4 @@
+import { PROTOCOL } from "../engine/protocol";
 import type { Reader } from "../engine/query";
 import { RowSet } from "../engine/row-set";
 import { tableRow } from "../engine/table";
@@ -60,6 +61,7 @@ export function upgradeOutbox(
   { userId, rows, outbox }: { userId: string; rows: TableRow[]; outbox: readonly QueuedOp[] },
   report: (error: unknown) => void,
 ): QueuedOp[] {
+  if (protocol === PROTOCOL) return [...outbox];
   const phone = new Replica(userId, { rows, cursors: [], outbox: [] }, report);
   return outbox.flatMap((stored, index) => {
     // 0.1.0 did not number its ops.
