@@ -1,7 +1,7 @@
 import { withKeepers } from "@pelada/core/testing";
 import { checkInFirst, nightPath, scoreboard, team } from "../night/court";
 import { visit } from "../screens/tour";
-import { button, dialog, field, pickDate, radio, shown, tab } from "../support/controls";
+import { button, dialog, field, pickDate, shown, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { centreOf, doubleTap, tapInTurn } from "./finger";
 

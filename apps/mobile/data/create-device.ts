@@ -33,9 +33,10 @@ export function createDevice(userId: string, turnedAway: DeviceEvents["turnedAwa
   const device: Device = new Device(userId, {
     changed(showFirst) {
       if (useStatus.getState().device !== device) return;
-      if (!showFirst) return showChange();
-      refreshViews(showFirst);
-      afterPaint(showChange);
+      if (showFirst) {
+        refreshViews(showFirst);
+        afterPaint(showChange);
+      } else showChange();
     },
     refused(op) {
       if (!op.refusal || EXPLAINED_IN_PLACE.includes(op.command)) return;

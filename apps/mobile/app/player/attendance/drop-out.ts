@@ -8,7 +8,10 @@ type Who = { sessionId: string; membershipId: string };
 /** Asks first if the place would pass to someone else. `name` is for anyone but the user. */
 export function dropOut({ sessionId, membershipId }: Who, drop: () => void, name?: string): void {
   const loses = readView(wouldLoseTurnView, sessionId, membershipId);
-  if (!loses) return drop();
+  if (!loses) {
+    drop();
+    return;
+  }
   void askToConfirm({
     title: t(`attendance.dropOut.${loses}.${name ? "theirs" : "own"}`, { name }),
     text: t(`attendance.dropOut.${loses}.text`),
