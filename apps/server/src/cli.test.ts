@@ -1,37 +1,18 @@
-import { execa } from "execa";
-import { beforeAll, expect, onTestFinished, test, vi } from "vitest";
-import { bundleServer } from "../build";
-import { callerOf } from "./testing/client";
+import { beforeAll, expect, onTestFinished, test } from "vitest";
+import { peladaCommand } from "./testing/cli-process";
 import { createTestDatabase } from "./testing/test-database";
 
-let cli;
+let pelada, serve;
 beforeAll(async () => {
-  cli = await bundleServer("src/cli.ts", ".cache/cli.js");
+  ({ run: pelada, serve } = await peladaCommand());
 });
-
-const pelada = (parameters, env = {}) =>
-  execa(process.execPath, [cli, ...parameters], {
-    cwd: import.meta.dirname,
-    env,
-    extendEnv: false,
-    reject: false,
-  });
 
 test.each(["SIGINT", "SIGTERM"])(
   "serve prints its address and codes, and stops on %s",
   async (signal) => {
     const database = await createTestDatabase();
-    const child = pelada(["serve"], { PORT: "0", ...database.env });
-    onTestFinished(async () => {
-      child.kill();
-      await child;
-      await database.remove();
-    });
-    let output = "";
-    child.stdout.on("data", (chunk) => (output += chunk));
-    const printed = async (pattern) => (await vi.waitUntil(() => pattern.exec(output), 40_000))[1];
-
-    const call = callerOf(await printed(/running at (\S+)\n/));
+    onTestFinished(database.remove);
+    const { child, printed, call } = await serve(database.env);
     const contact = "ze@example.com";
     await call("POST", "/auth/code", { body: { contact } });
     const code = await printed(/ze@example.com: (\d{6})/);

@@ -1,4 +1,6 @@
 import { addCalendarRoutes } from "./calendar/routes";
+import { beginRevocations, rememberIn, revokedBy } from "./backup/revocations";
+import { afterForeignRestore, revokingInEachEpoch } from "./backup/revoke-again";
 import { discardSnapshotDrafts, keepDailySnapshot } from "./backup/snapshots";
 import type { Clock } from "./clock";
 import { openDatabase, type Database } from "./database/database";
@@ -26,7 +28,7 @@ import { addInviteRoutes } from "./web/invites";
 
 const FORGET_EVERY_MS = 3_600_000;
 const SNAPSHOT_CHECK_EVERY_MS = 3_600_000;
-/** A server that keeps restarting must not fill a day's snapshot from a troubled start. */
+/** A start has catching up to do, so the snapshot is kept away from it. */
 const FIRST_SNAPSHOT_AFTER_MS = 600_000;
 const SWEEP_EVERY_MS = 5_000;
 
@@ -40,14 +42,22 @@ export type RunningServer = Awaited<ReturnType<typeof serve>>;
 
 async function serve(database: Database, options: ServerOptions) {
   const { settings, clock = Date.now, senders = createSenders(settings) } = options;
-  const { dailyCodeLimit, webDir } = settings;
+  const { dailyCodeLimit, webDir, dataDir } = settings;
   const origin = (): string => settings.publicUrl ?? url;
 
   await discardSnapshotDrafts(settings);
+  if (!settings.databaseUrl) await beginRevocations(dataDir, database);
+  const remember = rememberIn(settings);
   const credentials = createCredentials(settings);
   const { signedIn, authenticate } = createAuthentication(database, clock, credentials);
   const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
-  const sync = await createSync({ database, clock, settings });
+  const sync = await createSync({
+    ...{ database, clock, settings },
+    beforeCommit: (commit) => remember(revokedBy(commit)),
+    afterRestore: (sync) => afterForeignRestore({ database, sync, clock }, dataDir),
+  });
+  const revokeAgain = revokingInEachEpoch({ database, sync, clock }, dataDir);
+  await revokeAgain();
 
   const syncing = { sync, database, clock, pace: createPace(clock) };
   const { onSignedOut } = addSockets(app, { ...syncing, authenticate, settings });
@@ -61,6 +71,7 @@ async function serve(database: Database, options: ServerOptions) {
     credentials,
     dailyCodeLimit,
     game: sync,
+    remember,
     onSignedOut,
   });
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
@@ -80,6 +91,7 @@ async function serve(database: Database, options: ServerOptions) {
     await forgetOldSyncing(database, clock());
   });
   const stopSweeping = repeat("The sweep", SWEEP_EVERY_MS, sync.sweep);
+  const stopRevoking = repeat("Revoking again after a restore", SWEEP_EVERY_MS, revokeAgain);
   const stopSnapshots = repeat(
     "The daily snapshot",
     SNAPSHOT_CHECK_EVERY_MS,
@@ -88,7 +100,7 @@ async function serve(database: Database, options: ServerOptions) {
   );
 
   async function shutDown(): Promise<void> {
-    await Promise.all([stopSnapshots(), stopSweeping(), stopForgetting()]);
+    await Promise.all([stopSnapshots(), stopSweeping(), stopRevoking(), stopForgetting()]);
     await stopListening(app).finally(() => database.close());
   }
   let closing: Promise<void> | undefined;

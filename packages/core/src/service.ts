@@ -2,6 +2,7 @@ import { byId, query } from "./engine/query";
 import { RowSet } from "./engine/row-set";
 import { deleteAbandonedGroups, eraseAccount } from "./overview/erasure";
 import { invitePreview } from "./overview/invite-preview";
+import { newInviteCode } from "./people/invite";
 import { scheduleReads } from "./schedule/game";
 import { createWritePath } from "./sync/service";
 import type { SyncServiceOptions } from "./sync/service";
@@ -28,6 +29,25 @@ export function createSyncService(options: SyncServiceOptions) {
         ],
       });
     },
+
+    /** The new code is made from `secret`, which must be random. */
+    replaceInviteLink: (groupId: string, secret: string) =>
+      path.perform({
+        seed: secret,
+        userId: null,
+        scopes: [groupId],
+        reads: [byId("groups", groupId)],
+        phases: [(ctx) => ctx.update("groups", groupId, { inviteCode: newInviteCode(ctx) })],
+      }),
+
+    endCalendar: (userId: string) =>
+      path.perform({
+        seed: userId,
+        userId: null,
+        scopes: [userId],
+        reads: [byId("noticeSettings", userId)],
+        phases: [(ctx) => ctx.update("noticeSettings", userId, { calendarKey: null })],
+      }),
 
     hasProfile: async (userId: string): Promise<boolean> => {
       const { rows } = await store.fetch({ queries: [byId("users", userId)] });

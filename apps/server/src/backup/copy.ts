@@ -16,7 +16,11 @@ const TABLES = `
   from pg_class t where relkind = 'r' and relnamespace = 'public'::regnamespace`;
 
 /** Copies every table, each after those that it points to, in one transaction. */
-export function copyDatabase(source: Connection, target: Database): Promise<void> {
+export function copyDatabase(
+  source: Connection,
+  target: Database,
+  finish: (tx: Connection) => Promise<void>,
+): Promise<void> {
   return target.transaction([], async (tx) => {
     if ((await tx.query("select from accounts limit 1")).length > 0) {
       throw new StartupError("The database at DATABASE_URL is in use. Restore into an empty one.");
@@ -40,5 +44,6 @@ export function copyDatabase(source: Connection, target: Database): Promise<void
       );
     }
     for (const name of waiting.keys()) await copy(name);
+    await finish(tx);
   });
 }

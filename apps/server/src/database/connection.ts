@@ -26,8 +26,10 @@ export interface Database extends Connection {
   ): Promise<T>;
   /** Runs work that can wait, a few pieces at a time, when no request is using the database. */
   unhurried: <T>(work: () => Promise<T>) => Promise<T>;
+  /** How many pieces that is. */
+  lanes: number;
   /** How many groups' timers one transaction can take without holding up a request for long. */
-  sweepScopes: number;
+  sweepBatch: number;
   /** Throws if the embedded database's disk is too full to write to. */
   checkRoom?: () => Promise<void>;
   close(): Promise<void>;

@@ -55,6 +55,15 @@ async function tidy(
 
 export async function openEmbedded(dataDir: string): Promise<Database> {
   const unlock = await lockFolder(dataDir);
+  const database = await openCluster(dataDir).catch(async (error: unknown) => {
+    await unlock();
+    throw error;
+  });
+  return { ...database, close: () => database.close().then(unlock) };
+}
+
+/** For a caller that holds the folder's lock. */
+export async function openCluster(dataDir: string): Promise<Database> {
   const cluster = clusterIn(dataDir);
   let opened = false;
   let roomNeeded = ROOM_TO_WRITE;
@@ -72,7 +81,6 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
   async function close(): Promise<void> {
     await pool.end();
     await engine.stop();
-    await unlock();
   }
 
   try {
@@ -105,7 +113,7 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
 
   return {
     ...database,
-    sweepScopes: 1,
+    sweepBatch: 1,
     async checkRoom() {
       if ((await freeBytes(dataDir)) < roomNeeded) throw new DiskFull();
       roomNeeded = ROOM_TO_WRITE;

@@ -68,7 +68,7 @@ type Send = (statement: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryR
 export function databaseOver(
   pool: pg.Pool,
   { begin, lanes, around = (use) => use() }: Driving,
-): Pick<Database, "orm" | "query" | "transaction" | "unhurried"> {
+): Pick<Database, "orm" | "query" | "transaction" | "unhurried" | "lanes"> {
   const { using, unhurried } = createRightOfWay(lanes);
 
   const statementNames = new Map<string, string>();
@@ -135,5 +135,6 @@ export function databaseOver(
     ...connectionOver((...statement) => withClient((_, send) => send(...statement))),
     transaction,
     unhurried,
+    lanes,
   };
 }

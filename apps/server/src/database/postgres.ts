@@ -9,7 +9,7 @@ import { databaseOver, DEADLINE_MS, lastingPool, PLAN_ONCE } from "./pool";
 
 const POOL_SIZE = 10;
 const UNHURRIED_AT_ONCE = 3;
-const SWEEP_SCOPES = 8;
+const SWEEP_BATCH = 8;
 
 /** A `patient` pool's statements have no deadline. */
 export function createPool(connectionString: string, max: number, patient = false): pg.Pool {
@@ -37,8 +37,10 @@ function beginWith(locks: readonly string[]): string {
 
 async function migrateAlone(url: string): Promise<void> {
   const pool = createPool(url, 1, true);
+  // pg reads the certificates that the address names as it connects, and throws if it cannot.
+  const connect = async () => pool.connect();
   try {
-    const client = await pool.connect().catch((cause: unknown) => {
+    const client = await connect().catch((cause: unknown) => {
       throw new StartupError(`Cannot connect to DATABASE_URL: ${reasonOf(cause)}.`, { cause });
     });
     try {
@@ -58,7 +60,7 @@ export async function openPostgres(url: string, patient = false): Promise<Databa
   const database = databaseOver(pool, { begin: beginWith, lanes: UNHURRIED_AT_ONCE });
   return {
     ...database,
-    sweepScopes: SWEEP_SCOPES,
+    sweepBatch: SWEEP_BATCH,
     close: () => pool.end(),
   };
 }

@@ -10,6 +10,7 @@ import {
   verifyRequestSchema,
   type SyncService,
 } from "@pelada/core";
+import type { Remember } from "../backup/revocations";
 import { digest } from "../digest";
 import { addressOf, type App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
@@ -20,6 +21,7 @@ import { rememberDevice } from "./known-devices";
 
 export interface SignInParts extends CodeParts {
   credentials: Credentials;
+  remember: Remember;
   game: Pick<SyncService, "hasProfile" | "eraseAccount">;
   /** Told the `sessionId` of a token that was revoked, to close its sockets. */
   onSignedOut?: (sessionId: string) => void;
@@ -89,7 +91,11 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
       const presented = credentials.read(request.headers);
       if (!presented) return { ok: true } as const;
       credentials.clearCookie(reply);
-      const userId = await revokeToken(database, presented.token);
+      const userId = await database.transaction([], async (tx) => {
+        const owner = await revokeToken(tx, presented.token);
+        if (owner) await parts.remember([{ kind: "token", id: digest(presented.token) }]);
+        return owner;
+      });
       if (userId) {
         parts.onSignedOut?.(digest(presented.token));
         // Its sign-in may be older than a cookie lasts, and now is when it will need a code again.
@@ -127,6 +133,7 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     async ({ userId }, reply) => {
       // In this order, a failure leaves an account that can still ask again.
       await game.eraseAccount(userId, (await contactOfAccount(database, userId)) ?? undefined);
+      await parts.remember([{ kind: "account", id: userId }]);
       await closeAccount(database, userId, clock());
       credentials.clearCookie(reply);
       return { ok: true } as const;

@@ -155,10 +155,16 @@ const DUE = `select * from (${TABLE_NAMES.filter((table) => LAYOUTS[table].timed
   .map((table) => {
     const { name, scopes } = LAYOUTS[table];
     return `(select '${table}' as "table", id, coalesce(${scopes.map(({ scope }) => scope).join()}) as scope, "dueAt"
-      from ${name} where "dueAt" <= $1::bigint order by "dueAt" limit $2::int)`;
+      from ${name} where '${table}' = any($3::text[]) and "dueAt" <= $1::bigint
+      order by "dueAt" limit $2::int)`;
   })
   .join(" union all ")}) due order by "dueAt", id limit $2::int`;
 
-export function readDue(sql: Sql, now: number, limit: number): Promise<DueRow[]> {
-  return sql.query(DUE, [now, limit]);
+export function readDue(
+  sql: Sql,
+  now: number,
+  limit: number,
+  tables: TableName[],
+): Promise<DueRow[]> {
+  return sql.query(DUE, [now, limit, tables]);
 }

@@ -1,9 +1,10 @@
-import { createSyncService } from "@pelada/core";
-import type { Gate, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
+import { createSyncService, SetAside } from "@pelada/core";
+import type { Commit, Gate, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
 import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import manifest from "../../package.json" with { type: "json" };
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
+import { isUnavailable } from "../database/unavailable";
 import { logFailure } from "../log";
 import type { Settings } from "../settings";
 import { watchEpoch } from "./epoch";
@@ -13,18 +14,33 @@ import { openStore } from "./store";
 /** Any release may change a `show` rule, and any migration may fill rows in without a version. */
 const EDITION = `${manifest.version}+${journal.entries.length}`;
 
+function report(error: unknown): void {
+  if (!(error instanceof SetAside)) return logFailure("A command", error);
+  logFailure(`The timer of ${error.row}, now set aside for ${error.waitMs / 1000} s,`, error.cause);
+}
+
+const shuffled = <T>(items: T[]) =>
+  items
+    .map((item) => ({ item, place: Math.random() }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ item }) => item);
+
 export async function createSync(parts: {
   database: Database;
   clock: Clock;
   settings: Pick<Settings, "localBilling">;
   /** Undoes what a restore by PostgreSQL's own tools brought back, before any device is served. */
   afterRestore?: (sync: SyncService) => Promise<void>;
+  beforeCommit?: (commit: Commit) => Promise<void>;
 }): Promise<SyncService> {
+  const { unhurried, sweepBatch, lanes } = parts.database;
   const service = createSyncService({
-    store: await openStore(parts.database),
+    store: await openStore(parts.database, parts.beforeCommit),
     clock: parts.clock,
-    report: (error) => logFailure("A command or timer", error),
+    report,
     isOutage: (error) => error instanceof Outage,
+    isDown: isUnavailable,
+    ...{ unhurried, sweepBatch, sweepLanes: lanes, shuffled },
     disabled: parts.settings.localBilling ? [] : ["grantPro"],
     edition: EDITION,
   });

@@ -1,4 +1,4 @@
-import type { Store } from "@pelada/core";
+import type { Commit, Store } from "@pelada/core";
 import type { Connection, Database, Transaction } from "../database/database";
 import { beginFirstEpoch } from "./epoch";
 import { Outage } from "./outage";
@@ -20,23 +20,31 @@ function blaming(connection: Connection): Pick<Connection, "query"> {
   };
 }
 
-export async function openStore(database: Database): Promise<Store> {
+/** `beforeCommit` sees each write under its locks, and fails it by throwing. */
+export async function openStore(
+  database: Database,
+  beforeCommit?: (commit: Commit) => Promise<void>,
+): Promise<Store> {
   await beginFirstEpoch(database);
   const sql = blaming(database);
   return {
     fetch: (fetch) => fetchRows(sql, fetch),
     standing: (userId) => readStanding(sql, userId),
     range: (range) => readRange(sql, range),
-    due: (now, limit) => readDue(sql, now, limit),
+    due: (...due) => readDue(sql, ...due),
     transaction(scopes, work) {
       let thrownByWork: unknown;
-      const locked = (tx: Transaction) =>
-        work({
+      async function locked(tx: Transaction) {
+        let written: Commit | undefined;
+        const result = await work({
           fetch: (fetch) => fetchRows(blaming(tx), fetch),
-          write: (commit) => writeCommit(tx, commit),
+          write: (commit) => writeCommit(tx, (written = commit)),
         }).catch((error: unknown) => {
           throw (thrownByWork = error);
         });
+        if (written) await beforeCommit?.(written);
+        return result;
+      }
       return database.transaction(scopes, locked, { eager: true }).catch((cause: unknown) => {
         if (cause === thrownByWork) throw cause;
         return blame(cause);

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { bundleServer } from "../../build";
 import type { Environment } from "../settings";
 import { callerOf } from "./client";
+import { withDataDir } from "./data-dir";
 import type { TestDatabase } from "./test-database";
 
 let bundle: Promise<string> | undefined;
@@ -20,7 +21,7 @@ export async function startServerProcess(options: {
   const child = fork(await bundle, [String(options.now)], {
     cwd: import.meta.dirname,
     execArgv: [],
-    env: { PORT: "0", ...options.database.env, ...options.env },
+    env: { PORT: "0", ...withDataDir(options.database.env), ...options.env },
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
   const exited = once(child, "exit");
@@ -30,15 +31,19 @@ export async function startServerProcess(options: {
       exited.then(() => Promise.reject(new Error("The server process ended."))),
     ]);
   const url = await nextMessage();
+  async function order(what: number | string): Promise<void> {
+    child.send(what);
+    await nextMessage();
+  }
 
   return {
     url,
     pid: child.pid,
     call: callerOf(url),
-    async setClock(now: number) {
-      child.send(now);
-      await nextMessage();
-    },
+    setClock: (now: number) => order(now),
+    /** These two do at once what the server does at intervals. */
+    sweep: () => order("sweep"),
+    snapshot: () => order("snapshot"),
     /** `kill -9`. */
     async kill() {
       child.kill("SIGKILL");

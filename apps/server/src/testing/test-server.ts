@@ -7,6 +7,7 @@ import { readSettings, type Environment } from "../settings";
 import { openSession } from "../sign-in/accounts";
 import { redeemCode, sendCode } from "../sign-in/codes";
 import { callerOf, type Call } from "./client";
+import { withDataDir } from "./data-dir";
 import { createTestClock, type TestClock } from "./test-clock";
 import { createTestDatabase, type TestDatabase } from "./test-database";
 
@@ -26,7 +27,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     channels: ["sms", "email"],
     send: (message) => Promise.resolve(void messages.push(message)),
   };
-  const settings = readSettings({ PORT: "0", ...place.env, ...options.env });
+  const settings = readSettings({ PORT: "0", ...withDataDir(place.env), ...options.env });
   const server = await startServer({ settings, clock, senders: options.senders ?? keeping });
   const call = callerOf(server.url);
 
@@ -48,6 +49,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
   return {
     ...server,
     backend,
+    /** For one more made-up group, whose people have accounts of their own. */
+    apart(): Backend {
+      const prefix = randomUUID();
+      return { ...backend, account: (contact) => backend.account(`${prefix}.${contact}`) };
+    },
     settings,
     clock,
     place,

@@ -17,6 +17,8 @@ export function whenSaved<T extends TableName>(table: T, run: Reaction<Rows[T]>[
 /** What the sweep does to a row at a time. Running must move `dueAt` on, or clear it. */
 export interface Timer<Row = AnyRow> {
   table: TableName;
+  /** Only tidies one row away. It waits for the other timers, and shares a transaction with many. */
+  housekeeping?: true;
   dueAt(row: Row): number | null;
   run(ctx: Context, row: Row): void;
 }

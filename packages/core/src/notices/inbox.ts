@@ -23,6 +23,7 @@ export const seeNotices = command({
 });
 
 export const expireNotices = timer("notices", {
+  housekeeping: true,
   dueAt: (notice) => notice.createdAt + KEPT_FOR,
   run: (ctx, notice) => ctx.remove("notices", notice.id),
 });

@@ -28,8 +28,10 @@ export const linkKey = rowId.optional();
 export const seesLink = (_sight: Sight, _input: object, opId: string) => ({ linkKey: opId });
 
 /** Hashed from a random id, so it can be shared offline, yet nobody can choose a code. */
-export function newInviteCode(ctx: Context<string>, key: string | undefined): string {
-  const id = key ? idFromName(`${ctx.userId}/${key}/inviteCode/0`) : ctx.freshId("inviteCode");
+export function newInviteCode(ctx: Context, key?: string): string {
+  const id = key
+    ? idFromName(`${ctx.userId ?? ""}/${key}/inviteCode/0`)
+    : ctx.freshId("inviteCode");
   const hex = id.replaceAll("-", "");
   return Array.from({ length: INVITE_CODE_LENGTH }, (_, index) => {
     const chunk = parseInt(hex.slice(index * 4, index * 4 + 4), 16);

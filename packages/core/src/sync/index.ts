@@ -10,5 +10,6 @@ export { mismatchOf, readSyncRequest } from "./request";
 export { currency, definitionOf, scopeColumns, scopeFor, TABLE_NAMES, visibleRow } from "./scopes";
 export { commandOf } from "./step";
 export type * from "./store";
+export { SetAside } from "./sweep";
 export { scopesOfChange } from "./versions";
 export { isNews } from "./refusals";

@@ -8,16 +8,16 @@ import type { DeviceMark, Op, OpResult, SyncRequest, SyncResponse } from "./prot
 import { pull } from "./pull";
 import { stepOf } from "./step";
 import type { Step } from "./step";
-import type { Commit, Store, UserStanding } from "./store";
-import { sweep } from "./sweep";
+import type { Commit, UserStanding } from "./store";
+import { createSweep } from "./sweep";
+import type { SweepOptions } from "./sweep";
 import { transact } from "./transact";
 import type { Outcome, SentStep } from "./transact";
 
-export interface SyncServiceOptions {
-  store: Store;
-  clock: () => number;
-  /** Hears of every fault in a rule or a write, which the device sees only as "failed". */
-  report: (error: unknown) => void;
+/** A request's later transactions wait for other people's, so a long batch slows only its sender. */
+const RUNS_AT_ONCE = 3;
+
+export interface SyncServiceOptions extends SweepOptions {
   /** A fault of the database itself: the request fails, and the device sends its ops again. */
   isOutage?: (error: unknown) => boolean;
   /** Commands that this server's operator has turned off. */
@@ -30,6 +30,7 @@ export interface SyncServiceOptions {
 /** The one write path, over any store. */
 export function createWritePath(options: SyncServiceOptions) {
   const { store, clock, report, isOutage, disabled = [], pageRows = 500, edition = "" } = options;
+  const { unhurried = (work) => work() } = options;
   const listeners = new Set<(commit: Commit) => void>();
 
   async function commit(steps: SentStep[]) {
@@ -63,7 +64,11 @@ export function createWritePath(options: SyncServiceOptions) {
     const outcomes: Outcome[] = [];
     let correction: DeviceMark | undefined;
     try {
-      for (const run of runsOf(steps)) await settle(run, outcomes);
+      for (const [index, run] of runsOf(steps).entries()) {
+        await (index < RUNS_AT_ONCE
+          ? settle(run, outcomes)
+          : unhurried(() => settle(run, outcomes)));
+      }
     } catch (error) {
       if (!(error instanceof OutOfStep)) throw error;
       correction = error.mark;
@@ -105,11 +110,11 @@ export function createWritePath(options: SyncServiceOptions) {
   }
 
   /** Work of the server's own, under the same locks, reactions and versions as an op. */
-  async function perform(step: Step): Promise<{ changed: boolean }> {
-    const outcome = await commit([step]);
-    const [refusal] = outcome.refusals;
+  async function perform(...steps: Step[]): Promise<Commit> {
+    const outcome = await commit(steps);
+    const refusal = outcome.refusals.find((each) => each !== null);
     if (refusal) throw new Error(`The server's own step was refused: ${refusal.code}`);
-    return { changed: outcome.commit.changes.length > 0 };
+    return outcome.commit;
   }
 
   return {
@@ -126,14 +131,7 @@ export function createWritePath(options: SyncServiceOptions) {
       return { results, device, ...pulled, now: clock() };
     },
 
-    sweep: () =>
-      sweep(store, clock(), (step) =>
-        perform(step).catch((error: unknown) => {
-          if (isOutage?.(error)) throw error;
-          report(error);
-          return { changed: false };
-        }),
-      ),
+    sweep: createSweep(options, perform),
 
     roomsOf: (userId: string) => roomsOf(store, userId),
 

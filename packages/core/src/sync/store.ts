@@ -96,5 +96,5 @@ export interface Store {
   standing(userId: string): Promise<UserStanding>;
   range(range: VersionRange): Promise<VersionedRow[]>;
   /** Earliest first. */
-  due(now: number, limit: number): Promise<DueRow[]>;
+  due(now: number, limit: number, tables: TableName[]): Promise<DueRow[]>;
 }

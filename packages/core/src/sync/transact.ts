@@ -68,10 +68,10 @@ async function attempt(
   if (mark) checkStep(mark, sent, first.device);
   const recorded = [...first.results, ...(first.device?.recent ?? [])];
   const now = clock();
-  // The server's own steps come back to the same row, so the scopes' versions tell them apart.
-  const moment = first.heads.reduce((sum, head) => sum + head.version, 0);
+  // The server's own steps come back to the same row, so their scope's version tells them apart.
+  const momentOf = ({ scopes }: Step) => first.heads.find(({ id }) => id === scopes[0])?.version;
   const seeded = steps.map((step) =>
-    step.opId ? step : { ...step, seed: `${step.seed}/${moment}/${now}` },
+    step.opId ? step : { ...step, seed: `${step.seed}/${momentOf(step) ?? 0}/${now}` },
   );
   const rows = new RowSet();
   let fetched = first.rows;

@@ -85,8 +85,10 @@ export class MemoryStore implements Store, LockedStore {
     return Promise.resolve(found.slice(0, limit));
   }
 
-  due(now: number, limit: number): Promise<DueRow[]> {
-    const due = [...this.timed.values()].filter(({ dueAt }) => dueAt <= now);
+  due(now: number, limit: number, tables: TableName[]): Promise<DueRow[]> {
+    const due = [...this.timed.values()].filter(
+      ({ dueAt, table }) => dueAt <= now && tables.includes(table),
+    );
     due.sort((a, b) => a.dueAt - b.dueAt || (a.id < b.id ? -1 : 1));
     return Promise.resolve(due.slice(0, limit));
   }
