@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 /** Addresses that the server answers itself, even when opened in a tab. */
 const SERVER_ROUTES = [
-  /^\/(?:auth|calendar|health|me|sync|socket\.io|\.well-known)(?:[/?]|$)/,
+  /^\/(?:auth|calendar|health|me|p|sync|socket\.io|\.well-known)(?:[/?]|$)/,
   /^[^?]*\.\w+(?:\?|$)/,
 ];
 

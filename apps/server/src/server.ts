@@ -10,6 +10,8 @@ import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
 import { addKeeperRoutes } from "./keepers/routes";
 import { addDeliveries } from "./notices/sending";
+import { PAGE_ROUTES } from "./pages/routes";
+import { addPages } from "./pages/site";
 import { repeat } from "./repeat";
 import { createSenders, type Senders } from "./senders/senders";
 import type { Settings } from "./settings";
@@ -80,6 +82,8 @@ async function serve(database: Database, options: ServerOptions) {
   addDownloadRoutes(app, database, clock);
   addKeeperRoutes(app, database);
   addAppLinkRoutes(app, settings);
+  const pageParts = { database, clock, senders, credentials, dailyCodeLimit, sync, origin };
+  await addPages(app, pageParts, PAGE_ROUTES);
   await addBrowserBuild(app, webDir);
 
   const url = await listen(app, settings).catch(async (error: unknown) => {

@@ -17,8 +17,8 @@ function explain(error: FastifyError): ApiErrorBody {
   return { error: "invalid_request", detail, protocol: PROTOCOL };
 }
 
-/** Every failure leaves as `{error: code}`. What caused a 500 or a 503 goes only to the log. */
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+/** What the caller may be told of a failure. What caused a 500 or a 503 goes only to the log. */
+export function noteError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, body } = error instanceof ApiError ? error : new ApiError(explain(error));
   // A phone that loses its signal in mid-answer is no fault of the server's.
   const unforeseen = status >= 500 && !(error instanceof ApiError);
@@ -26,5 +26,11 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     logFailure(`${request.method} ${request.routeOptions.url ?? "(no route)"}`, error);
   }
   if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
+  return { status, body };
+}
+
+/** Every failure of the API leaves as `{error: code}`. */
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, body } = noteError(error, request, reply);
   void reply.code(status).send(body);
 }

@@ -17,6 +17,7 @@ export function createCredentials({ publicUrl, port }: Settings) {
   // Cookies ignore ports, so two local servers would sign each other's users out.
   const name = secure ? "__Host-pelada" : `pelada-${port}`;
   const deviceCookie = `${name}-device`;
+  const browserCookie = `${name}-pages`;
   const attributes = { path: "/", httpOnly: true, sameSite: "lax", secure } as const;
 
   /** SameSite alone would let in a sibling subdomain, or another port of this host. */
@@ -49,6 +50,13 @@ export function createCredentials({ publicUrl, port }: Settings) {
     },
     keepDeviceKey(reply: FastifyReply, key: string): void {
       reply.setCookie(deviceCookie, key, { ...attributes, maxAge: COOKIE_SECONDS });
+    },
+    /** What the light pages know a browser by, with or without an account. */
+    browserKey(headers: IncomingHttpHeaders): string | undefined {
+      return z.uuid().safeParse(fastifyCookie.parse(headers.cookie ?? "")[browserCookie]).data;
+    },
+    keepBrowserKey(reply: FastifyReply, key: string): void {
+      reply.setCookie(browserCookie, key, { ...attributes, maxAge: COOKIE_SECONDS });
     },
     clearCookie(reply: FastifyReply): void {
       reply.clearCookie(name, attributes);

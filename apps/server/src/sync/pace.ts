@@ -17,7 +17,7 @@ export const SYNC_LIMITS = {
  * Counted in memory: a counter in the database would add a write to every pull. The stores of
  * rate-limiter-flexible and @fastify/rate-limit read the wall clock, and take no injected one.
  */
-function createTally(clock: Clock, limit: RateLimit) {
+export function createTally(clock: Clock, limit: RateLimit) {
   const counters = new Map<string, RateCounter>();
 
   /** Counters are kept in the order in which they end. */

@@ -19,6 +19,11 @@ export interface Reader {
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][];
 }
 
+/** Reads as a command does: by id or a declared lookup, with `preload` to spare round trips. */
+export interface ServerReader extends Reader {
+  preload(queries: readonly Query[]): void;
+}
+
 /** What a view is given: one user's rows, at one moment. */
 export interface Sight {
   db: Reader;

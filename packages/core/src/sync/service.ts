@@ -1,9 +1,11 @@
+import type { ServerReader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
 import { announce, roomsOf } from "./announce";
 import type { Rooms } from "./announce";
 import { inOrder, markAfterLoss, OutOfStep } from "./devices";
 import type { Gate } from "./gate";
+import { look } from "./look";
 import type { DeviceMark, Op, OpResult, SyncRequest, SyncResponse } from "./protocol";
 import { pull } from "./pull";
 import { stepOf } from "./step";
@@ -124,6 +126,9 @@ export function createWritePath(options: SyncServiceOptions) {
       return (await apply(ops, steps)).results;
     },
     perform,
+    /** The same for work that someone asked of a page, which the rules may refuse. */
+    attempt: async (step: Step) => (await commit([step])).refusals[0] ?? null,
+    look: <Seen>(view: (db: ServerReader, now: number) => Seen) => look(store, clock(), view),
 
     async sync(request: SyncRequest, gate?: Gate): Promise<SyncResponse> {
       const { results, device, standing, own } = await answer(request, gate);

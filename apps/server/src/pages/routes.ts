@@ -1,0 +1,4 @@
+import type { PageRoute } from "./site";
+
+/** Every light page. */
+export const PAGE_ROUTES: PageRoute[] = [];
