@@ -13,7 +13,7 @@ export default {
     "apps/server": { entry: ["src/cli.ts", "src/testing/server-process-entry.ts"] },
     "apps/mobile": {
       // Metro picks a .web twin in place of the file that is imported, so nothing names it.
-      entry: ["**/*.web.{ts,tsx}", "testing/record-release.ts"],
+      entry: ["**/*.web.{ts,tsx}", "public/disk-probe.js", "testing/record-release.ts"],
     },
   },
 };

@@ -13,8 +13,8 @@ const keyOf = (name: string) => `${useStatus.getState().account?.userId ?? ""}/$
 
 export const recallDraft = (name: string): unknown => useDrafts.getState()[keyOf(name)];
 export const keepDraft = (name: string, value: unknown) =>
-  void useDrafts.setState({ [keyOf(name)]: value });
-export const forgetDrafts = () => void useDrafts.setState({}, true);
+  useDrafts.setState({ [keyOf(name)]: value });
+export const forgetDrafts = () => useDrafts.setState({}, true);
 
 /** Closing a form, saved or discarded, ends its draft. A reload closes nothing. */
 export function useDraftUntilClosed(name: string): void {

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Sheet } from "@/component/sheet";
+import { useFormDraft } from "@/data/form-draft";
 import { AmountField } from "./entry-fields";
 import { amountForm } from "./forms";
 
@@ -21,10 +22,12 @@ type Props = {
 
 export function AmountSheet({ hint, most, children, onSave, ...sheet }: Props) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(amountForm),
     defaultValues: { amountCents: most ? moneyText(most) : "" },
   });
+  const { control, handleSubmit, formState, setError } = form;
+  useFormDraft(`amount/${sheet.title}/${sheet.subtitle}`, form);
   const save = handleSubmit(({ amountCents }) => {
     if (most && amountCents > most) {
       setError("amountCents", { message: t("money.entry.atMost", { amount: formatMoney(most) }) });
