@@ -1,7 +1,9 @@
 export const pt = {
   positions: { GK: "Goleiro", DEF: "Defesa", MID: "Meio", FWD: "Ataque" },
   roles: { owner: "Organizador", coadmin: "Admin", player: "Jogador" },
-  billing: { monthly: "Mensalista", daily: "Diarista" },
+  days: "Em quais dias?",
+  daysHint: "Nos outros, paga diária.",
+  billing: { exempt: "Isento", monthly: "Mensalista", daily: "Diarista" },
   count_one: "{{count}} membro",
   count_other: "{{count}} membros",
   you: "{{name}} (você)",
@@ -31,7 +33,9 @@ export const pt = {
 export const en: typeof pt = {
   positions: { GK: "Keeper", DEF: "Defence", MID: "Midfield", FWD: "Forward" },
   roles: { owner: "Organizer", coadmin: "Co-admin", player: "Player" },
-  billing: { monthly: "Monthly", daily: "Daily" },
+  days: "On which days?",
+  daysHint: "On the others they pay the daily fee.",
+  billing: { exempt: "Exempt", monthly: "Monthly", daily: "Daily" },
   count_one: "{{count}} member",
   count_other: "{{count}} members",
   you: "{{name}} (you)",

@@ -120,10 +120,23 @@ export const pt = {
     venueExample: "Ex.: Arena do bairro",
     optional: "Se quiser, ajuste",
     folds: {
-      format: { title: "Formato do jogo", text: "Tipo, duração, times e vagas" },
-      fees: { title: "Valores e Pix", text: "Mensalidade, diária e chave" },
+      list: { title: "Como a lista funciona", text: "Mensalistas, goleiros e prazo" },
+      format: {
+        dayText: "Duração, vagas e frequência",
+        title: "Formato do jogo",
+        text: "Tipo, duração, times e vagas",
+      },
+      fees: {
+        dayText: "A diária deste dia",
+        title: "Valores e Pix",
+        text: "Mensalidade, diária e chave",
+      },
       rules: { title: "Regras da casa", text: "Prioridade, convidados, check-in" },
-      whereabouts: { title: "Mapa e fuso", text: "Para achar a quadra e goleiros" },
+      whereabouts: {
+        dayText: "Onde fica a quadra",
+        title: "Mapa e fuso",
+        text: "Para achar a quadra e goleiros",
+      },
     },
     gameType: "Tipo de jogo",
     duration: "Duração",
@@ -134,11 +147,36 @@ export const pt = {
     dailyFeeCents: "Diária",
     noFee: "Sem cobrança",
     payee: "Nome de quem recebe",
-    monthlyFirst: {
-      label: "Mensalistas primeiro",
-      hint: "Diaristas e convidados esperam até perto do jogo.",
-      hours: "Até quanto antes",
+    everyOtherWeek: "Semana sim, semana não",
+    placeRule: {
+      label: "Mensalista tem vaga garantida?",
+      firstCome: { label: "Não", hint: "Quem confirma primeiro joga." },
+      monthlyFirst: {
+        label: "Se confirmar",
+        hint: "Até o prazo, só mensalista pega vaga. Depois entram os diaristas, por ordem.",
+      },
+      monthlyIn: {
+        label: "Sempre",
+        hint: "Mensalista já entra na lista, e avisa se não for. Diaristas completam.",
+      },
     },
+    keeperPlaces: {
+      label: "Vagas de goleiro",
+      none: "Goleiro conta como vaga comum.",
+      apart: "Além das de linha, com espera própria.",
+    },
+    opens: { label: "Quando a lista abre?", usual: "3 dias antes", time: "Hora em que abre" },
+    deadline: {
+      label: "Tem prazo para responder?",
+      none: "Sem prazo",
+      dayBefore: "24 h antes",
+      time: "Hora do prazo",
+    },
+    firmDeadline: {
+      label: "Prazo vale para desistir",
+      hint: "Sair depois dele conta como desistência em cima da hora.",
+    },
+    keepersPlayFree: { label: "Goleiro joga de graça", hint: "Quem vai no gol não paga diária." },
     guestsAllowed: {
       label: "Pode levar convidado",
       hint: "Um por membro, que responde pela diária dele.",
@@ -162,6 +200,7 @@ export const pt = {
     zone: "Fuso",
     zoneHint: "Vem do estado. Só mude se a sua cidade usa outro.",
     errors: {
+      deadline: "O prazo tem que vir depois de a lista abrir.",
       some: "Confira os campos em vermelho.",
       name: "Dê um nome ao grupo.",
       weekday: "Escolha o dia do jogo.",
@@ -324,10 +363,23 @@ export const en: typeof pt = {
     venueExample: "E.g. Neighbourhood arena",
     optional: "Adjust if you like",
     folds: {
-      format: { title: "Game format", text: "Type, duration, teams and places" },
-      fees: { title: "Fees and Pix", text: "Monthly fee, daily fee and key" },
+      list: { title: "How the list works", text: "Monthly members, keepers and deadline" },
+      format: {
+        dayText: "Duration, places and how often",
+        title: "Game format",
+        text: "Type, duration, teams and places",
+      },
+      fees: {
+        dayText: "This day's daily fee",
+        title: "Fees and Pix",
+        text: "Monthly fee, daily fee and key",
+      },
       rules: { title: "House rules", text: "Priority, guests, check-in" },
-      whereabouts: { title: "Map and time zone", text: "To find the court and keepers" },
+      whereabouts: {
+        dayText: "Where the court is",
+        title: "Map and time zone",
+        text: "To find the court and keepers",
+      },
     },
     gameType: "Game type",
     duration: "Duration",
@@ -338,11 +390,36 @@ export const en: typeof pt = {
     dailyFeeCents: "Daily fee",
     noFee: "No charge",
     payee: "Payee's name",
-    monthlyFirst: {
-      label: "Monthly members first",
-      hint: "Daily players and guests wait until near the game.",
-      hours: "Until how long before",
+    everyOtherWeek: "Every other week",
+    placeRule: {
+      label: "Do monthly members have a fixed place?",
+      firstCome: { label: "No", hint: "Whoever confirms first plays." },
+      monthlyFirst: {
+        label: "If they confirm",
+        hint: "Until the deadline only they take places. Then daily players come in, in order.",
+      },
+      monthlyIn: {
+        label: "Always",
+        hint: "They are on the list unless they say no. Daily players fill the rest.",
+      },
     },
+    keeperPlaces: {
+      label: "Keeper places",
+      none: "A keeper takes an ordinary place.",
+      apart: "Besides the outfield ones, with their own waitlist.",
+    },
+    opens: { label: "When does the list open?", usual: "3 days before", time: "Opening time" },
+    deadline: {
+      label: "Is there a deadline to answer?",
+      none: "No deadline",
+      dayBefore: "24 h before",
+      time: "Deadline's time",
+    },
+    firmDeadline: {
+      label: "The deadline binds drop-outs",
+      hint: "Leaving after it counts as a late drop-out.",
+    },
+    keepersPlayFree: { label: "Keepers play free", hint: "Whoever is in goal pays no daily fee." },
     guestsAllowed: {
       label: "Members may bring a guest",
       hint: "One each, and they see to the guest's fee.",
@@ -363,6 +440,7 @@ export const en: typeof pt = {
     zone: "Time zone",
     zoneHint: "It comes from the state. Change it only if your town differs.",
     errors: {
+      deadline: "The deadline must come after the list opens.",
       some: "Check the fields in red.",
       name: "Give the group a name.",
       weekday: "Choose the day of the game.",

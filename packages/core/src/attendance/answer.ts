@@ -14,7 +14,7 @@ import { gameCommand } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { attendanceNotices } from "./notices";
-import { inOrder, joinList, leaveList, listReads } from "./places";
+import { isHired, joinList, leaveList, listReads } from "./places";
 import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
 import type { Attendance } from "./rows";
 
@@ -30,9 +30,20 @@ declare module "../engine/refusal" {
 
 const LATE_WITHIN = 3 * HOUR;
 
-/** Whether giving up a confirmed place now is a late drop-out. */
-export function isLateToDrop(game: Session, now: number): boolean {
-  return game.cancelledAt === null && now > game.startsAt - LATE_WITHIN && now < game.startsAt;
+/** A firm deadline binds only those who knew of their place, and of the game as it is, in time. */
+function missedDeadline(game: Session, attendance: Attendance, now: number): boolean {
+  const { firmDeadline, deadlineAt } = game;
+  if (!firmDeadline || deadlineAt === null || now <= deadlineAt) return false;
+  const seatedSince = attendance.byDefault && (attendance.confirmedAt ?? 0) > deadlineAt;
+  return !seatedSince && !attendance.promotionUnseen && attendance.seenRevision >= game.revision;
+}
+
+/** Whether giving up this place now is a late drop-out. */
+export function isLateToDrop(game: Session, attendance: Attendance, now: number): boolean {
+  if (attendance.status !== "confirmed" || game.cancelledAt !== null || now >= game.startsAt) {
+    return false;
+  }
+  return now > game.startsAt - LATE_WITHIN || missedDeadline(game, attendance, now);
 }
 
 export function decline(
@@ -42,17 +53,11 @@ export function decline(
   how: "declined" | "away",
 ): void {
   const replaced = leaveList(ctx, game, attendance, how);
-  if (attendance.status !== "confirmed" || !isLateToDrop(game, ctx.now)) return;
+  if (!isLateToDrop(game, attendance, ctx.now)) return;
   ctx.update("attendances", attendance.id, { droppedLate: true });
   if (replaced) return;
   const details = { ...aboutGame(game), membershipId: attendance.membershipId };
   notify(ctx, adminsOf(ctx, game.groupId), attendanceNotices.late_drop_out, details);
-}
-
-/** A member who is this game's hired keeper takes no place as a player too. */
-function isHired(db: Reader, game: Session, { userId }: Membership): boolean {
-  const hired = userId === null ? [] : inOrder(db, game.id, "hired");
-  return hired.some(({ membershipId }) => db.get("memberships", membershipId)?.keeperId === userId);
 }
 
 /** Notes when this answer was given. False if a later one has arrived first, which stands. */

@@ -1,13 +1,15 @@
 import type { Context } from "../engine/context";
 import type { Reader } from "../engine/query";
 import type { Session } from "../schedule/rows";
+import { settlePlaces } from "./places";
 import { attendanceOf } from "./rows";
 import type { Attendance } from "./rows";
 
-/** Puts a booked keeper on the game's list, where they take no place, or takes them off it. */
+/** Puts a booked keeper on the game's list, or takes them off it. */
 export function setHired(ctx: Context, game: Session, membershipId: string, hired: boolean): void {
   const { id } = attendanceOf(ctx, game, membershipId);
   ctx.update("attendances", id, { status: hired ? "hired" : "none" });
+  settlePlaces(ctx, game);
 }
 
 export const isExpected = ({ status }: Attendance) => status === "confirmed" || status === "hired";
@@ -20,8 +22,6 @@ export function whoIsComing(db: Reader, sessionId: string): Attendance[] {
 }
 
 export function keepersComing(db: Reader, sessionId: string): number {
-  return whoIsComing(db, sessionId).filter(
-    ({ status, membershipId }) =>
-      status === "hired" || db.get("memberships", membershipId)?.position === "GK",
-  ).length;
+  return whoIsComing(db, sessionId).filter(({ status, inGoal }) => status === "hired" || inGoal)
+    .length;
 }

@@ -15,7 +15,7 @@ export {
   wouldWaitView,
 } from "./list-views";
 export type { GameList, Listed, OwnAnswer } from "./list-views";
-export { inOrder } from "./places";
+export { inOrder } from "./queues";
 export { recordView } from "./record";
 export { foreseenReminders } from "./reminders";
 export type { ForeseenReminder } from "./reminders";

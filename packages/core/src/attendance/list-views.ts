@@ -1,17 +1,28 @@
 import type { Reader, Sight } from "../engine/query";
 import { roster } from "../people/access";
-import type { Billing, Membership } from "../people/rows";
+import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { byName, groupView } from "../people/views";
 import { gameState, nextGame } from "../schedule/game";
 import type { InGame } from "../schedule/game";
+import { isRegular } from "../schedule/pattern";
+import type { Session } from "../schedule/rows";
 import { guestsOf, isLateToDrop } from "./answer";
 import { absencesOf } from "./away";
 import { isEarlyToCheckIn, isSelfCheckInOpen } from "./check-in";
 import { keepersComing } from "./hired";
 import { logOf } from "./log";
-import { inOrder, monthlyFirstUntil } from "./places";
-import { KEEPERS_NEEDED, nudgeRestsUntil } from "./reminders";
+import {
+  freePlaces,
+  inOrder,
+  monthlyFirstUntil,
+  pastCapacity,
+  queueOf,
+  sideOnList,
+  sidesOf,
+} from "./queues";
+import type { Side } from "./queues";
+import { keepersNeeded, nudgeRestsUntil } from "./reminders";
 import { attendanceIdOf } from "./rows";
 import type { Attendance, AttendanceStatus } from "./rows";
 import { placesOf, unseenBy } from "./seen";
@@ -30,7 +41,11 @@ export interface Listed {
   person: Membership;
   host: Membership | null;
   status: AttendanceStatus;
-  /** From 1, among the confirmed or among the waiting. */
+  side: Side;
+  inGoal: boolean;
+  /** Shown only to admins and to the person. */
+  byDefault: boolean;
+  /** From 1, among the confirmed or among the waiting of their side. */
   position: number | null;
   away: boolean;
   checkedIn: boolean;
@@ -43,16 +58,21 @@ function listsOf(db: Reader, { game, me }: InGame, now: number) {
     person,
     host: hostOf(db, person),
     status: attendance?.status ?? "none",
+    side: attendance ? sideOnList(game, attendance) : "line",
+    inGoal: attendance?.inGoal ?? person.position === "GK",
+    byDefault: attendance?.byDefault ?? false,
     position: position ?? null,
     away: attendance?.away ?? false,
     checkedIn: attendance?.checkedIn ?? false,
     unseen: attendance && isAdmin(me) ? unseenBy(attendance, game) : null,
   });
   const withStatus = (status: AttendanceStatus, numbered = false) =>
-    inOrder(db, game.id, status).flatMap((attendance, index) => {
-      const person = db.get("memberships", attendance.membershipId);
-      return person ? listed(person, attendance, numbered ? index + 1 : undefined) : [];
-    });
+    sidesOf(game).flatMap((side) =>
+      queueOf(db, game, status, side).flatMap((attendance, index) => {
+        const person = db.get("memberships", attendance.membershipId);
+        return person ? listed(person, attendance, numbered ? index + 1 : undefined) : [];
+      }),
+    );
   const sorted = (people: Listed[]) => people.sort((a, b) => byName(a.person, b.person));
   const known = new Set(db.where("attendances", { sessionId: game.id }).map((a) => a.membershipId));
   // Nobody was silent about a game that was over before they joined.
@@ -99,10 +119,10 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
     underWay:
       !ahead || game.drawn || db.where("attendances", { sessionId }).some((a) => a.checkedIn),
     early: isEarlyToCheckIn(game, now),
-    freePlaces: game.capacity - inOrder(db, sessionId, "confirmed").length,
+    freePlaces: freePlaces(db, game, "line"),
     keepers,
-    shortOfKeepers: keepers < KEEPERS_NEEDED,
-    monthlyFirstUntil: monthlyFirstUntil(group, game, now),
+    shortOfKeepers: keepers < keepersNeeded(game),
+    monthlyFirstUntil: monthlyFirstUntil(game, now),
     nudgeRestsUntil: nudgeRestsUntil(db, sessionId, now),
     can: {
       answerForAll: manages,
@@ -131,6 +151,7 @@ export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) 
   const status = attendance?.status ?? "none";
   const off = game.cancelledAt !== null || group.archived;
   const canDecline = !off && now < game.startsAt;
+  const side = sideOnList(game, attendance ?? { inGoal: me.position === "GK" });
   const waiting = status === "waitlist";
   return {
     membershipId: me.id,
@@ -140,13 +161,16 @@ export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) 
     off,
     away: attendance?.away ?? false,
     checkedIn: attendance?.checkedIn ?? false,
-    position: waiting ? inOrder(db, sessionId, status).findIndex((a) => a === attendance) + 1 : 0,
-    heldUntil: waiting && me.billing === "daily" ? monthlyFirstUntil(group, game, now) : null,
+    position: waiting ? queueOf(db, game, status, side).findIndex((a) => a === attendance) + 1 : 0,
+    heldUntil:
+      waiting && side === "line" && !isRegular(me, game) ? monthlyFirstUntil(game, now) : null,
     opensAt: now < game.opensAt ? game.opensAt : null,
     canConfirm: canDecline && (now >= game.opensAt || isAdmin(me)),
     canDecline,
     canCheckIn: !off && !attendance?.checkedIn && isSelfCheckInOpen(group, game, now),
-    dropIsLate: status === "confirmed" && isLateToDrop(game, now),
+    dropIsLate: !!attendance && isLateToDrop(game, attendance, now),
+    byDefault: attendance?.byDefault ?? false,
+    deadlineAt: game.deadlineAt !== null && now < game.deadlineAt ? game.deadlineAt : null,
   };
 }
 
@@ -163,29 +187,36 @@ export function newsView(sight: Sight, groupId: string, sessionId: string) {
   return { revision: game.revision, promotedIds, ownPromotion: promotedIds.includes(me.id) };
 }
 
-/** Whether someone who pays this way would be put on the waitlist, as far as this device knows. */
-export function wouldWaitView({ db, now }: Sight, sessionId: string, billing: Billing): boolean {
+/** Whether this person would be put on the waitlist, as far as this device knows. */
+export function wouldWaitView(
+  { db, now }: Sight,
+  sessionId: string,
+  person: Pick<Membership, "billing" | "days">,
+  inGoal = false,
+): boolean {
   const game = db.get("sessions", sessionId);
-  const group = game && db.get("groups", game.groupId);
-  if (!game || !group) return false;
-  const held = billing === "daily" && monthlyFirstUntil(group, game, now) !== null;
-  return held || inOrder(db, sessionId, "confirmed").length >= game.capacity;
+  if (!game) return false;
+  const side = sideOnList(game, { inGoal });
+  const held = side === "line" && !isRegular(person, game) && monthlyFirstUntil(game, now) !== null;
+  return held || freePlaces(db, game, side) === 0;
 }
 
 /** What someone who dropped out could not get back by answering again, as others are waiting. */
 export function wouldLoseTurnView({ db }: Sight, sessionId: string, membershipId: string) {
+  const game = db.get("sessions", sessionId);
   const attendance = db.get("attendances", attendanceIdOf(sessionId, membershipId));
-  const lastInLine = inOrder(db, sessionId, "waitlist").at(-1);
+  if (!game || !attendance) return null;
+  const lastInLine = queueOf(db, game, "waitlist", sideOnList(game, attendance)).at(-1);
   if (!lastInLine || lastInLine === attendance) return null;
-  if (attendance?.status === "confirmed") return "place";
-  return attendance?.status === "waitlist" ? "turn" : null;
+  if (attendance.status === "confirmed") return "place";
+  return attendance.status === "waitlist" ? "turn" : null;
 }
 
-/** Who would go back to the waitlist if the game had this capacity. */
-export function displacedBy({ db }: Sight, sessionId: string, capacity: number): Membership[] {
-  return inOrder(db, sessionId, "confirmed")
-    .slice(capacity)
-    .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []);
+/** Who would go back to the waitlist if the game were like this. */
+export function displacedBy({ db }: Sight, game: Session): Membership[] {
+  return pastCapacity(db, game).flatMap(
+    ({ membershipId }) => db.get("memberships", membershipId) ?? [],
+  );
 }
 
 /** Whom an admin can name as host, and the guests of other nights who can return, newest first. */

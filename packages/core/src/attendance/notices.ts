@@ -1,4 +1,5 @@
 import type { Sight } from "../engine/query";
+import { DATE_WORDS } from "../input";
 import type { OfGame } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
 import type { PlainTerms } from "../notices/terms";
@@ -9,10 +10,12 @@ type OfSomeone = OfGame & { membershipId: string };
 type OfShortage = OfGame & { coming: number; needed: number };
 
 /** Of whoever the notice names, or else of its own person. */
-function statusOf({ groupId, sessionId, membershipId }: OfGame, { db, userId }: Sight) {
+function ownAttendance({ groupId, sessionId, membershipId }: OfGame, { db, userId }: Sight) {
   const id = attendanceIdOf(sessionId, membershipId ?? membershipIdOf(groupId, userId));
-  return db.get("attendances", id)?.status ?? "none";
+  return db.get("attendances", id);
 }
+
+const statusOf = (facts: OfGame, sight: Sight) => ownAttendance(facts, sight)?.status ?? "none";
 
 function isAhead({ sessionId }: OfGame, sight: Sight): boolean {
   const game = sight.db.get("sessions", sessionId);
@@ -93,10 +96,18 @@ export const attendanceNotices = kinds({
     pt: ({ group, when }) => `Falta você responder: ${group}, ${when}. Você vai?`,
     en: ({ group, when }) => `You have not answered yet: ${group}, ${when}. Are you in?`,
     reminder: {
-      pt: "Um dia antes, se eu não respondi",
-      en: "A day before, if I have not answered",
+      pt: "Na véspera ou perto do prazo, se eu não respondi",
+      en: "A day before or near the deadline, if I have not answered",
     },
     holds: isUnanswered,
+  }),
+  reminder_fixed_place: kind<OfGame & { by?: { date: string; time: string } }>({
+    pt: ({ group, when }, { by }) =>
+      `Você está na lista: ${group}, ${when}. Se não for, avise${by ? ` até ${DATE_WORDS.pt.dateAndTime(by.date, by.time)}` : ""}.`,
+    en: ({ group, when }, { by }) =>
+      `You are in for ${group}, ${when}. If you cannot come, say so${by ? ` by ${DATE_WORDS.en.dateAndTime(by.date, by.time)}` : ""}.`,
+    reminder: { pt: "Quando entro na lista como mensalista", en: "When I am put in as a regular" },
+    holds: (facts, sight) => isAhead(facts, sight) && !!ownAttendance(facts, sight)?.byDefault,
   }),
   reminder_nudge: kind<OfGame>({
     pt: ({ group, when }) => `A turma quer saber se você vai: ${group}, ${when}.`,

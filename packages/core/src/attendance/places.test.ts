@@ -64,7 +64,10 @@ describe("answering", () => {
     await fc.p(3).do("answer", { going: false });
     await fc.confirm(fc.p(3));
     await fc.p(1).do("changeGame", { changes: { capacity: 16 } });
-    const preview = displacedBy(fc.sight(await fc.p(1).phone()), fc.sessionId, 15);
+    const preview = displacedBy(fc.sight(await fc.p(1).phone()), {
+      ...fc.db.get("sessions", fc.sessionId),
+      capacity: 15,
+    });
     await fc.p(1).do("changeGame", { changes: { capacity: 15 } });
 
     expect(preview.map(({ name }) => name)).toEqual(["P17"]);
@@ -126,7 +129,7 @@ describe("answering", () => {
 
 describe("monthly members first", () => {
   async function heldList() {
-    const fc = await quintaWithLists({ group: { monthlyFirstHours: 24 } });
+    const fc = await quintaWithLists({ group: { placeRule: "monthlyFirst", firmDeadline: false } });
     await fc.at("10/05 21:00");
     await fc.confirm(...fc.range(13, 20));
     await fc.at("11/05 09:00");
@@ -151,8 +154,8 @@ describe("monthly members first", () => {
     const fc = await heldList();
     await fc.p(1).do("setBilling", { membershipId: fc.p(20).id, billing: "monthly" });
     expect(fc.names("confirmed").at(-1)).toBe("P20");
-    await fc.p(1).do("editGroup", { changes: { monthlyFirstHours: null } });
-    await fc.p(1).do("editGroup", { changes: { monthlyFirstHours: 24 } });
+    await fc.p(1).do("editGroup", { changes: { placeRule: "firstCome" } });
+    await fc.p(1).do("editGroup", { changes: { placeRule: "monthlyFirst" } });
     await fc.confirm(fc.p(11));
     expect(fc.names("waitlist")).toEqual(["P17", "P18", "P19", "P11"]);
   });
@@ -197,11 +200,16 @@ describe("under any order of answers and changes of capacity", () => {
 });
 
 it("foresees who would wait: daily players while they are held, and anyone once it is full", async () => {
-  const fc = await quintaWithLists({ players: 2, group: { capacity: 2, monthlyFirstHours: 24 } });
+  const fc = await quintaWithLists({
+    players: 2,
+    group: { capacity: 2, placeRule: "monthlyFirst" },
+  });
   await fc.at("11/05 09:00");
   const waits = async () => {
     const sight = fc.sight(await fc.p(1).phone());
-    return ["monthly", "daily"].map((billing) => wouldWaitView(sight, fc.sessionId, billing));
+    return ["monthly", "daily"].map((billing) =>
+      wouldWaitView(sight, fc.sessionId, { billing, days: null }),
+    );
   };
   expect(await waits()).toEqual([false, true]);
   await fc.confirm(...fc.people);

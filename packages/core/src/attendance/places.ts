@@ -1,14 +1,26 @@
 import type { Context } from "../engine/context";
 import { byId, query } from "../engine/query";
 import type { Query, Reader } from "../engine/query";
-import { HOUR } from "../engine/time";
 import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
-import type { Group, Membership } from "../people/rows";
+import { roster } from "../people/access";
+import type { Membership } from "../people/rows";
+import { hasStarted, isDormant, isLive } from "../schedule/game";
+import { isRegular } from "../schedule/pattern";
 import type { Session } from "../schedule/rows";
 import { log } from "./log";
 import { attendanceNotices } from "./notices";
-import { isOnList } from "./rows";
+import {
+  freePlaces,
+  hasFixedPlaces,
+  inOrder,
+  isRegularAt,
+  nextInLine,
+  pastCapacity,
+  regularsGoAhead,
+  sidesOf,
+} from "./queues";
+import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
 import type { Attendance, AttendanceStatus } from "./rows";
 
 /** What nearly every change to a game's list reads. */
@@ -17,29 +29,8 @@ export const listReads = (sessionId: string): Query[] => [
   query("logLines", { sessionId }),
 ];
 
-export function inOrder(db: Reader, sessionId: string, status: AttendanceStatus): Attendance[] {
-  return db
-    .where("attendances", { sessionId })
-    .filter((attendance) => attendance.status === status)
-    .sort((a, b) => (a.place ?? 0) - (b.place ?? 0));
-}
-
 export function preloadPeople(ctx: Context, listed: readonly Attendance[]): void {
   ctx.preload(listed.map(({ membershipId }) => byId("memberships", membershipId)));
-}
-
-/** Until when monthly members come first; null once they no longer do. */
-export function monthlyFirstUntil(group: Group, game: Session, now: number): number | null {
-  if (group.monthlyFirstHours === null) return null;
-  const until = game.startsAt - group.monthlyFirstHours * HOUR;
-  return now < until ? until : null;
-}
-
-/** Those on the waitlist who may take a free place now, in order. */
-export function nextInLine(db: Reader, group: Group, game: Session, now: number): Attendance[] {
-  const waiting = inOrder(db, game.id, "waitlist");
-  if (monthlyFirstUntil(group, game, now) === null) return waiting;
-  return waiting.filter((each) => db.get("memberships", each.membershipId)?.billing === "monthly");
 }
 
 function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number {
@@ -77,37 +68,114 @@ function demote(ctx: Context, game: Session, attendance: Attendance): void {
   tell(ctx, game, ctx.need("memberships", attendance.membershipId), "demoted");
 }
 
+/** To the end of the waitlist or, for a regular before the deadline, ahead of the daily players. */
+function enqueue(ctx: Context, game: Session, attendance: Attendance): void {
+  const status = ctx.guessing ? "sending" : "waitlist";
+  let place = endOf(ctx, game.id, status);
+  if (!ctx.guessing && regularsGoAhead(game, ctx.now) && isRegularAt(ctx, game, attendance)) {
+    const waiting = inOrder(ctx, game.id, "waitlist");
+    preloadPeople(ctx, waiting);
+    const overtaken = waiting.slice(
+      waiting.findLastIndex((each) => isRegularAt(ctx, game, each)) + 1,
+    );
+    place = overtaken[0]?.place ?? place;
+    for (const each of overtaken)
+      ctx.update("attendances", each.id, { place: (each.place ?? 0) + 1 });
+  }
+  ctx.update("attendances", attendance.id, { status, place, confirmedAt: ctx.now, away: false });
+}
+
+function strike(ctx: Context, attendance: Attendance, how: WayOut): void {
+  const status = STATUS_AFTER[how];
+  ctx.update("attendances", attendance.id, {
+    status,
+    place: null,
+    confirmedAt: null,
+    away: how === "away",
+    byDefault: false,
+    promotionUnseen: false,
+  });
+  if (status !== attendance.status) log(ctx, attendance, how);
+}
+
 /**
- * Makes the list fit the capacity: the last confirmed go to the head of the waitlist, or the
+ * While a list with fixed places is open, every regular who has said nothing is on it, and nobody
+ * else is there without having asked. Gives the attendances that it put on.
+ */
+function seatRegulars(ctx: Context, game: Session): string[] {
+  if (!isLive(game) || hasStarted(game, ctx.now) || ctx.now < game.opensAt) return [];
+  const defaulted = ctx.where("attendances", { sessionId: game.id }).filter((a) => a.byDefault);
+  if (!hasFixedPlaces(game) && defaulted.length === 0) return [];
+  const { groupId } = game;
+  ctx.preload([query("memberships", { groupId, active: true }), byId("schedules", groupId)]);
+  const regulars = roster(ctx, groupId).filter(
+    (each) => hasFixedPlaces(game) && isRegular(each, game),
+  );
+  for (const each of defaulted) {
+    if (each.checkedIn || regulars.some(({ id }) => id === each.membershipId)) continue;
+    strike(ctx, each, "left");
+  }
+  if (isDormant(ctx, groupId)) return [];
+  const answered = new Set(
+    ctx
+      .where("attendances", { sessionId: game.id })
+      .flatMap((a) => (a.status === "none" ? [] : a.membershipId)),
+  );
+  const silent = regulars
+    .filter(({ id }) => !answered.has(id))
+    .sort((a, b) => a.joinedAt - b.joinedAt);
+  ctx.preload(silent.map(({ id }) => byId("attendances", attendanceIdOf(game.id, id))));
+  return silent
+    .filter((person) => !isHired(ctx, game, person))
+    .map(({ id }) => {
+      const attendance = attendanceOf(ctx, game, id);
+      enqueue(ctx, game, attendance);
+      ctx.update("attendances", attendance.id, { byDefault: true, seenRevision: game.revision });
+      log(ctx, attendance, "seated");
+      return attendance.id;
+    });
+}
+
+/** A member who is this game's hired keeper takes no place as a player too. */
+export function isHired(db: Reader, game: Session, { userId }: Membership): boolean {
+  const hired = userId === null ? [] : inOrder(db, game.id, "hired");
+  return hired.some(({ membershipId }) => db.get("memberships", membershipId)?.keeperId === userId);
+}
+
+/**
+ * Makes the list fit its places: the last confirmed go to the head of the waitlist, or the
  * waitlist fills what is free. Gives how many were let in. A device never guesses at this.
  */
 export function settlePlaces(ctx: Context, game: Session, newcomerId?: string): number {
   if (ctx.guessing) return 0;
-  const confirmed = inOrder(ctx, game.id, "confirmed");
-  const free = game.capacity - confirmed.length;
-  if (free < 0) {
-    const displaced = confirmed.slice(game.capacity).reverse();
-    preloadPeople(ctx, displaced);
-    for (const attendance of displaced) demote(ctx, game, attendance);
-  }
-  if (free <= 0) return 0;
-  preloadPeople(ctx, inOrder(ctx, game.id, "waitlist"));
-  const next = nextInLine(ctx, ctx.need("groups", game.groupId), game, ctx.now).slice(0, free);
-  for (const attendance of next) promote(ctx, game, attendance, attendance.id !== newcomerId);
+  const newcomers = [newcomerId, ...seatRegulars(ctx, game)];
+  const displaced = pastCapacity(ctx, game).reverse();
+  preloadPeople(ctx, displaced);
+  for (const attendance of displaced) demote(ctx, game, attendance);
+  const next = sidesOf(game).flatMap((side) => {
+    const free = freePlaces(ctx, game, side);
+    if (free === 0) return [];
+    preloadPeople(ctx, inOrder(ctx, game.id, "waitlist"));
+    return nextInLine(ctx, game, side, ctx.now).slice(0, free);
+  });
+  for (const attendance of next) promote(ctx, game, attendance, !newcomers.includes(attendance.id));
   return next.length;
+}
+
+/** Goes to the end of their side's list, from wherever they were. */
+export function takeTurn(ctx: Context, game: Session, attendance: Attendance): void {
+  enqueue(ctx, game, attendance);
+  if (ctx.guessing) return;
+  settlePlaces(ctx, game, attendance.id);
+  const waits = ctx.need("attendances", attendance.id).status === "waitlist";
+  log(ctx, attendance, waits ? "waitlisted" : "confirmed");
 }
 
 /** Confirming again keeps the place, and shows that they know where they stand. */
 export function joinList(ctx: Context, game: Session, attendance: Attendance): void {
-  const { id } = attendance;
-  ctx.update("attendances", id, { promotionUnseen: false, seenRevision: game.revision });
-  if (isOnList(attendance)) return;
-  const status = ctx.guessing ? "sending" : "waitlist";
-  const place = endOf(ctx, game.id, status);
-  ctx.update("attendances", id, { status, place, confirmedAt: ctx.now, away: false });
-  if (ctx.guessing) return;
-  settlePlaces(ctx, game, id);
-  log(ctx, attendance, ctx.need("attendances", id).status === status ? "waitlisted" : "confirmed");
+  const knowing = { byDefault: false, promotionUnseen: false, seenRevision: game.revision };
+  ctx.update("attendances", attendance.id, knowing);
+  if (!isOnList(attendance)) takeTurn(ctx, game, attendance);
 }
 
 const STATUS_AFTER = {
@@ -120,14 +188,6 @@ export type WayOut = keyof typeof STATUS_AFTER;
 
 /** Gives whether someone took their place. */
 export function leaveList(ctx: Context, game: Session, attendance: Attendance, how: WayOut) {
-  const status = STATUS_AFTER[how];
-  ctx.update("attendances", attendance.id, {
-    status,
-    place: null,
-    confirmedAt: null,
-    away: how === "away",
-    promotionUnseen: false,
-  });
-  if (status !== attendance.status) log(ctx, attendance, how);
+  strike(ctx, attendance, how);
   return settlePlaces(ctx, game) > 0;
 }

@@ -2,6 +2,7 @@ import type { Context } from "../engine/context";
 import { byId, query } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import { membershipIdOf } from "../people/rows";
+import type { Membership } from "../people/rows";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { absencesOf, followAbsences, gamesAhead } from "./away";
@@ -11,7 +12,10 @@ import { planRollCall, rewindReminders } from "./reminders";
 import { attendanceIdOf } from "./rows";
 import { placesOf } from "./seen";
 
-const WATCHED = ["capacity", "date", "startsAt", "opensAt", "cancelledAt", "finishedAt"] as const;
+const WATCHED = [
+  ...["capacity", "keeperPlaces", "placeRule", "firmDeadline", "date"],
+  ...["startsAt", "opensAt", "deadlineAt", "cancelledAt", "finishedAt"],
+] as (keyof Session)[];
 
 /** Games are made and moved eight at a time: this fetches for them all at once. */
 function preloadLists(ctx: Context, groupId: string): Session[] {
@@ -49,18 +53,21 @@ export const postponingUndoesCheckIns = whenSaved("sessions", (ctx, game, before
   }
 });
 
-export const listsFollowMonthlyFirst = whenSaved("groups", (ctx, group, before) => {
-  if (ctx.guessing || !before || before.monthlyFirstHours === group.monthlyFirstHours) return;
-  for (const game of preloadLists(ctx, group.id)) {
-    settlePlaces(ctx, game);
-    planRollCall(ctx, game);
-  }
+export const listsFollowRegulars = whenSaved("memberships", (ctx, person, before) => {
+  if (ctx.guessing || !person.active) return;
+  const standing = ({ billing, days }: Membership) => `${billing !== "daily"} ${days?.join()}`;
+  const isNews = before?.active
+    ? standing(before) !== standing(person)
+    : person.billing !== "daily";
+  if (!isNews || currentGames(ctx, person.groupId).every((game) => game.placeRule === "firstCome"))
+    return;
+  for (const game of preloadLists(ctx, person.groupId)) settlePlaces(ctx, game);
 });
 
-export const newMonthlyStopWaiting = whenSaved("memberships", (ctx, person, before) => {
-  if (ctx.guessing || person.billing !== "monthly" || before?.billing !== "daily") return;
-  if (ctx.need("groups", person.groupId).monthlyFirstHours === null) return;
-  for (const game of preloadLists(ctx, person.groupId)) settlePlaces(ctx, game);
+/** Regulars are not put on the lists of a group that is asleep. */
+export const listsFollowWaking = whenSaved("schedules", (ctx, { id, asleep }, before) => {
+  if (ctx.guessing || asleep || !before?.asleep) return;
+  for (const game of preloadLists(ctx, id)) settlePlaces(ctx, game);
 });
 
 export const leaversGiveUpPlaces = whenSaved("memberships", (ctx, person, before) => {

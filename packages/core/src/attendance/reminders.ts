@@ -10,10 +10,13 @@ import { notify } from "../notices/notify";
 import { adminsOf, roster } from "../people/access";
 import type { Group, Membership } from "../people/rows";
 import { currentGames, gameCommand, isDormant } from "../schedule/game";
+import { localDate, localTime } from "../schedule/local-time";
+import { isRegular } from "../schedule/pattern";
 import type { Session } from "../schedule/rows";
 import { keepersComing, whoIsComing } from "./hired";
 import { attendanceNotices } from "./notices";
-import { monthlyFirstUntil, preloadPeople, settlePlaces } from "./places";
+import { settlePlaces } from "./places";
+import { hasFixedPlaces, inOrder, monthlyFirstUntil } from "./queues";
 import { attendanceIdOf } from "./rows";
 import type { AttendanceStatus, RollCall } from "./rows";
 
@@ -23,18 +26,28 @@ declare module "../engine/refusal" {
   }
 }
 
-export const KEEPERS_NEEDED = 2;
+const ANSWER_REMINDER_BEFORE = 3 * HOUR;
 const NUDGE_EVERY = 3 * HOUR;
+
+export const keepersNeeded = (game: Session) => game.keeperPlaces || 2;
 
 /** Two full teams. */
 export const playersNeeded = (group: Group) => 2 * group.playersPerTeam;
 
 /** A game's reminders, in the order that they go out, and the answer of those who get each. */
-function remindersOf({ opensAt, startsAt }: Session) {
+function remindersOf({ opensAt, startsAt, deadlineAt, firmDeadline }: Session) {
+  const soonAt = Math.max(opensAt, startsAt - 3 * HOUR);
+  const answerBy = firmDeadline ? deadlineAt : null;
+  const usual = answerBy === null ? startsAt - 24 * HOUR : answerBy - ANSWER_REMINDER_BEFORE;
+  // A list that opens late leaves no room for the usual hour.
+  const silentAt =
+    usual > opensAt
+      ? usual
+      : Math.round((opensAt + Math.max(opensAt, Math.min(answerBy ?? soonAt, soonAt))) / 2);
   return [
     { kind: "reminder_list_open", at: opensAt, to: "none", alertsAdmins: false },
-    { kind: "reminder_still_silent", at: startsAt - 24 * HOUR, to: "none", alertsAdmins: true },
-    { kind: "reminder_game_soon", at: startsAt - 3 * HOUR, to: "confirmed", alertsAdmins: true },
+    { kind: "reminder_still_silent", at: silentAt, to: "none", alertsAdmins: true },
+    { kind: "reminder_game_soon", at: soonAt, to: "confirmed", alertsAdmins: true },
   ] as const;
 }
 
@@ -64,7 +77,10 @@ export function planRollCall(ctx: Context, game: Session): void {
     });
   ctx.update("rollCalls", id, {
     remindAt: isOn(game) ? (remindersOf(game)[remindersDone]?.at ?? null) : null,
-    releaseAt: monthlyFirstUntil(ctx.need("groups", groupId), game, ctx.now),
+    releaseAt:
+      hasFixedPlaces(game) && ctx.now < game.opensAt
+        ? game.opensAt
+        : monthlyFirstUntil(game, ctx.now),
   });
 }
 
@@ -79,15 +95,32 @@ export function rewindReminders(ctx: Context, game: Session): void {
 
 function alertAdmins(ctx: Context, group: Group, game: Session): void {
   const coming = whoIsComing(ctx, game.id);
-  preloadPeople(ctx, coming);
+  // Those who wait only for the deadline will be let in.
+  const held = monthlyFirstUntil(game, ctx.now) ? inOrder(ctx, game.id, "waitlist").length : 0;
   const counts = [
-    ["reminder_few_players", coming.length, playersNeeded(group)],
-    ["reminder_few_keepers", keepersComing(ctx, game.id), KEEPERS_NEEDED],
+    ["reminder_few_players", coming.length + held, playersNeeded(group)],
+    ["reminder_few_keepers", keepersComing(ctx, game.id), keepersNeeded(game)],
   ] as const;
   for (const [kind, count, needed] of counts) {
     const details = { ...aboutGame(game), coming: count, needed };
     if (count < needed) notify(ctx, adminsOf(ctx, group.id), attendanceNotices[kind], details);
   }
+}
+
+/** The regulars who are in without having answered hear that they are, and by when to say no. */
+function tellThoseIn(ctx: Context, game: Session): void {
+  const ids = inOrder(ctx, game.id, "confirmed").flatMap((a) =>
+    a.byDefault ? a.membershipId : [],
+  );
+  const people = roster(ctx, game.groupId).filter(({ id }) => ids.includes(id));
+  notify(ctx, people, attendanceNotices.reminder_fixed_place, fixedPlaceFacts(game, ctx.now));
+}
+
+function fixedPlaceFacts(game: Session, now: number) {
+  const { deadlineAt, zone } = game;
+  if (deadlineAt === null || deadlineAt <= now) return factsOf(game);
+  const by = { date: localDate(deadlineAt, zone), time: localTime(deadlineAt, zone) };
+  return { ...factsOf(game), by };
 }
 
 /** Sends only the latest that is due: the ones before it have been overtaken. */
@@ -100,6 +133,7 @@ function remind(ctx: Context, game: Session, { remindersDone }: RollCall): void 
   if (ctx.now >= game.startsAt || isDormant(ctx, group.id)) return;
   const kind = attendanceNotices[reminder.kind];
   notify(ctx, whoAnswered(ctx, game, reminder.to), kind, factsOf(game));
+  if (reminder.to === "none") tellThoseIn(ctx, game);
   if (reminder.alertsAdmins) alertAdmins(ctx, group, game);
 }
 
@@ -163,7 +197,7 @@ export const nudgeSilent = gameCommand(
 
 export interface ForeseenReminder {
   details: OfGame;
-  kind: ReturnType<typeof remindersOf>[number]["kind"];
+  kind: ReturnType<typeof remindersOf>[number]["kind"] | "reminder_fixed_place";
   at: number;
 }
 
@@ -175,11 +209,20 @@ export function foreseenReminders({ db, userId, now }: Sight): ForeseenReminder[
     return currentGames(db, group.id)
       .filter(isOn)
       .flatMap((game) => {
-        const status = db.get("attendances", attendanceIdOf(game.id, me.id))?.status ?? "none";
+        const { status = "none", byDefault } =
+          db.get("attendances", attendanceIdOf(game.id, me.id)) ?? {};
+        const fixed =
+          status === "none"
+            ? hasFixedPlaces(game) && isRegular(me, game)
+            : byDefault && status === "confirmed";
         return remindersOf(game)
           .slice(db.get("rollCalls", game.id)?.remindersDone ?? 0)
-          .filter(({ at, to }) => at > now && to === status)
-          .map(({ kind, at }) => ({ kind, at, details: factsOf(game) }));
+          .filter(({ at, to }) => at > now && (fixed || to === status))
+          .map(({ kind, at, to }): ForeseenReminder =>
+            fixed && to === "none"
+              ? { kind: "reminder_fixed_place", at, details: fixedPlaceFacts(game, at) }
+              : { kind, at, details: factsOf(game) },
+          );
       });
   });
   return foreseen.sort((a, b) => a.at - b.at);

@@ -5,7 +5,7 @@ import type { Table, Viewer } from "../engine/table";
 import type { Session } from "../schedule/rows";
 
 /**
- * "hired" is a booked keeper, who takes no place. "sending" exists only on a device: a
+ * "hired" is a booked keeper, who takes only a keeper's place. "sending" exists only on a device: a
  * confirmation that the server has not placed yet.
  */
 export type AttendanceStatus = "none" | "confirmed" | "waitlist" | "declined" | "hired" | "sending";
@@ -23,6 +23,10 @@ export interface Attendance {
   answeredAt: number | null;
   /** Declined by their away dates, not by an answer to this game. */
   away: boolean;
+  /** On the list as a regular who has not answered. Hidden from the other players. */
+  byDefault: boolean;
+  /** For this game. It starts as their usual position. */
+  inGoal: boolean;
   promotionUnseen: boolean;
   /** The game's `revision` when they last looked at it. */
   seenRevision: number;
@@ -45,6 +49,9 @@ export const LOG_ACTS = [
   "left",
   "promoted",
   "demoted",
+  "seated",
+  "toGoal",
+  "toLine",
   "checkedIn",
   "checkedOut",
 ] as const;
@@ -83,7 +90,7 @@ export interface RollCall {
   /** How many of the game's reminders are behind, sent or dropped. */
   remindersDone: number;
   remindAt: number | null;
-  /** When monthly members stop coming first. */
+  /** When places next change hands by the clock: the regulars are put in, or stop coming first. */
   releaseAt: number | null;
   nudgedAt: number | null;
   /** When the game last moved to another date, which undid every check-in made before. */
@@ -110,7 +117,7 @@ export const attendances: Table<Attendance> = {
   current: "with its game",
   show: (row, viewer) =>
     toOwnerAndAdmins(row, viewer) ??
-    toMembers({ ...row, droppedLate: false, answeredAt: null }, viewer),
+    toMembers({ ...row, byDefault: false, droppedLate: false, answeredAt: null }, viewer),
 };
 
 export const logLines: Table<LogLine> = {
@@ -152,6 +159,8 @@ export function attendanceOf(ctx: Context, game: Session, membershipId: string):
       confirmedAt: null,
       answeredAt: null,
       away: false,
+      byDefault: false,
+      inGoal: ctx.get("memberships", membershipId)?.position === "GK",
       promotionUnseen: false,
       seenRevision: game.revision,
       droppedLate: false,

@@ -2,14 +2,15 @@ import type { Topic } from "../engine/topic";
 import { answer } from "./answer";
 import { cancelAway, forgetPastAbsences, markAway } from "./away";
 import { checkIn, checkInMany } from "./check-in";
+import { goalFollowsPosition, playInGoal } from "./goal";
 import { addGuest } from "./guests";
 import { historyFollowsLink } from "./linking";
 import { checkInsStayOnTheirDate } from "./presence";
 import {
   leaversGiveUpPlaces,
   listsFollowGames,
-  listsFollowMonthlyFirst,
-  newMonthlyStopWaiting,
+  listsFollowRegulars,
+  listsFollowWaking,
   postponingUndoesCheckIns,
 } from "./reactions";
 import { callTheRoll, nudgeSilent } from "./reminders";
@@ -18,13 +19,24 @@ import { seeGame } from "./seen";
 
 export const attendance = {
   tables: { attendances, logLines, absences, rollCalls },
-  commands: { answer, checkIn, checkInMany, addGuest, seeGame, markAway, cancelAway, nudgeSilent },
+  commands: {
+    answer,
+    playInGoal,
+    checkIn,
+    checkInMany,
+    addGuest,
+    seeGame,
+    markAway,
+    cancelAway,
+    nudgeSilent,
+  },
   reactions: [
     listsFollowGames,
     postponingUndoesCheckIns,
     checkInsStayOnTheirDate,
-    listsFollowMonthlyFirst,
-    newMonthlyStopWaiting,
+    listsFollowRegulars,
+    listsFollowWaking,
+    goalFollowsPosition,
     leaversGiveUpPlaces,
     historyFollowsLink,
   ],

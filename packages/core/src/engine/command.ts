@@ -16,6 +16,11 @@ export interface Delivery {
   quiet?: boolean;
   /** Refusals that only say that someone else was quicker: told once, and never shown as failed. */
   news?: readonly RefusalCode[];
+  /**
+   * It writes to every member's scope, so the server tries it once with no lock, to learn all that
+   * it must lock and fetch.
+   */
+  tellsEveryone?: boolean;
 }
 
 export interface Nature<Input> {

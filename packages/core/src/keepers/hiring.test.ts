@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { inOrder } from "../attendance/places";
+import { inOrder } from "../attendance/queues";
 import { quinta, QUINTA_FC, when } from "../testing";
 import { keeperFields, withKeepers } from "../testing/hiring";
 import { searchKeepers } from "../testing/search-in-memory";

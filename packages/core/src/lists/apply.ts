@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { setAnswer } from "../attendance/answer";
 import { bringGuest } from "../attendance/guests";
-import { inOrder, listReads, preloadPeople } from "../attendance/places";
+import { listReads, preloadPeople } from "../attendance/places";
+import { inOrder } from "../attendance/queues";
 import { attendanceIdOf, isOnList } from "../attendance/rows";
 import type { Attendance } from "../attendance/rows";
 import { rowId } from "../engine/fields";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { inOrder } from "../attendance/places";
+import { inOrder } from "../attendance/queues";
 import { roster } from "../people/access";
 import { quinta } from "../testing/quinta";
 import { acceptedLines } from "./accept";

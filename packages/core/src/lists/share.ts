@@ -1,4 +1,4 @@
-import { inOrder } from "../attendance/places";
+import { inOrder } from "../attendance/queues";
 import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
 import { invitePath } from "../input";

@@ -124,7 +124,8 @@ function release(ctx: Context, game: Session, charge: Charge): void {
 
 export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before) => {
   const { groupId, sessionId, membershipId, checkedIn } = attendance;
-  if (checkedIn === (before?.checkedIn ?? false) || isMerging(ctx)) return;
+  const changedSides = checkedIn && attendance.inGoal !== before?.inGoal;
+  if ((checkedIn === (before?.checkedIn ?? false) && !changedSides) || isMerging(ctx)) return;
   ctx.preload([
     ...chargeReads(groupId, sessionId, membershipId),
     byId("sessions", sessionId),
@@ -158,8 +159,12 @@ const CHECKED_IN_AHEAD = 9 * WEEK;
 
 export const chargesFollowBilling = [
   whenSaved("memberships", (ctx, person, before) => {
-    if (!before || person.billing === before.billing) return;
-    billAgain(ctx, person, dateBillingChange(ctx, person, before.billing));
+    if (
+      !before ||
+      (person.billing === before.billing && person.days?.join() === before.days?.join())
+    )
+      return;
+    billAgain(ctx, person, dateBillingChange(ctx, person, before));
   }),
   // Waiving the month of someone who has since become daily leaves them its games to pay.
   whenSaved("charges", (ctx, charge, before) => {

@@ -84,6 +84,7 @@ export interface BillingChange {
   groupId: string;
   membershipId: string;
   was: Billing;
+  wasDays: string[] | null;
   at: number;
   /** Orders one person's changes. */
   turn: number;

@@ -3,7 +3,7 @@ import { DEFAULT_RATING } from "../people/rows";
 import type { Membership } from "../people/rows";
 import type { Session } from "../schedule/rows";
 import type { Entrant } from "./draw";
-import { arrivals, isKeeper, whoAre } from "./people";
+import { arrivals, playsInGoal, whoAre } from "./people";
 import { tallyNight } from "./stats";
 
 const FORM_NIGHTS = 8;
@@ -39,7 +39,7 @@ export function entrantsView({ db }: Sight, sessionId: string): RatedEntrant[] {
     const form = nights.length === 0 ? rating : Math.min(1 + total / nights.length, 5);
     // Rounded, so that equal scores are ties whatever the floating point makes of them.
     const score = Math.round((0.6 * rating + 0.4 * form) * 1e6) / 1e6;
-    return { id: person.id, person, rating, score, keeper: isKeeper(person) };
+    return { id: person.id, person, rating, score, keeper: playsInGoal(db, sessionId, person) };
   });
 }
 

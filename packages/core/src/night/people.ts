@@ -1,4 +1,5 @@
 import { hostOf } from "../attendance/list-views";
+import { attendanceIdOf } from "../attendance/rows";
 import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 
@@ -17,6 +18,12 @@ export const hostView = ({ db }: Sight, guest: Membership) => hostOf(db, guest);
 
 export const isKeeper = (person: Membership) =>
   person.kind === "keeper" || person.position === "GK";
+
+/** In this game, which may not be their usual position. */
+export function playsInGoal(db: Reader, sessionId: string, person: Membership): boolean {
+  const attendance = db.get("attendances", attendanceIdOf(sessionId, person.id));
+  return person.kind === "keeper" || (attendance?.inGoal ?? person.position === "GK");
+}
 
 /** The ids of those who are checked in, in order of arrival. */
 export function arrivals(db: Reader, sessionId: string): string[] {

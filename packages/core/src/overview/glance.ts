@@ -1,6 +1,6 @@
-import { inOrder } from "../attendance/places";
+import { inOrder, queueOf } from "../attendance/queues";
 import type { Sight } from "../engine/query";
-import { currentGames, gameState, isLive, nextGame } from "../schedule/game";
+import { currentGames, gameState, isDropped, isLive, nextGame } from "../schedule/game";
 import { holidayOn } from "../schedule/holidays";
 import { localDate, localTime } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
@@ -13,7 +13,7 @@ export function glanceView({ db, now }: Sight, sessionId: string) {
   const { zone } = game;
   const isNext = nextGame(db, group.id, now)?.id === sessionId;
   const isSkipped = (other: Session) =>
-    !isLive(other) && now < other.endsAt && other.startsAt < game.startsAt;
+    !isLive(other) && !isDropped(other) && now < other.endsAt && other.startsAt < game.startsAt;
   return {
     game,
     city: group.city,
@@ -24,7 +24,7 @@ export function glanceView({ db, now }: Sight, sessionId: string) {
     /** The cancelled game that would have been next, so that nobody turns up for it. */
     skipped: (isNext && currentGames(db, group.id).find(isSkipped)) || null,
     holiday: holidayOn(game.date, group.state),
-    confirmed: inOrder(db, sessionId, "confirmed").length,
+    confirmed: queueOf(db, game, "confirmed", "line").length,
     waiting: inOrder(db, sessionId, "waitlist").length,
   };
 }

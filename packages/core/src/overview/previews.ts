@@ -3,10 +3,11 @@ import type { Sight } from "../engine/query";
 import type { RefusalCode } from "../engine/refusal";
 import { keeperFeeFor } from "../keepers/game-fees";
 import { planBreak } from "../schedule/breaks";
+import { weeklyGamesAhead } from "../schedule/days";
 import { changedDetails } from "../schedule/details";
 import type { GameChanges } from "../schedule/details";
 import { planFollowing } from "../schedule/following";
-import { isLive } from "../schedule/game";
+import { currentGames, isLive } from "../schedule/game";
 import { planGroupEdit } from "../schedule/group";
 import type { GroupFields } from "../schedule/group";
 import { planChange, planExtra } from "../schedule/one-game";
@@ -25,7 +26,7 @@ function previewOf(sight: Sight, moves: Move[], problem: RefusalCode | null = nu
       after,
       changed: changedDetails(before, after),
       news: isNews({ before, after }),
-      displaced: isLive(after) ? displacedBy(sight, after.id, after.capacity) : [],
+      displaced: isLive(after) ? displacedBy(sight, after) : [],
     })),
   };
 }
@@ -55,10 +56,15 @@ export function changePreview(
   return previewOf(sight, [{ before, after }], problem);
 }
 
-export function groupEditPreview(sight: Sight, groupId: string, changes: Partial<GroupFields>) {
+export function groupEditPreview(
+  sight: Sight,
+  groupId: string,
+  changes: Partial<GroupFields>,
+  seriesId?: string,
+) {
   const { db, now } = sight;
   const group = db.get("groups", groupId);
-  const plan = group && planGroupEdit(db, group, { changes }, now);
+  const plan = group && planGroupEdit(db, group, { changes, seriesId }, now);
   return previewOf(sight, plan?.moves ?? []);
 }
 
@@ -78,4 +84,10 @@ export function breakPreview({ db, now }: Sight, groupId: string, dates: Break) 
   const plan = planBreak(db, group, dates, now);
   const feeCents = plan.games.reduce((sum, { id }) => sum + keeperFeeFor(db, id, now), 0);
   return { ...plan, feeCents };
+}
+
+/** What the group would owe its booked keepers if this day ended now. */
+export function endDayFeeView({ db, now }: Sight, groupId: string, seriesId: string): number {
+  const games = weeklyGamesAhead(currentGames(db, groupId), seriesId, now);
+  return games.reduce((sum, { id }) => sum + keeperFeeFor(db, id, now), 0);
 }

@@ -27,7 +27,7 @@ export const houseFields = z.object({
   monthlyFeeCents: cents.nullable(),
   pixKey: z.string().max(77).refine(isCanonicalPixKey).nullable(),
   payeeName: line(60).nullable(),
-  monthlyFirstHours: z.int().min(1).max(71).nullable(),
+  keepersPlayFree: z.boolean(),
   guestsAllowed: z.boolean(),
   selfCheckIn: z.boolean(),
   firstToTwo: z.boolean(),

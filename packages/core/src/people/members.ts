@@ -8,6 +8,7 @@ import { groupCommand, hasRank, personIn } from "./access";
 import { editsRead, notOvertaken } from "./edits";
 import { needRoomOnRoster } from "./invite";
 import { peopleNotices } from "./notices";
+import { BILLINGS } from "./rows";
 import type { Membership } from "./rows";
 
 declare module "../engine/refusal" {
@@ -52,13 +53,18 @@ export const setRole = groupCommand(
 );
 
 export const setBilling = groupCommand(
-  { membershipId: rowId, billing: z.enum(["monthly", "daily"]) },
+  {
+    membershipId: rowId,
+    billing: z.enum(BILLINGS),
+    days: z.array(rowId).min(1).max(7).nullable().optional(),
+  },
   {
     kind: "request",
     rank: "owner",
     reads,
-    run(ctx, { groupId, membershipId, billing }) {
-      editPerson(ctx, onRoster(ctx, groupId, membershipId), { billing });
+    run(ctx, { groupId, membershipId, billing, ...input }) {
+      const days = billing === "daily" ? null : input.days;
+      editPerson(ctx, onRoster(ctx, groupId, membershipId), { billing, days });
     },
   },
 );

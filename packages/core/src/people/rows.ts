@@ -11,7 +11,8 @@ export const GAME_TYPES = ["five", "futsal", "field", "court"] as const;
 export type GameType = (typeof GAME_TYPES)[number];
 
 export type Role = "owner" | "coadmin" | "player";
-export type Billing = "monthly" | "daily";
+export const BILLINGS = ["daily", "monthly", "exempt"] as const;
+export type Billing = (typeof BILLINGS)[number];
 
 export interface User {
   id: string;
@@ -46,8 +47,8 @@ export interface Group {
   pixKey: string | null;
   payeeName: string | null;
   inviteCode: string;
-  /** Monthly members come first until this many hours before a game; null when off. */
-  monthlyFirstHours: number | null;
+  /** Whoever is in goal owes no fee for that game. */
+  keepersPlayFree: boolean;
   guestsAllowed: boolean;
   selfCheckIn: boolean;
   firstToTwo: boolean;
@@ -73,6 +74,8 @@ export interface Membership {
   position: Position | null;
   role: Role;
   billing: Billing;
+  /** The series in which someone monthly or exempt has a regular's place; null for all. */
+  days: string[] | null;
   /** 1 to 5. Hidden (null) from players. */
   rating: number | null;
   /** On the group's roster. Guests and hired keepers never are. */
@@ -121,6 +124,7 @@ export function newMembership(
     position: null,
     role: "player",
     billing: "daily",
+    days: null,
     rating: DEFAULT_RATING,
     active: fields.kind === "member" || fields.kind === "nameOnly",
     barred: false,
@@ -161,7 +165,7 @@ function whatADebtorNeeds({
     playersPerTeam: 0,
     monthlyFeeCents: null,
     inviteCode: "",
-    monthlyFirstHours: null,
+    keepersPlayFree: false,
     guestsAllowed: false,
     selfCheckIn: false,
     firstToTwo: false,

@@ -51,6 +51,7 @@ export const takeBreak = groupCommand(
   {
     kind: "request",
     rank: "admin",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { groupId, from, to, feeSeenCents }, { group }) {
       const schedule = ctx.need("schedules", groupId);
@@ -76,6 +77,7 @@ export const endBreak = groupCommand(
   {
     kind: "request",
     rank: "admin",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { groupId, date }, { group }) {
       const schedule = ctx.need("schedules", groupId);
@@ -93,7 +95,7 @@ export const endBreak = groupCommand(
         (game) => game.cancelCause === "break" && !!breakOn([ended], game.date),
       );
       saveGames(ctx, games);
-      announce(ctx, scheduleNotices.break_ended, { groupId }, games);
+      announce(ctx, scheduleNotices.break_ended, { groupId, ...ended }, games);
     },
   },
 );

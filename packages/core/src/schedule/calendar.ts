@@ -4,7 +4,7 @@ import { groupView } from "../people/views";
 import { breakOn } from "./break-days";
 import { whyNotCancel, whyNotRestore } from "./cancel";
 import { lastDate } from "./details";
-import { currentGames, gameState, hasStarted, isLive, nextGame } from "./game";
+import { currentGames, gameState, hasStarted, isDropped, isLive, nextGame } from "./game";
 import { holidayOn } from "./holidays";
 import { datesOfMonth, localDate } from "./local-time";
 import { whyNotChange } from "./one-game";
@@ -36,7 +36,7 @@ export function scheduleView(sight: Sight, groupId: string, sessionId?: string) 
 export type ScheduleFrame = NonNullable<ReturnType<typeof scheduleView>>;
 
 export type DayKind =
-  "game" | "changed" | "cancelled" | "played" | "foreseen" | "break" | "holiday";
+  "game" | "changed" | "moved" | "cancelled" | "played" | "foreseen" | "break" | "holiday";
 
 function kindOf(game: Session, now: number): DayKind {
   if (!isLive(game)) return "cancelled";
@@ -46,7 +46,9 @@ function kindOf(game: Session, now: number): DayKind {
 
 export function dayView({ db, now }: Sight, groupId: string, date: string) {
   const group = db.get("groups", groupId);
-  const games = [...db.where("sessions", { groupId, date })]
+  const games = db
+    .where("sessions", { groupId, date })
+    .filter((game) => !isDropped(game))
     .sort((a, b) => a.startsAt - b.startsAt)
     .map((game) => ({
       game,
@@ -58,6 +60,9 @@ export function dayView({ db, now }: Sight, groupId: string, date: string) {
     }));
   return {
     games,
+    /** The game that was on this day and is now on another. */
+    left:
+      db.where("sessions", { groupId, closed: false }).find(({ was }) => was.date === date) ?? null,
     /** A weekly game more than eight weeks away, which does not exist yet. */
     foreseen: foreseenGames(db, groupId, date, now).find(isLive) ?? null,
     onBreak: breakOn(db.get("schedules", groupId)?.breaks ?? [], date) ?? null,
@@ -71,11 +76,17 @@ export type DayGame = Day["games"][number];
 /** What marks each day of a month ("2027-05"). Plain days are left out. */
 export function monthView(sight: Sight, groupId: string, month: string) {
   return datesOfMonth(month).flatMap((date) => {
-    const { games, foreseen, onBreak, holiday } = dayView(sight, groupId, date);
+    const { games, left, foreseen, onBreak, holiday } = dayView(sight, groupId, date);
     const kinds = games.map(({ kind }) => kind);
+    if (left && games.length === 0) kinds.push("moved");
     if (foreseen) kinds.push("foreseen");
     if (holiday) kinds.push("holiday");
-    if (onBreak) kinds.push("break");
+    if (onBreak && !games.some(({ game }) => isLive(game))) kinds.push("break");
     return kinds.length > 0 ? { date, kinds } : [];
   });
 }
+
+export const gameView = ({ db }: Sight, sessionId: string) => db.get("sessions", sessionId) ?? null;
+
+export const breakOnView = ({ db }: Sight, groupId: string, date: string) =>
+  breakOn(db.get("schedules", groupId)?.breaks ?? [], date) ?? null;

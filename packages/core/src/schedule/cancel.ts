@@ -45,6 +45,7 @@ export const cancelGame = gameCommand(
   {
     kind: "request",
     rank: "admin",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { reason, feeSeenCents }, { game }) {
       if (isDecidedSince(ctx, game) || !isLive(game)) return;
@@ -58,7 +59,9 @@ export const cancelGame = gameCommand(
 );
 
 export function whyNotRestore(game: Session, now: number): "game_over" | null {
-  return gameState(backOn(game), now) === "finished" ? "game_over" : null;
+  return game.cancelCause === "ended" || gameState(backOn(game), now) === "finished"
+    ? "game_over"
+    : null;
 }
 
 export const restoreGame = gameCommand(
@@ -66,6 +69,7 @@ export const restoreGame = gameCommand(
   {
     kind: "request",
     rank: "admin",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { groupId }, { game }) {
       if (isDecidedSince(ctx, game) || isLive(game)) return;

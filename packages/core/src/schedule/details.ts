@@ -1,13 +1,13 @@
 import type { z } from "zod";
 import { changesTo } from "../engine/changes";
 import { isoDate } from "../engine/fields";
-import { MINUTE } from "../engine/time";
-import { LIST_OPENS_BEFORE } from "./game";
+import { HOUR, MINUTE } from "../engine/time";
 import { addDays, instantOf, localDate } from "./local-time";
+import { instantOfMoment, LIST_OPENS_HOURS_BEFORE } from "./moments";
 import { patternFields } from "./pattern";
 import type { Usual } from "./pattern";
 import { DETAILS } from "./rows";
-import type { Detail, Pattern, Session } from "./rows";
+import type { Detail, ListRules, Pattern, Session } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -29,7 +29,7 @@ export type GameChanges = z.infer<typeof gameChanges>;
 
 export const VENUE = ["venueName", "lat", "lng"];
 
-export type Details = Partial<Omit<Usual, "weekday"> & { date: string }>;
+export type Details = Partial<Omit<Usual, "weekday" | "everyWeeks"> & { date: string }>;
 
 const DAYS_AHEAD = 366;
 
@@ -38,12 +38,24 @@ export function lastDate(now: number, zone: string): string {
   return addDays(localDate(now, zone), DAYS_AHEAD);
 }
 
-export function timesOf(game: Pick<Session, "date" | "startTime" | "zone" | "durationMin">) {
+/** Monthly members cannot come first for ever, so that rule always has a deadline. */
+const MONTHLY_FIRST_UNTIL = 24 * HOUR;
+
+type Timed = Pick<Session, "date" | "startTime" | "zone" | "durationMin"> & ListRules;
+
+export function timesOf(game: Timed) {
   const startsAt = instantOf(game.date, game.startTime, game.zone);
+  // A game that was moved to an earlier hour may start before its moments.
+  const ahead = (moment: number | null) => {
+    const instant = moment === null ? startsAt : instantOfMoment(moment, game);
+    return instant < startsAt ? instant : null;
+  };
+  const needsDeadline = game.placeRule === "monthlyFirst";
   return {
     startsAt,
     endsAt: startsAt + game.durationMin * MINUTE,
-    opensAt: startsAt - LIST_OPENS_BEFORE,
+    opensAt: ahead(game.opensOn) ?? startsAt - LIST_OPENS_HOURS_BEFORE * HOUR,
+    deadlineAt: ahead(game.deadlineOn) ?? (needsDeadline ? startsAt - MONTHLY_FIRST_UNTIL : null),
   };
 }
 
@@ -65,11 +77,11 @@ export function withPin(changes: GameChanges, venueName: string, usual: Pattern)
   return { ...rest, lat: null, lng: null };
 }
 
-/** For "this and following": what the game had of its own, and the form showed, goes along. */
+/** "This and following" with nothing typed makes what the game had of its own the usual way. */
 export function forGood(game: Session, changes: GameChanges): GameChanges {
+  if (Object.keys(changes).length > 0) return changes;
   const own: GameChanges = Object.fromEntries(game.own.map((detail) => [detail, game[detail]]));
-  const keepsVenue = own.venueName && !changes.venueName;
-  return { ...own, ...(keepsVenue && { lat: game.lat, lng: game.lng }), ...changes };
+  return own.venueName ? { ...own, lat: game.lat, lng: game.lng } : own;
 }
 
 export function changedDetails(before: Session, after: Session): Detail[] {

@@ -9,10 +9,11 @@ import { announce } from "./announce";
 import { saveSchedule } from "./break-days";
 import { gamesAhead, gamesBackOn } from "./cancel";
 import { calledOff, saveGames, scheduleReads } from "./game";
+import { addDays } from "./local-time";
 import { scheduleNotices } from "./notices";
 import { weekliesOf } from "./pattern";
 import type { Schedule } from "./rows";
-import { firstDate, makeGames } from "./series";
+import { firstDate, makeGames, turnsUntil } from "./series";
 
 /** Once a day for the whole group is enough, and spares every phone a pull. */
 export function awaitsOpening({ sleepsAt, openedAt }: Schedule, now: number): boolean {
@@ -47,8 +48,9 @@ export const fallAsleep = timer("schedules", {
 /** The weeks that passed meanwhile get no games. */
 function resume(ctx: Context, group: Group): void {
   for (const { series, usual } of weekliesOf(ctx, group.id)) {
-    const first = firstDate(usual, ctx.now);
-    if (series.nextDate < first) ctx.update("series", series.id, { nextDate: first });
+    const missed = Math.max(0, Math.ceil(turnsUntil(series, firstDate(usual, ctx.now))));
+    const nextDate = addDays(series.nextDate, 7 * usual.everyWeeks * missed);
+    ctx.update("series", series.id, { nextDate });
   }
   saveSchedule(ctx, group, { asleep: false, openedAt: ctx.now });
   makeGames(ctx, group.id);

@@ -13,7 +13,7 @@ import { weeklyOf } from "./pattern";
 import type { Weekly } from "./pattern";
 import type { Session } from "./rows";
 import { makeGames } from "./series";
-import { isNews, planSeries } from "./series-plan";
+import { headlineOf, isNews, planSeries } from "./series-plan";
 import type { SeriesPlan } from "./series-plan";
 
 declare module "../engine/refusal" {
@@ -34,7 +34,7 @@ export function applyPlan(ctx: Context, groupId: string, { moves, series }: Seri
   for (const each of series) ctx.update("series", each.id, each);
   makeGames(ctx, groupId);
   const news = moves.filter(isNews);
-  const first = news.find(({ after }) => isLive(after)) ?? news[0];
+  const first = headlineOf(moves);
   if (!first) return;
   const games = news.flatMap(({ before, after }) => [before, after]);
   announce(ctx, scheduleNotices.schedule_changed, aboutChange(first.before, first.after), games);
@@ -46,7 +46,7 @@ export interface FollowingPlan extends SeriesPlan {
 
 function whyNotFrom(game: Session, changes: GameChanges, games: Session[], now: number) {
   const { ordinal } = game;
-  if (ordinal === null) return "not_weekly";
+  if (ordinal === null || game.cancelCause === "ended") return "not_weekly";
   if (hasStarted(game, now)) return "game_started";
   const { date, startTime } = changes;
   if (!date && !startTime) return null;
@@ -87,7 +87,7 @@ export function planFollowing(
   const reaches = ({ ordinal, startsAt }: Session) =>
     ordinal === null ? startsAt > from.startsAt : ordinal >= first;
   const anchor = date ? { ordinal: first, date } : undefined;
-  const change = { series: { ...series, pattern }, details, anchor, reaches };
+  const change = { series: { ...series, pattern }, details, anchor, reaches, chosenId: from.id };
   const plan = planSeries(games, schedule.breaks, [change], now);
   const overlaps = plan.moves.some(
     ({ before, after }) => isLive(before) && after.cancelCause === "overlap",
@@ -112,6 +112,7 @@ export const changeFollowing = gameCommand(
   {
     kind: "request",
     rank: "admin",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { groupId, changes }, { game }) {
       const weekly = weeklyOf(ctx, groupId, game.seriesId) ?? refuse("not_found");

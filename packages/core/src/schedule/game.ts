@@ -15,7 +15,6 @@ declare module "../engine/refusal" {
   }
 }
 
-export const LIST_OPENS_BEFORE = 72 * HOUR;
 const FINISHES_AFTER = 12 * HOUR;
 
 export type GameState = "scheduled" | "open" | "drawn" | "playing" | "finished" | "cancelled";
@@ -32,6 +31,10 @@ export function gameState(game: Session, now: number): GameState {
 }
 
 export const isLive = (game: Session) => game.cancelledAt === null;
+
+/** Of a day that has ended, and never open: as if it had not been made. */
+export const isDropped = ({ cancelCause, cancelledAt, opensAt }: Session) =>
+  cancelCause === "ended" && (cancelledAt ?? 0) < opensAt;
 
 export function hasStarted(game: Session, now: number): boolean {
   return now >= game.startsAt || game.finishedAt !== null || game.matchRunning || game.hasResult;

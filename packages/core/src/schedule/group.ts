@@ -12,10 +12,10 @@ import { saveSchedule } from "./break-days";
 import { applyPlan, latestOfSeries } from "./following";
 import { currentGames, hasStarted, scheduleReads } from "./game";
 import { addDays, instantOf, weekdayOf } from "./local-time";
-import { patternFields, usualOf, weekliesOf } from "./pattern";
+import { patternFields, PLAIN_LIST, usualOf, weekliesOf } from "./pattern";
 import type { Usual, Weekly } from "./pattern";
 import type { Pattern, Session } from "./rows";
-import { firstDate, makeGames } from "./series";
+import { firstDate, startSeries } from "./series";
 import { planSeries } from "./series-plan";
 import type { SeriesChange, SeriesPlan } from "./series-plan";
 
@@ -35,7 +35,9 @@ export const GROUP_DEFAULTS = {
   dailyFeeCents: null,
   pixKey: null,
   payeeName: null,
-  monthlyFirstHours: null,
+  everyWeeks: 1,
+  ...PLAIN_LIST,
+  keepersPlayFree: false,
   guestsAllowed: false,
   selfCheckIn: false,
   firstToTwo: false,
@@ -63,9 +65,11 @@ export const createGroup = command({
     const { id } = group;
     ctx.insert("schedules", { id, breaks: [], openedAt: ctx.now, sleepsAt: null, asleep: false });
     saveSchedule(ctx, group, {});
-    const nextDate = firstDate(usualOf(group, pattern), group.createdAt);
-    ctx.insert("series", { id, groupId: id, pattern, nextOrdinal: 0, nextDate, makeAt: null });
-    makeGames(ctx, id);
+    startSeries(
+      ctx,
+      { id, groupId: id, pattern },
+      firstDate(usualOf(group, pattern), group.createdAt),
+    );
   },
 });
 
@@ -105,12 +109,13 @@ export function planGroupEdit(db: Reader, group: Group, edit: GroupEdit, now: nu
     const { series } = weekly;
     const pattern = series.id === edited ? { ...series.pattern, ...given } : series.pattern;
     const usual = usualOf({ ...group, ...house }, pattern);
-    const { weekday, ...details } = changedFields(weekly.usual, usual);
+    const { weekday, everyWeeks, ...details } = changedFields(weekly.usual, usual);
     const { venueName, lat, lng } = usual;
     if (["venueName", "lat", "lng"].some((name) => name in details)) {
       Object.assign(details, { venueName, lat, lng });
     }
-    const anchor = weekday === undefined ? undefined : anchorFor(games, weekly, usual, now);
+    const laidAnew = weekday !== undefined || everyWeeks !== undefined;
+    const anchor = laidAnew ? anchorFor(games, weekly, usual, now) : undefined;
     const reaches = () => !!anchor || Object.keys(details).length > 0;
     return { series: { ...series, pattern }, details, anchor, reaches };
   });
@@ -125,6 +130,7 @@ export const editGroup = groupCommand(
   {
     kind: "request",
     rank: "owner",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { groupId, seriesId, changes }, { group }) {
       const { pattern, house } = split(changes);

@@ -1,7 +1,7 @@
 export { currentGames, gameState, isDormant, nextGame } from "./game";
 export type { GameState } from "./game";
 export * from "./local-time";
-export { CANCEL_CAUSES } from "./rows";
+export { CANCEL_CAUSES, PLACE_RULES } from "./rows";
 export type { Break, Schedule, Series, Session } from "./rows";
 export * from "./views";
 export * from "./calendar";
@@ -10,4 +10,7 @@ export { forGood, gameFields } from "./details";
 export type { GameChanges } from "./details";
 export { changedFields, GROUP_DEFAULTS, groupFields } from "./group";
 export type { GroupFields } from "./group";
-export { capacityOf } from "./pattern";
+export { capacityOf, patternFields, PLAIN_LIST } from "./pattern";
+export { MAX_DAYS } from "./days";
+export { isInOrder, momentOf, weekTimeOf } from "./moments";
+export { headlineOf } from "./series-plan";

@@ -92,6 +92,20 @@ export const scheduleNotices = kinds({
     urgent: changing,
     holds: isStillChanged,
   }),
+  /** Names its first game. */
+  day_added: kind<OfGame>({
+    pt: ({ when, venue }) => `Mais um dia de pelada, a partir de ${when}, ${venue}.`,
+    en: ({ when, venue }) => `Another day to play, from ${when}, ${venue}.`,
+  }),
+  /** Names the first game that will not be played. */
+  day_ended: kind<OfGame & Near>({
+    pt: ({ when }) => `Um dia da pelada acabou: sem jogo ${when}, nem nas semanas seguintes.`,
+    en: ({ when }) => `One of the weekly days has ended: no game ${when}, or in the weeks after.`,
+    ...turning("off", {
+      pt: ({ when }) => `Sem jogo ${when}, nem nas semanas seguintes`,
+      en: ({ when }) => `No game ${when}, or in the weeks after`,
+    }),
+  }),
   break_taken: kind<OfGroup & Near & { from: string; to: string }>({
     pt: ({ from, to }) => `Pausa na pelada: sem jogo de ${from} a ${to}.`,
     en: ({ from, to }) => `A break: no games from ${from} to ${to}.`,
@@ -100,9 +114,12 @@ export const scheduleNotices = kinds({
       en: ({ from, to }) => `A break: no games from ${from} to ${to}`,
     }),
   }),
-  break_ended: kind<OfGroup & Near>({
-    pt: () => "A pausa acabou. Os jogos voltaram.",
-    en: () => "The break is over. Games are back.",
+  /** One that 0.1.0 made has no dates. */
+  break_ended: kind<OfGroup & Near & { from?: string; to?: string }>({
+    pt: ({ from, to }, facts) =>
+      `A pausa ${facts.to ? `de ${from} a ${to} ` : ""}acabou. Os jogos voltaram.`,
+    en: ({ from, to }, facts) =>
+      `The break ${facts.to ? `from ${from} to ${to} ` : ""}is over. Games are back.`,
     ...turning("on", {
       pt: ({ when }) => `A pausa acabou: vai ter jogo ${when}`,
       en: ({ when }) => `The break is over: the game of ${when} is on`,

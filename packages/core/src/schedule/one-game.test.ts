@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { inOrder } from "../attendance/places";
+import { inOrder } from "../attendance/queues";
 import { glanceView } from "../overview";
 import { changePreview } from "../overview/previews";
 import { quinta, when } from "../testing";

@@ -89,6 +89,7 @@ export const changeGame = gameCommand(
   {
     kind: "request",
     rank: "admin",
+    tellsEveryone: true,
     reads: scheduleReads,
     run(ctx, { groupId, changes }, { game: before }) {
       const weekly = weeklyOf(ctx, groupId, before.seriesId) ?? refuse("not_found");

@@ -2,15 +2,30 @@ import { toMembers } from "../engine/table";
 import type { Table } from "../engine/table";
 
 /** "admin" is a person's decision about one game; the others follow from something else. */
-export const CANCEL_CAUSES = ["admin", "break", "archive", "overlap"] as const;
+export const CANCEL_CAUSES = ["admin", "break", "archive", "overlap", "ended"] as const;
 export type CancelCause = (typeof CANCEL_CAUSES)[number];
 
 /** What an admin can change about a game. The pin goes with the venue. */
 export const DETAILS = ["date", "startTime", "durationMin", "venueName", "capacity"] as const;
 export type Detail = (typeof DETAILS)[number];
 
+/** Monthly members have no privilege, come first until the deadline, or are in unless they say no. */
+export const PLACE_RULES = ["firstCome", "monthlyFirst", "monthlyIn"] as const;
+
+/** How a game's list works. The two moments are those of `moments.ts`. */
+export interface ListRules {
+  placeRule: (typeof PLACE_RULES)[number];
+  /** Places in goal, besides the capacity. With none, a keeper takes a place like anyone. */
+  keeperPlaces: number;
+  /** Null is 72 hours before. */
+  opensOn: number | null;
+  deadlineOn: number | null;
+  /** Dropping out after the deadline is late, and the silent are reminded before it. */
+  firmDeadline: boolean;
+}
+
 /** One game. It keeps its own details, so that editing the group never rewrites the past. */
-export interface Session {
+export interface Session extends ListRules {
   id: string;
   groupId: string;
   /** The weekly game that it is one of or, for an extra game, a copy of. */
@@ -30,6 +45,7 @@ export interface Session {
   endsAt: number;
   /** When players can start confirming. */
   opensAt: number;
+  deadlineAt: number | null;
   venueName: string;
   lat: number | null;
   lng: number | null;
@@ -54,12 +70,14 @@ export interface Session {
 }
 
 /** What the games of a series are like. */
-export interface Pattern extends Pick<
-  Session,
-  "startTime" | "durationMin" | "venueName" | "lat" | "lng" | "dailyFeeCents"
-> {
+export interface Pattern
+  extends
+    ListRules,
+    Pick<Session, "startTime" | "durationMin" | "venueName" | "lat" | "lng" | "dailyFeeCents"> {
   /** 0 is Sunday. */
   weekday: number;
+  /** 2 is every other week. */
+  everyWeeks: number;
   /** Null means three teams. */
   capacity: number | null;
 }
@@ -79,6 +97,8 @@ export interface Series {
   nextDate: string;
   /** When that game comes within eight weeks; null while no games are being made. */
   makeAt: number | null;
+  /** The group no longer plays on this day. The row stays for the games that were played. */
+  ended: boolean;
 }
 
 /** What holds for all of a group's games. Its id is the group's. */

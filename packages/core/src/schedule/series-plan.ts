@@ -12,6 +12,8 @@ export interface SeriesChange {
   details: Omit<Details, "date">;
   /** The weekly game that takes a new date; those after it follow week by week. */
   anchor?: { ordinal: number; date: string };
+  /** The game that the admin chose, which takes the change whatever it had of its own. */
+  chosenId?: string;
   /** Asked of the series' own games. */
   reaches: (game: Session) => boolean;
 }
@@ -39,16 +41,20 @@ const SHIELDS: Partial<Record<string, Detail[]>> = {
   capacity: ["capacity"],
 };
 
-function dateInSeries({ anchor }: SeriesChange, ordinal: number | null): string | undefined {
+function dateInSeries(
+  { anchor, series }: SeriesChange,
+  ordinal: number | null,
+): string | undefined {
   if (!anchor || ordinal === null || ordinal < anchor.ordinal) return undefined;
-  return addDays(anchor.date, 7 * (ordinal - anchor.ordinal));
+  return addDays(anchor.date, 7 * series.pattern.everyWeeks * (ordinal - anchor.ordinal));
 }
 
 function followed(game: Session, change: SeriesChange, now: number): Session {
   const date = dateInSeries(change, game.ordinal);
   const details: Details = Object.fromEntries(
     Object.entries({ ...change.details, ...(date && { date }) }).filter(
-      ([field]) => !SHIELDS[field]?.some((detail) => game.own.includes(detail)),
+      ([field]) =>
+        game.id === change.chosenId || !SHIELDS[field]?.some((detail) => game.own.includes(detail)),
     ),
   );
   const inSeries = { ...game, weeklyDate: date ?? game.weeklyDate };
@@ -59,12 +65,25 @@ function followed(game: Session, change: SeriesChange, now: number): Session {
   return withDetails(inSeries, { ...details, date: game.date, startTime, zone }, now);
 }
 
-/** A break belongs to its dates, so a game that moves into or out of one is off or on again. */
-function heedingBreaks({ before, after }: Move, breaks: Break[], now: number): Session {
-  const byHand = before.cancelCause === "admin" || before.cancelCause === "archive";
-  if (after.date === before.date || byHand) return after;
-  if (!breakOn(breaks, after.date)) return backOn(after);
-  return calledOff(after, "break", after.cancelledAt ?? now);
+/**
+ * A break belongs to its dates, and so does a cancellation by hand, such as for a holiday. A game
+ * that moves onto or off such a date is off or on again.
+ */
+function heedingDates(
+  { before, after }: Move,
+  breaks: Break[],
+  games: readonly Session[],
+  now: number,
+) {
+  const staysOff = before.cancelCause === "archive" || before.cancelCause === "ended";
+  if (after.date === before.date || staysOff) return after;
+  const at = after.cancelledAt ?? now;
+  const byHand = games.find(
+    ({ seriesId, date, cancelCause }) =>
+      seriesId === after.seriesId && date === after.date && cancelCause === "admin",
+  );
+  if (byHand) return { ...calledOff(after, "admin", at), cancelReason: byHand.cancelReason };
+  return breakOn(breaks, after.date) ? calledOff(backOn(after), "break", at) : backOn(after);
 }
 
 /** Where two games would share the court, the one that came to it is called off. */
@@ -86,9 +105,15 @@ export const isNews = ({ before, after }: Move) =>
   (isLive(before) || isLive(after)) &&
   (before.revision !== after.revision || changedDetails(before, after).length > 0);
 
+/** The game that a change is told by: the first that is on, if any is. */
+export function headlineOf<Each extends Move>(moves: Each[]): Each | undefined {
+  const news = moves.filter(isNews);
+  return news.find(({ after }) => isLive(after)) ?? news[0];
+}
+
 /** After the first game, the new way is the usual way: only open lists show what it used to be. */
 function markedOnce(moves: Move[], now: number): Move[] {
-  const first = moves.find((move) => isNews(move) && isLive(move.after));
+  const first = headlineOf(moves);
   return moves.map((move) => {
     const { before, after } = move;
     if (move === first || now >= before.opensAt) return move;
@@ -109,7 +134,7 @@ export function planSeries(
     const change = changes.find(({ series }) => series.id === before.seriesId);
     if (!change?.reaches(before) || hasStarted(before, now)) return [];
     const after = followed(before, change, now);
-    return { before, after: heedingBreaks({ before, after }, breaks, now) };
+    return { before, after: heedingDates({ before, after }, breaks, games, now) };
   });
   const untouched = games.filter((game) => !moves.some(({ before }) => before === game));
   const settled = withoutOverlaps(moves, untouched, now);

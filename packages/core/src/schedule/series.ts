@@ -10,7 +10,7 @@ import { calledOff, currentGames, overlapping, scheduleReads } from "./game";
 import { addDays, instantOf, localDate, weekdayOf } from "./local-time";
 import { weekliesOf } from "./pattern";
 import type { Usual, Weekly } from "./pattern";
-import type { Session } from "./rows";
+import type { Series, Session } from "./rows";
 
 const MADE_AHEAD = 8 * WEEK;
 
@@ -20,12 +20,11 @@ export function weeklyGameId(seriesId: string, ordinal: number): string {
 
 /** A game like the weekly ones, but outside the series. */
 export function newGame(id: string, date: string, { series, usual }: Weekly): Session {
-  const { startTime, zone, durationMin, venueName, lat, lng, capacity, dailyFeeCents } = usual;
+  const { weekday: _, everyWeeks: __, ...details } = usual;
   return {
-    ...{ id, groupId: series.groupId, seriesId: series.id },
-    ...{ date, startTime, zone, durationMin, venueName, lat, lng, capacity },
-    ...timesOf({ date, startTime, zone, durationMin }),
-    dailyFeeCents,
+    ...{ id, groupId: series.groupId, seriesId: series.id, date },
+    ...details,
+    ...timesOf({ ...details, date }),
     ordinal: null,
     weeklyDate: null,
     movedToId: null,
@@ -43,11 +42,11 @@ export function newGame(id: string, date: string, { series, usual }: Weekly): Se
   };
 }
 
-/** The weekly game that is not made yet, so many weeks after the first such. */
-function unmadeGame(weekly: Weekly, weeks: number, now: number): Session {
+/** The weekly game that is not made yet, so many turns after the first such. */
+function unmadeGame(weekly: Weekly, turns: number, now: number): Session {
   const { series, schedule } = weekly;
-  const ordinal = series.nextOrdinal + weeks;
-  const date = addDays(series.nextDate, 7 * weeks);
+  const ordinal = series.nextOrdinal + turns;
+  const date = addDays(series.nextDate, 7 * series.pattern.everyWeeks * turns);
   const game = {
     ...newGame(weeklyGameId(series.id, ordinal), date, weekly),
     ordinal,
@@ -56,13 +55,18 @@ function unmadeGame(weekly: Weekly, weeks: number, now: number): Session {
   return breakOn(schedule.breaks, date) ? calledOff(game, "break", now) : game;
 }
 
+/** How many of the series' games fit between its next unmade one and this date. */
+export function turnsUntil({ nextDate, pattern }: Series, date: string): number {
+  // Date-only strings parse as UTC, where every week is as long as any other.
+  return (Date.parse(date) - Date.parse(nextDate)) / (pattern.everyWeeks * WEEK);
+}
+
 /** The weekly games that will be made for this date, when their time comes. */
 export function foreseenGames(db: Reader, groupId: string, date: string, now: number): Session[] {
   return weekliesOf(db, groupId).flatMap((weekly) => {
-    // Date-only strings parse as UTC, where every week is as long as any other.
-    const weeks = (Date.parse(date) - Date.parse(weekly.series.nextDate)) / WEEK;
-    const foreseen = weekly.series.makeAt !== null && weeks >= 0 && Number.isInteger(weeks);
-    return foreseen ? unmadeGame(weekly, weeks, now) : [];
+    const turns = turnsUntil(weekly.series, date);
+    const foreseen = weekly.series.makeAt !== null && turns >= 0 && Number.isInteger(turns);
+    return foreseen ? unmadeGame(weekly, turns, now) : [];
   });
 }
 
@@ -104,6 +108,15 @@ function extend(ctx: Context, weekly: Weekly): void {
 export function makeGames(ctx: Context, groupId: string): void {
   ctx.preload([byId("groups", groupId), ...scheduleReads({ groupId })]);
   for (const weekly of weekliesOf(ctx, groupId)) extend(ctx, weekly);
+}
+
+export function startSeries(
+  ctx: Context,
+  series: Pick<Series, "id" | "groupId" | "pattern">,
+  nextDate: string,
+): void {
+  ctx.insert("series", { ...series, nextOrdinal: 0, nextDate, makeAt: null, ended: false });
+  makeGames(ctx, series.groupId);
 }
 
 export const extendSeries = timer("series", {

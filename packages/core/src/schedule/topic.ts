@@ -1,6 +1,7 @@
 import type { Topic } from "../engine/topic";
 import { endBreak, takeBreak } from "./breaks";
 import { cancelGame, restoreGame } from "./cancel";
+import { addDay, endDay } from "./days";
 import { fallAsleep, gamesFollowArchiving, openGroup, wakeGroup } from "./dormancy";
 import { changeFollowing } from "./following";
 import { closeGames } from "./game";
@@ -14,6 +15,8 @@ export const schedule = {
   commands: {
     createGroup,
     editGroup,
+    addDay,
+    endDay,
     cancelGame,
     restoreGame,
     changeGame,

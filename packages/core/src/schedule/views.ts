@@ -4,8 +4,10 @@ import { groupView } from "../people/views";
 import { breakOn } from "./break-days";
 import { awaitsOpening } from "./dormancy";
 import { currentGames } from "./game";
-import { localDate, weekdayOf } from "./local-time";
+import { addDays, localDate, weekdayOf } from "./local-time";
 import { weekliesOf, weeklyOf } from "./pattern";
+import type { Pattern } from "./rows";
+import { firstDate } from "./series";
 
 /** Why a group may have no next game. */
 export function lullView(sight: Sight, groupId: string) {
@@ -28,11 +30,24 @@ export function awaitsOpeningView({ db, now }: Sight, groupId: string): boolean 
   return !!schedule && awaitsOpening(schedule, now);
 }
 
-/** What the group's form starts from. */
-export function groupFieldsView({ db }: Sight, groupId: string) {
+/** What the group's form starts from, for one of its days or else the first. */
+export function groupFieldsView({ db }: Sight, groupId: string, seriesId?: string) {
   const group = db.get("groups", groupId);
+  const series = weeklyOf(db, groupId, seriesId)?.series;
+  return group && series && !series.ended
+    ? { ...group, ...series.pattern, seriesId: series.id }
+    : null;
+}
+
+/** The next two dates on which a new day could start. */
+export function firstDatesView(
+  { db, now }: Sight,
+  groupId: string,
+  day: Pick<Pattern, "weekday" | "startTime">,
+) {
   const weekly = weeklyOf(db, groupId);
-  return group && weekly ? { ...group, ...weekly.series.pattern } : null;
+  const first = weekly && firstDate({ ...weekly.usual, ...day }, now);
+  return first ? [first, addDays(first, 7)] : [];
 }
 
 /** When the group plays these days: a change that starts in some weeks does not show yet. */
@@ -44,7 +59,8 @@ export function playingDays(db: Reader, groupId: string, now: number) {
         seriesId === id && now < endsAt && !own.includes("date") && !own.includes("startTime"),
     );
     const { startTime, venueName } = next ?? pattern;
-    return { id, weekday: next ? weekdayOf(next.date) : pattern.weekday, startTime, venueName };
+    const weekday = next ? weekdayOf(next.date) : pattern.weekday;
+    return { id, weekday, startTime, venueName, everyWeeks: pattern.everyWeeks };
   });
 }
 

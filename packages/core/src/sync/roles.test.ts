@@ -10,7 +10,7 @@ const ROLES = ["stranger", "former", "player", "coadmin", "owner"];
 
 /** The lowest role that may ever send each command. "keeper" is the invite's own keeper. */
 const WHO_MAY = {
-  owner: `editGroup archiveGroup setRole setBilling offerGroup waiveCharge chargeMonth deleteExpense
+  owner: `addDay endDay editGroup archiveGroup setRole setBilling offerGroup waiveCharge chargeMonth deleteExpense
     deleteIncome editBooks`,
   coadmin: `replaceInviteLink setRating removeMember allowBack
     cancelGame restoreGame changeGame changeFollowing addGame takeBreak endBreak wakeGroup
@@ -21,7 +21,7 @@ const WHO_MAY = {
     takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
     judgeTwinGoal takeOverScore endMatch endNight`,
-  player: `leaveGroup answerGroupOffer openGroup answer checkIn addGuest seeGame markAway cancelAway
+  player: `leaveGroup answerGroupOffer openGroup playInGoal answer checkIn addGuest seeGame markAway cancelAway
     sendMessage readChat`,
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow

@@ -19,6 +19,7 @@ export interface Step {
   userId: string | null;
   actedAt?: number;
   isRecord?: boolean;
+  tellsEveryone?: boolean;
   scopes: string[];
   reads: Query[];
   /** Run in order, each followed by the reactions to what it changed. */
@@ -55,6 +56,7 @@ export function stepOf(op: Op, userId: string): Step {
     userId,
     actedAt: op.actedAt,
     isRecord: command?.kind === "record",
+    tellsEveryone: command?.tellsEveryone,
     scopes: (valid && command.scopes?.(parsed.data, userId)) || [userId],
     reads: valid ? readsOf(command, parsed.data, userId) : [],
     phases: [

@@ -8,7 +8,7 @@ import { MAX_OPS_PER_REQUEST } from "./protocol";
 import type { DeviceMark, OpResult } from "./protocol";
 import { runStep } from "./step";
 import type { Step } from "./step";
-import type { Commit, LockedStore, UserStanding, Store } from "./store";
+import type { Commit, Fetch, LockedStore, UserStanding, Store } from "./store";
 import { scopesOfChange, standingAfter, versioned } from "./versions";
 
 /** A step that a device sent, which runs once however often it comes. */
@@ -38,6 +38,10 @@ export async function transact(
   for (const step of steps) {
     for (const scope of step.scopes) locks.add(scope);
     reads.add(step.reads);
+  }
+  if (steps.some((step) => step.tellsEveryone)) {
+    const unlocked = { fetch: (wanted: Fetch) => store.fetch(wanted), write: () => undefined };
+    await attempt(unlocked, steps, locks, reads, clock);
   }
   for (;;) {
     const outcome = await store.transaction([...locks], (locked) =>

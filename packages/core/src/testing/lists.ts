@@ -1,5 +1,5 @@
 import { logOf } from "../attendance/log";
-import { inOrder } from "../attendance/places";
+import { inOrder } from "../attendance/queues";
 import { recordView } from "../attendance/record";
 import { attendanceIdOf } from "../attendance/rows";
 import type { AttendanceStatus } from "../attendance/rows";

@@ -59,7 +59,8 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
   sessions: members,
   rollCalls: members,
   attendances: (row, who) =>
-    thatPersonAndAdmins(row, who) || (members(row, who) && { but: ["droppedLate", "answeredAt"] }),
+    thatPersonAndAdmins(row, who) ||
+    (members(row, who) && { but: ["byDefault", "droppedLate", "answeredAt"] }),
   absences: thatPersonAndAdmins,
   logLines: thatPersonAndAdmins,
 

@@ -45,7 +45,7 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
   const added = (name: string) => {
     onClose();
     onAdded?.();
-    if (!checkedIn && readView(wouldWaitView, sessionId, "daily")) {
+    if (!checkedIn && readView(wouldWaitView, sessionId, { billing: "daily", days: null })) {
       showToast({ text: t("attendance.person.answeredWaiting", { name }) });
     } else showToast({ text: t("attendance.guest.added", { name }), tone: "success" });
   };

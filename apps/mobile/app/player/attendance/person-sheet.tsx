@@ -31,7 +31,7 @@ export function PersonSheet({ list, listed, onClose }: Props) {
   const answer = (going: boolean) => {
     if (!act("answer", { ...ids, sessionId: game.id, going })) return;
     onClose();
-    const waits = status !== "confirmed" && readView(wouldWaitView, game.id, person.billing);
+    const waits = status !== "confirmed" && readView(wouldWaitView, game.id, person, listed.inGoal);
     const said = !going ? "answeredNotGoing" : waits ? "answeredWaiting" : "answeredGoing";
     showToast({ text: t(`attendance.person.${said}`, { name }) });
   };

@@ -27,7 +27,13 @@ export function EditGroupScreen({ route }: StaticScreenProps<{ groupId: string }
   );
 }
 
-function Editing({ group, owner }: { group: GroupFields & { id: string }; owner: string | null }) {
+function Editing({
+  group,
+  owner,
+}: {
+  group: GroupFields & { id: string; seriesId: string };
+  owner: string | null;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Compared with what the form started from, so that what arrives meanwhile is not undone.
@@ -42,7 +48,7 @@ function Editing({ group, owner }: { group: GroupFields & { id: string }; owner:
         const changes = changedFields<GroupFields>(before, fields);
         if (Object.keys(changes).length > 0) {
           if (!(await confirmGroupEdit(group.id, changes))) return;
-          if (!act("editGroup", { groupId: group.id, changes })) return;
+          if (!act("editGroup", { groupId: group.id, seriesId: before.seriesId, changes })) return;
           showToast({ text: t("common.saved"), tone: "success" });
         }
         allowLeaving();

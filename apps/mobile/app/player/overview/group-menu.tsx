@@ -43,7 +43,7 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
     ask("archive", () => act("archiveGroup", { groupId, archived: true, feeSeenCents }), fee);
   };
   const leave = () => ask("leave", () => act("leaveGroup", { groupId }) && openGroups());
-  const open = (screen: "Schedule" | "EditGroup") => () => {
+  const open = (screen: "Schedule" | "EditGroup" | "PlayingDays") => () => {
     close();
     navigation.navigate(screen, { groupId });
   };
@@ -82,6 +82,13 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
                 icon="create-outline"
                 title={t("people.form.edit")}
                 onPress={open("EditGroup")}
+              />
+            )}
+            {live && owner && (
+              <ListRow
+                icon="repeat"
+                title={t("schedule.days.title")}
+                onPress={open("PlayingDays")}
               />
             )}
             {live && isAdmin(me) && (

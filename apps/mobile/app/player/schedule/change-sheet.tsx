@@ -10,6 +10,7 @@ import { showToast } from "@/component/toast";
 import { readView } from "@/data/views";
 import { GameFields } from "./game-fields";
 import { changesIn, showProblem, useGameForm } from "./game-form";
+import { mayPlayOn } from "./in-break";
 import { MovesPreview } from "./moves-preview";
 import { changeFollowing, changeGame } from "./news";
 import type { ChangeProps } from "./news";
@@ -27,9 +28,13 @@ export function ChangeSheet({ frame, chosen, onClose, onDone }: ChangeProps & { 
   useFormDraft(`change/${game.id}`, form);
   const following = reach === "following";
 
-  function save({ moves, changes }: Draft) {
-    const move = moves.find(({ after }) => after.id === game.id);
-    const news = move && (following ? changeFollowing : changeGame)(frame.group, move, changes);
+  async function save({ moves, changes }: Draft) {
+    const { group } = frame;
+    const [move] = moves;
+    if (!following && changes.date && !(await mayPlayOn(group.id, changes.date))) return;
+    const news = following
+      ? changeFollowing(group, game, moves, changes)
+      : move && changeGame(group, move, changes);
     if (news) onDone(news);
   }
 
@@ -41,13 +46,17 @@ export function ChangeSheet({ frame, chosen, onClose, onDone }: ChangeProps & { 
     if (Object.keys(changes).length === 0) showToast({ text: t("schedule.change.nothing") });
     else if (preview.problem) showProblem(form, preview.problem, frame.today);
     else if (following || displaces) setDraft({ ...preview, changes });
-    else save({ ...preview, changes });
+    else void save({ ...preview, changes });
   });
 
   const footer = draft ? (
     <View className="flex-row gap-2">
       <Button variant="outline" title={t("common.back")} onPress={() => setDraft(null)} />
-      <Button className="flex-1" title={t("schedule.change.confirm")} onPress={() => save(draft)} />
+      <Button
+        className="flex-1"
+        title={t("schedule.change.confirm")}
+        onPress={() => void save(draft)}
+      />
     </View>
   ) : (
     <Button

@@ -10,7 +10,7 @@ import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { AddToCalendar } from "@/app/shared/notices/add-to-calendar";
 import { GameFacts } from "./game-facts";
-import { breakDates, dayTitle } from "@/app/shared/schedule/wording";
+import { breakDates, dayTitle, whenText } from "@/app/shared/schedule/wording";
 
 export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
 
 export function EmptyDayCard({ date, today, day }: { date: string; today: string; day: Day }) {
   const { t } = useTranslation();
-  const { foreseen, holiday } = day;
+  const { foreseen, holiday, left } = day;
   return (
     <Card outline="plain">
       <Text variant="heading">{dayTitle(date, today)}</Text>
@@ -47,6 +47,13 @@ export function EmptyDayCard({ date, today, day }: { date: string; today: string
           ? t("schedule.foreseen", { time: foreseen.startTime, venue: foreseen.venueName })
           : t("schedule.noGame")}
       </Text>
+      {left && (
+        <Pill
+          tone="warn"
+          icon="arrow-redo"
+          text={t("schedule.movedTo", { when: whenText(left) })}
+        />
+      )}
       {!!holiday && (
         <Pill tone="action" icon="star" text={t("schedule.glance.holiday", { name: holiday })} />
       )}
@@ -54,13 +61,18 @@ export function EmptyDayCard({ date, today, day }: { date: string; today: string
   );
 }
 
-export function BreakCard({ dates, onEnd }: { dates: Break; onEnd?: () => void }) {
+type BreakProps = { dates: Break; playedAnyway: boolean; onEnd?: () => void };
+
+export function BreakCard({ dates, playedAnyway, onEnd }: BreakProps) {
   const { t } = useTranslation();
   return (
     <Banner
       icon="pause-circle"
       title={t("schedule.lull.onBreak")}
-      text={t("schedule.lull.breakDates", breakDates(dates))}
+      text={t(
+        playedAnyway ? "schedule.pause.despite" : "schedule.lull.breakDates",
+        breakDates(dates),
+      )}
       action={onEnd && { label: t("schedule.pause.end"), onPress: onEnd }}
     />
   );

@@ -7,6 +7,7 @@ import { readView } from "@/data/views";
 import { newId } from "@/services/ids";
 import { GameFields } from "./game-fields";
 import { changesIn, showProblem, useGameForm } from "./game-form";
+import { mayPlayOn } from "./in-break";
 import { addGame } from "./news";
 import type { ChangeProps } from "./news";
 
@@ -16,11 +17,12 @@ export function ExtraSheet({ frame, date, onClose, onDone }: ChangeProps & { dat
   const form = useGameForm(shown);
   useFormDraft(`extra/${frame.group.id}/${date}`, form);
 
-  const submit = form.handleSubmit((filled) => {
+  const submit = form.handleSubmit(async (filled) => {
     const fields = { ...changesIn(filled, shown), date: filled.date };
     const plan = readView(extraPreview, frame.group.id, newId(), fields);
     if (plan?.problem) showProblem(form, plan.problem, frame.today);
-    const news = plan && !plan.problem && addGame(frame.group, plan.game);
+    if (!plan || plan.problem || !(await mayPlayOn(frame.group.id, filled.date))) return;
+    const news = addGame(frame.group, plan.game);
     if (news) onDone(news);
   });
 

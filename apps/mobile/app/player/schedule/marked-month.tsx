@@ -9,6 +9,7 @@ import { useView } from "@/data/views";
 const LOOKS: Record<DayKind, Omit<DayMark, "label">> = {
   game: { tone: "going", icon: "football" },
   changed: { tone: "warn", icon: "swap-horizontal" },
+  moved: { tone: "pending", icon: "arrow-redo" },
   cancelled: { tone: "danger", icon: "close" },
   played: { tone: "done", icon: "checkmark" },
   foreseen: { tone: "going", icon: "ellipse-outline" },

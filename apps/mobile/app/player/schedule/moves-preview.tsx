@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { cancelledText, displacedText, someDetails } from "@/app/shared/schedule/wording";
+import { cancelledText, displacedText, someDetails, whenText } from "@/app/shared/schedule/wording";
 
 /** Each game as it would be, and what it was. */
 export function MovesPreview({ moves }: Pick<ChangePreview, "moves">) {
@@ -23,6 +23,13 @@ export function MovesPreview({ moves }: Pick<ChangePreview, "moves">) {
           </Text>
         )}
         {cancelled && <Pill tone="danger" icon="close-circle" text={cancelledText(after)} />}
+        {!cancelled && before.cancelledAt !== null && (
+          <Pill
+            tone="going"
+            icon="checkmark-circle"
+            text={t("schedule.change.backOn", { was: whenText(before) })}
+          />
+        )}
         {!cancelled && moves.length > 1 && after.own.length > 0 && (
           <Pill
             tone="warn"

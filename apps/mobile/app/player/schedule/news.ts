@@ -1,4 +1,4 @@
-import { invitePath, weekdayOf } from "@pelada/core";
+import { headlineOf, invitePath, weekdayOf } from "@pelada/core";
 import type {
   Break,
   ChangePreview,
@@ -91,6 +91,8 @@ function differences({ before, after, changed }: Move): Told["lines"] {
   return [
     someDetails(after, others),
     changed.length > 0 && t("schedule.message.was", { details: someDetails(before, changed) }),
+    changed.includes("date") &&
+      t("schedule.message.gone", { date: detailsText({ date: before.date }) }),
   ];
 }
 
@@ -109,18 +111,24 @@ export function changeGame(group: Group, move: Move, changes: GameChanges) {
   );
 }
 
-export function changeFollowing(group: Group, { after: game }: Move, changes: GameChanges) {
-  const { date: _, startTime = game.startTime, venueName = game.venueName, ...others } = changes;
-  const weekday = weekdayName(weekdayOf(game.date));
+/** Told by the first game that is on, and by the first that goes the usual way. */
+export function changeFollowing(group: Group, from: Session, moves: Move[], changes: GameChanges) {
+  const first = headlineOf(moves) ?? moves[0];
+  if (!first) return null;
+  const { after: game } = first;
+  const isUsual = ({ after }: Move) => after.own.length === 0 && after.startsAt >= game.startsAt;
+  const usual = moves.find(isUsual)?.after ?? game;
+  const details = someDetails(usual, ["startTime", "venueName"]);
   return send(
     group,
     "changeFollowing",
-    { ...idsOf(game), changes },
+    { ...idsOf(from), changes },
     {
       title: t("schedule.news.following"),
       lines: [
         t("schedule.message.following", { date: detailsText({ date: game.date }) }),
-        `${weekday} · ${detailsText({ startTime, venueName, ...others })}`,
+        `${weekdayName(weekdayOf(usual.date))} · ${details}`,
+        ...differences(first),
       ],
       date: game.date,
       game,
@@ -158,11 +166,15 @@ export function takeBreak(group: Group, dates: Break, feeSeenCents: number) {
 }
 
 /** Names the break by its last day: one that reaches the server late has lost its first days. */
-export function endBreak(group: Group, { to }: Break, date: string): News | null {
+export function endBreak(group: Group, dates: Break, date: string): News | null {
   return send(
     group,
     "endBreak",
-    { groupId: group.id, date: to },
-    { title: t("schedule.news.resumed"), lines: [t("schedule.message.resumed")], date },
+    { groupId: group.id, date: dates.to },
+    {
+      title: t("schedule.news.resumed"),
+      lines: [t("schedule.message.resumed", breakDates(dates))],
+      date,
+    },
   );
 }

@@ -1,5 +1,5 @@
-import { dayView, scheduleView } from "@pelada/core";
-import type { ScheduleFrame } from "@pelada/core";
+import { dayView, gameView, scheduleView } from "@pelada/core";
+import type { DayGame, ScheduleFrame, Session } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,6 +20,7 @@ import { ExtraSheet } from "./extra-sheet";
 import { MarkedMonth } from "./marked-month";
 import { NewsSheet } from "./news-sheet";
 import { Asleep } from "./no-game";
+import { isOvertaken, OvertakenSheet } from "./overtaken-sheet";
 import { RisenFees } from "./risen-fees";
 import { endBreak, restoreGame, type News } from "./news";
 
@@ -44,6 +45,9 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
   const [date, setDate] = useState(frame.opensOn);
   const [chosenId, setChosenId] = useState(sessionId);
   const [form, setForm] = useState<Form | null>(null);
+  // The game that a form is about, as it was when the form opened.
+  const [target, setTarget] = useState<DayGame | null>(null);
+  const latest = useView(gameView, target?.game.id ?? "");
   const [news, setNews] = useState<News | null>(null);
   const day = useView(dayView, group.id, date);
   const { onBreak } = day;
@@ -52,8 +56,13 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
     day.games.find(({ kind }) => kind !== "cancelled") ??
     day.games[0];
 
-  function tell(done: News | null) {
+  function close() {
     setForm(null);
+    setTarget(null);
+  }
+
+  function tell(done: News | null) {
+    close();
     setNews(done);
     if (!done) return;
     if (done.game) setChosenId(done.game.id);
@@ -64,14 +73,24 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
     });
   }
 
-  const sheet = { frame, onClose: () => setForm(null), onDone: tell };
+  const sheet = { frame, onClose: close, onDone: tell };
   const gameActions = chosen && (chosen.mayCancel || chosen.mayChange || chosen.mayRestore) && (
     <GameActions
       chosen={chosen}
-      onOpen={setForm}
+      onOpen={(opened) => {
+        setTarget(chosen);
+        setForm(opened);
+      }}
       onRestore={() => tell(restoreGame(group, chosen.game))}
     />
   );
+  const overtaken = target && latest && isOvertaken(target.game, latest) ? latest : null;
+  const subject = overtaken ? null : target;
+  function show(game: Session) {
+    close();
+    setChosenId(game.id);
+    setDate(game.date);
+  }
   const dayActions = <DayActions onOpen={setForm} />;
 
   return (
@@ -99,6 +118,7 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
       {onBreak && (
         <BreakCard
           dates={onBreak}
+          playedAnyway={day.games.some(({ kind }) => kind !== "cancelled")}
           onEnd={
             mayChange && onBreak.to >= today
               ? () => tell(endBreak(group, onBreak, date))
@@ -107,10 +127,13 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
         />
       )}
       {mayChange && gameActions && dayActions}
-      {form === "cancel" && chosen && (
-        <CancelSheet {...sheet} game={chosen.game} holiday={day.holiday} />
+      {target && overtaken && (
+        <OvertakenSheet seen={target.game} game={overtaken} onClose={() => show(overtaken)} />
       )}
-      {form === "change" && chosen && <ChangeSheet {...sheet} chosen={chosen} />}
+      {form === "cancel" && subject && (
+        <CancelSheet {...sheet} game={subject.game} holiday={day.holiday} />
+      )}
+      {form === "change" && subject && <ChangeSheet {...sheet} chosen={subject} />}
       {form === "extra" && <ExtraSheet {...sheet} date={date < today ? today : date} />}
       {form === "break" && <BreakSheet {...sheet} date={date < today ? today : date} />}
       {news && <NewsSheet news={news} onUndone={tell} onClose={() => setNews(null)} />}

@@ -26,6 +26,8 @@ export const attendances = pgTable(
     confirmedAt: instant(),
     answeredAt: instant(),
     away: boolean().notNull(),
+    byDefault: boolean().notNull().default(false),
+    inGoal: boolean().notNull().default(false),
     promotionUnseen: boolean().notNull(),
     seenRevision: integer().notNull(),
     droppedLate: boolean().notNull(),

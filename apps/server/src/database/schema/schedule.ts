@@ -1,4 +1,4 @@
-import { CANCEL_CAUSES } from "@pelada/core";
+import { CANCEL_CAUSES, PLACE_RULES } from "@pelada/core";
 import type { Schedule, Series, Session } from "@pelada/core";
 import {
   boolean,
@@ -31,6 +31,12 @@ export const sessions = pgTable(
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
     opensAt: instant().notNull(),
+    deadlineAt: instant(),
+    placeRule: text({ enum: PLACE_RULES }).notNull().default("firstCome"),
+    keeperPlaces: integer().notNull().default(0),
+    opensOn: integer(),
+    deadlineOn: integer(),
+    firmDeadline: boolean().notNull().default(true),
     venueName: text().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -68,6 +74,7 @@ export const series = pgTable(
     nextOrdinal: integer().notNull(),
     nextDate: date().notNull(),
     makeAt: instant(),
+    ended: boolean().notNull().default(false),
     version: version().notNull(),
     dueAt: dueAt(),
   },

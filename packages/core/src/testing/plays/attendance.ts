@@ -1,7 +1,8 @@
-import { inOrder, nextInLine } from "../../attendance/places";
+import { hasFixedPlaces, inOrder } from "../../attendance/queues";
 import { isOnList } from "../../attendance/rows";
 import type { attendance } from "../../attendance/topic";
 import type { Reader } from "../../engine/query";
+import { hasStarted, isDormant, isLive } from "../../schedule/game";
 import { addDays, localDate } from "../../schedule/local-time";
 import type { Session } from "../../schedule/rows";
 import { must } from "../play";
@@ -10,15 +11,51 @@ import type { Play, Turn } from "../play";
 const inGame = ({ place }: Turn) =>
   place?.game && { groupId: place.group.id, sessionId: place.game.id };
 
+/** Written from docs/attendance.md, without the rules' own helpers. */
+function checkPlaces(db: Reader, game: Session, now: number): void {
+  const list = db.where("attendances", { sessionId: game.id });
+  const isRegular = (id: string) => {
+    const person = db.get("memberships", id);
+    return (
+      !!person &&
+      person.billing !== "daily" &&
+      (person.days ?? [game.seriesId]).includes(game.seriesId)
+    );
+  };
+  for (const inGoal of game.keeperPlaces > 0 ? [false, true] : [false]) {
+    const side = list.filter((each) => game.keeperPlaces === 0 || each.inGoal === inGoal);
+    const taken = side.filter(({ status }) => status === "confirmed").length;
+    const places = inGoal ? game.keeperPlaces : game.capacity;
+    must(taken <= places, "never past capacity");
+    const hired = inGoal ? list.filter(({ status }) => status === "hired").length : 0;
+    const held = !inGoal && game.placeRule === "monthlyFirst" && now < (game.deadlineAt ?? 0);
+    const wronged = side.some(
+      (each) => each.status === "waitlist" && (!held || isRegular(each.membershipId)),
+    );
+    must(
+      game.closed || taken + hired >= places || !wronged,
+      "nobody waits while a place is free to them",
+    );
+  }
+  const open = isLive(game) && now >= game.opensAt && !hasStarted(game, now);
+  if (!open || !hasFixedPlaces(game) || isDormant(db, game.groupId)) return;
+  const hiredUsers = list.flatMap((each) =>
+    each.status === "hired" ? (db.get("memberships", each.membershipId)?.keeperId ?? []) : [],
+  );
+  for (const { id, userId } of db.where("memberships", { groupId: game.groupId, active: true })) {
+    const answered = list.some((each) => each.membershipId === id && each.status !== "none");
+    must(
+      answered || !isRegular(id) || hiredUsers.includes(userId ?? ""),
+      "a regular is in unless they said no",
+    );
+  }
+}
+
 function checkList(db: Reader, game: Session, now: number): void {
   const group = db.get("groups", game.groupId);
   if (!group) return;
   const confirmed = inOrder(db, game.id, "confirmed");
-  must(confirmed.length <= game.capacity, "never past capacity");
-  must(
-    game.closed || confirmed.length === game.capacity || !nextInLine(db, group, game, now).length,
-    "nobody waits while a place is free",
-  );
+  checkPlaces(db, game, now);
   for (const queue of [confirmed, inOrder(db, game.id, "waitlist")]) {
     must(queue.every(isOnList), "the confirmed and the waiting have places");
     must(new Set(queue.map(({ place }) => place)).size === queue.length, "no place is shared");
@@ -62,6 +99,11 @@ export const attendancePlay: Play<typeof attendance> = {
       if (!game || !place || !dice.chance(40)) return null;
       const hostId = dice.pick([null, place.me.id, place.person.id]);
       return { ...game, guestId: newId(), name: "Zé", hostId, checkedIn: dice.chance(30) };
+    },
+    playInGoal(turn) {
+      const { place, dice } = turn;
+      const game = inGame(turn);
+      return game && place && { ...game, membershipId: place.person.id, inGoal: dice.chance(60) };
     },
     seeGame(turn) {
       const { place, dice } = turn;

@@ -1,4 +1,4 @@
-import { POSITIONS } from "../../people/rows";
+import { BILLINGS, POSITIONS } from "../../people/rows";
 import type { people } from "../../people/topic";
 import { must } from "../play";
 import type { Play, Turn } from "../play";
@@ -29,8 +29,7 @@ export const peoplePlay: Play<typeof people> = {
     joinGroup: ({ inviteCode }) => ({ code: inviteCode }),
     replaceInviteLink: (turn) => (turn.dice.chance(20) ? ofGroup(turn) : null),
     setRole: (turn) => ofPerson(turn, { role: turn.dice.pick(["coadmin", "player"] as const) }),
-    setBilling: (turn) =>
-      ofPerson(turn, { billing: turn.dice.pick(["monthly", "daily"] as const) }),
+    setBilling: (turn) => ofPerson(turn, { billing: turn.dice.pick(BILLINGS) }),
     setRating: (turn) => ofPerson(turn, { rating: turn.dice.between(2, 10) / 2 }),
     removeMember: (turn) => (turn.dice.chance(30) ? ofPerson(turn, {}) : null),
     allowBack: (turn) => ofPerson(turn, {}),

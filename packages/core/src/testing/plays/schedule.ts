@@ -2,6 +2,8 @@ import type { GameChanges } from "../../schedule/details";
 import { currentGames, isLive, overlapping } from "../../schedule/game";
 import { GROUP_DEFAULTS } from "../../schedule/group";
 import { addDays, instantOf, localDate, weekdayOf } from "../../schedule/local-time";
+import { patternFields, weekliesOf } from "../../schedule/pattern";
+import { PLACE_RULES } from "../../schedule/rows";
 import type { schedule } from "../../schedule/topic";
 import { must } from "../play";
 import type { Play, Turn } from "../play";
@@ -52,11 +54,41 @@ export const schedulePlay: Play<typeof schedule> = {
           { weekday: dice.between(0, 6) },
           { startTime: dice.pick(["19:00", "20:00", "23:30"]) },
           { dailyFeeCents: dice.pick([null, 1000, 1250]) },
-          { monthlyFirstHours: dice.pick([null, 24]) },
+          { placeRule: dice.pick(PLACE_RULES), deadlineOn: dice.pick([null, -720]) },
+          {
+            placeRule: "monthlyIn" as const,
+            keeperPlaces: dice.between(0, 2),
+            capacity: dice.between(2, 6),
+          },
+          { opensOn: dice.pick([null, -3780, -9000]), everyWeeks: dice.pick([1, 1, 2]) },
+          { keepersPlayFree: dice.chance(50) },
           { guestsAllowed: dice.chance(70), selfCheckIn: dice.chance(70) },
           { pixKey: dice.pick([null, "caixa@example.com"]) },
         ]),
       },
+    addDay: ({ place, dice, newId }) =>
+      place && dice.chance(40)
+        ? {
+            groupId: place.group.id,
+            id: newId(),
+            monthlyToo: dice.chance(50),
+            pattern: patternFields.parse({
+              ...GROUP_DEFAULTS,
+              weekday: dice.between(0, 6),
+              everyWeeks: dice.pick([1, 2]),
+              startTime: "09:00",
+              venueName: "Campinho",
+              capacity: dice.between(2, 4),
+              dailyFeeCents: 1500,
+              placeRule: dice.pick(PLACE_RULES),
+              keeperPlaces: dice.between(0, 2),
+            }),
+          }
+        : null,
+    endDay({ db, place, dice }) {
+      const day = place && dice.chance(40) && dice.pick(weekliesOf(db, place.group.id));
+      return day ? { groupId: day.series.groupId, seriesId: day.series.id } : null;
+    },
     cancelGame: (turn) => {
       const game = turn.dice.chance(50) ? ofGame(turn) : null;
       return game && { ...game, reason: "Chuva", feeSeenCents: turn.dice.pick([0, 100_000]) };

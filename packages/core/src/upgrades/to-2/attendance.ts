@@ -2,7 +2,12 @@ import type { Upgrade } from "../upgrade";
 
 export const attendance: Upgrade = {
   rows: {
-    attendances: (attendance) => ({ ...attendance, answeredAt: null }),
+    attendances: (attendance, old) => ({
+      ...attendance,
+      answeredAt: null,
+      byDefault: false,
+      inGoal: old.get("memberships", attendance.membershipId)?.position === "GK",
+    }),
     logLines: (line) => ({ ...line, undone: false }),
   },
 };

@@ -1,4 +1,4 @@
-import { canRemove, hasRank, isAdmin } from "@pelada/core";
+import { BILLINGS, canRemove, hasRank, isAdmin } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -15,8 +15,7 @@ import { MonthChargeOffer } from "../../money/month-charge-offer";
 import { AttendanceRecord } from "../../attendance/attendance-record";
 import { LinkPerson } from "../../lists/link-person";
 import { ratingText, standingOf } from "./member-row";
-
-const BILLINGS = ["daily", "monthly"] as const;
+import { RegularDays } from "./regular-days";
 
 interface Props {
   group: Group;
@@ -71,6 +70,7 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
           onChange={(billing) => act("setBilling", { ...who, billing })}
         />
       )}
+      {owner && person.billing !== "daily" && <RegularDays person={person} />}
       {owner && person.billing === "monthly" && <MonthChargeOffer {...who} />}
       {admin && person.rating !== null && (
         <Stepper

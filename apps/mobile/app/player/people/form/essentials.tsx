@@ -6,25 +6,27 @@ import { ChoiceChips } from "@/component/chip";
 import { FormField } from "@/component/form-field";
 import { weekdayShort } from "@/locales/dates";
 import { CityField } from "@/app/shared/input/city-field";
+import { WEEK } from "./values";
 import type { Part } from "./values";
 
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
 /** The hours at which most games start. Any other is typed. */
 const HOURS = ["19:00", "20:00", "21:00", "22:00", "08:00", "09:00", "10:00", "16:00", "18:00"];
 
 /** The five things that a group cannot do without. */
-export function Essentials({ control }: Part) {
+export function Essentials({ control, onlyDay }: Part) {
   const { t } = useTranslation();
   return (
     <Card className="gap-4">
-      <FormField
-        control={control}
-        name="name"
-        label={t("people.form.name")}
-        placeholder={t("people.form.nameExample")}
-        autoCapitalize="words"
-        maxLength={60}
-      />
+      {!onlyDay && (
+        <FormField
+          control={control}
+          name="name"
+          label={t("people.form.name")}
+          placeholder={t("people.form.nameExample")}
+          autoCapitalize="words"
+          maxLength={60}
+        />
+      )}
       <Controller
         control={control}
         name="weekday"
@@ -70,18 +72,21 @@ export function Essentials({ control }: Part) {
         autoCapitalize="words"
         maxLength={80}
       />
-      <Controller
-        control={control}
-        name="town"
-        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <CityField
-            {...{ ref, value, onChange }}
-            error={
-              error && t(cleanText(value.city) ? "people.city.needsState" : "people.city.required")
-            }
-          />
-        )}
-      />
+      {!onlyDay && (
+        <Controller
+          control={control}
+          name="town"
+          render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+            <CityField
+              {...{ ref, value, onChange }}
+              error={
+                error &&
+                t(cleanText(value.city) ? "people.city.needsState" : "people.city.required")
+              }
+            />
+          )}
+        />
+      )}
     </Card>
   );
 }

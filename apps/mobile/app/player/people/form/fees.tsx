@@ -4,12 +4,15 @@ import { FormField } from "@/component/form-field";
 import { PixKeyField } from "@/app/shared/input/pix-key-field";
 import type { Part } from "./values";
 
-export function Fees({ control }: Part) {
+export function Fees({ control, onlyDay }: Part) {
   const { t } = useTranslation();
   const pixKey = useWatch({ control, name: "pixKey" });
   return (
     <>
-      {(["monthlyFeeCents", "dailyFeeCents"] as const).map((name) => (
+      {(onlyDay
+        ? (["dailyFeeCents"] as const)
+        : (["monthlyFeeCents", "dailyFeeCents"] as const)
+      ).map((name) => (
         <FormField
           key={name}
           control={control}
@@ -20,8 +23,8 @@ export function Fees({ control }: Part) {
           inputMode="decimal"
         />
       ))}
-      <PixKeyField control={control} name="pixKey" />
-      {!!pixKey.trim() && (
+      {!onlyDay && <PixKeyField control={control} name="pixKey" />}
+      {!onlyDay && !!pixKey.trim() && (
         <FormField
           control={control}
           name="payeeName"

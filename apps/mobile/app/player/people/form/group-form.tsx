@@ -1,5 +1,6 @@
 import type { GroupFields } from "@pelada/core";
 import { useState } from "react";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -20,12 +21,14 @@ import { Essentials } from "./essentials";
 import { Fees } from "./fees";
 import { Format } from "./format";
 import { HouseRules } from "./house-rules";
+import { ListRules } from "./list-rules";
 import { useGroupForm } from "./values";
-import type { Draft } from "./values";
+import type { Draft, Part } from "./values";
 import { Whereabouts } from "./whereabouts";
 
 /** `typed` names the fields that can be wrong, so that an error is never left folded away. */
 const FOLDS = [
+  { name: "list", icon: "people-outline", Fields: ListRules, typed: ["opensTime", "deadlineTime"] },
   { name: "format", icon: "football-outline", Fields: Format, typed: [] },
   {
     name: "fees",
@@ -42,17 +45,36 @@ interface Props {
   action: string;
   draft: Draft;
   groupId?: string;
+  /** Makes it the form of this one of the group's days, or of a "new" one. */
+  day?: string;
+  /** Shown below the essentials. */
+  more?: (part: Part) => ReactNode;
+  last?: ReactNode;
   /** Calls `allowLeaving` once the fields are saved, before it navigates. */
   onSave: (fields: GroupFields, allowLeaving: () => void) => void | Promise<void>;
 }
 
-export function GroupForm({ title, action, draft, groupId = "new", onSave }: Props) {
+export function GroupForm({
+  title,
+  action,
+  draft,
+  groupId = "new",
+  day,
+  more,
+  last,
+  onSave,
+}: Props) {
   const { t } = useTranslation();
   const form = useGroupForm(draft);
   const { control, formState, handleSubmit, setError, setValue } = form;
-  useFormDraft(`group/${groupId}`, form);
+  useFormDraft(`group/${groupId}/${day ?? ""}`, form);
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const [unfolded, setUnfolded] = useState<Partial<Record<string, boolean>>>({});
+  const [unfolded, setUnfolded] = useState<Partial<Record<string, boolean>>>({
+    list: groupId === "new",
+  });
+  const part = { control, onlyDay: !!day };
+  const folds = FOLDS.filter(({ name }) => !day || name !== "rules");
+  const texts = day ? "dayText" : "text";
   const pin = useWatch({ control, name: "pin" });
   const { dirtyFields } = formState;
   const pinLeftBehind = !!pin && dirtyFields.venueName && !dirtyFields.pin;
@@ -77,7 +99,8 @@ export function GroupForm({ title, action, draft, groupId = "new", onSave }: Pro
       header={<Header title={title} right={<SyncBadge />} />}
       footer={<Button title={action} onPress={() => void save()} />}
     >
-      <Essentials control={control} />
+      <Essentials {...part} />
+      {more?.(part)}
       {pinLeftBehind && (
         <Banner
           tone="warn"
@@ -89,7 +112,7 @@ export function GroupForm({ title, action, draft, groupId = "new", onSave }: Pro
         />
       )}
       <SectionTitle title={t("people.form.optional")} />
-      {FOLDS.map(({ name, icon, Fields }) => (
+      {folds.map(({ name, icon, Fields }) => (
         <Card flush key={name}>
           <Pressable
             role="button"
@@ -100,17 +123,24 @@ export function GroupForm({ title, action, draft, groupId = "new", onSave }: Pro
             <Icon name={icon} size={22} color="primary" />
             <View className="flex-1">
               <Text variant="strong">{t(`people.form.folds.${name}.title`)}</Text>
-              <Text variant="caption">{t(`people.form.folds.${name}.text`)}</Text>
+              <Text variant="caption">
+                {t(
+                  name === "list" || name === "rules"
+                    ? `people.form.folds.${name}.text`
+                    : `people.form.folds.${name}.${texts}`,
+                )}
+              </Text>
             </View>
             <Icon name={unfolded[name] ? "chevron-up" : "chevron-down"} size={18} color="steel" />
           </Pressable>
           {unfolded[name] && (
             <View className="gap-3 px-4 pb-4 pt-2">
-              <Fields control={control} />
+              <Fields {...part} />
             </View>
           )}
         </Card>
       ))}
+      {last}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import type { Part } from "./values";
 const BRAZIL = { center: { lat: -14.2, lng: -51.9 }, spanKm: 4000 };
 
 /** The map, the phone's position and pasted text all fill the same field. */
-export function Whereabouts({ control }: Part) {
+export function Whereabouts({ control, onlyDay }: Part) {
   const { t } = useTranslation();
   const { field: typedPin } = useController({ control, name: "pin" });
   const { field: zone } = useController({ control, name: "zone" });
@@ -56,13 +56,15 @@ export function Whereabouts({ control }: Part) {
         loading={fix === "waiting"}
         onPress={() => void locate()}
       />
-      <ChoiceChips
-        label={t("people.form.zone")}
-        hint={t("people.form.zoneHint")}
-        options={BRAZIL_ZONES.map((value) => ({ value, label: zoneName(value) }))}
-        value={zone.value ?? usualZone}
-        onChange={(chosen) => zone.onChange(chosen === usualZone ? null : chosen)}
-      />
+      {!onlyDay && (
+        <ChoiceChips
+          label={t("people.form.zone")}
+          hint={t("people.form.zoneHint")}
+          options={BRAZIL_ZONES.map((value) => ({ value, label: zoneName(value) }))}
+          value={zone.value ?? usualZone}
+          onChange={(chosen) => zone.onChange(chosen === usualZone ? null : chosen)}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,46 @@
+import { playingDaysView } from "@pelada/core";
+import type { Membership } from "@pelada/core";
+import { useTranslation } from "react-i18next";
+import { Chip, ChipRow } from "@/component/chip";
+import { FieldFrame } from "@/component/field-frame";
+import { act } from "@/data/ops";
+import { useView } from "@/data/views";
+import { weeklySlots } from "@/locales/dates";
+
+/** In a group with several days: on which of them someone monthly or exempt is a regular. */
+export function RegularDays({ person }: { person: Membership }) {
+  const { t } = useTranslation();
+  const { groupId, billing } = person;
+  const all = useView(playingDaysView, groupId);
+  const chosen = all.map(({ id }) => id).filter((id) => person.days?.includes(id) ?? true);
+  if (all.length < 2 && chosen.length > 0) return null;
+
+  function toggle(id: string) {
+    const days = chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id];
+    act("setBilling", {
+      groupId,
+      membershipId: person.id,
+      billing,
+      days: days.length === all.length ? null : days,
+    });
+  }
+
+  return (
+    <FieldFrame
+      label={t("members.days")}
+      hint={billing === "monthly" ? t("members.daysHint") : undefined}
+    >
+      <ChipRow wrap>
+        {all.map((day) => (
+          <Chip
+            key={day.id}
+            label={weeklySlots([day])}
+            selected={chosen.includes(day.id)}
+            disabled={chosen.length === 1 && chosen[0] === day.id}
+            onPress={() => toggle(day.id)}
+          />
+        ))}
+      </ChipRow>
+    </FieldFrame>
+  );
+}
