@@ -5,12 +5,11 @@ import type {
   Refusal,
   ScopeChanged,
   Sending,
-  SyncRequest,
   SyncResponse,
 } from "@pelada/core";
 import { reportCrash } from "@/services/crash-reports";
 import { newId } from "@/services/ids";
-import { openLine, outdatedBy } from "./line";
+import { openLine, outdatedBy, sendNarrowing } from "./line";
 import type { Line } from "./line";
 import type { Answer } from "./local-store";
 import type { AnyView } from "./looks";
@@ -218,7 +217,7 @@ export class Device {
     let response: SyncResponse;
     try {
       if (!running.line.hasSignal) throw new Error("No signal");
-      response = await this.send(running.line, request);
+      response = await sendNarrowing(running.line, request);
     } catch (error) {
       const code = error instanceof ApiError ? error.body.error : null;
       if (this.running !== running) return false;
@@ -240,21 +239,6 @@ export class Device {
    */
   private offsetAfter(askedAt: number, { now }: SyncResponse): number {
     return Math.max(now - Date.now(), Math.min(this.clockOffset, now - askedAt));
-  }
-
-  /** A request that is refused whole is narrowed to its first op, which fails if it is the cause. */
-  private async send(line: Line, request: SyncRequest): Promise<SyncResponse> {
-    try {
-      return await line.exchange(request);
-    } catch (error) {
-      const [head] = request.ops;
-      const code = error instanceof ApiError ? error.body.error : null;
-      if (!head || (code !== "invalid_request" && code !== "too_large")) throw error;
-      if (outdatedBy(error as ApiError)) throw error;
-      if (request.ops.length > 1) return this.send(line, { ...request, ops: [head] });
-      const pulled = await line.exchange({ ...request, ops: [] });
-      return { ...pulled, results: [{ id: head.id, refusal: { code: "invalid" } }] };
-    }
   }
 
   /** Disk first: were memory ahead of it, a later cursor would be saved over missing rows. */

@@ -87,3 +87,17 @@ export function openLine(token: string | null, on: LineEvents) {
     },
   };
 }
+
+/** A request that is refused whole is narrowed to its first op, which fails if it is the cause. */
+export async function sendNarrowing(line: Line, request: SyncRequest): Promise<SyncResponse> {
+  try {
+    return await line.exchange(request);
+  } catch (error) {
+    const [head] = request.ops;
+    if (!head || !(error instanceof ApiError) || outdatedBy(error)) throw error;
+    if (!["invalid_request", "too_large"].includes(error.body.error)) throw error;
+    if (request.ops.length > 1) return sendNarrowing(line, { ...request, ops: [head] });
+    const pulled = await line.exchange({ ...request, ops: [] });
+    return { ...pulled, results: [{ id: head.id, refusal: { code: "invalid" } }] };
+  }
+}
