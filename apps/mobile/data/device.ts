@@ -1,12 +1,5 @@
 import { ApiError, commandOf, PROTOCOL, Replica, settle, upgradeOutbox } from "@pelada/core";
-import type {
-  Op,
-  QueuedOp,
-  Refusal,
-  ScopeChanged,
-  Sending,
-  SyncResponse,
-} from "@pelada/core";
+import type { Op, QueuedOp, Refusal, ScopeChanged, Sending, SyncResponse } from "@pelada/core";
 import { reportCrash } from "@/services/crash-reports";
 import { newId } from "@/services/ids";
 import { openLine, outdatedBy, sendNarrowing } from "./line";

@@ -62,7 +62,8 @@ async function serve(database: Database, options: ServerOptions) {
   await revokeAgain();
 
   const syncing = { sync, database, clock, pace: createPace(clock) };
-  const { onSignedOut } = addSockets(app, { ...syncing, authenticate, settings });
+  const { onSignedOut, reconnectAll } = addSockets(app, { ...syncing, authenticate, settings });
+  sync.onNewEpoch(reconnectAll);
 
   addHealthRoute(app, database);
   addSyncRoute(app, syncing);

@@ -9,11 +9,13 @@ import type { Connection, Database } from "../database/database";
  */
 const NEW_SEAL = `'seal'::regclass::oid || '/' || pg_current_xact_id()::xid`;
 const IS_SEALED = `seal."writtenBy" = seal.tableoid || '/' || seal.xmin`;
+const START_SERVING = `update seal set since = $1, "writtenBy" = ${NEW_SEAL} where since is null`;
 
 /** The epoch, or null in a restored database that has not been given a new one. */
 export const SEALED_EPOCH = `(select value from epoch, seal where ${IS_SEALED})`;
 
 interface Seal {
+  epoch: string | null;
   secret: string;
   since: number | null;
   intact: boolean;
@@ -23,7 +25,7 @@ interface Seal {
 
 async function readSeal(database: Connection): Promise<Seal | undefined> {
   const [seal] = await database.query<Seal>(`
-    select secret, since, ${IS_SEALED} as intact,
+    select (select value from epoch) as epoch, secret, since, ${IS_SEALED} as intact,
       exists (select from pg_constraint where conrelid = 'seal'::regclass and contype = 'p') as loaded
     from seal`);
   return seal;
@@ -55,27 +57,33 @@ export interface EpochParts {
 
 /** Notices that the database was put back by anything but `pelada restore`. */
 export function watchEpoch({ database, clock, afterRestore }: EpochParts) {
-  let secret = "";
+  const listeners = new Set<() => void>();
+  let known: Pick<Seal, "epoch" | "secret"> = { epoch: null, secret: "" };
   let turn: Promise<unknown> = Promise.resolve();
+
+  async function mend(seal: Seal, wentBack: (seal: Seal) => boolean): Promise<Seal | undefined> {
+    const isRestored = (found?: Seal) => found && (!found.intact || wentBack(found));
+    const restored = isRestored(seal);
+    if (!restored && seal.since !== null) return seal;
+    if (restored) await afterRestore();
+    const mended = await database.transaction(["epoch"], async (tx) => {
+      if (isRestored(await readSeal(tx))) await beginEpoch(tx);
+      await tx.query(START_SERVING, [clock()]);
+      return readSeal(tx);
+    });
+    if (restored) console.warn("The database was restored from a copy. Devices will reload.");
+    return mended;
+  }
 
   /** Gives whether the database can be served. */
   function mendIf(wentBack: (seal: Seal) => boolean): Promise<boolean> {
     const done = turn.then(async () => {
-      const seal = await readSeal(database);
-      if (!seal?.loaded) return false;
-      secret = seal.secret;
-      const isRestored = (found?: Seal) => found && (!found.intact || wentBack(found));
-      const restored = isRestored(seal);
-      if (!restored && seal.since !== null) return true;
-      if (restored) await afterRestore();
-      await database.transaction(["epoch"], async (tx) => {
-        if (isRestored(await readSeal(tx))) await beginEpoch(tx);
-        await tx.query(
-          `update seal set since = $1, "writtenBy" = ${NEW_SEAL} where since is null`,
-          [clock()],
-        );
-      });
-      if (restored) console.warn("The database was restored from a copy. Devices will reload.");
+      const found = await readSeal(database);
+      const seal = found?.loaded && (await mend(found, wentBack));
+      if (!seal) return false;
+      const isNew = seal.epoch !== known.epoch;
+      known = seal;
+      if (isNew) for (const listen of listeners) listen();
       return true;
     });
     turn = done.catch(() => null);
@@ -83,10 +91,13 @@ export function watchEpoch({ database, clock, afterRestore }: EpochParts) {
   }
 
   const signed = (userId: string, { id, seq }: DeviceMark, at: number) =>
-    `${at}.${createHmac("sha256", secret).update(`${userId}/${id}/${seq}/${at}`).digest("base64url")}`;
+    `${at}.${createHmac("sha256", known.secret).update(`${userId}/${id}/${seq}/${at}`).digest("base64url")}`;
 
   return {
     check: () => mendIf(() => false),
+
+    /** Whichever process began it. */
+    onNewEpoch: (listener: () => void) => void listeners.add(listener),
 
     /** The server's word that it had these ops, which nobody can make up to sign everyone out. */
     withReceipt: (userId: string, mark: DeviceMark): DeviceMark => ({

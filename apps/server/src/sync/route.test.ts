@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { HOUR } from "@pelada/core";
 import { foundQuinta, requestOf } from "@pelada/core/testing";
-import { afterAll, beforeAll, expect, it, vi } from "vitest";
+import { io } from "socket.io-client";
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
 import { startTestServer } from "../testing/test-server";
+import { beginEpoch } from "./epoch";
 
 let server, fc;
 beforeAll(async () => {
@@ -78,9 +80,18 @@ it("answers 503 while the database is at fault, and takes the same op afterwards
   logged.mockRestore();
 });
 
-it("reloads every device when the database's epoch changes", async () => {
+it("has every device reconnect and reload when another process begins an epoch", async () => {
   const phone = await fc.p(3).phone();
-  await server.database.query("update epoch set value = $1", [randomUUID()]);
+  const { token } = await server.signIn(fc.p(3).contact);
+  const socket = io(server.url, { transports: ["websocket"], auth: { token }, forceNew: true });
+  onTestFinished(() => void socket.close());
+  const connected = () => new Promise<void>((resolve) => socket.once("connect", resolve));
+  await connected();
+
+  const again = connected();
+  await beginEpoch(server.database);
+  await server.sync.sweep();
+  await again;
   expect((await phone.send()).pages.map(({ reload }) => reload)).toEqual([true, true]);
 });
 

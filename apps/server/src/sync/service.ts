@@ -32,7 +32,7 @@ export async function createSync(parts: {
   /** Undoes what a restore by PostgreSQL's own tools brought back, before any device is served. */
   afterRestore?: (sync: SyncService) => Promise<void>;
   beforeCommit?: (commit: Commit) => Promise<void>;
-}): Promise<SyncService> {
+}): Promise<SyncService & { onNewEpoch(listener: () => void): void }> {
   const { unhurried, sweepBatch, lanes } = parts.database;
   const service = createSyncService({
     store: await openStore(parts.database, parts.beforeCommit),
@@ -65,6 +65,7 @@ export async function createSync(parts: {
   return {
     ...service,
     sync,
+    onNewEpoch: epoch.onNewEpoch,
     async sweep(...args) {
       if (await epoch.check()) await service.sweep(...args);
     },

@@ -83,5 +83,9 @@ export function addSockets(app: App, parts: SocketParts) {
   });
   app.addHook("onClose", async () => shared?.close());
 
-  return { onSignedOut: (sessionId: string) => io.in(sessionId).disconnectSockets(true) };
+  return {
+    onSignedOut: (sessionId: string) => io.in(sessionId).disconnectSockets(true),
+    /** A device syncs as it reconnects. After a restore it would take any event for old news. */
+    reconnectAll: () => io.of("/").sockets.forEach(({ conn }) => conn.close()),
+  };
 }
