@@ -71,14 +71,15 @@ test("an edit reads typed money, asks about an ambiguous key, and leaves other c
   await field(page, "Diária").fill("R$ 15,5");
   await button(page, "Celular (11) 98765-4374").click();
   await button(page, "Salvar").click();
+  await confirm(page, "A nova chave é de Beto Exemplo?", "É a mesma pessoa");
   await expect
     .poll(async () => (await fc.p(1).phone()).rows.get("groups", fc.groupId))
     .toMatchObject({
       name: "Sexta FC",
-      dailyFeeCents: 1550,
       pixKey: "+5511987654374",
-      lat: -23.5226,
     });
+  const game = (await fc.p(1).phone()).rows.get("sessions", fc.sessionId);
+  expect(game).toMatchObject({ dailyFeeCents: 1550, lat: -23.5226 });
 });
 
 test("the owner hands the group over and leaves; the new owner archives it", async ({

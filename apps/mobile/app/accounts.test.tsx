@@ -75,6 +75,15 @@ describe("what an edit leaves behind", () => {
     const saved = { city: "Recife", lat: null, pixKey: "outra@example.com" };
     await stored(fc, "keeperProfiles", keeper.userId, saved);
   });
+
+  test("a player's position can also be kept", async () => {
+    const fc = await standInQuinta({ players: 1, profile: () => LAPA });
+    await renderApp(fc, fc.p(1), "/account/profile");
+    await moveTo("osasco", "SP");
+    await press("Salvar");
+    await press("Manter o ponto");
+    await stored(fc, "users", fc.p(1).userId, { city: "Osasco", ...LAPA });
+  });
 });
 
 test("an owner who hands over hears that the key is cleared", async () => {

@@ -11,7 +11,7 @@ WITH "folded" AS (
 	SELECT *,
 		row_number() OVER (PARTITION BY "groupId", "called" ORDER BY "active" DESC, "joinedAt", "id") AS "number",
 		count(*) OVER (PARTITION BY "groupId", "called" ORDER BY "active" DESC) AS "rivals",
-		count(*) OVER (PARTITION BY "groupId", "called", "full" ORDER BY "active" DESC) AS "bearers"
+		count(*) OVER (PARTITION BY "groupId", "called", left("full", 12) ORDER BY "active" DESC) AS "bearers"
 	FROM "folded"
 )
 UPDATE "memberships" SET "namesake" = CASE WHEN c."full" <> c."called" AND c."bearers" = 1 THEN 0 ELSE c."number" END

@@ -32,17 +32,17 @@ export function InviteCard({ code }: { code: string }) {
         {group && <Avatar name={group.name} size={48} />}
         <View className="flex-1">
           <Text variant="caption">{t("signIn.invited")}</Text>
+          <View className="flex-row items-center">
+            <View className="flex-1">{group && <Text variant="heading">{group.name}</Text>}</View>
+            <View className="-my-2.5 -mr-3">
+              <IconButton icon="close" label={t("signIn.dismissInvite")} onPress={dismiss} />
+            </View>
+          </View>
           {group && (
-            <>
-              <Text variant="heading">{group.name}</Text>
-              <Text variant="caption" color="ink">
-                {t(`people.gameTypes.${group.gameType}`)} · {weeklySlots([group])}
-              </Text>
-            </>
+            <Text variant="caption" color="ink">
+              {t(`people.gameTypes.${group.gameType}`)} · {weeklySlots([group])}
+            </Text>
           )}
-        </View>
-        <View className="-mr-2">
-          <IconButton icon="close" label={t("signIn.dismissInvite")} onPress={dismiss} />
         </View>
       </View>
     </Card>

@@ -10,8 +10,8 @@ const PEOPLE = [
   ["José Souza", "ZÉ"],
   ["Ze", ""],
   ["José Silva", "Zé"],
-  ["Léo Dias", "Léo"],
-  ["Léo Reis", "Léo"],
+  ["Leonardo da Silva Dias", "Léo"],
+  ["Leonardo da Silva Reis", "Léo"],
 ];
 
 it("the migration marks the namesakes of an older database as the rule does", async () => {

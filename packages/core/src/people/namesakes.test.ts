@@ -14,8 +14,13 @@ it("gives the full name to those who share a nickname, whatever its case or acce
   expect(fc.names()).toEqual(["Beto", "Zé (José Silva)", "ze (José Souza)"]);
 });
 
-it("numbers those whom a full name does not tell apart", async () => {
-  const fc = await groupOf(["Beto"], ["Zé"], ["José", "Zé"], ["José", "Zé"]);
+it("numbers those whom a full name does not tell apart at a glance", async () => {
+  const fc = await groupOf(
+    ["Beto"],
+    ["Zé"],
+    ["José da Silva Alves", "Zé"],
+    ["José da Silva Reis", "Zé"],
+  );
   expect(fc.names().slice(1).sort()).toEqual(["Zé (1)", "Zé (2)", "Zé (3)"]);
 });
 

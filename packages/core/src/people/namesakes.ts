@@ -7,6 +7,9 @@ import type { Membership } from "./rows";
 /** A guest goes with their host's name instead, and a group gains new ones every week. */
 const KINDS = ["member", "nameOnly", "keeper"] as const;
 
+/** A team's column cuts a name off soon after this, so a difference further on would not show. */
+const LETTERS_SHOWN = 12;
+
 const folded = new WeakMap<Membership, { called: string; full: string }>();
 
 /** Empty for whoever cannot be mistaken for another. Remembered, since a pasted list adds many. */
@@ -21,10 +24,12 @@ function namesOf(person: Membership) {
 
 function marksAmong(rivals: Membership[]): Membership["namesake"][] {
   const bearers = new Map<string, number>();
-  for (const { full } of rivals.map(namesOf)) bearers.set(full, (bearers.get(full) ?? 0) + 1);
+  const shown = (full: string) => full.slice(0, LETTERS_SHOWN);
+  for (const { full } of rivals.map(namesOf))
+    bearers.set(shown(full), (bearers.get(shown(full)) ?? 0) + 1);
   return rivals.map(namesOf).map(({ called, full }, index) => {
     if (!called || rivals.length === 1) return null;
-    return full !== called && bearers.get(full) === 1 ? BY_FULL_NAME : index + 1;
+    return full !== called && bearers.get(shown(full)) === 1 ? BY_FULL_NAME : index + 1;
   });
 }
 

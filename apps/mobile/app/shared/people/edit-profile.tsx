@@ -8,6 +8,7 @@ import { Screen } from "@/component/screen";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { useFormDraft } from "@/data/form-draft";
 import { useView } from "@/data/views";
+import { withPinChecked } from "../input/left-behind";
 import { SyncBadge } from "../sync/sync-badge";
 import { changeProfile } from "./change-profile";
 import { ProfileFields, useProfileForm } from "./profile-form";
@@ -20,7 +21,8 @@ export function EditProfileScreen() {
   const form = useProfileForm(shown);
   useFormDraft("profile", form);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const save = form.handleSubmit((fields) => {
+  const save = form.handleSubmit(async (typed) => {
+    const fields = await withPinChecked(shown, typed);
     if (!changeProfile(profileChanges(shown ?? {}, fields))) return;
     allowLeaving();
     navigation.goBack();
