@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { checkInPath } from "../attendance/paths";
-import { endMatch, goal, statsPath } from "../night/court";
-import { button, checkbox, shown } from "../support/controls";
+import { drawInOrder, endMatch, goal, nightPath, scoreboard, statsPath } from "../night/court";
+import { button, checkbox, heading, shown } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 import { SIX_A_NIGHT, takeCash, untilSent } from "./steps";
 
@@ -51,6 +51,24 @@ for (const [what, command, input, news] of [
     ]);
   });
 }
+
+test("the scoreboard stays with its match when the signal brings a postponement", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 10 });
+  await drawInOrder(fc, 2);
+  const court = await open(fc.p(1), nightPath(fc, "live"));
+  await expect(scoreboard(court, "Azul 0 × 0 Vermelho")).toBeVisible();
+  await goOffline(court);
+  await fc.p(2).do("changeGame", { changes: { date: "2027-05-15" } });
+  await goal(court, "P03");
+  await goOnline(court);
+
+  await expect(shown(court, /^Mudaram a data/)).toBeVisible();
+  await goal(court, "P04");
+  await expect(scoreboard(court, "Azul 2 × 0 Vermelho")).toBeVisible();
+  await endMatch(court);
+  await expect(heading(court, "Partida 2")).toBeVisible();
+  await expect(shown(court, /^Mudaram a data/)).toHaveCount(0);
+});
 
 test('"Cheguei" with no signal counts after the night was ended', async ({ quinta, open }) => {
   const fc = await quinta({ players: 3, group: { selfCheckIn: true } });

@@ -1,5 +1,5 @@
 import { DAY } from "@pelada/core";
-import { when } from "@pelada/core/testing";
+import { atTheCourt, when } from "@pelada/core/testing";
 import { nightPath, statsPath, team } from "../night/court";
 import { button, closeSheet, confirm, dialog, radio, shown } from "../support/controls";
 import { longNames, look, test, visit } from "./tour";
@@ -54,4 +54,24 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await fc.p(1).do("grantPro", { until: fc.backend.clock.now() + DAY });
   await visit(page, `/g/${fc.groupId}/seasons`);
   await look("stats/season-archive", shown(page, /^Artilheiro/));
+});
+
+test("a match that two phones score", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 6, ...longNames, group: { ...longNames.group, playersPerTeam: 3 } });
+  await fc.at("13/05 20:00");
+  const ids = { groupId: fc.groupId, sessionId: fc.sessionId };
+  const everyone = fc.people.map(({ id }) => id);
+  const phones = [await fc.p(1).phone(), await fc.p(2).phone()];
+  for (const court of phones.map((phone) => atTheCourt(fc.backend, phone, ids))) {
+    court.checkIn(everyone);
+    court.draw(everyone);
+    court.kickOff();
+    court.goal(fc.p(3).id);
+  }
+  for (const phone of phones) await phone.sync();
+  const page = await open(fc.p(2), nightPath(fc, "live"));
+  await look("night/live-match kept by another", button(page, "Assumir"));
+  await fc.p(1).do("endNight");
+  await visit(page, nightPath(fc, "summary"));
+  await look("night/night-summary with a goal in doubt", shown(page, "É o mesmo gol?"));
 });

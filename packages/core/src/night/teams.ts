@@ -132,3 +132,13 @@ export const teamsFollowLinks = whenSaved("memberships", (ctx, person, before) =
   if (person.linkedTo === null || before?.linkedTo !== null) return;
   for (const game of currentGames(ctx, person.groupId)) if (game.drawn) seatArrivals(ctx, game);
 });
+
+/** A postponement undoes a draw. On the date that it left, the first kick-off shows the teams. */
+export const teamsFollowKickOff = whenSaved("matches", (ctx, match, before) => {
+  if (before) return;
+  const game = ctx.need("sessions", match.sessionId);
+  if (game.drawn || game.movedToId === null) return;
+  addTeam(ctx, game, match.homeShirt, match.homePlayerIds);
+  addTeam(ctx, game, match.awayShirt, match.awayPlayerIds);
+  seatArrivals(ctx, ctx.update("sessions", game.id, { drawn: true }));
+});

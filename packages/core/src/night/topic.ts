@@ -4,7 +4,7 @@ import { endMatch, setAddedTime, setMatchClock, startMatch, takeOverScore } from
 import { endNight, finishedGameEndsMatches, gameFollowsMatches } from "./night";
 import { playedNightsStand } from "./played";
 import { matches, matchEvents, teams } from "./rows";
-import { confirmDraw, teamsFollowCheckIns, teamsFollowLinks } from "./teams";
+import { confirmDraw, teamsFollowCheckIns, teamsFollowKickOff, teamsFollowLinks } from "./teams";
 
 export const night = {
   tables: { teams, matches, matchEvents },
@@ -24,6 +24,7 @@ export const night = {
   reactions: [
     teamsFollowCheckIns,
     teamsFollowLinks,
+    teamsFollowKickOff,
     gameFollowsMatches,
     finishedGameEndsMatches,
     playedNightsStand,

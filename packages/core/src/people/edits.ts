@@ -35,6 +35,9 @@ interface Edited {
   together?: readonly string[];
 }
 
+/** More than any row has. A reminder's name is a field too, and a sender can make those up. */
+const MAX_FIELDS = 60;
+
 const editsIdOf = (table: TableName, id: string) => derivedId("edits", table, id);
 
 export const editsRead = (table: TableName, id: string) => byId("edits", editsIdOf(table, id));
@@ -53,7 +56,8 @@ export function notOvertaken<Changes extends object>(
     ([field, value]) => value !== undefined && (known.editedAt[keyOf(field)] ?? 0) <= ctx.actedAt,
   );
   const stamps = Object.fromEntries(standing.map(([field]) => [keyOf(field), ctx.actedAt]));
-  ctx.update("edits", id, { editedAt: { ...known.editedAt, ...stamps } });
+  const editedAt = Object.entries({ ...known.editedAt, ...stamps }).sort(([, a], [, b]) => b - a);
+  ctx.update("edits", id, { editedAt: Object.fromEntries(editedAt.slice(0, MAX_FIELDS)) });
   return Object.fromEntries(standing) as Partial<Changes>;
 }
 

@@ -5,7 +5,7 @@ import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { groupCommand, hasRank, personIn } from "./access";
-import { editsRead, notOvertaken } from "./edits";
+import { editsRead, isOvertaken, notOvertaken } from "./edits";
 import { needRoomOnRoster } from "./invite";
 import { peopleNotices } from "./notices";
 import { BILLINGS } from "./rows";
@@ -89,6 +89,9 @@ export function canRemove(me: Membership, person: Membership): boolean {
   return hasRank(me, person.role === "coadmin" ? "owner" : "admin");
 }
 
+const isDecidedSince = (ctx: Context, { id, groupId }: Membership) =>
+  isOvertaken(ctx, { table: "memberships", id, groupId }, "barred");
+
 export const removeMember = groupCommand(
   { membershipId: rowId },
   {
@@ -102,6 +105,7 @@ export const removeMember = groupCommand(
       if (person.id !== membershipId) refuse("already_linked");
       if (person.kind === "guest" || person.kind === "keeper") refuse("not_allowed");
       if (!canRemove(me, person)) refuse("not_allowed");
+      if (isDecidedSince(ctx, person)) return;
       depart(ctx, person);
       ctx.update("memberships", person.id, { barred: true });
       if (person.active) notify(ctx, [person], peopleNotices.removed_from_group, { groupId });
@@ -118,7 +122,7 @@ export const allowBack = groupCommand(
     reads,
     run(ctx, { groupId, membershipId }) {
       const person = personIn(ctx, groupId, membershipId);
-      if (!person.barred) return;
+      if (isDecidedSince(ctx, person) || !person.barred) return;
       if (person.kind === "nameOnly") needRoomOnRoster(ctx, groupId);
       ctx.update("memberships", person.id, { barred: false, active: person.kind === "nameOnly" });
     },

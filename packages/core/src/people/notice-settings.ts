@@ -5,6 +5,7 @@ import { newRowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { isReminder, settingsOf } from "../notices/rows";
 import type { NoticeSettings } from "../notices/rows";
+import { isOvertaken } from "./edits";
 import { whenErased } from "./erasure";
 import { profileOf } from "./profile";
 
@@ -15,8 +16,10 @@ const reads = (_: unknown, userId: string) => [
   byId("noticeSettings", userId),
 ];
 
-function save(ctx: Context<string>, patch: Partial<NoticeSettings>): void {
+/** `what` names the switch. */
+function save(ctx: Context<string>, what: string, patch: Partial<NoticeSettings>): void {
   const { id } = profileOf(ctx);
+  if (isOvertaken(ctx, { table: "noticeSettings", id }, what)) return;
   if (ctx.get("noticeSettings", id)) ctx.update("noticeSettings", id, patch);
   else ctx.insert("noticeSettings", { ...settingsOf(ctx, id), ...patch });
 }
@@ -30,7 +33,7 @@ export const muteReminder = command({
   reads,
   run(ctx, { kind, muted }) {
     const others = settingsOf(ctx, ctx.userId).muted.filter((other) => other !== kind);
-    save(ctx, { muted: muted ? [...others, kind].slice(-MAX_MUTED) : others });
+    save(ctx, kind, { muted: muted ? [...others, kind].slice(-MAX_MUTED) : others });
   },
 });
 
@@ -38,7 +41,7 @@ export const setUrgentByContact = command({
   kind: "request",
   input: z.object({ on: z.boolean() }),
   reads,
-  run: (ctx, { on }) => save(ctx, { urgentByContact: on }),
+  run: (ctx, { on }) => save(ctx, "urgent", { urgentByContact: on }),
 });
 
 /** A new key revokes the old address, and null revokes it for good. Neither holds until sent. */
@@ -47,7 +50,7 @@ export const setCalendarKey = command({
   input: z.object({ key: newRowId.nullable() }),
   serverOnly: true,
   reads,
-  run: (ctx, { key }) => save(ctx, { calendarKey: key }),
+  run: (ctx, { key }) => save(ctx, "calendar", { calendarKey: key }),
 });
 
 export const eraseNotices = whenErased((ctx, userId) => {

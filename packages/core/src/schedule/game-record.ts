@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Context } from "../engine/context";
 import { clockTime, isoDate } from "../engine/fields";
 import { derivedId } from "../engine/ids";
-import type { Reader } from "../engine/query";
+import type { Reader, Sight } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { DAY } from "../engine/time";
 import type { GroupCommand } from "../people/access";
@@ -65,6 +65,12 @@ export function gameSeenIn(db: Reader, sessionId: string): GameSeen | undefined 
   return game && { date: game.date, startTime: game.startTime, revision: game.revision };
 }
 
+/** Where the night is that a screen opened on this date. */
+export function nightOnView({ db }: Sight, sessionId: string, date: string | undefined): string {
+  const hasLeft = date !== undefined && db.get("sessions", sessionId)?.date !== date;
+  return (hasLeft && db.get("sessions", leftBehindId(sessionId, date))?.id) || sessionId;
+}
+
 export const sawGame = gameSeen.optional();
 
 export type GameRecordInput<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>> & {
@@ -88,7 +94,8 @@ export function gameRecord<Shape extends z.ZodRawShape>(
       }) as Partial<GameRecordInput<Shape>>,
     run(ctx, input, place) {
       const game = gameAsSeen(ctx, place, input.saw);
-      if (!isLive(game)) ctx.object("game_cancelled");
+      // The news may reach the court with the ball rolling, and that match can still be finished.
+      if (!isLive(game) && !game.matchRunning) ctx.object("game_cancelled");
       definition.run(ctx, { ...input, sessionId: game.id }, { ...place, game });
     },
   };

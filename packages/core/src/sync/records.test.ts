@@ -189,7 +189,7 @@ describe("a night played with no signal", () => {
     },
   );
 
-  it("gets back the check-ins that the postponement undid", async () => {
+  it("gets back the check-ins and teams that the postponement undid", async () => {
     const fc = await tonight();
     const court = await fc.court(1);
     await fc.at("13/05 19:45");
@@ -201,6 +201,7 @@ describe("a night played with no signal", () => {
     await fc.sync(court);
     const sessionId = leftBehindId(fc.sessionId, "2027-05-13");
     expect(fc.night(sessionId)).toEqual(PLAYED);
+    expect(fc.db.where("teams", { sessionId }).flatMap((team) => team.playerIds).sort()).toEqual(fc.ten.toSorted());
     expect(fc.attendance(fc.p(13).id, sessionId).arrivedAt).toBe(when("13/05 19:45"));
   });
 
@@ -216,6 +217,20 @@ describe("a night played with no signal", () => {
     await fc.sync(saturday, late);
     expect(fc.night(leftBehindId(fc.sessionId, "2027-05-13"))).toEqual({ ...PLAYED, cash: 2500 });
     expect(fc.night()).toEqual({ ...PLAYED, date: "2027-05-15", matches: 1, goals: 1, cash: 2500 });
+  });
+
+  it("goes on if the signal returns with the news in the middle of its first match", async () => {
+    const fc = await tonight();
+    const court = await fc.court(1);
+    await fc.p(2).do("cancelGame");
+    await fc.at("13/05 20:00");
+    fc.play(court, 0);
+    court.kickOff();
+    await fc.sync(court);
+    court.goal(fc.ten[0]);
+    court.end();
+    await fc.sync(court);
+    expect(fc.night()).toEqual({ ...PLAYED, matches: 1, goals: 1 });
   });
 
   it("is refused to an admin who has lost the right, and stays on their phone", async () => {
@@ -396,6 +411,27 @@ describe("an older act never overrides a newer one", () => {
     for (const command of ["cancelGame", "restoreGame"]) await fc.p(2).do(command);
     await fc.sync(court);
     expect(fc.night().stands).toBe(true);
+  });
+
+  it("a removal that was made and lifted elsewhere since", async () => {
+    const fc = await tonight();
+    const [court, who] = [await fc.court(2), { membershipId: fc.p(5).id }];
+    court.tap("removeMember", who);
+    await fc.at("13/05 16:00");
+    for (const command of ["removeMember", "allowBack"]) await fc.p(1).do(command, who);
+    await fc.p(5).do("joinGroup", { code: fc.inviteCode });
+    await fc.sync(court);
+    expect(fc.db.get("memberships", fc.p(5).id).active).toBe(true);
+  });
+
+  it("a calendar address that was revoked since", async () => {
+    const fc = await quintaWithLists({ players: 1 });
+    const offline = await fc.p(1).phone();
+    offline.tap("setCalendarKey", { key: fc.backend.newId() });
+    await fc.at("03/05 10:00");
+    await fc.p(1).do("setCalendarKey", { key: null });
+    await offline.sync();
+    expect(fc.db.get("noticeSettings", offline.userId).calendarKey).toBeNull();
   });
 
   it("a nickname on one device, and the language on another", async () => {

@@ -14,3 +14,4 @@ export { sampleGroup } from "./sample";
 export { requestOf } from "./request";
 export { Witness } from "./witness";
 export { breachesOfPrivacy } from "./privacy";
+export { atTheCourt } from "./court";

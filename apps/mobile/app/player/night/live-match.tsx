@@ -1,9 +1,10 @@
-import { liveMatchView, nightView } from "@pelada/core";
+import { liveMatchView } from "@pelada/core";
 import type { LiveMatch, Night } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Header } from "@/component/header";
 import { Pane, Screen } from "@/component/screen";
@@ -20,15 +21,16 @@ import { Scoreboard } from "./scoreboard";
 import { SameGoal, TakeOver } from "./two-phones";
 import { useFinalWhistle } from "./use-final-whistle";
 import { useMatch } from "./use-match";
+import { useNight } from "./use-night";
 
 export function LiveMatchScreen({ route }: StaticScreenProps<NightIds>) {
   const { t } = useTranslation();
-  const { groupId, sessionId } = route.params;
-  const night = useView(nightView, groupId, sessionId);
+  const { groupId, sessionId, night } = useNight(route.params);
   const live = useView(liveMatchView, groupId, sessionId);
   const stage = night?.stage ?? "missing";
+  const playsOn = stage === "cancelled" && night?.admin && night.game.matchRunning;
 
-  if (night && live && (stage === "drawn" || stage === "playing")) {
+  if (night && live && (stage === "drawn" || stage === "playing" || playsOn)) {
     return <Court night={night} live={live} />;
   }
   return (
@@ -103,6 +105,7 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
             </View>
           ))}
         </View>
+        {game.cancelledAt !== null && <Banner tone="warn" text={t(game.movedToId ? "night.live.movedMeanwhile" : "night.live.cancelledMeanwhile")} />}
         {admin && <SameGoal ids={ids} />}
         <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
         <GoalLog goals={match.goals} />

@@ -1,4 +1,4 @@
-import { nightSummaryView, nightView } from "@pelada/core";
+import { nightSummaryView } from "@pelada/core";
 import type { Leaders } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useRef } from "react";
@@ -15,6 +15,7 @@ import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";
 import { SameGoal } from "./two-phones";
+import { useNight } from "./use-night";
 import { playerName } from "./player-name";
 import { SharePictureButton } from "./share-picture-button";
 
@@ -38,8 +39,7 @@ function Leader({ of, leaders }: { of: "goals" | "assists"; leaders: Leaders }) 
 
 export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
   const { t } = useTranslation();
-  const { groupId, sessionId } = route.params;
-  const night = useView(nightView, groupId, sessionId);
+  const { groupId, sessionId, night } = useNight(route.params);
   const { results, scorers, assisters } = useView(nightSummaryView, sessionId);
   const picture = useRef<View>(null);
   const title = t("night.summary.title");
