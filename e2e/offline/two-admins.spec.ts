@@ -1,8 +1,12 @@
+import type { Page } from "@playwright/test";
 import { checkInPath } from "../attendance/paths";
 import { drawInOrder, goal, nightPath, scoreboard, team } from "../night/court";
 import { button, checkbox, confirm, field, shown } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 import { SIX_A_NIGHT, takeCash, untilSent } from "./steps";
+
+const keptBy = (page: Page, name: string) =>
+  page.getByRole("group", { name: `${name} está marcando o placar` });
 
 test("a walk-in whom both add is one person, and an undo takes back only its own", async ({
   quinta,
@@ -17,8 +21,8 @@ test("a walk-in whom both add is one person, and an undo takes back only its own
     await expect(checkbox(page, "P06")).toBeVisible();
     await goOffline(page);
     await button(page, "Adicionar convidado").click();
-    await field(page, "Nome").fill("Zeca");
-    await field(page, "Nome").press("Enter");
+    await field(page, "Nome do convidado").fill("Zeca");
+    await field(page, "Nome do convidado").press("Enter");
     await expect(checkbox(page, /^Zeca/)).toBeChecked();
   }
   await takeCash(b, "Zeca");
@@ -49,7 +53,7 @@ test("the second to open a match takes it over by choice, and one goal is not tw
   const a = await open(fc.p(1), nightPath(fc, "live"));
   await button(a, "Começar partida").click();
   const b = await open(fc.p(2), nightPath(fc, "live"));
-  await expect(shown(b, "P01 está marcando o placar")).toBeVisible();
+  await expect(keptBy(b, "P01")).toBeVisible();
   await expect(team(b, "Azul").getByRole("button")).toHaveCount(0);
 
   await goOffline(a);
@@ -58,7 +62,7 @@ test("the second to open a match takes it over by choice, and one goal is not tw
   for (const page of [b, a]) await goal(page, "P03");
   await goOnline(a);
 
-  await expect(shown(a, "P02 está marcando o placar")).toBeVisible();
+  await expect(keptBy(a, "P02")).toBeVisible();
   await expect(shown(b, "É o mesmo gol?")).toBeVisible();
   await expect(scoreboard(b, "Azul 1 × 0 Vermelho")).toBeVisible();
   await button(b, "São dois").click();

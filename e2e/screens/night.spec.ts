@@ -57,7 +57,11 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
 });
 
 test("a match that two phones score", async ({ quinta, open }) => {
-  const fc = await quinta({ players: 6, ...longNames, group: { ...longNames.group, playersPerTeam: 3 } });
+  const fc = await quinta({
+    players: 6,
+    ...longNames,
+    group: { ...longNames.group, playersPerTeam: 3 },
+  });
   await fc.at("13/05 20:00");
   const ids = { groupId: fc.groupId, sessionId: fc.sessionId };
   const everyone = fc.people.map(({ id }) => id);

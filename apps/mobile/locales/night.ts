@@ -195,7 +195,7 @@ export const pt = {
     assist_needs_goal: "A assistência precisa de um gol de um companheiro de time.",
   },
   twoPhones: {
-    keptBy: "{{name}} está marcando o placar",
+    keeping: "está marcando o placar",
     takeOver: "Assumir",
     takeOverTitle: "Assumir o placar?",
     takeOverText:
@@ -418,7 +418,7 @@ export const en: typeof pt = {
     assist_needs_goal: "An assist needs a goal by a teammate.",
   },
   twoPhones: {
-    keptBy: "{{name}} is keeping the score",
+    keeping: "is keeping the score",
     takeOver: "Take over",
     takeOverTitle: "Take over the score?",
     takeOverText: "{{name}} will only watch. If they have no signal, tell them to stop scoring.",

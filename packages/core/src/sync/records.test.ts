@@ -201,7 +201,12 @@ describe("a night played with no signal", () => {
     await fc.sync(court);
     const sessionId = leftBehindId(fc.sessionId, "2027-05-13");
     expect(fc.night(sessionId)).toEqual(PLAYED);
-    expect(fc.db.where("teams", { sessionId }).flatMap((team) => team.playerIds).sort()).toEqual(fc.ten.toSorted());
+    expect(
+      fc.db
+        .where("teams", { sessionId })
+        .flatMap((team) => team.playerIds)
+        .sort(),
+    ).toEqual(fc.ten.toSorted());
     expect(fc.attendance(fc.p(13).id, sessionId).arrivedAt).toBe(when("13/05 19:45"));
   });
 

@@ -105,7 +105,12 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
             </View>
           ))}
         </View>
-        {game.cancelledAt !== null && <Banner tone="warn" text={t(game.movedToId ? "night.live.movedMeanwhile" : "night.live.cancelledMeanwhile")} />}
+        {game.cancelledAt !== null && (
+          <Banner
+            tone="warn"
+            text={t(game.movedToId ? "night.live.movedMeanwhile" : "night.live.cancelledMeanwhile")}
+          />
+        )}
         {admin && <SameGoal ids={ids} />}
         <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
         <GoalLog goals={match.goals} />

@@ -17,6 +17,7 @@ type KeptBy = NonNullable<LiveMatch["keptBy"]>;
 /** Stands in for the clock's buttons while another admin keeps the score. */
 export function TakeOver({ ids, keptBy: { person, number } }: { ids: NightIds; keptBy: KeptBy }) {
   const name = nameOf(person);
+  const keeping = t("night.twoPhones.keeping");
   async function takeOver() {
     const sure = await askToConfirm({
       title: t("night.twoPhones.takeOverTitle"),
@@ -27,9 +28,20 @@ export function TakeOver({ ids, keptBy: { person, number } }: { ids: NightIds; k
   }
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="strong" color="white" numberOfLines={2} aria-live="polite" className="flex-1">
-        {t("night.twoPhones.keptBy", { name })}
-      </Text>
+      <View
+        accessible
+        role="group"
+        aria-label={`${name} ${keeping}`}
+        aria-live="polite"
+        className="flex-1"
+      >
+        <Text variant="strong" color="white" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="caption" color="mist">
+          {keeping}
+        </Text>
+      </View>
       <Button
         variant="outline"
         color="white"
@@ -58,8 +70,11 @@ export function SameGoal({ ids }: { ids: NightIds }) {
         <Text variant="caption">{t("night.twoPhones.sameGoalText", { number })}</Text>
       </View>
       <View>
-        <Text variant="strong">{lineOf(first)}</Text>
-        <Text variant="strong">{lineOf(second)}</Text>
+        {[first, second].map((goal) => (
+          <Text key={goal.id} variant="strong" numberOfLines={1}>
+            {lineOf(goal)}
+          </Text>
+        ))}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button className="grow" title={t("night.twoPhones.same")} onPress={() => judge(true)} />
