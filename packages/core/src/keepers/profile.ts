@@ -84,9 +84,9 @@ export const saveKeeperProfile = command({
   input: keeperProfileFields,
   reads,
   run(ctx, fields) {
-    if (ctx.get("keeperProfiles", ctx.userId)) return edit(ctx, fields);
     const user = ctx.update("users", profileOf(ctx).id, { isGoalkeeperFreelancer: true });
-    ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
+    if (ctx.get("keeperProfiles", user.id)) edit(ctx, fields);
+    else ctx.insert("keeperProfiles", newKeeperProfile(user, fields));
   },
 });
 

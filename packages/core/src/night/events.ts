@@ -96,8 +96,11 @@ export const recordAssist = nightCommand(
       const playerId = personIn(ctx, groupId, membershipId).id;
       const byTeammate =
         goal.shirt === shirt && personIn(ctx, groupId, goal.playerId).id !== playerId;
-      // The two may have turned out to be one person.
-      if (goal.type !== "goal" || !byTeammate) return ctx.object("assist_needs_goal");
+      if (goal.type !== "goal" || !byTeammate) {
+        // The two may have turned out to be one person.
+        ctx.object("assist_needs_goal");
+        return;
+      }
       const [rival] = assistsOf(ctx, goal);
       const overruled = rival !== undefined && rival.createdAt > ctx.actedAt;
       if (rival && !overruled) ctx.update("matchEvents", rival.id, { deleted: true });

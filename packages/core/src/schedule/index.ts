@@ -14,5 +14,4 @@ export { capacityOf, patternFields, PLAIN_LIST } from "./pattern";
 export { MAX_DAYS } from "./days";
 export { isInOrder, momentOf, weekTimeOf } from "./moments";
 export { headlineOf } from "./series-plan";
-export { capacityOf } from "./pattern";
 export { nightOnView } from "./game-record";
