@@ -110,6 +110,7 @@ export const pt = {
   debtors: {
     title: "Quem deve",
     none: "Ninguém está devendo.",
+    how: "Marque quem pagou em",
     tick: "{{name}} pagou",
     other: "Outra pessoa",
     whose: "Conta de quem?",
@@ -339,6 +340,7 @@ export const en: typeof pt = {
   debtors: {
     title: "Who owes",
     none: "Nobody owes anything.",
+    how: "Tick those who paid by",
     tick: "{{name}} paid",
     other: "Someone else",
     whose: "Whose dues?",

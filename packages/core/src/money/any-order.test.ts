@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { Dice } from "../testing";
+import { Dice, Phone, Witness } from "../testing";
 import { moneyPlay } from "../testing/plays/money";
 import { quintaWithBooks } from "../testing/quinta-with-books";
 
@@ -24,7 +24,11 @@ it("holds the books to the cent in any order of check-ins, claims, cancellations
         await club.p(1).do("setBilling", { membershipId: id, billing: "daily" });
       await club.p(1).do("addGuest", { guestId, name: "Zé", hostId: club.p(3).id });
       await club.p(1).do("editBooks", { changes: { open: true } });
-      const phones = await Promise.all(club.people.map((person) => person.phone()));
+      const witness = new Witness(club.db);
+      const line = witness.beside(club.backend);
+      const phones = await Promise.all(
+        club.people.map(({ userId, defaults }) => new Phone(line, userId, defaults).sync()),
+      );
 
       for (let turn = 0; turn < 150; turn++) {
         const n = dice.pick([1, 1, 1, 2, 2, 3, 4]);
@@ -44,7 +48,7 @@ it("holds the books to the cent in any order of check-ins, claims, cancellations
                 [dice.pick(["cancelGame", "restoreGame", "restoreGame"]), { sessionId }],
                 ["linkPerson", turn > 100 && { membershipId: guestId, memberId: club.p(4).id }],
               ]);
-        if (input) phone.tap(name, input);
+        if (input && !phone.tap(name, input)) witness.tapped(phone, phone.outbox.at(-1));
         if (dice.chance(20)) await phone.send();
         if (dice.chance(60)) await phone.sync();
         club.backend.clock.set(club.backend.clock.now() + 1000);
@@ -54,6 +58,7 @@ it("holds the books to the cent in any order of check-ins, claims, cancellations
 
       for (const phone of phones) await phone.sync();
       check(club.db);
+      witness.check();
       for (const { sessionId, membershipId } of club.db.where("attendances", { checkedIn: true })) {
         const isOn = club.db.get("sessions", sessionId).cancelledAt === null;
         // A waiver outlasts its game's cancellation.

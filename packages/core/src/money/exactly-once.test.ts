@@ -103,6 +103,42 @@ describe("cash", () => {
     expect([fc.month().received, fc.month("2027-06").received]).toEqual([1250, 0]);
   });
 
+  it("is kept on a game that was cancelled, and pays for it if it comes back", async () => {
+    const fc = await quintaWithBooks();
+    const [edu, b] = [fc.p(13), await fc.p(2).phone()];
+    await fc.p(1).do("cancelGame");
+    b.tap("checkIn", { membershipId: edu.id, checkedIn: true });
+    collect(fc, b, edu);
+    await syncAll(b);
+    expect([fc.month().received, fc.creditOf(edu)]).toEqual([1250, 1250]);
+    await fc.p(1).do("restoreGame");
+    expect([fc.statesOf(edu), fc.creditOf(edu)]).toEqual([["paid"], 0]);
+  });
+
+  it("is one payment when two admins took it, and the game was postponed between their syncs", async () => {
+    const { fc, edu, a, b } = await atTheDoor();
+    b.tap("checkIn", { membershipId: edu.id, checkedIn: true });
+    for (const phone of [a, b]) collect(fc, phone, edu);
+    await syncAll(a);
+    await fc.p(1).do("changeGame", { changes: { date: "2027-05-15" } });
+    await syncAll(b);
+    expect(fc.month().received).toBe(1250);
+  });
+
+  it("still pays for Henrique when another admin taps Marcar todos, then Desfazer", async () => {
+    const fc = await quintaWithBooks();
+    const [henrique, a, b] = [fc.p(13), await fc.p(1).phone(), await fc.p(2).phone()];
+    b.tap("checkIn", { membershipId: henrique.id, checkedIn: true });
+    collect(fc, b, henrique);
+    await syncAll(b);
+    await fc.at("13/05 19:35");
+    const membershipIds = [henrique.id, fc.p(14).id];
+    for (const checkedIn of [true, false]) a.tap("checkInMany", { membershipIds, checkedIn });
+    await syncAll(a);
+    expect([henrique, fc.p(14)].map(fc.statesOf)).toEqual([["paid"], ["void"]]);
+    expect([fc.month().received, fc.creditOf(henrique)]).toEqual([1250, 0]);
+  });
+
   it("is credit when it was taken for a month that the server never charged", async () => {
     const fc = await quintaWithBooks();
     const [caio, a] = [fc.p(3), await fc.p(1).phone()];

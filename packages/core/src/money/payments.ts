@@ -6,8 +6,9 @@ import { refuse } from "../engine/refusal";
 import { HOUR } from "../engine/time";
 import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
 import type { InGroup } from "../people/access";
-import type { Membership } from "../people/rows";
+import type { Group, Membership } from "../people/rows";
 import { leftBehindId } from "../schedule/game-record";
+import { localDate } from "../schedule/local-time";
 import { answerClaim } from "./cards";
 import { chargeAtTheDoor } from "./daily";
 import { isReversed, receive, reverse, sameAs } from "./receipts";
@@ -33,6 +34,14 @@ function chargeMeant(ctx: Context, groupId: string, seen: SeenCharge): Charge | 
   return chargeAtTheDoor(ctx, ofGroup(game, groupId), person, seen.cents);
 }
 
+/** A game that is moved takes its charges along, and with them what was marked on its old date. */
+function takenBeforeTheMove(ctx: Context, group: Group, seen: SeenCharge, method: Method) {
+  const moved = ctx.get("charges", seen.chargeId);
+  if (moved?.groupId !== group.id || !seen.date || moved.date === seen.date) return undefined;
+  const payment = sameAs(ctx, moved, { cents: seen.cents, method }, seen.knew);
+  return payment && localDate(payment.createdAt, group.zone) < moved.date ? payment : undefined;
+}
+
 const isRecorded = (ctx: Context, id: string) =>
   !!(ctx.get("payments", id) ?? ctx.get("secondMarks", id));
 
@@ -46,7 +55,8 @@ function markOne(
   const charge = chargeMeant(ctx, group.id, seen);
   const mark = { id, recordedBy: me.id, createdAt: ctx.actedAt };
   const money = { cents: seen.cents, method };
-  const first = charge && sameAs(ctx, charge, money, seen.knew);
+  const first =
+    charge && (sameAs(ctx, charge, money, seen.knew) ?? takenBeforeTheMove(ctx, group, seen, method));
   if (first) {
     ctx.insert("secondMarks", { ...mark, groupId: group.id, paymentId: first.id });
     return;

@@ -1,5 +1,6 @@
 import type { Reader } from "../engine/query";
 import type { RefusalCode } from "../engine/refusal";
+import { extraChargeIdOf } from "../money/extras";
 import { whoIs } from "../night/people";
 import { groupIdOf, membershipIdOf } from "../people/rows";
 import { isAdmin } from "../people/viewer";
@@ -9,6 +10,7 @@ import { commandOf } from "../sync/step";
 import type { Backend } from "./backend";
 import type { Phone } from "./phone";
 import { must } from "./play";
+import { Till } from "./till";
 
 /** What someone who is not an admin may be told, now that the group's rules or their role changed. */
 const LACKS_THE_RIGHT: RefusalCode[] = [
@@ -46,6 +48,11 @@ const TRACES: { [Name in CommandName]?: Trace<Name> } = {
   addGuest: (db, { input }) => exists(db, { id: input.guestId }),
   addNameOnlyMembers: (db, { input }) => input.people.every((each) => exists(db, each)),
   applyPastedList: (db, { input }) => input.people.every((each) => exists(db, each)),
+  addExpense: (db, { input }) => !!db.get("expenses", input.expenseId),
+  addIncome: (db, { input }) => !!db.get("incomes", input.incomeId),
+  payBack: (db, { input }) => !!db.get("charges", input.refundId),
+  addCharges: (db, { input }) =>
+    input.people.every((each) => db.get("charges", extraChargeIdOf(input.key, each.membershipId))),
   sendMessage: (db, { input }) => !!db.get("messages", input.id),
   startMatch: (db, made) =>
     nightsOf(db, made).some(({ id }) => hasMatch(db, id, made.input.number)),
@@ -85,8 +92,12 @@ export class Witness {
   /** A user and a group: once one record is rightly refused, those that build on it fail too. */
   private readonly lostTheRight = new Set<string>();
 
+  private readonly till: Till;
+
   /** `db` is the server's rows. */
-  constructor(private readonly db: Reader) {}
+  constructor(private readonly db: Reader) {
+    this.till = new Till(db);
+  }
 
   tapped({ userId, rows }: Phone, op: Op): void {
     if (commandOf(op)?.kind !== "record") return;
@@ -112,8 +123,11 @@ export class Witness {
       const made = this.made.get(id);
       if (!made) continue;
       this.made.delete(id);
-      if (!refusal) this.accepted.add(made);
-      else this.judge(made, refusal.code);
+      if (refusal) this.judge(made, refusal.code);
+      else {
+        this.accepted.add(made);
+        this.till.accepted(made);
+      }
     }
   }
 
@@ -129,6 +143,7 @@ export class Witness {
   }
 
   check(): void {
+    this.till.check();
     // A group goes with the account of its last member.
     const records = [...this.accepted].filter(({ groupId }) => this.db.get("groups", groupId));
     for (const made of records) {

@@ -51,7 +51,7 @@ export function Debtors({ groupId, onOpen }: Props) {
         <Text variant="caption">{t("money.debtors.none")}</Text>
       ) : (
         <>
-          <MethodChips value={method} onChange={setMethod} />
+          <MethodChips label={t("money.debtors.how")} value={method} onChange={setMethod} />
           <Card flush>
             {debtors.map((debtor) => (
               <DebtorRow

@@ -88,7 +88,9 @@ function WhichWasIt({ name, charges, claimed, onAnswer, onClose }: QuestionProps
   );
 }
 
-export function MethodChips(props: { value: Method; onChange: (method: Method) => void }) {
+type MethodProps = { label?: string; value: Method; onChange: (method: Method) => void };
+
+export function MethodChips(props: MethodProps) {
   const options = METHODS.map((value) => ({ value, label: t(`money.methods.${value}`) }));
   return <ChoiceChips wrap label={t("money.method")} options={options} {...props} />;
 }
