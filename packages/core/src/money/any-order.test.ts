@@ -3,6 +3,7 @@ import { expect, it } from "vitest";
 import { Dice, Phone, Witness } from "../testing";
 import { moneyPlay } from "../testing/plays/money";
 import { quintaWithBooks } from "../testing/quinta-with-books";
+import { asSeen } from "./seen";
 
 const { moves, check } = moneyPlay;
 const OWN_MOVES = [
@@ -49,10 +50,22 @@ it("holds the books to the cent in any order of check-ins, claims, cancellations
                 ["linkPerson", turn > 100 && { membershipId: guestId, memberId: club.p(4).id }],
               ]);
         if (input && !phone.tap(name, input)) witness.tapped(phone, phone.outbox.at(-1));
+        // The other admin often marks the same money, without having heard.
+        if (input && name === "markPaid" && dice.chance(50)) {
+          const [other, [{ chargeId, cents }]] = [phones[2 - n], input.charges];
+          const charge = other.rows.get("charges", chargeId);
+          const too = charge && {
+            ...input,
+            markId: newId(),
+            charges: [{ ...asSeen(charge), cents }],
+          };
+          if (too && !other.tap(name, too)) witness.tapped(other, other.outbox.at(-1));
+        }
         if (dice.chance(20)) await phone.send();
         if (dice.chance(60)) await phone.sync();
         club.backend.clock.set(club.backend.clock.now() + 1000);
         check(club.db);
+        witness.check();
         for (const { state } of club.db.where("charges", {})) seen.add(state);
       }
 

@@ -6,6 +6,7 @@ import { derivedId } from "../engine/ids";
 import { byId } from "../engine/query";
 import { timer } from "../engine/topic";
 import { groupCommand, ofGroup } from "../people/access";
+import { notOvertaken } from "../people/edits";
 import { isDormant } from "../schedule/game";
 import { instantOf, localDate } from "../schedule/local-time";
 import { periodOf } from "./ledger";
@@ -86,7 +87,12 @@ export const deleteExpense = groupCommand(
     rank: "owner",
     reads,
     run(ctx, { groupId, expenseId, deleted }) {
-      ctx.update("expenses", ofGroup(ctx.get("expenses", expenseId), groupId).id, { deleted });
+      const { id } = ofGroup(ctx.get("expenses", expenseId), groupId);
+      ctx.update(
+        "expenses",
+        id,
+        notOvertaken(ctx, { table: "expenses", id, groupId }, { deleted }),
+      );
     },
   },
 );

@@ -7,6 +7,7 @@ import type { Context } from "../engine/context";
 import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup, personIn } from "../people/access";
+import { isOvertaken } from "../people/edits";
 import type { Membership } from "../people/rows";
 import { gameCommand } from "../schedule/game";
 import { localDate } from "../schedule/local-time";
@@ -160,6 +161,7 @@ export const waiveCharge = groupCommand(
     run(ctx, { groupId, chargeId, waived }) {
       const charge = ofGroup(ctx.get("charges", chargeId), groupId);
       if (charge.kind === "refund") refuse("not_allowed");
+      if (isOvertaken(ctx, { table: "charges", id: chargeId, groupId }, "waived")) return;
       if (waived === (charge.state === "waived")) return;
       if (!waived) liftWaiver(ctx, charge);
       else if (charge.owed) dropCharge(ctx, chargeId, "waived");

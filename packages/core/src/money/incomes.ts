@@ -2,6 +2,7 @@ import { z } from "zod";
 import { newRowId, rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { groupCommand, ofGroup } from "../people/access";
+import { notOvertaken } from "../people/edits";
 import { entryFields } from "./expenses";
 import { periodOf } from "./ledger";
 
@@ -28,7 +29,8 @@ export const deleteIncome = groupCommand(
     rank: "owner",
     reads,
     run(ctx, { groupId, incomeId, deleted }) {
-      ctx.update("incomes", ofGroup(ctx.get("incomes", incomeId), groupId).id, { deleted });
+      const { id } = ofGroup(ctx.get("incomes", incomeId), groupId);
+      ctx.update("incomes", id, notOvertaken(ctx, { table: "incomes", id, groupId }, { deleted }));
     },
   },
 );

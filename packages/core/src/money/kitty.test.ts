@@ -198,3 +198,22 @@ it("shows members the totals and expenses only while the owner allows, and never
   expect([await seen(), held()]).toEqual([null, [0, 0, 0, 0]]);
   expect(phone.rows.get("books", fc.groupId).openingCents).toBe(0);
 });
+
+it("lets no older act of the owner's override a newer one", async () => {
+  const fc = await quintaWithBooks({ players: 3 });
+  await charge(fc, [fc.p(3)], 3000);
+  const ball = spend(fc, "Bola", 4590, "2027-05-13");
+  await fc.p(1).do("addExpense", ball);
+  const acts = (on) => [
+    ["editBooks", { changes: { open: on } }],
+    ["waiveCharge", { chargeId: fc.chargesOf(fc.p(3))[0].id, waived: on }],
+    ["deleteExpense", { expenseId: ball.expenseId, deleted: on }],
+  ];
+  const tablet = await fc.p(1).phone();
+  for (const act of acts(true)) tablet.tap(...act);
+  await fc.at("13/05 19:40");
+  for (const act of [...acts(true), ...acts(false)]) await fc.p(1).do(...act);
+  await tablet.sync();
+  expect(fc.month()).toMatchObject({ expected: 3000, spent: 4590 });
+  expect(fc.db.get("books", fc.groupId).open).toBe(false);
+});

@@ -56,7 +56,8 @@ function markOne(
   const mark = { id, recordedBy: me.id, createdAt: ctx.actedAt };
   const money = { cents: seen.cents, method };
   const first =
-    charge && (sameAs(ctx, charge, money, seen.knew) ?? takenBeforeTheMove(ctx, group, seen, method));
+    charge &&
+    (sameAs(ctx, charge, money, seen.knew) ?? takenBeforeTheMove(ctx, group, seen, method));
   if (first) {
     ctx.insert("secondMarks", { ...mark, groupId: group.id, paymentId: first.id });
     return;

@@ -6,6 +6,7 @@ import { derivedId } from "../engine/ids";
 import { query } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import { groupCommand } from "../people/access";
+import { notOvertaken } from "../people/edits";
 import { entriesOf, figuresOf } from "./figures";
 import type { Entries } from "./figures";
 import type { Expense, ExpenseLine } from "./rows";
@@ -79,7 +80,8 @@ export const editBooks = groupCommand(
     rank: "owner",
     run(ctx, { groupId, changes }) {
       const wasOpen = ctx.need("books", groupId).open;
-      const { open } = ctx.update("books", groupId, changes);
+      const standing = notOvertaken(ctx, { table: "books", id: groupId, groupId }, changes);
+      const { open } = ctx.update("books", groupId, standing);
       if (ctx.guessing || open === wasOpen) return;
       if (open) openToMembers(ctx, groupId);
       // Only its removal takes a row off the members' phones.

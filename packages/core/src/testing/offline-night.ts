@@ -3,7 +3,7 @@ import { paymentIdOf } from "../money/rows";
 import { asSeen } from "../money/seen";
 import { entrantsView } from "../night/form";
 import { roster } from "../people/access";
-import type { CommandName } from "../rulebook";
+import type { CommandName, InputOf } from "../rulebook";
 import { nextGame } from "../schedule/game";
 import { addDays } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
@@ -89,4 +89,15 @@ function* takingCash(
     }
     if (dice.chance(70)) yield ["markPaid", { groupId, markId: newId(), charges }];
   }
+}
+
+/** Another admin at the same door marks the same person: that very cash, or a Pix. */
+export function* takingItToo({ db, dice, newId }: Turn, [, input]: Tap): Generator<Tap> {
+  const { groupId, charges: taken } = input as InputOf<"markPaid">;
+  const { sessionId, membershipId } = taken[0] ?? {};
+  if (!sessionId || !membershipId) return;
+  yield ["checkIn", { groupId, sessionId, membershipId, checkedIn: true }];
+  const charges = db.where("charges", { sessionId, membershipId, owed: true }).map(asSeen);
+  const method = dice.pick(["cash", "cash", "pix"]);
+  if (charges.length > 0) yield ["markPaid", { groupId, markId: newId(), method, charges }];
 }

@@ -3,7 +3,7 @@ import type { CommandName } from "../rulebook";
 import { currentGames, nextGame } from "../schedule/game";
 import type { Op } from "../sync/protocol";
 import type { Backend } from "./backend";
-import { meddling, wholeNight } from "./offline-night";
+import { meddling, takingItToo, wholeNight } from "./offline-night";
 import type { Tap } from "./offline-night";
 import type { Phone } from "./phone";
 import type { Dice, Play, Turn } from "./play";
@@ -74,6 +74,11 @@ export async function simulate(backend: Backend, simulation: Simulation) {
     const game = nextGame(phone.rows, fc.groupId, backend.clock.now());
     for (const each of wholeNight(see, fc.groupId)) {
       tap(phone, each);
+      if (each[0] === "markPaid" && dice.chance(50)) {
+        await other.sync();
+        for (const too of takingItToo(see(other), each)) tap(other, too);
+        await other.sync();
+      }
       if (!game || !dice.chance(8)) continue;
       await fc.at(backend.clock.now() + MINUTE);
       tap(await other.sync(), meddling(see(other), game));

@@ -80,9 +80,11 @@ export class Till {
     const sums = { least: 0, most: 0 };
     for (const matter of new Set(marks.map((mark) => mark.matter))) {
       const alike = marks.filter((mark) => mark.matter === matter);
-      const counted = ({ knew }: Mark) => knew.filter((id) => this.marks.get(id)?.matter === matter);
+      const counted = ({ knew }: Mark) =>
+        knew.filter((id) => this.marks.get(id)?.matter === matter);
       const most = Math.max(...alike.map((mark) => counted(mark).length)) + 1;
-      const least = Math.max(...alike.map((m) => counted(m).filter((id) => !this.undone.has(id)).length)) + 1;
+      const least =
+        Math.max(...alike.map((m) => counted(m).filter((id) => !this.undone.has(id)).length)) + 1;
       const cents = alike[0]?.cents ?? 0;
       sums.least += least * cents;
       sums.most += Math.min(most, alike.length) * cents;
