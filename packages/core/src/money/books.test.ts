@@ -58,6 +58,15 @@ describe("the export", () => {
   const words = new Proxy({}, { get: (_, word) => word });
   const names = { 13: "=1+1", 14: 'João; "Zé"' };
 
+  it("tells apart two members who share a nickname", async () => {
+    const fc = await quintaWithBooks({ profile: (n) => (names[n] ? { nickname: "Zé" } : {}) });
+    for (const person of fc.range(13, 14)) await fc.checkIn(person);
+    for (const name of ["finance", "attendance"]) {
+      const cells = sheetView(fc.sight(), fc.groupId, name, words).rows.flat();
+      expect(cells).toEqual(expect.arrayContaining(["Zé (P13)", "Zé (P14)"]));
+    }
+  });
+
   it("opens in a Brazilian Excel, with formulas as text and amounts as numbers", async () => {
     const fc = await quintaWithBooks({ profile: (n) => (names[n] ? { name: names[n] } : {}) });
     for (const person of fc.range(13, 14)) await fc.checkIn(person);
