@@ -10,7 +10,10 @@ export default {
       playwright: { config: "e2e/playwright.config.ts" },
     },
     "packages/core": {},
-    "apps/server": { entry: ["src/cli.ts", "src/testing/server-process-entry.ts"] },
+    "apps/server": {
+      entry: ["src/cli.ts", "src/testing/server-process-entry.ts"],
+      ignoreBinaries: ["caddy"],
+    },
     "apps/mobile": {
       // Metro picks a .web twin in place of the file that is imported, so nothing names it.
       entry: ["**/*.web.{ts,tsx}", "public/disk-probe.js", "testing/record-release.ts"],

@@ -42,8 +42,9 @@ export function bySmtp(
     });
     const signal = AbortSignal.timeout(deadlineMs);
     const mail = { from: mailFrom, to: { name: "", address }, subject, text, signal };
-    await transport.sendMail(mail).catch((error: Error & { responseCode?: number }) => {
-      throw underWay && !error.responseCode ? new Unconfirmed(error) : error;
+    await transport.sendMail(mail).catch((error: unknown) => {
+      const { responseCode } = error as { responseCode?: number };
+      throw underWay && !responseCode ? new Unconfirmed(error) : error;
     });
   };
 }

@@ -23,8 +23,9 @@ export function byWebhook(address: string, deadlineMs: number): Send {
       body,
       redirect: "manual",
       signal,
-    }).catch((error: Error & { cause?: { code?: string } }) => {
-      throw signal.aborted || HUNG_UP.has(error.cause?.code) ? new Unconfirmed(error) : error;
+    }).catch((error: unknown) => {
+      const { cause } = error as { cause?: { code?: string } };
+      throw signal.aborted || HUNG_UP.has(cause?.code) ? new Unconfirmed(error) : error;
     });
     // The status is the whole answer: what happens to the body afterwards changes nothing.
     await response.body?.cancel().catch(() => undefined);

@@ -88,7 +88,7 @@ describe("when a stranger has used up a number's limits", () => {
   test("by asking for codes, the owner still gets one", async () => {
     const own = phone();
     await own.signIn();
-    for (const _hour of [1, 2, 3]) {
+    for (let hour = 0; hour < 3; hour++) {
       server.clock.advance(HOUR);
       while ((await visitor().ask()).status === 200);
     }
@@ -142,7 +142,7 @@ describe("a resend", () => {
 
   test("that may have left makes each wrong try count twice", async () => {
     let judged = 0;
-    for (const _round of [1, 2]) {
+    for (let round = 0; round < 2; round++) {
       outcome = () => Promise.resolve();
       await resend(new Unconfirmed("Too slow"));
       for (let turn = 0; turn < 5; turn++) if ((await statusOf(wrongCode())) === 400) judged++;

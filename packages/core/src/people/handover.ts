@@ -44,7 +44,10 @@ export const answerGroupOffer = groupCommand(
       ctx.update("groups", group.id, { heirId: null });
       const owner = [{ userId: group.ownerId }];
       const facts = { groupId: group.id, membershipId: me.id };
-      if (!accept) return notify(ctx, owner, peopleNotices.offer_declined, facts);
+      if (!accept) {
+        notify(ctx, owner, peopleNotices.offer_declined, facts);
+        return;
+      }
       needRoomForGroup(ctx);
       handOver(ctx, group, ctx.userId);
       notify(ctx, owner, peopleNotices.offer_accepted, { ...facts, keyCleared: !!group.pixKey });
