@@ -4,7 +4,8 @@ import type { Reader } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { isRegular } from "../schedule/pattern";
 import type { Session } from "../schedule/rows";
-import { chargesIn, periodOf, stands } from "./ledger";
+import { expectedFrom } from "./figures";
+import { chargesIn, periodOf } from "./ledger";
 
 /** Oldest first. */
 export const billingChangesOf = (db: Reader, membershipId: string) =>
@@ -52,6 +53,7 @@ export function paysFor(db: Reader, game: Session, person: Membership): boolean 
   const days = changes.findLast(({ was, at }) => was === "monthly" && at <= game.endsAt)?.wasDays;
   if (days && !days.includes(game.seriesId)) return true;
   return !chargesIn(db, person.id, periodOf(game.date)).some(
-    (charge) => charge.kind === "monthly" && stands(charge) && charge.chargedAt <= game.endsAt,
+    (charge) =>
+      charge.kind === "monthly" && expectedFrom(charge) > 0 && charge.chargedAt <= game.endsAt,
   );
 }

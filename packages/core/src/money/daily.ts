@@ -13,6 +13,7 @@ import { notify } from "../notices/notify";
 import { isAdmin } from "../people/viewer";
 import type { Session } from "../schedule/rows";
 import { billingChangesOf, dateBillingChange, paysFor } from "./billing";
+import { expectedFrom } from "./figures";
 import {
   creditRead,
   dropCharge,
@@ -168,7 +169,8 @@ export const chargesFollowBilling = [
   }),
   // Waiving the month of someone who has since become daily leaves them its games to pay.
   whenSaved("charges", (ctx, charge, before) => {
-    if (charge.kind !== "monthly" || !before || stands(charge) === stands(before)) return;
+    if (charge.kind !== "monthly" || !before) return;
+    if (expectedFrom(charge) > 0 === expectedFrom(before) > 0) return;
     const left = billingChangesOf(ctx, charge.membershipId).find(({ was }) => was === "monthly");
     if (left) billAgain(ctx, ctx.need("memberships", charge.membershipId), left.at, charge.period);
   }),

@@ -21,6 +21,7 @@ import {
   makeCharge,
   periodOf,
   restoreCharge,
+  saveCharge,
 } from "./ledger";
 import { moneyNotices } from "./notices";
 import { canUndo } from "./payments";
@@ -151,6 +152,7 @@ export const cancelCharges = groupCommand(
   },
 );
 
+/** Forgives what is left of a charge. A part that was paid stays paid. */
 export const waiveCharge = groupCommand(
   { chargeId: rowId, waived: z.boolean() },
   {
@@ -164,7 +166,7 @@ export const waiveCharge = groupCommand(
       if (isOvertaken(ctx, { table: "charges", id: chargeId, groupId }, "waived")) return;
       if (waived === (charge.state === "waived")) return;
       if (!waived) liftWaiver(ctx, charge);
-      else if (charge.owed) dropCharge(ctx, chargeId, "waived");
+      else if (charge.owed) saveCharge(ctx, chargeId, { state: "waived" });
       else refuse("charge_settled");
     },
   },

@@ -19,8 +19,10 @@ export function entriesOf(db: Reader, match: { groupId: string; period?: string 
   };
 }
 
-export const expectedFrom = (charge: Charge) =>
-  stands(charge) && charge.kind !== "refund" ? charge.amountCents : 0;
+export function expectedFrom(charge: Charge): number {
+  if (charge.kind === "refund") return 0;
+  return stands(charge) ? charge.amountCents : charge.paidCents;
+}
 
 export const paidBackBy = (charge: Charge) =>
   stands(charge) && charge.kind === "refund" ? charge.amountCents : 0;

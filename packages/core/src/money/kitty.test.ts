@@ -88,6 +88,25 @@ describe("a payment of any amount", () => {
     expect([fc.statesOf(fc.p(3)), fc.creditOf(fc.p(3))]).toEqual([["paid", "paid"], 500]);
   });
 
+  it("stays paid when the owner waives the rest, unless its game is then cancelled", async () => {
+    const fc = await quintaWithBooks();
+    const edu = fc.p(13);
+    await fc.checkIn(edu);
+    await pay(fc, edu, 1000);
+    await fc.p(1).do("waiveCharge", { chargeId: fc.chargesOf(edu)[0].id, waived: true });
+    expect([fc.statesOf(edu), fc.creditOf(edu), fc.month().expected]).toEqual([
+      ["waived"],
+      0,
+      1000,
+    ]);
+    await fc.p(1).do("cancelGame");
+    expect([fc.statesOf(edu), fc.creditOf(edu), fc.month().expected]).toEqual([
+      ["waived"],
+      1000,
+      0,
+    ]);
+  });
+
   it("can come before any charge, which then uses it", async () => {
     const fc = await quintaWithBooks({ players: 3 });
     const advance = { paymentId: fc.backend.newId(), cents: 10_000, method: "pix" };

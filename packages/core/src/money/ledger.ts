@@ -144,7 +144,8 @@ export function dropCharge(
 
 /** A waiver is the owner's decision, which no cancellation or undone check-in overrides. */
 export function voidUnlessWaived(ctx: Context, id: string, calledOff = false): void {
-  if (ctx.need("charges", id).state !== "waived") dropCharge(ctx, id, "void", calledOff);
+  if (ctx.need("charges", id).state === "waived") dropCharge(ctx, id, "waived");
+  else dropCharge(ctx, id, "void", calledOff);
 }
 
 export function restoreCharge(ctx: Context, id: string): void {

@@ -32,8 +32,12 @@ export function groupTodayView({ db, now }: Sight, groupId: string): string {
 const debtsOf = (db: Reader, membershipId: string) =>
   [...db.where("charges", { membershipId, owed: true })].sort(oldestFirst).slice(0, MAX_CHARGES);
 
-/** Everyone who owes, from any month, by name. Those in `keptIds` stay once they have paid. */
-export function debtorsView({ db, now }: Sight, groupId: string, keptIds: string[] = []) {
+/** Everyone who owes, from any month, by name. Whoever made one of these payments stays too. */
+export function debtorsView({ db, now }: Sight, groupId: string, paymentIds: string[]) {
+  const keptIds = paymentIds.flatMap((id) => {
+    const payment = db.get("payments", db.get("secondMarks", id)?.paymentId ?? id);
+    return payment && !isReversed(db, payment.id) ? payment.membershipId : [];
+  });
   const owing = db.where("charges", { groupId, owed: true }).map((charge) => charge.membershipId);
   return [...new Set([...owing, ...keptIds])]
     .flatMap((id) => db.get("memberships", id) ?? [])

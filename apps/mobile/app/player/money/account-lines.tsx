@@ -60,14 +60,19 @@ export function AccountCharge({ charge, status, cancelIds, mayWaive, onPaid }: C
         />
       )}
       {charge.owed && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {mayWaive && !refund && (
-            <Button small variant="outline" title={t("money.waive")} onPress={() => waive(true)} />
+            <Button
+              small
+              variant="outline"
+              title={t(charge.paidCents > 0 ? "money.waiveRest" : "money.waive")}
+              onPress={() => waive(true)}
+            />
           )}
           <Button
             small
             variant="action"
-            className="flex-1"
+            className="grow"
             title={t("money.markPaid")}
             onPress={onPaid}
           />

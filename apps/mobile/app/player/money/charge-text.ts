@@ -15,7 +15,8 @@ export function chargeTitle(charge: Charge, guest: Membership | null = null): st
 /** Its amount, and what is left of it when a part was paid. */
 export function chargeAmount({ amountCents, paidCents, owed }: Charge): string {
   const amount = formatMoney(amountCents);
-  if (!owed || paidCents === 0) return amount;
+  if (paidCents === 0 || paidCents === amountCents) return amount;
+  if (!owed) return t("money.paidPart", { amount, paid: formatMoney(paidCents) });
   return t("money.partlyPaid", { amount, due: formatMoney(amountCents - paidCents) });
 }
 

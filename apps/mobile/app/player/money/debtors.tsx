@@ -16,20 +16,24 @@ import { PersonPicker } from "../lists/person-picker";
 import { linesUnder } from "./charge-text";
 import { MethodChips, undoMark, useMarkPaid, type Marked } from "./mark-paid";
 
+type Tick = Marked & Pick<Debtor, "status">;
+
 type Props = { groupId: string; onOpen: (membershipId: string) => void };
 
 /** Who owes, from any month. Whoever is ticked stays in place, so the next row is under the thumb. */
 export function Debtors({ groupId, onOpen }: Props) {
   const { t } = useTranslation();
-  const [ticks, setTicks] = useState<Record<string, Marked>>({});
+  const [ticks, setTicks] = useState<Record<string, Tick>>({});
   const [method, setMethod] = useState<Method>("cash");
   const [picking, setPicking] = useState(false);
-  const debtors = useScreenfulFirst(useView(debtorsView, groupId, Object.keys(ticks)));
+  const ticked = Object.values(ticks).flatMap(({ paymentIds }) => paymentIds);
+  const debtors = useScreenfulFirst(useView(debtorsView, groupId, ticked));
   const { mark, question } = useMarkPaid(groupId);
 
-  function toggle({ person, charges }: Debtor) {
+  function toggle({ person, charges, status }: Debtor) {
     const tick = ticks[person.id];
-    const keep = (marked: Marked) => setTicks((all) => ({ ...all, [person.id]: marked }));
+    const keep = (marked: Marked) =>
+      setTicks((all) => ({ ...all, [person.id]: { ...marked, status } }));
     if (charges.length > 0) mark(nameOf(person), charges, method, keep);
     else if (tick) undoMark(tick);
   }
@@ -71,12 +75,14 @@ export function Debtors({ groupId, onOpen }: Props) {
   );
 }
 
-type RowProps = { debtor: Debtor; tick?: Marked; onOpen: () => void; onToggle: () => void };
+type RowProps = { debtor: Debtor; tick?: Tick; onOpen: () => void; onToggle: () => void };
 
 function DebtorRow({ debtor, tick, onOpen, onToggle }: RowProps) {
   const { t } = useTranslation();
-  const { person, status, dueCents } = debtor;
+  const { person, dueCents } = debtor;
   const paid = dueCents === 0;
+  // Its word keeps its room once paid, or a long name would wrap anew and move the rows below.
+  const { status } = (paid && tick) || debtor;
   const cents = paid ? (tick?.cents ?? 0) : dueCents;
   const figure = t(paid ? "money.paidAmount" : "money.owes", { amount: formatMoney(cents) });
   const notable = (status === "late" || status === "claimed") && t(`money.status.${status}`);
@@ -87,7 +93,12 @@ function DebtorRow({ debtor, tick, onOpen, onToggle }: RowProps) {
       onPress={onOpen}
       right={
         notable && (
-          <Text variant="tiny" color={status === "late" ? "danger" : "action"}>
+          <Text
+            variant="tiny"
+            aria-hidden={paid}
+            className={paid ? "opacity-0" : ""}
+            color={status === "late" ? "danger" : "action"}
+          >
             {notable}
           </Text>
         )

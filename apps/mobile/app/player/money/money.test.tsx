@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp, standInQuinta } from "@/testing/app";
 
 async function press(name) {
@@ -30,6 +30,20 @@ it("lets the organizer settle their own dues with no Pix", async () => {
 
   expect(await screen.findByText("A receber: R$ 60,00")).toBeOnTheScreen();
   expect(screen.queryByText("Sua conta")).toBeNull();
+});
+
+it("lets an archived group's debts be paid and marked", async () => {
+  const fc = await standInQuinta({ players: 3 });
+  await fc.at("02/06 09:00");
+  await fc.p(1).do("archiveGroup", { archived: true });
+  await renderApp(fc, fc.p(2), `/g/${fc.groupId}?tab=finance`);
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "P03 pagou" }));
+  await press("Pagar com Pix");
+  await press("Já paguei");
+
+  const states = () => fc.db.where("charges", {}).map(({ state }) => state);
+  await waitFor(() => expect(states().sort()).toEqual(["claimed", "open", "paid"]));
 });
 
 it("leaves the free plan when a purchase is cancelled", async () => {

@@ -16,7 +16,7 @@ function checkCharge(db: Reader, charge: Charge): void {
     shares.every((share) => share.membershipId === membershipId),
     "nobody's money pays another's charge",
   );
-  must(paidCents <= (stands(charge) ? amountCents : 0), "no charge holds more than it needs");
+  must(paidCents <= (state === "void" ? 0 : amountCents), "no charge holds more than it needs");
   must((state === "paid") === (paidCents === amountCents), "paid means paid in full");
   if (charge.claimId) {
     must(db.get("pixCards", charge.claimId)?.state === "claimed", "an admin can answer each claim");
