@@ -7,6 +7,7 @@ const CORE_LAYERS = [
   ...[
     "night",
     "money",
+    "links",
     "keepers",
     "chat",
     "overview",

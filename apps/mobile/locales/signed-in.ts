@@ -12,6 +12,7 @@ import * as keepers from "./keepers";
 import * as intro from "./intro";
 import * as invite from "./invite";
 import * as keeperMode from "./keeper-mode";
+import * as links from "./links";
 import * as lists from "./lists";
 import * as members from "./members";
 import * as money from "./money";
@@ -35,6 +36,7 @@ const texts = (language: Language) => ({
   intro: intro[language],
   invite: invite[language],
   keeperMode: keeperMode[language],
+  links: links[language],
   lists: lists[language],
   members: members[language],
   money: money[language],
@@ -51,6 +53,7 @@ const texts = (language: Language) => ({
     ...people[language].refusals,
     ...schedule[language].refusals,
     ...attendance[language].refusals,
+    ...links[language].refusals,
     ...lists[language].refusals,
     ...money[language].refusals,
     ...plans[language].refusals,
@@ -64,6 +67,7 @@ const texts = (language: Language) => ({
     ...people[language].commands,
     ...schedule[language].commands,
     ...attendance[language].commands,
+    ...links[language].commands,
     ...lists[language].commands,
     ...money[language].commands,
     ...plans[language].commands,

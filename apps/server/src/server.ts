@@ -10,6 +10,7 @@ import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
 import { addKeeperRoutes } from "./keepers/routes";
 import { addDeliveries } from "./notices/sending";
+import { keepNames } from "./pages/game/keep-names";
 import { PAGE_ROUTES } from "./pages/routes";
 import { addPages } from "./pages/site";
 import { repeat } from "./repeat";
@@ -66,7 +67,9 @@ async function serve(database: Database, options: ServerOptions) {
   sync.onNewEpoch(reconnectAll);
 
   addHealthRoute(app, database);
-  addSyncRoute(app, syncing);
+  addSyncRoute(app, syncing, (request, headers) =>
+    keepNames(sync, request, credentials.browserKey(headers)),
+  );
   addSignInRoutes(app, {
     database,
     clock,

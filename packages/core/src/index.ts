@@ -3,6 +3,7 @@ export * from "./chat";
 export * from "./engine";
 export * from "./input";
 export * from "./keepers";
+export * from "./links";
 export * from "./lists";
 export * from "./money";
 export * from "./night";

@@ -4,6 +4,7 @@ import { chat } from "./chat/topic";
 import type { Tables } from "./engine/table";
 import type { Topic } from "./engine/topic";
 import { keepers } from "./keepers/topic";
+import { links } from "./links/topic";
 import { lists } from "./lists/topic";
 import { money } from "./money/topic";
 import { night } from "./night/topic";
@@ -11,7 +12,18 @@ import { notices } from "./notices/topic";
 import { people } from "./people/topic";
 import { schedule } from "./schedule/topic";
 
-const topics: Topic[] = [people, schedule, attendance, lists, money, keepers, night, chat, notices];
+const topics: Topic[] = [
+  people,
+  schedule,
+  attendance,
+  lists,
+  money,
+  links,
+  keepers,
+  night,
+  chat,
+  notices,
+];
 
 export const tables: Tables = {
   ...people.tables,
@@ -19,6 +31,7 @@ export const tables: Tables = {
   ...attendance.tables,
   ...lists.tables,
   ...money.tables,
+  ...links.tables,
   ...keepers.tables,
   ...night.tables,
   ...chat.tables,
@@ -31,6 +44,7 @@ export const commands = {
   ...attendance.commands,
   ...lists.commands,
   ...money.commands,
+  ...links.commands,
   ...keepers.commands,
   ...night.commands,
   ...chat.commands,

@@ -6,7 +6,7 @@ const pt = {
   preview: { title: "Pelada", description: "Toque para abrir. Não precisa instalar nada." },
   gone: {
     heading: "Este link não vale mais",
-    text: "Ele foi trocado, venceu ou veio pela metade. Peça um novo a quem mandou.",
+    text: "Ele foi trocado, venceu ou veio pela metade. Peça um novo a quem mandou. Se acabou de chegar, tente de novo em instantes.",
   },
   trouble: "Não deu certo",
   back: "Voltar",
@@ -52,7 +52,7 @@ const en: typeof pt = {
   preview: { title: "Pelada", description: "Tap to open. There is nothing to install." },
   gone: {
     heading: "This link no longer works",
-    text: "It was replaced, has expired or came cut short. Ask whoever sent it for a new one.",
+    text: "It was replaced, has expired or came cut short. Ask whoever sent it for a new one. If it has only just arrived, try again in a moment.",
   },
   trouble: "That did not work",
   back: "Back",

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from "node:http";
 import {
   ApiError,
   mismatchOf,
@@ -28,7 +29,11 @@ export async function answerSync(
   });
 }
 
-export function addSyncRoute(app: App, parts: SyncParts): void {
+export function addSyncRoute(
+  app: App,
+  parts: SyncParts,
+  afterSync: (request: SyncRequest, headers: IncomingHttpHeaders) => Promise<void>,
+): void {
   app.post(
     "/sync",
     {
@@ -50,6 +55,10 @@ export function addSyncRoute(app: App, parts: SyncParts): void {
       // The schema documents the answer; checking every row again would only slow the hot path.
       serializerCompiler: () => (answer) => JSON.stringify(answer),
     },
-    (request) => answerSync(parts, request.userId, request.body),
+    async (request) => {
+      const answer = await answerSync(parts, request.userId, request.body);
+      await afterSync(request.body, request.headers);
+      return answer;
+    },
   );
 }

@@ -6,6 +6,7 @@ import * as attendance from "../database/schema/attendance";
 import * as chat from "../database/schema/chat";
 import * as edits from "../database/schema/edits";
 import * as keepers from "../database/schema/keepers";
+import * as links from "../database/schema/links";
 import * as match from "../database/schema/match";
 import * as money from "../database/schema/money";
 import * as notices from "../database/schema/notices";
@@ -19,6 +20,7 @@ export const SCHEMA: { [T in TableName]: PgTable & { $inferSelect: Rows[T] } } =
   ...schedule,
   ...attendance,
   ...money,
+  ...links,
   ...keepers,
   ...match,
   ...chat,

@@ -1,5 +1,7 @@
 export { acceptedLines, canBeGuest, changesSomething, newAnswerOf } from "./accept";
 export { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
+export { LIST_PAGE, listPathOf } from "./list-link";
+export type { ListLinks } from "./list-link";
 export { personName } from "./name-only";
 export type { ListAnswer } from "./parse";
 export { pastePreview } from "./preview";

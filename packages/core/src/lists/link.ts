@@ -1,3 +1,4 @@
+import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
@@ -15,6 +16,15 @@ declare module "../engine/refusal" {
 export const hasNoAccount = ({ kind }: Membership) => kind === "nameOnly" || kind === "guest";
 
 /** Attendance, money and matches move the person's history when they see `linkedTo` set. */
+export function linkToAccount(ctx: Context, person: Membership, member: Membership): void {
+  ctx.update("memberships", person.id, { linkedTo: member.id, active: false, barred: false });
+  // What admins set on the name carries over, unless they have since set it on the account.
+  if (member.rating === DEFAULT_RATING) {
+    ctx.update("memberships", member.id, { rating: person.rating });
+  }
+  if (person.billing === "monthly") ctx.update("memberships", member.id, { billing: "monthly" });
+}
+
 export const linkPerson = groupCommand(
   { membershipId: rowId, memberId: rowId },
   {
@@ -32,13 +42,7 @@ export const linkPerson = groupCommand(
       }
       const member = onRoster(ctx, groupId, memberId);
       if (!hasNoAccount(person) || member.kind !== "member") refuse("not_allowed");
-      ctx.update("memberships", person.id, { linkedTo: member.id, active: false, barred: false });
-      // What admins set on the name carries over, unless they have since set it on the account.
-      if (member.rating === DEFAULT_RATING) {
-        ctx.update("memberships", member.id, { rating: person.rating });
-      }
-      if (person.billing === "monthly")
-        ctx.update("memberships", member.id, { billing: "monthly" });
+      linkToAccount(ctx, person, member);
     },
   },
 );

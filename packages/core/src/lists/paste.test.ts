@@ -7,6 +7,7 @@ import { acceptedLines } from "./accept";
 import { personName } from "./name-only";
 import { parseAttendanceList } from "./parse";
 import { pastePreview } from "./preview";
+import { listPathOf } from "./list-link";
 import { sharedListView } from "./share";
 import { linkChoicesView } from "./views";
 
@@ -167,7 +168,7 @@ describe("the shared list", () => {
       "❌ *Não vão* (1)",
       "1. Caio Prado",
       "",
-      `🔗 Confirme aqui: https://pelada.example/j/${club.inviteCode}/${club.sessionId}`,
+      `🔗 Confirme aqui: https://pelada.example${listPathOf(club.db, club.db.get("groups", club.groupId), club.sessionId)}`,
     ]);
     expect(parseAttendanceList(club.share("en")).entries.map(({ answer }) => answer)).toEqual([
       "in",

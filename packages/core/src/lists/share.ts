@@ -1,10 +1,10 @@
 import { inOrder } from "../attendance/queues";
 import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
-import { invitePath } from "../input";
 import type { Language } from "../input/language";
 import { labelsOf, peopleOfGame } from "./labels";
 import { MAX_LIST_PEOPLE } from "./limits";
+import { listPathOf } from "./list-link";
 
 /** They live beside the parser, which has to read them back. */
 const HEADINGS: [AttendanceStatus, Record<Language, string>][] = [
@@ -48,6 +48,6 @@ export function sharedListView({ db }: Sight, sessionId: string, wording: Wordin
   return [
     `🏆 *${group.name}*\n📅 ${when}\n📍 ${game.venueName}`,
     ...sections,
-    `🔗 ${CALL[language]}: ${origin}${invitePath(group.inviteCode, game.id)}`,
+    `🔗 ${CALL[language]}: ${origin}${listPathOf(db, group, game.id)}`,
   ].join("\n\n");
 }

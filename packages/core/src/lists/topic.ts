@@ -2,11 +2,19 @@ import type { Topic } from "../engine/topic";
 import { aliases, eraseOtherNames } from "./aliases";
 import { applyPastedList } from "./apply";
 import { linkPerson } from "./link";
+import { listLinks, makeListLinks, replaceListLink, setListLinks } from "./list-link";
 import { addNameOnlyMembers, renamePerson } from "./name-only";
 
 export const lists = {
-  tables: { aliases },
-  commands: { addNameOnlyMembers, renamePerson, linkPerson, applyPastedList },
-  reactions: [eraseOtherNames],
+  tables: { aliases, listLinks },
+  commands: {
+    addNameOnlyMembers,
+    renamePerson,
+    linkPerson,
+    applyPastedList,
+    setListLinks,
+    replaceListLink,
+  },
+  reactions: [eraseOtherNames, makeListLinks],
   timers: [],
 } satisfies Topic;

@@ -50,7 +50,11 @@ export const moneyFollowsLinks = whenSaved("memberships", (ctx, person, before) 
     query("shares", { membershipId: person.id }),
     query("charges", { membershipId: person.id }),
     query("charges", { membershipId: memberId }),
+    query("pixCards", { payerId: person.id }),
   ]);
+  for (const { id } of ctx.where("pixCards", { payerId: person.id })) {
+    ctx.update("pixCards", id, { payerId: memberId });
+  }
   // Made anew, since only its removal takes a row off the former host's phone.
   for (const share of ctx.where("shares", { membershipId: person.id })) {
     ctx.remove("shares", share.id);

@@ -216,6 +216,7 @@ export const charges: Table<Charge> = {
     ["membershipId"],
     ["membershipId", "owed"],
     ["membershipId", "period"],
+    ["payerId", "owed"],
     ["groupId"],
     ["groupId", "period"],
   ],
@@ -251,6 +252,7 @@ export const shares: Table<Share> = {
 
 export const pixCards: Table<PixCard> = {
   scopes: ["groupId"],
+  lookups: [["payerId"], ["payerId", "state"]],
   current: { state: "claimed" },
   show: (card, viewer) => toAdminsAnd(card, viewer, card.payerId),
 };

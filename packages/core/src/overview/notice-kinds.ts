@@ -1,6 +1,7 @@
 import { attendanceNotices } from "../attendance/notices";
 import { chatNotices } from "../chat/notices";
 import { keeperNotices } from "../keepers/notices";
+import { linkNotices } from "../links/notices";
 import { moneyNotices } from "../money/notices";
 import { nightNotices } from "../night/notices";
 import type { Kind } from "../notices/kind";
@@ -13,6 +14,7 @@ export const NOTICE_KINDS: readonly Kind[] = [
   attendanceNotices,
   nightNotices,
   moneyNotices,
+  linkNotices,
   keeperNotices,
   chatNotices,
 ].flatMap((topic) => Object.values<Kind>(topic));

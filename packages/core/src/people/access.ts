@@ -33,7 +33,7 @@ export function hasRank(me: Membership, rank: Rank): boolean {
 /** A stranger learns nothing, not even that the group exists. */
 export function enterGroup(ctx: Context<string>, groupId: string, rank: Rank): InGroup {
   const me = ctx.get("memberships", membershipIdOf(groupId, ctx.userId));
-  if (!me || (!me.active && rank !== "former")) refuse("not_a_member");
+  if (me?.groupId !== groupId || (!me.active && rank !== "former")) refuse("not_a_member");
   if (!hasRank(me, rank)) refuse("not_allowed");
   return { group: ctx.need("groups", groupId), me };
 }

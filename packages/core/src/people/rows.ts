@@ -104,7 +104,13 @@ export function groupIdOf(founderId: string, key: string): string {
   return derivedId("group", founderId, key);
 }
 
+const NO_ACCOUNT = "name:";
+
+/** Stands for a user's id when a page acts, or looks, for one person of one group. */
+export const actorWithNoAccount = (membershipId: string) => NO_ACCOUNT + membershipId;
+
 export function membershipIdOf(groupId: string, userId: string): string {
+  if (userId.startsWith(NO_ACCOUNT)) return userId.slice(NO_ACCOUNT.length);
   return derivedId("membership", groupId, userId);
 }
 

@@ -14,7 +14,7 @@ export function groupView(
 ): { group: Group; me: Membership } | null {
   const group = db.get("groups", groupId);
   const me = db.get("memberships", membershipIdOf(groupId, userId));
-  return group && me ? { group, me } : null;
+  return group && me?.groupId === groupId ? { group, me } : null;
 }
 
 /** What the group calls someone, with what tells them from a namesake; null for a deleted account. */

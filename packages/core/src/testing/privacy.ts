@@ -52,6 +52,9 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
     return members(row, who) && { but: ["rating", "barred", "leftOwing"] };
   },
   aliases: admins,
+  listLinks: ({ id }, who) => who.member(id),
+  heldNames: (row, who) => admins(row, who) && { but: ["browser"] },
+  personLinks: admins,
   edits: () => false,
 
   schedules: ({ id }, who) => who.member(id),

@@ -1,4 +1,6 @@
 import { DAY } from "../engine/time";
+import { answerErrand } from "../links/answering";
+import { listSecretOf } from "../lists/list-link";
 import { asSeen } from "../money/seen";
 import type { Backend } from "./backend";
 import { withKeepers } from "./hiring";
@@ -36,6 +38,7 @@ export async function sampleGroup(backend: Backend) {
   await converse(fc, fc.groupId, "Quem leva os coletes?");
   await converse(fc, bookedInviteId, "Chega às 19h45?");
   await tidyUp(fc);
+  await answerByLink(fc);
 
   await fc.at("07/01 19:50");
   await owner.do("cancelGame", { sessionId: fc.weekly(4), reason: "Quadra em reforma" });
@@ -99,4 +102,17 @@ async function tidyUp({ p, backend }: Quinta): Promise<void> {
     lastDate: "2027-02-02",
   });
   await p(8).do("cancelAway", { absenceId: dropped });
+}
+
+async function answerByLink({ p, backend, groupId, sessionId }: Quinta): Promise<void> {
+  const { service, newId } = backend;
+  const as = { id: newId(), typed: "Tadeu" };
+  const errand = await service.look((db, now) => {
+    const group = db.get("groups", groupId);
+    const secret = (group && listSecretOf(db, group, sessionId)) ?? "";
+    const caller = { by: "list", secret, userId: null, browser: "a made-up browser" } as const;
+    return answerErrand(db, now, caller, { going: false, revision: 0, sawPromotion: false, as });
+  });
+  if (errand) await service.attempt(errand);
+  await p(1).do("makeAnswerLink", { linkId: newId(), membershipId: as.id });
 }

@@ -10,6 +10,7 @@ import type { Dice, Play, Turn } from "./play";
 import { attendancePlay } from "./plays/attendance";
 import { chatPlay } from "./plays/chat";
 import { keepersPlay } from "./plays/keepers";
+import { linksPlay } from "./plays/links";
 import { listsPlay } from "./plays/lists";
 import { moneyPlay } from "./plays/money";
 import { nightPlay } from "./plays/night";
@@ -24,6 +25,7 @@ export const PLAYS = {
   attendance: attendancePlay,
   lists: listsPlay,
   money: moneyPlay,
+  links: linksPlay,
   keepers: keepersPlay,
   match: nightPlay,
   chat: chatPlay,

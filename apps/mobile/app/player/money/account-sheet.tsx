@@ -13,6 +13,7 @@ import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { newId } from "@/services/ids";
+import { EndPayLinks } from "../links/charge-button";
 import { AccountCharge, AccountPayments } from "./account-lines";
 import { AmountSheet } from "./amount-sheet";
 import { MethodChips, offerUndo, useMarkPaid } from "./mark-paid";
@@ -102,6 +103,7 @@ export function AccountSheet({ groupId, membershipId, period, onClose }: Props) 
       {charges.length + account.payments.length === 0 && (
         <Text variant="caption">{t("money.nothingThisMonth")}</Text>
       )}
+      <EndPayLinks person={person} />
       {typing === "payment" && (
         <AmountSheet
           title={t("money.payment.title")}

@@ -12,6 +12,7 @@ import { Text } from "@/component/text";
 import { useScreenfulFirst } from "@/component/use-screenful";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
+import { ChargeButton } from "../links/charge-button";
 import { PersonPicker } from "../lists/person-picker";
 import { linesUnder } from "./charge-text";
 import { MethodChips, undoMark, useMarkPaid, type Marked } from "./mark-paid";
@@ -104,19 +105,24 @@ function DebtorRow({ debtor, tick, onOpen, onToggle }: RowProps) {
         )
       }
       action={
-        <Pressable
-          role="checkbox"
-          aria-checked={paid}
-          aria-label={t("money.debtors.tick", { name: nameOf(person) })}
-          onPress={onToggle}
-          className="h-12 w-12 items-center justify-center active:opacity-60"
-        >
-          <Icon
-            name={paid ? "checkmark-circle" : "ellipse-outline"}
-            size={34}
-            color={paid ? "going" : "steel"}
-          />
-        </Pressable>
+        <>
+          {!paid && status !== "claimed" && person.name !== null && (
+            <ChargeButton person={person} />
+          )}
+          <Pressable
+            role="checkbox"
+            aria-checked={paid}
+            aria-label={t("money.debtors.tick", { name: nameOf(person) })}
+            onPress={onToggle}
+            className="h-12 w-12 items-center justify-center active:opacity-60"
+          >
+            <Icon
+              name={paid ? "checkmark-circle" : "ellipse-outline"}
+              size={34}
+              color={paid ? "going" : "steel"}
+            />
+          </Pressable>
+        </>
       }
     />
   );

@@ -7,6 +7,7 @@ import { ListRow } from "@/component/list-row";
 import { Pane } from "@/component/screen";
 import { useView } from "@/data/views";
 import { GameKeepers } from "@/app/shared/keepers/game-keepers";
+import { CallButtons } from "../links/call-buttons";
 import { ListActions } from "../lists/list-actions";
 import { NightActions } from "../night/night-actions";
 import { GameGlance } from "../schedule/game-glance";
@@ -48,6 +49,7 @@ function Game({ list }: { list: GameList }) {
       {keeperLost && <GameKeepers {...ids} />}
       <TheList list={list} />
       {!list.over && <ListActions {...ids} />}
+      {list.can.nudge && <CallButtons {...ids} />}
       {!keeperLost && <GameKeepers {...ids} />}
       {!list.underWay && night}
       <MoreActions list={list} />

@@ -1,4 +1,4 @@
-import { parseInviteLink } from "@pelada/core";
+import { LIST_PAGE, PAGES_ROOT, parseInviteLink } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -29,7 +29,15 @@ export function PasteLink({ onClose }: { onClose: () => void }) {
         autoFocus
         label={t("people.join.label")}
         hint={t("people.join.hint")}
-        error={unreadable ? t("people.join.unreadable") : undefined}
+        error={
+          unreadable
+            ? t(
+                text.includes(PAGES_ROOT + LIST_PAGE)
+                  ? "links.notAnInvite"
+                  : "people.join.unreadable",
+              )
+            : undefined
+        }
         icon="link"
         autoCapitalize="none"
         autoCorrect={false}

@@ -71,6 +71,7 @@ export const charges = pgTable(
     uniqueIndex().on(table.sessionId, table.membershipId),
     index().on(table.membershipId, table.owed),
     index().on(table.membershipId, table.period),
+    index().on(table.payerId, table.owed),
     index().on(table.groupId, table.period),
     index().on(table.groupId, table.owed),
     oneOf("charges_state", table.state, ["open", "claimed", "paid", "waived", "void"]),
@@ -165,7 +166,11 @@ export const pixCards = pgTable(
     createdAt: instant().notNull(),
     version: version().notNull(),
   },
-  (table) => [byVersion(table.groupId, table.version), index().on(table.groupId, table.state)],
+  (table) => [
+    byVersion(table.groupId, table.version),
+    index().on(table.groupId, table.state),
+    index().on(table.payerId, table.state),
+  ],
 );
 
 export const expenses = pgTable(

@@ -34,6 +34,10 @@ export const listsPlay: Play<typeof lists> = {
       const people = acceptedLines(lines, newId);
       return people.length > 0 ? { groupId, sessionId, people } : null;
     },
+    setListLinks: ({ place, dice }) =>
+      place && { groupId: place.group.id, enabled: dice.chance(70) },
+    replaceListLink: ({ place, newId }) =>
+      place?.game && { groupId: place.group.id, sessionId: place.game.id, key: newId() },
     linkPerson(turn) {
       const person = turn.place && someoneWithNoAccount(turn, turn.place.group.id);
       const member = person && turn.dice.pick(roster(turn.db, person.groupId));

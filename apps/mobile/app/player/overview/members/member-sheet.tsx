@@ -13,6 +13,7 @@ import { act } from "@/data/ops";
 import { bothNamesOf, nameOf } from "@/locales/names";
 import { MonthChargeOffer } from "../../money/month-charge-offer";
 import { AttendanceRecord } from "../../attendance/attendance-record";
+import { OwnLink } from "../../links/own-link";
 import { LinkPerson } from "../../lists/link-person";
 import { ratingText, standingOf } from "./member-row";
 import { RegularDays } from "./regular-days";
@@ -61,6 +62,7 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
 
   return (
     <Sheet title={bothNamesOf(person)} subtitle={standingOf(person)} onClose={onClose}>
+      {admin && <OwnLink group={group} person={person} />}
       {owner && (
         <ChoiceChips
           wrap

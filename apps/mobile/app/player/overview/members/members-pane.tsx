@@ -13,6 +13,7 @@ import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { shareInvite } from "../../people/invite-message";
+import { GroupLinks } from "../../links/group-links";
 import { ListedTwice } from "../../lists/listed-twice";
 import { RosterActions } from "../../lists/roster-actions";
 import { MemberRow } from "./member-row";
@@ -51,6 +52,7 @@ export function MembersPane({ group, me }: { group: Group; me: Membership }) {
               }
             />
             {live && isAdmin(me) && <RosterActions groupId={group.id} />}
+            {live && isAdmin(me) && <GroupLinks groupId={group.id} onOpen={setOpenId} />}
             <ListedTwice groupId={group.id} />
           </View>
         }

@@ -1,0 +1,149 @@
+import { html } from "hono/html";
+import { DATE_WORDS, localDate, localTime, type GamePage } from "@pelada/core";
+import type { Page } from "../frame";
+import { field, form, note } from "../parts";
+import type { Visit } from "../visit";
+import { GAME_WORDS } from "./words";
+
+type Game = NonNullable<GamePage["game"]>;
+
+/** Why the last form did nothing, and what was typed in it. */
+export interface Trouble {
+  error?: string;
+  typed?: string;
+}
+
+const moment = ({ language }: Visit, instant: number, zone: string) =>
+  DATE_WORDS[language].dateAndTime(localDate(instant, zone), localTime(instant, zone));
+
+/** What the page showed, which the answer is about. */
+const shown = (game: Game) => ({
+  game: game.id,
+  revision: String(game.revision),
+  promoted: game.standing?.unseen === "promotion" ? "1" : "",
+});
+
+function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Game) {
+  if (!standing) return [];
+  const words = GAME_WORDS[visit.language];
+  const { status, position, heldUntil } = standing;
+  const unseen = takesAnswers && standing.unseen;
+  const priority = heldUntil === null ? "" : words.heldUntil(moment(visit, heldUntil, zone));
+  return [
+    status === "confirmed" &&
+      note("good", unseen === "promotion" ? words.promoted : words.confirmed),
+    status === "waitlist" && note("warn", `${words.waiting(position)} ${priority}`),
+    status === "declined" && note("plain", words.declined),
+    status === "hired" && note("good", words.hired),
+    unseen === "change" && note("warn", words.changed),
+  ];
+}
+
+function nameChooser({ language }: Visit, { choices }: GamePage, typed?: string) {
+  const words = GAME_WORDS[language];
+  const label = choices.length > 0 ? words.otherName : words.typeName;
+  const chip = ({ id, name }: GamePage["choices"][number]) =>
+    html`<label><input type="radio" name="person" value="${id}" /><span>${name}</span></label>`;
+  return html`<fieldset>
+      <legend>${words.who}</legend>
+      ${choices.length > 0 && html`<div class="chips">${choices.map(chip)}</div>`}
+    </fieldset>
+    ${field({ name: "typed", label, value: typed, autocomplete: "name" })}`;
+}
+
+function answerCard(visit: Visit, view: GamePage, game: Game, typed?: string) {
+  const words = GAME_WORDS[visit.language];
+  if (game.cancelled) return note("bad", words.cancelled);
+  if (!game.takesAnswers) return note("plain", words.started);
+  if (view.removed) return note("bad", words.refusals.removed_from_group ?? words.refused);
+  const canConfirm = game.standing?.canConfirm ?? game.opensAt === null;
+  const question = view.asksName
+    ? nameChooser(visit, view, typed)
+    : html`<h2>${view.myName ? words.ask(view.myName) : words.askAnyone}</h2>
+        ${!view.myName && html`<p class="muted">${words.joins}</p>`}`;
+  const content = html`${question} ${standingNotes(visit, game)}
+    ${game.opensAt !== null && note("plain", words.opens(moment(visit, game.opensAt, game.zone)))}
+    <div class="pair held">
+      ${canConfirm && html`<button class="going" name="going" value="1">${words.going}</button>`}
+      <button class="danger" name="going" value="0">${words.notGoing}</button>
+    </div>`;
+  return html`<section class="card main">${form(visit, content, shown(game))}</section>`;
+}
+
+function lists({ language }: Visit, { list, capacity }: Game) {
+  const words = GAME_WORDS[language];
+  return (Object.keys(words.lists) as (keyof typeof list)[]).map((part) => {
+    const people = list[part];
+    const count = part === "confirmed" ? `${people.length}/${capacity}` : people.length;
+    const items = people.map(({ name, isMe }) =>
+      isMe ? html`<li><b>${name} (${words.you})</b></li>` : html`<li>${name}</li>`,
+    );
+    if (people.length === 0 && part !== "confirmed") return null;
+    return html`<section class="card">
+      <h2>${words.lists[part]} (${count})</h2>
+      ${
+        people.length > 0
+          ? html`<ol>
+              ${items}
+            </ol>`
+          : html`<p class="muted">${words.nobody}</p>`
+      }
+    </section>`;
+  });
+}
+
+function accountOffer(visit: Visit, { heldName, groupId, game }: GamePage) {
+  const words = GAME_WORDS[visit.language];
+  const button = (text: string, want: string) =>
+    form(visit, html`<button class="outline">${text}</button>`, { want });
+  const inApp = groupId && `/g/${groupId}${game ? `/game/${game.id}` : ""}`;
+  return html`${
+    heldName &&
+    html`<section class="card">
+      <p>${visit.userId ? words.isItYou(heldName) : words.keepWhy}</p>
+      ${button(visit.userId ? words.itIsMe(heldName) : words.keep, "keep")}
+      <p class="muted">${words.notYou(heldName)}</p>
+    </section>`
+  }
+  ${inApp && html`<a class="button outline" href="${inApp}">${words.openApp}</a>`}`;
+}
+
+function headOf({ language }: Visit, { groupName }: GamePage, game: Game) {
+  const dates = DATE_WORDS[language];
+  return {
+    over: groupName,
+    heading: `${dates.longDate(game.date)} · ${game.startTime}`,
+    under: [game.venueName],
+    preview: GAME_WORDS[language].preview(dates.dateAndTime(game.date, game.startTime)),
+  };
+}
+
+export function gamePage(visit: Visit, view: GamePage, { error, typed }: Trouble = {}): Page {
+  const words = GAME_WORDS[visit.language];
+  const { game } = view;
+  const trouble = error && note("bad", error);
+  if (!game) {
+    const body = html`${trouble} ${note("plain", words.noGameText)} ${accountOffer(visit, view)}`;
+    return { over: view.groupName, heading: words.noGame, body };
+  }
+  const signIn = html`<button class="text">${words.signIn}</button>`;
+  return {
+    ...headOf(visit, view, game),
+    status: error ? 409 : 200,
+    body: html`${trouble} ${answerCard(visit, view, game, typed)}
+    ${view.asksName && form(visit, signIn, { want: "signIn" })} ${lists(visit, game)}
+    ${accountOffer(visit, view)}`,
+  };
+}
+
+/** Giving up a place that someone is waiting for cannot be undone, so it is asked first. */
+export function giveUpPage(visit: Visit, view: GamePage, game: Game, what: "place" | "turn"): Page {
+  const words = GAME_WORDS[visit.language];
+  const [question, why, confirm] = words.giveUp[what];
+  const content = html`<h2>${question}</h2>
+    <p>${why}</p>
+    <button class="danger">${confirm}</button>
+    <a class="button" href="">${words.stay}</a>`;
+  const sure = form(visit, content, { ...shown(game), going: "0", sure: "1" });
+  return { ...headOf(visit, view, game), body: html`<section class="card main">${sure}</section>` };
+}

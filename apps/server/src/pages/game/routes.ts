@@ -1,0 +1,103 @@
+import { randomUUID } from "node:crypto";
+import { z } from "zod";
+import {
+  answerErrand,
+  ApiError,
+  gamePageView,
+  keepNameErrand,
+  LIST_PAGE,
+  MAX_NAME_LENGTH,
+  PERSON_PAGES,
+  personName,
+} from "@pelada/core";
+import type { LinkCaller, Refusal } from "@pelada/core";
+import { gone } from "../parts";
+import { needAccount } from "../sign-in";
+import type { Answer, Form, PageRoute } from "../site";
+import type { Visit } from "../visit";
+import { WORDS } from "../words";
+import { gamePage, giveUpPage, type Trouble } from "./page";
+import { GAME_WORDS } from "./words";
+
+const answerForm = z.object({
+  game: z.uuid(),
+  revision: z.coerce.number().int().min(0),
+  going: z.enum(["0", "1"]),
+  person: z.uuid().optional(),
+});
+
+const read = (visit: Visit, caller: LinkCaller) =>
+  visit.sync.look((db, now) => gamePageView(db, now, caller, visit.language));
+
+async function show(visit: Visit, caller: LinkCaller, trouble?: Trouble): Promise<Answer> {
+  const view = await read(visit, caller);
+  return view ? gamePage(visit, view, trouble) : gone(visit);
+}
+
+async function outcome(visit: Visit, caller: LinkCaller, refusal: Refusal | null, typed?: string) {
+  // The second tap of a double tap finds its name taken, by itself.
+  if (!refusal || refusal.code === "already_exists") return { redirect: visit.path };
+  const words = GAME_WORDS[visit.language];
+  return show(visit, caller, { error: words.refusals[refusal.code] ?? words.refused, typed });
+}
+
+/** Whom a newcomer says that they are, or what is wrong with it. What they typed comes first. */
+function whoIsIt({ language, browser }: Visit, typed: string, picked?: string) {
+  const words = GAME_WORDS[language];
+  if (!browser) return { error: WORDS[language].noCookies };
+  if (typed.trim() === "") return picked ? { as: { id: picked } } : { error: words.noName };
+  const name = personName.safeParse(typed).data;
+  return name
+    ? { as: { id: randomUUID(), typed: name } }
+    : { error: words.badName(MAX_NAME_LENGTH) };
+}
+
+async function answer(visit: Visit, entered: LinkCaller, form: Form): Promise<Answer> {
+  const fields = answerForm.safeParse(form).data;
+  if (!fields) throw new ApiError({ error: "invalid_request" });
+  const caller = { ...entered, sessionId: fields.game };
+  const view = await read(visit, caller);
+  if (!view?.game) return gone(visit);
+  const going = fields.going === "1";
+  const { takesAnswers, standing } = view.game;
+  if (!takesAnswers) return { ...gamePage(visit, view), status: 409 };
+  if (!going && standing?.wouldLose && !form.sure) {
+    return giveUpPage(visit, view, view.game, standing.wouldLose);
+  }
+
+  const { typed = "" } = form;
+  const { as, error } = view.asksName ? whoIsIt(visit, typed, fields.person) : {};
+  if (error) return gamePage(visit, view, { error, typed });
+  if (visit.userId && !view.myName) await needAccount(visit, form);
+  const given = { going, revision: fields.revision, sawPromotion: !!form.promoted, as };
+  const errand = await visit.sync.look((db, now) => answerErrand(db, now, caller, given));
+  return errand ? outcome(visit, caller, await visit.sync.attempt(errand), typed) : gone(visit);
+}
+
+async function signIn(visit: Visit, entered: LinkCaller, form: Form): Promise<Answer> {
+  const view = await read(visit, entered);
+  if (!view) return gone(visit);
+  const keeps = form.want === "keep";
+  const name = (keeps && view.heldName) || undefined;
+  const position = (keeps && view.heldPosition) || undefined;
+  const caller = { ...entered, userId: await needAccount(visit, form, { name, position }) };
+  const errand = keeps && (await visit.sync.look((db, now) => keepNameErrand(db, now, caller)));
+  const refusal = errand ? await visit.sync.attempt(errand) : null;
+  // A personal link ends as its name passes to the account.
+  if (errand && !refusal && caller.by === "person") return { redirect: `/g/${errand.scopes[0]}` };
+  return outcome({ ...visit, userId: caller.userId }, caller, refusal);
+}
+
+function routeOf(by: LinkCaller["by"], path: string): PageRoute {
+  const callerOf = ({ params, userId, browser }: Visit): LinkCaller => ({
+    ...{ by, userId, browser },
+    secret: params.secret ?? "",
+  });
+  return {
+    path: `${path}/:secret`,
+    show: (visit) => show(visit, callerOf(visit)),
+    submit: (visit, form) => (form.want ? signIn : answer)(visit, callerOf(visit), form),
+  };
+}
+
+export const gameRoutes = [routeOf("list", LIST_PAGE), routeOf("person", PERSON_PAGES.answer)];

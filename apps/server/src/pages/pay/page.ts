@@ -1,0 +1,77 @@
+import { html } from "hono/html";
+import { DATE_WORDS, formatMoney, type PayPage } from "@pelada/core";
+import type { Page } from "../frame";
+import { form, note, pixCode, row } from "../parts";
+import type { Visit } from "../visit";
+import { writeAsked } from "./asked";
+import { PAY_WORDS } from "./words";
+
+/** The page's address for what is due now. */
+export const addressOfDue = ({ path }: Visit, { due }: PayPage) => `${path}?de=${writeAsked(due)}`;
+
+function titleOf({ language }: Visit, line: PayPage["asked"][number]): string {
+  const { kind, date, period, description, guest } = line;
+  const when =
+    kind === "monthly"
+      ? period.split("-").reverse().join("/")
+      : DATE_WORDS[language].dayAndMonth(date);
+  const parts = [description, PAY_WORDS[language].kinds[kind], when, guest && `(${guest})`];
+  return parts.filter(Boolean).join(" ");
+}
+
+const claimForm = (visit: Visit, { asked }: PayPage, title: string) =>
+  form(visit, html`<button class="going">${title}</button>`, { asked: writeAsked(asked) });
+
+/** The old code is gone, since paying it would be wrong, but whoever did pay it can still say so. */
+function changed(visit: Visit, view: PayPage) {
+  const words = PAY_WORDS[visit.language];
+  const was = formatMoney(view.askedCents);
+  return html`<section class="card main">
+    ${note("warn", words.changed(was, formatMoney(view.dueCents)))}
+    ${
+      view.due.length > 0 &&
+      html`<a class="button" href="${addressOfDue(visit, view)}">${words.seeNew}</a>`
+    }
+    ${view.hasKey && claimForm(visit, view, words.paidEarlier(was))}
+  </section>`;
+}
+
+function toPay(visit: Visit, view: PayPage) {
+  const words = PAY_WORDS[visit.language];
+  const { asked, askedCents: cents, dueCents, payee, payerName } = view;
+  const description = [asked.map((line) => titleOf(visit, line)).join(", "), payerName].join(" - ");
+  const more =
+    dueCents > cents &&
+    html`${note("warn", words.more(formatMoney(dueCents - cents)))}
+      <a class="button outline" href="${addressOfDue(visit, view)}">
+        ${words.payAll(formatMoney(dueCents))}
+      </a>`;
+  const pix =
+    payee &&
+    html`<section class="card main">
+      ${pixCode(visit, { ...payee, cents, description })}
+      <p class="muted">${words.afterPaying}</p>
+      <div class="pair held">${claimForm(visit, view, words.paid)}</div>
+    </section>`;
+  return html`${view.wasDenied && note("bad", words.denied)}
+    <section class="card">
+      ${asked.map((line) => row(titleOf(visit, line), formatMoney(line.cents)))}
+      ${row(words.total, formatMoney(cents), true)} ${more}
+    </section>
+    ${pix ?? note("warn", words.noKey)}`;
+}
+
+export function payPage(visit: Visit, view: PayPage, error?: string): Page {
+  const words = PAY_WORDS[visit.language];
+  const { asked, claimedCents } = view;
+  return {
+    over: view.groupName,
+    heading: view.payerName ?? "",
+    preview: words.preview,
+    status: error ? 409 : 200,
+    body: html`${error && note("bad", error)}
+    ${claimedCents > 0 && note("good", words.claimed(formatMoney(claimedCents)))}
+    ${asked.length > 0 && (view.holds ? toPay : changed)(visit, view)}
+    ${asked.length === 0 && claimedCents === 0 && note("good", words.nothing)}`,
+  };
+}

@@ -1,0 +1,10 @@
+export { answerErrand, NEW_NAMES_A_DAY } from "./answering";
+export type { Caller as LinkCaller } from "./doors";
+export { gamePageView } from "./game-page";
+export type { GamePage } from "./game-page";
+export { keepNameErrand, keepNamesErrands } from "./keeping";
+export { claimErrand, payPageView } from "./pay-page";
+export type { PayPage } from "./pay-page";
+export { askedCharges, PERSON_PAGES, personPathOf } from "./person-links";
+export type { AskedCharge, HeldName, PersonLink } from "./rows";
+export * from "./views";

@@ -1,0 +1,116 @@
+import { z } from "zod";
+import type { Context } from "../engine/context";
+import { cents, newRowId, rowId } from "../engine/fields";
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { PAGES_ROOT, secretOf } from "../engine/secrets";
+import { DAY } from "../engine/time";
+import { timer, whenSaved } from "../engine/topic";
+import { MAX_CHARGES } from "../money/seen";
+import { groupCommand, ofGroup, personIn } from "../people/access";
+import { whenErased } from "../people/erasure";
+import { onRoster } from "../people/members";
+import type { PersonLink } from "./rows";
+
+export const PERSON_PAGES = { answer: "/eu", pay: "/pix" };
+const PAY_LINK_LASTS = 60 * DAY;
+
+export const personPathOf = (kind: PersonLink["kind"], linkId: string) =>
+  `${PAGES_ROOT}${PERSON_PAGES[kind]}/${secretOf(linkId)}`;
+
+export const askedCharges = z
+  .array(z.object({ chargeId: rowId, cents, payments: z.int().min(0) }))
+  .min(1)
+  .max(MAX_CHARGES);
+
+const reads = ({ membershipId }: { membershipId: string }) => [
+  byId("memberships", membershipId),
+  query("personLinks", { membershipId }),
+];
+
+function endLinks(ctx: Context, membershipId: string, kind: PersonLink["kind"]): void {
+  for (const link of ctx.where("personLinks", { membershipId })) {
+    if (link.kind === kind) ctx.remove("personLinks", link.id);
+  }
+}
+
+/** Whoever has it answers as this person, from any browser. */
+export const makeAnswerLink = groupCommand(
+  { linkId: newRowId, membershipId: rowId },
+  {
+    kind: "request",
+    rank: "admin",
+    reads,
+    run(ctx, { groupId, linkId: id, membershipId }) {
+      const person = onRoster(ctx, groupId, membershipId);
+      if (person.kind !== "nameOnly") refuse("already_linked");
+      const link = { id, groupId, membershipId: person.id, asked: [], expiresAt: null };
+      ctx.insert("personLinks", { ...link, kind: "answer" });
+    },
+  },
+);
+
+/** Each is new, so that charging again changes nothing under someone who is paying the last. */
+export const makePayLink = groupCommand(
+  { linkId: newRowId, membershipId: rowId, asked: askedCharges },
+  {
+    kind: "request",
+    rank: "admin",
+    whenArchived: true,
+    reads,
+    run(ctx, { groupId, linkId: id, membershipId, asked }) {
+      const person = personIn(ctx, groupId, membershipId);
+      if (person.name === null) refuse("person_left");
+      const link = { id, groupId, membershipId: person.id, asked };
+      ctx.insert("personLinks", { ...link, kind: "pay", expiresAt: ctx.now + PAY_LINK_LASTS });
+    },
+  },
+);
+
+export const endPayLinks = groupCommand(
+  { membershipId: rowId },
+  {
+    kind: "request",
+    rank: "admin",
+    whenArchived: true,
+    reads,
+    run: (ctx, { groupId, membershipId }) =>
+      endLinks(ctx, personIn(ctx, groupId, membershipId).id, "pay"),
+  },
+);
+
+function free(ctx: Context, membershipId: string): void {
+  ctx.remove("heldNames", membershipId);
+  endLinks(ctx, membershipId, "answer");
+}
+
+/** No browser or personal link answers for them any more. Their answers stay. */
+export const freeName = groupCommand(
+  { membershipId: rowId },
+  {
+    kind: "request",
+    rank: "admin",
+    reads: (input) => [...reads(input), byId("heldNames", input.membershipId)],
+    run: (ctx, { groupId, membershipId }) =>
+      free(ctx, ofGroup(ctx.get("memberships", membershipId), groupId).id),
+  },
+);
+
+export const expirePayLinks = timer("personLinks", {
+  dueAt: (link) => link.expiresAt,
+  run: (ctx, link) => ctx.remove("personLinks", link.id),
+});
+
+/** An account answers for itself, and still has the payment links that its old name was sent. */
+export const linksFollowAccount = whenSaved("memberships", (ctx, { id, linkedTo }, before) => {
+  if (linkedTo === null || before?.linkedTo !== null) return;
+  ctx.preload([byId("heldNames", id), query("personLinks", { membershipId: id })]);
+  free(ctx, id);
+  for (const link of ctx.where("personLinks", { membershipId: id })) {
+    ctx.update("personLinks", link.id, { membershipId: linkedTo });
+  }
+});
+
+export const erasePayLinks = whenErased((ctx, userId) => {
+  for (const { id } of ctx.where("memberships", { userId })) endLinks(ctx, id, "pay");
+});

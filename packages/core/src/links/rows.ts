@@ -1,0 +1,52 @@
+import type { Table, Viewer } from "../engine/table";
+import type { SeenCharge } from "../money/seen";
+
+/** A name with no account that one browser answers for. It has the person's id. */
+export interface HeldName {
+  id: string;
+  groupId: string;
+  /** A digest of the browser's cookie. No device gets it. */
+  browser: string;
+  /** Chosen from the list, typed in, or opened from a personal link. */
+  how: "picked" | "added" | "sent";
+  since: number;
+}
+
+/** What an admin sent to one person. Its id, which is random, is the secret. */
+export interface PersonLink {
+  id: string;
+  groupId: string;
+  membershipId: string;
+  kind: "answer" | "pay";
+  /** What the message with a payment link asked for, until they say that they paid. */
+  asked: AskedCharge[];
+  expiresAt: number | null;
+}
+
+export interface AskedCharge extends Pick<SeenCharge, "chargeId" | "cents"> {
+  /** How many payments it had. */
+  payments: number;
+}
+
+declare module "../engine/table" {
+  interface Rows {
+    heldNames: HeldName;
+    personLinks: PersonLink;
+  }
+}
+
+const toAdmins = <Row>(row: Row, viewer: Viewer) => (viewer.access === "admin" ? row : null);
+
+export const heldNames: Table<HeldName> = {
+  scopes: ["groupId"],
+  lookups: [["groupId"], ["browser"]],
+  current: {},
+  show: (row, viewer) => toAdmins({ ...row, browser: "" }, viewer),
+};
+
+export const personLinks: Table<PersonLink> = {
+  scopes: ["groupId"],
+  lookups: [["membershipId"], ["groupId", "kind"]],
+  current: {},
+  show: toAdmins,
+};

@@ -1,0 +1,38 @@
+import type { links } from "../../links/topic";
+import { chargingView } from "../../links/views";
+import { roster } from "../../people/access";
+import { must } from "../play";
+import type { Play, Turn } from "../play";
+
+const aboutSomeone = ({ place }: Turn) =>
+  place && { groupId: place.group.id, membershipId: place.person.id };
+
+export const linksPlay: Play<typeof links> = {
+  moves: {
+    makeAnswerLink({ db, dice, place, newId }) {
+      const people = place ? roster(db, place.group.id) : [];
+      const person = dice.pick(people.filter(({ kind }) => kind === "nameOnly"));
+      return person && { groupId: person.groupId, membershipId: person.id, linkId: newId() };
+    },
+    makePayLink(turn) {
+      const due = turn.place && chargingView(turn, turn.place.person.id);
+      const linkId = turn.newId();
+      return due && { groupId: due.group.id, membershipId: due.payer.id, asked: due.asked, linkId };
+    },
+    endPayLinks: aboutSomeone,
+    freeName: aboutSomeone,
+  },
+  async setUp({ p, backend }) {
+    const people = ["Tadeu", "Binho"].map((name) => ({ id: backend.newId(), name, keeper: false }));
+    await p(1).do("addNameOnlyMembers", { people });
+    await p(1).do("chargeMonth", { membershipId: p(3).id, period: "2027-05" });
+    return [];
+  },
+  check(db) {
+    for (const { kind, membershipId } of db.where("personLinks", {})) {
+      const person = db.get("memberships", membershipId);
+      must(person?.linkedTo === null, "a link follows its person");
+      must(kind === "pay" || person?.kind === "nameOnly", "no link answers for an account");
+    }
+  },
+};
