@@ -23,9 +23,8 @@ export function displayName({
   nickname,
   namesake = null,
 }: Pick<Membership, "name" | "nickname"> & Partial<Pick<Membership, "namesake">>): string | null {
-  const called = nickname || name;
-  if (name === null || namesake === null) return called;
-  return `${called} (${namesake === BY_FULL_NAME ? name : namesake})`;
+  if (name === null || namesake === null) return nickname || name;
+  return `${nickname || name} (${namesake === BY_FULL_NAME ? name : namesake})`;
 }
 
 export function byName(a: Membership, b: Membership): number {
