@@ -117,11 +117,12 @@ function giveUpOwnPlace(ctx: Context, game: Session, { groupId, keeperId }: Invi
 }
 
 export const listFollowsBookings = whenSaved("invites", (ctx, invite, before) => {
-  if (!before || invite.booking === before.booking || ctx.guessing) return;
+  // One that is booked as it is made, as from a call, has no earlier state.
+  if (invite.booking === (before?.booking ?? "sent") || ctx.guessing) return;
   const game = ctx.get("sessions", invite.sessionId);
   if (!game) return;
   if (invite.booking === "completed") tie(ctx, invite.groupId, invite.keeperId, { hired: true });
-  if (holdsSlot(invite) === holdsSlot(before)) return;
+  if (holdsSlot(invite) === (!!before && holdsSlot(before))) return;
   if (holdsSlot(invite)) {
     enrol(ctx, invite);
     giveUpOwnPlace(ctx, game, invite);

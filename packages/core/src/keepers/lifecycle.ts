@@ -31,9 +31,14 @@ export const isOverdue = (invite: Invite) =>
 const lateFee = (invite: Invite) =>
   Math.floor((invite.priceCents * invite.lateCancelPercent) / 100);
 
+export const isOnTrial = ({ booking, freeUntil }: Invite, now: number) =>
+  booking === "accepted" && freeUntil !== null && now < freeUntil;
+
 /** Moving a game at the last minute and then cancelling it is still a late cancellation. */
 const cancelsLate = (invite: Invite, now: number) =>
-  invite.booking === "accepted" && (invite.change === "late" || isLate(invite, now));
+  invite.booking === "accepted" &&
+  !isOnTrial(invite, now) &&
+  (invite.change === "late" || isLate(invite, now));
 
 export const cancellationFee = (invite: Invite, now: number) =>
   cancelsLate(invite, now) ? lateFee(invite) : 0;

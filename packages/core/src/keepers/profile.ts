@@ -11,16 +11,22 @@ import { profileOf, roundCoordinate } from "../people/profile";
 import type { User } from "../people/rows";
 import { hoursOf, townOf } from "./availability";
 import { NEW_KEEPER_RECORD, scoreOf } from "./records";
-import type { KeeperProfile } from "./rows";
+import type { City, Invite, KeeperProfile } from "./rows";
 
 export const LATE_CANCEL_PERCENTS = [0, 50, 100] as const;
 
 const fitsInPix = (text: string) => pixText(text) !== "";
 
+export const MAX_OTHER_CITIES = 7;
+
 export const keeperProfileFields = z.object({
   priceCents: cents.max(1_000_000),
   city: line(60).refine(fitsInPix),
   state: z.enum(STATE_CODES),
+  otherCities: z
+    .array(z.object({ city: line(60), state: z.enum(STATE_CODES) }))
+    .max(MAX_OTHER_CITIES)
+    .default([]),
   pixKey: z.string().max(77).refine(isCanonicalPixKey),
   payeeName: line(60).refine(fitsInPix),
   slots: z
@@ -40,6 +46,7 @@ export type KeeperProfileFields = z.output<typeof keeperProfileFields>;
 
 export const KEEPER_DEFAULTS = {
   slots: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, from: "00:00", to: "00:00" })),
+  otherCities: [] as City[],
   blockedDates: [] as string[],
   paused: false,
   gapMin: 30,
@@ -55,7 +62,7 @@ export function newKeeperProfile(
   fields: KeeperProfileFields,
 ): KeeperProfile {
   const record = { ...NEW_KEEPER_RECORD, score: scoreOf(NEW_KEEPER_RECORD), playedUntil: 0 };
-  return { id, name, nickname, ...searchable(fields), ...record };
+  return { id, name, nickname, pageKey: null, ...searchable(fields), ...record };
 }
 
 function searchable<Fields extends Pick<KeeperProfileFields, "city" | "state" | "slots">>(
@@ -100,11 +107,10 @@ export const editKeeperProfile = command({
   run: (ctx, { changes }) => edit(ctx, changes),
 });
 
-export const pixOf = ({ pixKey, payeeName, city }: KeeperProfile) => ({
-  key: pixKey,
-  name: payeeName,
-  city,
-});
+export const pixOf = (
+  { pixKey, payeeName, city }: KeeperProfile,
+  changed = false,
+): Invite["pix"] => (pixKey ? { key: pixKey, name: payeeName, city, changed } : null);
 
 const unsettled = (ctx: Context, keeperId: string) =>
   ctx.where("invites", { keeperId, closed: false });
@@ -120,9 +126,9 @@ export const keeperFollowsUser = whenSaved("users", (ctx, user, before) => {
 
 export const cardsFollowPixKey = whenSaved("keeperProfiles", (ctx, keeper, before) => {
   if (!before || (keeper.pixKey === before.pixKey && keeper.payeeName === before.payeeName)) return;
-  for (const { id, pix } of unsettled(ctx, keeper.id)) {
-    if (!pix) continue;
-    const changed = pix.changed || pix.key !== keeper.pixKey;
-    ctx.update("invites", id, { pix: { ...pixOf(keeper), changed } });
+  for (const { id, pix, acceptedAt } of unsettled(ctx, keeper.id)) {
+    if (acceptedAt === null) continue;
+    const changed = !!pix && (pix.changed || pix.key !== keeper.pixKey);
+    ctx.update("invites", id, { pix: pixOf(keeper, changed) });
   }
 });

@@ -27,6 +27,11 @@ export interface KeeperRecord {
   noShows: number;
 }
 
+export interface City {
+  city: string;
+  state: StateCode;
+}
+
 /** Its id is the keeper's account. */
 export interface KeeperProfile extends KeeperRecord {
   id: string;
@@ -35,6 +40,11 @@ export interface KeeperProfile extends KeeperRecord {
   priceCents: number;
   city: string;
   state: StateCode;
+  /** Where else they play. */
+  otherCities: City[];
+  /** The secret of their own page, which is off without one. */
+  pageKey: string | null;
+  /** Empty for someone who took a call and has not filled in the rest. */
   pixKey: string;
   payeeName: string;
   slots: WeeklySlot[];
@@ -153,6 +163,8 @@ export interface Invite {
   booking: Booking;
   reason: CancelReason | null;
   acceptedAt: number | null;
+  /** For a stranger who took a call: until when the group can release them at no cost. */
+  freeUntil: number | null;
   /** When the booking left "sent" or "accepted" for good. */
   endedAt: number | null;
   /** Withdrawn or cancelled under 3 h before the start. */
@@ -173,7 +185,7 @@ export interface Invite {
   inDispute: boolean;
   waived: boolean;
   pastDue: boolean;
-  /** Null until the keeper accepts. */
+  /** Null until the keeper accepts, and has given a key. */
   pix: { key: string; name: string; city: string; changed: boolean } | null;
 
   stars: number | null;
@@ -217,7 +229,12 @@ declare module "../engine/table" {
   }
 }
 
-export const keeperProfiles: Table<KeeperProfile> = { scopes: ["id"], current: {}, show: toSelf };
+export const keeperProfiles: Table<KeeperProfile> = {
+  scopes: ["id"],
+  lookups: [["pageKey"]],
+  current: {},
+  show: toSelf,
+};
 
 export const ownerRecords: Table<OwnerRecord> = { scopes: ["id"], current: {}, show: toSelf };
 

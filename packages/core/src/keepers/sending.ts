@@ -35,9 +35,15 @@ export function whenAndWhere(game: Session) {
   return { date, startTime, zone, startsAt, endsAt, venueName, lat, lng, revision };
 }
 
-function send(ctx: Context, group: Group, game: Session, slot: KeeperSlot, keeper: KeeperProfile) {
-  const sent = { event: "sent", at: ctx.now, cents: keeper.priceCents } as const;
-  const invite = ctx.append("invites", {
+/** Stores an unanswered invite at the keeper's own terms, and tells nobody. */
+export function newInvite(
+  ctx: Context,
+  group: Group,
+  game: Session,
+  slot: KeeperSlot,
+  keeper: KeeperProfile,
+): Invite {
+  return ctx.append("invites", {
     groupId: group.id,
     keeperId: keeper.id,
     sessionId: game.id,
@@ -54,6 +60,7 @@ function send(ctx: Context, group: Group, game: Session, slot: KeeperSlot, keepe
     booking: "sent",
     reason: null,
     acceptedAt: null,
+    freeUntil: null,
     endedAt: null,
     late: false,
     change: null,
@@ -75,10 +82,29 @@ function send(ctx: Context, group: Group, game: Session, slot: KeeperSlot, keepe
     reply: null,
     blockedByKeeper: false,
     blockedByGroup: false,
-    history: [sent],
+    history: [{ event: "sent", at: ctx.now, cents: keeper.priceCents }],
     closed: false,
   });
-  tell(ctx, invite, sent);
+}
+
+export function send(
+  ctx: Context,
+  group: Group,
+  game: Session,
+  slot: KeeperSlot,
+  keeper: KeeperProfile,
+): void {
+  const invite = newInvite(ctx, group, game, slot, keeper);
+  for (const step of invite.history) tell(ctx, invite, step);
+}
+
+/** Refuses unless a keeper can still be sought for this slot. Gives all of the game's invites. */
+export function needOpenSlot(ctx: Context, game: Session, slot: KeeperSlot): Invite[] {
+  if (game.cancelledAt !== null) refuse("game_cancelled");
+  if (ctx.now >= game.startsAt) refuse("too_late_to_invite");
+  const invites = invitesOf(ctx, game.id, ctx.now);
+  if (invites.some((each) => each.slot === slot && holdsSlot(each))) refuse("slot_filled");
+  return invites;
 }
 
 const choice = z.object({ keeperId: rowId, priceSeenCents: cents });
@@ -102,10 +128,7 @@ export const inviteKeepers = gameCommand(
       ]),
     ],
     run(ctx, { slot, keepers }, { group, game }) {
-      if (game.cancelledAt !== null) refuse("game_cancelled");
-      if (ctx.now >= game.startsAt) refuse("too_late_to_invite");
-      const invites = invitesOf(ctx, game.id, ctx.now);
-      if (invites.some((each) => each.slot === slot && holdsSlot(each))) refuse("slot_filled");
+      const invites = needOpenSlot(ctx, game, slot);
       const open = invites.filter(({ booking }) => booking === "sent");
       const asked = new Set([...open, ...invites.filter(holdsSlot)].map((each) => each.keeperId));
       let room = MAX_OPEN_INVITES - open.filter((each) => each.slot === slot).length;

@@ -27,6 +27,8 @@ export const keeperProfiles = pgTable(
     priceCents: integer().notNull(),
     city: text().notNull(),
     state: text().$type<KeeperProfile["state"]>().notNull(),
+    otherCities: jsonb().$type<KeeperProfile["otherCities"]>().notNull().default([]),
+    pageKey: uuid(),
     pixKey: text().notNull(),
     payeeName: text().notNull(),
     slots: jsonb().$type<KeeperProfile["slots"]>().notNull(),
@@ -51,6 +53,7 @@ export const keeperProfiles = pgTable(
     version: version().notNull(),
   },
   (table) => [
+    uniqueIndex().on(table.pageKey),
     index("keepers_by_best").on(table.town, table.score.desc().nullsFirst(), table.id),
     index("keepers_by_price").on(table.town, table.priceCents, table.id),
     index("keepers_with_no_position")
@@ -104,6 +107,7 @@ export const invites = pgTable(
     booking: text().$type<Invite["booking"]>().notNull(),
     reason: text().$type<Invite["reason"]>(),
     acceptedAt: instant(),
+    freeUntil: instant(),
     endedAt: instant(),
     late: boolean().notNull(),
     change: text().$type<Invite["change"]>(),
