@@ -11,7 +11,7 @@ export interface Transaction extends Connection {
   withCommit(text: string, values: unknown[]): void;
 }
 
-export interface Database extends Connection {
+export interface Session extends Connection {
   /**
    * Runs `work` at READ COMMITTED while holding the named locks, which are taken in one fixed
    * order. Resolves only after the commit, and rolls back if `work` throws. Inside, use only `tx`.
@@ -24,8 +24,11 @@ export interface Database extends Connection {
     work: (tx: Transaction) => Promise<T>,
     options?: { eager: boolean },
   ): Promise<T>;
-  /** Runs work that can wait, a few pieces at a time, when no request is using the database. */
-  unhurried: <T>(work: () => Promise<T>) => Promise<T>;
+}
+
+export interface Database extends Session {
+  /** Runs work that can wait, a few pieces at a time, on a session that gives way to requests. */
+  unhurried: <T>(work: (session: Session) => Promise<T>) => Promise<T>;
   /** How many pieces that is. */
   lanes: number;
   /** How many groups' timers one transaction can take without holding up a request for long. */

@@ -1,7 +1,7 @@
 import type { Settings } from "../settings";
 import type { Database } from "./connection";
 
-export type { Connection, Database, Transaction } from "./connection";
+export type { Connection, Database, Session, Transaction } from "./connection";
 
 export type Place = Pick<Settings, "dataDir"> & Partial<Pick<Settings, "databaseUrl">>;
 

@@ -49,7 +49,7 @@ async function tidy(
     "select relid::regclass::text as name from pg_stat_all_tables where schemaname <> 'pg_toast'",
   );
   for (const statement of [...tables.map(({ name }) => `vacuum (analyze) ${name}`), "checkpoint"]) {
-    if (!stop.aborted) await unhurried(() => query(statement));
+    if (!stop.aborted) await unhurried((session) => session.query(statement));
   }
 }
 

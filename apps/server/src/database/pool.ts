@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
+import pLimit from "p-limit";
 import pg from "pg";
-import type { Connection, Database, Transaction } from "./connection";
+import type { Connection, Database, Session, Transaction } from "./connection";
 import { createRightOfWay } from "./right-of-way";
 import { markOutage, Unavailable } from "./unavailable";
 
@@ -11,6 +12,9 @@ const INT8_ARRAY = 1016;
 
 /** How long a request waits for a connection, and for PostgreSQL's answer, before it gets 503. */
 export const DEADLINE_MS = 10_000;
+/** Under unbroken traffic, unhurried work goes on after these. Midway, it holds locks. */
+const WAIT_TO_BEGIN_MS = 25;
+const WAIT_MIDWAY_MS = 10;
 
 // A bigint is read as a number and a date as text. Drizzle consults only pg's global parsers,
 // so they are set there. pg's own types leave out the ids of arrays.
@@ -65,11 +69,13 @@ interface Driving {
 
 type Send = (statement: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>;
 
+type Use<T> = (client: pg.PoolClient, send: Send) => Promise<T>;
+
 export function databaseOver(
   pool: pg.Pool,
   { begin, lanes, around = (use) => use() }: Driving,
 ): Pick<Database, "orm" | "query" | "transaction" | "unhurried" | "lanes"> {
-  const { using, unhurried } = createRightOfWay(lanes);
+  const { first, giveWay } = createRightOfWay();
 
   const statementNames = new Map<string, string>();
   function nameOf(text: string): string | undefined {
@@ -92,25 +98,34 @@ export function databaseOver(
   }
 
   /** A connection whose state is unknown is not used again. */
-  function withClient<T>(use: (client: pg.PoolClient, send: Send) => Promise<T>): Promise<T> {
-    return using(() =>
-      around(async () => {
-        const client = await pool.connect().catch((cause: unknown) => {
-          throw new Unavailable("The database cannot be reached", { cause });
+  function withClient<T>(use: Use<T>): Promise<T> {
+    return around(async () => {
+      const client = await pool.connect().catch((cause: unknown) => {
+        throw new Unavailable("The database cannot be reached", { cause });
+      });
+      let lost = false;
+      const send: Send = (statement, values) =>
+        client.query(statement, values).catch((error: unknown) => {
+          lost ||= !(error instanceof pg.DatabaseError) || error.severity !== "ERROR";
+          return markOutage(error);
         });
-        let lost = false;
-        const send: Send = (statement, values) =>
-          client.query(statement, values).catch((error: unknown) => {
-            lost ||= !(error instanceof pg.DatabaseError) || error.severity !== "ERROR";
-            return markOutage(error);
-          });
-        return use(client, send).finally(() => client.release(lost));
-      }),
+      return use(client, send).finally(() => client.release(lost));
+    });
+  }
+
+  async function withClientLast<T>(use: Use<T>): Promise<T> {
+    await giveWay(WAIT_TO_BEGIN_MS);
+    // Pausing with the only connection would hold up the very requests that it paused for.
+    if (lanes === 1) return withClient(use);
+    return withClient((client, send) =>
+      use(client, (...statement) => send(...statement).finally(() => giveWay(WAIT_MIDWAY_MS))),
     );
   }
 
-  const transaction: Database["transaction"] = (locks, work, { eager } = { eager: false }) =>
-    withClient(async (client, send) => {
+  const sessionOver = (lease: typeof withClient): Session => ({
+    ...connectionOver((...statement) => lease((_, send) => send(...statement))),
+    transaction: (locks, work, { eager } = { eager: false }) =>
+      lease(async (client, send) => {
       const last: [string, unknown[]][] = [];
       const tx: Transaction = Object.assign(connectionOver(send), {
         withCommit: (text: string, values: unknown[]) => void last.push([text, values]),
@@ -129,12 +144,14 @@ export function databaseOver(
         await send({ text: "rollback" }).catch(() => undefined);
         throw error;
       }
-    });
+    }),
+  });
 
+  const inLane = pLimit(lanes);
+  const givingWay = sessionOver(withClientLast);
   return {
-    ...connectionOver((...statement) => withClient((_, send) => send(...statement))),
-    transaction,
-    unhurried,
+    ...sessionOver((use) => first(() => withClient(use))),
+    unhurried: (work) => inLane(work, givingWay),
     lanes,
   };
 }

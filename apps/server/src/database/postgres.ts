@@ -8,8 +8,8 @@ import type { Database } from "./connection";
 import { databaseOver, DEADLINE_MS, lastingPool, PLAN_ONCE } from "./pool";
 
 const POOL_SIZE = 10;
-const UNHURRIED_AT_ONCE = 3;
-const SWEEP_BATCH = 8;
+const UNHURRIED_AT_ONCE = 4;
+const SWEEP_BATCH = 5;
 
 /** A `patient` pool's statements have no deadline. */
 export function createPool(connectionString: string, max: number, patient = false): pg.Pool {

@@ -1,52 +1,44 @@
-import { setImmediate } from "node:timers/promises";
-import pLimit from "p-limit";
-
-/** Under unbroken traffic, work that can wait still gets a turn this often. */
-const LONGEST_WAIT_MS = 25;
-
 /** Lets the people who wait for an answer use the database, and the thread, before other work. */
-export function createRightOfWay(lanes: number) {
-  const inLane = pLimit(lanes);
+export function createRightOfWay() {
   const waiting = new Set<() => void>();
-  let uses = 0;
-  let unhurriedUses = 0;
-  const isQuiet = () => uses <= unhurriedUses;
+  let requests = 0;
+  let looking = false;
 
-  function quiet(): Promise<void> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(go, LONGEST_WAIT_MS);
-      function go() {
-        clearTimeout(timer);
-        waiting.delete(go);
-        resolve();
-      }
-      waiting.add(go);
-      void wake();
+  /** One a turn of the event loop, in which a request can arrive or make its next query. */
+  function letOneGo(): void {
+    if (looking || waiting.size === 0) return;
+    looking = true;
+    setImmediate(() => {
+      looking = false;
+      if (requests > 0) return;
+      const [go] = waiting;
+      go?.();
+      letOneGo();
     });
   }
 
-  /** Waits a turn of the event loop, in which a request arrives or makes its next query. */
-  async function wake(): Promise<void> {
-    await setImmediate();
-    if (isQuiet()) for (const go of waiting) go();
-  }
-
   return {
-    /** Wraps each query or transaction. */
-    async using<T>(use: () => Promise<T>): Promise<T> {
-      uses++;
+    /** Wraps each query or transaction that somebody waits for. */
+    first: async <T>(use: () => Promise<T>): Promise<T> => {
+      requests++;
       try {
         return await use();
       } finally {
-        uses--;
-        if (waiting.size > 0) void wake();
+        requests--;
+        letOneGo();
       }
     },
-    unhurried: <T>(work: () => Promise<T>): Promise<T> =>
-      inLane(async () => {
-        await quiet();
-        unhurriedUses++;
-        return work().finally(() => unhurriedUses--);
+    /** Resolves when there is none, or after `atMostMs` of unbroken traffic. */
+    giveWay: (atMostMs: number) =>
+      new Promise<void>((resolve) => {
+        const timer = setTimeout(go, atMostMs);
+        function go() {
+          clearTimeout(timer);
+          waiting.delete(go);
+          resolve();
+        }
+        waiting.add(go);
+        letOneGo();
       }),
   };
 }

@@ -6,10 +6,11 @@ const RELAY_AFTER_MS = 20;
 
 type News = { emit: Parameters<Rooms["emit"]> } | { setMember: Parameters<Rooms["setMember"]> };
 
-function tell({ local }: Server, news: News): void {
+function tell({ local, sockets }: Server, news: News): void {
   if ("emit" in news) {
     const [room, event, change] = news.emit;
-    local.to(room).emit(event, change);
+    // A list that opens tells every member, and few of them have the app open.
+    if (sockets.adapter.rooms.has(room)) local.to(room).emit(event, change);
     return;
   }
   const [userId, groupId, isMember] = news.setMember;
@@ -20,10 +21,11 @@ function tell({ local }: Server, news: News): void {
 /** Tells this process's sockets at once and, if it is `relaying`, the other processes' in batches. */
 export function roomsOver(io: Server, relaying: boolean): Rooms & { flush(): void } {
   const waiting: News[] = [];
-  io.on("news", (batch: News[]) => batch.forEach((news) => tell(io, news)));
+  // As one text, a long batch costs the adapter far less to check and encode.
+  io.on("batch", (json: string) => (JSON.parse(json) as News[]).forEach((news) => tell(io, news)));
 
   function flush(): void {
-    if (waiting.length > 0) io.serverSideEmit("news", waiting.splice(0));
+    if (waiting.length > 0) io.serverSideEmit("batch", JSON.stringify(waiting.splice(0)));
   }
   function spread(news: News): void {
     tell(io, news);

@@ -9,7 +9,7 @@ import { logFailure } from "../log";
 import type { Settings } from "../settings";
 import { watchEpoch } from "./epoch";
 import { Outage, Restored } from "./outage";
-import { openStore } from "./store";
+import { openStore, storeOver } from "./store";
 
 /** Any release may change a `show` rule, and any migration may fill rows in without a version. */
 const EDITION = `${manifest.version}+${journal.entries.length}`;
@@ -33,14 +33,17 @@ export async function createSync(parts: {
   afterRestore?: (sync: SyncService) => Promise<void>;
   beforeCommit?: (commit: Commit) => Promise<void>;
 }): Promise<SyncService & { onNewEpoch(listener: () => void): void }> {
-  const { unhurried, sweepBatch, lanes } = parts.database;
+  const { database, beforeCommit } = parts;
   const service = createSyncService({
-    store: await openStore(parts.database, parts.beforeCommit),
+    store: await openStore(database, beforeCommit),
     clock: parts.clock,
     report,
     isOutage: (error) => error instanceof Outage,
     isDown: isUnavailable,
-    ...{ unhurried, sweepBatch, sweepLanes: lanes, shuffled },
+    unhurried: (work) => database.unhurried((session) => work(storeOver(session, beforeCommit))),
+    sweepBatch: database.sweepBatch,
+    sweepLanes: database.lanes,
+    shuffled,
     disabled: parts.settings.localBilling ? [] : ["grantPro"],
     edition: EDITION,
   });

@@ -1,5 +1,5 @@
 import type { Commit, Store } from "@pelada/core";
-import type { Connection, Database, Transaction } from "../database/database";
+import type { Connection, Database, Session, Transaction } from "../database/database";
 import { beginFirstEpoch } from "./epoch";
 import { Outage } from "./outage";
 import { fetchRows, readDue, readRange, readStanding } from "./reading";
@@ -20,12 +20,17 @@ function blaming(connection: Connection): Pick<Connection, "query"> {
   };
 }
 
-/** `beforeCommit` sees each write under its locks, and fails it by throwing. */
-export async function openStore(
-  database: Database,
-  beforeCommit?: (commit: Commit) => Promise<void>,
-): Promise<Store> {
+/** Sees each write under its locks, and fails it by throwing. */
+type BeforeCommit = (commit: Commit) => Promise<void>;
+
+export async function openStore(database: Database, beforeCommit?: BeforeCommit): Promise<Store> {
   await beginFirstEpoch(database);
+  return storeOver(database, beforeCommit);
+}
+
+export function storeOver(database: Session,
+  beforeCommit?: BeforeCommit,
+): Store {
   const sql = blaming(database);
   return {
     fetch: (fetch) => fetchRows(sql, fetch),

@@ -10,7 +10,7 @@ import type { DeviceMark, Op, OpResult, SyncRequest, SyncResponse } from "./prot
 import { pull } from "./pull";
 import { stepOf } from "./step";
 import type { Step } from "./step";
-import type { Commit, UserStanding } from "./store";
+import type { Commit, Store, UserStanding } from "./store";
 import { createSweep } from "./sweep";
 import type { SweepOptions } from "./sweep";
 import { transact } from "./transact";
@@ -32,25 +32,25 @@ export interface SyncServiceOptions extends SweepOptions {
 /** The one write path, over any store. */
 export function createWritePath(options: SyncServiceOptions) {
   const { store, clock, report, isOutage, disabled = [], pageRows = 500, edition = "" } = options;
-  const { unhurried = (work) => work() } = options;
+  const { unhurried = (work) => work(store) } = options;
   const listeners = new Set<(commit: Commit) => void>();
 
-  async function commit(steps: SentStep[]) {
-    const outcome = await transact(store, steps, clock);
+  async function commit(steps: SentStep[], on = store) {
+    const outcome = await transact(on, steps, clock);
     if (outcome.commit.changes.length > 0) for (const listen of listeners) listen(outcome.commit);
     return outcome;
   }
 
   /** No op can jam the queue: a run that throws is redone singly, and the culprit refused. */
-  async function settle(run: SentStep[], outcomes: Outcome[]): Promise<void> {
+  async function settle(run: SentStep[], outcomes: Outcome[], on: Store): Promise<void> {
     try {
-      outcomes.push(await commit(run));
+      outcomes.push(await commit(run, on));
     } catch (error) {
       if (error instanceof OutOfStep || isOutage?.(error)) throw error;
       if (run.length === 1) {
         report(error);
         outcomes.push(await commit(run.map((step) => refused(step, { code: "failed" }))));
-      } else for (const step of run) await settle([step], outcomes);
+      } else for (const step of run) await settle([step], outcomes, on);
     }
   }
 
@@ -68,8 +68,8 @@ export function createWritePath(options: SyncServiceOptions) {
     try {
       for (const [index, run] of runsOf(steps).entries()) {
         await (index < RUNS_AT_ONCE
-          ? settle(run, outcomes)
-          : unhurried(() => settle(run, outcomes)));
+          ? settle(run, outcomes, store)
+          : unhurried((on) => settle(run, outcomes, on)));
       }
     } catch (error) {
       if (!(error instanceof OutOfStep)) throw error;
@@ -112,8 +112,8 @@ export function createWritePath(options: SyncServiceOptions) {
   }
 
   /** Work of the server's own, under the same locks, reactions and versions as an op. */
-  async function perform(...steps: Step[]): Promise<Commit> {
-    const outcome = await commit(steps);
+  async function perform(steps: Step[], on: Store): Promise<Commit> {
+    const outcome = await commit(steps, on);
     const refusal = outcome.refusals.find((each) => each !== null);
     if (refusal) throw new Error(`The server's own step was refused: ${refusal.code}`);
     return outcome.commit;
@@ -125,7 +125,7 @@ export function createWritePath(options: SyncServiceOptions) {
       const steps = ops.map((op) => stepFor(op, userId));
       return (await apply(ops, steps)).results;
     },
-    perform,
+    perform: (step: Step) => perform([step], store),
     /** The same for work that someone asked of a page, which the rules may refuse. */
     attempt: async (step: Step) => (await commit([step])).refusals[0] ?? null,
     look: <Seen>(view: (db: ServerReader, now: number) => Seen) => look(store, clock(), view),

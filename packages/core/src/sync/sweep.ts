@@ -18,8 +18,8 @@ export interface SweepOptions {
   report: (error: unknown) => void;
   /** No row can be served now, so none is to blame. */
   isDown?: (error: unknown) => boolean;
-  /** Runs work that can wait, when it holds up nobody. */
-  unhurried?: <T>(work: () => Promise<T>) => Promise<T>;
+  /** Runs work that can wait, on a store that gives way to everyone else. */
+  unhurried?: <T>(work: (store: Store) => Promise<T>) => Promise<T>;
   /** How many due rows share a transaction. */
   sweepBatch?: number;
   /** How many such transactions may be under way at once. */
@@ -34,9 +34,9 @@ const keyOf = ({ table, id }: { table: TableName; id: string }) => `${table}/${i
  * Gives the sweep, which runs every timer that is due, and those that fall due because of them.
  * Each row is read again under its lock, so one that another process has taken costs only that.
  */
-export function createSweep(options: SweepOptions, perform: (...steps: Step[]) => Promise<Commit>) {
+export function createSweep(options: SweepOptions, perform: (steps: Step[], on: Store) => Promise<Commit>) {
   const { store, clock, report, isDown, sweepBatch = 8, sweepLanes = 1 } = options;
-  const { unhurried = (work) => work(), shuffled = (batches) => batches } = options;
+  const { unhurried = (work) => work(store), shuffled = (batches) => batches } = options;
   const timed = [...new Set(timers.map(({ table }) => table))];
   const canWait = (table: TableName) =>
     timers.every((timer) => timer.table !== table || timer.housekeeping);
@@ -54,9 +54,9 @@ export function createSweep(options: SweepOptions, perform: (...steps: Step[]) =
   }
 
   /** Gives the rows that failed or did not change. A batch that fails is redone row by row. */
-  async function run(batch: DueRow[]): Promise<DueRow[]> {
+  async function run(batch: DueRow[], on: Store): Promise<DueRow[]> {
     try {
-      const changed = new Set((await perform(...batch.map(timerStep))).changes.map(keyOf));
+      const changed = new Set((await perform(batch.map(timerStep), on)).changes.map(keyOf));
       for (const row of batch) setAside.delete(keyOf(row));
       return batch.filter((row) => !changed.has(keyOf(row)));
     } catch (error) {
@@ -67,7 +67,7 @@ export function createSweep(options: SweepOptions, perform: (...steps: Step[]) =
         return batch;
       }
       const stuck = [];
-      for (const row of batch) stuck.push(...(await run([row])));
+      for (const row of batch) stuck.push(...(await run([row], on)));
       return stuck;
     }
   }
@@ -93,7 +93,7 @@ export function createSweep(options: SweepOptions, perform: (...steps: Step[]) =
       const take = async () => {
         for (let batch; goesOn() && (batch = batches.shift());) {
           const rows = batch;
-          for (const row of await unhurried(() => run(rows))) skipped.add(keyOf(row));
+          for (const row of await unhurried((on) => run(rows, on))) skipped.add(keyOf(row));
         }
       };
       const takers = Array.from({ length: sweepLanes }, take);
