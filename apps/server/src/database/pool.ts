@@ -126,25 +126,25 @@ export function databaseOver(
     ...connectionOver((...statement) => lease((_, send) => send(...statement))),
     transaction: (locks, work, { eager } = { eager: false }) =>
       lease(async (client, send) => {
-      const last: [string, unknown[]][] = [];
-      const tx: Transaction = Object.assign(connectionOver(send), {
-        withCommit: (text: string, values: unknown[]) => void last.push([text, values]),
-      });
-      try {
-        sendTogether(client);
-        const begun = send({ text: begin(locks) });
-        const result = await after(begun, eager ? work(tx) : begun.then(() => work(tx)));
-        sendTogether(client);
-        const written = Promise.all(last.map((statement) => tx.query(...statement)));
-        // After a failed statement that `work` swallowed, COMMIT rolls back and reports no error.
-        const { command } = await after(written, send({ text: "commit" }));
-        if (command !== "COMMIT") throw new Error("The transaction was aborted.");
-        return result;
-      } catch (error) {
-        await send({ text: "rollback" }).catch(() => undefined);
-        throw error;
-      }
-    }),
+        const last: [string, unknown[]][] = [];
+        const tx: Transaction = Object.assign(connectionOver(send), {
+          withCommit: (text: string, values: unknown[]) => void last.push([text, values]),
+        });
+        try {
+          sendTogether(client);
+          const begun = send({ text: begin(locks) });
+          const result = await after(begun, eager ? work(tx) : begun.then(() => work(tx)));
+          sendTogether(client);
+          const written = Promise.all(last.map((statement) => tx.query(...statement)));
+          // After a failed statement that `work` swallowed, COMMIT rolls back and reports no error.
+          const { command } = await after(written, send({ text: "commit" }));
+          if (command !== "COMMIT") throw new Error("The transaction was aborted.");
+          return result;
+        } catch (error) {
+          await send({ text: "rollback" }).catch(() => undefined);
+          throw error;
+        }
+      }),
   });
 
   const inLane = pLimit(lanes);

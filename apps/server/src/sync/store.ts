@@ -28,9 +28,7 @@ export async function openStore(database: Database, beforeCommit?: BeforeCommit)
   return storeOver(database, beforeCommit);
 }
 
-export function storeOver(database: Session,
-  beforeCommit?: BeforeCommit,
-): Store {
+export function storeOver(database: Session, beforeCommit?: BeforeCommit): Store {
   const sql = blaming(database);
   return {
     fetch: (fetch) => fetchRows(sql, fetch),

@@ -34,7 +34,10 @@ const keyOf = ({ table, id }: { table: TableName; id: string }) => `${table}/${i
  * Gives the sweep, which runs every timer that is due, and those that fall due because of them.
  * Each row is read again under its lock, so one that another process has taken costs only that.
  */
-export function createSweep(options: SweepOptions, perform: (steps: Step[], on: Store) => Promise<Commit>) {
+export function createSweep(
+  options: SweepOptions,
+  perform: (steps: Step[], on: Store) => Promise<Commit>,
+) {
   const { store, clock, report, isDown, sweepBatch = 8, sweepLanes = 1 } = options;
   const { unhurried = (work) => work(store), shuffled = (batches) => batches } = options;
   const timed = [...new Set(timers.map(({ table }) => table))];
