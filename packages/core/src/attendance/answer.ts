@@ -25,6 +25,7 @@ declare module "../engine/refusal" {
     guests_not_allowed: true;
     one_guest_each: true;
     already_hired: true;
+    guest_is_here: true;
   }
 }
 
@@ -122,6 +123,8 @@ export const answer = gameCommand(
       if (!person.active && ["member", "nameOnly"].includes(person.kind)) refuse("person_left");
       needListOpen(ctx, place, going);
       if (going && isHired(ctx, game, person)) refuse("already_hired");
+      const isHere = ctx.get("attendances", attendanceIdOf(game.id, person.id))?.checkedIn;
+      if (!going && isHere && person.kind === "guest" && !isAdmin(me)) refuse("guest_is_here");
       if (going && person.kind === "guest") needRightToBring(ctx, place, person.id);
       setAnswer(ctx, game, person, going ? "going" : "declined");
       if (revision !== undefined && revision < game.revision) {

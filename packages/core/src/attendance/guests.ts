@@ -5,7 +5,8 @@ import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { foldText } from "../input";
-import { personIn, roster } from "../people/access";
+import { groupCommand, personIn, roster } from "../people/access";
+import { editPerson } from "../people/members";
 import { newMembership, POSITIONS } from "../people/rows";
 import type { Membership } from "../people/rows";
 import { leadTo } from "../people/twins";
@@ -111,6 +112,23 @@ export const addGuest = gameCommand(
         : bringGuest(ctx, game, { id: guestId, name, position, hostId });
       if (checkedIn) setCheckIn(ctx, place, guest, true);
       else if (found) setAnswer(ctx, game, guest, "going");
+    },
+  },
+);
+
+/** Their fee for the latest game that they are in follows, unless it is paid. Older debts stay. */
+export const setHost = groupCommand(
+  { membershipId: rowId, hostId: rowId.nullable() },
+  {
+    kind: "record",
+    rank: "admin",
+    reads: ({ membershipId }) => [byId("memberships", membershipId)],
+    run(ctx, { groupId, membershipId, hostId }) {
+      const guest = personIn(ctx, groupId, membershipId);
+      const host = hostId === null ? null : personIn(ctx, groupId, hostId);
+      if (guest.kind !== "guest") ctx.object("not_allowed");
+      else if (host && !host.active) ctx.object("person_left");
+      else editPerson(ctx, guest, { hostId: host?.id ?? null });
     },
   },
 );

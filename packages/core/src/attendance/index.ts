@@ -6,6 +6,7 @@ export {
   absencesView,
   displacedBy,
   guestChoicesView,
+  guestsView,
   listView,
   logView,
   mayAnswerFor,

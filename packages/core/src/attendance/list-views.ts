@@ -120,6 +120,7 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
       !ahead || game.drawn || db.where("attendances", { sessionId }).some((a) => a.checkedIn),
     early: isEarlyToCheckIn(game, now),
     freePlaces: freePlaces(db, game, "line"),
+    freeInGoal: freePlaces(db, game, "goal"),
     keepers,
     shortOfKeepers: keepers < keepersNeeded(game),
     monthlyFirstUntil: monthlyFirstUntil(game, now),
@@ -129,6 +130,7 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
       answerForGuests: live && ahead,
       addGuest: manages || mayBring,
       nudge: manages && open,
+      hire: manages && ahead,
       checkIn: manages && (!ahead || nextGame(db, groupId, now)?.id === sessionId),
     },
   };
@@ -248,3 +250,6 @@ export function logView({ db }: Sight, sessionId: string) {
       by: byId === null || byId === membershipId ? null : (db.get("memberships", byId) ?? null),
     }));
 }
+
+export const guestsView = ({ db }: Sight, sessionId: string, hostId: string) =>
+  guestsOf(db, sessionId, hostId).filter(({ id }) => !db.get("attendances", attendanceIdOf(sessionId, id))?.checkedIn);

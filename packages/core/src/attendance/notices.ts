@@ -80,6 +80,22 @@ export const attendanceNotices = kinds({
       en: ({ when }) => `Your guest moved to the waitlist for ${when}`,
     }),
   }),
+  swapped_out: kind<OfGame>({
+    pt: ({ group, when }) => `Um admin passou você para a espera: ${group}, ${when}.`,
+    en: ({ group, when }) => `An admin moved you to the waitlist of ${group}, ${when}.`,
+    ...moving("waitlist", {
+      pt: ({ when }) => `Você foi para a espera de ${when}`,
+      en: ({ when }) => `You moved to the waitlist for ${when}`,
+    }),
+  }),
+  guest_swapped_out: kind<OfSomeone>({
+    pt: ({ person, group, when }) => `Um admin passou ${person}, seu convidado, para a espera: ${group}, ${when}.`,
+    en: ({ person, group, when }) => `An admin moved ${person}, your guest, to the waitlist of ${group}, ${when}.`,
+    ...moving("waitlist", {
+      pt: ({ when }) => `Seu convidado foi para a espera de ${when}`,
+      en: ({ when }) => `Your guest moved to the waitlist for ${when}`,
+    }),
+  }),
   late_drop_out: kind<OfSomeone>({
     pt: ({ person, group, when }) =>
       `${person} desistiu e não tem ninguém na espera: ${group}, ${when}.`,

@@ -38,7 +38,7 @@ function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number 
 }
 
 /** A guest's news goes to their host. Nobody is told about a game that is off or over. */
-function tell(ctx: Context, game: Session, person: Membership, news: "promoted" | "demoted") {
+export function tell(ctx: Context, game: Session, person: Membership, news: "promoted" | "demoted" | "swapped_out") {
   if (game.cancelledAt !== null || game.finishedAt !== null || ctx.now >= game.endsAt) return;
   if (person.hostId === null) {
     notify(ctx, [person], attendanceNotices[news], aboutGame(game));
@@ -113,7 +113,7 @@ function seatRegulars(ctx: Context, game: Session): string[] {
   );
   for (const each of defaulted) {
     if (each.checkedIn || regulars.some(({ id }) => id === each.membershipId)) continue;
-    strike(ctx, each, "left");
+    strike(ctx, each, "unseated");
   }
   if (isDormant(ctx, groupId)) return [];
   const answered = new Set(
@@ -183,6 +183,7 @@ const STATUS_AFTER = {
   away: "declined",
   cleared: "none",
   left: "none",
+  unseated: "none",
 } as const;
 export type WayOut = keyof typeof STATUS_AFTER;
 

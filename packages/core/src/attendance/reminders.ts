@@ -58,7 +58,7 @@ const isOn = (game: Session) => game.cancelledAt === null && game.finishedAt ===
 
 const factsOf = (game: Session) => ({ ...aboutGame(game), venueName: game.venueName });
 
-function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
+export function whoAnswered(db: Reader, game: Session, status: AttendanceStatus): Membership[] {
   const answers = new Map(
     db.where("attendances", { sessionId: game.id }).map((each) => [each.membershipId, each.status]),
   );

@@ -3,7 +3,7 @@ import { answer } from "./answer";
 import { cancelAway, forgetPastAbsences, markAway } from "./away";
 import { checkIn, checkInMany } from "./check-in";
 import { goalFollowsPosition, playInGoal } from "./goal";
-import { addGuest } from "./guests";
+import { addGuest, setHost } from "./guests";
 import { historyFollowsLink } from "./linking";
 import { checkInsStayOnTheirDate } from "./presence";
 import {
@@ -14,6 +14,7 @@ import {
   postponingUndoesCheckIns,
 } from "./reactions";
 import { callTheRoll, nudgeSilent } from "./reminders";
+import { moveUpWaitlist, swapPlaces } from "./reorder";
 import { absences, attendances, logLines, rollCalls } from "./rows";
 import { seeGame } from "./seen";
 
@@ -25,6 +26,9 @@ export const attendance = {
     checkIn,
     checkInMany,
     addGuest,
+    setHost,
+    moveUpWaitlist,
+    swapPlaces,
     seeGame,
     markAway,
     cancelAway,

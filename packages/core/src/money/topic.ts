@@ -4,6 +4,7 @@ import { chargeCheckIns, chargesFollowBilling, chargesFollowGames, checkInReads 
 import { debtsOfLeavers } from "./debtors";
 import { addExpense, deleteExpense, repeatExpenses, stopRepeating } from "./expenses";
 import { addCharges, cancelCharges, chargeFine, payBack, waiveCharge } from "./extras";
+import { feeFollowsHost } from "./hosts";
 import { addIncome, deleteIncome } from "./incomes";
 import { moneyFollowsLinks } from "./merge";
 import { booksFollowGroup, chargeMonth, chargeOnTheFirst } from "./monthly";
@@ -65,6 +66,7 @@ export const money = {
     booksFollowGroup,
     moneyFollowsLinks,
     chargeCheckIns,
+    feeFollowsHost,
     ...chargesFollowBilling,
     chargesFollowGames,
     ...statementsFollowEntries,

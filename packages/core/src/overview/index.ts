@@ -5,3 +5,4 @@ export * from "./inbox";
 export type { InvitePreview } from "./invite-preview";
 export * from "./previews";
 export * from "./op-subject";
+export * from "./to-do";

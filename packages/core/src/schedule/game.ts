@@ -83,11 +83,17 @@ export function currentGames(db: Reader, groupId: string): Session[] {
   );
 }
 
+/** A night that nobody ended gives way when the group's next game is this close. */
+const GIVES_WAY_BEFORE = 3 * HOUR;
+
+/** The earliest that is still to be played, or is being played, however late it runs. */
 export function nextGame(db: Reader, groupId: string, now: number): Session | null {
-  const isAhead = (game: Session) =>
-    !["cancelled", "finished"].includes(gameState(game, now)) &&
-    (now < game.endsAt || game.matchRunning);
-  return currentGames(db, groupId).find(isAhead) ?? null;
+  const games = currentGames(db, groupId).filter(
+    (game) => !["cancelled", "finished"].includes(gameState(game, now)),
+  );
+  const ahead = games.find((game) => now < game.endsAt || game.matchRunning);
+  if (ahead && now >= ahead.startsAt - GIVES_WAY_BEFORE) return ahead;
+  return games.find((game) => game === ahead || game.drawn || game.hasResult) ?? null;
 }
 
 export const closeGames = timer("sessions", {

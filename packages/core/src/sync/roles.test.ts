@@ -15,6 +15,7 @@ const WHO_MAY = {
   coadmin: `replaceInviteLink setRating removeMember allowBack
     cancelGame restoreGame changeGame changeFollowing addGame takeBreak endBreak wakeGroup
     checkInMany nudgeSilent addNameOnlyMembers renamePerson linkPerson applyPastedList
+    setHost moveUpWaitlist swapPlaces
     setListLinks replaceListLink makeAnswerLink makePayLink endPayLinks freeName
     markPaid undoPayments confirmPixCard rejectPixCard addExpense
     takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome

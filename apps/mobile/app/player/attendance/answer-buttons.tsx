@@ -22,12 +22,14 @@ type Standing = { text: string; icon: IconName; color: Color; hint?: string | fa
 function standingOf(own: OwnAnswer, unsent: boolean): Standing {
   const waiting = unsent && t("attendance.own.sending");
   const opens = own.opensAt !== null && momentText(own.opensAt, own.zone);
+  const by = own.deadlineAt !== null && momentText(own.deadlineAt, own.zone);
   if (own.checkedIn) {
     return { text: t("attendance.own.checkedIn"), icon: "football", color: "going", hint: waiting };
   }
   switch (own.status) {
     case "confirmed": {
-      const hint = own.dropIsLate && t("attendance.own.dropLate");
+      const ifNot = own.byDefault && t(by ? "attendance.own.sayNoBy" : "attendance.own.sayNo", { when: by });
+      const hint = own.dropIsLate ? t("attendance.own.dropLate") : ifNot;
       return {
         text: t("attendance.own.confirmed"),
         icon: "checkmark-circle",
@@ -51,7 +53,8 @@ function standingOf(own: OwnAnswer, unsent: boolean): Standing {
     default: {
       const ask = t(own.canDecline ? "attendance.own.none" : "attendance.own.closed");
       const text = opens ? t("attendance.own.opens", { when: opens }) : ask;
-      return { text, icon: opens || !own.canDecline ? "time" : "help-circle", color: "muted" };
+      const hint = !opens && by && t("attendance.own.answerBy", { when: by });
+      return { text, icon: opens || !own.canDecline ? "time" : "help-circle", color: "muted", hint };
     }
   }
 }

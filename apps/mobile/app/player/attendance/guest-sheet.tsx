@@ -3,7 +3,7 @@ import type { Membership } from "@pelada/core";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
-import { Chip, ChipRow, ChoiceChips } from "@/component/chip";
+import { Chip, ChipRow } from "@/component/chip";
 import { Field } from "@/component/field";
 import { FieldFrame } from "@/component/field-frame";
 import { Sheet } from "@/component/sheet";
@@ -14,9 +14,9 @@ import { act, dispatch, refusalText } from "@/data/ops";
 import { readView, useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { newId } from "@/services/ids";
+import { HostChips } from "./host-chips";
 import { mayCheckIn } from "./may-check-in";
 
-const NOBODY = "";
 const SUGGESTIONS = 8;
 
 type Props = {
@@ -32,7 +32,7 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
   const { t } = useTranslation();
   const { hosts, earlier } = useView(guestChoicesView, groupId, sessionId);
   const form = useForm({
-    defaultValues: { name: walkIn ?? "", hostId: NOBODY, keeper: false },
+    defaultValues: { name: walkIn ?? "", hostId: null as string | null, keeper: false },
   });
   const { control, handleSubmit, setError, formState } = form;
   useFormDraft(`guest/${sessionId}`, form);
@@ -54,7 +54,7 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
     const { refusal } = dispatch("addGuest", {
       ...{ ...ids, name, checkedIn },
       guestId: newId(),
-      hostId: hostId === NOBODY ? null : hostId,
+      hostId,
       position: keeper ? "GK" : null,
     });
     if (refusal) setError("name", { message: refusalText(refusal) });
@@ -63,6 +63,9 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
   const bringBack = async (guest: Membership) => {
     const theirs = { ...ids, membershipId: guest.id };
     if (!(await mayAdd()) || !act("answer", { ...theirs, going: true })) return;
+    const { hostId, keeper } = form.getValues();
+    if (hostId && hostId !== guest.hostId) act("setHost", { groupId, membershipId: guest.id, hostId });
+    if (keeper) act("playInGoal", { ...theirs, inGoal: true });
     if (checkedIn) act("checkIn", { ...theirs, checkedIn });
     added(nameOf(guest));
   };
@@ -122,16 +125,7 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
           name="hostId"
           control={control}
           render={({ field }) => (
-            <ChoiceChips
-              label={t("attendance.guest.host")}
-              hint={t("attendance.guest.hostHint")}
-              value={field.value}
-              onChange={field.onChange}
-              options={[
-                { value: NOBODY, label: t("attendance.guest.nobody") },
-                ...hosts.map((host) => ({ value: host.id, label: nameOf(host) })),
-              ]}
-            />
+            <HostChips hosts={hosts} value={field.value} onChange={field.onChange} />
           )}
         />
       )}

@@ -1,35 +1,45 @@
-import { localTime, mayAnswerFor } from "@pelada/core";
+import { mayAnswerFor } from "@pelada/core";
 import type { GameList, Listed } from "@pelada/core";
-import { memo, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Avatar } from "@/component/avatar";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { Icon } from "@/component/icon";
-import { ListRow } from "@/component/list-row";
 import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
-import { showToast } from "@/component/toast";
 import { useScreenfulFirst } from "@/component/use-screenful";
-import { act } from "@/data/ops";
-import { nameOf } from "@/locales/names";
 import { ListFilter, type Filter } from "./list-filter";
-import { PersonSheet } from "./person-sheet";
-import { momentText, traitsOf } from "./words";
+import { Nudge } from "./nudge";
+import { PersonRow, ROW } from "./person-row";
+import { momentText } from "./words";
 
-export function TheList({ list }: { list: GameList }) {
+type Props = { list: GameList; onChoose: (membershipId: string) => void };
+
+export function TheList({ list, onChoose }: Props) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<Filter>("confirmed");
-  const [chosenId, setChosenId] = useState<string | null>(null);
   const { game, me, can } = list;
-  const rows =
-    filter === "confirmed"
-      ? [...list.confirmed, ...list.sending, ...list.hired, ...list.walkIns]
-      : list[filter];
-  const drawn = useScreenfulFirst(rows);
-  const chosen = rows.find(({ person }) => person.id === chosenId);
+  const confirmed = filter === "confirmed";
+  const rows = confirmed
+    ? [...list.confirmed, ...list.sending, ...list.hired, ...list.walkIns]
+    : list[filter];
+  const apart = game.keeperPlaces > 0 && (confirmed || filter === "waitlist");
+  const isInGoal = ({ side, status }: Listed) => apart && (side === "goal" || status === "hired");
+  const inGoal = rows.filter(isInGoal);
+  const onLine = useScreenfulFirst(rows.filter((each) => !isInGoal(each)));
+  const counting = confirmed && !list.over;
+  const rowOf = (listed: Listed) => (
+    <PersonRow
+      key={listed.person.id}
+      listed={listed}
+      own={listed.person.id === me.id}
+      onChoose={mayAnswerFor(list, listed.person) ? onChoose : undefined}
+    />
+  );
 
   return (
     <>
@@ -42,99 +52,73 @@ export function TheList({ list }: { list: GameList }) {
         />
       )}
       {filter === "silent" && can.nudge && rows.length > 0 && <Nudge list={list} />}
-      <Card flush outline={filter === "confirmed" ? "green" : "plain"}>
-        {filter === "confirmed" && !list.over && (
-          <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2.5">
-            <Text variant="label" color="muted">
-              {t("attendance.list.places", { count: list.freePlaces })}
+      {apart && (inGoal.length > 0 || counting) && (
+        <Card flush outline={confirmed ? "green" : "plain"}>
+          <Heading title={t("attendance.list.inGoal")} />
+          {inGoal.map(rowOf)}
+          {counting && list.freeInGoal > 0 && <EmptyGoal list={list} />}
+        </Card>
+      )}
+      {(onLine.length > 0 || inGoal.length === 0 || counting) && (
+        <Card flush outline={confirmed ? "green" : "plain"}>
+          {apart ? (
+            <Heading title={t("attendance.list.onLine")}>
+              {counting && (
+                <Text variant="caption">{t("attendance.list.places", { count: list.freePlaces })}</Text>
+              )}
+            </Heading>
+          ) : (
+            counting && (
+              <Heading title={t("attendance.list.places", { count: list.freePlaces })}>
+                <Pill
+                  icon="hand-left"
+                  tone={list.shortOfKeepers ? "warn" : "going"}
+                  text={t("attendance.list.keepers", { count: list.keepers })}
+                />
+              </Heading>
+            )
+          )}
+          {onLine.map(rowOf)}
+          {onLine.length === 0 && (
+            <Text variant="caption" className="px-4 py-6 text-center">
+              {t(`attendance.list.empty.${filter}`)}
             </Text>
-            <Pill
-              icon="hand-left"
-              tone={list.shortOfKeepers ? "warn" : "going"}
-              text={t("attendance.list.keepers", { count: list.keepers })}
-            />
-          </View>
-        )}
-        {drawn.map((listed) => (
-          <PersonRow
-            key={listed.person.id}
-            listed={listed}
-            own={listed.person.id === me.id}
-            onChoose={mayAnswerFor(list, listed.person) ? setChosenId : undefined}
-          />
-        ))}
-        {rows.length === 0 && (
-          <Text variant="caption" className="px-4 py-6 text-center">
-            {t(`attendance.list.empty.${filter}`)}
-          </Text>
-        )}
-      </Card>
-      {chosen && <PersonSheet list={list} listed={chosen} onClose={() => setChosenId(null)} />}
+          )}
+        </Card>
+      )}
     </>
   );
 }
 
-function Nudge({ list: { game, nudgeRestsUntil } }: { list: GameList }) {
-  const { t } = useTranslation();
-  if (nudgeRestsUntil !== null) {
-    const time = localTime(nudgeRestsUntil, game.zone);
-    return <Banner tone="success" text={t("attendance.list.nudgeAgain", { time })} />;
-  }
-  const nudge = () => {
-    if (!act("nudgeSilent", { groupId: game.groupId, sessionId: game.id })) return;
-    showToast({ text: t("attendance.list.nudged"), tone: "success" });
-  };
+function Heading({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <Button
-      small
-      variant="outline"
-      color="action"
-      icon="notifications-outline"
-      title={t("attendance.list.nudge")}
-      onPress={nudge}
-    />
+    <View className="flex-row flex-wrap items-center justify-between gap-2 px-3 py-2">
+      <Text variant="label" color="muted">
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }
 
-type RowProps = { listed: Listed; own: boolean; onChoose?: (membershipId: string) => void };
-
-const PersonRow = memo(function PersonRow({ listed, own, onChoose }: RowProps) {
+function EmptyGoal({ list: { game, can, freeInGoal } }: { list: GameList }) {
   const { t } = useTranslation();
-  const { person, position, status, unseen } = listed;
-  const notes = [
-    own && t("attendance.person.you"),
-    ...traitsOf(listed),
-    person.kind === "nameOnly" && !!onChoose && t("attendance.person.nameOnly"),
-    status === "sending" && t("attendance.person.status.sending"),
-    listed.away && t("attendance.person.away"),
-    unseen && t(`attendance.person.unseen.${unseen}`),
-  ];
-  const flag = listed.checkedIn ? (
-    <Pill tone="going" icon="checkmark" text={t("attendance.person.present")} />
-  ) : status === "sending" ? (
-    <Icon name="cloud-upload" color="pending" />
-  ) : (
-    unseen && <Icon name="eye-off" color="warn" />
-  );
+  const navigation = useNavigation();
   return (
-    <ListRow
-      title={nameOf(person)}
-      subtitle={notes.filter(Boolean).join(" · ")}
-      left={
-        position === null ? (
-          <Avatar name={nameOf(person)} size={28} />
-        ) : (
-          <Text
-            variant="strong"
-            color={status === "waitlist" ? "warn" : "going"}
-            className="min-w-7 text-center"
-          >
-            {position}
-          </Text>
-        )
-      }
-      right={flag}
-      onPress={onChoose && (() => onChoose(person.id))}
-    />
+    <View className={ROW}>
+      <Icon name="hand-left-outline" color="warn" size={22} />
+      <Text variant="caption" className="flex-1">
+        {t("attendance.list.places", { count: freeInGoal })}
+      </Text>
+      {can.hire && (
+        <Button
+          small
+          variant="text"
+          color="action"
+          title={t("attendance.list.fillGoal")}
+          onPress={() => navigation.navigate("FindKeeper", { groupId: game.groupId, sessionId: game.id })}
+        />
+      )}
+    </View>
   );
-});
+}

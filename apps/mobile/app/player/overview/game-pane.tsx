@@ -1,10 +1,13 @@
 import { gameKeepers, listView } from "@pelada/core";
 import type { GameList, Sight } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Card } from "@/component/card";
 import { ListRow } from "@/component/list-row";
 import { Pane } from "@/component/screen";
+import { Tool, Toolbar } from "@/component/tool";
 import { useView } from "@/data/views";
 import { GameKeepers } from "@/app/shared/keepers/game-keepers";
 import { CallButtons } from "../links/call-buttons";
@@ -14,10 +17,13 @@ import { GameGlance } from "../schedule/game-glance";
 import { AwaySheet } from "../attendance/away-sheet";
 import { GameFooter } from "../attendance/game-footer";
 import { GuestSheet } from "../attendance/guest-sheet";
+import { InGoalSwitch } from "../attendance/in-goal-switch";
 import { LogSheet } from "../attendance/log-sheet";
 import { MissingGame } from "../attendance/missing-game";
+import { PersonSheet } from "../attendance/person-sheet";
 import { TheList } from "../attendance/the-list";
 import { useSeen } from "../attendance/use-seen";
+import { ToDoCard } from "./to-do";
 
 type Props = { groupId: string; sessionId: string };
 
@@ -33,27 +39,62 @@ export function GamePane({ groupId, sessionId }: Props) {
   );
 }
 
-/** A keeper's withdrawal needs an answer in minutes, so it goes above the list. */
-const keeperLostView = (sight: Sight, sessionId: string) =>
-  gameKeepers(sight, sessionId)?.slots.some(({ lost }) => lost) ?? false;
+/** Invites and bookings go above the list, since a keeper's withdrawal needs an answer in minutes. */
+const isHiringView = (sight: Sight, sessionId: string) =>
+  gameKeepers(sight, sessionId)?.slots.some(
+    ({ booked, waiting, lost, calledOff, nobodyCame }) =>
+      !!(booked ?? lost) || waiting.length + calledOff.length > 0 || nobodyCame,
+  ) ?? false;
 
 function Game({ list }: { list: GameList }) {
-  const ids = { groupId: list.group.id, sessionId: list.game.id };
-  const keeperLost = useView(keeperLostView, ids.sessionId);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const { game } = list;
+  const ids = { groupId: game.groupId, sessionId: game.id };
+  const hiring = useView(isHiringView, game.id);
+  const chosen = findListed(list, chosenId);
   // Once people are at the court, the draw and the match matter more than the list.
   const night = <NightActions {...ids} />;
   return (
     <Pane footer={!list.group.archived && <GameFooter list={list} />}>
       <GameGlance {...ids} />
       {list.underWay && night}
-      {keeperLost && <GameKeepers {...ids} />}
-      <TheList list={list} />
-      {!list.over && <ListActions {...ids} />}
+      <ToDoCard game={game} onChoose={setChosenId} />
+      {!list.over && <Tools list={list} hiring={hiring} />}
+      {hiring && <GameKeepers {...ids} />}
+      <TheList list={list} onChoose={setChosenId} />
       {list.can.nudge && <CallButtons {...ids} />}
-      {!keeperLost && <GameKeepers {...ids} />}
       {!list.underWay && night}
       <MoreActions list={list} />
+      {chosen && <PersonSheet list={list} listed={chosen} onClose={() => setChosenId(null)} />}
     </Pane>
+  );
+}
+
+function findListed(list: GameList, membershipId: string | null) {
+  const { confirmed, waitlist, sending, declined, silent } = list;
+  return [confirmed, waitlist, sending, declined, silent].flat().find(({ person }) => person.id === membershipId);
+}
+
+function Tools({ list: { game, can }, hiring }: { list: GameList; hiring: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [addingGuest, setAddingGuest] = useState(false);
+  const ids = { groupId: game.groupId, sessionId: game.id };
+  return (
+    <Toolbar>
+      <ListActions game={game} />
+      {can.addGuest && (
+        <Tool
+          icon="person-add-outline"
+          title={t(can.answerForAll ? "attendance.guest.add" : "attendance.guest.bring")}
+          onPress={() => setAddingGuest(true)}
+        />
+      )}
+      {can.hire && !hiring && (
+        <Tool icon="hand-left-outline" title={t("keepers.game.find")} onPress={() => navigation.navigate("FindKeeper", ids)} />
+      )}
+      {addingGuest && <GuestSheet {...ids} onClose={() => setAddingGuest(false)} />}
+    </Toolbar>
   );
 }
 
@@ -61,11 +102,15 @@ function MoreActions({ list }: { list: GameList }) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<"guest" | "away" | "log" | null>(null);
   const { group, game, me, can } = list;
+  const own = findListed(list, me.id);
   const close = () => setSheet(null);
   return (
     <>
       <Card flush>
-        {can.addGuest && (
+        {own && can.answerForGuests && !own.checkedIn && (
+<View className="px-4"><InGoalSwitch list={list} listed={own} /></View>
+)}
+        {can.addGuest && list.over && (
           <ListRow
             icon="person-add-outline"
             title={t(can.answerForAll ? "attendance.guest.add" : "attendance.guest.bring")}

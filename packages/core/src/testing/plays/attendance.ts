@@ -11,6 +11,13 @@ import type { Play, Turn } from "../play";
 const inGame = ({ place }: Turn) =>
   place?.game && { groupId: place.group.id, sessionId: place.game.id };
 
+function lastWaitingAnd(turn: Turn, status: "waitlist" | "confirmed") {
+  const game = inGame(turn);
+  const waiting = game && inOrder(turn.db, game.sessionId, "waitlist").at(-1);
+  const other = waiting && turn.dice.pick(inOrder(turn.db, game.sessionId, status));
+  return other && { ...game, membershipId: waiting.membershipId, otherId: other.membershipId };
+}
+
 /** Written from docs/attendance.md, without the rules' own helpers. */
 function checkPlaces(db: Reader, game: Session, now: number): void {
   const list = db.where("attendances", { sessionId: game.id });
@@ -105,6 +112,12 @@ export const attendancePlay: Play<typeof attendance> = {
       const game = inGame(turn);
       return game && place && { ...game, membershipId: place.person.id, inGoal: dice.chance(60) };
     },
+    setHost({ db, place, dice }) {
+      const guest = place && dice.pick(db.where("memberships", { groupId: place.group.id, kind: "guest" }));
+      return guest && { groupId: guest.groupId, membershipId: guest.id, hostId: dice.pick([null, place.person.id]) };
+    },
+    moveUpWaitlist: (turn) => lastWaitingAnd(turn, "waitlist"),
+    swapPlaces: (turn) => lastWaitingAnd(turn, "confirmed"),
     seeGame(turn) {
       const { place, dice } = turn;
       const game = inGame(turn);

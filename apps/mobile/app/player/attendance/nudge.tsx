@@ -1,0 +1,31 @@
+import { localTime } from "@pelada/core";
+import type { GameList, Session } from "@pelada/core";
+import { t } from "i18next";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/component/banner";
+import { Button } from "@/component/button";
+import { showToast } from "@/component/toast";
+import { act } from "@/data/ops";
+
+export function nudgeSilent({ groupId, id }: Session): void {
+  if (!act("nudgeSilent", { groupId, sessionId: id })) return;
+  showToast({ text: t("attendance.list.nudged"), tone: "success" });
+}
+
+export function Nudge({ list: { game, nudgeRestsUntil } }: { list: GameList }) {
+  const { t } = useTranslation();
+  if (nudgeRestsUntil !== null) {
+    const time = localTime(nudgeRestsUntil, game.zone);
+    return <Banner tone="success" text={t("attendance.list.nudgeAgain", { time })} />;
+  }
+  return (
+    <Button
+      small
+      variant="outline"
+      color="action"
+      icon="notifications-outline"
+      title={t("attendance.list.nudge")}
+      onPress={() => nudgeSilent(game)}
+    />
+  );
+}
