@@ -1,4 +1,4 @@
-import { button, clipboard, day, field, pickDate, radio, shown } from "../support/controls";
+import { button, clipboard, closeSheet, day, field, pickDate, radio, shown } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 async function sharedMessage(page) {
@@ -74,9 +74,14 @@ test("this and following move to Fridays, after a preview", async ({ quinta, ope
   await radio(admin, "21:00").click();
   await button(admin, "Ver como fica").click();
   await expect(admin.getByText("sex., 21/05 · 21:00")).toBeVisible();
-  await expect(admin.getByText("Cancelado: Feriado")).toBeVisible();
+  await expect(admin.getByText("Tem jogo: o cancelamento era de qui., 27/05")).toBeVisible();
   await button(admin, "Mudar e avisar").click();
-  expect(await sharedMessage(admin)).toContain("Sexta-feira · 21:00 · Arena Lapa");
+  const message = await sharedMessage(admin);
+  expect(message).toContain("Sexta-feira · 21:00 · Arena Lapa");
+  expect(message).toContain("Não tem mais jogo em qui., 13/05.");
+  await closeSheet(admin);
+  await day(admin, "13 de maio").click();
+  await expect(shown(admin, "O jogo passou para sex., 14/05 · 21:00")).toBeVisible();
 
   await expect(shown(player, "Sexta-feira, 14/05 · 21:00")).toBeVisible();
   await expect(shown(player, "2 de 15 confirmados")).toBeVisible();

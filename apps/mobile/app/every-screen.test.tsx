@@ -9,6 +9,8 @@ const stack = (fc) => ({
   GroupHome: [["Arena Lapa", "Aluguel da quadra", "Quem leva os coletes?", "P08"]],
   CreateGroup: [["São Paulo"]],
   EditGroup: [["Arena Lapa"]],
+  PlayingDays: [["Quinta-feira, 20:00"]],
+  PlayingDay: [["Arena Lapa"], { seriesId: fc.groupId }],
   Game: [["Primo do Zé", "K2"]],
   CheckIn: [["P08", "K2"]],
   Schedule: [["Arena Lapa"]],
