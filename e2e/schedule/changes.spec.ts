@@ -1,4 +1,13 @@
-import { button, clipboard, closeSheet, day, field, pickDate, radio, shown } from "../support/controls";
+import {
+  button,
+  clipboard,
+  closeSheet,
+  day,
+  field,
+  pickDate,
+  radio,
+  shown,
+} from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 async function sharedMessage(page) {

@@ -2,7 +2,13 @@ import { button, closeSheet, dialog, radio, shown } from "../support/controls";
 import { expect, longNames, look, test, visit } from "./tour";
 
 test("a group with fixed places, keeper places and two days", async ({ quinta, open }) => {
-  const rules = { placeRule: "monthlyIn", keeperPlaces: 2, capacity: 22, playersPerTeam: 7, deadlineOn: -720 };
+  const rules = {
+    placeRule: "monthlyIn",
+    keeperPlaces: 2,
+    capacity: 22,
+    playersPerTeam: 7,
+    deadlineOn: -720,
+  };
   const profile = (n) => ({ ...longNames.profile(n), position: n === 3 || n === 4 ? "GK" : "MID" });
   const fc = await quinta({ players: 14, profile, group: { ...longNames.group, ...rules } });
   await fc.at("11/05 09:00");

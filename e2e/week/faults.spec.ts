@@ -1,5 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { button, clipboard, closeSheet, confirm, day, dialog, field, pickDate, radio, shown, toggle } from "../support/controls";
+import {
+  button,
+  clipboard,
+  closeSheet,
+  confirm,
+  day,
+  dialog,
+  field,
+  pickDate,
+  radio,
+  shown,
+  toggle,
+} from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 async function sharedMessage(page) {
@@ -82,7 +94,9 @@ test("an admin has the last word on guests and on the order", async ({ quinta, o
   await button(page, "Tirar da lista").click();
   await confirm(page, "Ivo já fez check-in", "Tirar da lista");
   await expect(shown(page, "Convidado de P04")).toHaveCount(0);
-  await expect.poll(async () => (await fc.p(4).phone()).rows.where("charges", { owed: true })).toEqual([]);
+  await expect
+    .poll(async () => (await fc.p(4).phone()).rows.where("charges", { owed: true }))
+    .toEqual([]);
 
   await fc.p(4).do("addGuest", { guestId: randomUUID(), name: "Rui" });
   const host = await open(fc.p(4), `/g/${fc.groupId}`);

@@ -20,7 +20,12 @@ export function Tool({ title, icon, color = "action", onPress }: Props) {
       className="min-h-14 flex-1 items-center justify-center rounded-xl border border-line bg-card px-0.5 py-1 active:opacity-70"
     >
       <Icon name={icon} color={color} size={20} />
-      <Text variant="tiny" color={color} maxFontSizeMultiplier={1.2} className="text-center leading-[14px]">
+      <Text
+        variant="tiny"
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        className="text-center leading-[14px]"
+      >
         {title}
       </Text>
     </Pressable>

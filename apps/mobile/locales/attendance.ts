@@ -27,10 +27,27 @@ export const pt = {
     dropLate: "Sair agora é desistir em cima da hora",
   },
   toDo: {
-    keepers: { text_one: "Falta 1 goleiro", text_other: "Faltam {{count}} goleiros", droppedOut: "{{name}} saiu do gol", action: "Contratar" },
-    short: { text_one: "Falta 1 para dois times", text_other: "Faltam {{count}} para dois times", action: "Chamar" },
-    unseen: { text_one: "{{name}} ainda não sabe que entrou", text_other: "{{count}} ainda não sabem que entraram", action: "Avisar" },
-    silent: { text_one: "1 ainda não respondeu", text_other: "{{count}} ainda não responderam", action: "Lembrar" },
+    keepers: {
+      text_one: "Falta 1 goleiro",
+      text_other: "Faltam {{count}} goleiros",
+      droppedOut: "{{name}} saiu do gol",
+      action: "Contratar",
+    },
+    short: {
+      text_one: "Falta 1 para dois times",
+      text_other: "Faltam {{count}} para dois times",
+      action: "Chamar",
+    },
+    unseen: {
+      text_one: "{{name}} ainda não sabe que entrou",
+      text_other: "{{count}} ainda não sabem que entraram",
+      action: "Avisar",
+    },
+    silent: {
+      text_one: "1 ainda não respondeu",
+      text_other: "{{count}} ainda não responderam",
+      action: "Lembrar",
+    },
     debt: { text: "Você deve {{amount}}", action: "Acertar" },
   },
   sides: {
@@ -56,7 +73,10 @@ export const pt = {
       text_other: "Os convidados continuam na lista, com a diária por conta de quem os trouxe.",
       keep: "Manter na lista",
     },
-    present: { title: "{{name}} já fez check-in", text: "Tirar da lista desfaz o check-in e a diária." },
+    present: {
+      title: "{{name}} já fez check-in",
+      text: "Tirar da lista desfaz o check-in e a diária.",
+    },
     place: {
       own: "Liberar sua vaga?",
       theirs: "Liberar a vaga de {{name}}?",
@@ -216,6 +236,7 @@ export const pt = {
     list_too_long: "Cada jogo aceita até {{limit}} nomes.",
     guests_not_allowed: "Neste grupo, só quem organiza adiciona convidados.",
     one_guest_each: "Cada um pode levar só um convidado por jogo.",
+    too_many_guests: "Cada um pode levar até {{limit}} convidados por jogo.",
     self_check_in_closed: "Seu check-in vale de 30 minutos antes do jogo até o fim dele.",
     nudged_recently: "Já saiu um lembrete há pouco. Tente de novo em {{minutes}} min.",
     away_backwards: "A data final vem antes da inicial.",
@@ -268,10 +289,27 @@ export const en: typeof pt = {
     dropLate: "Leaving now counts as a late drop-out",
   },
   toDo: {
-    keepers: { text_one: "1 keeper short", text_other: "{{count}} keepers short", droppedOut: "{{name}} dropped out of goal", action: "Hire" },
-    short: { text_one: "1 short of two teams", text_other: "{{count}} short of two teams", action: "Call" },
-    unseen: { text_one: "{{name}} does not know they are in", text_other: "{{count}} do not know they are in", action: "Tell" },
-    silent: { text_one: "1 has not answered", text_other: "{{count}} have not answered", action: "Remind" },
+    keepers: {
+      text_one: "1 keeper short",
+      text_other: "{{count}} keepers short",
+      droppedOut: "{{name}} dropped out of goal",
+      action: "Hire",
+    },
+    short: {
+      text_one: "1 short of two teams",
+      text_other: "{{count}} short of two teams",
+      action: "Call",
+    },
+    unseen: {
+      text_one: "{{name}} does not know they are in",
+      text_other: "{{count}} do not know they are in",
+      action: "Tell",
+    },
+    silent: {
+      text_one: "1 has not answered",
+      text_other: "{{count}} have not answered",
+      action: "Remind",
+    },
     debt: { text: "You owe {{amount}}", action: "Settle" },
   },
   sides: {
@@ -297,7 +335,10 @@ export const en: typeof pt = {
       text_other: "The guests stay on the list, and their host is asked for the fees.",
       keep: "Keep on the list",
     },
-    present: { title: "{{name}} is checked in", text: "Taking them off undoes the check-in and its fee." },
+    present: {
+      title: "{{name}} is checked in",
+      text: "Taking them off undoes the check-in and its fee.",
+    },
     place: {
       own: "Give up your place?",
       theirs: "Give up {{name}}'s place?",
@@ -457,6 +498,7 @@ export const en: typeof pt = {
     list_too_long: "A game holds up to {{limit}} names.",
     guests_not_allowed: "In this group only admins add guests.",
     one_guest_each: "Each member can bring one guest to a game.",
+    too_many_guests: "Each member may bring up to {{limit}} guests to a game.",
     self_check_in_closed: "You can check in from 30 minutes before the game until it ends.",
     nudged_recently: "A reminder went out a short while ago. Try again in {{minutes}} min.",
     away_backwards: "The last date is before the first.",

@@ -179,7 +179,8 @@ export const pt = {
     keepersPlayFree: { label: "Goleiro joga de graça", hint: "Quem vai no gol não paga diária." },
     guestsAllowed: {
       label: "Pode levar convidado",
-      hint: "Um por membro, que responde pela diária dele.",
+      hint: "Quem leva responde pela diária.",
+      each: "Convidados por membro",
     },
     selfCheckIn: {
       label: "Cada um faz seu check-in",
@@ -422,7 +423,8 @@ export const en: typeof pt = {
     keepersPlayFree: { label: "Keepers play free", hint: "Whoever is in goal pays no daily fee." },
     guestsAllowed: {
       label: "Members may bring a guest",
-      hint: "One each, and they see to the guest's fee.",
+      hint: "The host sees to the guest's fee.",
+      each: "Guests for each member",
     },
     selfCheckIn: {
       label: "Players check themselves in",

@@ -24,6 +24,7 @@ declare module "../engine/refusal" {
     list_closed: true;
     guests_not_allowed: true;
     one_guest_each: true;
+    too_many_guests: true;
     already_hired: true;
     guest_is_here: true;
   }
@@ -102,7 +103,10 @@ export function needListOpen(ctx: Context, { game, me }: InGame, going: boolean)
 export function needRightToBring(ctx: Context, { group, game, me }: InGame, guestId: string) {
   if (isAdmin(me)) return;
   if (!group.guestsAllowed) refuse("guests_not_allowed");
-  if (guestsOf(ctx, game.id, me.id).some(({ id }) => id !== guestId)) refuse("one_guest_each");
+  const others = guestsOf(ctx, game.id, me.id).filter(({ id }) => id !== guestId);
+  if (others.length < group.guestsEach) return;
+  if (group.guestsEach === 1) refuse("one_guest_each");
+  refuse("too_many_guests", { limit: group.guestsEach });
 }
 
 export const answer = gameCommand(

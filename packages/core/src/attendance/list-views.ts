@@ -110,7 +110,8 @@ export function listView(sight: Sight, groupId: string, sessionId: string) {
   const open = live && ahead && now >= game.opensAt;
   const keepers = keepersComing(db, sessionId);
   const state = gameState(game, now);
-  const mayBring = open && group.guestsAllowed && guestsOf(db, sessionId, me.id).length === 0;
+  const mayBring =
+    open && group.guestsAllowed && guestsOf(db, sessionId, me.id).length < group.guestsEach;
   return {
     ...place,
     ...listsOf(db, place, now),
@@ -252,4 +253,6 @@ export function logView({ db }: Sight, sessionId: string) {
 }
 
 export const guestsView = ({ db }: Sight, sessionId: string, hostId: string) =>
-  guestsOf(db, sessionId, hostId).filter(({ id }) => !db.get("attendances", attendanceIdOf(sessionId, id))?.checkedIn);
+  guestsOf(db, sessionId, hostId).filter(
+    ({ id }) => !db.get("attendances", attendanceIdOf(sessionId, id))?.checkedIn,
+  );

@@ -3,7 +3,14 @@ import type { Reader } from "../engine/query";
 import { membershipIdOf } from "../people/rows";
 import type { Attendance, LogAct, LogLine } from "./rows";
 
-const BY_THE_RULES: readonly LogAct[] = ["promoted", "demoted", "seated", "unseated", "away", "left"];
+const BY_THE_RULES: readonly LogAct[] = [
+  "promoted",
+  "demoted",
+  "seated",
+  "unseated",
+  "away",
+  "left",
+];
 
 export function log(ctx: Context, attendance: Attendance, act: LogAct, at = ctx.now): void {
   const { groupId, sessionId, membershipId } = attendance;

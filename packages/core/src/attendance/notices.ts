@@ -89,8 +89,10 @@ export const attendanceNotices = kinds({
     }),
   }),
   guest_swapped_out: kind<OfSomeone>({
-    pt: ({ person, group, when }) => `Um admin passou ${person}, seu convidado, para a espera: ${group}, ${when}.`,
-    en: ({ person, group, when }) => `An admin moved ${person}, your guest, to the waitlist of ${group}, ${when}.`,
+    pt: ({ person, group, when }) =>
+      `Um admin passou ${person}, seu convidado, para a espera: ${group}, ${when}.`,
+    en: ({ person, group, when }) =>
+      `An admin moved ${person}, your guest, to the waitlist of ${group}, ${when}.`,
     ...moving("waitlist", {
       pt: ({ when }) => `Seu convidado foi para a espera de ${when}`,
       en: ({ when }) => `Your guest moved to the waitlist for ${when}`,

@@ -38,7 +38,12 @@ function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number 
 }
 
 /** A guest's news goes to their host. Nobody is told about a game that is off or over. */
-export function tell(ctx: Context, game: Session, person: Membership, news: "promoted" | "demoted" | "swapped_out") {
+export function tell(
+  ctx: Context,
+  game: Session,
+  person: Membership,
+  news: "promoted" | "demoted" | "swapped_out",
+) {
   if (game.cancelledAt !== null || game.finishedAt !== null || ctx.now >= game.endsAt) return;
   if (person.hostId === null) {
     notify(ctx, [person], attendanceNotices[news], aboutGame(game));

@@ -40,8 +40,15 @@ test("a guest's new host is charged for this game, and the old one keeps the old
   const phone = await caio.phone();
   await fc.p(1).do("setHost", { membershipId: guestId, hostId: ana.id });
 
-  const payers = (db) => db.where("charges", { membershipId: guestId, owed: true }).map(({ date, payerId }) => [date, payerId]).sort();
-  expect(payers(fc.db)).toEqual([["2027-05-06", caio.id], ["2027-05-13", ana.id]]);
+  const payers = (db) =>
+    db
+      .where("charges", { membershipId: guestId, owed: true })
+      .map(({ date, payerId }) => [date, payerId])
+      .sort();
+  expect(payers(fc.db)).toEqual([
+    ["2027-05-06", caio.id],
+    ["2027-05-13", ana.id],
+  ]);
   expect(payers((await phone.sync()).rows)).toEqual([["2027-05-06", caio.id]]);
   expect(await ana.try("answer", { ...tonight, going: false })).toBe("guest_is_here");
   await fc.p(1).do("checkIn", { ...tonight, checkedIn: false });
@@ -49,14 +56,24 @@ test("a guest's new host is charged for this game, and the old one keeps the old
 });
 
 test("the game's screen leads with what needs doing", async () => {
-  const fc = await quintaWithLists({ group: { keeperPlaces: 1 }, profile: (n) => (n === 28 ? { position: "GK" } : {}) });
+  const fc = await quintaWithLists({
+    group: { keeperPlaces: 1 },
+    profile: (n) => (n === 28 ? { position: "GK" } : {}),
+  });
   const toDo = async (n) => toDoView(fc.sight(await fc.p(n).phone()), fc.groupId, fc.sessionId);
   await fc.at("11/05 09:00");
   await fc.confirm(...fc.range(1, 6), fc.p(28));
-  expect(await toDo(2)).toEqual([{ kind: "short", count: 3 }, { kind: "silent", count: 21 }]);
+  expect(await toDo(2)).toEqual([
+    { kind: "short", count: 3 },
+    { kind: "silent", count: 21 },
+  ]);
   await fc.at("13/05 18:40");
   await fc.p(28).do("answer", { going: false });
-  expect((await toDo(2))[0]).toMatchObject({ kind: "keepers", count: 1, droppedOut: { name: "P28" } });
+  expect((await toDo(2))[0]).toMatchObject({
+    kind: "keepers",
+    count: 1,
+    droppedOut: { name: "P28" },
+  });
   await fc.p(1).do("checkIn", { membershipId: fc.p(13).id, checkedIn: true });
   expect(await toDo(13)).toEqual([{ kind: "debt", cents: 1250 }]);
 });
@@ -72,4 +89,15 @@ test("a night that runs late stays the next game until it is ended", async () =>
   expect(next()).toBe(fc.sessionId);
   await fc.p(1).do("endNight");
   expect(next()).toBe(fc.weekly(2));
+});
+
+test("a group says how many guests each member may bring", async () => {
+  const fc = await quintaWithLists({ players: 3, group: { guestsAllowed: true, guestsEach: 2 } });
+  await fc.at("11/05 09:00");
+  const bring = (name) => fc.p(3).try("addGuest", { guestId: fc.backend.newId(), name });
+  expect([await bring("Ivo"), await bring("Rui"), await bring("Téo")]).toEqual([
+    null,
+    null,
+    "too_many_guests",
+  ]);
 });

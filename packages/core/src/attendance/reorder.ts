@@ -51,7 +51,9 @@ export const moveUpWaitlist = gameCommand(TWO_PEOPLE, {
     const passed = queue.slice(queue.indexOf(other), queue.indexOf(mover));
     if (passed.length === 0) return;
     const places = [...passed, mover].map(({ place }) => place);
-    [mover, ...passed].forEach(({ id }, at) => ctx.update("attendances", id, { place: places[at] }));
+    [mover, ...passed].forEach(({ id }, at) =>
+      ctx.update("attendances", id, { place: places[at] }),
+    );
     log(ctx, mover, "movedUp");
   },
 });

@@ -17,7 +17,9 @@ export const feeFollowsHost = whenSaved("memberships", (ctx, guest, before) => {
   const [latest] = nights
     .flatMap(({ sessionId }) => ctx.get("sessions", sessionId) ?? [])
     .sort((a, b) => b.startsAt - a.startsAt);
-  const old = ctx.where("charges", { membershipId: guest.id }).find(({ sessionId }) => !!latest && sessionId === latest.id);
+  const old = ctx
+    .where("charges", { membershipId: guest.id })
+    .find(({ sessionId }) => !!latest && sessionId === latest.id);
   if (!old || old.hostId === payingHostOf(ctx, guest)) return;
   if (old.paidCents > 0 || old.claimId !== null || old.paymentIds.length > 0) return;
   // The old host's phone holds this charge, so it stays there, void, and another takes its place.

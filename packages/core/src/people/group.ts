@@ -29,6 +29,7 @@ export const houseFields = z.object({
   payeeName: line(60).nullable(),
   keepersPlayFree: z.boolean(),
   guestsAllowed: z.boolean(),
+  guestsEach: z.int().min(1).max(10),
   selfCheckIn: z.boolean(),
   firstToTwo: z.boolean(),
 });

@@ -50,6 +50,8 @@ export interface Group {
   /** Whoever is in goal owes no fee for that game. */
   keepersPlayFree: boolean;
   guestsAllowed: boolean;
+  /** How many a member may bring to one game, if any. */
+  guestsEach: number;
   selfCheckIn: boolean;
   firstToTwo: boolean;
   archived: boolean;
@@ -173,6 +175,7 @@ function whatADebtorNeeds({
     inviteCode: "",
     keepersPlayFree: false,
     guestsAllowed: false,
+    guestsEach: 1,
     selfCheckIn: false,
     firstToTwo: false,
     heirId: null,

@@ -39,6 +39,7 @@ export const GROUP_DEFAULTS = {
   ...PLAIN_LIST,
   keepersPlayFree: false,
   guestsAllowed: false,
+  guestsEach: 1,
   selfCheckIn: false,
   firstToTwo: false,
 } satisfies Partial<GroupFields>;

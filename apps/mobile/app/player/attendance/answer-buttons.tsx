@@ -28,7 +28,8 @@ function standingOf(own: OwnAnswer, unsent: boolean): Standing {
   }
   switch (own.status) {
     case "confirmed": {
-      const ifNot = own.byDefault && t(by ? "attendance.own.sayNoBy" : "attendance.own.sayNo", { when: by });
+      const ifNot =
+        own.byDefault && t(by ? "attendance.own.sayNoBy" : "attendance.own.sayNo", { when: by });
       const hint = own.dropIsLate ? t("attendance.own.dropLate") : ifNot;
       return {
         text: t("attendance.own.confirmed"),
@@ -54,7 +55,12 @@ function standingOf(own: OwnAnswer, unsent: boolean): Standing {
       const ask = t(own.canDecline ? "attendance.own.none" : "attendance.own.closed");
       const text = opens ? t("attendance.own.opens", { when: opens }) : ask;
       const hint = !opens && by && t("attendance.own.answerBy", { when: by });
-      return { text, icon: opens || !own.canDecline ? "time" : "help-circle", color: "muted", hint };
+      return {
+        text,
+        icon: opens || !own.canDecline ? "time" : "help-circle",
+        color: "muted",
+        hint,
+      };
     }
   }
 }

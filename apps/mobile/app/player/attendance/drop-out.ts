@@ -18,7 +18,8 @@ async function askAboutGuests({ groupId, sessionId, membershipId }: Who): Promis
     cancel: t("attendance.dropOut.guests.keep"),
   });
   if (!takeOff) return;
-  for (const { id } of guests) act("answer", { groupId, sessionId, membershipId: id, going: false });
+  for (const { id } of guests)
+    act("answer", { groupId, sessionId, membershipId: id, going: false });
 }
 
 /**

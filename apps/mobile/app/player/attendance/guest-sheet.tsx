@@ -64,7 +64,8 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
     const theirs = { ...ids, membershipId: guest.id };
     if (!(await mayAdd()) || !act("answer", { ...theirs, going: true })) return;
     const { hostId, keeper } = form.getValues();
-    if (hostId && hostId !== guest.hostId) act("setHost", { groupId, membershipId: guest.id, hostId });
+    if (hostId && hostId !== guest.hostId)
+      act("setHost", { groupId, membershipId: guest.id, hostId });
     if (keeper) act("playInGoal", { ...theirs, inGoal: true });
     if (checkedIn) act("checkIn", { ...theirs, checkedIn });
     added(nameOf(guest));

@@ -5,7 +5,11 @@ import { nameOf } from "@/locales/names";
 
 const NOBODY = "";
 
-type Props = { hosts: Membership[]; value: string | null; onChange: (hostId: string | null) => void };
+type Props = {
+  hosts: Membership[];
+  value: string | null;
+  onChange: (hostId: string | null) => void;
+};
 
 export function HostChips({ hosts, value, onChange }: Props) {
   const { t } = useTranslation();

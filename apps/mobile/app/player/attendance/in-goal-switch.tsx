@@ -22,7 +22,12 @@ export function InGoalSwitch({ list: { game, me }, listed }: { list: GameList; l
       });
       if (!sure) return;
     }
-    act("playInGoal", { groupId: game.groupId, sessionId: game.id, membershipId: person.id, inGoal });
+    act("playInGoal", {
+      groupId: game.groupId,
+      sessionId: game.id,
+      membershipId: person.id,
+      inGoal,
+    });
   }
 
   return (

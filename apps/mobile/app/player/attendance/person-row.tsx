@@ -9,7 +9,8 @@ import { Text } from "@/component/text";
 import { nameOf } from "@/locales/names";
 import { traitsOf } from "./words";
 
-export const ROW = "-mt-px min-h-11 flex-row items-center gap-2.5 border-t border-pending-soft px-3 py-1";
+export const ROW =
+  "-mt-px min-h-11 flex-row items-center gap-2.5 border-t border-pending-soft px-3 py-1";
 
 type Props = { listed: Listed; own: boolean; onChoose?: (membershipId: string) => void };
 
@@ -31,7 +32,11 @@ export const PersonRow = memo(function PersonRow({ listed, own, onChoose }: Prop
       {position === null ? (
         <Avatar name={nameOf(person)} size={24} />
       ) : (
-        <Text variant="strong" color={status === "waitlist" ? "warn" : "going"} className="min-w-6 text-center">
+        <Text
+          variant="strong"
+          color={status === "waitlist" ? "warn" : "going"}
+          className="min-w-6 text-center"
+        >
           {position}
         </Text>
       )}
@@ -55,7 +60,11 @@ export const PersonRow = memo(function PersonRow({ listed, own, onChoose }: Prop
     </>
   );
   return onChoose ? (
-    <Pressable role="button" onPress={() => onChoose(person.id)} className={`active:bg-page ${ROW}`}>
+    <Pressable
+      role="button"
+      onPress={() => onChoose(person.id)}
+      className={`active:bg-page ${ROW}`}
+    >
       {content}
     </Pressable>
   ) : (

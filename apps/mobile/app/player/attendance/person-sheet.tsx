@@ -87,7 +87,11 @@ export function PersonSheet({ list, listed, onClose }: Props) {
       {unseen && <Banner tone="warn" text={t(`attendance.person.unseen.${unseen}`)} />}
       {can.answerForAll && !list.over && <Reorder list={list} listed={listed} onDone={onClose} />}
       {hosts && (
-        <HostChips hosts={hosts} value={person.hostId} onChange={(hostId) => act("setHost", { ...ids, hostId })} />
+        <HostChips
+          hosts={hosts}
+          value={person.hostId}
+          onChange={(hostId) => act("setHost", { ...ids, hostId })}
+        />
       )}
       <InGoalSwitch list={list} listed={listed} />
       <AttendanceRecord {...ids} />

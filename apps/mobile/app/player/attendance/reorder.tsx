@@ -23,16 +23,21 @@ export function Reorder({ list, listed, onDone }: Props) {
   const ahead = waits ? waiting.slice(0, waiting.indexOf(listed)) : [];
 
   function moveUp(other: Listed) {
-    if (!act("moveUpWaitlist", { ...ids, membershipId: person.id, otherId: other.person.id })) return;
+    if (!act("moveUpWaitlist", { ...ids, membershipId: person.id, otherId: other.person.id }))
+      return;
     onDone();
-    showToast({ text: t("attendance.order.moved", { name: nameOf(person), position: other.position }) });
+    showToast({
+      text: t("attendance.order.moved", { name: nameOf(person), position: other.position }),
+    });
   }
 
   function swap(other: Listed) {
     const [entering, leaving] = waits ? [person, other.person] : [other.person, person];
     if (!act("swapPlaces", { ...ids, membershipId: entering.id, otherId: leaving.id })) return;
     onDone();
-    showToast({ text: t("attendance.order.swapped", { entering: nameOf(entering), leaving: nameOf(leaving) }) });
+    showToast({
+      text: t("attendance.order.swapped", { entering: nameOf(entering), leaving: nameOf(leaving) }),
+    });
   }
 
   return (
@@ -41,7 +46,12 @@ export function Reorder({ list, listed, onDone }: Props) {
         <FieldFrame label={t("attendance.order.aheadOf")}>
           <ChipRow>
             {ahead.map((other) => (
-              <Chip key={other.person.id} tone="warn" label={`${other.position ?? ""}. ${nameOf(other.person)}`} onPress={() => moveUp(other)} />
+              <Chip
+                key={other.person.id}
+                tone="warn"
+                label={`${other.position ?? ""}. ${nameOf(other.person)}`}
+                onPress={() => moveUp(other)}
+              />
             ))}
           </ChipRow>
         </FieldFrame>
@@ -50,13 +60,23 @@ export function Reorder({ list, listed, onDone }: Props) {
         <FieldFrame label={t(waits ? "attendance.order.inPlaceOf" : "attendance.order.placeTo")}>
           <ChipRow wrap>
             {others.map((other) => (
-              <Chip key={other.person.id} tone="action" label={nameOf(other.person)} onPress={() => swap(other)} />
+              <Chip
+                key={other.person.id}
+                tone="action"
+                label={nameOf(other.person)}
+                onPress={() => swap(other)}
+              />
             ))}
           </ChipRow>
         </FieldFrame>
       ) : (
         others.length > 0 && (
-          <Button variant="outline" icon="swap-vertical" title={t("attendance.order.swap")} onPress={() => setSwapping(true)} />
+          <Button
+            variant="outline"
+            icon="swap-vertical"
+            title={t("attendance.order.swap")}
+            onPress={() => setSwapping(true)}
+          />
         )
       )}
     </>

@@ -64,7 +64,9 @@ export function TheList({ list, onChoose }: Props) {
           {apart ? (
             <Heading title={t("attendance.list.onLine")}>
               {counting && (
-                <Text variant="caption">{t("attendance.list.places", { count: list.freePlaces })}</Text>
+                <Text variant="caption">
+                  {t("attendance.list.places", { count: list.freePlaces })}
+                </Text>
               )}
             </Heading>
           ) : (
@@ -116,7 +118,9 @@ function EmptyGoal({ list: { game, can, freeInGoal } }: { list: GameList }) {
           variant="text"
           color="action"
           title={t("attendance.list.fillGoal")}
-          onPress={() => navigation.navigate("FindKeeper", { groupId: game.groupId, sessionId: game.id })}
+          onPress={() =>
+            navigation.navigate("FindKeeper", { groupId: game.groupId, sessionId: game.id })
+          }
         />
       )}
     </View>

@@ -9,7 +9,9 @@ export function momentText(instant: number, zone: string): string {
   return dateAndTime(localDate(instant, zone), localTime(instant, zone));
 }
 
-type Someone = { person: Membership; host: Membership | null } & Partial<Pick<Listed, "side" | "inGoal" | "position">>;
+type Someone = { person: Membership; host: Membership | null } & Partial<
+  Pick<Listed, "side" | "inGoal" | "position">
+>;
 
 /** What a list says of someone beside their name. */
 export function traitsOf({ person, host, ...listed }: Someone) {
@@ -23,6 +25,7 @@ export function traitsOf({ person, host, ...listed }: Someone) {
   else if (person.kind === "guest") traits.push(t("attendance.person.guest"));
   // In the keepers' own section, it goes without saying.
   const inSection = listed.side === "goal" && !!listed.position;
-  if ((listed.inGoal ?? person.position === "GK") && !inSection) traits.push(t("attendance.person.keeper"));
+  if ((listed.inGoal ?? person.position === "GK") && !inSection)
+    traits.push(t("attendance.person.keeper"));
   return traits;
 }

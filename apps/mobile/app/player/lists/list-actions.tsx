@@ -11,7 +11,11 @@ import { shareText } from "@/services/sharing";
 
 export function shareList({ id, date, startTime }: Session): void {
   const when = dateAndTime(date, startTime);
-  const text = readView(sharedListView, id, { language: currentLanguage(), when, origin: serverAddress });
+  const text = readView(sharedListView, id, {
+    language: currentLanguage(),
+    when,
+    origin: serverAddress,
+  });
   if (text) void shareText(text);
 }
 
@@ -23,7 +27,12 @@ export function ListActions({ game }: { game: Session }) {
   const canPaste = useView(keepsListsView, groupId);
   return (
     <>
-      <Tool icon="logo-whatsapp" color="going" title={t("lists.share")} onPress={() => shareList(game)} />
+      <Tool
+        icon="logo-whatsapp"
+        color="going"
+        title={t("lists.share")}
+        onPress={() => shareList(game)}
+      />
       {canPaste && (
         <Tool
           icon="clipboard-outline"

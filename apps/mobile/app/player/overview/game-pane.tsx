@@ -72,7 +72,9 @@ function Game({ list }: { list: GameList }) {
 
 function findListed(list: GameList, membershipId: string | null) {
   const { confirmed, waitlist, sending, declined, silent } = list;
-  return [confirmed, waitlist, sending, declined, silent].flat().find(({ person }) => person.id === membershipId);
+  return [confirmed, waitlist, sending, declined, silent]
+    .flat()
+    .find(({ person }) => person.id === membershipId);
 }
 
 function Tools({ list: { game, can }, hiring }: { list: GameList; hiring: boolean }) {
@@ -91,7 +93,11 @@ function Tools({ list: { game, can }, hiring }: { list: GameList; hiring: boolea
         />
       )}
       {can.hire && !hiring && (
-        <Tool icon="hand-left-outline" title={t("keepers.game.find")} onPress={() => navigation.navigate("FindKeeper", ids)} />
+        <Tool
+          icon="hand-left-outline"
+          title={t("keepers.game.find")}
+          onPress={() => navigation.navigate("FindKeeper", ids)}
+        />
       )}
       {addingGuest && <GuestSheet {...ids} onClose={() => setAddingGuest(false)} />}
     </Toolbar>
@@ -108,8 +114,10 @@ function MoreActions({ list }: { list: GameList }) {
     <>
       <Card flush>
         {own && can.answerForGuests && !own.checkedIn && (
-<View className="px-4"><InGoalSwitch list={list} listed={own} /></View>
-)}
+          <View className="px-4">
+            <InGoalSwitch list={list} listed={own} />
+          </View>
+        )}
         {can.addGuest && list.over && (
           <ListRow
             icon="person-add-outline"

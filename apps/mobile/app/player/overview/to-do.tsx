@@ -35,9 +35,11 @@ export function ToDoCard({ game, onChoose }: Props) {
   if (items.length === 0) return null;
 
   function wordsOf(item: ToDo): string {
-    if (item.kind === "debt") return t("attendance.toDo.debt.text", { amount: formatMoney(item.cents) });
+    if (item.kind === "debt")
+      return t("attendance.toDo.debt.text", { amount: formatMoney(item.cents) });
     const { count } = item;
-    if (item.kind === "unseen") return t("attendance.toDo.unseen.text", { count, name: nameOf(item.person) });
+    if (item.kind === "unseen")
+      return t("attendance.toDo.unseen.text", { count, name: nameOf(item.person) });
     if (item.kind === "keepers" && item.droppedOut) {
       return t("attendance.toDo.keepers.droppedOut", { name: nameOf(item.droppedOut) });
     }

@@ -51,6 +51,7 @@ export const groups = pgTable(
     inviteCode: text().notNull(),
     keepersPlayFree: boolean().notNull().default(false),
     guestsAllowed: boolean().notNull(),
+    guestsEach: integer().notNull().default(1),
     selfCheckIn: boolean().notNull(),
     firstToTwo: boolean().notNull(),
     archived: boolean().notNull(),

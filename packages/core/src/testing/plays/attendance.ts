@@ -113,8 +113,15 @@ export const attendancePlay: Play<typeof attendance> = {
       return game && place && { ...game, membershipId: place.person.id, inGoal: dice.chance(60) };
     },
     setHost({ db, place, dice }) {
-      const guest = place && dice.pick(db.where("memberships", { groupId: place.group.id, kind: "guest" }));
-      return guest && { groupId: guest.groupId, membershipId: guest.id, hostId: dice.pick([null, place.person.id]) };
+      const guest =
+        place && dice.pick(db.where("memberships", { groupId: place.group.id, kind: "guest" }));
+      return (
+        guest && {
+          groupId: guest.groupId,
+          membershipId: guest.id,
+          hostId: dice.pick([null, place.person.id]),
+        }
+      );
     },
     moveUpWaitlist: (turn) => lastWaitingAnd(turn, "waitlist"),
     swapPlaces: (turn) => lastWaitingAnd(turn, "confirmed"),

@@ -23,7 +23,11 @@ export const schedule: Upgrade = {
       const kept = Object.entries(group).filter(
         (field) => !ofPattern(field) && field[0] !== "monthlyFirstHours",
       );
-      return { ...(Object.fromEntries(kept) as typeof group), keepersPlayFree: false };
+      return {
+        ...(Object.fromEntries(kept) as typeof group),
+        keepersPlayFree: false,
+        guestsEach: 1,
+      };
     },
     sessions(game, old) {
       const hours = old.get("groups", game.groupId)?.monthlyFirstHours;
@@ -53,6 +57,7 @@ export const schedule: Upgrade = {
       ...listRules(monthlyFirstHours, fields.startTime),
       everyWeeks: 1,
       keepersPlayFree: false,
+      guestsEach: 1,
     }),
     editGroup(input: { groupId: string; changes: Old & { startTime?: string } }, { db }) {
       const { monthlyFirstHours, ...changes } = input.changes;

@@ -1,13 +1,17 @@
-import { Controller } from "react-hook-form";
+import { groupFields } from "@pelada/core";
+import { Controller, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Stepper } from "@/component/stepper";
 import { SwitchRow } from "@/component/switch-row";
 import type { Part } from "./values";
 
 export function HouseRules({ control }: Part) {
   const { t } = useTranslation();
+  const guestsAllowed = useWatch({ control, name: "guestsAllowed" });
+  const { field: guests } = useController({ control, name: "guestsEach" });
   return (
     <>
-      {(["keepersPlayFree", "guestsAllowed", "selfCheckIn", "firstToTwo"] as const).map((name) => (
+      {(["keepersPlayFree", "selfCheckIn", "firstToTwo", "guestsAllowed"] as const).map((name) => (
         <Controller
           key={name}
           control={control}
@@ -22,6 +26,15 @@ export function HouseRules({ control }: Part) {
           )}
         />
       ))}
+      {guestsAllowed && (
+        <Stepper
+          label={t("people.form.guestsAllowed.each")}
+          value={guests.value}
+          onChange={guests.onChange}
+          min={1}
+          max={groupFields.shape.guestsEach.maxValue ?? 1}
+        />
+      )}
     </>
   );
 }
