@@ -33,7 +33,7 @@ declare module "../engine/refusal" {
   }
 }
 
-export const MAX_PEOPLE_CHARGED = 300;
+const MAX_PEOPLE_CHARGED = 300;
 
 /** Parts that differ by a cent at most and add up to the whole. The first ones take the odd cents. */
 export function splitCents(total: number, parts: number): number[] {

@@ -65,7 +65,7 @@ function openToMembers(ctx: Context, groupId: string): void {
   for (const table of TABLES) for (const entry of entries[table]) count(ctx, table, entry, 1);
 }
 
-export const bookSettings = z.object({
+const bookSettings = z.object({
   /** Negative when the kitty began in debt. */
   openingCents: z.int().min(-100_000_000).max(100_000_000),
   fineCents: cents.nullable(),

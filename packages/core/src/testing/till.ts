@@ -54,7 +54,7 @@ export class Till {
     if (this.db.get("charges", chargeId) || !sessionId) return this.db.get("charges", chargeId)?.id;
     const person = whoIs(this.db, membershipId ?? "")?.id;
     const [charge] = this.db.where("charges", { sessionId, membershipId: person });
-    return charge?.id ?? `${sessionId}/${person}`;
+    return charge?.id ?? [sessionId, person].join();
   }
 
   check(): void {

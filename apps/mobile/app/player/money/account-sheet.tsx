@@ -35,7 +35,10 @@ export function AccountSheet({ groupId, membershipId, period, onClose }: Props) 
 
   function take(cents: number) {
     stopTyping();
-    if (debts.length > 0) return mark(name, spreadOver(debts, cents), method);
+    if (debts.length > 0) {
+      mark(name, spreadOver(debts, cents), method);
+      return;
+    }
     const paymentId = newId();
     if (!act("takeAdvance", { groupId, paymentId, membershipId, cents, method })) return;
     offerUndo({ groupId, paymentIds: [paymentId], cents, method });

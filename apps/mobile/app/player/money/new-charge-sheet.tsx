@@ -28,7 +28,7 @@ const fields = entryForm
   .extend({ way: z.enum(WAYS), ids: z.array(z.string()) })
   .refine(({ way, ids, amountCents }) => way === "each" || amountCents >= ids.length, {
     path: ["amountCents"],
-    message: "money.charge.tooLittle",
+    error: "money.charge.tooLittle",
   });
 
 const partsOf = (way: (typeof WAYS)[number], cents: number, people: number) =>
