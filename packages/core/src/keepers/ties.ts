@@ -4,6 +4,7 @@ import { rowId } from "../engine/fields";
 import { derivedId } from "../engine/ids";
 import { refuse } from "../engine/refusal";
 import { groupCommand } from "../people/access";
+import { isOvertaken } from "../people/edits";
 import { inviteCommand } from "./invite-command";
 import { cancel, end } from "./lifecycle";
 import { keeperTieIdOf } from "./rows";
@@ -17,6 +18,9 @@ export function tie(ctx: Context, groupId: string, keeperId: string, patch: Part
   else ctx.insert("keeperTies", { ...blank, ...patch });
 }
 
+const tieEdited = (groupId: string, keeperId: string) =>
+  ({ table: "keeperTies", id: keeperTieIdOf(groupId, keeperId), groupId }) as const;
+
 export const favourKeeper = groupCommand(
   { keeperId: rowId, favourite: z.boolean() },
   {
@@ -24,6 +28,7 @@ export const favourKeeper = groupCommand(
     rank: "admin",
     run(ctx, { groupId, keeperId, favourite }) {
       if (!ctx.guessing && !ctx.get("keeperProfiles", keeperId)) refuse("not_found");
+      if (isOvertaken(ctx, tieEdited(groupId, keeperId), "favourite")) return;
       tie(ctx, groupId, keeperId, { favourite });
     },
   },
@@ -43,6 +48,9 @@ function blockOwner(ctx: Context, { keeperId, ownerId, groupId }: Invite, blocke
 /** Unanswered invites close. Bookings and debts stand. */
 function setBlock(ctx: Context, invite: Invite, side: InviteSide, blocked: boolean): Invite {
   const { keeperId, groupId, ownerId } = invite;
+  const ofKeeper = { table: "ownerBlocks", id: derivedId(keeperId, ownerId) } as const;
+  const edited = side === "keeper" ? ofKeeper : tieEdited(groupId, keeperId);
+  if (isOvertaken(ctx, edited, "blocked")) return invite;
   const covered = [...ctx.where("invites", { keeperId, groupId })];
   if (side === "keeper") {
     blockOwner(ctx, invite, blocked);

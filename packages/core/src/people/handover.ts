@@ -4,6 +4,7 @@ import { rowId } from "../engine/fields";
 import { refuse } from "../engine/refusal";
 import { notify } from "../notices/notify";
 import { groupCommand } from "./access";
+import { isOvertaken } from "./edits";
 import { onRoster } from "./members";
 import { peopleNotices } from "./notices";
 import { needRoomForGroup } from "./plan";
@@ -25,6 +26,7 @@ export const offerGroup = groupCommand(
     run(ctx, { groupId, membershipId }, { group, me }) {
       const heir = membershipId ? onRoster(ctx, groupId, membershipId) : null;
       if (heir && (heir.kind !== "member" || heir.id === me.id)) refuse("not_allowed");
+      if (isOvertaken(ctx, { table: "groups", id: groupId, groupId }, "heirId")) return;
       if (heir && heir.id !== group.heirId)
         notify(ctx, [heir], peopleNotices.group_offered, { groupId });
       ctx.update("groups", groupId, { heirId: heir?.id ?? null });
