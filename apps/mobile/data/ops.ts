@@ -51,3 +51,10 @@ export function useOps<Name extends CommandName>(...commands: Name[]): OpOf<Name
 
 /** What the person did and the server does not have yet. */
 export const isUnsent = (op: QueuedOp) => op.state === "waiting" && !commandOf(op)?.quiet;
+
+export const hasUnsentFor = (sessionId: string) =>
+  useStatus
+    .getState()
+    .outbox.some(
+      (op) => isUnsent(op) && (op.input as { sessionId?: string }).sessionId === sessionId,
+    );

@@ -29,19 +29,22 @@ const MAX_PEOPLE_IN_GAME = 400;
 
 export const guestName = line(60);
 
-/** Makes a guest and puts them on the list. The caller has judged who may, and when. */
-export function bringGuest(
-  ctx: Context,
-  game: Session,
-  fields: Pick<Membership, "id" | "name" | "hostId"> & Partial<Pick<Membership, "position">>,
-): Membership {
+type GuestFields = Pick<Membership, "id" | "name" | "hostId"> &
+  Partial<Pick<Membership, "position">>;
+
+/** For a game's list, which they are not on yet. The caller has judged who may, and when. */
+export function makeGuest(ctx: Context, game: Session, fields: GuestFields): Membership {
   if (ctx.where("attendances", { sessionId: game.id }).length >= MAX_PEOPLE_IN_GAME) {
     refuse("list_too_long", { limit: MAX_PEOPLE_IN_GAME });
   }
-  const guest = ctx.insert(
+  return ctx.insert(
     "memberships",
     newMembership({ ...fields, groupId: game.groupId, kind: "guest", joinedAt: ctx.now }),
   );
+}
+
+export function bringGuest(ctx: Context, game: Session, fields: GuestFields): Membership {
+  const guest = makeGuest(ctx, game, fields);
   setAnswer(ctx, game, guest, "going");
   return guest;
 }

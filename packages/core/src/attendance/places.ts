@@ -90,7 +90,7 @@ function enqueue(ctx: Context, game: Session, attendance: Attendance): void {
   ctx.update("attendances", attendance.id, { status, place, confirmedAt: ctx.now, away: false });
 }
 
-function strike(ctx: Context, attendance: Attendance, how: WayOut): void {
+export function strike(ctx: Context, attendance: Attendance, how: WayOut): void {
   const status = STATUS_AFTER[how];
   ctx.update("attendances", attendance.id, {
     status,

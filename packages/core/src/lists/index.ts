@@ -1,10 +1,14 @@
-export { acceptedLines, canBeGuest, changesSomething, newAnswerOf } from "./accept";
 export { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
 export { LIST_PAGE, listPathOf } from "./list-link";
 export type { ListLinks } from "./list-link";
 export { personName } from "./name-only";
-export type { ListAnswer } from "./parse";
-export { pastePreview } from "./preview";
+export { MEANINGS } from "./parse";
+export type { Clarified, Meaning } from "./parse";
+export { pastedOps } from "./pasted-ops";
+export { canBeGuest, pastePreview } from "./preview";
 export type { Candidate, Choice, Preview, PreviewLine } from "./preview";
+export { reconcile } from "./reconcile";
+export type { Reconciled } from "./reconcile";
 export { sharedListView } from "./share";
+export type { Difference, Spot } from "./tally";
 export * from "./views";

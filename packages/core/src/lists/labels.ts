@@ -10,6 +10,9 @@ const WORDS = {
   en: { guestOf: "guest of", guest: "guest", former: "Former player" },
 };
 
+/** After a label, for someone in goal who is not under the keepers' heading. */
+export const GLOVE = " 🧤";
+
 /** Everyone whom a game's list can name, oldest first: the roster, and its guests and keepers. */
 export function peopleOfGame(db: Reader, groupId: string, sessionId?: string): Membership[] {
   const attendances = sessionId ? db.where("attendances", { sessionId }) : [];
@@ -44,14 +47,13 @@ export function labelsOf(
   const taken = new Set<string>();
   for (const person of people) {
     const name = short(person);
-    const glove = person.kind === "keeper" || person.position === "GK" ? " 🧤" : "";
     const numbered = (count: number) => (count ? `${name} (${count})` : name);
     // Members are told apart already. This is for guests, and names that look like a label.
     let count = uses.get(foldText(name)) === 1 ? 0 : 1;
-    while ([numbered(count), numbered(count) + glove].some((each) => taken.has(foldText(each))))
+    while ([numbered(count), numbered(count) + GLOVE].some((each) => taken.has(foldText(each))))
       count++;
-    taken.add(foldText(numbered(count))).add(foldText(numbered(count) + glove));
-    labels.set(person.id, cleanText(numbered(count) + glove));
+    taken.add(foldText(numbered(count))).add(foldText(numbered(count) + GLOVE));
+    labels.set(person.id, cleanText(numbered(count)));
   }
   return labels;
 }

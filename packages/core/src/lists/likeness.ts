@@ -31,3 +31,12 @@ export function resembles(a: string[], b: string[]): boolean {
   const oneIsAlone = a.length === 1 || b.length === 1;
   return isPartOf(b, a) || (oneIsAlone && (isStem(first, second) || isStem(second, first)));
 }
+
+/** One letter wrong, missing or extra, or two that changed places. */
+export function isOneSlipFrom(typed: string, word: string): boolean {
+  let same = 0;
+  while (same < word.length && typed[same] === word[same]) same++;
+  const [a, b] = [typed.slice(same), word.slice(same)];
+  const swapped = a.charAt(1) + a.charAt(0) + a.slice(2);
+  return a.slice(1) === b.slice(1) || a.slice(1) === b || a === b.slice(1) || swapped === b;
+}

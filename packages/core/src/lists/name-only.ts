@@ -3,10 +3,10 @@ import type { Context } from "../engine/context";
 import { line, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { groupCommand, personIn, roster } from "../people/access";
+import { groupCommand, hasRank, personIn, roster } from "../people/access";
 import { needRoomOnRoster } from "../people/invite";
 import { editPerson } from "../people/members";
-import { newMembership } from "../people/rows";
+import { BILLINGS, newMembership, POSITIONS } from "../people/rows";
 import type { Membership } from "../people/rows";
 import { leadTo } from "../people/twins";
 import { isSameName, wordsOf } from "./likeness";
@@ -19,6 +19,9 @@ export const newcomer = z.object({
   id: newRowId,
   name: personName,
   keeper: z.boolean(),
+  /** These two count only from the owner. */
+  billing: z.enum(BILLINGS).optional(),
+  days: z.array(rowId).min(1).max(7).nullable().optional(),
   /** The admin saw nobody by this name, so whoever has it by now is the same person. */
   unlessAdded: z.boolean().optional(),
 });
@@ -38,13 +41,15 @@ export function addedMeanwhile(people: readonly Membership[]) {
 export function addNameOnly(
   ctx: Context,
   groupId: string,
-  { id, name, keeper }: z.output<typeof newcomer>,
+  { id, name, keeper, billing = "daily", days = null }: z.output<typeof newcomer>,
+  by?: Membership,
 ): Membership {
   needRoomOnRoster(ctx, groupId);
-  const position = keeper ? "GK" : null;
+  const standing = by && hasRank(by, "owner") && billing !== "daily" && { billing, days };
+  const fields = { id, groupId, name, joinedAt: ctx.now, ...standing };
   return ctx.insert(
     "memberships",
-    newMembership({ id, groupId, kind: "nameOnly", name, position, joinedAt: ctx.now }),
+    newMembership({ ...fields, kind: "nameOnly", position: keeper ? "GK" : null }),
   );
 }
 
@@ -57,12 +62,12 @@ export const addNameOnlyMembers = groupCommand(
       query("memberships", { groupId, active: true }),
       ...people.map(({ id }) => byId("memberships", id)),
     ],
-    run(ctx, { groupId, people }) {
+    run(ctx, { groupId, people }, { me }) {
       const added = addedMeanwhile(roster(ctx, groupId));
       for (const person of people) {
         const found = added(person);
         if (found) leadTo(ctx, person.id, found);
-        else addNameOnly(ctx, groupId, person);
+        else addNameOnly(ctx, groupId, person, me);
       }
     },
   },
@@ -78,6 +83,21 @@ export const renamePerson = groupCommand(
       const person = personIn(ctx, groupId, membershipId);
       if (!hasNoAccount(person)) refuse("not_allowed");
       editPerson(ctx, person, { name });
+    },
+  },
+);
+
+/** Someone with an account has theirs in their profile. */
+export const setPosition = groupCommand(
+  { membershipId: rowId, position: z.enum(POSITIONS).nullable() },
+  {
+    kind: "request",
+    rank: "admin",
+    reads: ({ membershipId }) => [byId("memberships", membershipId)],
+    run(ctx, { groupId, membershipId, position }) {
+      const person = personIn(ctx, groupId, membershipId);
+      if (!hasNoAccount(person)) refuse("not_allowed");
+      editPerson(ctx, person, { position });
     },
   },
 );

@@ -138,7 +138,10 @@ describe("parseAttendanceList", () => {
       "Goleiro 1- Paredes\nGoleiro 2:\n1- Caio\nG- Luvas\nG2 Dida",
       "Paredes🧤, Caio, Luvas🧤, Dida🧤",
     ],
-    ["Goleiros:\nParedes\n\n1. Caio\n2. Léo\n3. Rui\n4. Ivo\n5. Zé", "Caio, Léo, Rui, Ivo, Zé"],
+    [
+      "Goleiros:\nParedes\n\n1. Caio\n2. Léo\n3. Rui\n4. Ivo\n5. Zé",
+      "Paredes🧤, Caio, Léo, Rui, Ivo, Zé",
+    ],
     [
       "🥅 Paredes\n🏃 Linha\n🏃‍♂️ Caio\n🏃🏽 Léo\n▶️ Rui\n➖ Ivo\n⚫ Zé",
       "Paredes🧤, Caio, Léo, Rui, Ivo, Zé",
@@ -187,12 +190,106 @@ describe("parseAttendanceList", () => {
     expect(skipped).toEqual(["Quinta 20h", "1. Caio +1", "3. @5511912345678"]);
   });
 
-  it("takes bare names only when asked to", () => {
-    const text = "Caio, Léo e Rui\nParedes (gol)\n+55 11 91234-5678";
+  it("takes a lone bare name only when names were asked for", () => {
+    const text = "Paredes (gol)\n+55 11 91234-5678";
     expect(read(text)).toBe("");
     const { entries, skipped } = readList(text, { bareNames: true });
-    expect(entries.map(({ name }) => name)).toEqual(["Caio", "Léo", "Rui", "Paredes"]);
+    expect(entries.map(({ name }) => name)).toEqual(["Paredes"]);
     expect(skipped).toEqual(["+55 11 91234-5678"]);
+  });
+
+  describe.each(
+    Object.entries({
+      "a heading that nobody knows": [
+        ["1. Ivo\n2. Rui\nVeteranos\n1. Nuno", "Ivo, Rui, Nuno:ask"],
+        ["1️⃣ Ivo\nFora\n1️⃣ Rui\nQuem leva a cerveja 🍺\n1️⃣ Nuno", "Ivo, Rui:out, Nuno:ask"],
+        ["- Ivo\nEspera:\n\nMolecada:\n- Nuno\n- Téo ❌", "Ivo, Nuno:ask, Téo:out"],
+        ["Goleiros\n1. Paredes\n*Molecada*\nNuno", "Paredes🧤, Nuno:ask"],
+        ["1. Ivo\nMolecada:\n2. Nuno", "Ivo, Nuno"],
+        ["Molecada:\n1. Nuno", "Nuno"],
+      ],
+      "a heading with a slip": [
+        ["1. Ivo\nSuplenets\n2. Nuno\nAuzentes: Rui", "Ivo, Nuno:waitlist, Rui:out"],
+        ["1. Ivo\nLista de espra\n1. Nuno\nFORRA\n1. Rui", "Ivo, Nuno:waitlist, Rui:out"],
+        ["Goleros\n1. Paredes\nLinah:\n2. Ivo", "Paredes🧤, Ivo"],
+        ["Linda\nDora\nBranco", "Linda, Dora, Branco"],
+      ],
+      "several copies": [
+        ["Quinta 20h\n1. Ivo\n2. Rui\n\nQuinta 20h\n1. Ivo\n2. Nuno", "Ivo, Nuno"],
+        ["1. Ivo\n2. Rui\n1. Ivo\n2. Rui\n3. Téo", "Ivo, Rui, Téo"],
+        [
+          "11/05/27 9:10 - Ivo: 1. Ivo\nFora\n1. Rui\n11/05/27 9:12 - Rui: 1. Rui\nEspera\n11/05/27 9:15 - Téo: Fechou",
+          "Rui",
+        ],
+        [
+          "[09:10, 11/05] Ivo: 1. Ivo\n2. Rui\n[09:11, 11/05] Ivo: Espera\n1. Nuno",
+          "Ivo, Rui, Nuno:waitlist",
+        ],
+      ],
+      "bare names": [
+        ["Pelada de quinta\nArena Lapa\n\nivo\nRui matos ✅\nBora!", "ivo, Rui matos"],
+        ["Caio, Léo e Rui\nParedes (gol)", "Caio, Léo, Rui, Paredes🧤"],
+        ["1. Caio\nEspera\nIvo\nNuno\n\nFora\nRui", "Caio, Ivo:waitlist, Nuno:waitlist, Rui:out"],
+        ["Ivo\nRui\nEspera\n1. Nuno", "Ivo, Rui, Nuno:waitlist"],
+        ["Confirmados\nClube Pinheiros\n\n1. Caio\nFora\n1. Rui\nAté mais", "Caio, Rui:out"],
+        ["Boa noite galera\nQuem vai amanhã?\nTragam a bola", ""],
+      ],
+      "lost line breaks": [
+        ["1.Ivo 2.Rui", "Ivo, Rui"],
+        ["13/05 20:00 1) Ivo, 2) Caio 10, 3) Rui", "Ivo, Caio 10, Rui"],
+        ["1 Ivo 2 Rui 3 Nuno", "Ivo, Rui, Nuno"],
+        ["1️⃣ Ivo 2️⃣ Rui", "Ivo, Rui"],
+        ["Sábado • Ivo • Rui", "Ivo, Rui"],
+        ["1-Ivo\n2-Rui 3-Nuno", "Ivo, Rui, Nuno"],
+        [
+          "Quinta Goleiros: 1-Paredes Linha 1-Ivo 2-Rui Lista de espera 1-Nuno Fora: Téo",
+          "Paredes🧤, Ivo, Rui, Nuno:waitlist, Téo:out",
+        ],
+        ["G1 - Paredes 1 - Ivo 2 - Rui S1 - Nuno", "Paredes🧤, Ivo, Rui, Nuno:waitlist"],
+      ],
+      "lettered counts": [
+        [
+          "L1. Ivo\nR1) Nuno\nE2: Téo\nSup 3 - Rui",
+          "Ivo, Nuno:waitlist, Téo:waitlist, Rui:waitlist",
+        ],
+        ["S1 Nuno\n1. Ivo\nX1 - Téo", "Nuno:waitlist, Ivo, Téo:ask"],
+      ],
+      "two people in a slot": [
+        ["1. ~Caio~ Guga", "Caio:out, Guga"],
+        ["1. Otávio (saiu) Vitor", "Otávio:out, Vitor"],
+        ["1. Tadeu e Nuno", "Tadeu, Nuno"],
+        ["1. Caio saiu, entrou o Guga\n2. Ivo ❌ Rui", "Caio:out, Guga, Ivo:out, Rui"],
+        ["1. Caio -> Guga\n2. Ivo / Rui + Téo", "Caio:out, Guga, Ivo, Rui, Téo"],
+        ["1. ~Caio~ machucou\n2. Ivo, Pago\n3. Rui / Zagueiro", "Caio:out, Ivo, Rui"],
+      ],
+      "a cross on a sign-up list": [
+        [
+          "1. Caio\n2. Léo ❌\n3. Rui\n4. Ivo pg\n5. Zé\n6. Téo",
+          "Caio, Léo:out, Rui, Ivo, Zé, Téo",
+        ],
+      ],
+    }),
+  )("with %s", (_, lists) => {
+    it.each(lists)("reads %j", (text, people) => {
+      expect(read(text)).toBe(people);
+    });
+  });
+
+  it.each([
+    ["Ivo (amigo do Caio)", "Ivo", "caio"],
+    ["Marcos (amigo Rui)", "Marcos", "rui"],
+    ["Marcos amigo do Rui Matos pago", "Marcos", "rui matos"],
+    ["Marcos - conv. Léo ✅", "Marcos", "leo"],
+    ["Marcos (cunhado Zé)", "Marcos", "ze"],
+    ["Amigo do Beto", "Amigo do Beto", "beto"],
+    ["Marcos (convidado)", "Marcos", null],
+  ])("takes %j for a guest", (line, name, host) => {
+    expect(readList(`1. ${line}`, {}).entries).toMatchObject([{ name, guest: true, host }]);
+  });
+
+  it("takes nobody for a guest by their surname", () => {
+    const { entries } = readList("1. Zé Filho\n2. Carlos Primo Neto", {});
+    expect(entries.map(({ guest }) => guest)).toEqual([false, false]);
   });
 
   it("refuses past 20,000 characters or 200 people", () => {

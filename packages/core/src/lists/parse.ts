@@ -1,12 +1,15 @@
-import { isAlert, sectionOf, sectionOpening } from "./headings";
+import type { Billing } from "../people/rows";
+import { lastCopy } from "./copies";
+import { findPeople } from "./find-people";
+import type { Acquaintance, Findings, Found } from "./find-people";
+import { isAlert, LISTED } from "./headings";
 import type { Section } from "./headings";
 import { MAX_LIST_LENGTH, MAX_LIST_PEOPLE } from "./limits";
-import { isQuantity, splitLines } from "./list-line";
+import { splitLines } from "./list-line";
 import type { ListLine } from "./list-line";
-import { isLegend, readPersonLine } from "./person-line";
-import type { PersonLine } from "./person-line";
 
-export type ListAnswer = "in" | "out" | "maybe" | "waitlist" | "none";
+/** "ask" is for a name under a heading that could mean anything. */
+export type ListAnswer = "in" | "out" | "maybe" | "waitlist" | "none" | "ask";
 
 export interface ListEntry {
   name: string;
@@ -24,163 +27,129 @@ export interface ParsedList<Entry = ListEntry> {
 
 export interface ReadEntry extends ListEntry {
   guest: boolean;
+  /** Who brought a guest, as written and folded. */
+  host: string | null;
+  billing: Billing | null;
   /** The line is, letter for letter, how the app's own list writes someone. */
   verbatim: boolean;
 }
 
-interface Reading {
-  /** Whether a line is one of those, and so holds no marks whatever it looks like. */
-  isLabel?: (text: string) => boolean;
-  /** Also takes names with no number or bullet, if there are no others. */
+/** What an admin can say that a heading means. */
+export const MEANINGS = {
+  in: LISTED,
+  waitlist: { ...LISTED, answer: "waitlist" },
+  out: { ...LISTED, answer: "out" },
+  keepers: { ...LISTED, keeper: true },
+  guests: { ...LISTED, guest: true },
+  skip: { ...LISTED, answer: "notes" },
+} as const satisfies Record<string, Section>;
+export type Meaning = keyof typeof MEANINGS;
+
+/** The admin's answers to what the text leaves open. */
+export interface Clarified {
+  meanings?: ReadonlyMap<string, Meaning>;
+  isRoster?: boolean;
+}
+
+interface Reading extends Acquaintance, Clarified {
+  /** The text is known to be names, so a single bare one will do. */
   bareNames?: boolean;
 }
 
-type Found = PersonLine & { section: Section; verbatim: boolean };
+export interface ReadList<Entry = ReadEntry> extends ParsedList<Entry> {
+  /** Headings that we do not know, and what the admin said of them. */
+  headings: { text: string; meaning: Meaning | null; names: string[] }[];
+  /**
+   * Whether everyone is listed, so that being listed says nothing. Null where that cannot be: nobody
+   * says no beside their name, or nobody is unmarked.
+   */
+  isRoster: boolean | null;
+  /** It has a heading for them, so whoever is not under it is not one. */
+  has: { keepers: boolean; waitlist: boolean };
+}
 
-const LISTED: Section = { answer: "listed", keeper: false };
-const MAX_LINE_LENGTH = 200;
-const KEEPERS_IN_A_GAME = 2;
 const KEEPERS_IN_A_NIGHT = 4;
-const BALLS_THAT_MAKE_A_LIST = 3;
 
-function personIn(body: string, section: Section): Found[] {
-  const person = body.length > MAX_LINE_LENGTH ? null : readPersonLine(body);
-  return person ? [{ ...person, section, verbatim: false }] : [];
-}
-
-/** "Ivo, Rui e Léo". A comma inside brackets divides nothing. */
-function peopleIn(names: string, section: Section): Found[] {
-  return names
-    .replace(/\([^()]*\)/g, (note) => note.replace(/[,;/]| e /g, " "))
-    .split(/,(?!\d)|[;/]| e | and /)
-    .filter((name) => !/^\s*\d/.test(name) || !isQuantity(name))
-    .flatMap((name) => personIn(name, section));
-}
-
-/** A heading alone, or with its names after it: "Espera: Ivo, Rui". */
-function headingIn(
-  { lead, body }: ListLine,
-  aboveList = false,
-): { section: Section; people: Found[] } | null {
-  if (lead === "number" || lead === "detail") return null;
-  const [, title = body, names = ""] = /^([^:]{1,60}?)(?::| [-–] )(.*)$/.exec(body) ?? [];
-  const section = title.length > MAX_LINE_LENGTH ? null : sectionOf(title);
-  if (!section) return null;
-  const people = peopleIn(names, section);
-  // "Obs: colete" heads nothing, and nor does "Desistência: só até quarta" above the list.
-  const isRule = aboveList && section.answer !== "listed" && people.length === 0;
-  if ((isRule || section.answer === "notes") && /\p{L}/u.test(names)) return null;
-  // "Lista - pelada de quinta" is a title, and "Fora: avisem até terça" a remark.
-  const isRemark = /^\W*lista\W*$/i.test(title) || /^[\s*_]*\p{Ll}+ [^,]+$/u.test(names);
-  return isRemark && people.length > 0 ? null : { section, people };
-}
-
-/** A sentence may head a section, but only between two runs of names: elsewhere it is a remark. */
-function wordyHeading(line: ListLine, below: ListLine | undefined): Section | null {
-  if (line.lead !== "none" || line.text.length > MAX_LINE_LENGTH) return null;
-  const section = sectionOpening(line.text);
-  const startsRun = below?.lead === "bullet" || below?.number === 1;
-  // A waitlist often carries on the count.
-  return startsRun || (section?.answer === "waitlist" && below?.lead === "number") ? section : null;
-}
-
-/** Bullets that lead straight into a numbered list are the game's details and rules. */
-function preambleOf(lines: ListLine[]): ListLine[] {
-  const first = lines.findIndex(({ lead }) => lead === "number");
-  const before = lines[first]?.number === 1 ? lines.slice(0, first) : [];
-  if (before.some((line) => headingIn(line) ?? wordyHeading(line, lines[first]))) return [];
-  return before.filter(({ lead, body }) => lead === "bullet" && !personIn(body, LISTED)[0]?.keeper);
-}
-
-/** Groups seldom put a heading after the keepers or the rules: a new count ends them, or a gap. */
-function isOver(section: Section, line: ListLine, above: ListLine[]): boolean {
-  if (above.length === 0 || !(section.keeper || section.answer === "notes")) return false;
-  return (
-    line.number === 1 || (section.keeper && line.text === "" && above.length >= KEEPERS_IN_A_GAME)
-  );
-}
-
-function findPeople(lines: ListLine[], isLabel: Reading["isLabel"]) {
-  const ballsAreBullets =
-    lines.filter(({ lead }) => lead === "ball").length >= BALLS_THAT_MAKE_A_LIST;
-  const found: Found[] = [];
-  const skipped: string[] = [];
-  let section = LISTED;
-  let above: ListLine[] = [];
-  const preamble = new Set(preambleOf(lines));
-  for (const [index, line] of lines.entries()) {
-    if (isOver(section, line, above)) [section, above] = [LISTED, []];
-    if (line.text === "") continue;
-    const label = /^\d+\. (.+)/.exec(line.text)?.[1];
-    const heading = headingIn(line, found.length === 0);
-    const below = lines.slice(index + 1, index + 4).find(({ text }) => text !== "");
-    const wordy = found.length > 0 && !heading && wordyHeading(line, below);
-    if (label && isLabel?.(label) && section.answer !== "notes") {
-      found.push({ name: label, mark: null, keeper: false, guest: false, section, verbatim: true });
-      above.push(line);
-    } else if (heading) {
-      found.push(...heading.people);
-      // "Goleiro:" twice is two free slots, which head nothing.
-      const isSlot = section.keeper && above.length === 0 && heading.section.answer === "listed";
-      if (heading.people.length === 0) [section, above] = [isSlot ? LISTED : heading.section, []];
-    } else if (wordy) {
-      [section, above] = [wordy, []];
-    } else if (preamble.has(line) || (line.lead === "bullet" && isLegend(line.text))) {
-      skipped.push(line.text);
-    } else if (["number", "bullet", ballsAreBullets && "ball"].includes(line.lead)) {
-      const people = section.answer === "notes" ? [] : personIn(line.body, section);
-      const unread = people.length === 0 ? /\p{L}|\d{3}/u : /\+ ?[\p{L}\d]/u;
-      // Someone's "+1" has no name to go by, so the admin is shown the line.
-      if (unread.test(line.body)) skipped.push(line.text);
-      found.push(...people);
-      above.push(line);
-    } else {
-      skipped.push(line.text);
-      if (section.answer === "notes") above.push(line);
-    }
-  }
-  return { found, skipped };
-}
+const refusal = (refused: ParsedList["refused"]): ReadList => ({
+  ...{ entries: [], skipped: [], headings: [], isRoster: null, refused },
+  has: { keepers: false, waitlist: false },
+});
 
 function answerOf({ mark, section }: Found, isRoster: boolean): ListAnswer {
   if (mark === "no" || mark === "struck" || section.answer === "out") return "out";
   if (mark === "maybe") return "maybe";
   if (mark === "waiting" || section.answer === "waitlist") return "waitlist";
-  if (mark === "yes") return "in";
+  if (section.answer === "ask") return "ask";
+  if (mark === "yes" || mark === "paid") return "in";
   if (section.answer === "maybe") return "maybe";
   return isRoster || section.answer === "none" ? "none" : "in";
 }
 
-export interface ReadList<Entry = ReadEntry> extends ParsedList<Entry> {
-  /** Someone says no beside their name, so everyone is listed, and being listed says nothing. */
-  isRoster?: boolean;
+/** On a sign-up list, the odd cross is someone who dropped out. On a roster, people also say yes. */
+function looksLikeRoster(found: Found[]): boolean | null {
+  const marks = found.flatMap(({ mark, section }) => (section.answer === "listed" ? [mark] : []));
+  const noes = marks.filter((mark) => mark === "no").length;
+  if (noes === 0 || !marks.includes(null)) return null;
+  return marks.includes("yes") || noes * 2 >= marks.length;
 }
 
-export function readList(text: string, { isLabel, bareNames }: Reading): ReadList {
-  if (text.length > MAX_LIST_LENGTH) return { entries: [], skipped: [], refused: "too_long" };
-  const lines = splitLines(text);
-  let { found, skipped } = findPeople(lines, isLabel);
-  if (found.length === 0) {
-    const untitled = lines.filter((line) => !isAlert(line.text));
-    ({ found, skipped } = findPeople(untitled, isLabel));
+function peopleOf(lines: ListLine[], reading: Reading): Findings {
+  let slotted = findPeople(lines, reading);
+  if (slotted.found.length === 0) {
+    slotted = findPeople(
+      lines.filter(({ text }) => !isAlert(text)),
+      reading,
+    );
   }
-  if (bareNames && found.length === 0) {
-    found = skipped.flatMap((line) => peopleIn(line, LISTED));
-    skipped = skipped.filter((line) => peopleIn(line, LISTED).length === 0);
-  }
-  if (found.length > MAX_LIST_PEOPLE) return { entries: [], skipped: [], refused: "too_many" };
-  const isRoster = found.some(({ mark, section }) => mark === "no" && section.answer !== "out");
+  const listed = slotted.found.filter(
+    ({ section, line }) => section.answer === "listed" && !section.keeper && line.lead !== "none",
+  );
+  if (listed.some(({ line }) => line.lead === "number")) return slotted;
+  const bare = findPeople(lines, reading, true);
+  const gained = bare.found.length - slotted.found.length;
+  return gained > Math.max(listed.length, reading.bareNames ? 0 : 1) ? bare : slotted;
+}
+
+export function readList(text: string, reading: Reading): ReadList {
+  if (text.length > MAX_LIST_LENGTH) return refusal("too_long");
+  const { lines, talk } = lastCopy(splitLines(text, reading.isLabel), reading);
+  const { found: written, skipped, sections } = peopleOf(lines, reading);
+  if (written.length > MAX_LIST_PEOPLE) return refusal("too_many");
+
+  const meaningOf = (heading = "") => reading.meanings?.get(heading) ?? null;
+  const headings = [...new Set(written.flatMap(({ section }) => section.heading ?? []))].map(
+    (heading) => ({
+      text: heading,
+      meaning: meaningOf(heading),
+      names: written.flatMap(({ section, name }) => (section.heading === heading ? name : [])),
+    }),
+  );
+  const found = written
+    .map((person): Found => {
+      const meaning = meaningOf(person.section.heading);
+      return meaning ? { ...person, section: MEANINGS[meaning] } : person;
+    })
+    .filter(({ section }) => section.answer !== "notes");
+
+  const guess = looksLikeRoster(found);
+  const isRoster = guess === null ? null : (reading.isRoster ?? guess);
   // Most of a list cannot be keepers: the heading that ends them was left out.
-  const inGoal = found.filter(({ section }) => section.keeper).length;
+  const inGoal = found.filter(({ section, verbatim }) => section.keeper && !verbatim).length;
   const overran = inGoal > Math.max(KEEPERS_IN_A_NIGHT, found.length / 2);
   const entries = found.map((person) => ({
     name: person.name,
-    answer: answerOf(person, isRoster),
+    answer: answerOf(person, isRoster ?? false),
     keeper: person.keeper || (person.section.keeper && !overran),
-    guest: person.guest,
+    guest: person.guest || !!person.section.guest,
+    host: person.host ?? (person.section.guest ? person.aside : null),
+    billing: person.billing ?? person.section.billing ?? null,
     verbatim: person.verbatim,
   }));
-  return { entries, skipped, isRoster };
+  const has = {
+    keepers: !overran && sections.some(({ keeper, answer }) => keeper && answer === "listed"),
+    waitlist: [...sections, ...entries].some(({ answer }) => answer === "waitlist"),
+  };
+  return { entries, skipped: [...skipped, ...talk.filter(Boolean)], headings, isRoster, has };
 }
 
 /** Reads a list as groups write it on WhatsApp. Never throws. */

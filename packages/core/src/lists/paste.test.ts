@@ -2,47 +2,13 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { inOrder } from "../attendance/queues";
 import { roster } from "../people/access";
-import { quinta } from "../testing/quinta";
-import { acceptedLines } from "./accept";
+import { quintaWithPastes } from "../testing/pastes";
 import { personName } from "./name-only";
 import { parseAttendanceList } from "./parse";
-import { pastePreview } from "./preview";
 import { listPathOf } from "./list-link";
-import { sharedListView } from "./share";
 import { linkChoicesView } from "./views";
 
-const PROFILES = [
-  { name: "Roberto Alves", nickname: "Beto" },
-  { name: "Caio Prado" },
-  { name: "José Lima", nickname: "Zé" },
-  { name: "José Maria", nickname: "Zé" },
-  { name: "Leonardo Dias" },
-  { name: "João Pedro Sá" },
-];
-
-async function group(options = {}) {
-  const club = await quinta({ players: 6, profile: (n) => PROFILES[n - 1], ...options });
-  await club.at("11/05 09:00");
-  const { db, groupId, sessionId, backend } = club;
-  const sight = { db, userId: club.p(1).userId, now: backend.clock.now() };
-  const preview = (text) => pastePreview(sight, text, groupId, sessionId);
-  const changes = (lines) => acceptedLines(lines, () => backend.newId());
-  return {
-    ...club,
-    sight,
-    preview,
-    changes,
-    apply: (lines) => club.p(1).do("applyPastedList", { people: changes(lines) }),
-    names: (status) =>
-      inOrder(db, sessionId, status).map((a) => db.get("memberships", a.membershipId).name),
-    share: (language) =>
-      sharedListView(sight, sessionId, {
-        language,
-        when: "13/05 20:00",
-        origin: "https://pelada.example",
-      }),
-  };
-}
+const group = quintaWithPastes;
 
 const who = ({ choice }) => choice?.person?.name ?? choice;
 
@@ -70,26 +36,27 @@ describe("a pasted list", () => {
     await club.confirm(club.p(6), club.p(5));
     const text =
       "Espera: Rui\n1. Tadeu\n2. Caio\n3. Ivo (convidado)\n4. Leonardo - dúvida\n5. Binho talvez\nFora\n1. João Pedro";
-    await club.apply(club.preview(text).entries);
+    await club.apply(club.preview(text), "all");
 
     expect(club.names("confirmed")).toEqual(["Leonardo Dias", "Tadeu", "Caio Prado", "Ivo"]);
     expect(club.names("waitlist")).toEqual(["Rui"]);
     expect(club.names("declined")).toEqual(["João Pedro Sá"]);
     const nameOnly = roster(club.db, club.groupId).filter(({ kind }) => kind === "nameOnly");
     expect(nameOnly.map(({ name }) => name).sort()).toEqual(["Binho", "Rui", "Tadeu"]);
-    expect(club.changes(club.preview(text).entries)).toEqual([]);
+    expect(club.changes(club.preview(text))).toEqual([]);
   });
 
   it("remembers who a name was, and needs no question answered twice", async () => {
     const club = await group();
     const text = "1. Careca\n2. Zé\n3. Nuno\n4. Nuno";
-    const { entries, everyone } = club.preview(text);
+    const preview = club.preview(text);
+    const { entries, everyone } = preview;
     entries[0].choice = everyone.find(({ person }) => person.id === club.p(2).id);
     entries[1].choice = entries[1].candidates.find(({ person }) => person.name === "José Maria");
-    await club.apply(entries);
+    await club.apply(preview);
 
-    const again = club.preview(text).entries;
-    expect(again.map(who)).toEqual(["Caio Prado", "José Maria", "Nuno", "Nuno"]);
+    const again = club.preview(text);
+    expect(again.entries.map(who)).toEqual(["Caio Prado", "José Maria", "Nuno", "Nuno"]);
     expect(club.changes(again)).toEqual([]);
     await club.backend.service.eraseAccount(club.p(2).userId);
     expect(club.db.where("aliases", {})).toEqual([]);
@@ -106,36 +73,37 @@ describe("a pasted list", () => {
     const text = "1. Amigo do Beto\n2. Convidado do Caio\n3. Conv. Leonardo";
     const { entries } = club.preview(text);
     expect(entries.map(who)).toEqual(["guest", "guest", "guest"]);
-    await club.apply(entries);
-    expect(club.changes(club.preview(text).entries)).toEqual([]);
+    await club.apply(club.preview(text));
+    expect(club.changes(club.preview(text))).toEqual([]);
   });
 
   it("brings nobody in twice when two admins accept it", async () => {
     const club = await group();
-    const { entries } = club.preview("1. Tadeu\n2. Nuno\n3. Nuno\n4. Ivo (convidado)");
+    const preview = club.preview("1. Tadeu\n2. Nuno\n3. Nuno\n4. Ivo (convidado)");
     for (const admin of club.range(1, 2)) {
-      await admin.do("applyPastedList", { people: club.changes(entries) });
+      await admin.do("applyPastedList", { people: club.plan(preview).people });
     }
-    await club.p(2).do("addNameOnlyMembers", { people: club.changes(entries.slice(0, 3)) });
+    await club.p(2).do("addNameOnlyMembers", { people: club.plan(preview).people.slice(0, 3) });
     expect(club.names("confirmed")).toEqual(["Tadeu", "Nuno", "Nuno", "Ivo"]);
     expect(roster(club.db, club.groupId)).toHaveLength(9);
 
-    const [tadeu] = club.preview("1. Tadeu").entries;
-    await club.apply([{ ...tadeu, choice: "nameOnly" }]);
+    const another = club.preview("1. Tadeu");
+    another.entries[0].choice = "nameOnly";
+    await club.apply(another);
     expect(roster(club.db, club.groupId)).toHaveLength(10);
   });
 
   it("gives an absentee's place to nobody who is absent too", async () => {
     const club = await group({ group: { capacity: 2 } });
     await club.confirm(club.p(1), club.p(2), club.p(5));
-    await club.apply(club.preview("Fora\n1. Caio\n2. Leonardo").entries);
+    await club.apply(club.preview("Fora\n1. Caio\n2. Leonardo"), "all");
     expect(club.names("declined")).toHaveLength(2);
     expect(club.db.where("notices", { kind: "promoted" })).toEqual([]);
   });
 
   it("is for admins, and passes over someone who has left since the preview", async () => {
     const club = await group();
-    const people = club.changes(club.preview("1. Leonardo\n2. Caio").entries);
+    const { people } = club.plan(club.preview("1. Leonardo\n2. Caio"));
     expect(await club.p(3).try("applyPastedList", { people })).toBe("not_allowed");
     await club.p(5).do("leaveGroup");
     await club.p(1).do("applyPastedList", { people });
@@ -216,25 +184,26 @@ describe("the shared list", () => {
       fc.asyncProperty(
         fc.array(person, { minLength: 1, maxLength: 14, size: "max" }),
         fc.constantFrom("pt", "en"),
-        async (people, language) => {
+        fc.constantFrom(0, 2),
+        async (people, language, keeperPlaces) => {
           const club = await group({
             players: 3,
-            group: { name: "Espera: A, B", venueName: "1. Caio", capacity: 4 },
+            group: { name: "Espera: A, B", venueName: "1. Caio", capacity: 4, keeperPlaces },
           });
           await club.p(1).do("applyPastedList", {
             people: people.map((each) => ({ ...each, id: club.backend.newId() })),
           });
-          const { entries } = club.preview(club.share(language));
+          const preview = club.preview(club.share(language));
           const onList = ["confirmed", "waitlist", "declined"].flatMap((status) =>
             inOrder(club.db, club.sessionId, status),
           );
-          expect(entries.map(({ choice }) => choice.person.id)).toEqual(
-            onList.map((a) => a.membershipId),
+          expect(preview.entries.map(({ choice }) => choice.person.id).sort()).toEqual(
+            onList.map((a) => a.membershipId).sort(),
           );
-          expect(club.changes(entries)).toEqual([]);
+          expect(club.changes(preview)).toEqual([]);
         },
       ),
-      { seed: 4, numRuns: 60 },
+      { seed: 4, numRuns: 80 },
     );
   });
 });

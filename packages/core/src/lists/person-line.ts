@@ -1,38 +1,51 @@
 import { foldText, plainText } from "../input/text";
+import type { Billing } from "../people/rows";
+import { billingIn } from "./headings";
 import { MAX_NAME_LENGTH } from "./limits";
 
 /** What one person's line says, once its number or bullet is gone. */
 export interface PersonLine {
   name: string;
   /** "struck" is a name crossed out or a drop-out, which says nothing about how the others answer. */
-  mark: "yes" | "no" | "maybe" | "waiting" | "struck" | null;
+  mark: "yes" | "paid" | "no" | "maybe" | "waiting" | "struck" | null;
   keeper: boolean;
   guest: boolean;
+  /** Who brought a guest, as written and folded. */
+  host: string | null;
+  /** The first note in brackets, folded. Under "Convidados" it is likely the host. */
+  aside: string | null;
+  billing: Billing | null;
 }
 
 const MAX_NAME_WORDS = 6;
 
 const YES = "ok|sim|vou|vai|dentro|confirmad[oa]|confirmo|presente|yes";
 const PAID = "pago|paga|pagou|pg|pgo|pix|paid";
-const NO = "(?:nao|n) (?:vou|vai|vem|posso|pode|joga|jogo)|fora|ausente|not going";
-const DROPPED_OUT = "saiu|desistiu|cancelou";
+const NO = "(?:nao|n) (?:vou|vai|vao|vem|posso|pode|joga|jogo)|fora|ausente|not going";
+export const DROPPED_OUT = "saiu|desistiu|cancelou";
 const UNPAID = "(?:nao|n) (?:pago|pagou|pg)|devendo";
 const MAYBE = "duvida|talvez|a confirmar|v(?:ai|ou) ver|nao s(?:ei|abe)|maybe";
 const KEEPER = "goleir[oa]|goleirao|gol|gk|(?:goal)?keeper";
-const GUEST = "convidad[oa]|conv|guest";
-const OTHER = `mensalista|mensal|diarista|avulso|pendente|no lugar d[eoa]|${UNPAID}`;
+const GUEST = "convidad[oa]s?|conv|guest|amig[oa]s?";
+/** Some of these are surnames too, so they make a guest only before a host's name. */
+const KIN = "(?:prim|sobrinh|cunhad|filh|ti|sogr|genr|vizinh)[oa]s?|irmaos?|irma|pai|colega|friend";
+const OF = "d[oae]s?|of";
+const OTHER = `mensalista|mensal|diarista|avulso|isento|pendente|no lugar d[eoa]|${UNPAID}`;
 const AMOUNT = "r\\$ ?[\\d.,]*|\\d+[.,]\\d\\d|\\d+ reais";
 
 const word = (words: string) => new RegExp(`(?:^|[^a-z])(?:${words})(?![a-z])`);
 const alone = (words: string) => new RegExp(`(?:^|\\|) ?(?:${words}) ?(?:\\||$)`);
 
+const STRUCK = /^\W*~[^~]+~/;
+
 /** In order of precedence: "✅ talvez" is a doubt, and "pago ❌" is a no. */
 const MARKS: [PersonLine["mark"], sign: RegExp, notes: RegExp[]][] = [
-  ["struck", /^\W*~[^~]+~/, [word(DROPPED_OUT)]],
+  ["struck", STRUCK, [word(DROPPED_OUT)]],
   ["no", /[❌❎✖✗✘🚫⛔👎🔴]/u, [word(NO), alone("nao|no|out|x")]],
   ["maybe", /[?❓❔🤔🟡]/u, [word(MAYBE)]],
   ["waiting", /⏳/u, [word("espera|suplente|reserva|waitlist")]],
-  ["yes", /[✅✔☑✓👍🤙👊💪🆗🟢👌🙋]/u, [word(`${YES}|${PAID}`)]],
+  ["yes", /[✅✔☑✓👍🤙👊💪🆗🟢👌🙋]/u, [word(YES)]],
+  ["paid", /[💰💵]/u, [word(PAID)]],
 ];
 
 /**
@@ -51,15 +64,26 @@ export const isLegend = (line: string) => LEGEND.test(foldText(line));
 
 const SAYS_KEEPER = [word(KEEPER), alone("g")];
 const SAYS_UNPAID = word(UNPAID);
-const SAYS_GUEST = word(`${GUEST}|(?:amig|prim|sobrinh|cunhad|filh)[oa] d[oae]|irmao d[oae]`);
+const SAYS_GUEST = word(GUEST);
+const BROUGHT_BY = new RegExp(
+  `(?:^|[^a-z])(?:${GUEST}|${KIN})(?:[.:]? (?:(?:${OF}|pel[oa]|por) )?|[.:])([a-z][a-z' -]*)`,
+);
+/** "Amigo do Beto", "Conv. Léo": all that the list calls someone. */
+const ONLY_A_GUEST = new RegExp(`^(?:(?:${GUEST})(?![a-z])|(?:${KIN}) (?:${OF}) )`);
 
-/** "Amigo do Beto", "Conv. Léo": the name in it may well be the host's. */
-export const namesAGuest = (name: string) => SAYS_GUEST.test(foldText(name));
+function hostIn(notes: string): string | null {
+  const words = BROUGHT_BY.exec(notes)?.[1]?.trim().split(" ") ?? [];
+  const end = words.findIndex((_, index) => REMARK.test(words.slice(index).join(" ")));
+  return (end < 0 ? words : words.slice(0, end)).join(" ") || null;
+}
 
 /** Where the name stops and a remark starts, with no punctuation between them. */
 const REMARK = new RegExp(
-  `^(?:${YES}|${PAID}|${NO}|${DROPPED_OUT}|${MAYBE}|${KEEPER}|${GUEST}|${OTHER}|${AMOUNT}|(?:to|ta|em|na) (?:de )?(?:fora|dentro|duvida)|nao$)[.!]*(?: |$)`,
+  `^(?:${YES}|${PAID}|${NO}|${DROPPED_OUT}|${MAYBE}|${KEEPER}|${GUEST}|(?:${KIN}) (?:${OF})|${OTHER}|${AMOUNT}|(?:to|ta|em|na) (?:de )?(?:fora|dentro|duvida)|nao$)[.!]*(?: |$)`,
 );
+
+export const isRemark = (text: string) => REMARK.test(foldText(text));
+
 const LEADING_KEEPER = /^(?:goleir[oa]\s*[-:]?|(?:gol|gk)\s*[-:])\s+(?=\S)/i;
 const BRACKETS = /[([{]([^()[\]{}]*)(?:[)\]}]|$)/g;
 const DIVIDER = /\s[-/]+|[-/]+\s|[,;](?!\d)|[:|=>+?]|\.{2,}/;
@@ -79,6 +103,7 @@ export function readPersonLine(body: string): PersonLine | null {
   if (NOT_A_PERSON.test(foldText(text.replace(/[*_]/g, "")))) return null;
   const notes: string[] = [];
   const bare = text
+    .replace(STRUCK, "$& :")
     .replace(BRACKETS, (_, note: string) => (notes.push(note), " "))
     .replace(NOT_IN_A_NAME, " ")
     .trim()
@@ -106,10 +131,15 @@ export function readPersonLine(body: string): PersonLine | null {
   const mark = MARKS.find(
     ([, sign, patterns]) => sign.test(signs) || patterns.some((pattern) => pattern.test(said)),
   );
+  const onlyAGuest = ONLY_A_GUEST.test(foldText(name));
+  const host = hostIn(onlyAGuest ? foldText(name) : said);
   return {
     name,
     mark: mark?.[0] ?? null,
     keeper: /[🧤🥅]/u.test(text) || SAYS_KEEPER.some((pattern) => pattern.test(said)),
-    guest: SAYS_GUEST.test(said),
+    guest: onlyAGuest || host !== null || SAYS_GUEST.test(said),
+    host,
+    aside: foldText(notes[0] ?? "") || null,
+    billing: billingIn(said),
   };
 }

@@ -3,13 +3,14 @@ import { aliases, eraseOtherNames } from "./aliases";
 import { applyPastedList } from "./apply";
 import { linkPerson } from "./link";
 import { listLinks, makeListLinks, replaceListLink, setListLinks } from "./list-link";
-import { addNameOnlyMembers, renamePerson } from "./name-only";
+import { addNameOnlyMembers, renamePerson, setPosition } from "./name-only";
 
 export const lists = {
   tables: { aliases, listLinks },
   commands: {
     addNameOnlyMembers,
     renamePerson,
+    setPosition,
     linkPerson,
     applyPastedList,
     setListLinks,

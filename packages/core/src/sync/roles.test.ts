@@ -14,7 +14,7 @@ const WHO_MAY = {
     deleteIncome editBooks`,
   coadmin: `replaceInviteLink setRating removeMember allowBack
     cancelGame restoreGame changeGame changeFollowing addGame takeBreak endBreak wakeGroup
-    checkInMany nudgeSilent addNameOnlyMembers renamePerson linkPerson applyPastedList
+    checkInMany nudgeSilent addNameOnlyMembers renamePerson setPosition linkPerson applyPastedList
     setHost moveUpWaitlist swapPlaces
     setListLinks replaceListLink makeAnswerLink makePayLink endPayLinks freeName
     markPaid undoPayments confirmPixCard rejectPixCard addExpense

@@ -3,6 +3,7 @@ import type { Session } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Tool } from "@/component/tool";
+import { hasUnsentFor } from "@/data/ops";
 import { readView, useView } from "@/data/views";
 import { currentLanguage } from "@/locales";
 import { dateAndTime } from "@/locales/dates";
@@ -15,6 +16,7 @@ export function shareList({ id, date, startTime }: Session): void {
     language: currentLanguage(),
     when,
     origin: serverAddress,
+    unsent: hasUnsentFor(id),
   });
   if (text) void shareText(text);
 }

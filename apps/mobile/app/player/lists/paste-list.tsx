@@ -1,5 +1,5 @@
-import { acceptedLines, keepsListsView, MAX_LIST_PEOPLE, pastePreview } from "@pelada/core";
-import type { Preview } from "@pelada/core";
+import { keepsListsView, MAX_LIST_PEOPLE, pastedOps, pastePreview } from "@pelada/core";
+import type { Clarified, Preview, Reconciled } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { getStringAsync } from "expo-clipboard";
@@ -14,20 +14,12 @@ import { showToast } from "@/component/toast";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { act } from "@/data/ops";
 import { readView, useView } from "@/data/views";
-import { newId } from "@/services/ids";
 import { NoGroup } from "../people/no-group";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { useDraft } from "@/data/drafts";
 import { PastePreview } from "./paste-preview";
 
 type Params = { groupId: string; sessionId?: string };
-
-function apply({ groupId, sessionId }: Params, { entries }: Preview): boolean {
-  const people = acceptedLines(entries, newId);
-  if (sessionId) return act("applyPastedList", { groupId, sessionId, people });
-  const newcomers = people.filter((line) => line.kind === "nameOnly");
-  return act("addNameOnlyMembers", { groupId, people: newcomers });
-}
 
 /** With a game, the list answers for people; without one, it only brings them into the group. */
 export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>) {
@@ -42,9 +34,9 @@ export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>
   const allowLeaving = useDiscardGuard(text.trim() !== "");
   if (!allowed) return <NoGroup />;
 
-  const read = (pasted: string) => {
-    const found = readView(pastePreview, pasted, groupId, sessionId);
-    if (found.entries.length > 0) setPreview(found);
+  const read = (pasted: string, clarified?: Clarified) => {
+    const found = readView(pastePreview, pasted, groupId, sessionId, clarified);
+    if (found.entries.length > 0 || clarified) setPreview(found);
     else
       setError(t(`lists.paste.errors.${found.refused ?? "no_names"}`, { limit: MAX_LIST_PEOPLE }));
   };
@@ -70,8 +62,8 @@ export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>
   );
 
   if (preview) {
-    const accept = () => {
-      if (!apply(params, preview)) return;
+    const accept = (reconciled: Reconciled) => {
+      if (!pastedOps(reconciled, params).every(({ command, input }) => act(command, input))) return;
       showToast({ text: t("lists.paste.done"), tone: "success" });
       leave();
     };
@@ -79,8 +71,8 @@ export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>
       <Screen panes header={header}>
         <PastePreview
           preview={preview}
-          forGame={!!sessionId}
           onChange={setPreview}
+          onClarify={(clarified) => read(text, clarified)}
           onAccept={accept}
           onClose={leave}
         />
@@ -103,7 +95,7 @@ export function PasteListScreen({ route: { params } }: StaticScreenProps<Params>
         multiline
         numberOfLines={8}
         label={t("lists.paste.field")}
-        placeholder={t("lists.paste.example")}
+        placeholder={t(sessionId ? "lists.paste.example" : "lists.paste.rosterExample")}
         hint={t("lists.paste.hint")}
         error={error}
         autoCorrect={false}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -9,7 +10,9 @@ import { act } from "@/data/ops";
 import { newId } from "@/services/ids";
 import { NameSheet } from "./name-sheet";
 
-export function RosterActions({ groupId }: { groupId: string }) {
+type Props = { groupId: string; /** More buttons for the same row. */ children?: ReactNode };
+
+export function RosterActions({ groupId, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [adding, setAdding] = useState(false);
@@ -32,6 +35,7 @@ export function RosterActions({ groupId }: { groupId: string }) {
         title={t("lists.paste.roster")}
         onPress={() => navigation.navigate("PasteList", { groupId })}
       />
+      {children}
       {adding && <AddByName groupId={groupId} onClose={() => setAdding(false)} />}
     </View>
   );

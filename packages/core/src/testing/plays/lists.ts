@@ -1,6 +1,6 @@
-import { acceptedLines } from "../../lists/accept";
 import { hasNoAccount } from "../../lists/link";
 import { pastePreview } from "../../lists/preview";
+import { reconcile } from "../../lists/reconcile";
 import type { lists } from "../../lists/topic";
 import { roster } from "../../people/access";
 import { must } from "../play";
@@ -27,12 +27,24 @@ export const listsPlay: Play<typeof lists> = {
     applyPastedList({ db, userId, now, place, dice, newId }) {
       if (!place?.game) return null;
       const [groupId, sessionId] = [place.group.id, place.game.id];
-      const text = `1. ${dice.pick(NAMES)}\n2. Ivo (convidado)\nFora\n1. ${place.person.name ?? ""}`;
-      const { entries } = pastePreview({ db, userId, now }, text, groupId, sessionId);
-      const known = { person: place.person, answered: null };
-      const lines = entries.map((line) => (dice.chance(20) ? { ...line, choice: known } : line));
-      const people = acceptedLines(lines, newId);
-      return people.length > 0 ? { groupId, sessionId, people } : null;
+      const someone = () => dice.pick(roster(db, groupId))?.name ?? "";
+      const text = [
+        `1. ${dice.pick(NAMES)}\n2. Ivo (amigo do ${someone()})\n3. ${someone()}`,
+        dice.chance(50) ? `Goleiros\n1. ${someone()}\nEspera\n1. ${someone()}` : "",
+        `Fora\n1. ${place.person.name ?? ""}`,
+      ].join("\n");
+      const preview = pastePreview({ db, userId, now }, text, groupId, sessionId);
+      const choice = { person: place.person };
+      const entries = preview.entries.map((line) => (dice.chance(20) ? { ...line, choice } : line));
+      // Most of those who are missing stay, or no list would ever fill.
+      const kept = preview.everyone.flatMap(({ person }) => (dice.chance(70) ? person.id : []));
+      const { people, order } = reconcile({ ...preview, entries }, newId, new Set(kept));
+      return { groupId, sessionId, people, order };
+    },
+    setPosition(turn) {
+      const person = turn.place && someoneWithNoAccount(turn, turn.place.group.id);
+      const position = turn.dice.chance(50) ? ("GK" as const) : null;
+      return person && { groupId: person.groupId, membershipId: person.id, position };
     },
     setListLinks: ({ place, dice }) =>
       place && { groupId: place.group.id, enabled: dice.chance(70) },

@@ -25,10 +25,12 @@ export function standingOf({ kind, role, billing, position }: Membership): strin
 interface Props {
   person: Membership;
   isMe: boolean;
+  /** Set while several are being selected. */
+  checked?: boolean;
   onOpen: (membershipId: string) => void;
 }
 
-export const MemberRow = memo(function MemberRow({ person, isMe, onOpen }: Props) {
+export const MemberRow = memo(function MemberRow({ person, isMe, checked, onOpen }: Props) {
   const { t } = useTranslation();
   const name = nameOf(person);
   return (
@@ -37,7 +39,9 @@ export const MemberRow = memo(function MemberRow({ person, isMe, onOpen }: Props
       title={isMe ? t("members.you", { name }) : name}
       subtitle={standingOf(person)}
       onPress={() => onOpen(person.id)}
+      checked={checked}
       right={
+        checked === undefined &&
         person.rating !== null && (
           <View className="flex-row items-center gap-1">
             <Icon name="star" size={14} color="gold" />

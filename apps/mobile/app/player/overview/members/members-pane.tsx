@@ -1,4 +1,4 @@
-import { isAdmin, membersView } from "@pelada/core";
+import { hasRank, isAdmin, membersView } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
@@ -18,13 +18,19 @@ import { ListedTwice } from "../../lists/listed-twice";
 import { RosterActions } from "../../lists/roster-actions";
 import { MemberRow } from "./member-row";
 import { MemberSheet } from "./member-sheet";
+import { SelectMembers } from "./select-members";
 
 export function MembersPane({ group, me }: { group: Group; me: Membership }) {
   const { t } = useTranslation();
   const { members, removed } = useView(membersView, group.id);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = members.find(({ id }) => id === openId);
+  const [selecting, setSelecting] = useState(false);
   const live = !group.archived;
+  const canSelect = live && hasRank(me, "owner") && members.length > 1;
+  if (selecting && canSelect) {
+    return <SelectMembers members={members} me={me} onDone={() => setSelecting(false)} />;
+  }
 
   return (
     <Pane scroll={false}>
@@ -51,7 +57,20 @@ export function MembersPane({ group, me }: { group: Group; me: Membership }) {
                 )
               }
             />
-            {live && isAdmin(me) && <RosterActions groupId={group.id} />}
+            {live && isAdmin(me) && (
+              <RosterActions groupId={group.id}>
+                {canSelect && (
+                  <Button
+                    small
+                    className="grow"
+                    variant="outline"
+                    icon="checkmark-done"
+                    title={t("members.many.open")}
+                    onPress={() => setSelecting(true)}
+                  />
+                )}
+              </RosterActions>
+            )}
             {live && isAdmin(me) && <GroupLinks groupId={group.id} onOpen={setOpenId} />}
             <ListedTwice groupId={group.id} />
           </View>
