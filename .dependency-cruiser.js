@@ -9,6 +9,7 @@ const CORE_LAYERS = [
     "money",
     "links",
     "keepers",
+    "market",
     "chat",
     "overview",
     "rulebook",

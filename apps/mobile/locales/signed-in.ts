@@ -14,6 +14,7 @@ import * as invite from "./invite";
 import * as keeperMode from "./keeper-mode";
 import * as links from "./links";
 import * as lists from "./lists";
+import * as market from "./market";
 import * as members from "./members";
 import * as money from "./money";
 import * as night from "./night";
@@ -38,6 +39,7 @@ const texts = (language: Language) => ({
   keeperMode: keeperMode[language],
   links: links[language],
   lists: lists[language],
+  market: market[language],
   members: members[language],
   money: money[language],
   night: night[language],
@@ -58,6 +60,7 @@ const texts = (language: Language) => ({
     ...money[language].refusals,
     ...plans[language].refusals,
     ...keepers[language].refusals,
+    ...market[language].refusals,
     ...chat[language].refusals,
     ...night[language].refusals,
     ...notices[language].refusals,
@@ -72,6 +75,7 @@ const texts = (language: Language) => ({
     ...money[language].commands,
     ...plans[language].commands,
     ...keepers[language].commands,
+    ...market[language].commands,
     ...chat[language].commands,
     ...night[language].commands,
     ...notices[language].commands,

@@ -8,6 +8,7 @@ import { addDownloadRoutes } from "./downloads/routes";
 import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
 import { listen, stopListening } from "./http/listen";
+import { ANNOUNCE_EVERY_MS, announceCalls } from "./keepers/announcing";
 import { addKeeperRoutes } from "./keepers/routes";
 import { addDeliveries } from "./notices/sending";
 import { keepNames } from "./pages/game/keep-names";
@@ -84,7 +85,7 @@ async function serve(database: Database, options: ServerOptions) {
   addCalendarRoutes(app, { database, clock, origin });
   addDeliveries(app, { ...settings, database, clock, senders, origin });
   addDownloadRoutes(app, database, clock);
-  addKeeperRoutes(app, database);
+  addKeeperRoutes(app, database, clock);
   addAppLinkRoutes(app, settings);
   const pageParts = { database, clock, senders, credentials, dailyCodeLimit, sync, origin };
   await addPages(app, pageParts, PAGE_ROUTES);
@@ -99,6 +100,9 @@ async function serve(database: Database, options: ServerOptions) {
     await forgetOldSyncing(database, clock());
   });
   const stopSweeping = repeat("The sweep", SWEEP_EVERY_MS, sync.sweep);
+  const stopAnnouncing = repeat("Announcing calls", ANNOUNCE_EVERY_MS, () =>
+    announceCalls(database, sync, clock()),
+  );
   const stopRevoking = repeat("Revoking again after a restore", SWEEP_EVERY_MS, revokeAgain);
   const stopSnapshots = repeat(
     "The daily snapshot",
@@ -108,7 +112,13 @@ async function serve(database: Database, options: ServerOptions) {
   );
 
   async function shutDown(): Promise<void> {
-    await Promise.all([stopSnapshots(), stopSweeping(), stopRevoking(), stopForgetting()]);
+    await Promise.all([
+      stopSnapshots(),
+      stopSweeping(),
+      stopAnnouncing(),
+      stopRevoking(),
+      stopForgetting(),
+    ]);
     await stopListening(app).finally(() => database.close());
   }
   let closing: Promise<void> | undefined;

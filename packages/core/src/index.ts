@@ -5,6 +5,7 @@ export * from "./input";
 export * from "./keepers";
 export * from "./links";
 export * from "./lists";
+export * from "./market";
 export * from "./money";
 export * from "./night";
 export * from "./notices";

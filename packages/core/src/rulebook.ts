@@ -6,6 +6,7 @@ import type { Topic } from "./engine/topic";
 import { keepers } from "./keepers/topic";
 import { links } from "./links/topic";
 import { lists } from "./lists/topic";
+import { market } from "./market/topic";
 import { money } from "./money/topic";
 import { night } from "./night/topic";
 import { notices } from "./notices/topic";
@@ -20,6 +21,7 @@ const topics: Topic[] = [
   money,
   links,
   keepers,
+  market,
   night,
   chat,
   notices,
@@ -33,6 +35,7 @@ export const tables: Tables = {
   ...money.tables,
   ...links.tables,
   ...keepers.tables,
+  ...market.tables,
   ...night.tables,
   ...chat.tables,
   ...notices.tables,
@@ -46,6 +49,7 @@ export const commands = {
   ...money.commands,
   ...links.commands,
   ...keepers.commands,
+  ...market.commands,
   ...night.commands,
   ...chat.commands,
   ...notices.commands,

@@ -49,6 +49,15 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [(ctx) => ctx.update("noticeSettings", userId, { calendarKey: null })],
       }),
 
+    endKeeperPage: (userId: string) =>
+      path.perform({
+        seed: userId,
+        userId: null,
+        scopes: [userId],
+        reads: [byId("keeperProfiles", userId)],
+        phases: [(ctx) => ctx.update("keeperProfiles", userId, { pageKey: null })],
+      }),
+
     hasProfile: async (userId: string): Promise<boolean> => {
       const { rows } = await store.fetch({ queries: [byId("users", userId)] });
       return rows.length > 0;

@@ -10,16 +10,16 @@ import { logFailure } from "../log";
 
 /**
  * Something that was ended, and that no restore may bring back. `id` is the account's, the token's
- * hash, the group's or the user's, and `secret` the digest of the invite code or calendar key.
+ * hash, the group's or the user's, and `secret` the digest of the invite code, calendar key or page key.
  */
 export interface Revocation {
-  kind: "account" | "token" | "invite" | "calendar";
+  kind: "account" | "token" | "invite" | "calendar" | "page";
   id: string;
   secret?: string;
 }
 
 /** A line for each revocation, and one that names the file, so that a backup can refer to it. */
-const LINE = /^(account|token|invite|calendar|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
+const LINE = /^(account|token|invite|calendar|page|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
 
 const fileIn = (dataDir: string) => join(dataDir, "revoked");
 
@@ -68,7 +68,7 @@ export function rememberIn({ dataDir, databaseUrl }: Place): Remember {
   };
 }
 
-/** The invite links and calendar addresses that a commit ends. */
+/** The invite links, calendar addresses and keepers' pages that a commit ends. */
 export function revokedBy({ changes }: Commit): Revocation[] {
   const revoked: Revocation[] = [];
   for (const { table, id, before, after } of changes) {
@@ -82,6 +82,11 @@ export function revokedBy({ changes }: Commit): Revocation[] {
         (row) => (row as Rows["noticeSettings"] | undefined)?.calendarKey,
       );
       if (was && was !== is) revoked.push({ kind: "calendar", id, secret: digest(was) });
+    } else if (table === "keeperProfiles") {
+      const [was, is] = [before, after].map(
+        (row) => (row as Rows["keeperProfiles"] | undefined)?.pageKey,
+      );
+      if (was && was !== is) revoked.push({ kind: "page", id, secret: digest(was) });
     }
   }
   return revoked;

@@ -28,6 +28,7 @@ export async function waysIn(database: Connection): Promise<Revocation[]> {
     select 'token' as kind, "tokenHash" as id, null as key
       from tokens join accounts on accounts.id = "accountId" where "deletedAt" is null
     union all select 'invite', id::text, "inviteCode" from groups
+    union all select 'page', id::text, "pageKey"::text from keeper_profiles where "pageKey" is not null
     union all select 'calendar', id::text, "calendarKey"::text
       from "noticeSettings" where "calendarKey" is not null`);
   return rows.map(({ kind, id, key }) => ({ kind, id, secret: key ? digest(key) : undefined }));
@@ -52,6 +53,7 @@ export async function revokeAgain({ database, sync, clock }: Restored, revocatio
   ]);
   for (const groupId of idsOf("invite", back)) await sync.replaceInviteLink(groupId, randomUUID());
   for (const userId of idsOf("calendar", back)) await sync.endCalendar(userId);
+  for (const userId of idsOf("page", back)) await sync.endKeeperPage(userId);
 }
 
 /**
@@ -59,7 +61,9 @@ export async function revokeAgain({ database, sync, clock }: Restored, revocatio
  * one never saw, so everything that a person can get back alone is ended too.
  */
 export async function afterForeignRestore(restored: Restored, dataDir: string): Promise<void> {
-  const personal = (await waysIn(restored.database)).filter(({ kind }) => kind !== "invite");
+  const personal = (await waysIn(restored.database)).filter(
+    ({ kind }) => kind === "token" || kind === "calendar",
+  );
   await revokeAgain(restored, [...(await readRevocations(dataDir)).revocations, ...personal]);
 }
 

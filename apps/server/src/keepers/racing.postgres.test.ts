@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { foundQuinta, QUINTA_FC, requestOf, withKeepers } from "@pelada/core/testing";
+import { callFor, foundQuinta, QUINTA_FC, requestOf, withKeepers } from "@pelada/core/testing";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { startServerProcess } from "../testing/server-process";
 import { startTestServer } from "../testing/test-server";
@@ -23,15 +23,10 @@ afterAll(async () => {
 });
 
 /** All at once, through the two processes in turn. Gives each one's refusal, or null. */
-function race(acceptances) {
+function race(taps) {
   return Promise.all(
-    acceptances.map(async ([keeper, inviteId], n) => {
-      const op = {
-        id: randomUUID(),
-        command: "acceptInvite",
-        input: { inviteId, revision: 0 },
-        actedAt: 0,
-      };
+    taps.map(async ([keeper, command, input], n) => {
+      const op = { id: randomUUID(), command, input, actedAt: 0 };
       const { body } = await processes[n % 2].call("POST", "/sync", {
         token: tokens.get(keeper),
         body: requestOf(keeper.userId, [op]),
@@ -40,6 +35,8 @@ function race(acceptances) {
     }),
   );
 }
+
+const accepting = (keeper, inviteId) => [keeper, "acceptInvite", { inviteId, revision: 0 }];
 
 const count = async (rows, ...values) =>
   (await server.database.query(`select count(*)::int as n from ${rows}`, values))[0].n;
@@ -50,7 +47,7 @@ it.each([1, 2, 3, 4])(
     const sessionId = fc.weekly(week);
     const acceptances = [];
     for (const keeper of keepers)
-      acceptances.push([keeper, await hiring.invite(keeper, { sessionId })]);
+      acceptances.push(accepting(keeper, await hiring.invite(keeper, { sessionId })));
 
     const answers = await race(acceptances);
 
@@ -77,11 +74,40 @@ it("books a keeper once when they accept four groups' clashing invites at once",
   }
   const invites = (await k1.phone()).rows.where("invites", { date: "2027-05-06" });
 
-  const answers = await race(invites.map(({ id }) => [k1, id]));
+  const answers = await race(invites.map(({ id }) => accepting(k1, id)));
 
   expect(answers.filter((code) => code !== "invite_moved_on")).toEqual([null]);
   expect(await count(`invites where date = '2027-05-06' and reason = 'unavailable'`)).toBe(3);
 }, 60_000);
+
+it("books one keeper when twenty take a call while another accepts an invite", async () => {
+  const strangers = [];
+  for (let n = 0; n < 20; n++) strangers.push(await fc.stranger(`Stranger${n}`));
+  for (const each of strangers) tokens.set(each, (await server.signIn(each.contact)).token);
+
+  // The invite is sent first in one race, and last in the other.
+  for (const [week, place] of [
+    [6, 0],
+    [7, 20],
+  ]) {
+    const sessionId = fc.weekly(week);
+    const { seen } = await callFor(fc, { sessionId });
+    const invited = accepting(hiring.k2, await hiring.invite(hiring.k2, { sessionId }));
+
+    const answers = await race(
+      strangers.map((each) => [each, "takeCall", seen]).toSpliced(place, 0, invited),
+    );
+
+    expect(answers.filter((code) => code !== "slot_filled")).toEqual([null]);
+    expect(
+      await count(`invites where "sessionId" = $1 and "acceptedAt" is not null`, sessionId),
+    ).toBe(1);
+    expect(await count(`attendances where "sessionId" = $1 and status = 'hired'`, sessionId)).toBe(
+      1,
+    );
+    expect(await count(`calls where "sessionId" = $1 and state = 'filled'`, sessionId)).toBe(1);
+  }
+}, 120_000);
 
 it("has the database itself refuse a second keeper in a slot", async () => {
   const sessionId = fc.weekly(5);

@@ -1,15 +1,12 @@
-import {
-  ApiError,
-  keeperPage,
-  keeperReviews,
-  keeperSearchQuery,
-  RATINGS_SHOWN,
-} from "@pelada/core";
+import { ApiError, callBoard, keeperPage, keeperReviews, keeperSearchQuery } from "@pelada/core";
 import type { Group, KeeperReviews, Session } from "@pelada/core";
 import { z } from "zod";
+import type { Clock } from "../clock";
 import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
+import { findCalls } from "./board";
+import { ratingsOf } from "./ratings";
 import { findKeepers, PUBLIC_COLUMNS } from "./search";
 
 const runs = (groupId: string) => `exists (select from memberships
@@ -18,12 +15,7 @@ const runs = (groupId: string) => `exists (select from memberships
 const GAME = `select to_json(s) as game, to_json(g) as "group"
   from sessions s join groups g on g.id = s."groupId" where s.id = $2::uuid and ${runs("g.id")}`;
 
-const REVIEWS = `select to_json(keeper) as keeper, (
-    select coalesce(json_agg(rating), '[]') from (
-      select to_char(date, 'YYYY-MM') as month, stars, comment, reply, "inDispute" as disputed
-      from invites where "keeperId" = keeper.id and "ratedAt" is not null
-      order by "ratedAt" desc limit ${RATINGS_SHOWN}
-    ) rating) as ratings
+const REVIEWS = `select to_json(keeper) as keeper, ${ratingsOf("keeper.id")} as ratings
   from (select ${PUBLIC_COLUMNS} from keeper_profiles k where id = $3::uuid) keeper
   where ${runs("$2::uuid")}`;
 
@@ -33,7 +25,20 @@ function only<Row>([row]: Row[]): Row {
   return row;
 }
 
-export function addKeeperRoutes(app: App, database: Database): void {
+export function addKeeperRoutes(app: App, database: Database, clock: Clock): void {
+  app.get(
+    "/marketplace/calls",
+    {
+      onRequest: app.signedIn,
+      schema: {
+        summary: "The listed calls in the caller's cities and free hours. For goalkeepers.",
+        security: SIGNED_IN,
+        response: answers(callBoard),
+      },
+    },
+    ({ userId }) => findCalls(database, userId, clock()),
+  );
+
   app.get(
     "/marketplace/keepers",
     {

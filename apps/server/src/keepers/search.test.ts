@@ -31,6 +31,10 @@ const slot = fc.record({
 
 const profile = fc.record({
   city: fc.constantFrom("São Paulo", " sao  PAULO", "Osasco", "Guarulhos", "Barueri"),
+  otherCities: fc.subarray([
+    { city: "são paulo", state: "SP" },
+    { city: "Santos", state: "SP" },
+  ]),
   slots: fc.array(slot, { minLength: 2, maxLength: 6 }),
   blockedDates: fc.constantFrom([], [], [], ["2027-05-20"], ["2027-05-13"]),
   paused: fc.constantFrom(false, false, false, false, false, true),
@@ -127,6 +131,26 @@ it("puts favourites and past hires first, shows ratings, and answers admins only
   expect(
     (await server.call("GET", `/marketplace/keepers?sessionId=${next.sessionId}`)).status,
   ).toBe(401);
+});
+
+it("says whether an empty list means nobody here or nobody free", async () => {
+  const quinta = await foundQuinta(server.backend, { players: 1 });
+  const search = await searcher(quinta.p(1));
+  const found = async () => (await search({ sessionId: quinta.sessionId })).body;
+  const dida = await quinta.stranger("Dida");
+  await quinta.p(1).do("saveKeeperProfile", keeperFields("Admin"));
+  await dida.do(
+    "saveKeeperProfile",
+    keeperFields("Dida", { city: "Osasco", blockedDates: ["2027-05-13"] }),
+  );
+  expect(await found()).toMatchObject({ keepers: [], anyHere: false });
+
+  await dida.do("editKeeperProfile", {
+    changes: { otherCities: [{ city: "São Paulo", state: "SP" }] },
+  });
+  expect(await found()).toMatchObject({ keepers: [], anyHere: true });
+  await dida.do("editKeeperProfile", { changes: { blockedDates: [] } });
+  expect(names(await found())).toEqual(["Dida"]);
 });
 
 it("finds a keeper who typed ' manaus ', and gives no home address, contact or key", async () => {

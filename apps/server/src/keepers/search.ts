@@ -1,8 +1,16 @@
 import { KEEPERS_PER_PAGE, pageOf, pinOf, publicKeeper, townOf, weekSpanOf } from "@pelada/core";
-import type { Group, KeeperPage, KeeperSearch, KeeperSort, Session } from "@pelada/core";
-import type { Database } from "../database/database";
+import type {
+  FoundKeeper,
+  Group,
+  KeeperPage,
+  KeeperSearch,
+  KeeperSort,
+  Session,
+} from "@pelada/core";
+import type { Connection, Database } from "../database/database";
 import { HOME, onMap, REACH, townRange } from "../database/keeper-geometry";
 import { quoted } from "../sync/tables";
+import { isFree, runsNot } from "./free";
 
 // No request's text goes into these statements: they are put together from the constants below.
 
@@ -21,21 +29,16 @@ export const PUBLIC_COLUMNS = Object.keys(publicKeeper.shape)
   .map((name) => `k.${quoted(name)}`)
   .join();
 
-/** OFFSET 0 keeps it one index probe for each keeper, whatever the planner thinks of the sizes. */
-const none = (rows: string) => `not exists (select from ${rows} offset 0)`;
+/** With the keeper's towns and IN_RANGE, this is core's `isAvailable`. */
+const FREE = `not k.paused and ${isFree({ group: GROUP, owner: OWNER, span: SPAN, date: DATE, startsAt: STARTS_AT, endsAt: ENDS_AT })}`;
 
-/** With IN_RANGE, this is core's `isAvailable`. search.test.ts holds the two together. */
-const FREE = `not k.paused
-  and jsonb_path_exists(k.hours, '$[*] ? (@.from <= $from && $to <= @.to)', ${SPAN})
-  and not k."blockedDates" @> to_jsonb(${DATE})
-  and ${none(`memberships where "userId" = k.id and "groupId" = ${GROUP} and active and role <> 'player'`)}
-  and ${none(`keeper_ties where "keeperId" = k.id and "groupId" = ${GROUP} and blocked`)}
-  and ${none(`owner_blocks where "keeperId" = k.id and ("ownerId" = ${OWNER} or "groupId" = ${GROUP})`)}
-  and ${none(`invites where "keeperId" = k.id and booking in ('accepted', 'completed')
-    and "endsAt" > ${STARTS_AT} - k."gapMin" * 60000 and "startsAt" < ${ENDS_AT} + k."gapMin" * 60000`)}`;
+const inRange = (
+  lat: string,
+  lng: string,
+) => `2 * 6378.137 * asin(least(1, sqrt(sin(radians(lat - ${lat}) / 2) ^ 2
+  + cos(radians(lat)) * cos(radians(${lat})) * sin(radians(lng - ${lng}) / 2) ^ 2))) <= "radiusKm"`;
 
-const IN_RANGE = `2 * 6378.137 * asin(least(1, sqrt(sin(radians(lat - ${LAT}) / 2) ^ 2
-  + cos(radians(lat)) * cos(radians(${LAT})) * sin(radians(lng - ${LNG}) / 2) ^ 2))) <= "radiusKm"`;
+const IN_RANGE = inRange(LAT, LNG);
 
 const DISTANCE = `${HOME} <-> ${onMap(LAT, LNG)}`;
 
@@ -47,15 +50,32 @@ const SORTS = {
 
 const KNOWN_TO_THE_GROUP = `select k.id from keeper_ties tie,
     lateral (select * from keeper_profiles where id = tie."keeperId" offset 0) k
-  where tie."groupId" = ${GROUP} and (favourite or hired) and (town = ${TOWN} or ${IN_RANGE}) and ${FREE}`;
+  where tie."groupId" = ${GROUP} and (favourite or hired) and ${FREE} and (town = ${TOWN} or ${IN_RANGE}
+    or exists (select from keeper_towns where "keeperId" = k.id and town = ${TOWN} offset 0))`;
 
-const inTown = (order: string, also = "true") => `select id from keeper_profiles k
-  where town = ${TOWN} and ${also} and ${FREE} order by ${order} limit ${WANTED}`;
+/** Those whose first city it is, and those who name it among their others. */
+const OF_THE_TOWN = [
+  { id: "id", from: `keeper_profiles k where ${FREE}` },
+  {
+    id: `"keeperId"`,
+    from: `keeper_towns visitor
+      where exists (select from keeper_profiles k where k.id = visitor."keeperId" and ${FREE} offset 0)`,
+  },
+];
 
-/** Rounded positions tie often, and the index cannot break ties, so all of the last are taken. */
-const NEAREST_IN_TOWN = `select id from keeper_profiles k
-  where ${townRange("town")} && ${townRange(TOWN)} and lat is not null and ${FREE}
-  order by ${DISTANCE} fetch first (${WANTED}) rows with ties`;
+function inTown(sort: KeeperSort): string[] {
+  const { by, direction } = SORTS[sort];
+  return OF_THE_TOWN.flatMap(({ id, from }) => {
+    const first = (order: string, also = "true") =>
+      `select ${id} from ${from} and town = ${TOWN} and ${also} order by ${order} limit ${WANTED}`;
+    // Rounded positions tie often, and the index cannot break ties, so all of the last are taken.
+    const nearest = `select ${id} from ${from} and ${townRange("town")} && ${townRange(TOWN)}
+      and lat is not null order by ${DISTANCE} fetch first (${WANTED}) rows with ties`;
+    return sort === "distance"
+      ? [nearest, first(id, "lat is null")]
+      : first(`${by} ${direction}, ${id}`);
+  });
+}
 
 /** Those before and after the town in the index, so that its own thousands are never walked. */
 function fromOtherTowns(sort: KeeperSort): string {
@@ -73,9 +93,7 @@ function fromOtherTowns(sort: KeeperSort): string {
 /** Each source walks an index in the wanted order and stops at a page's worth. */
 function statement(sort: KeeperSort): string {
   const order = `${SORTS[sort].by} ${SORTS[sort].direction}, k.id`;
-  const local =
-    sort === "distance" ? [NEAREST_IN_TOWN, inTown("id", "lat is null")] : [inTown(order)];
-  const sources = [KNOWN_TO_THE_GROUP, ...local, fromOtherTowns(sort)];
+  const sources = [KNOWN_TO_THE_GROUP, ...inTown(sort), fromOtherTowns(sort)];
   return `select ${PUBLIC_COLUMNS}, coalesce(tie.hired, false) as "hiredBefore"
     from (${sources.map((source) => `(${source})`).join(" union ")}) candidate
     cross join lateral (select * from keeper_profiles where id = candidate.id offset 0) k
@@ -92,12 +110,14 @@ function statement(sort: KeeperSort): string {
  */
 const WALK_THE_INDEXES = `select set_config('enable_sort', 'off', true), set_config('jit', 'off', true)`;
 
-export async function findKeepers(
+/** The first so many of those who are available. */
+export function rankKeepers(
   database: Database,
   group: Group,
   game: Session,
-  { sort, page }: KeeperSearch,
-): Promise<KeeperPage> {
+  sort: KeeperSort,
+  wanted: number,
+) {
   const pin = pinOf(game);
   const order = sort === "distance" && !pin ? "best" : sort;
   const values = [
@@ -110,13 +130,37 @@ export async function findKeepers(
     game.date,
     game.startsAt,
     game.endsAt,
-    (page + 1) * KEEPERS_PER_PAGE + 1,
+    wanted,
   ];
-  const ranked = await (order === "distance"
-    ? database.transaction([], async (tx) => {
-        await tx.query(WALK_THE_INDEXES);
-        return tx.query<object>(statement(order), values);
-      })
-    : database.query<object>(statement(order), values));
-  return pageOf(ranked, page);
+  const rank = (connection: Connection) => connection.query<FoundKeeper>(statement(order), values);
+  return order === "distance"
+    ? database.transaction([], (tx) => tx.query(WALK_THE_INDEXES).then(() => rank(tx)))
+    : rank(database);
+}
+
+const ANY_HERE = `select exists (select from (
+    select id from keeper_profiles where town = $2::text
+    union all select "keeperId" from keeper_towns where town = $2::text
+    union all select id from keeper_profiles where lat is not null
+      and ${REACH} && box(point($4::float8, $3::float8)) and ${inRange("$3::float8", "$4::float8")}
+  ) k where ${runsNot("$1::uuid")}) as found`;
+
+async function anyHere(database: Database, group: Group, { lat, lng }: Session): Promise<boolean> {
+  const [row] = await database.query<{ found: boolean }>(ANY_HERE, [
+    group.id,
+    townOf(group),
+    lat,
+    lng,
+  ]);
+  return !!row?.found;
+}
+
+export async function findKeepers(
+  database: Database,
+  group: Group,
+  game: Session,
+  { sort, page }: KeeperSearch,
+): Promise<KeeperPage> {
+  const ranked = await rankKeepers(database, group, game, sort, (page + 1) * KEEPERS_PER_PAGE + 1);
+  return pageOf(ranked, page, ranked.length > 0 || (await anyHere(database, group, game)));
 }

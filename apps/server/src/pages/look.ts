@@ -27,7 +27,7 @@ button.outline,.button.outline{background:#FFF;color:#2563EB}
 button.danger{background:#FFF;border-color:#C21010;color:#C21010}
 button.text,.button.text{background:none;border-color:transparent;color:#2563EB}
 .pair{display:flex;gap:8px}
-.pair>*{flex:1}
+.pair>*{flex:1;min-width:0}
 .pair.held{position:sticky;bottom:0;margin:-8px -4px;padding:8px 4px;background:#FFF}
 label.field{display:flex;flex-direction:column;gap:4px;font-weight:600}
 .field input{width:100%;min-height:48px;padding:8px 12px;border:1px solid #8391A7;border-radius:12px;font:inherit;font-weight:400}

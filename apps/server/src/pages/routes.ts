@@ -1,6 +1,8 @@
+import { callRoute } from "./call/routes";
 import { gameRoutes } from "./game/routes";
+import { keeperRoute } from "./keeper/routes";
 import { payRoute } from "./pay/routes";
 import type { PageRoute } from "./site";
 
 /** Every light page. */
-export const PAGE_ROUTES: PageRoute[] = [...gameRoutes, payRoute];
+export const PAGE_ROUTES: PageRoute[] = [...gameRoutes, payRoute, callRoute, keeperRoute];

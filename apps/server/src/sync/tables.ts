@@ -7,6 +7,7 @@ import * as chat from "../database/schema/chat";
 import * as edits from "../database/schema/edits";
 import * as keepers from "../database/schema/keepers";
 import * as links from "../database/schema/links";
+import * as market from "../database/schema/market";
 import * as match from "../database/schema/match";
 import * as money from "../database/schema/money";
 import * as notices from "../database/schema/notices";
@@ -22,6 +23,7 @@ export const SCHEMA: { [T in TableName]: PgTable & { $inferSelect: Rows[T] } } =
   ...money,
   ...links,
   ...keepers,
+  ...market,
   ...match,
   ...chat,
   ...notices,

@@ -9,7 +9,7 @@ import { isAdmin } from "../people/viewer";
 import { weekdayOf } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
 import { keeperTieIdOf } from "./rows";
-import type { Invite, KeeperProfile, WeeklySlot, WeekSpan } from "./rows";
+import type { City, Invite, KeeperProfile, WeeklySlot, WeekSpan } from "./rows";
 
 const DAY_MIN = 24 * 60;
 const WEEK_MIN = 7 * DAY_MIN;
@@ -19,6 +19,16 @@ const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(tim
 export function townOf({ city, state }: { city: string; state: string }): string {
   return `${state}/${foldText(city).replace(/[-' ]+/g, " ")}`;
 }
+
+type Cities = Pick<KeeperProfile, "city" | "state" | "otherCities">;
+
+/** Each once, their own first. */
+export function citiesOf({ city, state, otherCities }: Cities): City[] {
+  const all = [{ city, state }, ...otherCities];
+  return all.filter((each, at) => all.findIndex((other) => townOf(other) === townOf(each)) === at);
+}
+
+export const townsOf = (keeper: Cities) => citiesOf(keeper).map(townOf);
 
 /**
  * The slots as unbroken stretches. The week is laid out three times, so that a stretch carries on
@@ -89,23 +99,32 @@ function eitherBlocks(db: Reader, group: Group, keeperId: string): boolean {
   );
 }
 
-function reaches(keeper: KeeperProfile, group: Group, game: Session): boolean {
+export function reaches(keeper: KeeperProfile, group: Group, game: Session): boolean {
   const [home, venue] = [pinOf(keeper), pinOf(game)];
-  if (keeper.town === townOf(group)) return true;
+  if (townsOf(keeper).includes(townOf(group))) return true;
   return home !== null && venue !== null && distanceKm(home, venue) <= keeper.radiusKm;
 }
 
-/** The server's search asks the same in SQL, and a test holds the two together. */
-export function isAvailable(db: Reader, keeper: KeeperProfile, group: Group, game: Session) {
+/** One of the group's own admins, or blocked by either side. */
+export function isRuledOut(db: Reader, group: Group, keeperId: string): boolean {
+  const inGroup = db.get("memberships", membershipIdOf(group.id, keeperId));
+  return (!!inGroup && isAdmin(inGroup)) || eitherBlocks(db, group, keeperId);
+}
+
+export const isBooked = (db: Reader, keeper: KeeperProfile, game: Period) =>
+  bookingsOf(db, keeper, game).some((booked) => clash(booked, game, keeper.gapMin));
+
+/** The server's search and board ask the same in SQL, and tests hold the two together. */
+export function isFree(db: Reader, keeper: KeeperProfile, group: Group, game: Session): boolean {
   const { from, to } = weekSpanOf(game);
-  const inGroup = db.get("memberships", membershipIdOf(group.id, keeper.id));
   return (
-    !keeper.paused &&
-    reaches(keeper, group, game) &&
     keeper.hours.some((span) => span.from <= from && to <= span.to) &&
     !keeper.blockedDates.includes(game.date) &&
-    !(inGroup && isAdmin(inGroup)) &&
-    !eitherBlocks(db, group, keeper.id) &&
-    !bookingsOf(db, keeper, game).some((booked) => clash(booked, game, keeper.gapMin))
+    !isRuledOut(db, group, keeper.id) &&
+    !isBooked(db, keeper, game)
   );
+}
+
+export function isAvailable(db: Reader, keeper: KeeperProfile, group: Group, game: Session) {
+  return !keeper.paused && reaches(keeper, group, game) && isFree(db, keeper, group, game);
 }

@@ -1,5 +1,5 @@
 export type { InviteAction } from "./actions";
-export { distanceKm, pinOf, townOf, weekSpanOf } from "./availability";
+export { citiesOf, distanceKm, pinOf, townOf, weekSpanOf } from "./availability";
 export { gameCancellationFee } from "./game-fees";
 export * from "./group-views";
 export { inviteDetail } from "./invite-views";
@@ -10,9 +10,11 @@ export {
   keeperProfileChanges,
   keeperProfileFields,
   LATE_CANCEL_PERCENTS,
+  MAX_OTHER_CITIES,
 } from "./profile";
 export type { KeeperProfileFields } from "./profile";
 export { MAX_RATING_TEXT } from "./rating";
+export { NEW_OWNER_RECORD } from "./records";
 export { BOOKINGS, isBlocked, KEEPER_SLOTS, PAYMENTS } from "./rows";
 export type * from "./rows";
 export * from "./search";

@@ -2,6 +2,7 @@ import type { Sight } from "../engine/query";
 import type { OfGroup } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
 import type { PlainTerms } from "../notices/terms";
+import { isClientGroup } from "../people/rows";
 import { URGENT_WITHIN } from "../schedule/announce";
 import { localDate } from "../schedule/local-time";
 import { changeWords } from "../schedule/notices";
@@ -25,6 +26,12 @@ function isOnTheDay({ inviteId }: OfInvite, { db, now }: Moment): boolean {
   const invite = db.get("invites", inviteId);
   return !!invite && (localDate(now, invite.zone) === invite.date || isLate(invite, now));
 }
+
+/** A client who asked from a keeper's page may never open the app. */
+const isForClient = ({ inviteId }: OfInvite, { db }: Moment) => {
+  const invite = db.get("invites", inviteId);
+  return !!invite && isClientGroup({ id: invite.groupId, ownerId: invite.ownerId });
+};
 
 const stands =
   (booking: Booking) =>
@@ -64,13 +71,18 @@ export const keeperNotices = kinds({
     urgent: {
       pt: ({ when }) => `O goleiro aceitou o jogo de ${when}`,
       en: ({ when }) => `The keeper accepted the game of ${when}`,
-      if: isOnTheDay,
+      if: (facts, at) => isOnTheDay(facts, at) || isForClient(facts, at),
     },
     holds: stands("accepted"),
   }),
   keeper_declined: kind<OfInvite>({
     pt: ({ keeper, when }) => `${keeper} recusou o convite para ${when}.`,
     en: ({ keeper, when }) => `${keeper} declined the invite for ${when}.`,
+    urgent: {
+      pt: ({ when }) => `O goleiro não pode ir ao jogo de ${when}`,
+      en: ({ when }) => `The keeper cannot make the game of ${when}`,
+      if: isForClient,
+    },
   }),
   keeper_unavailable: kind<OfInvite>({
     pt: ({ keeper, when }) => `${keeper} não está mais disponível para ${when}.`,

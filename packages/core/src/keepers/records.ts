@@ -19,7 +19,7 @@ export const NEW_KEEPER_RECORD: KeeperRecord = {
   noShows: 0,
 };
 
-const NEW_OWNER_RECORD: OwnerFigures = {
+export const NEW_OWNER_RECORD: OwnerFigures = {
   hired: 0,
   paid: 0,
   overdue: 0,

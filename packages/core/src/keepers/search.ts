@@ -40,6 +40,8 @@ export const publicKeeper = z.object({
 export const keeperPage = z.object({
   keepers: z.array(publicKeeper.extend({ hiredBefore: z.boolean() })),
   more: z.boolean(),
+  /** Whether any keeper plays here at all, which is what an empty list needs to say. */
+  anyHere: z.boolean(),
 });
 
 export type KeeperPage = z.output<typeof keeperPage>;
@@ -62,10 +64,10 @@ export const keeperReviews = z.object({
 export type KeeperReviews = z.output<typeof keeperReviews>;
 
 /** From the ranked keepers up to one past the end of the page. */
-export function pageOf(ranked: readonly object[], page: number): KeeperPage {
+export function pageOf(ranked: readonly object[], page: number, anyHere: boolean): KeeperPage {
   const end = (page + 1) * KEEPERS_PER_PAGE;
   const more = ranked.length > end && page < LAST_KEEPER_PAGE;
-  return keeperPage.parse({ keepers: ranked.slice(end - KEEPERS_PER_PAGE, end), more });
+  return keeperPage.parse({ keepers: ranked.slice(end - KEEPERS_PER_PAGE, end), more, anyHere });
 }
 
 export function averageStars(keeper: { ratingSum: number; ratingCount: number }): number | null {

@@ -5,6 +5,7 @@ import { foldText } from "../input";
 import { keeperFeeFor } from "../keepers/game-fees";
 import { roster } from "../people/access";
 import { canOwnAnotherGroup } from "../people/plan";
+import { isClientGroup } from "../people/rows";
 import type { Group, Membership } from "../people/rows";
 import { gamesAhead } from "../schedule/cancel";
 import { nextGame } from "../schedule/game";
@@ -23,7 +24,7 @@ export interface OwnGroup {
 export function ownGroupsView({ db, userId, now }: Sight): OwnGroup[] {
   const own = db.where("memberships", { userId }).flatMap((me): OwnGroup | OwnGroup[] => {
     const group = db.get("groups", me.groupId);
-    if (!group || !me.active) return [];
+    if (!group || !me.active || isClientGroup(group)) return [];
     const game = group.archived ? null : nextGame(db, group.id, now);
     if (!game) return { group, me, next: null, answer: "none" };
     const { id, date, startTime, startsAt } = game;

@@ -2,6 +2,7 @@ import { attendanceNotices } from "../attendance/notices";
 import { chatNotices } from "../chat/notices";
 import { keeperNotices } from "../keepers/notices";
 import { linkNotices } from "../links/notices";
+import { marketNotices } from "../market/notices";
 import { moneyNotices } from "../money/notices";
 import { nightNotices } from "../night/notices";
 import type { Kind } from "../notices/kind";
@@ -16,6 +17,7 @@ export const NOTICE_KINDS: readonly Kind[] = [
   moneyNotices,
   linkNotices,
   keeperNotices,
+  marketNotices,
   chatNotices,
 ].flatMap((topic) => Object.values<Kind>(topic));
 

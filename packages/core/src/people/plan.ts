@@ -1,6 +1,7 @@
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { Context } from "../engine/context";
+import { isClientGroup } from "./rows";
 import type { User } from "./rows";
 
 declare module "../engine/refusal" {
@@ -16,7 +17,9 @@ export const isPro = (user: User, now: number) => user.proUntil !== null && user
 export function canOwnAnotherGroup(db: Reader, userId: string, now: number): boolean {
   const user = db.get("users", userId);
   if (user && isPro(user, now)) return true;
-  return db.where("groups", { ownerId: userId }).every((group) => group.archived);
+  return db
+    .where("groups", { ownerId: userId })
+    .every((group) => group.archived || isClientGroup(group));
 }
 
 /** Archived ones count here, since they are stored all the same. Far above what anyone organizes. */

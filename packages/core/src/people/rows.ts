@@ -111,6 +111,12 @@ const NO_ACCOUNT = "name:";
 /** Stands for a user's id when a page acts, or looks, for one person of one group. */
 export const actorWithNoAccount = (membershipId: string) => NO_ACCOUNT + membershipId;
 
+/** Holds the games for which someone asked a keeper directly. No screen lists it, and no plan counts it. */
+export const clientGroupIdOf = (userId: string) => derivedId("client group", userId);
+
+export const isClientGroup = ({ id, ownerId }: Pick<Group, "id" | "ownerId">) =>
+  id === clientGroupIdOf(ownerId);
+
 export function membershipIdOf(groupId: string, userId: string): string {
   if (userId.startsWith(NO_ACCOUNT)) return userId.slice(NO_ACCOUNT.length);
   return derivedId("membership", groupId, userId);

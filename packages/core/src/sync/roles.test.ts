@@ -21,6 +21,7 @@ const WHO_MAY = {
     takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
     takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
+    openCall closeCall acceptOffer declineOffer
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
     judgeTwinGoal takeOverScore endMatch endNight`,
   player: `leaveGroup answerGroupOffer openGroup playInGoal answer checkIn addGuest seeGame markAway cancelAway
@@ -28,9 +29,11 @@ const WHO_MAY = {
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow
     confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating`,
+  /** Whoever has the link, which the input names. */
+  bearer: `takeCall offerOnCall askKeeper`,
   /** These act on the sender's own account, and on nobody else's rows. */
   anyone: `saveProfile editProfile createGroup joinGroup grantPro saveKeeperProfile editKeeperProfile
-    seeNotices muteReminder setUrgentByContact setCalendarKey`,
+    setKeeperPage withdrawOffer seeNotices muteReminder setUrgentByContact setCalendarKey`,
 };
 
 const LOWEST = Object.fromEntries(
@@ -57,6 +60,11 @@ function tryEveryRole(backend, outsider, op) {
   const invite = rows.get("invites", input.inviteId ?? input.channelId ?? "");
   const groupId = invite?.groupId ?? input.groupId ?? input.channelId;
   const lowest = LOWEST[command];
+  if (lowest === "bearer") {
+    const guessed = { ...op, input: { ...input, callId: op.id, pageKey: op.id } };
+    expect(dryRun(backend, guessed, outsider.userId), `${command} with no link`).toBeNull();
+    return;
+  }
   if (lowest === "anyone") {
     const changes = dryRun(backend, op, outsider.userId) ?? [];
     const own = changes.filter(({ table }) =>

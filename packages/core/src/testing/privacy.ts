@@ -90,6 +90,9 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
   ownerRecords: you,
   ownerBlocks: ({ keeperId }, who) => who.is(keeperId),
   keeperTies: admins,
+  keeperTowns: () => false,
+  calls: admins,
+  offers: keeperAndAdmins,
   invites(row, who) {
     if (who.is(row.keeperId)) return { but: ["ratedBy"] };
     const pix = row.acceptedAt === null ? (["pix"] as const) : [];

@@ -3,6 +3,7 @@ import { answerErrand } from "../links/answering";
 import { listSecretOf } from "../lists/list-link";
 import { asSeen } from "../money/seen";
 import type { Backend } from "./backend";
+import { callFor } from "./calling";
 import { withKeepers } from "./hiring";
 import { foundQuinta, when } from "./quinta";
 import type { Quinta } from "./quinta";
@@ -17,7 +18,9 @@ export async function sampleGroup(backend: Backend) {
     founded: when("28/12/2026 09:00"),
     group: { playersPerTeam: 3, guestsAllowed: true },
   });
-  const { k1, k2, k3, book, invite, tap } = await withKeepers(fc);
+  const { k1, k2, k3, book, invite, tap } = await withKeepers(fc, {
+    otherCities: [{ city: "Osasco", state: "SP" }],
+  });
   const [owner, lastGameId] = [fc.p(1), fc.weekly(0)];
   await owner.do("setBilling", { membershipId: fc.p(3).id, billing: "daily" });
   await owner.do("grantPro", { until: backend.clock.now() + 90 * DAY });
@@ -43,6 +46,7 @@ export async function sampleGroup(backend: Backend) {
   await fc.at("07/01 19:50");
   await owner.do("cancelGame", { sessionId: fc.weekly(4), reason: "Quadra em reforma" });
   const openInviteId = await invite(k2, { sessionId: fc.weekly(2) });
+  await (await callFor(fc, { sessionId: fc.weekly(5) })).offer(k1, 7000);
   const teams = await drawTwoTeams(fc, fc.sessionId);
   return { ...fc, lastGameId, teams, k1, k2, paidInviteId, bookedInviteId, openInviteId };
 }

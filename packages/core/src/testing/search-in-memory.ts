@@ -1,5 +1,5 @@
 import type { Reader } from "../engine/query";
-import { distanceKm, isAvailable, pinOf } from "../keepers/availability";
+import { distanceKm, isAvailable, isFree, pinOf, reaches, townsOf } from "../keepers/availability";
 import { keeperTieIdOf } from "../keepers/rows";
 import type { KeeperProfile } from "../keepers/rows";
 import {
@@ -11,20 +11,26 @@ import {
   RATINGS_SHOWN,
 } from "../keepers/search";
 import type { KeeperPage, KeeperReviews } from "../keepers/search";
+import { CALLS_ON_BOARD, publicCallOf } from "../market/public-views";
+import { stateOf } from "../market/rows";
 import { membershipIdOf } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { ApiError } from "../sign-in/api";
 
-// The marketplace's two routes for the stand-in server, straight from the rules.
+// The marketplace's routes for the stand-in server, straight from the rules.
 
 function found<Row>(row: Row | undefined): Row {
   if (!row) throw new ApiError({ error: "not_found" });
   return row;
 }
 
-function runGroup(db: Reader, userId: string, groupId: string) {
+function runs(db: Reader, userId: string, groupId: string): boolean {
   const me = db.get("memberships", membershipIdOf(groupId, userId));
-  return found(me && isAdmin(me) ? db.get("groups", groupId) : undefined);
+  return !!me && isAdmin(me);
+}
+
+function runGroup(db: Reader, userId: string, groupId: string) {
+  return found(runs(db, userId, groupId) ? db.get("groups", groupId) : undefined);
 }
 
 export function searchKeepers(db: Reader, userId: string, query: object): KeeperPage {
@@ -46,7 +52,29 @@ export function searchKeepers(db: Reader, userId: string, query: object): Keeper
       return { ...keeper, hiredBefore: tie?.hired ?? false, rank };
     })
     .sort((a, b) => a.rank - b.rank || standing(a) - standing(b));
-  return pageOf(ranked, page);
+  const anyHere = db
+    .where("keeperProfiles", {})
+    .some((keeper) => reaches(keeper, group, game) && !runs(db, keeper.id, group.id));
+  return pageOf(ranked, page, anyHere);
+}
+
+export function callsOnBoard(db: Reader, userId: string, now: number) {
+  const keeper = db.get("keeperProfiles", userId);
+  const calls = db
+    .where("calls", { listed: true })
+    .filter(
+      (call) => keeper && stateOf(call, now) === "open" && townsOf(keeper).includes(call.town),
+    )
+    .filter(({ groupId, sessionId }) =>
+      isFree(
+        db,
+        found(keeper),
+        found(db.get("groups", groupId)),
+        found(db.get("sessions", sessionId)),
+      ),
+    )
+    .sort((a, b) => a.startsAt - b.startsAt);
+  return { calls: calls.slice(0, CALLS_ON_BOARD).flatMap((call) => publicCallOf(db, call) ?? []) };
 }
 
 function reviewsOf(db: Reader, userId: string, groupId: string, keeperId: string): KeeperReviews {
@@ -64,16 +92,19 @@ export function marketplaceRoutes({
   db,
   userId,
   path,
+  now,
 }: {
   db: Reader;
   userId: string;
   path: string;
+  now: number;
 }) {
   const [route, search = ""] = path.split("?");
   const query = Object.fromEntries(
     search.split("&").map((pair) => pair.split("=") as [string, string]),
   );
   if (route === "/marketplace/keepers") return searchKeepers(db, userId, query);
+  if (route === "/marketplace/calls") return callsOnBoard(db, userId, now);
   if (route !== "/marketplace/reviews") return undefined;
   return reviewsOf(db, userId, query.groupId ?? "", query.keeperId ?? "");
 }

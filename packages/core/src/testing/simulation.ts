@@ -12,6 +12,7 @@ import { chatPlay } from "./plays/chat";
 import { keepersPlay } from "./plays/keepers";
 import { linksPlay } from "./plays/links";
 import { listsPlay } from "./plays/lists";
+import { marketPlay } from "./plays/market";
 import { moneyPlay } from "./plays/money";
 import { nightPlay } from "./plays/night";
 import { noticesPlay } from "./plays/notices";
@@ -27,6 +28,7 @@ export const PLAYS = {
   money: moneyPlay,
   links: linksPlay,
   keepers: keepersPlay,
+  market: marketPlay,
   match: nightPlay,
   chat: chatPlay,
   notices: noticesPlay,

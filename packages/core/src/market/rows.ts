@@ -1,0 +1,98 @@
+import { derivedId } from "../engine/ids";
+import type { Table } from "../engine/table";
+import type { KeeperProfile, KeeperSlot, WeekSpan } from "../keepers/rows";
+
+export const CALL_STATES = ["open", "filled", "closed"] as const;
+export type CallState = (typeof CALL_STATES)[number];
+
+/** A slot that is offered to whoever gets its link. Its id, which is random, is the secret. */
+export interface Call {
+  id: string;
+  groupId: string;
+  sessionId: string;
+  slot: KeeperSlot;
+  priceCents: number;
+  /** The admins choose among those who offer. Otherwise the first to take it is booked. */
+  choosing: boolean;
+  /** On the board of its town's keepers. */
+  listed: boolean;
+  /** Whether those keepers have been told of it. */
+  announced: boolean;
+  state: CallState;
+  openedAt: number;
+  closesAt: number;
+  /** Copied from the group and the game, for the board's index. */
+  town: string;
+  date: string;
+  startsAt: number;
+  endsAt: number;
+  span: WeekSpan;
+}
+
+/** A keeper's price for a call. It is removed once it is answered or no longer holds. */
+export interface Offer {
+  id: string;
+  callId: string;
+  groupId: string;
+  keeperId: string;
+  cents: number;
+  offeredAt: number;
+  /** Copied, since neither side can read the other's rows. */
+  keeper: Pick<
+    KeeperProfile,
+    | "name"
+    | "lateCancelPercent"
+    | "ratingCount"
+    | "ratingSum"
+    | "gamesPlayed"
+    | "lateWithdrawals"
+    | "noShows"
+  >;
+  groupName: string;
+  date: string;
+  startTime: string;
+  venueName: string;
+  startsAt: number;
+  endsAt: number;
+}
+
+/** One of a keeper's other cities, with what the search sorts by. No device gets it. */
+export interface KeeperTown extends Pick<KeeperProfile, "score" | "priceCents" | "lat" | "lng"> {
+  id: string;
+  keeperId: string;
+  town: string;
+}
+
+declare module "../engine/table" {
+  interface Rows {
+    calls: Call;
+    offers: Offer;
+    keeperTowns: KeeperTown;
+  }
+}
+
+export const calls: Table<Call> = {
+  scopes: ["groupId"],
+  lookups: [["sessionId"], ["groupId", "state"]],
+  current: { state: "open" },
+  show: (call, viewer) => (viewer.access === "admin" ? call : null),
+};
+
+export const offers: Table<Offer> = {
+  scopes: ["groupId", "keeperId"],
+  lookups: [["callId"], ["keeperId"]],
+  current: {},
+  show: (offer, { access }) => (access === "self" || access === "admin" ? offer : null),
+};
+
+export const keeperTowns: Table<KeeperTown> = {
+  scopes: ["keeperId"],
+  lookups: [["keeperId"]],
+  show: () => null,
+};
+
+export const offerIdOf = (callId: string, keeperId: string) => derivedId("offer", callId, keeperId);
+
+/** Whether or not the sweep has run. */
+export const stateOf = ({ state, closesAt }: Call, now: number): CallState =>
+  state === "open" && now >= closesAt ? "closed" : state;
