@@ -4,6 +4,7 @@ import { afterForeignRestore, revokingInEachEpoch } from "./backup/revoke-again"
 import { discardSnapshotDrafts, keepDailySnapshot } from "./backup/snapshots";
 import type { Clock } from "./clock";
 import { openDatabase, type Database } from "./database/database";
+import { isUnavailable } from "./database/unavailable";
 import { addDownloadRoutes } from "./downloads/routes";
 import { createApp } from "./http/app";
 import { addHealthRoute } from "./http/health";
@@ -21,6 +22,7 @@ import { forgetExpired } from "./sign-in/accounts";
 import { createAuthentication } from "./sign-in/authentication";
 import { createCredentials } from "./sign-in/credentials";
 import { addSignInRoutes } from "./sign-in/routes";
+import { StartupError } from "./startup-error";
 import { forgetOldSyncing } from "./sync/forgetting";
 import { createPace } from "./sync/pace";
 import { addSyncRoute } from "./sync/route";
@@ -130,6 +132,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = await openDatabase(options.settings);
   return serve(database, options).catch(async (error: unknown) => {
     await database.close();
-    throw error;
+    if (!isUnavailable(error)) throw error;
+    throw new StartupError("The database failed as the server started.", { cause: error });
   });
 }

@@ -33,9 +33,10 @@ async function serveOnSmallDisk(place, free) {
       .map((stats) => (stats.isFile() ? stats.size : 0));
     writeFileSync(DISK_SIZE_FILE, String(sizes.reduce((a, b) => a + b, bytes)));
   }
-  leaveFree(free);
+  leaveFree(500 * MB);
   const NODE_OPTIONS = `--require "${join(import.meta.dirname, "../testing/small-disk.cjs")}"`;
   const server = await (await peladaCommand()).serve({ DATA_DIR, DISK_SIZE_FILE, NODE_OPTIONS });
+  leaveFree(free);
   const health = async () => (await server.call("GET", "/health")).status;
   return { ...server, leaveFree, health };
 }

@@ -15,7 +15,7 @@ function freeBytes() {
 
 const { writeSync } = fs;
 let free = 0;
-let countedAt = 0;
+let countedFor = "";
 
 Object.assign(fs, {
   /** @param {[number, Uint8Array, number, number, number | undefined]} parameters */
@@ -23,8 +23,8 @@ Object.assign(fs, {
     const [descriptor, , , length, position] = parameters;
     const growth = (position ?? -Infinity) + length - fs.fstatSync(descriptor).size;
     if (growth > 0) {
-      if (growth > free || Date.now() > countedAt + 200)
-        [free, countedAt] = [freeBytes(), Date.now()];
+      const size = fs.readFileSync(DISK_SIZE_FILE, "utf8");
+      if (growth > free || size !== countedFor) [free, countedFor] = [freeBytes(), size];
       if (growth > free) throw Object.assign(new Error("No space left"), { code: "ENOSPC" });
       free -= growth;
     }
