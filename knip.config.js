@@ -6,6 +6,8 @@ export default {
     ".": {
       entry: ["bench/*.bench.ts"],
       // The root's scripts run these inside the workspaces that depend on them.
+      // The packed server loads it from here.
+      ignoreDependencies: ["fs-native-extensions"],
       ignoreBinaries: ["drizzle-kit", "jest"],
       playwright: { config: "e2e/playwright.config.ts" },
     },

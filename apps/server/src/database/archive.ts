@@ -101,11 +101,14 @@ export async function packCluster(cluster: string, file: string, packing: Packin
   for (let attempt = 1; ; attempt++) {
     const archive = pack();
     const written = createWriteStream(draft, { mode: 0o600, flush: true });
-    addCluster(archive, cluster, packing).catch((error: Error) => archive.destroy(error));
+    addCluster(archive, cluster, packing).catch((error: unknown) =>
+      archive.destroy(error as Error),
+    );
     try {
       await pipeline(archive, createGzip(), written, { signal: packing.signal });
       await rename(draft, file);
-      return await syncFolder(dirname(file));
+      await syncFolder(dirname(file));
+      return;
     } catch (error) {
       await rm(draft, { force: true });
       if (!(error instanceof Overtaken) || attempt === ATTEMPTS) throw error;
@@ -131,7 +134,7 @@ export async function unpackCluster(file: string, cluster: string): Promise<{ ta
       const folder = type === "directory" ? path : dirname(path);
       mkdirSync(folder, { recursive: true, mode: 0o700 });
       folders.add(folder);
-      takenAt = Math.max(takenAt, mtime?.getTime() ?? 0);
+      takenAt = Math.max(takenAt, mtime.getTime());
       if (type === "file") {
         files.push(path);
         writeFileSync(path, "", { mode: 0o600 });

@@ -12,6 +12,8 @@ export interface Transaction extends Connection {
 }
 
 export interface Session extends Connection {
+  /** For unhurried work: whether a request is waiting for the connection that it holds. */
+  inTheWay?: () => boolean;
   /**
    * Runs `work` at READ COMMITTED while holding the named locks, which are taken in one fixed
    * order. Resolves only after the commit, and rolls back if `work` throws. Inside, use only `tx`.

@@ -52,7 +52,7 @@ class ThreadSocket extends Duplex {
         void ended.then(() => this.destroy());
         this.emit("connect");
       },
-      (error: Error) => this.destroy(error),
+      (error: unknown) => this.destroy(error as Error),
     );
   }
 

@@ -75,7 +75,7 @@ export function databaseOver(
   pool: pg.Pool,
   { begin, lanes, around = (use) => use() }: Driving,
 ): Pick<Database, "orm" | "query" | "transaction" | "unhurried" | "lanes"> {
-  const { first, giveWay } = createRightOfWay();
+  const { first, giveWay, anyUnderWay } = createRightOfWay();
 
   const statementNames = new Map<string, string>();
   function nameOf(text: string): string | undefined {
@@ -90,7 +90,8 @@ export function databaseOver(
     return {
       get orm() {
         // Outside its own transactions, which nothing here uses, Drizzle calls only `query`.
-        return (orm ??= drizzle({ client: { query: send } as pg.Client }));
+        const client: unknown = { query: send };
+        return (orm ??= drizzle({ client: client as pg.Client }));
       },
       query: async <Row>(text: string, values?: unknown[]) =>
         (await send({ name: nameOf(text), text, values })).rows as Row[],
@@ -148,7 +149,9 @@ export function databaseOver(
   });
 
   const inLane = pLimit(lanes);
-  const givingWay = sessionOver(withClientLast);
+  const givingWay = Object.assign(sessionOver(withClientLast), {
+    inTheWay: () => lanes === 1 && anyUnderWay(),
+  });
   return {
     ...sessionOver((use) => first(() => withClient(use))),
     unhurried: (work) => inLane(work, givingWay),

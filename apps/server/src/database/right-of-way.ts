@@ -28,6 +28,7 @@ export function createRightOfWay() {
         letOneGo();
       }
     },
+    anyUnderWay: () => requests > 0,
     /** Resolves when there is none, or after `atMostMs` of unbroken traffic. */
     giveWay: (atMostMs: number) =>
       new Promise<void>((resolve) => {

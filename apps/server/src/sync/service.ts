@@ -15,8 +15,12 @@ import { openStore, storeOver } from "./store";
 const EDITION = `${manifest.version}+${journal.entries.length}`;
 
 function report(error: unknown): void {
-  if (!(error instanceof SetAside)) return logFailure("A command", error);
-  logFailure(`The timer of ${error.row}, now set aside for ${error.waitMs / 1000} s,`, error.cause);
+  if (error instanceof SetAside) {
+    logFailure(
+      `The timer of ${error.row}, now set aside for ${error.waitMs / 1000} s,`,
+      error.cause,
+    );
+  } else logFailure("A command", error);
 }
 
 const shuffled = <T>(items: T[]) =>

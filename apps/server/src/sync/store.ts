@@ -41,6 +41,7 @@ export function storeOver(database: Session, beforeCommit?: BeforeCommit): Store
         let written: Commit | undefined;
         const result = await work({
           fetch: (fetch) => fetchRows(blaming(tx), fetch),
+          inTheWay: database.inTheWay,
           write: (commit) => writeCommit(tx, (written = commit)),
         }).catch((error: unknown) => {
           throw (thrownByWork = error);

@@ -11,7 +11,7 @@ import { pull } from "./pull";
 import { stepOf } from "./step";
 import type { Step } from "./step";
 import type { Commit, Store, UserStanding } from "./store";
-import { createSweep } from "./sweep";
+import { createSweep, unhurriedOf } from "./sweep";
 import type { SweepOptions } from "./sweep";
 import { transact } from "./transact";
 import type { Outcome, SentStep } from "./transact";
@@ -32,7 +32,7 @@ export interface SyncServiceOptions extends SweepOptions {
 /** The one write path, over any store. */
 export function createWritePath(options: SyncServiceOptions) {
   const { store, clock, report, isOutage, disabled = [], pageRows = 500, edition = "" } = options;
-  const { unhurried = (work) => work(store) } = options;
+  const unhurried = unhurriedOf(options);
   const listeners = new Set<(commit: Commit) => void>();
 
   async function commit(steps: SentStep[], on = store) {

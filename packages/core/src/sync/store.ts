@@ -80,6 +80,8 @@ export interface DueRow {
 }
 
 export interface LockedStore {
+  /** Whether this work can wait, and someone is waiting for it to let go. */
+  inTheWay?: () => boolean;
   fetch(fetch: Fetch): Promise<Fetched>;
   /**
    * The work's last act; if it fails, so does the transaction. Removing a group also removes every

@@ -6,6 +6,8 @@ import type { Step } from "./step";
 import type { Commit, DueRow, Store } from "./store";
 
 const BATCHES_A_PAGE = 250;
+/** The page is then read again, so few of these have meanwhile been done by another process. */
+const BATCHES_TAKEN = 50;
 /** A group's timer writes about as many rows as the group has people; housekeeping writes one. */
 const HOUSEKEEPING_PER_TIMER = 25;
 const FIRST_RETRY_MS = 10_000;
@@ -28,6 +30,9 @@ export interface SweepOptions {
   shuffled?: <T>(batches: T[]) => T[];
 }
 
+export const unhurriedOf = ({ unhurried, store }: SweepOptions): NonNullable<typeof unhurried> =>
+  unhurried ?? ((work) => work(store));
+
 const keyOf = ({ table, id }: { table: TableName; id: string }) => `${table}/${id}`;
 
 /**
@@ -39,7 +44,8 @@ export function createSweep(
   perform: (steps: Step[], on: Store) => Promise<Commit>,
 ) {
   const { store, clock, report, isDown, sweepBatch = 8, sweepLanes = 1 } = options;
-  const { unhurried = (work) => work(store), shuffled = (batches) => batches } = options;
+  const unhurried = unhurriedOf(options);
+  const shuffled = options.shuffled ?? ((batches: DueRow[][]) => batches);
   const timed = [...new Set(timers.map(({ table }) => table))];
   const canWait = (table: TableName) =>
     timers.every((timer) => timer.table !== table || timer.housekeeping);
@@ -91,10 +97,10 @@ export function createSweep(
     const outages: unknown[] = [];
     const goesOn = () => outages.length === 0 && !stop?.aborted;
     while (goesOn()) {
-      const batches = shuffled(await nextBatches(skipped));
+      const batches = shuffled(await nextBatches(skipped)).slice(0, BATCHES_TAKEN);
       if (batches.length === 0) return;
       const take = async () => {
-        for (let batch; goesOn() && (batch = batches.shift());) {
+        for (let batch: DueRow[] | undefined; goesOn() && (batch = batches.shift());) {
           const rows = batch;
           for (const row of await unhurried((on) => run(rows, on))) skipped.add(keyOf(row));
         }

@@ -85,6 +85,8 @@ async function attempt(
     if (missing.length > 0) {
       rows.undo();
       reads.add(missing);
+      // The next attempt fetches all that this one found, so it gets further.
+      if (store.inTheWay?.()) return null;
       fetched = (await store.fetch({ queries: missing })).rows;
       continue;
     }
