@@ -58,6 +58,24 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [(ctx) => ctx.update("keeperProfiles", userId, { pageKey: null })],
       }),
 
+    /** Ends a held name or a personal link, or gives a group's games new links from `key`. */
+    endPageWay: (
+      row: { table: "listLinks" | "heldNames" | "personLinks"; id: string; groupId: string },
+      key: string,
+    ) =>
+      path.perform({
+        seed: key,
+        userId: null,
+        scopes: [row.groupId],
+        reads: [byId(row.table, row.id)],
+        phases: [
+          (ctx) => {
+            if (row.table === "listLinks") ctx.update(row.table, row.id, { key, replaced: {} });
+            else ctx.remove(row.table, row.id);
+          },
+        ],
+      }),
+
     hasProfile: async (userId: string): Promise<boolean> => {
       const { rows } = await store.fetch({ queries: [byId("users", userId)] });
       return rows.length > 0;

@@ -6,15 +6,24 @@ import { groupIdOf } from "@pelada/core";
 import { foundQuinta, Person, QUINTA_FC } from "@pelada/core/testing";
 import { execa } from "execa";
 import { describe, expect, inject, onTestFinished, test, vi } from "vitest";
+import { Browser } from "../testing/browser";
+import { linkedGroup } from "../testing/linked-group";
 import { postgresTool } from "../testing/postgres-cluster";
 import { createTestDatabase } from "../testing/test-database";
 import { startTestServer } from "../testing/test-server";
 import { backUp } from "./backup";
 import { restore } from "./restore";
 
-const ENDED = { account: 410, token: 401, link: 404, calendar: 404, message: false };
-const KEPT = { token: 200, link: 200, calendar: 200 };
-const NOT_KEPT = { token: 401, link: 404, calendar: 404 };
+const ENDED = {
+  account: 410,
+  token: 401,
+  link: 404,
+  calendar: 404,
+  pages: [404, 404],
+  message: false,
+};
+const KEPT = { token: 200, link: 200, calendar: 200, page: 200 };
+const NOT_KEPT = { token: 401, link: 404, calendar: 404, page: 404 };
 
 function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), "pelada-revocations-"));
@@ -28,7 +37,13 @@ async function story() {
   let server = await startTestServer({ database });
   onTestFinished(() => server.close().then(database.remove));
   const fc = await foundQuinta(server.backend, { players: 3 });
-  const other = await foundQuinta(server.apart(), { players: 1 });
+  const other = await linkedGroup(server.apart(), ["Zé", "Tadeu"], { players: 1 });
+  const list = await other.listPath();
+  const [ended, kept] = [
+    await other.personalPath(other.ids["Zé"]),
+    await other.personalPath(other.ids.Tadeu),
+  ];
+  await (await new Browser(server.url).open(ended)).press("Vou");
   const [stays, signsOut, leaves] = [
     await server.signIn(fc.p(1).contact),
     await server.signIn(fc.p(2).contact),
@@ -44,12 +59,14 @@ async function story() {
 
   return {
     database,
-    secrets: [signsOut.token, fc.inviteCode, oldKey, fc.p(3).contact],
+    secrets: [signsOut.token, fc.inviteCode, oldKey, fc.p(3).contact, ended.slice(-12)],
     server: () => server,
     start: async (env) => (server = await startTestServer({ database, clock: server.clock, env })),
     async revoke() {
       await fc.p(1).do("replaceInviteLink");
       await fc.p(2).do("setCalendarKey", { key: randomUUID() });
+      await other.owner.do("replaceListLink", { key: randomUUID() });
+      await other.owner.do("freeName", { membershipId: other.ids["Zé"] });
       await signsOut.call("POST", "/auth/sign-out");
       await leaves.call("DELETE", "/me");
     },
@@ -58,12 +75,18 @@ async function story() {
       token: await status("/me", signsOut.token),
       link: await status(`/invites/${fc.inviteCode}`),
       calendar: await status(`/calendar/${signsOut.userId}/${oldKey}.ics`),
+      pages: [
+        await status(list),
+        await status(ended),
+        ...(await server.database.query('table "heldNames"')),
+      ],
       message: JSON.stringify(await server.database.query("table messages")).includes("Azul"),
     }),
     others: async () => ({
       token: await status("/me", stays.token),
       link: await status(`/invites/${other.inviteCode}`),
       calendar: await status(`/calendar/${stays.userId}/${keptKey}.ics`),
+      page: await status(kept),
     }),
   };
 }
@@ -107,7 +130,7 @@ describe.runIf(inject("template").driver === "pglite")("pelada restore", () => {
   test("with neither, says so and ends every sign-in, link and calendar", async () => {
     const told = await restoredAfter((path) => rmSync(path(), { recursive: true }));
     expect(told.warning).toContain("no record");
-    expect(await told.revoked()).toMatchObject(NOT_KEPT);
+    expect(await told.revoked()).toMatchObject({ ...ENDED, account: 401, message: true });
     expect(await told.others()).toEqual(NOT_KEPT);
   });
 });
@@ -128,7 +151,7 @@ describe.runIf(inject("template").driver === "postgres")("a dump that psql loads
     const told = await dumpedAndRevoked();
     await told.start();
     expect(await told.revoked()).toEqual(ENDED);
-    expect(await told.others()).toEqual({ ...NOT_KEPT, link: 200 });
+    expect(await told.others()).toEqual({ ...NOT_KEPT, link: 200, page: 200 });
   });
 
   test("gets the revocations of a host other than the one that noticed", async () => {

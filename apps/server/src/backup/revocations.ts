@@ -7,19 +7,22 @@ import { syncFolder, unlessMissing } from "../database/disk";
 import { Unavailable } from "../database/unavailable";
 import { digest } from "../digest";
 import { logFailure } from "../log";
+import { isPageWay, pageWayOf } from "./page-ways";
 
 /**
  * Something that was ended, and that no restore may bring back. `id` is the account's, the token's
  * hash, the group's or the user's, and `secret` the digest of the invite code, calendar key or page key.
+ * A "way" in through a group's light pages has only an `id`, which is a digest.
  */
 export interface Revocation {
-  kind: "account" | "token" | "invite" | "calendar" | "page";
+  kind: "account" | "token" | "invite" | "calendar" | "page" | "way";
   id: string;
   secret?: string;
 }
 
 /** A line for each revocation, and one that names the file, so that a backup can refer to it. */
-const LINE = /^(account|token|invite|calendar|page|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
+const LINE =
+  /^(account|token|invite|calendar|page|way|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
 
 const fileIn = (dataDir: string) => join(dataDir, "revoked");
 
@@ -68,8 +71,8 @@ export function rememberIn({ dataDir, databaseUrl }: Place): Remember {
   };
 }
 
-/** The invite links, calendar addresses and keepers' pages that a commit ends. */
-export function revokedBy({ changes }: Commit): Revocation[] {
+/** The links, held names, calendar addresses and keepers' pages that a commit ends. */
+export function revokedBy({ changes, userId }: Commit): Revocation[] {
   const revoked: Revocation[] = [];
   for (const { table, id, before, after } of changes) {
     if (table === "groups") {
@@ -87,6 +90,10 @@ export function revokedBy({ changes }: Commit): Revocation[] {
         (row) => (row as Rows["keeperProfiles"] | undefined)?.pageKey,
       );
       if (was && was !== is) revoked.push({ kind: "page", id, secret: digest(was) });
+    } else if (isPageWay(table) && before && userId !== null) {
+      // With no user it is the sweep, and what has expired will expire again.
+      const was = pageWayOf(table, before);
+      if (was !== (after && pageWayOf(table, after))) revoked.push({ kind: "way", id: was });
     }
   }
   return revoked;

@@ -4,6 +4,7 @@ import type { Clock } from "../clock";
 import type { Connection } from "../database/database";
 import { digest } from "../digest";
 import { closeAccount } from "../sign-in/accounts";
+import { pageWays } from "./page-ways";
 import { readRevocations, type Revocation } from "./revocations";
 
 interface Restored {
@@ -31,7 +32,10 @@ export async function waysIn(database: Connection): Promise<Revocation[]> {
     union all select 'page', id::text, "pageKey"::text from keeper_profiles where "pageKey" is not null
     union all select 'calendar', id::text, "calendarKey"::text
       from "noticeSettings" where "calendarKey" is not null`);
-  return rows.map(({ kind, id, key }) => ({ kind, id, secret: key ? digest(key) : undefined }));
+  return [
+    ...rows.map(({ kind, id, key }) => ({ kind, id, secret: key ? digest(key) : undefined })),
+    ...(await pageWays(database)).map(({ way }): Revocation => ({ kind: "way", id: way })),
+  ];
 }
 
 /** Ends those of the revocations that the database has undone. Running it twice does no harm. */
@@ -54,6 +58,10 @@ export async function revokeAgain({ database, sync, clock }: Restored, revocatio
   for (const groupId of idsOf("invite", back)) await sync.replaceInviteLink(groupId, randomUUID());
   for (const userId of idsOf("calendar", back)) await sync.endCalendar(userId);
   for (const userId of idsOf("page", back)) await sync.endKeeperPage(userId);
+  const ways = new Set(idsOf("way", back));
+  for (const row of ways.size > 0 ? await pageWays(database) : []) {
+    if (ways.has(row.way)) await sync.endPageWay(row, randomUUID());
+  }
 }
 
 /**

@@ -26,6 +26,7 @@ button.going{background:#0E7A12;border-color:#0E7A12}
 button.outline,.button.outline{background:#FFF;color:#2563EB}
 button.danger{background:#FFF;border-color:#C21010;color:#C21010}
 button.text,.button.text{background:none;border-color:transparent;color:#2563EB}
+button.slim{min-height:44px;margin:-12px 0 -8px}
 .pair{display:flex;gap:8px}
 .pair>*{flex:1;min-width:0}
 .pair.held{position:sticky;bottom:0;margin:-8px -4px;padding:8px 4px;background:#FFF}
@@ -35,15 +36,15 @@ label.field{display:flex;flex-direction:column;gap:4px;font-weight:600}
 .chips{display:flex;flex-wrap:wrap;gap:8px;margin-top:8px}
 .chips label{position:relative}
 .chips input{position:absolute;inset:0;width:100%;height:100%;margin:0;opacity:0}
-.chips span{display:flex;align-items:center;min-height:44px;padding:4px 14px;border:1.5px solid #0E7A12;border-radius:22px;color:#0E7A12;font-weight:600}
+.chips span{display:flex;align-items:center;min-height:44px;padding:4px 19px;border:1.5px solid #0E7A12;border-radius:22px;color:#0E7A12;font-weight:600}
 .chips :checked+span{background:#0E7A12;color:#FFF}
-.chips :checked+span:before{content:"✓";margin-right:6px}
+.chips :checked+span:before{content:"✓";position:absolute;left:6px;font-size:13px;pointer-events:none}
 :focus-visible,.chips :focus-visible+span{outline:3px solid #3B82F6;outline-offset:2px}
 ol{padding-left:32px}
 ol li{padding:4px 0}
 li::marker{color:#5B6270}
 .row{display:flex;justify-content:space-between;gap:12px}
-.row>:last-child{flex:none;max-width:60%;text-align:right}
+.row>:last-child{flex:none;max-width:75%;text-align:right}
 .row.total{border-top:1px solid #D1D5DB;padding-top:10px;font-size:20px;font-weight:700}
 .code{padding:10px;border:1px dashed #8391A7;border-radius:12px;font:13px monospace;word-break:break-all;-webkit-user-select:all;user-select:all}
 .qr svg{display:block;width:200px;margin:auto}

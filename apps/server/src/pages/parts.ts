@@ -48,7 +48,7 @@ export const row = (label: string, value: string, total = false) =>
   html`<p class="row ${total && "total"}"><span>${label}</span><span>${value}</span></p>`;
 
 /** With no script there is no Copy button, so one touch selects the whole code. */
-export async function pixCode({ language }: Visit, pix: PixCodeInput) {
+export async function pixCode({ language }: Visit, pix: PixCodeInput, afterPaying?: Html) {
   const words = WORDS[language].pix;
   // A code must have a name and a city, though banks show the key's registered owner instead.
   const [name, city] = [pixText(pix.name) || "Pelada", pixText(pix.city) || "Brasil"];
@@ -56,7 +56,7 @@ export async function pixCode({ language }: Visit, pix: PixCodeInput) {
   return html`<h2>${words.copyAndPaste}</h2>
     <p class="muted">${words.how}</p>
     <p class="code">${code}</p>
-    ${row(words.payee, pix.name)} ${row(words.key, formatPixKey(pix.key))}
+    ${row(words.payee, pix.name)} ${row(words.key, formatPixKey(pix.key))} ${afterPaying}
     <div class="qr" role="img" aria-label="${words.qr}">
       ${raw(await drawQr(code, { type: "svg", margin: 2 }))}
     </div>`;

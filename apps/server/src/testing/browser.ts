@@ -4,7 +4,7 @@ const decoded = (html: string) =>
   html.replace(/&(amp|lt|gt|quot|#39);/g, (_, name: string) => ENTITIES[name] ?? "");
 
 /** What a person reads of some markup, with the markup's own line breaks taken out. */
-export const textOf = (html: string) =>
+const textOf = (html: string) =>
   decoded(html.replace(/<style>.*?<\/style>|<[^>]*>/gs, " "))
     .replace(/\s+/g, " ")
     .trim();
@@ -51,7 +51,10 @@ export class Browser {
       const pressed = form.match(/<button.*?<\/button>/gs)?.find((tag) => textOf(tag) === button);
       if (!pressed) continue;
       const inputs = form.match(/<input[^>]*>/g) ?? [];
-      const sent = [...inputs.filter((tag) => attribute(tag, "type") !== "radio"), pressed];
+      const sent = [
+        ...inputs.filter((tag) => !/radio|checkbox/.test(attribute(tag, "type"))),
+        pressed,
+      ];
       const fields = sent.map((tag) => [attribute(tag, "name"), attribute(tag, "value")] as const);
       return Object.fromEntries(fields.filter(([name]) => name));
     }

@@ -27,13 +27,19 @@ declare module "../engine/refusal" {
 /** More than a new group's whole roster, and few enough for an admin to remove by hand. */
 export const NEW_NAMES_A_DAY = 40;
 
+interface Newcomer {
+  id: string;
+  typed?: string;
+  keeper?: boolean;
+}
+
 export interface GivenAnswer {
   going: boolean;
   /** What the page showed: the game's revision, and whether they had come off the waitlist. */
   revision: number;
   sawPromotion: boolean;
   /** From someone whom the page does not know yet: a name from the list, or one typed. */
-  as?: { id: string; typed?: string };
+  as?: Newcomer;
 }
 
 function bearersOf(db: ServerReader, groupId: string, typed: string): Membership[] {
@@ -54,15 +60,19 @@ function hold(ctx: Context, { id, groupId }: Membership, browser: string, how: H
   ctx.insert("heldNames", { id, groupId, browser, how, since: ctx.now });
 }
 
-function takeName(ctx: Context, groupId: string, browser: string, id: string, typed?: string) {
+function takeName(ctx: Context, groupId: string, browser: string, as: Newcomer) {
+  const { id, typed, keeper = false } = as;
   const free = freeNames(ctx, groupId).find((person) => person.id === id);
-  if (free) return hold(ctx, free, browser, "picked");
+  if (free) {
+    hold(ctx, free, browser, "picked");
+    return;
+  }
   if (typed === undefined || bearersOf(ctx, groupId, typed).length > 0) refuse("name_taken");
   const added = ctx
     .where("heldNames", { groupId })
     .filter(({ how, since }) => how === "added" && since > ctx.now - DAY);
   if (added.length >= NEW_NAMES_A_DAY) refuse("too_many_names");
-  hold(ctx, addNameOnly(ctx, groupId, { id, name: typed, keeper: false }), browser, "added");
+  hold(ctx, addNameOnly(ctx, groupId, { id, name: typed, keeper }), browser, "added");
 }
 
 function enter(ctx: Context<string>, caller: Caller, door: Entrance, { as }: GivenAnswer): void {
@@ -76,7 +86,7 @@ function enter(ctx: Context<string>, caller: Caller, door: Entrance, { as }: Giv
   if (vouched && browser && !userId) hold(ctx, vouched, browser, "sent");
   if (me) return;
   if (actor !== null) joinGroup.run(ctx, { code: group.inviteCode });
-  else if (browser && as) takeName(ctx, group.id, browser, as.id, as.typed);
+  else if (browser && as) takeName(ctx, group.id, browser, as);
   else refuse("not_allowed");
 }
 

@@ -89,6 +89,7 @@ export function gamePageView(db: ServerReader, now: number, caller: Caller, lang
       zone: game.zone,
       venueName: game.venueName,
       capacity: game.capacity,
+      hasKeeperPlaces: game.keeperPlaces > 0,
       cancelled: game.cancelledAt !== null || group.archived,
       opensAt: now < game.opensAt ? game.opensAt : null,
       takesAnswers: open,

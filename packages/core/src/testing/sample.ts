@@ -109,8 +109,8 @@ async function tidyUp({ p, backend }: Quinta): Promise<void> {
 }
 
 async function answerByLink({ p, backend, groupId, sessionId }: Quinta): Promise<void> {
-  const { service, newId } = backend;
-  const as = { id: newId(), typed: "Tadeu" };
+  const { service } = backend;
+  const as = { id: backend.newId(), typed: "Tadeu" };
   const errand = await service.look((db, now) => {
     const group = db.get("groups", groupId);
     const secret = (group && listSecretOf(db, group, sessionId)) ?? "";
@@ -118,5 +118,5 @@ async function answerByLink({ p, backend, groupId, sessionId }: Quinta): Promise
     return answerErrand(db, now, caller, { going: false, revision: 0, sawPromotion: false, as });
   });
   if (errand) await service.attempt(errand);
-  await p(1).do("makeAnswerLink", { linkId: newId(), membershipId: as.id });
+  await p(1).do("makeAnswerLink", { linkId: backend.newId(), membershipId: as.id });
 }

@@ -39,7 +39,7 @@ function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Game) {
   ];
 }
 
-function nameChooser({ language }: Visit, { choices }: GamePage, typed?: string) {
+function nameChooser({ language }: Visit, { choices, game }: GamePage, typed?: string) {
   const words = GAME_WORDS[language];
   const label = choices.length > 0 ? words.otherName : words.typeName;
   const chip = ({ id, name }: GamePage["choices"][number]) =>
@@ -48,7 +48,13 @@ function nameChooser({ language }: Visit, { choices }: GamePage, typed?: string)
       <legend>${words.who}</legend>
       ${choices.length > 0 && html`<div class="chips">${choices.map(chip)}</div>`}
     </fieldset>
-    ${field({ name: "typed", label, value: typed, autocomplete: "name" })}`;
+    ${field({ name: "typed", label, value: typed, autocomplete: "name" })}
+    ${
+      game?.hasKeeperPlaces &&
+      html`<div class="chips">
+        <label><input type="checkbox" name="keeper" value="1" /><span>${words.keeper}</span></label>
+      </div>`
+    }`;
 }
 
 function answerCard(visit: Visit, view: GamePage, game: Game, typed?: string) {
@@ -109,12 +115,12 @@ function accountOffer(visit: Visit, { heldName, groupId, game }: GamePage) {
 }
 
 function headOf({ language }: Visit, { groupName }: GamePage, game: Game) {
-  const dates = DATE_WORDS[language];
+  const when = DATE_WORDS[language].dateAndTime(game.date, game.startTime);
   return {
     over: groupName,
-    heading: `${dates.longDate(game.date)} · ${game.startTime}`,
+    heading: when.charAt(0).toUpperCase() + when.slice(1),
     under: [game.venueName],
-    preview: GAME_WORDS[language].preview(dates.dateAndTime(game.date, game.startTime)),
+    preview: GAME_WORDS[language].preview(when),
   };
 }
 
@@ -126,13 +132,12 @@ export function gamePage(visit: Visit, view: GamePage, { error, typed }: Trouble
     const body = html`${trouble} ${note("plain", words.noGameText)} ${accountOffer(visit, view)}`;
     return { over: view.groupName, heading: words.noGame, body };
   }
-  const signIn = html`<button class="text">${words.signIn}</button>`;
+  const signIn = html`<button class="text slim">${words.signIn}</button>`;
   return {
     ...headOf(visit, view, game),
     status: error ? 409 : 200,
-    body: html`${trouble} ${answerCard(visit, view, game, typed)}
-    ${view.asksName && form(visit, signIn, { want: "signIn" })} ${lists(visit, game)}
-    ${accountOffer(visit, view)}`,
+    body: html`${trouble} ${view.asksName && form(visit, signIn, { want: "signIn" })}
+    ${answerCard(visit, view, game, typed)} ${lists(visit, game)} ${accountOffer(visit, view)}`,
   };
 }
 
@@ -140,10 +145,10 @@ export function gamePage(visit: Visit, view: GamePage, { error, typed }: Trouble
 export function giveUpPage(visit: Visit, view: GamePage, game: Game, what: "place" | "turn"): Page {
   const words = GAME_WORDS[visit.language];
   const [question, why, confirm] = words.giveUp[what];
+  // Staying comes first, where the tail of a double tap on "Não vou" lands.
   const content = html`<h2>${question}</h2>
     <p>${why}</p>
-    <button class="danger">${confirm}</button>
-    <a class="button" href="">${words.stay}</a>`;
+    <a class="button" href="">${words.stay}</a> <button class="danger">${confirm}</button>`;
   const sure = form(visit, content, { ...shown(game), going: "0", sure: "1" });
   return { ...headOf(visit, view, game), body: html`<section class="card main">${sure}</section>` };
 }

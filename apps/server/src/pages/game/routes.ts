@@ -42,13 +42,13 @@ async function outcome(visit: Visit, caller: LinkCaller, refusal: Refusal | null
 }
 
 /** Whom a newcomer says that they are, or what is wrong with it. What they typed comes first. */
-function whoIsIt({ language, browser }: Visit, typed: string, picked?: string) {
+function whoIsIt({ language, browser }: Visit, { typed = "", keeper }: Form, picked?: string) {
   const words = GAME_WORDS[language];
   if (!browser) return { error: WORDS[language].noCookies };
   if (typed.trim() === "") return picked ? { as: { id: picked } } : { error: words.noName };
   const name = personName.safeParse(typed).data;
   return name
-    ? { as: { id: randomUUID(), typed: name } }
+    ? { as: { id: randomUUID(), typed: name, keeper: !!keeper } }
     : { error: words.badName(MAX_NAME_LENGTH) };
 }
 
@@ -66,7 +66,7 @@ async function answer(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   }
 
   const { typed = "" } = form;
-  const { as, error } = view.asksName ? whoIsIt(visit, typed, fields.person) : {};
+  const { as, error } = view.asksName ? whoIsIt(visit, form, fields.person) : {};
   if (error) return gamePage(visit, view, { error, typed });
   if (visit.userId && !view.myName) await needAccount(visit, form);
   const given = { going, revision: fields.revision, sawPromotion: !!form.promoted, as };
@@ -84,7 +84,7 @@ async function signIn(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   const errand = keeps && (await visit.sync.look((db, now) => keepNameErrand(db, now, caller)));
   const refusal = errand ? await visit.sync.attempt(errand) : null;
   // A personal link ends as its name passes to the account.
-  if (errand && !refusal && caller.by === "person") return { redirect: `/g/${errand.scopes[0]}` };
+  if (errand && !refusal && caller.by === "person") return { redirect: "/" };
   return outcome({ ...visit, userId: caller.userId }, caller, refusal);
 }
 

@@ -46,12 +46,12 @@ function toPay(visit: Visit, view: PayPage) {
       <a class="button outline" href="${addressOfDue(visit, view)}">
         ${words.payAll(formatMoney(dueCents))}
       </a>`;
+  const claim = html`<p class="muted">${words.afterPaying}</p>
+    ${claimForm(visit, view, words.paid)}`;
   const pix =
     payee &&
     html`<section class="card main">
-      ${pixCode(visit, { ...payee, cents, description })}
-      <p class="muted">${words.afterPaying}</p>
-      <div class="pair held">${claimForm(visit, view, words.paid)}</div>
+      ${pixCode(visit, { ...payee, cents, description }, claim)}
     </section>`;
   return html`${view.wasDenied && note("bad", words.denied)}
     <section class="card">

@@ -32,7 +32,8 @@ it("shows the debt and its code, and takes one claim, which an admin confirms", 
   expect(page.text).toContain(codeFor("30.00"));
   expect(page.html).toContain("<svg");
   const form = page.formOf("Já paguei");
-  for (const _ of [1, 2]) await page.open(path, form);
+  await page.open(path, form);
+  await page.open(path, form);
   expect(page.text).toContain("Você avisou que pagou R$ 30,00.");
   const [card, another] = await cards();
   expect(another).toBeUndefined();
