@@ -18,7 +18,7 @@ test("a group with fixed places, keeper places and two days", async ({ quinta, o
   await fc.at("13/05 18:40");
   await fc.p(3).do("answer", { going: false });
   const page = await open(fc.p(1), `/g/${fc.groupId}`);
-  await look("overview/group-home with things to do", shown(page, "saiu do gol"));
+  await look("overview/group-home with things to do", shown(page, "Saiu do gol"));
   for (const name of ["Contratar", "Enviar lista", "Colar lista", "Buscar goleiro"]) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }

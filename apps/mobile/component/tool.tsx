@@ -17,7 +17,7 @@ export function Tool({ title, icon, color = "action", onPress }: Props) {
       role="button"
       aria-label={title}
       onPress={() => onPress()}
-      className="min-h-14 flex-1 items-center justify-center rounded-xl border border-line bg-card px-0.5 py-1 active:opacity-70"
+      className="min-h-12 flex-1 items-center rounded-xl border border-line bg-card px-0.5 py-1 active:opacity-70"
     >
       <Icon name={icon} color={color} size={20} />
       <Text

@@ -30,7 +30,7 @@ export const pt = {
     keepers: {
       text_one: "Falta 1 goleiro",
       text_other: "Faltam {{count}} goleiros",
-      droppedOut: "{{name}} saiu do gol",
+      droppedOut: "Saiu do gol: {{name}}",
       action: "Contratar",
     },
     short: {
@@ -39,7 +39,7 @@ export const pt = {
       action: "Chamar",
     },
     unseen: {
-      text_one: "{{name}} ainda não sabe que entrou",
+      text_one: "Não sabe que entrou: {{name}}",
       text_other: "{{count}} ainda não sabem que entraram",
       action: "Avisar",
     },
@@ -122,7 +122,7 @@ export const pt = {
     hired: "Goleiro contratado",
     guest: "Convidado",
     guestOf: "Convidado de {{host}}",
-    byDefault: "Não confirmou",
+    byDefault: "Automático",
     nameOnly: "Sem conta",
     away: "Fora nesta data",
     present: "Presente",
@@ -292,7 +292,7 @@ export const en: typeof pt = {
     keepers: {
       text_one: "1 keeper short",
       text_other: "{{count}} keepers short",
-      droppedOut: "{{name}} dropped out of goal",
+      droppedOut: "Out of goal: {{name}}",
       action: "Hire",
     },
     short: {
@@ -301,7 +301,7 @@ export const en: typeof pt = {
       action: "Call",
     },
     unseen: {
-      text_one: "{{name}} does not know they are in",
+      text_one: "In, and does not know: {{name}}",
       text_other: "{{count}} do not know they are in",
       action: "Tell",
     },

@@ -131,7 +131,7 @@ export const pt = {
         title: "Valores e Pix",
         text: "Mensalidade, diária e chave",
       },
-      rules: { title: "Regras da casa", text: "Prioridade, convidados, check-in" },
+      rules: { title: "Regras da casa", text: "Goleiro grátis, convidados, check-in" },
       whereabouts: {
         dayText: "Onde fica a quadra",
         title: "Mapa e fuso",
@@ -375,7 +375,7 @@ export const en: typeof pt = {
         title: "Fees and Pix",
         text: "Monthly fee, daily fee and key",
       },
-      rules: { title: "House rules", text: "Priority, guests, check-in" },
+      rules: { title: "House rules", text: "Free keepers, guests, check-in" },
       whereabouts: {
         dayText: "Where the court is",
         title: "Map and time zone",

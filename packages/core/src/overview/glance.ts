@@ -1,4 +1,4 @@
-import { inOrder, queueOf } from "../attendance/queues";
+import { inOrder } from "../attendance/queues";
 import type { Sight } from "../engine/query";
 import { currentGames, gameState, isDropped, isLive, nextGame } from "../schedule/game";
 import { holidayOn } from "../schedule/holidays";
@@ -24,7 +24,7 @@ export function glanceView({ db, now }: Sight, sessionId: string) {
     /** The cancelled game that would have been next, so that nobody turns up for it. */
     skipped: (isNext && currentGames(db, group.id).find(isSkipped)) || null,
     holiday: holidayOn(game.date, group.state),
-    confirmed: queueOf(db, game, "confirmed", "line").length,
+    confirmed: inOrder(db, sessionId, "confirmed").length,
     waiting: inOrder(db, sessionId, "waitlist").length,
   };
 }

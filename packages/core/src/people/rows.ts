@@ -181,7 +181,7 @@ function whatADebtorNeeds({
     inviteCode: "",
     keepersPlayFree: false,
     guestsAllowed: false,
-    guestsEach: 1,
+    guestsEach: 0,
     selfCheckIn: false,
     firstToTwo: false,
     heirId: null,

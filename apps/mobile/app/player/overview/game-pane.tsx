@@ -77,11 +77,12 @@ function findListed(list: GameList, membershipId: string | null) {
     .find(({ person }) => person.id === membershipId);
 }
 
-function Tools({ list: { game, can }, hiring }: { list: GameList; hiring: boolean }) {
+function Tools({ list: { group, game, me, can }, hiring }: { list: GameList; hiring: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [addingGuest, setAddingGuest] = useState(false);
+  const [sheet, setSheet] = useState<"guest" | "away" | null>(null);
   const ids = { groupId: game.groupId, sessionId: game.id };
+  const close = () => setSheet(null);
   return (
     <Toolbar>
       <ListActions game={game} />
@@ -89,7 +90,7 @@ function Tools({ list: { game, can }, hiring }: { list: GameList; hiring: boolea
         <Tool
           icon="person-add-outline"
           title={t(can.answerForAll ? "attendance.guest.add" : "attendance.guest.bring")}
-          onPress={() => setAddingGuest(true)}
+          onPress={() => setSheet("guest")}
         />
       )}
       {can.hire && !hiring && (
@@ -99,7 +100,15 @@ function Tools({ list: { game, can }, hiring }: { list: GameList; hiring: boolea
           onPress={() => navigation.navigate("FindKeeper", ids)}
         />
       )}
-      {addingGuest && <GuestSheet {...ids} onClose={() => setAddingGuest(false)} />}
+      {!can.answerForAll && !group.archived && (
+        <Tool
+          icon="airplane-outline"
+          title={t("attendance.away.open")}
+          onPress={() => setSheet("away")}
+        />
+      )}
+      {sheet === "guest" && <GuestSheet {...ids} onClose={close} />}
+      {sheet === "away" && <AwaySheet group={group} person={me} onClose={close} />}
     </Toolbar>
   );
 }
@@ -125,7 +134,7 @@ function MoreActions({ list }: { list: GameList }) {
             onPress={() => setSheet("guest")}
           />
         )}
-        {!group.archived && (
+        {!group.archived && (can.answerForAll || list.over) && (
           <ListRow
             icon="airplane-outline"
             title={t("attendance.away.open")}

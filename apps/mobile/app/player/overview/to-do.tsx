@@ -14,7 +14,7 @@ import { nudgeSilent } from "../attendance/nudge";
 import { shareList } from "../lists/list-actions";
 
 /** More would push the toolbar off a small phone. */
-const MOST_SHOWN = 4;
+const MOST_SHOWN = 3;
 
 const ICONS: Record<ToDo["kind"], IconName> = {
   keepers: "hand-left",
@@ -64,7 +64,7 @@ export function ToDoCard({ game, onChoose }: Props) {
             className={`-mt-px flex-row items-center gap-2.5 border-t border-pending-soft pl-3 pr-1 ${alarm ? "bg-danger-soft" : ""}`}
           >
             <Icon name={ICONS[item.kind]} size={18} color={alarm ? "danger" : "warn"} />
-            <Text variant="label" className="flex-1 py-1">
+            <Text variant="label" numberOfLines={2} className="flex-1 py-1">
               {wordsOf(item)}
             </Text>
             <Button

@@ -90,7 +90,10 @@ function Status({ glance, saysOpening }: { glance: Glance; saysOpening: boolean 
         <Pill
           tone="going"
           icon="people"
-          text={t("schedule.glance.count", { confirmed, capacity: game.capacity })}
+          text={t("schedule.glance.count", {
+            confirmed,
+            capacity: game.capacity + game.keeperPlaces,
+          })}
         />
       )}
       {counted && waiting > 0 && (
