@@ -112,3 +112,67 @@ test("an organizer brings in the group by name, and links one name to its accoun
   await button(page, "Vincular").click();
   await expect.poll(nameOnly).toEqual(["Binho", "Vavá"]);
 });
+
+test("an edited copy of the shared list is matched in one tap, and an own answer is asked about", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ ...NAMED, group: { capacity: 2, keeperPlaces: 1 } });
+  await fc.at("11/05 09:00");
+  await fc.confirm(fc.p(1), fc.p(2), fc.p(5));
+  const page = await open(fc.p(1), `/g/${fc.groupId}/game/${fc.sessionId}`);
+  await button(page, "Enviar lista").click();
+  await expect(page.getByText(/^Copiado/)).toBeVisible();
+  const shared = await clipboard(page);
+
+  await button(page, "Colar lista").click();
+  await paste(page, shared.replace("1. Leonardo Dias", "").replace("Caio Prado", "Leonardo Dias"));
+  await button(page, "Aplicar 2 mudanças").click();
+  await expect.poll(() => namesIn(fc, "confirmed")).toEqual(["Roberto Alves", "Leonardo Dias"]);
+
+  await fc.p(2).do("answer", { going: false });
+  await expect(radio(page, /Não vão 1/)).toBeVisible();
+  await goOffline(page);
+  await button(page, "Colar lista").click();
+  await paste(page, "1. Caio\n2. Beto\n3. Leonardo\nMolecada:\n1. Paredes");
+  await radio(page, "Goleiros").click();
+  await page.getByRole("checkbox", { name: /Caio Prado/ }).click();
+  await button(page, "Aplicar 3 mudanças").click();
+  await button(page, "Enviar lista").click();
+  await expect.poll(() => clipboard(page)).toContain("ainda não enviada");
+  expect(await clipboard(page)).toContain(
+    "1. Caio Prado\n2. Beto\n\n🧤 *Goleiros* (1/1)\n1. Paredes",
+  );
+  await goOnline(page);
+  await expect.poll(() => namesIn(fc, "waitlist")).toEqual(["Leonardo Dias"]);
+});
+
+test("headings and selecting say how people pay, and a newcomer takes over their name", async ({
+  quinta,
+  open,
+}) => {
+  const fc = await quinta({ ...NAMED, players: 1 });
+  await fc.at("11/05 09:00");
+  const billings = async () =>
+    roster((await fc.p(1).phone()).rows, fc.groupId)
+      .map(({ name, billing }) => `${name} ${billing}`)
+      .sort();
+  const page = await open(fc.p(1), `/g/${fc.groupId}?tab=members`);
+  await button(page, "Colar nomes").click();
+  await paste(page, "Mensalistas\nTadeu\n\nAvulsos\nBinho\nNuno\n\nGoleiros isentos\nLuvas");
+  await button(page, "Adicionar 4 pessoas").click();
+  await button(page, "Selecionar vários").click();
+  await page.getByRole("checkbox", { name: /Binho/ }).click();
+  await page.getByRole("checkbox", { name: /Nuno/ }).click();
+  await button(page, "Mensalista").click();
+  const others = ["Binho monthly", "Luvas exempt", "Nuno monthly", "Roberto Alves monthly"];
+  await expect.poll(billings).toEqual([...others, "Tadeu monthly"]);
+
+  await fc.at("11/05 10:00");
+  const tadeu = await open(await fc.admit(await fc.stranger("Tadeu Reis")), `/g/${fc.groupId}`);
+  await button(tadeu, "Sou Tadeu").click();
+  await expect.poll(billings).toEqual([...others, "Tadeu Reis monthly"]);
+  await button(page, "Confirmar: Tadeu").click();
+  await expect(tadeu.getByText(/Você ficou com o nome/)).toBeHidden();
+  await expect(tadeu.getByText("Você é um destes?")).toBeHidden();
+});

@@ -12,15 +12,30 @@ export interface Preferences {
   mode: "player" | "keeper";
   /** A link that was opened and is not dealt with yet. It survives sign-in and a restart. */
   invite: InviteLink | null;
+  /** The latest memberships whose owner said that none of the group's names is theirs. */
+  noneOfThese: string[];
 }
 
 /** Choices of this device, which are needed before anyone has signed in. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null, introSeen: false, mode: "player", invite: null }), {
-    name: "preferences",
-    skipHydration: true,
-    storage: createJSONStorage(() => ({ getItem: recall, setItem: remember, removeItem: forget })),
-  }),
+  persist(
+    (): Preferences => ({
+      language: null,
+      introSeen: false,
+      mode: "player",
+      invite: null,
+      noneOfThese: [],
+    }),
+    {
+      name: "preferences",
+      skipHydration: true,
+      storage: createJSONStorage(() => ({
+        getItem: recall,
+        setItem: remember,
+        removeItem: forget,
+      })),
+    },
+  ),
 );
 
 usePreferences.subscribe(({ language }, before) => {

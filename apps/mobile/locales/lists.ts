@@ -69,6 +69,21 @@ export const pt = {
     confirm: "Vincular",
     done: "O histórico agora está na conta de {{member}}.",
   },
+  takeover: {
+    ask: "Você é um destes?",
+    askText: "Se seu nome já está no grupo, fique com ele e com a vaga dele.",
+    iAm: "Sou {{name}}",
+    seeAll: "Ver nomes",
+    none: "Não sou",
+    moved:
+      "Você ficou com o nome “{{name}}”. O histórico e as cobranças vêm quando um admin confirmar.",
+    waiting:
+      "Alguém responde por “{{name}}” pelo link da lista. O nome passa para você quando um admin confirmar.",
+    says: "{{member}} diz que é “{{name}}”",
+    saysText: "Confirmando, os jogos e as cobranças do nome passam para a conta, sem volta.",
+    yes: "Confirmar",
+    no: "Não é",
+  },
   paste: {
     title: "Colar lista",
     roster: "Colar nomes",
@@ -118,10 +133,15 @@ export const pt = {
     add_one: "Adicionar {{count}} pessoa",
     add_other: "Adicionar {{count}} pessoas",
   },
-  refusals: { already_linked: "Este nome já foi vinculado a outra conta." },
+  refusals: {
+    already_linked: "Este nome já foi vinculado a uma conta.",
+    name_not_free: "Esse nome não está mais livre. Se é você, fale com um admin.",
+  },
   commands: {
     addNameOnlyMembers: "Adicionar pelo nome",
     renamePerson: "Mudar o nome",
+    takeOverName: "Ficar com um nome",
+    giveNameBack: "Devolver um nome",
     setPosition: "Mudar a posição",
     linkPerson: "Vincular a uma conta",
     applyPastedList: "Colar lista",
@@ -199,6 +219,20 @@ export const en: typeof pt = {
     confirm: "Link",
     done: "The history is now in the account of {{member}}.",
   },
+  takeover: {
+    ask: "Are you one of these?",
+    askText: "If your name is already in the group, take it and its place.",
+    iAm: "I am {{name}}",
+    seeAll: "See names",
+    none: "I am not",
+    moved: "You took the name “{{name}}”. Its history and charges follow once an admin confirms.",
+    waiting:
+      "Someone answers for “{{name}}” by the list's link. The name is yours once an admin confirms.",
+    says: "{{member}} says they are “{{name}}”",
+    saysText: "Confirming moves the name's games and charges to the account, for good.",
+    yes: "Confirm",
+    no: "They are not",
+  },
   paste: {
     title: "Paste a list",
     roster: "Paste names",
@@ -248,10 +282,15 @@ export const en: typeof pt = {
     add_one: "Add {{count}} person",
     add_other: "Add {{count}} people",
   },
-  refusals: { already_linked: "This name was already linked to another account." },
+  refusals: {
+    already_linked: "This name was already linked to an account.",
+    name_not_free: "That name is no longer free. If it is you, ask an admin.",
+  },
   commands: {
     addNameOnlyMembers: "Add by name",
     renamePerson: "Rename",
+    takeOverName: "Take a name",
+    giveNameBack: "Give a name back",
     setPosition: "Change a position",
     linkPerson: "Link to an account",
     applyPastedList: "Paste a list",

@@ -10,7 +10,8 @@ export function isOwnAnswer(db: Reader, attendance: Attendance): boolean {
   if (away) return true;
   if (answeredAt === null || status === "none") return false;
   const last = logOf(db, sessionId, membershipId).findLast(({ act }) => ANSWERS.includes(act));
-  const themselves = [membershipId, db.get("memberships", membershipId)?.hostId];
-  // Saying again what an admin had said for them leaves no line.
-  return !last || last.at < answeredAt || (last.byId !== null && themselves.includes(last.byId));
+  const person = db.get("memberships", membershipId);
+  if (last?.byId && [membershipId, person?.hostId].includes(last.byId)) return true;
+  // Saying again what an admin, or a fixed place, had said for them leaves no line.
+  return person?.kind === "member" && (last?.at ?? 0) < answeredAt;
 }

@@ -3,6 +3,7 @@ import { byId, query } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import { membershipIdOf } from "../people/rows";
 import type { Membership } from "../people/rows";
+import { bearerOf, takeoverBy } from "../people/takeovers";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { absencesOf, followAbsences, gamesAhead } from "./away";
@@ -70,8 +71,7 @@ export const listsFollowWaking = whenSaved("schedules", (ctx, { id, asleep }, be
   for (const game of preloadLists(ctx, id)) settlePlaces(ctx, game);
 });
 
-export const leaversGiveUpPlaces = whenSaved("memberships", (ctx, person, before) => {
-  if (person.active || !before?.active || person.linkedTo !== null) return;
+export function giveUpPlaces(ctx: Context, person: Membership): void {
   for (const { id } of absencesOf(ctx, person.groupId, person.id)) ctx.remove("absences", id);
   for (const game of gamesAhead(ctx, person.groupId, [person.id])) {
     // The waiting go first, or a leaver's place could pass to their own guest on the way out.
@@ -82,4 +82,11 @@ export const leaversGiveUpPlaces = whenSaved("memberships", (ctx, person, before
     const own = ctx.get("attendances", attendanceIdOf(game.id, person.id));
     if (own?.status === "declined") leaveList(ctx, game, own, "left");
   }
+}
+
+export const leaversGiveUpPlaces = whenSaved("memberships", (ctx, person, before) => {
+  if (person.active || !before?.active || person.linkedTo !== null) return;
+  // A name that is taken over has not left, and whoever took one gives it back first.
+  if (bearerOf(ctx, person) !== person || takeoverBy(ctx, person)) return;
+  giveUpPlaces(ctx, person);
 });

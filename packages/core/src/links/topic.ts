@@ -9,10 +9,11 @@ import {
   makePayLink,
 } from "./person-links";
 import { heldNames, personLinks } from "./rows";
+import { giveNameBack, takeOverName } from "./take-name";
 
 export const links = {
   tables: { heldNames, personLinks },
-  commands: { makeAnswerLink, makePayLink, endPayLinks, freeName },
+  commands: { makeAnswerLink, makePayLink, endPayLinks, freeName, takeOverName, giveNameBack },
   reactions: [linksFollowAccount, erasePayLinks],
   timers: [expirePayLinks],
 } satisfies Topic;

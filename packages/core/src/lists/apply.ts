@@ -12,6 +12,7 @@ import { personIn } from "../people/access";
 import { editsRead } from "../people/edits";
 import { editPerson } from "../people/members";
 import type { Membership } from "../people/rows";
+import { bearerOf } from "../people/takeovers";
 import { leadTo } from "../people/twins";
 import { gameCommand } from "../schedule/game";
 import type { InGame } from "../schedule/game";
@@ -41,6 +42,9 @@ export type AcceptedLine = z.output<typeof listed>;
 /** Those on the pasted list, and those who are taken off the game's. */
 const MAX_CHANGED = 3 * MAX_LIST_PEOPLE;
 
+const whoIs = (ctx: Context, groupId: string, id: string) =>
+  bearerOf(ctx, personIn(ctx, groupId, id));
+
 /** The admin was asked about the answers that they saw. One that they could not see stands. */
 function answeredUnseen(ctx: Context, { game, me }: InGame, person: Membership, saw?: number) {
   const attendance = ctx.get("attendances", attendanceIdOf(game.id, person.id));
@@ -64,7 +68,7 @@ function makeNewcomers(ctx: Context, place: InGame, people: AcceptedLine[]): voi
 }
 
 function rewritingOf(ctx: Context, place: InGame, line: AcceptedLine): Rewriting[] {
-  const person = personIn(ctx, place.group.id, line.id);
+  const person = whoIs(ctx, place.group.id, line.id);
   // Someone who left after the preview must not cost the admin the rest of the list.
   if (!person.active && person.kind !== "guest") return [];
   if (line.kind !== "known") return [{ person, answer: "answer" in line ? line.answer : "going" }];
@@ -75,7 +79,7 @@ function rewritingOf(ctx: Context, place: InGame, line: AcceptedLine): Rewriting
 
 function setHostOf(ctx: Context, groupId: string, line: AcceptedLine): void {
   if (line.kind === "nameOnly" || !line.hostId) return;
-  const [guest, host] = [personIn(ctx, groupId, line.id), personIn(ctx, groupId, line.hostId)];
+  const [guest, host] = [whoIs(ctx, groupId, line.id), whoIs(ctx, groupId, line.hostId)];
   if (guest.kind === "guest" && host.active) editPerson(ctx, guest, { hostId: host.id });
 }
 
@@ -107,7 +111,7 @@ export const applyPastedList = gameCommand(
       preloadPeople(ctx, ctx.where("attendances", { sessionId: game.id }));
       makeNewcomers(ctx, place, people);
       const changes = people.flatMap((line) => rewritingOf(ctx, place, line));
-      const ids = order?.ids.map((id) => personIn(ctx, groupId, id).id) ?? [];
+      const ids = order?.ids.map((id) => whoIs(ctx, groupId, id).id) ?? [];
       rewriteList(ctx, game, changes, { ...order, ids });
       for (const line of people) setHostOf(ctx, groupId, line);
     },

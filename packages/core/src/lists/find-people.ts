@@ -3,7 +3,7 @@ import type { Section } from "./headings";
 import { labelIn } from "./list-line";
 import type { ListLine } from "./list-line";
 import { looksLikeName, MAX_LINE_LENGTH, namesIn, peopleInSlot } from "./names";
-import { isLegend } from "./person-line";
+import { isDetail, isLegend } from "./person-line";
 import type { PersonLine } from "./person-line";
 
 export type Found = PersonLine & { section: Section; verbatim: boolean; line: ListLine };
@@ -51,10 +51,10 @@ function headingIn({ lead, body }: ListLine, aboveList = false) {
   // "Lista - pelada de quinta" is a title, and "Fora: avisem até terça" a remark.
   const isRemark = /^\W*lista\W*$/i.test(title) || /^[\s*_]*\p{Ll}+ [^,]+$/u.test(names);
   if (isRemark && people.length > 0) return null;
-  // "Mensalista: R$ 60" is a price, and makes nobody below it monthly.
-  const isPrice = section.billing && /r\$|reais|\d,\d\d/i.test(names);
-  const isHeading = !isPrice || /s\W*$/i.test(title);
-  return { section: isHeading ? section : LISTED, people };
+  // "Mensalistas: paguem até dia 10" is a rule, and makes nobody below it monthly.
+  const saysMore = people.length === 0 && /\p{L}{2}/u.test(names.replace(/reais|vagas?/gi, ""));
+  const isPrice = /\d/.test(names) && !/s\W*$/i.test(title) && people.length === 0;
+  return { section: section.billing && (saysMore || isPrice) ? LISTED : section, people };
 }
 
 /** A sentence may head a section, but only between two runs of names: elsewhere it is a remark. */
@@ -74,6 +74,7 @@ function strangeHeading(line: ListLine, below: ListLine | undefined, above: List
   const isShort = line.text.split(" ").length <= SHORT_HEADING_WORDS;
   const countsAnew = below.number === 1 && isSlot(above.at(-1));
   if (!countsAnew && !(isDressed && isShort && (below.number ?? 1) === 1)) return null;
+  if (below.lead === "none" && isDetail(line.text)) return { ...LISTED, answer: "notes" } as const;
   const heading = line.text.replace(/^[*_[#= -]+|[*_\]=: -]+$/g, "");
   return sectionOf(line.text, true) ?? ({ ...LISTED, answer: "ask", heading } as const);
 }
@@ -107,7 +108,13 @@ function leadsToSlots(lines: ListLine[], index: number, section: Section): boole
   return !!next && isSlot(next) && !headingIn(next);
 }
 
-function bareNamesIn({ text }: ListLine, isKnown: Acquaintance["isKnown"]): PersonLine[] {
+function bareNamesIn(
+  { text }: ListLine,
+  isKnown: Acquaintance["isKnown"],
+  amidNames: boolean,
+): PersonLine[] {
+  // Between two names, "Bola" is a nickname.
+  if (amidNames && /^\p{Lu}\p{Ll}+$/u.test(text)) return peopleInSlot(text);
   if (/:|^[+\d]/.test(text)) return [];
   const people = /[,;]/.test(text) ? namesIn(text) : peopleInSlot(text, isKnown);
   return people.every((person) => looksLikeName(person) || isKnown?.(person.name)) ? people : [];
@@ -144,9 +151,11 @@ export function findPeople(lines: ListLine[], known: Acquaintance, allBare = fal
     } else if (heading) {
       add(heading.people, heading.section);
       // "Goleiro:" twice is two free slots, which head nothing.
-      const { keeper, answer } = heading.section;
+      const { keeper, answer, billing } = heading.section;
       const isFreeSlot = section.keeper && above.length === 0 && keeper && answer === "listed";
-      if (heading.people.length === 0) open(isFreeSlot ? LISTED : heading.section);
+      // One price under another is the table of fees.
+      const isFee = section.billing && above.length === 0 && billing && /\d/.test(line.text);
+      if (heading.people.length === 0) open(isFreeSlot || isFee ? LISTED : heading.section);
     } else if (between) {
       open(between);
     } else if (preamble.has(line) || (line.lead === "bullet" && isLegend(line.text))) {
@@ -161,7 +170,9 @@ export function findPeople(lines: ListLine[], known: Acquaintance, allBare = fal
     } else {
       const isHeaded = section !== LISTED && !above.some(({ lead }) => lead === "number");
       const takesBare = line.lead === "none" && section.answer !== "notes" && (allBare || isHeaded);
-      const people = takesBare ? bareNamesIn(line, known.isKnown) : [];
+      const amidNames =
+        above.at(-1) === lines[index - 1] && above.length > 0 && !!lines[index + 1]?.text;
+      const people = takesBare ? bareNamesIn(line, known.isKnown, amidNames) : [];
       const areNames = people.length > 0 && (allBare || !leadsToSlots(lines, index, section));
       if (areNames) add(people);
       else skipped.push(line.text);

@@ -130,6 +130,7 @@ function sectionNamed(text: string, isSurelyHeading: boolean): Section | null {
   const words = folded
     .replace(/^\W*\(([^()]*)\)\W*$/, "$1")
     .replace(/\([^()]*\)/g, " ")
+    .replace(/r\$|reais/g, " ")
     .replace(/[^a-z]+/g, " ")
     .replace(/ vagas? *$/, "")
     .trim();

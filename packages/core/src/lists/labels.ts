@@ -16,9 +16,13 @@ export const GLOVE = " 🧤";
 /** Everyone whom a game's list can name, oldest first: the roster, and its guests and keepers. */
 export function peopleOfGame(db: Reader, groupId: string, sessionId?: string): Membership[] {
   const attendances = sessionId ? db.where("attendances", { sessionId }) : [];
-  const visitors = attendances
-    .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? [])
-    .filter(({ active, linkedTo }) => !active && !linkedTo);
+  const visitors = attendances.flatMap(({ membershipId, status, checkedIn }) => {
+    const person = db.get("memberships", membershipId);
+    if (!person || person.active || person.linkedTo) return [];
+    // Someone who left the roster, and has no part in the game, must not hold on to their name.
+    const hasLeft = person.kind === "member" || person.kind === "nameOnly";
+    return hasLeft && status === "none" && !checkedIn ? [] : person;
+  });
   return [...roster(db, groupId), ...visitors].sort(
     (a, b) => a.joinedAt - b.joinedAt || (a.id < b.id ? -1 : 1),
   );

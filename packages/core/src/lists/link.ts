@@ -4,8 +4,8 @@ import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { groupCommand, personIn } from "../people/access";
 import { onRoster } from "../people/members";
-import { DEFAULT_RATING } from "../people/rows";
 import type { Membership } from "../people/rows";
+import { carryStanding, undoTakeover } from "./takeover";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -16,13 +16,12 @@ declare module "../engine/refusal" {
 export const hasNoAccount = ({ kind }: Membership) => kind === "nameOnly" || kind === "guest";
 
 /** Attendance, money and matches move the person's history when they see `linkedTo` set. */
-export function linkToAccount(ctx: Context, person: Membership, member: Membership): void {
-  ctx.update("memberships", person.id, { linkedTo: member.id, active: false, barred: false });
-  // What admins set on the name carries over, unless they have since set it on the account.
-  if (member.rating === DEFAULT_RATING) {
-    ctx.update("memberships", member.id, { rating: person.rating });
-  }
-  if (person.billing === "monthly") ctx.update("memberships", member.id, { billing: "monthly" });
+export function linkToAccount(ctx: Context, { id }: Membership, member: Membership): void {
+  const takeover = ctx.get("takeovers", id);
+  if (takeover && takeover.memberId !== member.id) undoTakeover(ctx, takeover);
+  ctx.remove("takeovers", id);
+  carryStanding(ctx, ctx.need("memberships", id), member);
+  ctx.update("memberships", id, { linkedTo: member.id, active: false, barred: false });
 }
 
 export const linkPerson = groupCommand(
@@ -33,6 +32,7 @@ export const linkPerson = groupCommand(
     reads: ({ membershipId, memberId }) => [
       byId("memberships", membershipId),
       byId("memberships", memberId),
+      byId("takeovers", membershipId),
     ],
     run(ctx, { groupId, membershipId, memberId }) {
       const person = personIn(ctx, groupId, membershipId);

@@ -10,7 +10,7 @@ const EDITED = / ?<(?:mensagem editada|this message was edited)>$/i;
 const KEYCAPS = /^(?:\d\ufe0f?\u20e3|🔟|[①-⑳])+/u;
 const NUMBER =
   /^[#(]?(\d{1,3})(?: ?[-–—.)°ºª:=_]+(?!\d)|[*_]*(?: |$)|(?=\p{Lu}\p{Ll}|\p{Extended_Pictographic}))/u;
-const KEEPER_NUMBER = /^(?:(?:g|gk|gol|goleir[oa]) ?0?\d ?[-–.):]|g\d |g ?[-–):])/i;
+const KEEPER_NUMBER = /^(?:(?:g|gk|gol|goleir[oa]) ?0?\d ?[-–.):]|g\d |\dg ?[-–.):]|g ?[-–):])/i;
 /** A count of its own for a part of the list: "S1 - Nuno", "Res. 2) Téo". */
 const LETTERED = /^[*_]?([a-z]|sup|res|esp)\.? ?-?0?\d{1,2}(?: ?[-–—.):]+|(?= \p{Lu}))/iu;
 const LETTERS: Record<string, Section | null> = {

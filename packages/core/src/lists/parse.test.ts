@@ -232,6 +232,7 @@ describe("parseAttendanceList", () => {
         ["1. Caio\nEspera\nIvo\nNuno\n\nFora\nRui", "Caio, Ivo:waitlist, Nuno:waitlist, Rui:out"],
         ["Ivo\nRui\nEspera\n1. Nuno", "Ivo, Rui, Nuno:waitlist"],
         ["Confirmados\nClube Pinheiros\n\n1. Caio\nFora\n1. Rui\nAté mais", "Caio, Rui:out"],
+        ["Linha\nCaio\nBola\nIvo\nFora\nRui\nPix:\nCaio Prado", "Caio, Bola, Ivo, Rui:out"],
         ["Boa noite galera\nQuem vai amanhã?\nTragam a bola", ""],
       ],
       "lost line breaks": [
@@ -252,7 +253,7 @@ describe("parseAttendanceList", () => {
           "L1. Ivo\nR1) Nuno\nE2: Téo\nSup 3 - Rui",
           "Ivo, Nuno:waitlist, Téo:waitlist, Rui:waitlist",
         ],
-        ["S1 Nuno\n1. Ivo\nX1 - Téo", "Nuno:waitlist, Ivo, Téo:ask"],
+        ["S1 Nuno\n1. Ivo\nX1 - Téo\n1G - Luvas", "Nuno:waitlist, Ivo, Téo:ask, Luvas🧤"],
       ],
       "two people in a slot": [
         ["1. ~Caio~ Guga", "Caio:out, Guga"],
@@ -285,6 +286,21 @@ describe("parseAttendanceList", () => {
     ["Marcos (convidado)", "Marcos", null],
   ])("takes %j for a guest", (line, name, host) => {
     expect(readList(`1. ${line}`, {}).entries).toMatchObject([{ name, guest: true, host }]);
+  });
+
+  it.each([
+    ["Mensalistas R$ 60\n1. Caio\nAvulsos: R$ 15\n1. Ivo", ["monthly", "daily"]],
+    ["1. Caio (mensalista)\n2. Ivo", ["monthly", null]],
+    ["Avulsos: R$ 15\nMensalistas: R$ 60\n1. Caio", [null]],
+    ["Mensalista: R$ 60\n1. Caio", [null]],
+    ["Mensalistas: pagar até dia 10\n1. Caio", [null]],
+  ])("tells a heading that says how people pay from a price or a rule in %j", (text, billings) => {
+    expect(readList(text, {}).entries.map(({ billing }) => billing)).toEqual(billings);
+  });
+
+  it("takes a note for the host under Convidados", () => {
+    const { entries } = readList("Convidados\n1. Zé (Caio)\n2. Ivo - Léo\n3. Téo (pago)", {});
+    expect(entries.map(({ host }) => host)).toEqual(["caio", "leo", null]);
   });
 
   it("takes nobody for a guest by their surname", () => {

@@ -12,7 +12,7 @@ export interface PersonLine {
   guest: boolean;
   /** Who brought a guest, as written and folded. */
   host: string | null;
-  /** The first note in brackets, folded. Under "Convidados" it is likely the host. */
+  /** The first note that says nothing else, folded. Under "Convidados" it is likely the host. */
   aside: string | null;
   billing: Billing | null;
 }
@@ -92,7 +92,9 @@ const EMPTY_SLOT = /^(?:vag[ao]|livre|vazio|aberto|nome|x+|goleir[oa]|a definir|
 const SENTENCE =
   /^(?:quem|se|sem|caso|favor|nao|so|proibido|trazer|levar|chegar|pagar|confirmar|cada|todos) |^r\$/;
 const NOT_A_PERSON =
-  /^(?:local|horario|hora|data|dia|valor|preco|pix|chave|endereco|quadra|obs|total) ?:|https?:|www\.|\w@\w+\.\w/;
+  /^(?:local|horario|hora|data|dia|valor|preco|pix|pagamento|chave|endereco|quadra|obs|total) ?:|https?:|www\.|\w@\w+\.\w/;
+
+export const isDetail = (text: string) => NOT_A_PERSON.test(foldText(text.replace(/[*_]/g, "")));
 
 const hasLetters = (text: string) => /\p{L}/u.test(text);
 
@@ -100,7 +102,7 @@ const hasLetters = (text: string) => /\p{L}/u.test(text);
 export function readPersonLine(body: string): PersonLine | null {
   // WhatsApp mentions someone who is not a contact as "@~Zé".
   const text = plainText(body).replaceAll("@~", "@").replace(CLUB_COLOURS, " ");
-  if (NOT_A_PERSON.test(foldText(text.replace(/[*_]/g, "")))) return null;
+  if (isDetail(text)) return null;
   const notes: string[] = [];
   const bare = text
     .replace(STRUCK, "$& :")
@@ -139,7 +141,7 @@ export function readPersonLine(body: string): PersonLine | null {
     keeper: /[🧤🥅]/u.test(text) || SAYS_KEEPER.some((pattern) => pattern.test(said)),
     guest: onlyAGuest || host !== null || SAYS_GUEST.test(said),
     host,
-    aside: foldText(notes[0] ?? "") || null,
+    aside: notes.map(foldText).find((note) => note && !REMARK.test(note)) ?? null,
     billing: billingIn(said),
   };
 }

@@ -8,6 +8,7 @@ import type { Reader, Sight } from "../engine/query";
 import { LANGUAGES } from "../input/language";
 import { hasRank, personIn } from "../people/access";
 import type { Membership } from "../people/rows";
+import { bearerOf, takeoverBy } from "../people/takeovers";
 import { groupView } from "../people/views";
 import { weekliesOf } from "../schedule/pattern";
 import { aliasIdOf } from "./aliases";
@@ -70,7 +71,9 @@ function describe(db: Reader, person: Membership, sessionId?: string): Known {
   const attendance = sessionId
     ? db.get("attendances", attendanceIdOf(sessionId, person.id))
     : undefined;
-  const earlier = db.where("memberships", { linkedTo: person.id });
+  const takeover = takeoverBy(db, person);
+  const taken = takeover?.moved ? db.get("memberships", takeover.id) : undefined;
+  const earlier = db.where("memberships", { linkedTo: person.id }).concat(taken ?? []);
   const names = [person.nickname, person.name, ...earlier.map(({ name }) => name)];
   return {
     ...{ person, attendance, ownAnswer: !!attendance && isOwnAnswer(db, attendance) },
@@ -122,7 +125,7 @@ function peopleKnown(db: Reader, groupId: string, sessionId?: string) {
     const id =
       alias &&
       db.get("memberships", alias.membershipId) &&
-      personIn(db, groupId, alias.membershipId).id;
+      bearerOf(db, personIn(db, groupId, alias.membershipId)).id;
     return [...current, ...pastGuests].filter(({ person }) => person.id === id);
   };
   return { current, pastGuests, labelled, gloved, byAlias };

@@ -4,6 +4,7 @@ import { applyPastedList } from "./apply";
 import { linkPerson } from "./link";
 import { listLinks, makeListLinks, replaceListLink, setListLinks } from "./list-link";
 import { addNameOnlyMembers, renamePerson, setPosition } from "./name-only";
+import { leaversGiveNamesBack } from "./takeover";
 
 export const lists = {
   tables: { aliases, listLinks },
@@ -16,6 +17,6 @@ export const lists = {
     setListLinks,
     replaceListLink,
   },
-  reactions: [eraseOtherNames, makeListLinks],
+  reactions: [eraseOtherNames, makeListLinks, leaversGiveNamesBack],
   timers: [],
 } satisfies Topic;

@@ -1,7 +1,8 @@
-import type { Sight } from "../engine/query";
+import type { Reader, Sight } from "../engine/query";
 import { WEEK } from "../engine/time";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
+import { takeoverBy } from "../people/takeovers";
 import { isAdmin } from "../people/viewer";
 import { byName, groupView } from "../people/views";
 import { isPartOf, resembles, wordsOf } from "./likeness";
@@ -24,13 +25,51 @@ const areAlike = (a: Membership, b: Membership) =>
 const NEWCOMER_FOR = 2 * WEEK;
 const PAIRS_SHOWN = 3;
 
+/** The names with no account that were there before a newcomer who has none of them yet. */
+export function namesOpenTo(db: Reader, me: Membership, now: number): Membership[] {
+  if (me.kind !== "member" || isAdmin(me) || me.joinedAt <= now - NEWCOMER_FOR) return [];
+  const earlier = db.where("memberships", { linkedTo: me.id });
+  if (takeoverBy(db, me) || earlier.some(({ kind, name }) => kind === "nameOnly" && name))
+    return [];
+  const taken = new Set(db.where("takeovers", { groupId: me.groupId }).map(({ id }) => id));
+  return roster(db, me.groupId).filter(
+    ({ id, kind, joinedAt }) => kind === "nameOnly" && joinedAt <= me.joinedAt && !taken.has(id),
+  );
+}
+
+/** The names that the user could be, likeliest first, or the one that they said they are. */
+export function whoAreYouView(sight: Sight, groupId: string) {
+  const { db, now } = sight;
+  const place = groupView(sight, groupId);
+  if (!place?.me.active || place.group.archived) return null;
+  const takeover = takeoverBy(db, place.me);
+  const name = takeover && db.get("memberships", takeover.id);
+  if (name) return { taken: { name, moved: takeover.moved } };
+  const choices = namesOpenTo(db, place.me, now)
+    .sort(byName)
+    .map((person) => ({ person, alike: areAlike(person, place.me) }))
+    .sort((a, b) => Number(b.alike) - Number(a.alike));
+  return choices.length > 0 ? { choices } : null;
+}
+
+/** For admins: who says that they are which name. */
+export function takeoversView(sight: Sight, groupId: string) {
+  if (!keepsListsView(sight, groupId)) return [];
+  return sight.db.where("takeovers", { groupId }).flatMap(({ id, memberId }) => {
+    const [named, member] = [id, memberId].map((each) => sight.db.get("memberships", each));
+    return named && member ? { named, member } : [];
+  });
+}
+
 /** Newcomers whose name is like that of just one member with no account who was there before. */
 export function listedTwiceView(sight: Sight, groupId: string) {
   if (!keepsListsView(sight, groupId)) return [];
   const people = [...roster(sight.db, groupId)].sort((a, b) => b.joinedAt - a.joinedAt);
   const since = sight.now - NEWCOMER_FOR;
   return people
-    .filter(({ kind, joinedAt }) => kind === "member" && joinedAt > since)
+    .filter(
+      (each) => each.kind === "member" && each.joinedAt > since && !takeoverBy(sight.db, each),
+    )
     .flatMap((member) => {
       const [named, another] = people.filter(
         (each) => hasNoAccount(each) && each.joinedAt < member.joinedAt && areAlike(each, member),

@@ -7,3 +7,4 @@ export type { GameType, Group, Membership, Position, Role, User } from "./rows";
 export { isAdmin, viewerOf } from "./viewer";
 export * from "./views";
 export type { Edits } from "./edits";
+export type { Takeover } from "./takeovers";

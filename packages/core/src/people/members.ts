@@ -10,6 +10,7 @@ import { needRoomOnRoster } from "./invite";
 import { peopleNotices } from "./notices";
 import { BILLINGS } from "./rows";
 import type { Membership } from "./rows";
+import { bearerOf } from "./takeovers";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -123,8 +124,9 @@ export const allowBack = groupCommand(
     run(ctx, { groupId, membershipId }) {
       const person = personIn(ctx, groupId, membershipId);
       if (isDecidedSince(ctx, person) || !person.barred) return;
-      if (person.kind === "nameOnly") needRoomOnRoster(ctx, groupId);
-      ctx.update("memberships", person.id, { barred: false, active: person.kind === "nameOnly" });
+      const active = person.kind === "nameOnly" && bearerOf(ctx, person) === person;
+      if (active) needRoomOnRoster(ctx, groupId);
+      ctx.update("memberships", person.id, { barred: false, active });
     },
   },
 );

@@ -8,9 +8,10 @@ import { eraseNotices, muteReminder, setCalendarKey, setUrgentByContact } from "
 import { editProfile, membershipsFollowProfile, saveProfile } from "./profile";
 import { markNamesakes } from "./namesakes";
 import { groups, memberships, users } from "./rows";
+import { takeovers } from "./takeovers";
 
 export const people = {
-  tables: { users, groups, memberships, edits },
+  tables: { users, groups, memberships, edits, takeovers },
   commands: {
     saveProfile,
     editProfile,

@@ -25,7 +25,7 @@ const WHO_MAY = {
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
     judgeTwinGoal takeOverScore endMatch endNight`,
   player: `leaveGroup answerGroupOffer openGroup playInGoal answer checkIn addGuest seeGame markAway cancelAway
-    sendMessage readChat`,
+    takeOverName giveNameBack sendMessage readChat`,
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow
     confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating`,

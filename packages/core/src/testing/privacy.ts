@@ -52,6 +52,7 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
     return members(row, who) && { but: ["rating", "barred", "leftOwing"] };
   },
   aliases: admins,
+  takeovers: (row, who) => thatPersonAndAdmins({ ...row, membershipId: row.memberId }, who),
   listLinks: ({ id }, who) => who.member(id),
   heldNames: (row, who) => admins(row, who) && { but: ["browser"] },
   personLinks: admins,

@@ -23,6 +23,9 @@ export async function sampleGroup(backend: Backend) {
   });
   const [owner, lastGameId] = [fc.p(1), fc.weekly(0)];
   await owner.do("setBilling", { membershipId: fc.p(3).id, billing: "daily" });
+  const vava = { id: backend.newId(), name: "Vavá", keeper: false };
+  await owner.do("addNameOnlyMembers", { people: [vava] });
+  await fc.p(8).do("takeOverName", { membershipId: vava.id });
   await owner.do("grantPro", { until: backend.clock.now() + 90 * DAY });
 
   const paidInviteId = await book(k1, { sessionId: lastGameId });

@@ -1,4 +1,10 @@
-import { groupView, isAloneView, nextGameIdView, playingDaysView } from "@pelada/core";
+import {
+  groupView,
+  isAloneView,
+  nextGameIdView,
+  playingDaysView,
+  takeoversView,
+} from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
@@ -14,6 +20,7 @@ import { weeklySlots } from "@/locales/dates";
 import { GroupChatPane } from "./group-chat-pane";
 import { useUnreadMessages } from "@/app/shared/chat/use-unread";
 import { MoneyPane } from "../money/money-pane";
+import { WhoAreYou } from "../lists/who-are-you";
 import { GamePane } from "./game-pane";
 import { MembersPane } from "./members/members-pane";
 import { NoGame } from "../schedule/no-game";
@@ -35,6 +42,7 @@ export function GroupHomeScreen({ route: { params } }: Props) {
   const place = useView(groupView, groupId);
   const days = useView(playingDaysView, groupId);
   const unread = useUnreadMessages(groupId);
+  const takeovers = useView(takeoversView, groupId);
   if (!place?.me.active) return <NoGroup />;
 
   const { group, me } = place;
@@ -71,7 +79,7 @@ export function GroupHomeScreen({ route: { params } }: Props) {
         tabs={TABS.map((value) => ({
           value,
           label: t(`people.tabs.${value}`),
-          badge: value === "chat" ? unread : 0,
+          badge: value === "chat" ? unread : value === "members" ? takeovers.length : 0,
         }))}
       />
       {tab === "game" && <GameTab group={group} me={me} />}
@@ -95,6 +103,7 @@ function GameTab({ group, me }: { group: Group; me: Membership }) {
           <GroupOffer group={group} />
         </View>
       )}
+      <WhoAreYou me={me} />
       {alone && !group.archived && (
         <View className="px-4 pt-3">
           <Banner

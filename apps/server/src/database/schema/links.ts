@@ -1,4 +1,4 @@
-import type { HeldName, ListLinks, PersonLink } from "@pelada/core";
+import type { HeldName, ListLinks, PersonLink, Takeover } from "@pelada/core";
 import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { byDueAt, byVersion, dueAt, instant, partOf, version } from "../columns";
 import { groups } from "./people";
@@ -42,4 +42,18 @@ export const personLinks = pgTable(
     index().on(table.membershipId),
     byDueAt(table.dueAt),
   ],
+);
+
+export const takeovers = pgTable(
+  "takeovers",
+  {
+    id: uuid().primaryKey(),
+    groupId: partOf(() => groups.id).notNull(),
+    memberId: uuid().notNull(),
+    moved: boolean().notNull(),
+    was: jsonb().$type<Takeover["was"]>().notNull(),
+    answers: jsonb().$type<Takeover["answers"]>().notNull(),
+    version: version().notNull(),
+  },
+  (table) => [byVersion(table.groupId, table.version)],
 );

@@ -1,5 +1,6 @@
 import type { links } from "../../links/topic";
 import { chargingView } from "../../links/views";
+import { namesOpenTo } from "../../lists/views";
 import { roster } from "../../people/access";
 import { must } from "../play";
 import type { Play, Turn } from "../play";
@@ -21,14 +22,30 @@ export const linksPlay: Play<typeof links> = {
     },
     endPayLinks: aboutSomeone,
     freeName: aboutSomeone,
+    takeOverName({ db, now, dice, place }) {
+      const name = place && dice.pick(namesOpenTo(db, place.me, now));
+      return name && { groupId: name.groupId, membershipId: name.id };
+    },
+    giveNameBack({ db, dice, place }) {
+      const takeover = place && dice.pick(db.where("takeovers", { groupId: place.group.id }));
+      return takeover && { groupId: takeover.groupId, membershipId: takeover.id };
+    },
   },
-  async setUp({ p, backend }) {
+  async setUp({ p, backend, admit, stranger }) {
     const people = ["Tadeu", "Binho"].map((name) => ({ id: backend.newId(), name, keeper: false }));
     await p(1).do("addNameOnlyMembers", { people });
     await p(1).do("chargeMonth", { membershipId: p(3).id, period: "2027-05" });
-    return [];
+    return [await admit(await stranger("Tadeu Reis"))];
   },
   check(db) {
+    for (const { id, memberId, moved } of db.where("takeovers", {})) {
+      const name = db.get("memberships", id);
+      must(
+        name?.linkedTo === null && !(moved && name.active),
+        "a name is taken over or on its own",
+      );
+      must(!!db.get("memberships", memberId)?.active, "only a member has a name taken over");
+    }
     for (const { kind, membershipId } of db.where("personLinks", {})) {
       const person = db.get("memberships", membershipId);
       must(person?.linkedTo === null, "a link follows its person");

@@ -16,6 +16,7 @@ import { shareInvite } from "../../people/invite-message";
 import { GroupLinks } from "../../links/group-links";
 import { ListedTwice } from "../../lists/listed-twice";
 import { RosterActions } from "../../lists/roster-actions";
+import { Takeovers } from "../../lists/takeovers";
 import { MemberRow } from "./member-row";
 import { MemberSheet } from "./member-sheet";
 import { SelectMembers } from "./select-members";
@@ -57,6 +58,7 @@ export function MembersPane({ group, me }: { group: Group; me: Membership }) {
                 )
               }
             />
+            <Takeovers groupId={group.id} />
             {live && isAdmin(me) && (
               <RosterActions groupId={group.id}>
                 {canSelect && (

@@ -1,0 +1,62 @@
+import { rowId } from "../engine/fields";
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { takeOver, undoTakeover } from "../lists/takeover";
+import { namesOpenTo } from "../lists/views";
+import { notify } from "../notices/notify";
+import { adminsOf, groupCommand, ofGroup } from "../people/access";
+import { isAdmin } from "../people/viewer";
+import { linkNotices } from "./notices";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    name_not_free: true;
+  }
+}
+
+/** "Você é um destes?" An admin confirms it with `linkPerson`. */
+export const takeOverName = groupCommand(
+  { membershipId: rowId },
+  {
+    kind: "request",
+    rank: "player",
+    news: ["name_not_free"],
+    reads: ({ groupId, membershipId }) => [
+      query("memberships", { groupId, active: true }),
+      query("takeovers", { groupId }),
+      byId("heldNames", membershipId),
+    ],
+    run(ctx, { groupId, membershipId }, { me }) {
+      if (ctx.get("takeovers", membershipId)?.memberId === me.id) return;
+      const name = namesOpenTo(ctx, me, ctx.now).find(({ id }) => id === membershipId);
+      if (!name) refuse("name_not_free");
+      // Whoever answers for it in a browser may be someone else, and keeps it until an admin says.
+      takeOver(ctx, name, me, !ctx.get("heldNames", name.id));
+      const details = { groupId, membershipId: me.id, tab: "members" };
+      notify(ctx, adminsOf(ctx, groupId), linkNotices.name_taken_over, details);
+    },
+  },
+);
+
+/** By the member who picked the wrong name, or an admin who knows better. */
+export const giveNameBack = groupCommand(
+  { membershipId: rowId },
+  {
+    kind: "request",
+    rank: "player",
+    reads: ({ membershipId }) => [
+      byId("takeovers", membershipId),
+      byId("memberships", membershipId),
+    ],
+    run(ctx, { groupId, membershipId }, { me }) {
+      const name = ofGroup(ctx.get("memberships", membershipId), groupId);
+      if (name.linkedTo) refuse("already_linked");
+      const takeover = ctx.get("takeovers", name.id);
+      if (!takeover) return;
+      if (takeover.memberId !== me.id && !isAdmin(me)) refuse("not_allowed");
+      undoTakeover(ctx, takeover);
+      const details = { groupId, membershipId };
+      notify(ctx, [ctx.need("memberships", takeover.memberId)], linkNotices.name_denied, details);
+    },
+  },
+);
