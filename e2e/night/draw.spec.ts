@@ -61,3 +61,17 @@ test("the draw says that a hired keeper is not checked in, and takes them in", a
   await button(page, "Sortear de novo").click();
   await expect(page.getByText("11 jogadores")).toBeVisible();
 });
+
+test("one tap evens the teams", async ({ quinta, open }) => {
+  const fc = await quinta({ players: 6, group: { playersPerTeam: 3 } });
+  // The snake gives 5, 3, 3 against 3, 3, 1.
+  for (const [n, rating] of [5, 3, 3, 3, 3, 1].entries())
+    await fc.p(1).do("setRating", { membershipId: fc.p(n + 1).id, rating });
+  await checkInFirst(fc, 6);
+  const page = await open(fc.p(1), nightPath(fc, "draw"));
+  await expect(page.getByText(/^Média/)).toHaveText(["Média 3,7", "Média 2,3"]);
+  await button(page, "Equilibrar").click();
+  await expect(page.getByText(/^Média/)).toHaveText(["Média 3,0", "Média 3,0"]);
+  await button(page, "Equilibrar").click();
+  await expect(page.getByText("Nenhuma troca deixa os times mais parelhos.")).toBeVisible();
+});

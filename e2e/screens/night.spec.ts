@@ -1,5 +1,6 @@
 import { DAY } from "@pelada/core";
 import { atTheCourt, when } from "@pelada/core/testing";
+import { expect } from "@playwright/test";
 import { nightPath, statsPath, team } from "../night/court";
 import { button, closeSheet, confirm, dialog, radio, shown } from "../support/controls";
 import { longNames, look, test, visit } from "./tour";
@@ -20,6 +21,12 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await admin.sync();
   await look("night/draw", shown(page, "8 jogadores"));
   await button(page, "Confirmar").click();
+  await button(page, "Começar partida").click();
+  await button(page, "+1 min").click();
+  await look("night/live-match with added time", button(page, "Tirar 1 min do acréscimo"));
+  await button(page, "Encerrar").click();
+  await look("night/result-sheet false start", button(page, "Anular partida"));
+  await button(page, "Anular partida").click();
   await player(1);
   await look("night/event-sheet", button(page, "Gol"));
   await button(page, "Gol").click();
@@ -32,12 +39,26 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await button(page, "Encerrar").click();
   await look("night/result-sheet", shown(page, "Vitória do Azul."));
   await button(page, "Confirmar resultado").click();
+  await look("night/live-match between matches", button(page, "Encerrar a noite"));
+  await button(page, "Times").click();
+  await button(page, /^Foi embora: /)
+    .last()
+    .click();
+  await look("night/teams-sheet", button(page, /^Voltou: /));
+  await closeSheet(page);
   await button(page, "Completar time").click();
   await look("night/borrow-sheet", dialog(page, "Completar o Verde"));
   await closeSheet(page);
   await button(page, "Encerrar a noite").click();
   await confirm(page, "Acabou por hoje?", "Encerrar a noite");
   await look("night/night-summary", button(page, "Compartilhar imagem"));
+  await button(page, "Corrigir gols").click();
+  await look("night/correction-sheet", button(page, "Adicionar gol"));
+  await button(page, /^Gol de /).click();
+  await look("night/correction-sheet scorer", dialog(page, "Quem fez o gol?"));
+  await closeSheet(page);
+  await expect(button(page, "Adicionar gol")).toBeVisible();
+  await closeSheet(page);
   await page.evaluate(`Object.defineProperty(navigator, "userAgent", { value: "Android" })`);
   await button(page, "Compartilhar imagem").click();
   await look("files/download-sheet", page.getByRole("img", { name: "A imagem" }));

@@ -34,8 +34,9 @@ function standingOf(ctx: Context, own: Attendance, other: Attendance): Attendanc
 
 /** The answer that stands; and present, if either was. */
 function merged(ctx: Context, own: Attendance, other: Attendance): Attendance {
-  const { checkedIn, arrivedAt, checkInAt, checkInBy } = byPresence(own, other) <= 0 ? own : other;
-  return { ...standingOf(ctx, own, other), checkedIn, arrivedAt, checkInAt, checkInBy };
+  const present = byPresence(own, other) <= 0 ? own : other;
+  const { checkedIn, arrivedAt, wentHome, checkInAt, checkInBy } = present;
+  return { ...standingOf(ctx, own, other), checkedIn, arrivedAt, wentHome, checkInAt, checkInBy };
 }
 
 const NO_ANSWER = {

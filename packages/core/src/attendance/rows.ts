@@ -35,6 +35,8 @@ export interface Attendance {
   checkedIn: boolean;
   /** The first check-in since the last undoing. */
   arrivedAt: number | null;
+  /** Left before the end. They stay checked in, and are on no team. */
+  wentHome: boolean;
   /** When and by whom the last check-in, or its undoing, was made. The later one wins. */
   checkInAt: number | null;
   checkInBy: string | null;
@@ -170,6 +172,7 @@ export function attendanceOf(ctx: Context, game: Session, membershipId: string):
       droppedLate: false,
       checkedIn: false,
       arrivedAt: null,
+      wentHome: false,
       checkInAt: null,
       checkInBy: null,
     })

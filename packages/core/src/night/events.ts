@@ -11,16 +11,17 @@ import { matchNumber, nightCommand, shirt } from "./night";
 import { nightNotices } from "./notices";
 import { matchIdOf } from "./rows";
 import type { MatchEvent } from "./rows";
-import { heldBy, liveEvents } from "./score";
+import { heldBy, isOwnAct, liveEvents } from "./score";
 import { latestGoals, MAX_KNOWN_GOALS, twinOf } from "./twin-goals";
 
 declare module "../engine/refusal" {
   interface Refusals {
     assist_needs_goal: true;
+    not_your_event: true;
   }
 }
 
-function eventOf(ctx: Context, sessionId: string, eventId: string): MatchEvent {
+export function eventOf(ctx: Context, sessionId: string, eventId: string): MatchEvent {
   const event = ctx.get("matchEvents", eventId);
   return event?.sessionId === sessionId ? event : refuse("not_found");
 }
@@ -30,8 +31,15 @@ function isRepeat(ctx: Context, sessionId: string, eventId: string): boolean {
   return ctx.get("matchEvents", eventId)?.sessionId === sessionId;
 }
 
-const assistsOf = (ctx: Context, goal: MatchEvent) =>
+export const assistsOf = (ctx: Context, goal: MatchEvent) =>
   liveEvents(ctx, goal.matchId).filter(({ linkedGoalId }) => linkedGoalId === goal.id);
+
+/** A goal takes its assist with it. */
+export function strike(ctx: Context, event: MatchEvent): void {
+  for (const { id } of [event, ...assistsOf(ctx, event)]) {
+    ctx.update("matchEvents", id, { deleted: true });
+  }
+}
 
 const byPlayer = { eventId: newRowId, membershipId: rowId, shirt };
 
@@ -60,21 +68,23 @@ export const recordGoal = nightCommand(
     run(
       ctx,
       { groupId, sessionId, number, eventId, membershipId, shirt, own, ...input },
-      { game },
+      { game, me },
     ) {
       if (isRepeat(ctx, sessionId, eventId)) return;
       const { clockSec, knownGoalIds } = input;
+      const match = ctx.update("matches", matchIdOf(sessionId, number), { calledOffAt: null });
       const goal: MatchEvent = {
         id: eventId,
         groupId,
         sessionId,
-        matchId: ctx.need("matches", matchIdOf(sessionId, number)).id,
+        matchId: match.id,
         type: own ? "own_goal" : "goal",
         playerId: personIn(ctx, groupId, membershipId).id,
         shirt,
         clockSec,
         linkedGoalId: null,
         twinOf: null,
+        recordedBy: me.id,
         deleted: false,
         createdAt: ctx.actedAt,
       };
@@ -90,7 +100,7 @@ export const recordAssist = nightCommand(
   { ...byPlayer, goalId: rowId },
   {
     reads: (input) => [...reads(input), byId("matchEvents", input.goalId)],
-    run(ctx, { groupId, sessionId, eventId, goalId, membershipId, shirt }) {
+    run(ctx, { groupId, sessionId, eventId, goalId, membershipId, shirt }, { me }) {
       if (isRepeat(ctx, sessionId, eventId)) return;
       const goal = eventOf(ctx, sessionId, goalId);
       const playerId = personIn(ctx, groupId, membershipId).id;
@@ -110,6 +120,7 @@ export const recordAssist = nightCommand(
         type: "assist",
         playerId,
         linkedGoalId: goal.id,
+        recordedBy: me.id,
         deleted: goal.deleted || overruled,
         createdAt: ctx.actedAt,
       });
@@ -117,15 +128,15 @@ export const recordAssist = nightCommand(
   },
 );
 
+/** Takes back the sender's own act. Removing another admin's is a correction. */
 export const undoEvent = nightCommand(
   { eventId: rowId },
   {
     reads: ({ eventId }) => [byId("matchEvents", eventId)],
-    run(ctx, { sessionId, eventId }) {
+    run(ctx, { sessionId, eventId }, { me }) {
       const event = eventOf(ctx, sessionId, eventId);
-      for (const { id } of [event, ...assistsOf(ctx, event)]) {
-        ctx.update("matchEvents", id, { deleted: true });
-      }
+      if (isOwnAct(event, me.id)) strike(ctx, event);
+      else ctx.object("not_your_event");
     },
   },
 );

@@ -22,7 +22,7 @@ function lastNights(db: Reader, membershipId: string, before: Session): Session[
     .slice(0, FORM_NIGHTS);
 }
 
-/** Those who are checked in, in order of arrival, scored 0.6 by rating and 0.4 by form. */
+/** Those who are there, in order of arrival, scored 0.6 by rating and 0.4 by form. */
 export function entrantsView({ db }: Sight, sessionId: string): RatedEntrant[] {
   const game = db.get("sessions", sessionId);
   if (!game) return [];

@@ -1,12 +1,15 @@
 import type { Reader, Sight } from "../engine/query";
+import { membershipIdOf } from "../people/rows";
 import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { REGULATION_MIN } from "./clock";
 import type { MatchClock } from "./clock";
-import { isKeeper, whoAre, whoIs } from "./people";
+import { onCourt } from "./line-ups";
+import type { End } from "./line-ups";
+import { playsInGoal, whoAre, whoIs } from "./people";
 import { matchesOf, queueOf, whoLeaves } from "./queue";
 import type { Match, MatchEvent } from "./rows";
-import { scoreOf, standingEvents } from "./score";
+import { isOwnAct, liveEvents, scoreOf, standingEvents } from "./score";
 
 export interface Lineup {
   shirt: number;
@@ -25,6 +28,7 @@ export interface Goal {
   clockSec: number;
   scorer: Membership;
   assister: Membership | null;
+  assistId: string | null;
 }
 
 export interface LiveMatch {
@@ -37,10 +41,11 @@ export interface LiveMatch {
   away: Side;
   /** Oldest first. */
   goals: Goal[];
+  /** The latest that this admin recorded, which is all that they can undo. */
   lastEvent: (MatchEvent & { person: Membership }) | null;
   waiting: Lineup[];
-  /** Before kick-off: the team that just left, from which a short team may borrow. */
-  lenders: Membership[];
+  /** Who plays in goal tonight. */
+  keeperIds: string[];
   /** The shirt that leaves if the match ends now; null if an admin has to choose. */
   leaving: number | null;
   /** The group plays "first to 2", and a team is there. */
@@ -49,21 +54,33 @@ export interface LiveMatch {
   keptBy: { person: Membership; number: number } | null;
 }
 
-function lineupOf(db: Reader, shirt: number, playerIds: readonly string[]): Lineup {
-  const people = whoAre(db, playerIds).sort((a, b) => Number(isKeeper(b)) - Number(isKeeper(a)));
-  return { shirt, people };
+function lineupOf(db: Reader, sessionId: string, shirt: number, playerIds: readonly string[]) {
+  const people = whoAre(db, playerIds);
+  const keepers = people.filter((person) => playsInGoal(db, sessionId, person));
+  return { shirt, people: [...new Set([...keepers, ...people])], keepers };
 }
 
 const byTime = (a: MatchEvent, b: MatchEvent) =>
   a.createdAt - b.createdAt || Number(a.type === "assist") - Number(b.type === "assist");
 
-function goalsOf(db: Reader, standing: readonly MatchEvent[]): Goal[] {
-  return [...standing].sort(byTime).flatMap(({ id, type, shirt, clockSec, playerId }) => {
+export function goalsOf(db: Reader, standing: readonly MatchEvent[]): Goal[] {
+  const inOrder = [...standing].sort((a, b) => a.clockSec - b.clockSec || byTime(a, b));
+  return inOrder.flatMap(({ id, type, shirt, clockSec, playerId }) => {
     const scorer = whoIs(db, playerId);
     if (type === "assist" || !scorer) return [];
     const assist = standing.find(({ linkedGoalId }) => linkedGoalId === id);
     const assister = (assist && whoIs(db, assist.playerId)) ?? null;
-    return [{ id, own: type === "own_goal", shirt, clockSec, scorer, assister }];
+    return [
+      {
+        id,
+        own: type === "own_goal",
+        shirt,
+        clockSec,
+        scorer,
+        assister,
+        assistId: assist?.id ?? null,
+      },
+    ];
   });
 }
 
@@ -79,60 +96,79 @@ export function liveMatchView(
   groupId: string,
   sessionId: string,
 ): LiveMatch | null {
-  const queue = queueOf(db, sessionId).map((team) => lineupOf(db, team.shirt, team.playerIds));
+  const queue = queueOf(db, sessionId).map(({ shirt, playerIds }) =>
+    lineupOf(db, sessionId, shirt, playerIds),
+  );
   const played = matchesOf(db, sessionId);
   const latest = played.at(-1);
-  const regulationMin = latest ? latest.regulationSec / 60 : REGULATION_MIN.usual;
-  const keptBy = keptByAnother(db, userId, latest);
+  const either = {
+    regulationMin: latest ? latest.regulationSec / 60 : REGULATION_MIN.usual,
+    keeperIds: queue.flatMap(({ keepers }) => keepers.map(({ id }) => id)),
+    keptBy: keptByAnother(db, userId, latest),
+  };
 
   if (!latest || latest.state === "ended") {
     const [home, away, ...waiting] = queue;
     if (!home || !away) return null;
-    const justLeft = waiting.find(({ shirt }) =>
-      [latest?.homeShirt, latest?.awayShirt].includes(shirt),
-    );
     return {
+      ...either,
       number: (latest?.number ?? 0) + 1,
       clock: null,
-      regulationMin,
       home: { ...home, score: 0 },
       away: { ...away, score: 0 },
       goals: [],
       lastEvent: null,
       waiting,
-      lenders: justLeft?.people ?? [],
       leaving: null,
       decided: false,
-      keptBy,
     };
   }
 
   const { state, playedMs, clockAt, regulationSec, addedSec, homeShirt, awayShirt } = latest;
-  const events = standingEvents(db, latest.id).sort(byTime);
+  const events = standingEvents(db, latest.id);
   const score = scoreOf(latest, events);
-  const last = events.at(-1);
+  const side = (end: End): Side => ({
+    ...lineupOf(db, sessionId, latest[`${end}Shirt`], onCourt(db, latest, end)),
+    score: score[end],
+  });
+  const myId = membershipIdOf(groupId, userId);
+  const own = liveEvents(db, latest.id).filter((event) => isOwnAct(event, myId));
+  const last = own.sort(byTime).at(-1);
   const person = last && whoIs(db, last.playerId);
   const firstToTwo = db.get("groups", groupId)?.firstToTwo ?? false;
   return {
+    ...either,
     number: latest.number,
     clock: { state, playedMs, clockAt, regulationSec, addedSec },
-    regulationMin,
-    home: { ...lineupOf(db, homeShirt, latest.homePlayerIds), score: score.home },
-    away: { ...lineupOf(db, awayShirt, latest.awayPlayerIds), score: score.away },
+    home: side("home"),
+    away: side("away"),
     goals: goalsOf(db, events),
     lastEvent: last && person ? { ...last, person } : null,
     waiting: queue.filter(({ shirt }) => shirt !== homeShirt && shirt !== awayShirt),
-    lenders: [],
     leaving: whoLeaves(played.slice(0, -1), latest, score),
     decided: firstToTwo && Math.max(score.home, score.away) >= 2,
-    keptBy,
   };
 }
 
-export type Scoreline = Record<"home" | "away", Pick<Side, "shirt" | "score">>;
+/** Each team's own players, by shirt. */
+export function teamsView({ db }: Sight, sessionId: string) {
+  return queueOf(db, sessionId)
+    .sort((a, b) => a.shirt - b.shirt)
+    .map(({ shirt, playerIds }) => lineupOf(db, sessionId, shirt, playerIds));
+}
 
-export function scorelineView(sight: Sight, groupId: string, sessionId: string): Scoreline | null {
-  const live = liveMatchView(sight, groupId, sessionId);
-  const figures = ({ shirt, score }: Side) => ({ shirt, score });
-  return live && { home: figures(live.home), away: figures(live.away) };
+export type Scoreline = Record<End, Pick<Side, "shirt" | "score">>;
+
+/** Reads no people, since a goal's tap waits for it. */
+export function scorelineView({ db }: Sight, sessionId: string): Scoreline | null {
+  const latest = matchesOf(db, sessionId).at(-1);
+  if (!latest || latest.state === "ended") {
+    const [home, away] = queueOf(db, sessionId).map(({ shirt }) => ({ shirt, score: 0 }));
+    return home && away ? { home, away } : null;
+  }
+  const { home, away } = scoreOf(latest, standingEvents(db, latest.id));
+  return {
+    home: { shirt: latest.homeShirt, score: home },
+    away: { shirt: latest.awayShirt, score: away },
+  };
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Context } from "../engine/context";
 import { query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { personIn } from "../people/access";
@@ -7,11 +8,24 @@ import { MAX_ADDED_MIN, MAX_CLOCK_SEC, REGULATION_MIN } from "./clock";
 import { blowWhistle, matchNumber, nightCommand, preloadPeople, shirt } from "./night";
 import { matchesOf, queueOf } from "./queue";
 import { matchIdOf, MAX_TEAMS } from "./rows";
+import type { Match } from "./rows";
+import { liveEvents } from "./score";
 import { hasNoRepeats, playerIds } from "./teams";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    match_has_goals: true;
+  }
+}
 
 const lineUp = z.object({ shirt, playerIds });
 
-/** Two admins who kick off the same match make one. */
+/** Another phone went on with a match after it was called off. */
+function playOn(ctx: Context, { id, calledOffAt }: Match): void {
+  if (ctx.actedAt >= (calledOffAt ?? 0)) ctx.update("matches", id, { calledOffAt: null });
+}
+
+/** Two admins who kick off the same match make one. It takes the place of an earlier false start. */
 export const startMatch = nightCommand(
   {
     number: matchNumber,
@@ -24,10 +38,11 @@ export const startMatch = nightCommand(
       const everyone = [...home.playerIds, ...away.playerIds];
       if (home.shirt === away.shirt || !hasNoRepeats(everyone)) refuse("invalid");
       const id = matchIdOf(sessionId, number);
-      if (ctx.get("matches", id)) return;
+      const known = ctx.get("matches", id);
+      if (known && (known.calledOffAt === null || ctx.actedAt < known.calledOffAt)) return;
       preloadPeople(ctx, everyone);
       const resolved = (ids: string[]) => ids.map((each) => personIn(ctx, groupId, each).id);
-      ctx.insert("matches", {
+      const match: Match = {
         id,
         groupId,
         sessionId,
@@ -36,6 +51,7 @@ export const startMatch = nightCommand(
         awayShirt: away.shirt,
         homePlayerIds: resolved(home.playerIds),
         awayPlayerIds: resolved(away.playerIds),
+        offIds: [],
         regulationSec: regulationMin * 60,
         addedSec: 0,
         state: "running",
@@ -44,7 +60,26 @@ export const startMatch = nightCommand(
         playedMs: 0,
         clockAt: ctx.actedAt,
         scorerId: me.id,
-      });
+        calledOffAt: null,
+      };
+      if (known) ctx.update("matches", id, match);
+      else ctx.insert("matches", match);
+    },
+  },
+);
+
+/** A false start. A goal from any phone, or a later act on its clock, shows that it was played. */
+export const callOffMatch = nightCommand(
+  { number: matchNumber },
+  {
+    reads: ({ sessionId, number }) => [
+      query("matchEvents", { matchId: matchIdOf(sessionId, number) }),
+    ],
+    run(ctx, { sessionId, number }) {
+      const { id, clockAt, calledOffAt } = ctx.need("matches", matchIdOf(sessionId, number));
+      if (liveEvents(ctx, id).length > 0) ctx.object("match_has_goals");
+      else if (ctx.actedAt >= Math.max(clockAt, calledOffAt ?? 0))
+        ctx.update("matches", id, { calledOffAt: ctx.actedAt });
     },
   },
 );
@@ -65,17 +100,19 @@ export const setMatchClock = nightCommand(
       if (match.state === "ended" || ctx.actedAt < match.clockAt) return;
       const state = running ? "running" : "paused";
       ctx.update("matches", match.id, { state, playedMs, clockAt: ctx.actedAt });
+      playOn(ctx, match);
     },
   },
 );
 
-/** Carries the total, so that two admins who each add the same minute add one. */
+/** Carries the total, so that two admins who each add the same minute add one. The later wins. */
 export const setAddedTime = nightCommand(
-  { number: matchNumber, addedMin: z.int().min(1).max(MAX_ADDED_MIN) },
+  { number: matchNumber, addedMin: z.int().min(0).max(MAX_ADDED_MIN) },
   {
-    run(ctx, { sessionId, number, addedMin }) {
-      const match = ctx.need("matches", matchIdOf(sessionId, number));
-      ctx.update("matches", match.id, { addedSec: Math.max(match.addedSec, addedMin * 60) });
+    run(ctx, { groupId, sessionId, number, addedMin }) {
+      const { id } = ctx.need("matches", matchIdOf(sessionId, number));
+      if (isOvertaken(ctx, { table: "matches", id, groupId }, "addedSec")) return;
+      ctx.update("matches", id, { addedSec: addedMin * 60 });
     },
   },
 );
@@ -89,6 +126,7 @@ export const endMatch = nightCommand(
       const match = ctx.need("matches", matchIdOf(sessionId, number));
       if (match.endedAt !== null && ctx.actedAt < match.endedAt) return;
       blowWhistle(ctx, match, ctx.actedAt);
+      playOn(ctx, match);
       if (matchesOf(ctx, sessionId).at(-1)?.id !== match.id) return;
       // A team that this admin never saw waits behind the others.
       const turn = (each: number) => (queue.includes(each) ? queue.indexOf(each) : queue.length);

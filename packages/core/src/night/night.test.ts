@@ -156,7 +156,7 @@ describe("the queue", () => {
     await fc.goal(fc.p(4).id);
     await fc.end();
     expect(fc.order()).toEqual([1, 2, 0]);
-    expect(fc.live().lenders.map(({ name }) => name)).toEqual(["P01", "P02", "P03"]);
+    expect(fc.live().waiting[0].people.map(({ name }) => name)).toEqual(["P01", "P02", "P03"]);
     await fc.start();
     await fc.end();
     expect(fc.order()).toEqual([2, 0, 1]);

@@ -7,6 +7,7 @@ import type { InGame } from "../schedule/game";
 import { gameRecord } from "../schedule/game-record";
 import type { GameRecordInput } from "../schedule/game-record";
 import { playedMsAt } from "./clock";
+import { matchesOf } from "./queue";
 import { MAX_TEAMS } from "./rows";
 import type { Match } from "./rows";
 
@@ -45,7 +46,7 @@ export function blowWhistle(ctx: Context, match: Match, at: number): void {
 }
 
 function unfinished(ctx: Context, sessionId: string): Match[] {
-  return ctx.where("matches", { sessionId }).filter(({ state }) => state !== "ended");
+  return matchesOf(ctx, sessionId).filter(({ state }) => state !== "ended");
 }
 
 /** Keeps the game's flags, which the schedule reads, true to its matches. */
@@ -56,12 +57,13 @@ function settle(ctx: Context, sessionId: string): void {
   }
   ctx.update("sessions", sessionId, {
     matchRunning: unfinished(ctx, sessionId).length > 0,
-    hasResult: ctx.where("matches", { sessionId }).some(({ state }) => state === "ended"),
+    hasResult: matchesOf(ctx, sessionId).some(({ state }) => state === "ended"),
   });
 }
 
 export const gameFollowsMatches = whenSaved("matches", (ctx, match, before) => {
-  if (match.state !== before?.state) settle(ctx, match.sessionId);
+  if (match.state !== before?.state || match.calledOffAt !== before.calledOffAt)
+    settle(ctx, match.sessionId);
 });
 
 export const finishedGameEndsMatches = whenSaved("sessions", (ctx, game) => {

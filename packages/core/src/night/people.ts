@@ -1,5 +1,6 @@
 import { hostOf } from "../attendance/list-views";
 import { attendanceIdOf } from "../attendance/rows";
+import type { Attendance } from "../attendance/rows";
 import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 
@@ -16,20 +17,19 @@ export function whoAre(db: Reader, membershipIds: readonly string[]): Membership
 
 export const hostView = ({ db }: Sight, guest: Membership) => hostOf(db, guest);
 
-export const isKeeper = (person: Membership) =>
-  person.kind === "keeper" || person.position === "GK";
-
 /** In this game, which may not be their usual position. */
 export function playsInGoal(db: Reader, sessionId: string, person: Membership): boolean {
   const attendance = db.get("attendances", attendanceIdOf(sessionId, person.id));
   return person.kind === "keeper" || (attendance?.inGoal ?? person.position === "GK");
 }
 
-/** The ids of those who are checked in, in order of arrival. */
+export const isThere = ({ checkedIn, wentHome }: Attendance) => checkedIn && !wentHome;
+
+/** The ids of those who are there, in order of arrival. */
 export function arrivals(db: Reader, sessionId: string): string[] {
   return db
     .where("attendances", { sessionId })
-    .filter(({ checkedIn }) => checkedIn)
+    .filter(isThere)
     .sort((a, b) => (a.arrivedAt ?? 0) - (b.arrivedAt ?? 0))
     .map(({ membershipId }) => membershipId);
 }

@@ -25,9 +25,11 @@ export interface Match {
   number: number;
   homeShirt: number;
   awayShirt: number;
-  /** Who played, borrowed players included. Teams change during a night; these do not shrink. */
+  /** Who played, borrowed players included. Teams change during a night; these keep everyone. */
   homePlayerIds: string[];
   awayPlayerIds: string[];
+  /** Those of them who came off: they went home, or were borrowed until a latecomer came. */
+  offIds: string[];
   regulationSec: number;
   addedSec: number;
   state: "running" | "paused" | "ended";
@@ -38,6 +40,8 @@ export interface Match {
   clockAt: number;
   /** The admin who keeps its score: whoever kicked off, until another takes over. */
   scorerId: string | null;
+  /** A false start counts for nothing. Its row stays for the goals that another phone may hold. */
+  calledOffAt: number | null;
 }
 
 export interface MatchEvent {
@@ -53,6 +57,8 @@ export interface MatchEvent {
   linkedGoalId: string | null;
   /** The goal from another phone that this looks like. It counts only once an admin says that it is another. */
   twinOf: string | null;
+  /** The admin who recorded it, and alone can undo it. Null where that was not kept. */
+  recordedBy: string | null;
   deleted: boolean;
   createdAt: number;
 }

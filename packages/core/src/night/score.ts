@@ -34,3 +34,6 @@ export function scoreOf(match: Match, standing: readonly MatchEvent[]): Score {
     away: goals(match.awayShirt, match.homeShirt),
   };
 }
+
+export const isOwnAct = ({ recordedBy }: MatchEvent, membershipId: string) =>
+  (recordedBy ?? membershipId) === membershipId;

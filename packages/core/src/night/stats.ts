@@ -3,6 +3,7 @@ import type { Membership } from "../people/rows";
 import { byName } from "../people/views";
 import type { Session } from "../schedule/rows";
 import { whoAre, whoIs } from "./people";
+import { matchesOf } from "./queue";
 import { scoreOf, standingEvents } from "./score";
 
 export const CATEGORIES = ["goals", "assists", "wins"] as const;
@@ -37,7 +38,7 @@ export function tallyNight(db: Reader, sessionId: string): Map<Membership, Tally
     tally[what] += 1;
     tallies.set(person, tally);
   };
-  for (const match of db.where("matches", { sessionId })) {
+  for (const match of matchesOf(db, sessionId)) {
     if (match.state !== "ended") continue;
     const { homePlayerIds, awayPlayerIds } = match;
     const events = standingEvents(db, match.id);

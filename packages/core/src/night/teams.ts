@@ -8,8 +8,9 @@ import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { missingForDraw } from "./draw";
 import type { Draw } from "./draw";
+import { joinTeam, takeOffAbsent, underWay } from "./line-ups";
 import { nightCommand, preloadPeople } from "./night";
-import { arrivals, whoAre } from "./people";
+import { arrivals, isThere, whoAre } from "./people";
 import { matchesOf, queueOf } from "./queue";
 import { MAX_TEAM_SIZE, MAX_TEAMS, teamIdOf } from "./rows";
 import type { Team } from "./rows";
@@ -47,30 +48,17 @@ function replaceTeams(ctx: Context, game: Session, draw: Draw): void {
   });
 }
 
-const underWay = (ctx: Context, sessionId: string) =>
-  ctx.where("matches", { sessionId }).find(({ state }) => state !== "ended");
-
-/** Joins the short team, on court too if it is playing, or starts one at the end of the queue. */
+/** Joins the first short team, or starts one at the end of the queue. */
 function seatLatecomer(ctx: Context, game: Session, membershipId: string): void {
   const { playersPerTeam } = ctx.need("groups", game.groupId);
   const queue = queueOf(ctx, game.id);
   const short = queue.find((team) => team.playerIds.length < playersPerTeam);
-  if (!short) {
-    const shirt = Math.max(-1, ...queue.map((team) => team.shirt)) + 1;
-    if (shirt < MAX_TEAMS) addTeam(ctx, game, shirt, [membershipId]);
-    return;
-  }
-  ctx.update("teams", short.id, { playerIds: [...short.playerIds, membershipId] });
-  const match = underWay(ctx, game.id);
-  if (!match || [...match.homePlayerIds, ...match.awayPlayerIds].includes(membershipId)) return;
-  for (const side of ["home", "away"] as const) {
-    if (match[`${side}Shirt`] !== short.shirt) continue;
-    const lineUp = `${side}PlayerIds` as const;
-    ctx.update("matches", match.id, { [lineUp]: [...match[lineUp], membershipId] });
-  }
+  const shirt = Math.max(-1, ...queue.map((team) => team.shirt)) + 1;
+  if (short) joinTeam(ctx, short, membershipId);
+  else if (shirt < MAX_TEAMS) addTeam(ctx, game, shirt, [membershipId]);
 }
 
-/** Leaves everyone who is checked in on one team, and nobody else on any. */
+/** Leaves everyone who is there on one team, and nobody else on any. */
 function seatArrivals(ctx: Context, game: Session): void {
   const unseated = new Set(arrivals(ctx, game.id));
   // As after a postponement. Left standing, the empty teams would fill in order of arrival.
@@ -78,6 +66,7 @@ function seatArrivals(ctx: Context, game: Session): void {
     replaceTeams(ctx, ctx.update("sessions", game.id, { drawn: false }), []);
     return;
   }
+  takeOffAbsent(ctx, game.id, unseated);
   const queue = queueOf(ctx, game.id);
   preloadPeople(
     ctx,
@@ -122,7 +111,7 @@ export const confirmDraw = nightCommand(
 );
 
 export const teamsFollowCheckIns = whenSaved("attendances", (ctx, attendance, before) => {
-  if (attendance.checkedIn === (before?.checkedIn ?? false)) return;
+  if (isThere(attendance) === (!!before && isThere(before))) return;
   const game = ctx.get("sessions", attendance.sessionId);
   if (game?.drawn) seatArrivals(ctx, game);
 });

@@ -1,6 +1,16 @@
 import type { Topic } from "../engine/topic";
+import { correctGoal, strikeEvent } from "./corrections";
 import { judgeTwinGoal, recordAssist, recordGoal, undoEvent } from "./events";
-import { endMatch, setAddedTime, setMatchClock, startMatch, takeOverScore } from "./matches";
+import { checkOutForgetsGoingHome, setWentHome } from "./going-home";
+import { borrowPlayer } from "./line-ups";
+import {
+  callOffMatch,
+  endMatch,
+  setAddedTime,
+  setMatchClock,
+  startMatch,
+  takeOverScore,
+} from "./matches";
 import { endNight, finishedGameEndsMatches, gameFollowsMatches } from "./night";
 import { playedNightsStand } from "./played";
 import { matches, matchEvents, teams } from "./rows";
@@ -10,18 +20,24 @@ export const night = {
   tables: { teams, matches, matchEvents },
   commands: {
     confirmDraw,
+    setWentHome,
     startMatch,
+    callOffMatch,
+    borrowPlayer,
     setMatchClock,
     setAddedTime,
     recordGoal,
     recordAssist,
     undoEvent,
+    strikeEvent,
+    correctGoal,
     judgeTwinGoal,
     takeOverScore,
     endMatch,
     endNight,
   },
   reactions: [
+    checkOutForgetsGoingHome,
     teamsFollowCheckIns,
     teamsFollowLinks,
     teamsFollowKickOff,

@@ -23,6 +23,7 @@ const WHO_MAY = {
     takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
     openCall closeCall acceptOffer declineOffer
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
+    setWentHome callOffMatch borrowPlayer strikeEvent correctGoal
     judgeTwinGoal takeOverScore endMatch endNight`,
   player: `leaveGroup answerGroupOffer openGroup playInGoal answer checkIn addGuest seeGame markAway cancelAway
     takeOverName giveNameBack sendMessage readChat`,

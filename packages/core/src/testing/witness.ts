@@ -61,6 +61,7 @@ const TRACES: { [Name in CommandName]?: Trace<Name> } = {
       ({ id }) => id === db.get("matchEvents", made.input.eventId)?.sessionId,
     ),
   undoEvent: (db, { input }) => !!db.get("matchEvents", input.eventId)?.deleted,
+  strikeEvent: (db, { input }) => !!db.get("matchEvents", input.eventId)?.deleted,
   endMatch: (db, made) =>
     nightsOf(db, made).some(
       (game) =>
@@ -84,6 +85,12 @@ function isUndo(made: Made, records: Made[]): boolean {
     made.command === "checkInMany" && previous?.input.membershipIds === made.input.membershipIds;
   return isAll || !!made.input.undoes;
 }
+
+const wasCalledOff = ({ input: { sessionId, number } }: Made, records: Made[]) =>
+  records.some(
+    ({ command, input }) =>
+      command === "callOffMatch" && input.sessionId === sessionId && input.number === number,
+  );
 
 /** The simulation's law of records: each one made by someone who kept the right is on the server. */
 export class Witness {
@@ -147,6 +154,7 @@ export class Witness {
     // A group goes with the account of its last member.
     const records = [...this.accepted].filter(({ groupId }) => this.db.get("groups", groupId));
     for (const made of records) {
+      if (made.command === "endMatch" && wasCalledOff(made, records)) continue;
       const trace = TRACES[made.command as CommandName] as
         ((db: Reader, made: Made) => boolean) | undefined;
       must(trace?.(this.db, made) ?? true, `${made.command} is on the server, on its own date`);

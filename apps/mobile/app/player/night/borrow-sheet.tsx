@@ -10,14 +10,10 @@ type Props = { match: MatchInHand; shirt: number; playersPerTeam: number };
 
 export function BorrowSheet({ match, shirt, playersPerTeam }: Props) {
   const { t } = useTranslation();
-  const { loans, change } = match.court;
-  const side = match.home.shirt === shirt ? match.home : match.away;
-  const close = () => change({ sheet: null });
-
-  function toggle(id: string) {
-    const { [id]: wears, ...others } = loans;
-    change({ loans: wears === shirt ? others : { ...others, [id]: shirt } });
-  }
+  const { home, away } = match;
+  const [side, other] = home.shirt === shirt ? [home, away] : [away, home];
+  const close = () => match.court.change({ sheet: null });
+  const playsFor = ({ people }: typeof side, id: string) => people.some((each) => each.id === id);
 
   return (
     <Sheet
@@ -27,15 +23,23 @@ export function BorrowSheet({ match, shirt, playersPerTeam }: Props) {
       onClose={close}
       footer={<Button title={t("common.done")} onPress={close} />}
     >
-      {match.lenders.map((person) => (
-        <ListRow
-          key={person.id}
-          title={playerName(person)}
-          checked={loans[person.id] === shirt}
-          disabled={loans[person.id] !== shirt && side.people.length >= playersPerTeam}
-          onPress={() => toggle(person.id)}
-        />
-      ))}
+      {/* The team that just left comes first: it has the longest wait. */}
+      {[...match.waiting].reverse().flatMap((team) =>
+        team.people.map((person) => {
+          const borrowed = playsFor(side, person.id);
+          const full = side.people.length >= playersPerTeam;
+          return (
+            <ListRow
+              key={person.id}
+              title={playerName(person)}
+              subtitle={teamName(team.shirt)}
+              checked={borrowed}
+              disabled={!borrowed && (full || playsFor(other, person.id))}
+              onPress={() => match.borrow(person.id, shirt, !borrowed)}
+            />
+          );
+        }),
+      )}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from "@/component/button";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
+import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
@@ -77,9 +78,17 @@ function DrawnTeams({ night: { group, game } }: { night: Night }) {
     >
       <AbsentKeepers groupId={group.id} sessionId={game.id} />
       {draw.outdated && <Banner tone="warn" text={t("night.draw.outdated")} />}
-      <Text variant="caption" aria-live="polite" className="min-h-10">
-        {t(draw.picked ? "night.draw.pickOther" : "night.draw.hint")}
-      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="caption" aria-live="polite" className="min-h-20 flex-1">
+          {t(draw.picked ? "night.draw.pickOther" : "night.draw.hint")}
+        </Text>
+        <Button
+          small
+          variant="action"
+          title={t("night.draw.even")}
+          onPress={() => draw.even() || showToast({ text: t("night.draw.evenAlready") })}
+        />
+      </View>
       <DrawBoard draw={draw} playersPerTeam={group.playersPerTeam} />
     </Screen>
   );

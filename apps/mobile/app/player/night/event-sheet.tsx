@@ -7,6 +7,7 @@ import { showToast } from "@/component/toast";
 import { afterPaint } from "@/data/looks";
 import { scoreText } from "./scoreboard";
 import { teamName } from "./shirt";
+import { sendHome } from "./teams-sheet";
 import { clockText } from "./use-clock";
 import type { CourtSheet } from "./use-court";
 import type { MatchInHand } from "./use-match";
@@ -112,6 +113,12 @@ export function EventSheet({ match, sheet }: Props) {
         />
       }
     >
+      <ListRow
+        icon="exit-outline"
+        title={t("night.teams.wentHome")}
+        subtitle={t("night.teams.keeps")}
+        onPress={() => sendHome(match.ids, player, side.shirt) && close()}
+      />
       <ListRow
         icon="arrow-undo"
         title={t("night.live.undo")}

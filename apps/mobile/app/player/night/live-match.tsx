@@ -1,23 +1,26 @@
 import { liveMatchView } from "@pelada/core";
 import type { LiveMatch, Night } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Header } from "@/component/header";
+import { IconButton } from "@/component/icon-button";
 import { Pane, Screen } from "@/component/screen";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { useScreenAwake } from "@/services/keep-awake";
+import { CorrectionSheet } from "./correction-sheet";
 import type { NightIds } from "./ids";
 import { NightActions } from "./night-actions";
 import { NoNight } from "./no-night";
 import { GoalLog, NextUp, Players } from "./on-court";
-import { BeforeKickOff, ClockButtons, RefereeSheets } from "./referee";
+import { BeforeKickOff, BetweenMatches, ClockButtons, RefereeSheets } from "./referee";
 import { Scoreboard } from "./scoreboard";
+import { TeamsSheet } from "./teams-sheet";
 import { SameGoal, TakeOver } from "./two-phones";
 import { useFinalWhistle } from "./use-final-whistle";
 import { useMatch } from "./use-match";
@@ -43,21 +46,38 @@ export function LiveMatchScreen({ route }: StaticScreenProps<NightIds>) {
   );
 }
 
-function Court({ night: { group, game, admin }, live }: { night: Night; live: LiveMatch }) {
+function Court({ night, live }: { night: Night; live: LiveMatch }) {
   const { t } = useTranslation();
+  const { group, game, admin } = night;
+  const { playersPerTeam } = group;
   const ids = { groupId: group.id, sessionId: game.id };
-  const match = useMatch(ids, live);
+  const match = useMatch(ids, live, playersPerTeam);
   const scoring = admin && !live.keptBy;
   const timeUp = useFinalWhistle(live.clock, scoring);
   const refused = useStatus(({ outbox }) => outbox.some(({ state }) => state === "refused"));
   useScreenAwake();
 
   const { clock, court, keptBy } = match;
-  const { playersPerTeam } = group;
   const { change } = court;
   const choose = useCallback(
     (playerId: string) => change({ sheet: { kind: "player", playerId } }),
     [change],
+  );
+  const closeSheet = () => change({ sheet: null });
+  const corner = useMemo(
+    () => (
+      <>
+        {refused && <SyncBadge dark />}
+        <IconButton
+          icon="people"
+          color="white"
+          label={t("night.teams.title")}
+          caption={t("night.teams.title")}
+          onPress={() => change({ sheet: { kind: "teams" } })}
+        />
+      </>
+    ),
+    [refused, change, t],
   );
 
   return (
@@ -66,12 +86,8 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
       ground="navy"
       header={
         <>
-          <Header
-            dark
-            title={t("night.match", { number: match.number })}
-            right={refused && <SyncBadge dark />}
-          />
-          <Scoreboard {...ids} clock={clock} regulationMin={match.regulationMin} />
+          <Header dark title={t("night.match", { number: match.number })} right={corner} />
+          <Scoreboard sessionId={game.id} clock={clock} regulationMin={match.regulationMin} />
         </>
       }
     >
@@ -81,7 +97,14 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
         ground="navy"
         footer={
           admin &&
-          (keptBy ? <TakeOver ids={ids} keptBy={keptBy} /> : <ClockButtons match={match} />)
+          (keptBy ? (
+            <TakeOver ids={ids} keptBy={keptBy} />
+          ) : (
+            <>
+              {!clock && <BetweenMatches match={match} night={night} />}
+              <ClockButtons match={match} />
+            </>
+          ))
         }
       >
         <View className="-mt-2 flex-row gap-2">
@@ -90,9 +113,10 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
               <Players
                 side={match[end]}
                 goals={match.goals}
+                keeperIds={match.keeperIds}
                 onPress={scoring ? choose : undefined}
               />
-              {scoring && match.lenders.length > 0 && live[end].people.length < playersPerTeam && (
+              {scoring && match.mayBorrow(match[end]) && (
                 <Button
                   variant="outline"
                   color="sky"
@@ -105,6 +129,15 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
             </View>
           ))}
         </View>
+        {scoring && !!clock?.addedSec && (
+          <Button
+            small
+            variant="outline"
+            color="sky"
+            title={t("night.live.takeBackMinute")}
+            onPress={match.takeBackMinute}
+          />
+        )}
         {game.cancelledAt !== null && (
           <Banner
             tone="warn"
@@ -114,8 +147,19 @@ function Court({ night: { group, game, admin }, live }: { night: Night; live: Li
         {admin && <SameGoal ids={ids} />}
         <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
         <GoalLog goals={match.goals} />
-        {scoring && !clock && <BeforeKickOff match={match} ids={ids} />}
+        {scoring && !clock && <BeforeKickOff match={match} />}
+        {admin && (game.hasResult || match.goals.length > 0) && (
+          <Button
+            variant="text"
+            color="sky"
+            icon="create-outline"
+            title={t("night.correct.open")}
+            onPress={() => change({ sheet: { kind: "correction" } })}
+          />
+        )}
       </Pane>
+      {court.sheet?.kind === "teams" && <TeamsSheet night={night} onClose={closeSheet} />}
+      {court.sheet?.kind === "correction" && <CorrectionSheet ids={ids} onClose={closeSheet} />}
       {scoring && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
     </Screen>
   );

@@ -1,16 +1,18 @@
 import { nightSummaryView } from "@pelada/core";
 import type { Leaders } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Header } from "@/component/header";
+import { IconButton } from "@/component/icon-button";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { Wordmark } from "@/component/wordmark";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
+import { CorrectionSheet } from "./correction-sheet";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";
@@ -42,6 +44,7 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
   const { groupId, sessionId, night } = useNight(route.params);
   const { results, scorers, assisters } = useView(nightSummaryView, sessionId);
   const picture = useRef<View>(null);
+  const [correcting, setCorrecting] = useState(false);
   const title = t("night.summary.title");
 
   if (!night) return <NoNight title={title} reason="missing" />;
@@ -52,8 +55,26 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
   return (
     <Screen
       header={<Header title={title} right={<SyncBadge />} />}
-      footer={<SharePictureButton view={picture} name={`pelada-${game.date}`} />}
+      footer={
+        <View className="flex-row items-center gap-3">
+          {night.admin && (
+            <IconButton
+              icon="create-outline"
+              color="primary"
+              label={t("night.correct.open")}
+              caption={t("night.correct.short")}
+              onPress={() => setCorrecting(true)}
+            />
+          )}
+          <View className="flex-1">
+            <SharePictureButton view={picture} name={`pelada-${game.date}`} />
+          </View>
+        </View>
+      }
     >
+      {correcting && (
+        <CorrectionSheet ids={{ groupId, sessionId }} onClose={() => setCorrecting(false)} />
+      )}
       {night.admin && <SameGoal ids={{ groupId, sessionId }} />}
       {/* The picture has square corners; only the screen rounds them. */}
       <View className="overflow-hidden rounded-2xl">

@@ -1,4 +1,3 @@
-import { isKeeper } from "@pelada/core";
 import type { Goal, Lineup, Membership, Side } from "@pelada/core";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { colors } from "@/component/colors";
 import { Icon } from "@/component/icon";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
+import { goalText } from "./correct";
 import { Shirt, shirtLook, teamName } from "./shirt";
 import { clockText } from "./use-clock";
 import { playerName } from "./player-name";
@@ -14,6 +14,7 @@ import { playerName } from "./player-name";
 type PlayerProps = {
   person: Membership;
   shirt: number;
+  keeper: boolean;
   /** How many goals they have in this match. */
   count: number;
   /** Left out for those who only watch. */
@@ -21,10 +22,10 @@ type PlayerProps = {
 };
 
 // Each row is memoized, so that a goal redraws its scorer and adds one line to the log.
-const Player = memo(function Player({ person, shirt, count, onPress }: PlayerProps) {
+const Player = memo(function Player({ person, shirt, keeper, count, onPress }: PlayerProps) {
   const { t } = useTranslation();
   const Row = onPress ? Pressable : View;
-  const notes = [isKeeper(person) && t("night.keeper"), count && t("night.goals", { count })];
+  const notes = [keeper && t("night.keeper"), count && t("night.goals", { count })];
   const label = [playerName(person), ...notes].filter(Boolean).join(", ");
   return (
     <Row
@@ -32,7 +33,7 @@ const Player = memo(function Player({ person, shirt, count, onPress }: PlayerPro
       className={`min-h-12 flex-row items-center gap-1 rounded-xl border-l-4 bg-slate px-2 ${onPress ? "active:opacity-60" : ""}`}
       style={{ borderLeftColor: colors[shirtLook(shirt).fill] }}
     >
-      {isKeeper(person) && <Icon name="hand-left" size={14} color="mist" />}
+      {keeper && <Icon name="hand-left" size={14} color="mist" />}
       <Text variant="strong" color="white" numberOfLines={2} className="flex-1 leading-5">
         {playerName(person)}
       </Text>
@@ -46,15 +47,19 @@ const Player = memo(function Player({ person, shirt, count, onPress }: PlayerPro
   );
 });
 
-type PlayersProps = { side: Side; goals: Goal[] } & Pick<PlayerProps, "onPress">;
+type PlayersProps = { side: Side; goals: Goal[]; keeperIds: string[] } & Pick<
+  PlayerProps,
+  "onPress"
+>;
 
-export function Players({ side: { shirt, people }, goals, onPress }: PlayersProps) {
+export function Players({ side: { shirt, people }, goals, keeperIds, onPress }: PlayersProps) {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t("night.team", { team: teamName(shirt) })} className="gap-1.5">
       {people.map((person) => {
         const count = goals.filter(({ own, scorer }) => !own && scorer.id === person.id).length;
-        return <Player key={person.id} {...{ person, shirt, count, onPress }} />;
+        const keeper = keeperIds.includes(person.id);
+        return <Player key={person.id} {...{ person, shirt, keeper, count, onPress }} />;
       })}
     </View>
   );
@@ -99,7 +104,7 @@ const GoalLine = memo(function GoalLine({ own, shirt, clockSec, scorer, assister
         {clockText(clockSec)}
       </Text>
       <Text variant="caption" color="white" className="flex-1">
-        {t(own ? "night.event.own_goal" : "night.event.goal", { name: playerName(scorer) })}
+        {goalText({ own, scorer })}
         {` (${teamName(shirt)})`}
         {assister && ` · ${t("night.event.assist", { name: playerName(assister) })}`}
       </Text>

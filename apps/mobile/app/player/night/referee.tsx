@@ -1,4 +1,5 @@
 import { REGULATION_MIN } from "@pelada/core";
+import type { Night } from "@pelada/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,8 +11,8 @@ import { Stepper } from "@/component/stepper";
 import { act } from "@/data/ops";
 import { BorrowSheet } from "./borrow-sheet";
 import { EventSheet } from "./event-sheet";
-import type { NightIds } from "./ids";
 import { canAddTime, ResultSheet } from "./result-sheet";
+import { shareTeams } from "./teams-sheet";
 import type { MatchInHand } from "./use-match";
 
 export function ClockButtons({ match }: { match: MatchInHand }) {
@@ -50,7 +51,14 @@ export function ClockButtons({ match }: { match: MatchInHand }) {
   );
 }
 
-export function BeforeKickOff({ match, ids }: { match: MatchInHand; ids: NightIds }) {
+/** In the footer, so that neither needs scrolling. */
+export function BetweenMatches({
+  match: { ids, number },
+  night,
+}: {
+  match: MatchInHand;
+  night: Night;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -64,6 +72,25 @@ export function BeforeKickOff({ match, ids }: { match: MatchInHand; ids: NightId
       navigation.dispatch(StackActions.replace("NightSummary", ids));
   }
 
+  const pill = { small: true, variant: "outline", color: "white", className: "grow" } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button {...pill} title={t("night.teams.share")} onPress={() => shareTeams(night)} />
+      {number === 1 ? (
+        <Button
+          {...pill}
+          title={t("night.draw.redraw")}
+          onPress={() => navigation.dispatch(StackActions.replace("Draw", ids))}
+        />
+      ) : (
+        <Button {...pill} title={t("night.live.endNight")} onPress={() => void endNight()} />
+      )}
+    </View>
+  );
+}
+
+export function BeforeKickOff({ match }: { match: MatchInHand }) {
+  const { t } = useTranslation();
   return (
     <>
       <Card>
@@ -77,23 +104,6 @@ export function BeforeKickOff({ match, ids }: { match: MatchInHand; ids: NightId
         />
       </Card>
       <PermissionOffer text={t("night.live.allowEndNotice")} />
-      {match.number === 1 ? (
-        <Button
-          variant="outline"
-          color="white"
-          icon="shuffle"
-          title={t("night.draw.redraw")}
-          onPress={() => navigation.dispatch(StackActions.replace("Draw", ids))}
-        />
-      ) : (
-        <Button
-          variant="outline"
-          color="white"
-          icon="flag"
-          title={t("night.live.endNight")}
-          onPress={() => void endNight()}
-        />
-      )}
     </>
   );
 }
@@ -108,6 +118,7 @@ export function RefereeSheets({ match, timeUp, playersPerTeam }: SheetsProps) {
     ...(match.decided ? [`goal ${match.goals.at(-1)?.id ?? ""}`] : []),
   ].filter((reason) => !playedOn.includes(reason));
 
+  if (sheet?.kind === "teams" || sheet?.kind === "correction") return null;
   if (sheet?.kind === "borrow") {
     return <BorrowSheet match={match} shirt={sheet.shirt} playersPerTeam={playersPerTeam} />;
   }

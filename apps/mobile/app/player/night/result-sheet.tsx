@@ -87,6 +87,20 @@ export function ResultSheet({ match, timeUp, onPlayOn }: Props) {
           {t("night.result.next", { home: nextHome, away: nextAway })}
         </Text>
       )}
+      {match.goals.length === 0 && (
+        <View className="flex-row items-center gap-2 border-t border-line pt-3">
+          <Text variant="caption" className="flex-1">
+            {t("night.result.falseStart")}
+          </Text>
+          <Button
+            small
+            variant="outline"
+            color="danger"
+            title={t("night.result.callOff")}
+            onPress={match.callOff}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -8,7 +8,6 @@ import { Text } from "@/component/text";
 import { isUnsent, useOps } from "@/data/ops";
 import { useHeldUp, useStatus } from "@/data/status";
 import { useView } from "@/data/views";
-import type { NightIds } from "./ids";
 import { Shirt, teamName } from "./shirt";
 import { clockText, useSecondsLeft } from "./use-clock";
 
@@ -64,7 +63,13 @@ function UnsentEvents() {
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
   const heldUp = useHeldUp();
-  const ops = useOps("recordGoal", "recordAssist", "undoEvent").filter(isUnsent);
+  const ops = useOps(
+    "recordGoal",
+    "recordAssist",
+    "undoEvent",
+    "strikeEvent",
+    "correctGoal",
+  ).filter(isUnsent);
   const count = new Set(ops.map(({ input }) => input.eventId)).size;
   if (count > 0) {
     const icon = online ? "cloud-upload" : "cloud-offline";
@@ -82,9 +87,11 @@ function UnsentEvents() {
 export const scoreText = (home: Side, away: Side) =>
   `${teamName(home.shirt)} ${home.score} × ${away.score} ${teamName(away.shirt)}`;
 
+type ScoreProps = TimerProps & { sessionId: string };
+
 /** Watches the score itself, so that a goal can show here before the rest is redrawn. */
-function Score({ groupId, sessionId, ...timer }: NightIds & TimerProps) {
-  const score = useView(scorelineView, groupId, sessionId);
+function Score({ sessionId, ...timer }: ScoreProps) {
+  const score = useView(scorelineView, sessionId);
   if (!score) return null;
   return (
     <View
@@ -100,7 +107,7 @@ function Score({ groupId, sessionId, ...timer }: NightIds & TimerProps) {
   );
 }
 
-export function Scoreboard(match: NightIds & TimerProps) {
+export function Scoreboard(match: ScoreProps) {
   return (
     <View className="px-4">
       <Score {...match} />

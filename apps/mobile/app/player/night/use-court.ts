@@ -8,6 +8,8 @@ export type CourtSheet =
   /** Which goal did this player assist? */
   | { kind: "assisted"; playerId: string }
   | { kind: "borrow"; shirt: number }
+  | { kind: "teams" }
+  | { kind: "correction" }
   | { kind: "result" };
 
 /** What the live screen holds about one match, apart from its rows. */

@@ -1,4 +1,4 @@
-import { drawTeams, redrawTeams, swapPlayers } from "@pelada/core";
+import { drawTeams, evenTeams, redrawTeams, swapPlayers } from "@pelada/core";
 import type { RatedEntrant } from "@pelada/core";
 import { useState } from "react";
 
@@ -40,6 +40,13 @@ export function useDraw(entrants: RatedEntrant[], playersPerTeam: number) {
     toggleLock: (id: string) => {
       const others = locked.filter((each) => shirtOf(each) !== shirtOf(id));
       setLocked(locked.includes(id) ? others : [...others, id]);
+    },
+    /** Says whether any swap helped. */
+    even: () => {
+      const evened = evenTeams({ entrants: drawn, playersPerTeam, locked }, teams);
+      setDraw({ drawn, teams: evened });
+      setPicked(null);
+      return evened !== teams;
     },
     redraw: () => {
       const locks = Object.fromEntries(locked.map((id) => [id, shirtOf(id)]));

@@ -8,22 +8,28 @@ import { useCourt } from "./use-court";
 const lineUp = ({ shirt, people }: Side) => ({ shirt, playerIds: people.map(({ id }) => id) });
 
 /** The match as the admin sees it, with their choices before kick-off, and what they can do. */
-export function useMatch(ids: NightIds, live: LiveMatch) {
+export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number) {
   const court = useCourt(ids.sessionId, live.number);
   const { clock } = live;
   const aim = { ...ids, number: live.number };
-  const withLoans = (side: Side): Side => ({
-    ...side,
-    people: [...side.people, ...live.lenders.filter(({ id }) => court.loans[id] === side.shirt)],
-  });
+  const lenders = live.waiting.flatMap(({ people }) => people);
+  /** Until kick-off a loan is only this phone's choice, and gives way to a latecomer. */
+  function withLoans(side: Side): Side {
+    const room = Math.max(playersPerTeam - side.people.length, 0);
+    const loans = lenders.filter(({ id }) => court.loans[id] === side.shirt).slice(0, room);
+    return clock ? side : { ...side, people: [...side.people, ...loans] };
+  }
   const [home, away] = [withLoans(live.home), withLoans(live.away)];
   const regulationMin = court.regulationMin ?? live.regulationMin;
   const playedMs = () => (clock ? playedMsAt(clock, serverNow()) : 0);
 
   const start = { ...aim, home: lineUp(home), away: lineUp(away), regulationMin };
+  const addTime = (minutes: number) =>
+    act("setAddedTime", { ...aim, addedMin: (clock?.addedSec ?? 0) / 60 + minutes });
 
   return {
     ...live,
+    ids,
     home,
     away,
     regulationMin,
@@ -31,7 +37,19 @@ export function useMatch(ids: NightIds, live: LiveMatch) {
     kickOff: () => act("startMatch", start),
     setRunning: (running: boolean) =>
       act("setMatchClock", { ...aim, running, playedMs: playedMs() }),
-    addMinute: () => act("setAddedTime", { ...aim, addedMin: (clock?.addedSec ?? 0) / 60 + 1 }),
+    addMinute: () => addTime(1),
+    takeBackMinute: () => addTime(-1),
+    callOff: () => {
+      if (act("callOffMatch", aim)) court.change({ sheet: null, playedOn: [] });
+    },
+    /** It is short of players, or has borrowed one, and somebody is waiting. */
+    mayBorrow: ({ people }: Side) =>
+      lenders.some(({ id }) => people.length < playersPerTeam || people.some((on) => on.id === id)),
+    borrow: (membershipId: string, shirt: number, borrowed: boolean) => {
+      const { [membershipId]: _, ...others } = court.loans;
+      if (clock) act("borrowPlayer", { ...aim, membershipId, shirt, borrowed });
+      else court.change({ loans: borrowed ? { ...others, [membershipId]: shirt } : others });
+    },
     /** Kicks off, if nobody had. Gives the goal's id, or null if it was refused. */
     score: (membershipId: string, shirt: number, own: boolean) => {
       const goal = { eventId: newId(), membershipId, shirt, own };

@@ -33,6 +33,7 @@ export const attendances = pgTable(
     droppedLate: boolean().notNull(),
     checkedIn: boolean().notNull(),
     arrivedAt: instant(),
+    wentHome: boolean().notNull().default(false),
     checkInAt: instant(),
     checkInBy: uuid(),
     version: version().notNull(),

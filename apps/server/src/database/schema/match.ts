@@ -45,6 +45,7 @@ export const matches = pgTable(
     awayShirt: integer().notNull(),
     homePlayerIds: playerIds(),
     awayPlayerIds: playerIds(),
+    offIds: playerIds().default([]),
     regulationSec: integer().notNull(),
     addedSec: integer().notNull(),
     state: text().$type<Match["state"]>().notNull(),
@@ -53,6 +54,7 @@ export const matches = pgTable(
     playedMs: integer().notNull(),
     clockAt: instant().notNull(),
     scorerId: uuid(),
+    calledOffAt: instant(),
   },
   (table) => [
     byVersion(table.groupId, table.version),
@@ -72,6 +74,7 @@ export const matchEvents = pgTable(
     clockSec: integer().notNull(),
     linkedGoalId: uuid(),
     twinOf: uuid(),
+    recordedBy: uuid(),
     deleted: boolean().notNull(),
     createdAt: instant().notNull(),
   },

@@ -1,10 +1,12 @@
 import { playedMsAt } from "../../night/clock";
+import { matchReportsView } from "../../night/corrections";
 import { drawTeams, missingForDraw } from "../../night/draw";
 import { entrantsView } from "../../night/form";
+import { wentHomeView } from "../../night/going-home";
 import { liveMatchView } from "../../night/live";
 import type { Lineup } from "../../night/live";
 import { arrivals, whoAre } from "../../night/people";
-import { advanceQueue } from "../../night/queue";
+import { advanceQueue, matchesOf } from "../../night/queue";
 import type { night } from "../../night/topic";
 import { twinGoalsView } from "../../night/twin-goals";
 import { must } from "../play";
@@ -22,6 +24,14 @@ function court(turn: Turn) {
 function underWay(turn: Turn) {
   const live = court(turn);
   return live?.clock ? { ...live, playedMs: playedMsAt(live.clock, turn.now) } : undefined;
+}
+
+/** A goal of any of the night's matches. */
+function anyGoal(turn: Turn) {
+  const ids = idsOf(turn);
+  const match = ids && turn.dice.pick(matchReportsView(turn, ids.sessionId));
+  const goal = match && turn.dice.pick(match.goals);
+  return goal ? { ids, match, goal } : undefined;
 }
 
 const sent = ({ shirt, people }: Lineup) => ({ shirt, playerIds: people.map(({ id }) => id) });
@@ -51,13 +61,34 @@ export const nightPlay: Play<typeof night> = {
       const away = sent(live.away);
       return { ...live.aim, home, away, regulationMin: turn.dice.between(3, 45) };
     },
+    setWentHome(turn) {
+      const live = court(turn);
+      if (!live) return null;
+      const { shirt, people } = turn.dice.pick([live.home, live.away, ...live.waiting]);
+      const back = turn.dice.pick(wentHomeView(turn, live.ids.sessionId));
+      const membershipId = (back ?? turn.dice.pick(people))?.id;
+      return membershipId ? { ...live.ids, membershipId, wentHome: !back, shirt } : null;
+    },
+    callOffMatch(turn) {
+      const ids = idsOf(turn);
+      const match = ids && turn.dice.pick(matchReportsView(turn, ids.sessionId));
+      if (!match || match.goals.length > 0 || turn.dice.chance(60)) return null;
+      return { ...ids, number: match.number };
+    },
+    borrowPlayer(turn) {
+      const live = underWay(turn);
+      const membershipId = turn.dice.pick(live?.waiting.at(-1)?.people ?? [])?.id;
+      if (!live || !membershipId) return null;
+      const { shirt } = turn.dice.pick([live.home, live.away]);
+      return { ...live.aim, shirt, membershipId, borrowed: turn.dice.chance(70) };
+    },
     setMatchClock(turn) {
       const live = underWay(turn);
       return live && { ...live.aim, running: turn.dice.chance(50), playedMs: live.playedMs };
     },
     setAddedTime(turn) {
       const live = underWay(turn);
-      return live && { ...live.aim, addedMin: turn.dice.between(1, 3) };
+      return live && { ...live.aim, addedMin: turn.dice.between(0, 3) };
     },
     recordGoal(turn) {
       const live = underWay(turn);
@@ -67,7 +98,9 @@ export const nightPlay: Play<typeof night> = {
       if (!membershipId) return null;
       const clockSec = Math.floor(live.playedMs / 1000);
       const own = turn.dice.chance(15);
-      return { ...live.aim, eventId: turn.newId(), membershipId, shirt, own, clockSec };
+      // As from a second phone, which has not heard of the other goals.
+      const unaware = turn.dice.chance(50) && { knownGoalIds: [] };
+      return { ...live.aim, eventId: turn.newId(), membershipId, shirt, own, clockSec, ...unaware };
     },
     recordAssist(turn) {
       const live = underWay(turn);
@@ -81,6 +114,19 @@ export const nightPlay: Play<typeof night> = {
     undoEvent(turn) {
       const live = underWay(turn);
       return live?.lastEvent && { ...live.ids, eventId: live.lastEvent.id };
+    },
+    strikeEvent(turn) {
+      const found = turn.dice.chance(50) ? anyGoal(turn) : undefined;
+      return found && { ...found.ids, eventId: found.goal.assistId ?? found.goal.id };
+    },
+    correctGoal(turn) {
+      const found = anyGoal(turn);
+      if (!found) return null;
+      const { shirt, people } = turn.dice.pick([found.match.home, found.match.away]);
+      const membershipId = turn.dice.pick(people)?.id;
+      if (!membershipId) return null;
+      const own = turn.dice.chance(20);
+      return { ...found.ids, eventId: found.goal.id, membershipId, shirt, own };
     },
     judgeTwinGoal(turn) {
       const ids = idsOf(turn);
@@ -106,7 +152,7 @@ export const nightPlay: Play<typeof night> = {
   check(db) {
     for (const game of db.where("sessions", {})) {
       const teams = db.where("teams", { sessionId: game.id });
-      const states = db.where("matches", { sessionId: game.id }).map(({ state }) => state);
+      const states = matchesOf(db, game.id).map(({ state }) => state);
       must(game.drawn === teams.length >= 2, "a drawn game has teams");
       must(game.hasResult === states.includes("ended"), "hasResult follows the matches");
       must(game.matchRunning === states.some((each) => each !== "ended"), "so does matchRunning");
@@ -119,8 +165,13 @@ export const nightPlay: Play<typeof night> = {
       ).map(({ id }) => id);
       must(
         seated.sort().join() === arrivals(db, game.id).sort().join(),
-        "the teams hold exactly those who are checked in",
+        "the teams hold exactly those who are there",
       );
+    }
+    for (const { id, calledOffAt, homePlayerIds, awayPlayerIds } of db.where("matches", {})) {
+      const goals = db.where("matchEvents", { matchId: id, deleted: false });
+      must(calledOffAt === null || goals.length === 0, "a match with a goal counts");
+      must(!homePlayerIds.some((each) => awayPlayerIds.includes(each)), "one side a player");
     }
     const assisted = db
       .where("matchEvents", { type: "assist", deleted: false })

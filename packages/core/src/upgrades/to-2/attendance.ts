@@ -6,6 +6,7 @@ export const attendance: Upgrade = {
       ...attendance,
       answeredAt: null,
       byDefault: false,
+      wentHome: false,
       inGoal: old.get("memberships", attendance.membershipId)?.position === "GK",
     }),
     logLines: (line) => ({ ...line, undone: false }),
