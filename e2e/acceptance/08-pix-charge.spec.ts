@@ -1,4 +1,4 @@
-import { button, clipboard, tab } from "../support/controls";
+import { button, clipboard, pixCode, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("a daily charge is paid by a Pix card in the chat, and confirmed", async ({
@@ -18,7 +18,7 @@ test("a daily charge is paid by a Pix card in the chat, and confirmed", async ({
 
   await expect(player.getByRole("tab", { name: "Chat", selected: true })).toBeVisible();
   await expect(player.getByText("R$ 12,50").filter({ visible: true })).toBeVisible();
-  await expect(player.getByTestId("pix-code")).toContainText("540512.50");
+  expect(await pixCode(player)).toContain("540512.50");
   await button(player, "Copiar código Pix").click();
   await expect
     .poll(() => clipboard(player))

@@ -1,5 +1,5 @@
 import { withKeepers } from "@pelada/core/testing";
-import { button, confirm, tab } from "../support/controls";
+import { button, confirm, pixCode, tab } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 test("“I paid”, nothing came: only the keeper's word settles it", async ({ quinta, open }) => {
@@ -36,7 +36,7 @@ test("a keeper shows the code at the court, and is asked before settling what no
   const keeper = await open(k1, `/invite/${inviteId}`);
 
   await tab(keeper, "Conversa").click();
-  await expect(keeper.getByTestId("pix-code")).toContainText("540545.90");
+  expect(await pixCode(keeper)).toContain("540545.90");
   await button(keeper, "Recebi").click();
   await confirm(keeper, "O dinheiro já chegou?", "Recebi");
 
@@ -61,6 +61,6 @@ test("a cancellation that arrives late is asked about again, with its fee", asyn
   await expect(question.getByText(/devendo R\$ 22,95 a K1/)).toBeVisible();
   await button(question, "Cancelar contratação").click();
 
-  await expect(admin.getByTestId("pix-code")).toContainText("540522.95");
+  expect(await pixCode(admin)).toContain("540522.95");
   await expect(button(admin, "Avaliar")).toHaveCount(0);
 });

@@ -1,7 +1,7 @@
 import { withKeepers } from "@pelada/core/testing";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
-import { button, field, radio, tab } from "../support/controls";
+import { button, field, pixCode, radio, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 
 /** What a bank's camera would read from the screen. */
@@ -43,7 +43,7 @@ test("a keeper with no group sets up, is hired, paid by Pix and rated", async ({
   await expect(button(admin, "Já paguei")).toBeVisible();
   await goOffline(admin);
   await tab(admin, "Conversa").click();
-  const code = await admin.getByTestId("pix-code").innerText();
+  const code = await pixCode(admin);
   expect(code).toMatch(/dida@example\.com.*540545\.90/);
   // A chat that has just opened may still scroll to its end, which cuts the QR off.
   await expect.poll(() => scanQr(admin)).toBe(code);

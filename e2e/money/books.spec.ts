@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { DAY } from "@pelada/core";
 import type { Quinta } from "@pelada/core/testing";
-import { button, dialog, tab } from "../support/controls";
+import { button, dialog, pixCode, tab } from "../support/controls";
 import { expect, goOffline, goOnline, test } from "../support/fixtures";
 import { figure } from "./caixa";
 
@@ -88,7 +88,7 @@ test("someone who left pays their debt from Groups", async ({ quinta, open }) =>
   await fc.p(5).do("leaveGroup");
   const page = await open(fc.p(5));
   await button(page, "Pagar com Pix").click();
-  await expect(page.getByTestId("pix-code")).toContainText("tesoureiro@example.com");
+  expect(await pixCode(page)).toContain("tesoureiro@example.com");
   await button(page, "Já paguei").click();
   await button(page, "Fechar").click();
 

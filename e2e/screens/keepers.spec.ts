@@ -20,7 +20,7 @@ test("an organizer finds, books, loses and pays keepers", async ({ quinta, open 
   await look("keepers/rating-sheets", button(page, "Enviar avaliação"));
   await button(page, "Enviar avaliação").click();
   await tap(k1, "disputeKeeperPayment", played);
-  await look("keepers/invite with a dispute", page.getByTestId("pix-code"));
+  await look("keepers/invite with a dispute", button(page, "Copiar código Pix"));
 
   await visit(page, search);
   await button(page, "Mostrar distâncias").click();

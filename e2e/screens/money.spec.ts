@@ -33,7 +33,7 @@ test("the books, a Pix card in the chat, and Pro", async ({ quinta, open }) => {
   const player = await open(host, finance);
   await look("money/own-charges", shown(player, /^Crédito de Primo/));
   await button(player, "Pagar com Pix").click();
-  await look("money/charge-card", player.getByTestId("pix-code"));
+  await look("money/charge-card", button(player, "Copiar código Pix"));
   await button(player, "Já paguei").click();
   await look("chat/conversation", button(admin, /^Confirmar o Pix/));
 

@@ -38,3 +38,9 @@ export const confirm = (page: Page, question: Name, answer: Name) =>
 export const closeSheet = (page: Page) => button(page, "Fechar").last().click();
 
 export const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** The raw Pix code, which is folded away until it is asked for. */
+export async function pixCode(page: Page): Promise<string> {
+  await button(page, "Ver o código").click();
+  return page.getByTestId("pix-code").innerText();
+}

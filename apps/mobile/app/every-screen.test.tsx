@@ -17,6 +17,7 @@ const stack = (fc) => ({
   PasteList: [["Colar"]],
   FindKeeper: [["K1", "45,90"], { sessionId: fc.weekly(2) }],
   Invite: [["50,00", "Chega às 19h45?"]],
+  WeeklyBooking: [["K4", "40,00"], { weeklyId: fc.weeklyId }],
   Draw: [["P06"]],
   LiveMatch: [["P06", "10:00"]],
   NightSummary: [["1 × 0", "P03"], { sessionId: fc.lastGameId }],
@@ -28,7 +29,11 @@ const stack = (fc) => ({
   EditProfile: [["P01"]],
   DeleteAccount: [["Quinta FC"]],
 });
-const keeperStack = { EditKeeperProfile: [["50,00"]], Invite: [["Quinta FC", "Chega às 19h45?"]] };
+const keeperStack = {
+  EditKeeperProfile: [["50,00"]],
+  Invite: [["Quinta FC", "Chega às 19h45?"]],
+  WeeklyBooking: [["não está disponível"], { weeklyId: "someone else's" }],
+};
 const playerTabs = { groups: ["Quinta FC"], keepers: ["K2"], notices: ["K2"], settings: ["P01"] };
 const keeperTabs = {
   invitations: ["Quinta FC", "14/01"],

@@ -1,12 +1,14 @@
 import { buildPixCode, formatMoney, formatPixKey, pixText } from "@pelada/core";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { copyText } from "@/services/clipboard";
 import { Button } from "./button";
 import { Card } from "./card";
 import type { Tone } from "./colors";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
 import { Pill } from "./pill";
 import { Text } from "./text";
 
@@ -18,11 +20,36 @@ type Props = {
   /** Null when there is nothing to pay, which leaves out the QR and the code. */
   payee: Payee | null;
   state: { text: string; tone?: Tone };
+  /** One line until it is tapped: nobody waits for it now. */
+  folded?: boolean;
   /** Notes and actions, under the code. */
   children?: ReactNode;
 };
 
-export function PixCard({ cents, description, payee, state, children }: Props) {
+/** A code must have a name and a city, though banks show the key's registered owner instead. */
+export function pixCodeOf({ key, name, city }: Payee, cents: number, description: string): string {
+  const payee = { key, name: pixText(name) || "Pelada", city: pixText(city) || "Brasil" };
+  return buildPixCode({ ...payee, cents, description });
+}
+
+export function PixCard({ cents, description, payee, state, folded, children }: Props) {
+  const [opened, setOpened] = useState(false);
+  if (folded && !opened) {
+    return (
+      <Pressable
+        role="button"
+        aria-expanded={false}
+        onPress={() => setOpened(true)}
+        className="min-h-11 flex-row items-center gap-2 rounded-xl border border-line bg-card px-3 py-1 active:opacity-70"
+      >
+        <Text variant="label" numberOfLines={1} className="flex-1">
+          {[cents > 0 ? `Pix ${formatMoney(cents)}` : "Pix", description].join(" · ")}
+        </Text>
+        <Pill {...state} />
+        <Icon name="chevron-down" size={18} color="steel" />
+      </Pressable>
+    );
+  }
   return (
     <Card outline="green">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -50,16 +77,9 @@ function PixCode({
 }) {
   const { t } = useTranslation();
   const { key, name, city } = payee;
-  // A code must have a name and a city, though banks show the key's registered owner instead.
+  const [raw, setRaw] = useState(false);
   const code = useMemo(
-    () =>
-      buildPixCode({
-        key,
-        name: pixText(name) || "Pelada",
-        city: pixText(city) || "Brasil",
-        cents,
-        description,
-      }),
+    () => pixCodeOf({ key, name, city }, cents, description),
     [key, name, city, cents, description],
   );
   return (
@@ -74,18 +94,28 @@ function PixCode({
           <QRCode value={code} size={132} quietZone={8} ecl="L" />
         </View>
       </View>
-      <Button
-        small
-        variant="outline"
-        icon="copy-outline"
-        title={t("money.pix.copy")}
-        onPress={() => void copyText(code, t("money.pix.copied"))}
-      />
-      <View className="rounded-xl bg-page p-2">
-        <Text variant="tiny" color="muted" selectable testID="pix-code">
-          {code}
-        </Text>
+      <View className="flex-row items-center gap-1">
+        <Button
+          small
+          variant="outline"
+          icon="copy-outline"
+          className="flex-1"
+          title={t("money.pix.copy")}
+          onPress={() => void copyText(code, t("money.pix.copied"))}
+        />
+        <IconButton
+          icon={raw ? "eye-off-outline" : "eye-outline"}
+          label={t(raw ? "bookings.pix.hideCode" : "bookings.pix.showCode")}
+          onPress={() => setRaw(!raw)}
+        />
       </View>
+      {raw && (
+        <View className="rounded-xl bg-page p-2">
+          <Text variant="tiny" color="muted" selectable testID="pix-code">
+            {code}
+          </Text>
+        </View>
+      )}
     </>
   );
 }

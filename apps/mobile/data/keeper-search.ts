@@ -1,6 +1,6 @@
 import { keeperPage, keeperReviews } from "@pelada/core";
 import type { FoundKeeper, KeeperSort, Session } from "@pelada/core";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQueries, useQuery } from "@tanstack/react-query";
 import { callAsUser } from "./account";
 import { useStatus } from "./status";
 
@@ -33,8 +33,8 @@ function eachOnce({ pages }: { pages: { keepers: FoundKeeper[] }[] }): FoundKeep
   return [...new Map(keepers.map((keeper) => [keeper.id, keeper])).values()];
 }
 
-export function useKeeperReviews(groupId: string, keeperId: string) {
-  return useQuery({
+function reviewsQuery(groupId: string, keeperId: string) {
+  return {
     ...FRESH,
     queryKey: ["keeper reviews", groupId, keeperId],
     queryFn: () =>
@@ -43,5 +43,20 @@ export function useKeeperReviews(groupId: string, keeperId: string) {
         `/marketplace/reviews?groupId=${groupId}&keeperId=${keeperId}`,
         keeperReviews,
       ),
+  };
+}
+
+export const useKeeperReviews = (groupId: string, keeperId: string) =>
+  useQuery(reviewsQuery(groupId, keeperId));
+
+/** What each of these keepers charges now, where the server has said. */
+export function useKeeperPrices(groupId: string, keeperIds: string[]) {
+  const enabled = useStatus((status) => status.online);
+  const results = useQueries({
+    queries: keeperIds.map((id) => ({ ...reviewsQuery(groupId, id), enabled })),
   });
+  return {
+    loading: results.some(({ isLoading }) => isLoading),
+    cents: results.map(({ data }) => data?.keeper.priceCents),
+  };
 }

@@ -7,6 +7,7 @@ export const pt = {
   directions: "Como chegar",
   contestLeft: "{{left}} para contestar",
   waiting: {
+    acceptCounterOffer: "O grupo foi avisado. Se aceitar o seu valor, a vaga é sua.",
     acceptInvite: "O goleiro foi avisado. Quem aceitar primeiro fica com a vaga.",
     acceptChange: "O jogo mudou. A vaga continua com o goleiro até ele responder.",
     contestNoShow: "O goleiro ainda pode contestar a falta.",
@@ -17,6 +18,7 @@ export const pt = {
     concedeDispute: "Falta o grupo encerrar a contestação.",
   },
   toDo: {
+    acceptCounterOffer: "Responder",
     acceptInvite: "Responder",
     acceptChange: "Responder",
     contestNoShow: "Dá para contestar",
@@ -26,6 +28,27 @@ export const pt = {
     confirmKeeperRefund: "Conferir a devolução",
     concedeDispute: "Encerrar",
     rateKeeper: "Avaliar",
+  },
+  organizer: "Quem organiza: {{name}}",
+  away: "a {{km}} km",
+  was: "Antes: {{was}}",
+  everyWeekChanged: "Sua resposta vale para todas as semanas que mudaram assim.",
+  countered: "O convite era de {{amount}}",
+  feeOf: "taxa de {{amount}}",
+  kept: "O goleiro fica com {{amount}}.",
+  noKeyYet: "O goleiro ainda não informou a chave Pix. Peça pela conversa.",
+  pastChats: "Conversas anteriores",
+  counter: {
+    price: "Seu valor",
+    hint: "O grupo ofereceu {{amount}}. Se aceitar o seu, você fica com a vaga.",
+    send: "Enviar proposta",
+  },
+  whatsApp: {
+    number: "Seu WhatsApp",
+    hint: "Só quem vê este convite fica sabendo.",
+    bad: "Digite o celular com DDD.",
+    share: "Passar o número",
+    open: "WhatsApp: {{phone}}",
   },
   paymentOf: "Goleiro {{date}}",
   keyChanged: "O goleiro trocou a chave Pix. Este código usa a nova.",
@@ -47,6 +70,15 @@ export const pt = {
   sendRating: "Enviar avaliação",
   sendReply: "Enviar resposta",
   warn: {
+    refund: "A taxa é de {{fee}}. Do que o grupo pagou, {{name}} devolve {{amount}}.",
+    refundAll: "Cancelar agora não custa nada, e {{name}} devolve {{amount}}.",
+    feePaid: "Faltam menos de 3 h: o que o grupo pagou fica com {{name}}, como taxa.",
+    cancelIsNoShow:
+      "O jogo começou e {{name}} não fez check-in: isso conta como falta, e dá para contestar por 48 h.",
+    upholdNoShow:
+      "O grupo não paga. A falta aparece como contestada no perfil do goleiro e no histórico do organizador.",
+    refuseEveryWeek:
+      "Você sai de todos os jogos que mudaram assim. Se a mudança for de toda semana, o fixo acaba.",
     fee: "Faltam menos de 3 h: o grupo fica devendo {{amount}} a {{name}}.",
     noFee: "Cancelar agora não custa nada. {{name}} recebe um aviso.",
     withdrawal: "O grupo é avisado e procura outro goleiro.",
@@ -79,6 +111,7 @@ export const en: typeof pt = {
   directions: "Directions",
   contestLeft: "{{left}} left to contest",
   waiting: {
+    acceptCounterOffer: "The group was told. If it accepts your price, the slot is yours.",
     acceptInvite: "The keeper has been told. The first to accept gets the slot.",
     acceptChange: "The game has changed. The keeper holds the slot until they answer.",
     contestNoShow: "The keeper can still contest the no-show.",
@@ -89,6 +122,7 @@ export const en: typeof pt = {
     concedeDispute: "The group has yet to end the dispute.",
   },
   toDo: {
+    acceptCounterOffer: "Answer",
     acceptInvite: "Answer",
     acceptChange: "Answer",
     contestNoShow: "You can contest it",
@@ -98,6 +132,27 @@ export const en: typeof pt = {
     confirmKeeperRefund: "Check the refund",
     concedeDispute: "End the dispute",
     rateKeeper: "Rate",
+  },
+  organizer: "Organizer: {{name}}",
+  away: "{{km}} km away",
+  was: "Before: {{was}}",
+  everyWeekChanged: "Your answer holds for every week that changed this way.",
+  countered: "The invite was for {{amount}}",
+  feeOf: "a fee of {{amount}}",
+  kept: "The keeper keeps {{amount}}.",
+  noKeyYet: "The keeper has not given a Pix key yet. Ask in the chat.",
+  pastChats: "Earlier chats",
+  counter: {
+    price: "Your price",
+    hint: "The group offered {{amount}}. If it accepts yours, the slot is yours.",
+    send: "Send the offer",
+  },
+  whatsApp: {
+    number: "Your WhatsApp",
+    hint: "Only those who see this invite get it.",
+    bad: "Type the mobile number with its area code.",
+    share: "Share the number",
+    open: "WhatsApp: {{phone}}",
   },
   paymentOf: "Keeper {{date}}",
   keyChanged: "The keeper changed their Pix key. This code uses the new one.",
@@ -119,6 +174,15 @@ export const en: typeof pt = {
   sendRating: "Send rating",
   sendReply: "Send reply",
   warn: {
+    refund: "The fee is {{fee}}. Of what the group paid, {{name}} sends back {{amount}}.",
+    refundAll: "Cancelling now costs nothing, and {{name}} sends back {{amount}}.",
+    feePaid: "Under 3 h to go: {{name}} keeps what the group paid, as the fee.",
+    cancelIsNoShow:
+      "The game has started and {{name}} is not checked in: this is a no-show, which can be contested for 48 h.",
+    upholdNoShow:
+      "The group does not pay. The no-show shows as contested on the keeper's profile and on the organizer's record.",
+    refuseEveryWeek:
+      "You leave every game that changed this way. If every week changed, the weekly booking ends.",
     fee: "With under 3 h to go, the group will owe {{name}} {{amount}}.",
     noFee: "Cancelling now costs nothing. {{name}} will be told.",
     withdrawal: "The group is told, and looks for another keeper.",

@@ -3,6 +3,7 @@ import i18next from "i18next";
 import "./index";
 import type { Language } from "./index";
 import * as attendance from "./attendance";
+import * as bookings from "./bookings";
 import * as calendar from "./calendar";
 import * as chat from "./chat";
 import * as common from "./common";
@@ -28,6 +29,7 @@ import * as sync from "./sync";
 /** Every text. Importing this file adds them to the few that index.ts starts with. */
 const texts = (language: Language) => ({
   attendance: attendance[language],
+  bookings: bookings[language],
   calendar: calendar[language],
   chat: chat[language],
   common: common[language],
@@ -61,6 +63,7 @@ const texts = (language: Language) => ({
     ...plans[language].refusals,
     ...keepers[language].refusals,
     ...market[language].refusals,
+    ...bookings[language].refusals,
     ...chat[language].refusals,
     ...night[language].refusals,
     ...notices[language].refusals,
@@ -76,6 +79,7 @@ const texts = (language: Language) => ({
     ...plans[language].commands,
     ...keepers[language].commands,
     ...market[language].commands,
+    ...bookings[language].commands,
     ...chat[language].commands,
     ...night[language].commands,
     ...notices[language].commands,

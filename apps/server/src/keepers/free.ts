@@ -1,3 +1,5 @@
+import { WEEK } from "@pelada/core";
+
 /** A game and its group, each as an expression in SQL. */
 interface GameInSql {
   group: string;
@@ -26,4 +28,8 @@ export const isFree = ({ group, owner, span, date, startsAt, endsAt }: GameInSql
   and ${none(`keeper_ties where "keeperId" = k.id and "groupId" = ${group} and blocked`)}
   and ${none(`owner_blocks where "keeperId" = k.id and ("ownerId" = ${owner} or "groupId" = ${group})`)}
   and ${none(`invites where "keeperId" = k.id and booking in ('accepted', 'completed')
-    and "endsAt" > ${startsAt} - k."gapMin" * 60000 and "startsAt" < ${endsAt} + k."gapMin" * 60000`)}`;
+    and "endsAt" > ${startsAt} - k."gapMin" * 60000 and "startsAt" < ${endsAt} + k."gapMin" * 60000`)}
+  and ${none(`outside_bookings own,
+    lateral (select floor((${endsAt} + k."gapMin" * 60000 - 1 - own."startsAt") / ${WEEK}.0)::bigint as n) week
+    where own."keeperId" = k.id and not own.closed and n >= 0 and (own.weeks is null or n < own.weeks)
+      and not own.skipped @> to_jsonb(n) and ${startsAt} < own."endsAt" + n * ${WEEK} + k."gapMin" * 60000`)}`;

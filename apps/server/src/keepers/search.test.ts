@@ -3,6 +3,7 @@ import {
   foundQuinta,
   keeperFields,
   memoryBackend,
+  OWN_CLIENT,
   QUINTA_FC,
   searchKeepers,
   withKeepers,
@@ -51,6 +52,18 @@ async function market(backend) {
   const profiles = fc.sample(fc.noBias(profile), { seed: 5, numRuns: 70 });
   for (const [n, own] of profiles.entries()) {
     const person = await keeper(`G${n}`, { ...own, priceCents: 3001 + ((n * 37) % 70) * 50 });
+    if (n % 4 === 0) {
+      const bookingId = backend.newId();
+      const startTime = ["18:30", "20:00", "22:00"][n % 3];
+      await person.do("addOutsideBooking", {
+        ...OWN_CLIENT,
+        bookingId,
+        startTime,
+        date: "2027-05-06",
+        weekly: n % 5 > 0,
+      });
+      if (n % 7 === 4) await person.try("markOutsideGame", { bookingId, week: 1, mark: "skipped" });
+    }
     if (n % 9 === 0)
       await quinta.p(1).do("favourKeeper", { keeperId: person.userId, favourite: true });
   }

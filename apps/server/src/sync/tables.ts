@@ -3,6 +3,7 @@ import type { Rows, TableName } from "@pelada/core";
 import { getTableColumns, getTableName } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import * as attendance from "../database/schema/attendance";
+import * as bookings from "../database/schema/bookings";
 import * as chat from "../database/schema/chat";
 import * as edits from "../database/schema/edits";
 import * as keepers from "../database/schema/keepers";
@@ -24,6 +25,7 @@ export const SCHEMA: { [T in TableName]: PgTable & { $inferSelect: Rows[T] } } =
   ...links,
   ...keepers,
   ...market,
+  ...bookings,
   ...match,
   ...chat,
   ...notices,

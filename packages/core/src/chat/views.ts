@@ -71,6 +71,13 @@ export function closedWithUnreadView(sight: Sight, side: InviteSide): InviteDeta
     .map((invite) => detailOf(invite, side, sight.now));
 }
 
+/** The latest of the invites that came to nothing and were talked about, which no other list keeps. */
+export function pastChatsView({ db, userId, now }: Sight, side: InviteSide): InviteDetail[] {
+  return closedWithChat(db)
+    .filter((invite) => sideOf(db, invite, userId) === side && invite.acceptedAt === null)
+    .map((invite) => detailOf(invite, side, now));
+}
+
 /** A channel's messages from a number on, or else its latest few. `earlier` is where more begin. */
 export function conversationView(sight: Sight, channelId: string, wanted: number | null) {
   const from = wanted ?? countOf(sight.db, channelId) - SHOWN + 1;

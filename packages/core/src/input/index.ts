@@ -2,6 +2,7 @@
 export * from "./contact";
 export * from "./coordinates";
 export * from "./date-words";
+export * from "./height";
 export * from "./invite-link";
 export type { Language } from "./language";
 export * from "./money";

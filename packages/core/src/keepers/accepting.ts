@@ -15,7 +15,7 @@ declare module "../engine/refusal" {
   }
 }
 
-function closeUnanswered(ctx: Context, invites: readonly Invite[], reason: CancelReason) {
+export function closeUnanswered(ctx: Context, invites: readonly Invite[], reason: CancelReason) {
   for (const stored of invites) {
     const invite = asOf(stored, ctx.now);
     if (invite.booking === "sent") saveInvite(ctx, cancel(invite, reason, ctx.now));
@@ -33,7 +33,12 @@ export function commit(ctx: Context, invite: Invite, revisionSeen: number): void
 }
 
 /** The one way to a booking, from an invite, a call or an offer. Gives the invite to store. */
-export function accepted(ctx: Context, invite: Invite, revisionSeen: number): Invite {
+export function accepted(
+  ctx: Context,
+  invite: Invite,
+  revisionSeen: number,
+  how: "accepted" | "counterAccepted" | "bookedWeekly" = "accepted",
+): Invite {
   commit(ctx, invite, revisionSeen);
   const rivals = ctx
     .where("invites", { sessionId: invite.sessionId })
@@ -42,7 +47,7 @@ export function accepted(ctx: Context, invite: Invite, revisionSeen: number): In
   // A check-in outlasts an earlier booking for the same game.
   const hiredId = hiredMembershipIdOf(invite.groupId, invite.keeperId);
   const attendance = ctx.get("attendances", attendanceIdOf(invite.sessionId, hiredId));
-  return happen(invite, "accepted", ctx.now, {
+  return happen(invite, how, ctx.now, {
     booking: "accepted",
     acceptedAt: ctx.now,
     checkedIn: attendance?.checkedIn ?? false,

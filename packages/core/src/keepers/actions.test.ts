@@ -9,6 +9,12 @@ import { BOOKINGS, hiredMembershipIdOf, PAYMENTS } from "./rows";
 const WORDS = {
   accept: "acceptInvite",
   decline: "declineInvite",
+  counter: "counterOffer",
+  acceptCounter: "acceptCounterOffer",
+  uphold: "upholdNoShow",
+  chase: "chaseKeeperPayment",
+  share: "shareWhatsApp",
+  hide: "hideWhatsApp",
   acceptChange: "acceptChange",
   refuseChange: "refuseChange",
   withdraw: "withdrawBooking",
@@ -33,13 +39,16 @@ const TIMES = {
   ended: "13/05 21:30",
   later: "16/05 09:00",
 };
-const TEXTS = { stars: 5, comment: "", reply: "Valeu" };
+const TEXTS = { stars: 5, comment: "", reply: "Valeu", phone: "+5511999990000" };
 
 // How an invite gets there | the booking and payment | what the keeper may do | what an admin may.
 // A fifth cell is what an admin is not offered, but is taken if it arrives late.
-// Either side may always block. The keeper's term is 50%.
+// Either side may always block, and share a WhatsApp while booked. The keeper's term is 50%.
 const TABLE = `
-  | sent open | accept decline | cancel
+  | sent open | accept decline counter | cancel
+  counter | sent open | accept decline | cancel acceptCounter
+  counter acceptCounter | accepted open | withdraw receive | cancel claim
+  accept share | accepted open | withdraw receive hide | cancel claim
   decline | declined open | |
   late | expired open | |
   cancel | cancelled open | |
@@ -65,9 +74,10 @@ const TABLE = `
   accept late cancel waive | cancelled waived | | | claim
   accept receive late cancel | cancelled refundDue | | refund
   accept receive late cancel refund | cancelled refunded | |
-  accept later | completed open | receive waive | claim rate
+  accept later chase | completed open | receive waive | claim rate
+  accept later | completed open | receive waive chase | claim rate
   accept later claim | completed claimed | receive dispute | takeBack rate
-  accept later claim dispute | completed disputed | receive waive | claim rate
+  accept later claim dispute | completed disputed | receive waive chase | claim rate
   accept later receive | completed paid | | rate
   accept later receive rate | completed paid | reply |
   accept later receive rate reply | completed paid | |
@@ -75,11 +85,15 @@ const TABLE = `
   accept started noShow | noShow open | contest | | claim
   accept started noShow later | noShow open | | | claim
   accept claim started noShow | noShow claimed | contest receive dispute | takeBack
-  accept started noShow contest | noShow disputed | receive waive | claim
+  accept started noShow contest | noShow disputed | receive waive | claim uphold
+  accept started noShow contest uphold | noShow open | | | claim
+  accept started noShow postpone | cancelled open | contest | | claim
+  accept started cancel | noShow open | contest | | claim
   accept started noShow contest receive | noShow paid | |
   accept started noShow contest waive | noShow waived | | | claim
   accept receive started noShow | noShow refundDue | contest | refund
-  accept receive started noShow contest | noShow disputed | waive | concede
+  accept receive started noShow contest | noShow disputed | waive | concede uphold
+  accept receive started noShow contest uphold | noShow refundDue | | refund
   accept receive started noShow refund | noShow refunded | contest |`
   .trim()
   .split("\n")
@@ -108,7 +122,9 @@ it.each(TABLE)(
         });
       else if (word === "move")
         await fc.p(1).do("changeGame", { changes: { venueName: "Pompeia" } });
-      else if (await attempt(k1, WORDS[word], id, TEXTS))
+      else if (word === "postpone")
+        await fc.p(1).do("changeGame", { changes: { date: "2027-05-15" } });
+      else if (await attempt(k1, WORDS[word], id, word === "counter" ? { cents: 4590 } : TEXTS))
         await tap(fc.p(1), WORDS[word], id, TEXTS);
     }
     const { booking, payment } = fc.db.get("invites", id);
@@ -116,7 +132,9 @@ it.each(TABLE)(
 
     const now = fc.backend.clock.now();
     const detail = (userId) => inviteDetail({ db: fc.db, userId, now }, id);
-    const may = (cell) => [...words(cell).map((word) => WORDS[word]), "blockOtherSide"].sort();
+    const shares = (cell) => (booking === "accepted" && !cell.includes("hide") ? "share" : "");
+    const may = (cell) =>
+      [...words(`${cell} ${shares(cell)}`).map((word) => WORDS[word]), "blockOtherSide"].sort();
     const { inputs } = detail(k1.userId);
     function isTaken(userId, command) {
       const input = { ...inputs[command], ...TEXTS, cents: inputs[command].cents || 4590 };

@@ -1,8 +1,18 @@
-import { MINUTE } from "../engine/time";
-import { dueCents, isLive } from "./lifecycle";
+import { DAY } from "../engine/time";
+import {
+  dueCents,
+  GRACE,
+  isLate,
+  isLive,
+  isOverdue,
+  isPayableAhead,
+  isUnpaid,
+  lastTimeOf,
+} from "./lifecycle";
+import { isBlocked } from "./rows";
 import type { Invite, InviteSide } from "./rows";
 
-const NO_SHOW_FROM = 15 * MINUTE;
+const CHASED_EVERY = DAY;
 
 interface Rule {
   sides: readonly InviteSide[];
@@ -14,7 +24,17 @@ const group = (when: Rule["when"]): Rule => ({ sides: ["group"], when });
 const either = (when: Rule["when"]): Rule => ({ sides: ["keeper", "group"], when });
 
 const isBooked = ({ booking, change }: Invite) => booking === "accepted" && change === null;
-const isUnpaid = (invite: Invite) => dueCents(invite) > 0 && invite.payment !== "claimed";
+const expectedAt = ({ startsAt, acceptedAt }: Invite) => Math.max(startsAt, acceptedAt ?? 0);
+
+function mayChase(invite: Invite, now: number): boolean {
+  const missedTheTerm =
+    invite.payBefore && isBooked(invite) && isLate(invite, now) && isUnpaid(invite);
+  const rested = now >= (lastTimeOf(invite, "chased") ?? 0) + CHASED_EVERY;
+  return (isOverdue(invite) || missedTheTerm) && rested;
+}
+
+const phoneOf = (invite: Invite, side: InviteSide) =>
+  side === "keeper" ? invite.keeperPhone : invite.groupPhone;
 
 export const hasBlocked = (invite: Invite, side: InviteSide) =>
   side === "keeper" ? invite.blockedByKeeper : invite.blockedByGroup;
@@ -23,6 +43,10 @@ export const hasBlocked = (invite: Invite, side: InviteSide) =>
 const RULES = {
   acceptInvite: keeper(({ booking }) => booking === "sent"),
   declineInvite: keeper(({ booking }) => booking === "sent"),
+  counterOffer: keeper(({ booking, counterCents }) => booking === "sent" && counterCents === null),
+  acceptCounterOffer: group(
+    ({ booking, counterCents }) => booking === "sent" && counterCents !== null,
+  ),
   acceptChange: keeper(({ change }) => change !== null),
   refuseChange: keeper(({ change }) => change !== null),
   withdrawBooking: keeper(
@@ -38,9 +62,13 @@ const RULES = {
       (side === "keeper" ? now >= invite.endsAt : invite.checkedIn || now >= invite.startsAt),
   ),
   reportNoShow: group(
-    (invite, now) => isBooked(invite) && !invite.checkedIn && now >= invite.startsAt + NO_SHOW_FROM,
+    (invite, now) => isBooked(invite) && !invite.checkedIn && now >= expectedAt(invite) + GRACE,
   ),
   contestNoShow: keeper(({ noShowReport }) => noShowReport === "contestable"),
+  upholdNoShow: group(
+    ({ noShowReport, payment }) => noShowReport === "contested" && payment === "disputed",
+  ),
+  chaseKeeperPayment: keeper(mayChase),
   claimKeeperPayment: group(isUnpaid),
   takeBackKeeperClaim: group(({ payment }) => payment === "claimed"),
   confirmKeeperPayment: keeper(
@@ -60,6 +88,11 @@ const RULES = {
       booking === "completed" && stars === null && keeperName !== null,
   ),
   replyToRating: keeper(({ stars, reply }) => stars !== null && reply === null),
+  shareWhatsApp: either(
+    (invite, _, side) =>
+      invite.booking === "accepted" && !isBlocked(invite) && phoneOf(invite, side) === null,
+  ),
+  hideWhatsApp: either((invite, _, side) => phoneOf(invite, side) !== null),
   blockOtherSide: either(
     (invite, _, side) => invite.keeperName !== null && !hasBlocked(invite, side),
   ),
@@ -84,19 +117,25 @@ export const isTakenLate = (invite: Invite, action: InviteAction) =>
   invite.keeperName !== null &&
   invite.paidCents + invite.claimedCents + invite.refundedCents === 0;
 
-/** What moves an invite on, most pressing first. The others are ways out. */
+/** What moves an invite on, most pressing first. The others are ways out. A month of a weekly
+ * booking is paid as a whole, and only its first game asks for a rating. */
 const NEXT_STEPS = [
-  ["acceptInvite"],
+  ["acceptInvite", ({ counterCents }: Invite) => counterCents === null],
+  ["acceptCounterOffer"],
   ["acceptChange"],
   ["contestNoShow"],
-  ["confirmKeeperPayment", ({ payment }: Invite) => payment === "claimed"],
+  ["confirmKeeperPayment", ({ payment, monthly }: Invite) => payment === "claimed" && !monthly],
   ["completeBooking"],
-  ["claimKeeperPayment", (invite: Invite) => !isLive(invite)],
+  [
+    "claimKeeperPayment",
+    (invite: Invite, now: number) =>
+      !invite.monthly && (!isLive(invite) || isPayableAhead(invite, now)),
+  ],
   ["confirmKeeperRefund"],
   ["concedeDispute"],
-  ["rateKeeper"],
+  ["rateKeeper", ({ id, weeklyId }: Invite) => weeklyId === null || weeklyId === id],
   ["replyToRating"],
-] as const satisfies [InviteAction, ((invite: Invite) => boolean)?][];
+] as const satisfies [InviteAction, ((invite: Invite, now: number) => boolean)?][];
 
 export type NextStep = (typeof NEXT_STEPS)[number][0];
 
@@ -108,7 +147,7 @@ export const isDuty = (step: NextStep | null): step is Duty =>
 
 export function nextStep(invite: Invite, side: InviteSide, now: number): NextStep | null {
   const step = NEXT_STEPS.find(
-    ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite) ?? true),
+    ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite, now) ?? true),
   );
   return step?.[0] ?? null;
 }

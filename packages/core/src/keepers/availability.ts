@@ -8,6 +8,7 @@ import type { Group } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { weekdayOf } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
+import { standsInTheWay } from "./outside-rows";
 import { keeperTieIdOf } from "./rows";
 import type { City, Invite, KeeperProfile, WeeklySlot, WeekSpan } from "./rows";
 
@@ -83,11 +84,19 @@ function bookingsOf(db: Reader, keeper: KeeperProfile, game: Period): readonly I
   return [...accepted, ...db.where("invites", { keeperId: keeper.id, booking: "completed" })];
 }
 
+const hasOwnClient = (db: Reader, { id, gapMin }: KeeperProfile, game: Period) =>
+  db
+    .where("outsideBookings", { keeperId: id, closed: false })
+    .some((own) => standsInTheWay(own, game, gapMin));
+
 /** A booking whose change the keeper has yet to accept is no promise. */
 export function isPromisedElsewhere(db: Reader, keeper: KeeperProfile, invite: Invite): boolean {
-  return bookingsOf(db, keeper, invite).some(
-    (other) =>
-      other.id !== invite.id && other.change === null && clash(other, invite, keeper.gapMin),
+  return (
+    hasOwnClient(db, keeper, invite) ||
+    bookingsOf(db, keeper, invite).some(
+      (other) =>
+        other.id !== invite.id && other.change === null && clash(other, invite, keeper.gapMin),
+    )
   );
 }
 
@@ -112,6 +121,7 @@ export function isRuledOut(db: Reader, group: Group, keeperId: string): boolean 
 }
 
 export const isBooked = (db: Reader, keeper: KeeperProfile, game: Period) =>
+  hasOwnClient(db, keeper, game) ||
   bookingsOf(db, keeper, game).some((booked) => clash(booked, game, keeper.gapMin));
 
 /** The server's search and board ask the same in SQL, and tests hold the two together. */

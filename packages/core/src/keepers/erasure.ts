@@ -3,6 +3,7 @@ import { whenErased } from "../people/erasure";
 import { asOf, dueCents, end, happen } from "./lifecycle";
 import type { Invite } from "./rows";
 import { saveInvite } from "./save";
+import { endWeekly } from "./weekly";
 
 function givenUp(invite: Invite, now: number): Invite {
   if (invite.booking === "sent") return end(invite, "declined", now);
@@ -19,8 +20,12 @@ function settled(invite: Invite, now: number): Invite {
 }
 
 function eraseKeeper(ctx: Context, keeperId: string): void {
+  for (const weekly of ctx.where("weeklyBookings", { keeperId, active: true }))
+    endWeekly(ctx, weekly);
+  for (const { id } of ctx.where("outsideBookings", { keeperId }))
+    ctx.remove("outsideBookings", id);
   for (const invite of ctx.where("invites", { keeperId })) {
-    const blank = { keeperName: null, pix: null, comment: null, reply: null };
+    const blank = { keeperName: null, pix: null, keeperPhone: null, comment: null, reply: null };
     saveInvite(ctx, { ...settled(givenUp(asOf(invite, ctx.now), ctx.now), ctx.now), ...blank });
   }
   for (const { id } of ctx.where("ownerBlocks", { keeperId })) ctx.remove("ownerBlocks", id);
@@ -30,6 +35,12 @@ function eraseKeeper(ctx: Context, keeperId: string): void {
 
 export const eraseFromMarketplace = whenErased((ctx, userId) => {
   eraseKeeper(ctx, userId);
+  for (const { id } of ctx.where("invites", { ownerId: userId })) {
+    ctx.update("invites", id, { organizerName: null });
+  }
+  for (const { id } of ctx.where("invites", { groupPhoneBy: userId })) {
+    ctx.update("invites", id, { groupPhone: null, groupPhoneBy: null });
+  }
   for (const { id } of ctx.where("invites", { ratedBy: userId })) {
     ctx.update("invites", id, { comment: null, ratedBy: null });
   }

@@ -7,8 +7,7 @@ import { whenSaved } from "../engine/topic";
 import { publicFace } from "../people/profile";
 import { membershipIdOf, newMembership } from "../people/rows";
 import type { Session } from "../schedule/rows";
-import { isPromisedElsewhere } from "./availability";
-import { asOf, cancel, end, happen, holdsSlot, isLate, isLive } from "./lifecycle";
+import { asOf, cancel, end, engagementOf, happen, holdsSlot, isLate, isLive } from "./lifecycle";
 import { hiredMembershipIdOf } from "./rows";
 import type { Invite } from "./rows";
 import { saveInvite } from "./save";
@@ -17,21 +16,36 @@ import { tie } from "./ties";
 
 const isWrittenOff = ({ waived, keeperName }: Invite) => waived || keeperName === null;
 
-function clashesForKeeper(ctx: Context, invite: Invite): boolean {
-  const keeper = invite.booking === "accepted" && ctx.get("keeperProfiles", invite.keeperId);
-  return !!keeper && isPromisedElsewhere(ctx, keeper, invite);
-}
-
 function following(ctx: Context, invite: Invite, game: Session): Invite {
   const { now } = ctx;
   if (game.cancelledAt !== null) return cancel(invite, "gameCancelled", now);
-  const moved = { ...invite, ...whenAndWhere(game) };
-  const runsIntoAnother = game.endsAt > invite.endsAt && clashesForKeeper(ctx, moved);
-  if (game.revision === invite.revision && !runsIntoAnother) return moved;
+  const moved = { ...invite, ...whenAndWhere(game), revision: invite.revision };
+  const asksMore =
+    game.startsAt !== invite.startsAt ||
+    game.venueName !== invite.venueName ||
+    game.endsAt > invite.endsAt;
+  if (!asksMore) return moved;
   const isThere = invite.checkedIn && game.date === invite.date;
   const mustAccept = invite.booking === "accepted" && !isThere && now < game.startsAt;
   const lateness = invite.change === "late" || isLate(invite, now) ? "late" : "early";
-  return happen(moved, "changed", now, { change: mustAccept ? lateness : invite.change });
+  return happen(moved, "changed", now, {
+    revision: invite.revision + 1,
+    change: mustAccept ? lateness : invite.change,
+    was: invite.was ?? engagementOf(invite),
+    counterCents: null,
+  });
+}
+
+/** The report stands, for the night on which it was made. The slot is needed for the new start. */
+function freeNoShows(ctx: Context, game: Session): void {
+  if (ctx.now >= game.startsAt) return;
+  for (const invite of invitesOf(ctx, game.id, ctx.now)) {
+    if (invite.booking !== "noShow") continue;
+    saveInvite(
+      ctx,
+      happen(invite, "postponed", ctx.now, { booking: "cancelled", reason: "postponed" }),
+    );
+  }
 }
 
 /** A booking can be completed from check-in. If its game is then postponed, it is yet to be played. */
@@ -45,6 +59,7 @@ const whatKeepersSee = (game: Session) => JSON.stringify([whenAndWhere(game), ga
 
 export const invitesFollowGame = whenSaved("sessions", (ctx, game, before) => {
   if (!before || whatKeepersSee(game) === whatKeepersSee(before)) return;
+  freeNoShows(ctx, game);
   const invites = invitesOf(ctx, game.id, ctx.now).map((each) => reopened(each, game, ctx.now));
   for (const invite of invites.filter(isLive)) saveInvite(ctx, following(ctx, invite, game));
 });

@@ -6,13 +6,13 @@ import type { Group, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
-import { blockedBy, detailOf, latestFirst, soonestFirst } from "./invite-views";
+import { blockedBy, detailOf, isRoutine, latestFirst, soonestFirst } from "./invite-views";
 import type { InviteDetail } from "./invite-views";
-import { holdsSlot } from "./lifecycle";
+import { holdsSlot, leftTheSlot } from "./lifecycle";
 import { KEEPER_SLOTS } from "./rows";
 import type { Invite, KeeperSlot } from "./rows";
 import type { FoundKeeper } from "./search";
-import { invitesOf, MAX_OPEN_INVITES } from "./sending";
+import { invitesOf, MAX_OPEN_INVITES, soughtUntil } from "./sending";
 
 const LOOKS_AHEAD = 2 * WEEK;
 const PAST_SHOWN = 10;
@@ -45,18 +45,26 @@ export interface GameKeepers {
   refusedIds: string[];
 }
 
-const leftTheSlot = ({ booking, reason }: Invite) =>
-  booking === "withdrawn" || reason === "changeRefused";
+/** A keeper who was booked since then, for a slot that had lost nobody, makes up for this one. */
+function isMadeUpFor(all: Invite[], since: number): boolean {
+  const lostOne = (slot: KeeperSlot) =>
+    all.some(
+      (each) => each.slot === slot && (leftTheSlot(each) || each.reason === "gameCancelled"),
+    );
+  return all.some(
+    (each) => holdsSlot(each) && (each.acceptedAt ?? 0) >= since && !lostOne(each.slot),
+  );
+}
 
 function standingOf(game: Session, all: Invite[], slot: KeeperSlot, now: number): SlotStanding {
   const invites = all.filter((each) => each.slot === slot);
   const detail = (invite?: Invite) => (invite ? detailOf(invite, "group", now) : null);
   const booked = invites.find(holdsSlot);
   const waiting = invites.filter(({ booking }) => booking === "sent");
-  const fillable = !booked && game.cancelledAt === null && now < game.startsAt;
+  const fillable = !booked && game.cancelledAt === null && now < soughtUntil(game, all);
   const ended = fillable && waiting.length === 0 ? invites : [];
   const lastEnd = Math.max(...ended.map(({ endedAt }) => endedAt ?? 0));
-  const last = ended.filter(({ endedAt }) => endedAt === lastEnd);
+  const last = isMadeUpFor(all, lastEnd) ? [] : ended.filter(({ endedAt }) => endedAt === lastEnd);
   return {
     slot,
     booked: detail(booked),
@@ -113,7 +121,10 @@ export function hiringOverview(sight: Sight) {
   const games = groupIds
     .flatMap((groupId) =>
       currentGames(db, groupId)
-        .filter((game) => game.cancelledAt === null && now < game.startsAt)
+        .filter((game) => game.cancelledAt === null && now < game.endsAt)
+        .filter(
+          (game) => now < game.startsAt || now < soughtUntil(game, invitesOf(db, game.id, now)),
+        )
         .filter((game, index) => index === 0 || game.startsAt < now + LOOKS_AHEAD),
     )
     .sort((a, b) => a.startsAt - b.startsAt)
@@ -124,7 +135,10 @@ export function hiringOverview(sight: Sight) {
       .filter(({ keeperId }) => keeperId !== userId);
   const [unsettled, settled] = [ofGroups(false), ofGroups(true)];
   const latest = settled
-    .filter(({ acceptedAt }) => acceptedAt !== null)
+    .filter(
+      ({ acceptedAt, weeklyId, startsAt }) =>
+        acceptedAt !== null && (weeklyId === null || startsAt < now),
+    )
     .sort((a, b) => b.startsAt - a.startsAt)
     .slice(0, PAST_SHOWN);
   const invites = [...unsettled, ...latest].map((each) => detailOf(each, "group", now));
@@ -137,7 +151,9 @@ export function hiringOverview(sight: Sight) {
     games,
     toDo,
     debtCents: toDo.reduce((sum, each) => sum + (each.state === "claimed" ? 0 : each.dueCents), 0),
-    underWay: rest.filter((each) => !each.invite.closed && !isInItsSlot(each)).sort(soonestFirst),
+    underWay: rest
+      .filter((each) => !each.invite.closed && !isInItsSlot(each) && !isRoutine(each))
+      .sort(soonestFirst),
     past: rest.filter(({ invite }) => invite.closed).sort(latestFirst),
     blocked: blockedBy("group", [...unsettled, ...settled], now),
   };

@@ -11,6 +11,7 @@ export {
   keeperProfileFields,
   LATE_CANCEL_PERCENTS,
   MAX_OTHER_CITIES,
+  pixOf,
 } from "./profile";
 export type { KeeperProfileFields } from "./profile";
 export { MAX_RATING_TEXT } from "./rating";
@@ -19,3 +20,8 @@ export { BOOKINGS, isBlocked, KEEPER_SLOTS, PAYMENTS } from "./rows";
 export type * from "./rows";
 export * from "./search";
 export { sideOf } from "./side";
+export { outsideFields } from "./outside";
+export { outsideAgenda, outsideGame } from "./outside-views";
+export type { OutsideGame } from "./outside-views";
+export type { WeeklyBooking } from "./weekly-rows";
+export * from "./weekly-views";

@@ -5,13 +5,15 @@ import type { Duty, InviteAction, NextStep } from "./actions";
 import {
   asOf,
   cancellationFee,
+  cancelsAsNoShow,
   contestableUntil,
   dueCents,
   expiresAt,
-  isLate,
   isLive,
   isOverdue,
+  isPayableAhead,
   refundCents,
+  withdrawsLate,
 } from "./lifecycle";
 import { isBlocked } from "./rows";
 import type { Booking, Invite, InviteSide } from "./rows";
@@ -21,7 +23,9 @@ export type InviteState =
   | Booking
   | "filled"
   | "unavailable"
+  | "countered"
   | "changed"
+  | "waived"
   | "claimed"
   | "paid"
   | "disputed"
@@ -37,13 +41,18 @@ export interface InviteDetail {
   live: boolean;
   /** To answer it, or to contest a no-show. */
   minutesLeft: number | null;
-  /** The one amount that matters now: what is due, else what was paid, else the price. */
+  /** The one amount that matters now: what must still change hands, else what was paid. */
   amountCents: number;
   dueCents: number;
   refundCents: number;
   /** Null unless there is something to pay. */
   pix: Invite["pix"];
+  /** The time to pay has come. Before it, paying is possible and nobody waits for it. */
+  payNow: boolean;
   cancelFeeCents: number;
+  /** What cancelling now would send back, of what was paid or is said to be. */
+  cancelRefundCents: number;
+  cancelIsNoShow: boolean;
   withdrawalIsLate: boolean;
   blocked: boolean;
   blockedByMe: boolean;
@@ -58,15 +67,24 @@ export interface InviteDetail {
 function stateOf(invite: Invite): InviteState {
   const { booking, payment, reason } = invite;
   if (invite.change) return "changed";
+  if (booking === "sent" && invite.counterCents !== null) return "countered";
   if (payment === "claimed" || payment === "disputed" || payment === "refundDue") return payment;
   if (isOverdue(invite)) return "overdue";
   if (payment === "paid" && (booking === "accepted" || booking === "completed")) return "paid";
+  if (payment === "waived" && booking === "completed") return "waived";
+  if (reason === "postponed") return "noShow";
   return reason === "filled" || reason === "unavailable" ? reason : booking;
 }
 
 function deadlineOf(invite: Invite): number | null {
   if (invite.booking === "sent") return expiresAt(invite);
   return invite.noShowReport === "contestable" ? contestableUntil(invite) : null;
+}
+
+/** An invite that never became a booking has only its price to show. */
+function amountOf(invite: Invite): number {
+  if (invite.acceptedAt === null) return invite.counterCents ?? invite.priceCents;
+  return invite.claimedCents || refundCents(invite) || dueCents(invite) || invite.paidCents;
 }
 
 function inputsOf(invite: Invite, now: number) {
@@ -80,6 +98,8 @@ function inputsOf(invite: Invite, now: number) {
     >),
     acceptInvite: seen,
     acceptChange: seen,
+    counterOffer: seen,
+    acceptCounterOffer: { ...plain, cents: invite.counterCents ?? 0 },
     cancelInvite: { ...plain, feeSeenCents: cancellationFee(invite, now) },
     claimKeeperPayment: { ...plain, cents: dueCents(invite) },
     confirmKeeperPayment: { ...plain, cents: invite.claimedCents || dueCents(invite) || lastClaim },
@@ -91,6 +111,9 @@ export function detailOf(stored: Invite, side: InviteSide, now: number): InviteD
   const invite = asOf(stored, now);
   const cents = dueCents(invite);
   const deadline = deadlineOf(invite);
+  const cancelIsNoShow = cancelsAsNoShow(invite, now);
+  const fee = cancelIsNoShow ? 0 : cancellationFee(invite, now);
+  const hasCome = !isLive(invite) || invite.checkedIn || now >= invite.startsAt;
   const theirs = nextStep(invite, side === "keeper" ? "group" : "keeper", now);
   return {
     invite,
@@ -98,12 +121,15 @@ export function detailOf(stored: Invite, side: InviteSide, now: number): InviteD
     state: stateOf(invite),
     live: isLive(invite),
     minutesLeft: deadline === null ? null : Math.ceil((deadline - now) / MINUTE),
-    amountCents: cents || invite.paidCents || invite.priceCents,
+    amountCents: amountOf(invite),
     dueCents: cents,
     refundCents: refundCents(invite),
     pix: cents > 0 ? invite.pix : null,
-    cancelFeeCents: cancellationFee(invite, now),
-    withdrawalIsLate: isLate(invite, now),
+    payNow: cents > 0 && (hasCome || isPayableAhead(invite, now)),
+    cancelFeeCents: fee,
+    cancelRefundCents: Math.max(invite.paidCents + invite.claimedCents - fee, 0),
+    cancelIsNoShow,
+    withdrawalIsLate: withdrawsLate(invite, now),
     blocked: isBlocked(invite),
     blockedByMe: hasBlocked(invite, side),
     actions: INVITE_ACTIONS.filter((action) => allows(invite, action, side, now)),
@@ -118,6 +144,13 @@ export function inviteDetail({ db, userId, now }: Sight, inviteId: string): Invi
   const side = invite && sideOf(db, invite, userId);
   return invite && side ? detailOf(invite, side, now) : null;
 }
+
+/** The games of a weekly booking that are ahead are listed with it, unless they need something. */
+export const isRoutine = ({ invite, next }: InviteDetail) =>
+  invite.weeklyId !== null &&
+  next === null &&
+  (invite.booking === "accepted" || invite.monthly || invite.reason === "weeklyEnded") &&
+  invite.acceptedAt !== null;
 
 export const soonestFirst = (a: InviteDetail, b: InviteDetail) =>
   a.invite.startsAt - b.invite.startsAt;

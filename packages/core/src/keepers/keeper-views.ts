@@ -2,10 +2,13 @@ import type { Sight } from "../engine/query";
 import { zoneOfState } from "../input";
 import { localDate } from "../schedule/local-time";
 import { isDuty } from "./actions";
-import { blockedBy, detailOf, latestFirst, soonestFirst } from "./invite-views";
+import { blockedBy, detailOf, isRoutine, latestFirst, soonestFirst } from "./invite-views";
 import type { InviteDetail } from "./invite-views";
 import { holdsSlot } from "./lifecycle";
+import { outsidePaid, outsideUnpaid } from "./outside-views";
+import type { OutsideGame } from "./outside-views";
 import type { Invite, KeeperProfile } from "./rows";
+import { changedAlike } from "./weeks";
 
 const PAST_SHOWN = 30;
 const OWN_RATINGS_SHOWN = 10;
@@ -30,16 +33,24 @@ export function keeperToday(sight: Sight): string {
 export function keeperDuties(sight: Sight) {
   const duties = unsettled(sight)
     .filter(({ next }) => isDuty(next))
+    // A change to every week is asked about once, at the first.
+    .filter(
+      ({ invite }) =>
+        !invite.change ||
+        changedAlike(sight.db, invite).every(({ startsAt }) => startsAt > invite.startsAt),
+    )
     .sort(soonestFirst);
   return { waiting: duties.filter(isWaiting), toDo: duties.filter((each) => !isWaiting(each)) };
 }
 
 /** The latest of the invites that need nothing from the keeper. */
 export function answeredInvites({ db, userId, now }: Sight): InviteDetail[] {
-  const latest = [...db.where("invites", { keeperId: userId })]
+  const latest = db
+    .where("invites", { keeperId: userId })
+    .filter(({ id, weeklyId, startsAt }) => weeklyId === null || weeklyId === id || startsAt < now)
     .sort((a, b) => b.sentAt - a.sentAt)
     .slice(0, PAST_SHOWN);
-  return details(latest, now).filter(({ next }) => !isDuty(next));
+  return details(latest, now).filter((each) => !isDuty(each.next) && !isRoutine(each));
 }
 
 export function groupsBlocked({ db, userId, now }: Sight): InviteDetail[] {
@@ -61,27 +72,43 @@ export function keeperAgenda({ db, userId, now }: Sight, month?: string): Invite
     .sort(soonestFirst);
 }
 
-/** What is owed for games that are over, and any payment that waits for the keeper's word. */
+const total = (cents: number[]) => cents.reduce((sum, each) => sum + each, 0);
+const priceOf = ({ booking }: OutsideGame) => booking.priceCents;
+
+/** What is owed for games that are over, any payment that waits for the keeper's word, and refunds. */
 export function keeperToReceive(sight: Sight) {
-  const invites = unsettled(sight)
-    .filter(({ invite, dueCents }) => {
-      const over = invite.booking !== "accepted" || sight.now >= invite.endsAt;
-      return (over && dueCents > 0) || !["open", "paid"].includes(invite.payment);
-    })
-    .sort(soonestFirst);
-  return { totalCents: invites.reduce((sum, each) => sum + each.dueCents, 0), invites };
+  const open = unsettled(sight).sort(soonestFirst);
+  const invites = open.filter(({ invite, dueCents }) => {
+    const over = invite.booking !== "accepted" || sight.now >= invite.endsAt;
+    return (over && dueCents > 0) || invite.payment === "claimed" || invite.payment === "disputed";
+  });
+  const outside = outsideUnpaid(sight);
+  return {
+    totalCents: total([...invites.map(({ dueCents }) => dueCents), ...outside.map(priceOf)]),
+    invites,
+    outside,
+    refunds: open.filter(({ invite }) => invite.payment === "refundDue"),
+  };
 }
 
-/** What was received, less refunds, by the month of the game. Latest first. */
-export function keeperEarnings({ db, userId, now }: Sight) {
+/** What the keeper was paid and keeps, by the month of the game. Latest first. */
+export function keeperEarnings(sight: Sight) {
+  const { db, userId, now } = sight;
   const paid = db.where("invites", { keeperId: userId }).filter(({ paidCents }) => paidCents > 0);
-  const months: { month: string; cents: number; invites: InviteDetail[] }[] = [];
-  for (const detail of details(paid, now).sort(latestFirst)) {
-    const month = detail.invite.date.slice(0, 7);
-    let entry = months.find((each) => each.month === month);
-    if (!entry) months.push((entry = { month, cents: 0, invites: [] }));
-    entry.cents += detail.invite.paidCents;
-    entry.invites.push(detail);
-  }
-  return months;
+  const booked = details(paid, now)
+    .map((detail) => ({ ...detail, amountCents: detail.invite.paidCents - detail.refundCents }))
+    .filter(({ amountCents }) => amountCents > 0)
+    .sort(latestFirst);
+  const own = outsidePaid(sight).reverse();
+  const dates = [...booked.map(({ invite }) => invite.date), ...own.map(({ date }) => date)];
+  const months = [...new Set(dates.map((date) => date.slice(0, 7)))].sort().reverse();
+  return months.map((month) => {
+    const invites = booked.filter(({ invite }) => invite.date.startsWith(month));
+    const outside = own.filter(({ date }) => date.startsWith(month));
+    const cents = total([
+      ...invites.map(({ amountCents }) => amountCents),
+      ...outside.map(priceOf),
+    ]);
+    return { month, cents, invites, outside };
+  });
 }

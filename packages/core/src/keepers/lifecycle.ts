@@ -1,11 +1,15 @@
-import { HOUR } from "../engine/time";
-import type { Booking, CancelReason, Invite, InviteEvent, Payment } from "./rows";
+import { DAY, HOUR, MINUTE } from "../engine/time";
+import { addMonths } from "../money/monthly";
+import { instantOf } from "../schedule/local-time";
+import type { Booking, CancelReason, Engagement, Invite, InviteEvent, Payment } from "./rows";
 
 const EXPIRES_AFTER = 12 * HOUR;
 const LATE_WITHIN = 3 * HOUR;
 const COMPLETES_AFTER = 12 * HOUR;
 const OVERDUE_AFTER = 24 * HOUR;
 const CONTESTABLE_FOR = 48 * HOUR;
+const MONTH_OVERDUE_AFTER = 5 * DAY;
+const PAID_AHEAD_WITHIN = 48 * HOUR;
 const HISTORY_KEPT = 60;
 
 export const isLive = ({ booking }: Invite) => booking === "sent" || booking === "accepted";
@@ -15,14 +19,48 @@ export const holdsSlot = ({ booking }: Invite) =>
 
 export const isLate = (invite: Invite, now: number) => invite.startsAt - now < LATE_WITHIN;
 
-export const expiresAt = (invite: Invite) =>
-  Math.min(invite.sentAt + EXPIRES_AFTER, invite.startsAt);
+/** One that is sent after the kick-off, to replace someone, lasts as long as the game. */
+export const expiresAt = ({ sentAt, startsAt, endsAt }: Invite) =>
+  Math.min(sentAt + EXPIRES_AFTER, sentAt < startsAt ? startsAt : endsAt);
+
+export function engagementOf({
+  date,
+  startTime,
+  venueName,
+  startsAt,
+  endsAt,
+}: Pick<Invite, "date" | "startTime" | "venueName" | "startsAt" | "endsAt">): Engagement {
+  return { date, startTime, venueName, durationMin: (endsAt - startsAt) / MINUTE };
+}
+
+/** They gave up a booking, so the group is a keeper short. */
+export const leftTheSlot = ({ booking, reason }: Invite) =>
+  booking === "withdrawn" || reason === "changeRefused" || reason === "changeUnanswered";
+
+export const lastTimeOf = ({ history }: Invite, event: InviteEvent) =>
+  history.filter((step) => step.event === event).at(-1)?.at ?? null;
 
 export const contestableUntil = (invite: Invite) => (invite.endedAt ?? 0) + CONTESTABLE_FOR;
 
 export const dueCents = (invite: Invite) => Math.max(invite.owedCents - invite.paidCents, 0);
 
 export const refundCents = (invite: Invite) => Math.max(invite.paidCents - invite.owedCents, 0);
+
+export const isUnpaid = (invite: Invite) => dueCents(invite) > 0 && invite.payment !== "claimed";
+
+export const monthEndsAt = ({ date, zone }: Invite) =>
+  instantOf(`${addMonths(date.slice(0, 7), 1)}-01`, "00:00", zone);
+
+/** Under the term "Pix before the game", once the game is near. */
+export const isPayableAhead = (invite: Invite, now: number) =>
+  invite.payBefore && invite.booking === "accepted" && invite.startsAt - now <= PAID_AHEAD_WITHIN;
+
+/** A keeper who asked for the Pix that was agreed, and did not get it, may leave unmarked. */
+export const withdrawsLate = (invite: Invite, now: number) =>
+  isLate(invite, now) && !(isUnpaid(invite) && lastTimeOf(invite, "chased") !== null);
+
+const overdueAt = (invite: Invite) =>
+  invite.monthly ? monthEndsAt(invite) + MONTH_OVERDUE_AFTER : invite.endsAt + OVERDUE_AFTER;
 
 /** A claim stops the clock until the keeper says that nothing came. */
 export const isOverdue = (invite: Invite) =>
@@ -42,6 +80,16 @@ const cancelsLate = (invite: Invite, now: number) =>
 
 export const cancellationFee = (invite: Invite, now: number) =>
   cancelsLate(invite, now) ? lateFee(invite) : 0;
+
+/** Whoever is booked during the game has this long to get there, as others have after the start. */
+export const GRACE = 15 * MINUTE;
+
+/** Sending away a keeper who was never checked in, with the game under way, says that they did not come. */
+export function cancelsAsNoShow(invite: Invite, at: number): boolean {
+  const { booking, checkedIn, acceptedAt, startsAt } = invite;
+  if (booking !== "accepted" || checkedIn || acceptedAt === null) return false;
+  return !isOnTrial(invite, at) && at >= (acceptedAt > startsAt ? acceptedAt + GRACE : startsAt);
+}
 
 function paymentOf(invite: Invite): Payment {
   if (invite.claimedCents > 0) return "claimed";
@@ -67,6 +115,7 @@ export function happen(
     invite.owedCents !== invite.paidCents || invite.claimedCents > 0 || invite.inDispute;
   return {
     ...invite,
+    was: invite.change ? invite.was : null,
     payment: paymentOf(invite),
     closed: !isLive(invite) && !outstanding && invite.noShowReport !== "contestable",
   };
@@ -107,7 +156,7 @@ function deadlines(invite: Invite): Deadline[] {
   }
   const found: Deadline[] = [];
   if (!invite.pastDue && dueCents(invite) > 0) {
-    const at = Math.max(endsAt + OVERDUE_AFTER, invite.history.at(-1)?.at ?? 0);
+    const at = Math.max(overdueAt(invite), invite.history.at(-1)?.at ?? 0);
     const late = { pastDue: true };
     const pass = () =>
       invite.payment === "claimed" ? { ...invite, ...late } : happen(invite, "overdue", at, late);

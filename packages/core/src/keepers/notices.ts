@@ -6,17 +6,17 @@ import { isClientGroup } from "../people/rows";
 import { URGENT_WITHIN } from "../schedule/announce";
 import { localDate } from "../schedule/local-time";
 import { changeWords } from "../schedule/notices";
-import { asOf, isLate } from "./lifecycle";
+import { asOf, isLate, isUnpaid } from "./lifecycle";
 import type { Booking, Invite } from "./rows";
 
-type OfInvite = OfGroup & { inviteId: string; cents: number };
+type OfInvite = OfGroup & { inviteId: string; cents: number; weekly?: true };
 type Moment = Pick<Sight, "db" | "now">;
 
 export function aboutInvite({ groupId, id: inviteId, date, startTime }: Invite) {
   return { groupId, inviteId, date, startTime };
 }
 
-function isBookedSoon({ inviteId }: OfInvite, { db, now }: Moment): boolean {
+export function isBookedSoon({ inviteId }: { inviteId: string }, { db, now }: Moment): boolean {
   const invite = db.get("invites", inviteId);
   return !!invite && invite.acceptedAt !== null && invite.startsAt - now <= URGENT_WITHIN;
 }
@@ -54,10 +54,10 @@ const keeperOut = {
 
 export const keeperNotices = kinds({
   keeper_invited: kind<OfInvite>({
-    pt: ({ group, when, venue, amount }) =>
-      `${group} quer você no gol: ${when}, ${venue}, por ${amount}.`,
-    en: ({ group, when, venue, amount }) =>
-      `${group} wants you in goal: ${when}, ${venue}, for ${amount}.`,
+    pt: ({ group, when, venue, amount }, { weekly }) =>
+      `${group} quer você no gol${weekly ? " toda semana, a partir de" : ":"} ${when}, ${venue}, por ${amount}.`,
+    en: ({ group, when, venue, amount }, { weekly }) =>
+      `${group} wants you in goal${weekly ? " every week, from" : ":"} ${when}, ${venue}, for ${amount}.`,
     urgent: {
       pt: ({ when, amount }) => `Você tem um convite para o gol em ${when}, por ${amount}`,
       en: ({ when, amount }) => `You are invited to play in goal on ${when}, for ${amount}`,
@@ -72,6 +72,24 @@ export const keeperNotices = kinds({
       pt: ({ when }) => `O goleiro aceitou o jogo de ${when}`,
       en: ({ when }) => `The keeper accepted the game of ${when}`,
       if: (facts, at) => isOnTheDay(facts, at) || isForClient(facts, at),
+    },
+    holds: stands("accepted"),
+  }),
+  keeper_countered: kind<OfInvite>({
+    pt: ({ keeper, when, amount }) => `${keeper} topa o jogo de ${when} por ${amount}.`,
+    en: ({ keeper, when, amount }) => `${keeper} will play on ${when} for ${amount}.`,
+    urgent: {
+      pt: ({ when, amount }) => `Um goleiro topa o jogo de ${when} por ${amount}`,
+      en: ({ when, amount }) => `A keeper will play on ${when} for ${amount}`,
+    },
+    holds: stands("sent"),
+  }),
+  keeper_counter_accepted: kind<OfInvite>({
+    pt: ({ group, when, amount }) => `${group} aceitou ${amount}. Você está no gol em ${when}.`,
+    en: ({ group, when, amount }) => `${group} accepted ${amount}. You are in goal on ${when}.`,
+    urgent: {
+      pt: ({ when, amount }) => `Aceitaram ${amount}: você está no gol em ${when}`,
+      en: ({ when, amount }) => `${amount} was accepted: you are in goal on ${when}`,
     },
     holds: stands("accepted"),
   }),
@@ -147,6 +165,25 @@ export const keeperNotices = kinds({
   keeper_contested: kind<OfInvite>({
     pt: ({ keeper, when }) => `${keeper} contestou a falta de ${when}.`,
     en: ({ keeper, when }) => `${keeper} contested the no-show on ${when}.`,
+  }),
+  keeper_no_show_upheld: kind<OfInvite>({
+    pt: ({ group, when }) =>
+      `${group} manteve a falta de ${when}. Ela aparece como contestada para os dois lados.`,
+    en: ({ group, when }) =>
+      `${group} stands by the no-show on ${when}. It shows as contested for both sides.`,
+  }),
+  keeper_payment_chased: kind<OfInvite>({
+    pt: ({ keeper, amount }) => `${keeper} está cobrando ${amount}.`,
+    en: ({ keeper, amount }) => `${keeper} is asking for ${amount}.`,
+    urgent: {
+      pt: ({ amount, when }) => `O goleiro de ${when} cobra ${amount}`,
+      en: ({ amount, when }) => `The keeper of ${when} asks for ${amount}`,
+      perDay: 2,
+    },
+    holds({ inviteId }, { db }) {
+      const invite = db.get("invites", inviteId);
+      return !!invite && isUnpaid(invite);
+    },
   }),
   keeper_payment_claimed: kind<OfInvite>({
     pt: ({ group, amount }) => `${group} diz que pagou ${amount}. Confira no seu banco.`,

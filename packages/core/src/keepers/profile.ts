@@ -8,7 +8,8 @@ import { whenSaved } from "../engine/topic";
 import { isCanonicalPixKey, pixText, STATE_CODES } from "../input";
 import { changesOf, editsRead, notOvertaken } from "../people/edits";
 import { profileOf, roundCoordinate } from "../people/profile";
-import type { User } from "../people/rows";
+import { GAME_TYPES } from "../people/rows";
+import type { GameType, User } from "../people/rows";
 import { hoursOf, townOf } from "./availability";
 import { NEW_KEEPER_RECORD, scoreOf } from "./records";
 import type { City, Invite, KeeperProfile } from "./rows";
@@ -19,8 +20,10 @@ const fitsInPix = (text: string) => pixText(text) !== "";
 
 export const MAX_OTHER_CITIES = 7;
 
+export const MAX_PRICE_CENTS = 1_000_000;
+
 export const keeperProfileFields = z.object({
-  priceCents: cents.max(1_000_000),
+  priceCents: cents.max(MAX_PRICE_CENTS),
   city: line(60).refine(fitsInPix),
   state: z.enum(STATE_CODES),
   otherCities: z
@@ -36,7 +39,11 @@ export const keeperProfileFields = z.object({
   paused: z.boolean(),
   gapMin: z.int().min(0).max(240),
   lateCancelPercent: z.literal(LATE_CANCEL_PERCENTS),
+  payBefore: z.boolean().default(false),
   bio: line(280, 0),
+  yearsInGoal: z.int().min(0).max(70).nullable().default(null),
+  heightCm: z.int().min(120).max(230).nullable().default(null),
+  pitches: z.array(z.enum(GAME_TYPES)).max(GAME_TYPES.length).default([]),
   lat: latitude.overwrite(roundCoordinate).nullable(),
   lng: longitude.overwrite(roundCoordinate).nullable(),
   radiusKm: z.int().min(1).max(100),
@@ -51,7 +58,11 @@ export const KEEPER_DEFAULTS = {
   paused: false,
   gapMin: 30,
   lateCancelPercent: 0,
+  payBefore: false,
   bio: "",
+  yearsInGoal: null,
+  heightCm: null,
+  pitches: [] as GameType[],
   lat: null,
   lng: null,
   radiusKm: 15,

@@ -17,6 +17,7 @@ export const NEW_KEEPER_RECORD: KeeperRecord = {
   gamesPlayed: 0,
   lateWithdrawals: 0,
   noShows: 0,
+  contestedNoShows: 0,
 };
 
 export const NEW_OWNER_RECORD: OwnerFigures = {
@@ -25,6 +26,7 @@ export const NEW_OWNER_RECORD: OwnerFigures = {
   overdue: 0,
   disputed: 0,
   cancelledLate: 0,
+  contestedNoShows: 0,
 };
 
 const IMAGINED_RATINGS = 5;
@@ -36,6 +38,11 @@ export function scoreOf({ ratingSum, ratingCount }: KeeperRecord): number {
   return Math.round((10_000 * stars) / (ratingCount + IMAGINED_RATINGS));
 }
 
+/** Until the group pays or gives way. A keeper who waives the fee has not settled who was right. */
+const isContested = ({ noShowReport, inDispute, waived, keeperName }: Invite) =>
+  keeperName !== null &&
+  (noShowReport === "upheld" || (noShowReport === "contested" && (inDispute || waived)));
+
 export function countsForKeeper(invite: Invite): Omit<KeeperRecord, "raters"> {
   return {
     ratingCount: Number(invite.stars !== null),
@@ -43,14 +50,19 @@ export function countsForKeeper(invite: Invite): Omit<KeeperRecord, "raters"> {
     gamesPlayed: Number(invite.booking === "completed"),
     lateWithdrawals: Number(invite.booking === "withdrawn" && invite.late),
     noShows: Number(invite.noShowReport === "stands"),
+    contestedNoShows: Number(isContested(invite)),
   };
 }
 
 export function countsForOwner(invite: Invite): OwnerFigures {
   const played = invite.booking === "completed";
+  const paid = invite.paidCents > 0 && dueCents(invite) === 0;
+  // A fee that was waived, or whose month has not fallen due, is not one that went unpaid.
+  const unpaid = dueCents(invite) > 0 && (!invite.monthly || invite.pastDue);
   return {
-    hired: Number(played),
-    paid: Number(played && invite.paidCents > 0 && dueCents(invite) === 0),
+    hired: Number(played && (paid || unpaid)),
+    paid: Number(played && paid),
+    contestedNoShows: Number(isContested(invite)),
     overdue: Number(isOverdue(invite)),
     disputed: Number(invite.inDispute),
     cancelledLate: Number(invite.booking === "cancelled" && invite.late),
@@ -72,9 +84,9 @@ function moved<Name extends string>(
 const same = (a: object, b: object) => JSON.stringify(a) === JSON.stringify(b);
 
 export function ownerRecordOf(db: Reader, ownerId: string): OwnerFigures {
-  const { hired, paid, overdue, disputed, cancelledLate } =
+  const { hired, paid, overdue, disputed, cancelledLate, contestedNoShows } =
     db.get("ownerRecords", ownerId) ?? NEW_OWNER_RECORD;
-  return { hired, paid, overdue, disputed, cancelledLate };
+  return { hired, paid, overdue, disputed, cancelledLate, contestedNoShows };
 }
 
 function countForKeeper(ctx: Context, invite: Invite, before: Invite): void {
@@ -111,6 +123,8 @@ export const recordsFollowInvites = whenSaved("invites", (ctx, invite, before) =
 
 /** One expense a booking, always worth what the keeper confirmed, less refunds. */
 export const booksFollowPayments = whenSaved("invites", (ctx, invite, before) => {
-  if (!before || invite.paidCents === before.paidCents) return;
-  setKeeperExpense(ctx, { groupId: invite.groupId, inviteId: invite.id, cents: invite.paidCents });
+  const { id: inviteId, groupId, paidCents: cents, date, startTime, startsAt } = invite;
+  if (!before || (cents === before.paidCents && (cents === 0 || startsAt === before.startsAt)))
+    return;
+  setKeeperExpense(ctx, { groupId, inviteId, cents, date, startTime });
 });

@@ -25,6 +25,8 @@ export interface KeeperRecord {
   gamesPlayed: number;
   lateWithdrawals: number;
   noShows: number;
+  /** No-shows on which the keeper and the group still disagree. */
+  contestedNoShows: number;
 }
 
 export interface City {
@@ -52,7 +54,12 @@ export interface KeeperProfile extends KeeperRecord {
   paused: boolean;
   gapMin: number;
   lateCancelPercent: number;
+  /** Asks for the Pix before the game. */
+  payBefore: boolean;
   bio: string;
+  yearsInGoal: number | null;
+  heightCm: number | null;
+  pitches: GameType[];
   lat: number | null;
   lng: number | null;
   radiusKm: number;
@@ -72,6 +79,7 @@ export interface OwnerRecord {
   overdue: number;
   disputed: number;
   cancelledLate: number;
+  contestedNoShows: number;
 }
 
 export const BOOKINGS = [
@@ -104,15 +112,26 @@ export type InviteSide = "keeper" | "group";
 
 /** Why a booking is "cancelled". */
 export type CancelReason =
-  "filled" | "unavailable" | "cancelled" | "gameCancelled" | "changeRefused" | "changeUnanswered";
+  | "filled"
+  | "unavailable"
+  | "cancelled"
+  | "gameCancelled"
+  | "changeRefused"
+  | "changeUnanswered"
+  | "postponed"
+  | "weeklyEnded";
 
 export type InviteEvent =
   | Booking
   | CancelReason
+  | "countered"
+  | "counterAccepted"
+  | "bookedWeekly"
   | "changed"
   | "acceptedChange"
   | "contested"
   | "noShowStands"
+  | "noShowUpheld"
   | "claimed"
   | "claimTakenBack"
   | "received"
@@ -121,6 +140,7 @@ export type InviteEvent =
   | "waived"
   | "refunded"
   | "overdue"
+  | "chased"
   | "rated"
   | "replied";
 
@@ -128,6 +148,14 @@ export interface InviteStep {
   event: InviteEvent;
   at: number;
   cents: number | null;
+}
+
+/** What a keeper agrees to, and is asked about again if it changes. */
+export interface Engagement {
+  date: string;
+  startTime: string;
+  durationMin: number;
+  venueName: string;
 }
 
 export interface Invite {
@@ -143,7 +171,9 @@ export interface Invite {
 
   /** Copied, since neither side can read the other's rows. The name is null once erased. */
   keeperName: string | null;
+  organizerName: string | null;
   groupName: string;
+  city: string;
   gameType: GameType;
   date: string;
   startTime: string;
@@ -153,12 +183,23 @@ export interface Invite {
   venueName: string;
   lat: number | null;
   lng: number | null;
+  /** Counts the changes that the keeper must have seen to accept. */
   revision: number;
+  /** The game as the keeper accepted it, while a change waits for their answer. */
+  was: Engagement | null;
+
+  /** The weekly booking that it offers, if that is its own id, or is one game of. */
+  weeklyId: string | null;
+  /** Paid together with the weekly booking's other games of its month. */
+  monthly: boolean;
 
   /** Frozen when it was sent. */
   priceCents: number;
   lateCancelPercent: number;
+  payBefore: boolean;
   sentAt: number;
+  /** The price that the keeper asks instead. */
+  counterCents: number | null;
 
   booking: Booking;
   reason: CancelReason | null;
@@ -172,7 +213,7 @@ export interface Invite {
   /** Set while the keeper has yet to accept a change: whether that change came late. */
   change: "early" | "late" | null;
   checkedIn: boolean;
-  noShowReport: "contestable" | "contested" | "stands" | null;
+  noShowReport: "contestable" | "contested" | "stands" | "upheld" | null;
 
   /** Follows from the figures below it. */
   payment: Payment;
@@ -193,6 +234,11 @@ export interface Invite {
   ratedAt: number | null;
   ratedBy: string | null;
   reply: string | null;
+
+  /** The WhatsApp numbers that each side chose to show the other, and which admin gave the group's. */
+  keeperPhone: string | null;
+  groupPhone: string | null;
+  groupPhoneBy: string | null;
 
   blockedByKeeper: boolean;
   blockedByGroup: boolean;
@@ -248,11 +294,14 @@ export const invites: Table<Invite> = {
     ["keeperId", "groupId"],
     ["keeperId", "ownerId"],
     ["ownerId", "booking"],
+    ["ownerId"],
     ["ratedBy"],
+    ["groupPhoneBy"],
+    ["weeklyId", "closed"],
   ],
   current: { closed: false },
   show(invite, viewer) {
-    if (viewer.access === "self") return { ...invite, ratedBy: null };
+    if (viewer.access === "self") return { ...invite, ratedBy: null, groupPhoneBy: null };
     return viewer.access === "admin" ? { ...invite, ownerRecord: null } : null;
   },
 };

@@ -3,15 +3,18 @@ import { timer } from "../engine/topic";
 import { whatWas } from "../notices/facts";
 import { notify } from "../notices/notify";
 import { adminsOf } from "../people/access";
-import { asOf, nextDeadline } from "./lifecycle";
+import { asOf, engagementOf, nextDeadline } from "./lifecycle";
 import { aboutInvite, keeperNotices } from "./notices";
 import type { Invite, InviteEvent, InviteSide, InviteStep } from "./rows";
+import { changedAlike } from "./weeks";
 
 type News = [kind: keyof typeof keeperNotices, to: InviteSide | "both"];
 
 const NEWS: Partial<Record<InviteEvent, News>> = {
   sent: ["keeper_invited", "keeper"],
   accepted: ["keeper_accepted", "group"],
+  countered: ["keeper_countered", "group"],
+  counterAccepted: ["keeper_counter_accepted", "keeper"],
   declined: ["keeper_declined", "group"],
   unavailable: ["keeper_unavailable", "group"],
   expired: ["keeper_invite_expired", "group"],
@@ -25,6 +28,8 @@ const NEWS: Partial<Record<InviteEvent, News>> = {
   changeUnanswered: ["keeper_change_unanswered", "both"],
   noShow: ["keeper_no_show", "keeper"],
   contested: ["keeper_contested", "group"],
+  noShowUpheld: ["keeper_no_show_upheld", "keeper"],
+  chased: ["keeper_payment_chased", "group"],
   claimed: ["keeper_payment_claimed", "keeper"],
   received: ["keeper_payment_received", "group"],
   notReceived: ["keeper_payment_disputed", "group"],
@@ -39,6 +44,8 @@ const NEWS: Partial<Record<InviteEvent, News>> = {
 export function tell(ctx: Context, invite: Invite, step: InviteStep, before = invite): void {
   const news = NEWS[step.event];
   if (ctx.guessing || !news) return;
+  // A change to every week of a weekly booking is one question.
+  if (step.event === "changed" && changedAlike(ctx, invite).length > 0) return;
   const [kind, to] = news;
   const keeper = to === "group" || invite.keeperName === null ? [] : [{ userId: invite.keeperId }];
   const admins = to === "keeper" ? [] : adminsOf(ctx, invite.groupId);
@@ -46,7 +53,11 @@ export function tell(ctx: Context, invite: Invite, step: InviteStep, before = in
     ...aboutInvite(invite),
     venueName: invite.venueName,
     cents: step.cents ?? invite.owedCents,
-    ...(step.event === "changed" && { was: whatWas(before, invite) }),
+    ...(step.event === "sent" && invite.weeklyId !== null && { weekly: true as const }),
+    ...(step.event === "changed" && {
+      ...engagementOf(invite),
+      was: whatWas(engagementOf(before), engagementOf(invite)),
+    }),
   });
 }
 

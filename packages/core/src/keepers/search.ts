@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { rowId } from "../engine/fields";
+import { GAME_TYPES } from "../people/rows";
 import type { KeeperProfile } from "./rows";
 
 export const KEEPER_SORTS = ["best", "price", "distance"] as const;
@@ -27,6 +28,10 @@ export const publicKeeper = z.object({
   bio: z.string(),
   priceCents: z.number(),
   lateCancelPercent: z.number(),
+  payBefore: z.boolean(),
+  yearsInGoal: z.number().nullable(),
+  heightCm: z.number().nullable(),
+  pitches: z.array(z.enum(GAME_TYPES)),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   ratingCount: z.number(),
@@ -35,6 +40,7 @@ export const publicKeeper = z.object({
   gamesPlayed: z.number(),
   lateWithdrawals: z.number(),
   noShows: z.number(),
+  contestedNoShows: z.number(),
 } satisfies { [Field in keyof KeeperProfile]?: z.ZodType });
 
 export const keeperPage = z.object({

@@ -9,7 +9,7 @@ import type { Group } from "../people/rows";
 import { gameCommand } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { isAvailable } from "./availability";
-import { asOf, holdsSlot } from "./lifecycle";
+import { asOf, holdsSlot, leftTheSlot } from "./lifecycle";
 import { ownerRecordOf } from "./records";
 import { KEEPER_SLOTS, keeperTieIdOf } from "./rows";
 import type { Invite, KeeperProfile, KeeperSlot } from "./rows";
@@ -51,12 +51,19 @@ export function newInvite(
     ownerId: group.ownerId,
     ownerRecord: ownerRecordOf(ctx, group.ownerId),
     keeperName: keeper.name,
+    organizerName: ctx.get("users", group.ownerId)?.name ?? null,
     groupName: group.name,
+    city: group.city,
     gameType: group.gameType,
     ...whenAndWhere(game),
     priceCents: keeper.priceCents,
     lateCancelPercent: keeper.lateCancelPercent,
+    payBefore: keeper.payBefore,
     sentAt: ctx.now,
+    counterCents: null,
+    was: null,
+    weeklyId: null,
+    monthly: false,
     booking: "sent",
     reason: null,
     acceptedAt: null,
@@ -80,6 +87,9 @@ export function newInvite(
     ratedAt: null,
     ratedBy: null,
     reply: null,
+    keeperPhone: null,
+    groupPhone: null,
+    groupPhoneBy: null,
     blockedByKeeper: false,
     blockedByGroup: false,
     history: [{ event: "sent", at: ctx.now, cents: keeper.priceCents }],
@@ -98,11 +108,17 @@ export function send(
   for (const step of invite.history) tell(ctx, invite, step);
 }
 
+/** Until the kick-off or, for a game that a keeper has let down, until its end. */
+export function soughtUntil(game: Session, invites: readonly Invite[]): number {
+  const letDown = invites.some((each) => leftTheSlot(each) || each.booking === "noShow");
+  return letDown ? game.endsAt : game.startsAt;
+}
+
 /** Refuses unless a keeper can still be sought for this slot. Gives all of the game's invites. */
 export function needOpenSlot(ctx: Context, game: Session, slot: KeeperSlot): Invite[] {
   if (game.cancelledAt !== null) refuse("game_cancelled");
-  if (ctx.now >= game.startsAt) refuse("too_late_to_invite");
   const invites = invitesOf(ctx, game.id, ctx.now);
+  if (ctx.now >= soughtUntil(game, invites)) refuse("too_late_to_invite");
   if (invites.some((each) => each.slot === slot && holdsSlot(each))) refuse("slot_filled");
   return invites;
 }
@@ -117,13 +133,15 @@ export const inviteKeepers = gameCommand(
     news: ["slot_filled"],
     rank: "admin",
     serverOnly: true,
-    reads: ({ groupId, sessionId, keepers }) => [
+    reads: ({ groupId, sessionId, keepers }, userId) => [
       query("invites", { sessionId }),
+      byId("users", userId),
       ...keepers.flatMap(({ keeperId }) => [
         byId("keeperProfiles", keeperId),
         byId("memberships", membershipIdOf(groupId, keeperId)),
         byId("keeperTies", keeperTieIdOf(groupId, keeperId)),
         query("ownerBlocks", { keeperId }),
+        query("outsideBookings", { keeperId, closed: false }),
         query("invites", { keeperId, booking: "accepted" }),
       ]),
     ],

@@ -3,6 +3,13 @@ import * as booking from "./booking";
 import { eraseFromMarketplace } from "./erasure";
 import { invitesFollowCheckIn, invitesFollowGame, listFollowsBookings } from "./follow-game";
 import { cancellingCostsFees } from "./game-fees";
+import {
+  addOutsideBooking,
+  closeOutsideBookings,
+  endOutsideBooking,
+  markOutsideGame,
+} from "./outside";
+import { outsideBookings } from "./outside-rows";
 import * as payment from "./payment";
 import {
   cardsFollowPixKey,
@@ -16,9 +23,26 @@ import { invites, keeperProfiles, keeperTies, ownerBlocks, ownerRecords } from "
 import { inviteDeadlines } from "./save";
 import { inviteKeepers } from "./sending";
 import { blockOtherSide, favourKeeper, unblockOtherSide } from "./ties";
+import {
+  weekliesEndWithTheirDay,
+  weekliesEndWithTheirGroup,
+  weekliesFollowGames,
+  weekliesFollowOffers,
+} from "./weekly";
+import * as weekly from "./weekly-commands";
+import { weeklyBookings } from "./weekly-rows";
+import { hideWhatsApp, shareWhatsApp } from "./whatsapp";
 
 export const keepers = {
-  tables: { keeperProfiles, ownerRecords, invites, keeperTies, ownerBlocks },
+  tables: {
+    keeperProfiles,
+    ownerRecords,
+    invites,
+    keeperTies,
+    ownerBlocks,
+    weeklyBookings,
+    outsideBookings,
+  },
   commands: {
     saveKeeperProfile,
     editKeeperProfile,
@@ -26,6 +50,12 @@ export const keepers = {
     inviteKeepers,
     ...booking,
     ...payment,
+    ...weekly,
+    addOutsideBooking,
+    markOutsideGame,
+    endOutsideBooking,
+    shareWhatsApp,
+    hideWhatsApp,
     rateKeeper,
     replyToRating,
     blockOtherSide,
@@ -36,11 +66,15 @@ export const keepers = {
     cardsFollowPixKey,
     cancellingCostsFees,
     invitesFollowGame,
+    weekliesFollowOffers,
+    weekliesFollowGames,
+    weekliesEndWithTheirDay,
+    weekliesEndWithTheirGroup,
     invitesFollowCheckIn,
     listFollowsBookings,
     recordsFollowInvites,
     booksFollowPayments,
     eraseFromMarketplace,
   ],
-  timers: [inviteDeadlines],
+  timers: [inviteDeadlines, closeOutsideBookings],
 } satisfies Topic;

@@ -39,6 +39,7 @@ export const publicCall = z.object({
     overdue: z.number(),
     disputed: z.number(),
     cancelledLate: z.number(),
+    contestedNoShows: z.number(),
   }),
 });
 

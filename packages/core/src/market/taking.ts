@@ -104,6 +104,8 @@ function answerCall(ctx: Context<string>, seen: z.output<z.ZodObject<typeof game
 
 type Terms = Pick<Invite, "priceCents"> & Partial<Pick<Invite, "freeUntil" | "lateCancelPercent">>;
 
+const ONE_GAME = { weeklyId: null, monthly: false };
+
 /** An invite to the same game that the keeper had not answered becomes the booking, with its chat. */
 function book(ctx: Context, { call, group, game }: Opening, keeper: KeeperProfile, terms: Terms) {
   const invite =
@@ -111,8 +113,8 @@ function book(ctx: Context, { call, group, game }: Opening, keeper: KeeperProfil
       ({ keeperId, booking }) => keeperId === keeper.id && booking === "sent",
     ) ?? newInvite(ctx, group, game, call.slot, { ...keeper, priceCents: terms.priceCents });
   ctx.remove("offers", offerIdOf(call.id, keeper.id));
-  const agreed = { ...invite, ...whenAndWhere(game), ...terms, slot: call.slot };
-  return saveInvite(ctx, accepted(ctx, agreed, game.revision));
+  const agreed = { ...invite, ...whenAndWhere(game), ...terms, slot: call.slot, ...ONE_GAME };
+  return saveInvite(ctx, accepted(ctx, agreed, agreed.revision));
 }
 
 function isStranger(ctx: Context, { group, game }: Opening, keeperId: string): boolean {

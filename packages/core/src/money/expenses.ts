@@ -5,10 +5,11 @@ import { cents, isoDate, line, newRowId, rowId } from "../engine/fields";
 import { derivedId } from "../engine/ids";
 import { byId } from "../engine/query";
 import { timer } from "../engine/topic";
+import { DATE_WORDS } from "../input";
 import { groupCommand, ofGroup } from "../people/access";
 import { notOvertaken } from "../people/edits";
 import { isDormant } from "../schedule/game";
-import { instantOf, localDate } from "../schedule/local-time";
+import { instantOf } from "../schedule/local-time";
 import { periodOf } from "./ledger";
 import { addMonths } from "./monthly";
 import type { Expense } from "./rows";
@@ -97,25 +98,31 @@ export const deleteExpense = groupCommand(
   },
 );
 
+type KeeperFee = {
+  groupId: string;
+  inviteId: string;
+  cents: number;
+  date: string;
+  startTime: string;
+};
+
 const keeperExpenseId = (inviteId: string) => derivedId("keeper expense", inviteId);
 
-/** Sets a booking's one expense, dated the day on which it is first set. Zero removes it. */
+/** Sets a booking's one expense, which belongs to the day of its game. Zero removes it. */
 export function setKeeperExpense(
   ctx: Context,
-  { groupId, inviteId, cents }: { groupId: string; inviteId: string; cents: number },
+  { groupId, inviteId, cents, date, startTime }: KeeperFee,
 ): void {
   const id = keeperExpenseId(inviteId);
   ctx.preload([byId("groups", groupId), byId("expenses", id)]);
   // A booking outlives its group, and a keeper's device does not have the group.
-  const group = ctx.get("groups", groupId);
-  if (!group) return;
+  if (!ctx.get("groups", groupId)) return;
   const made = ctx.get("expenses", id);
+  const description = `${DATE_WORDS.pt.dayAndMonth(date)} ${startTime}`;
+  const entry = { description, amountCents: cents, date };
   if (cents === 0) {
     ctx.remove("expenses", id);
     restate(ctx, "expenses", undefined, made);
-  } else if (made) ctx.update("expenses", id, { amountCents: cents });
-  else {
-    const entry = { id, groupId, description: "", amountCents: cents, createdBy: null };
-    spend(ctx, { ...entry, kind: "keeper", date: localDate(ctx.now, group.zone) });
-  }
+  } else if (made) ctx.update("expenses", id, { ...entry, period: periodOf(date) });
+  else spend(ctx, { ...entry, id, groupId, kind: "keeper", createdBy: null });
 }

@@ -8,7 +8,7 @@ export * from "./month-views";
 export { addMonths } from "./monthly";
 export * from "./own-views";
 export { proUntilView } from "./pro";
-export { METHODS, paymentIdOf } from "./rows";
+export { expenseTitle, METHODS, paymentIdOf } from "./rows";
 export type {
   BillingChange,
   Books,

@@ -124,7 +124,7 @@ export interface PixCard {
 export interface Expense {
   id: string;
   groupId: string;
-  /** A keeper's has no description, so that it holds nobody's name. */
+  /** A keeper's is described by its game's day and time, so that it holds nobody's name. */
   kind: "typed" | "keeper";
   description: string;
   amountCents: number;
@@ -290,3 +290,8 @@ export const books: Table<Books> = {
     return row.open || viewer.access === "admin" ? row : { ...row, openingCents: 0 };
   },
 };
+
+export const expenseTitle = (
+  { kind, description }: { kind?: Expense["kind"]; description: string },
+  keeper: string,
+) => [kind === "keeper" && keeper, description].filter(Boolean).join(" · ");

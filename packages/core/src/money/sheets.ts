@@ -8,6 +8,7 @@ import { localDate, localTime } from "../schedule/local-time";
 import { expectedFrom, paidBackBy } from "./figures";
 import { statusOf } from "./ledger";
 import type { ChargeStatus } from "./ledger";
+import { expenseTitle } from "./rows";
 
 export const SHEETS = ["finance", "attendance", "statistics"] as const;
 export type SheetName = (typeof SHEETS)[number];
@@ -70,7 +71,7 @@ function financeRows({ db, now }: Sight, groupId: string, words: Words): Sheet["
   }));
   const expenses = db.where("expenses", { groupId, deleted: false }).map((expense) => ({
     ...expense,
-    cells: [words.expense, "", expense.description || words.keeper, "", "", -expense.amountCents],
+    cells: [words.expense, "", expenseTitle(expense, words.keeper), "", "", -expense.amountCents],
   }));
   const incomes = db.where("incomes", { groupId, deleted: false }).map((income) => ({
     ...income,

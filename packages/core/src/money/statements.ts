@@ -38,7 +38,12 @@ function count(ctx: Context, table: keyof Entries, entry: Entry, sign: 1 | -1): 
 }
 
 const weightOf = (table: keyof Entries, entry: Entry | undefined) =>
-  entry && JSON.stringify([entry.period, figuresOf({ [table]: [entry] })]);
+  entry &&
+  JSON.stringify([
+    entry.period,
+    table === "expenses" && lineOf(entry as Expense),
+    figuresOf({ [table]: [entry] }),
+  ]);
 
 /** Keeps what members see in step with an entry that was made, changed or removed. */
 export function restate(ctx: Context, table: keyof Entries, after?: Entry, before?: Entry): void {

@@ -1,6 +1,7 @@
 import { attendanceNotices } from "../attendance/notices";
 import { chatNotices } from "../chat/notices";
 import { keeperNotices } from "../keepers/notices";
+import { weeklyNotices } from "../keepers/weekly-notices";
 import { linkNotices } from "../links/notices";
 import { marketNotices } from "../market/notices";
 import { moneyNotices } from "../money/notices";
@@ -18,6 +19,7 @@ export const NOTICE_KINDS: readonly Kind[] = [
   linkNotices,
   keeperNotices,
   marketNotices,
+  weeklyNotices,
   chatNotices,
 ].flatMap((topic) => Object.values<Kind>(topic));
 

@@ -20,7 +20,8 @@ const WHO_MAY = {
     markPaid undoPayments confirmPixCard rejectPixCard addExpense
     takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
-    takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
+    offerWeeklyBooking endWeeklyBooking settleKeeperMonth acceptCounterOffer upholdNoShow shareWhatsApp
+    hideWhatsApp takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
     openCall closeCall acceptOffer declineOffer
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
     setWentHome callOffMatch borrowPlayer strikeEvent correctGoal
@@ -29,12 +30,14 @@ const WHO_MAY = {
     takeOverName giveNameBack sendMessage readChat`,
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow
-    confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating`,
+    confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating counterOffer
+    chaseKeeperPayment`,
   /** Whoever has the link, which the input names. */
   bearer: `takeCall offerOnCall askKeeper`,
   /** These act on the sender's own account, and on nobody else's rows. */
   anyone: `saveProfile editProfile createGroup joinGroup grantPro saveKeeperProfile editKeeperProfile
-    setKeeperPage withdrawOffer seeNotices muteReminder setUrgentByContact setCalendarKey`,
+    setKeeperPage withdrawOffer addOutsideBooking markOutsideGame endOutsideBooking
+    seeNotices muteReminder setUrgentByContact setCalendarKey`,
 };
 
 const LOWEST = Object.fromEntries(
@@ -69,7 +72,7 @@ function tryEveryRole(backend, outsider, op) {
   if (lowest === "anyone") {
     const changes = dryRun(backend, op, outsider.userId) ?? [];
     const own = changes.filter(({ table }) =>
-      ["users", "notices", "keeperProfiles"].includes(table),
+      ["users", "notices", "keeperProfiles", "outsideBookings"].includes(table),
     );
     expect(
       own.flatMap(scopesOfChange).filter((scope) => scope !== outsider.userId),

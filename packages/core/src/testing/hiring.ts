@@ -65,3 +65,24 @@ export async function withKeepers(fc: Quinta, k1Fields: Partial<KeeperProfileFie
   const k3 = await keeper("K3", { priceCents: 4030 });
   return { k1, k2, k3, keeper, seenBy, invite, attempt, tap, book };
 }
+
+export type Hiring = Awaited<ReturnType<typeof withKeepers>>;
+
+/** A made-up client of a keeper's own. */
+export const OWN_CLIENT = {
+  client: "Turma do Zeca",
+  venueName: "Quadra do bairro",
+  startTime: "20:00",
+  durationMin: 60,
+  priceCents: 7000,
+  weekly: true,
+};
+
+/** Offers R$ 40,00 a game, paid by the month. Gives the id of the invite, and of the booking to be. */
+export async function offerWeekly(fc: Quinta, to: Person, own: object = {}) {
+  await fc
+    .p(1)
+    .do("offerWeeklyBooking", { keeperId: to.userId, priceCents: 4000, monthly: true, ...own });
+  const waiting = (await to.phone()).rows.where("invites", { booking: "sent" });
+  return waiting.find(({ weeklyId }) => weeklyId !== null)?.id ?? "";
+}

@@ -7,7 +7,7 @@ export { foundQuinta, quinta, QUINTA_FC, when } from "./quinta";
 export type { Quinta, QuintaOptions } from "./quinta";
 export { PLAYS, simulate } from "./simulation";
 export { createStandIn } from "./stand-in";
-export { keeperFields, withKeepers } from "./hiring";
+export { keeperFields, offerWeekly, OWN_CLIENT, withKeepers } from "./hiring";
 export { newKeeperProfile } from "../keepers/profile";
 export { callsOnBoard, searchKeepers } from "./search-in-memory";
 export { sampleGroup } from "./sample";

@@ -94,8 +94,10 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
   keeperTowns: () => false,
   calls: admins,
   offers: keeperAndAdmins,
+  weeklyBookings: keeperAndAdmins,
+  outsideBookings: ({ keeperId }, who) => who.is(keeperId),
   invites(row, who) {
-    if (who.is(row.keeperId)) return { but: ["ratedBy"] };
+    if (who.is(row.keeperId)) return { but: ["ratedBy", "groupPhoneBy"] };
     const pix = row.acceptedAt === null ? (["pix"] as const) : [];
     return admins(row, who) && { but: ["ownerRecord", ...pix] };
   },

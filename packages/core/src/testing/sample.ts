@@ -4,7 +4,9 @@ import { listSecretOf } from "../lists/list-link";
 import { asSeen } from "../money/seen";
 import type { Backend } from "./backend";
 import { callFor } from "./calling";
-import { withKeepers } from "./hiring";
+import { offerWeekly, OWN_CLIENT, withKeepers } from "./hiring";
+import type { Hiring } from "./hiring";
+import type { Person } from "./person";
 import { foundQuinta, when } from "./quinta";
 import type { Quinta } from "./quinta";
 
@@ -18,7 +20,7 @@ export async function sampleGroup(backend: Backend) {
     founded: when("28/12/2026 09:00"),
     group: { playersPerTeam: 3, guestsAllowed: true },
   });
-  const { k1, k2, k3, book, invite, tap } = await withKeepers(fc, {
+  const { k1, k2, k3, keeper, book, invite, tap } = await withKeepers(fc, {
     otherCities: [{ city: "Osasco", state: "SP" }],
   });
   const [owner, lastGameId] = [fc.p(1), fc.weekly(0)];
@@ -50,8 +52,21 @@ export async function sampleGroup(backend: Backend) {
   await owner.do("cancelGame", { sessionId: fc.weekly(4), reason: "Quadra em reforma" });
   const openInviteId = await invite(k2, { sessionId: fc.weekly(2) });
   await (await callFor(fc, { sessionId: fc.weekly(5) })).offer(k1, 7000);
+  const weeklyId = await bookEveryWeek(fc, await keeper("K4"), tap);
   const teams = await drawTwoTeams(fc, fc.sessionId);
-  return { ...fc, lastGameId, teams, k1, k2, paidInviteId, bookedInviteId, openInviteId };
+  return { ...fc, lastGameId, teams, k1, k2, paidInviteId, bookedInviteId, openInviteId, weeklyId };
+}
+
+/** K4 plays from the last game that is made yet, and has a client of their own on Mondays. */
+async function bookEveryWeek(fc: Quinta, k4: Person, tap: Hiring["tap"]) {
+  const weeklyId = await offerWeekly(fc, k4, { sessionId: fc.weekly(8) });
+  await tap(k4, "acceptInvite", weeklyId);
+  await k4.do("addOutsideBooking", {
+    ...OWN_CLIENT,
+    bookingId: fc.backend.newId(),
+    date: "2027-01-11",
+  });
+  return weeklyId;
 }
 
 async function drawTwoTeams({ p, range }: Quinta, sessionId: string) {

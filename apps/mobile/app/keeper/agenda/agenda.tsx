@@ -1,7 +1,8 @@
-import { keeperAgenda, keeperToday, ownKeeperProfile } from "@pelada/core";
-import type { KeeperProfile } from "@pelada/core";
+import { keeperAgenda, keeperToday, outsideAgenda, ownKeeperProfile } from "@pelada/core";
+import type { KeeperProfile, OutsideGame } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { CalendarLegend, MonthCalendar } from "@/component/month-calendar";
 import type { DayMark } from "@/component/month-calendar";
@@ -10,6 +11,9 @@ import { SwitchRow } from "@/component/switch-row";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
 import { BookingList } from "@/app/shared/keepers/booking-list";
+import { ClientGameSheet } from "../clients/client-game-sheet";
+import { ClientGames } from "../clients/client-games";
+import { NewClientSheet } from "../clients/new-client-sheet";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
@@ -24,7 +28,7 @@ export function AgendaScreen() {
   );
 }
 
-function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
+function Agenda({ profile: { blockedDates, priceCents } }: { profile: KeeperProfile }) {
   const { t } = useTranslation();
   const today = useView(keeperToday);
   const [day, setDay] = useState(today);
@@ -32,6 +36,11 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
   const inMonth = useView(keeperAgenda, month);
   const onDay = useView(keeperAgenda, day.slice(0, 7)).filter(({ invite }) => invite.date === day);
   const ahead = useView(keeperAgenda).filter(({ invite }) => invite.date !== day);
+  const ownInMonth = useView(outsideAgenda, month).filter(({ mark }) => mark !== "skipped");
+  const ownOnDay = useView(outsideAgenda, day.slice(0, 7)).filter(({ date }) => date === day);
+  const ownAhead = useView(outsideAgenda).filter(({ date }) => date !== day);
+  const [adding, setAdding] = useState(false);
+  const [opened, open] = useState<OutsideGame | null>(null);
 
   const booked: DayMark = { tone: "going", icon: "football", label: t("keeperMode.agenda.booked") };
   const blocked: DayMark = {
@@ -40,7 +49,7 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
     label: t("keeperMode.agenda.blocked"),
   };
   const marks: Record<string, DayMark[]> = Object.fromEntries(
-    inMonth.map(({ invite }) => [invite.date, [booked]]),
+    [...inMonth.map(({ invite }) => invite), ...ownInMonth].map(({ date }) => [date, [booked]]),
   );
   for (const date of blockedDates) (marks[date] ??= []).push(blocked);
 
@@ -63,6 +72,13 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
       <CalendarLegend marks={[booked, blocked]} />
       <SectionTitle title={longDate(day)} />
       <BookingList details={onDay} />
+      <ClientGames games={ownOnDay} onOpen={open} />
+      <Button
+        variant="outline"
+        icon="add"
+        title={t("bookings.outside.add")}
+        onPress={() => setAdding(true)}
+      />
       {day >= today && (
         <Card>
           <SwitchRow
@@ -74,6 +90,11 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
         </Card>
       )}
       <BookingList title={t("keeperMode.agenda.ahead")} details={ahead} />
+      <ClientGames title={t("bookings.outside.list")} games={ownAhead} onOpen={open} />
+      {adding && (
+        <NewClientSheet date={day} usualCents={priceCents} onClose={() => setAdding(false)} />
+      )}
+      {opened && <ClientGameSheet opened={opened} onClose={() => open(null)} />}
     </>
   );
 }

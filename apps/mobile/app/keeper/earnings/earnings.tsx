@@ -1,15 +1,20 @@
 import { formatMoney, keeperEarnings, keeperToReceive } from "@pelada/core";
+import type { OutsideGame } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
 import { EmptyState } from "@/component/empty-state";
+import { Loading } from "@/component/loading";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
+import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { monthTitle } from "@/locales/dates";
 import { BookingList } from "@/app/shared/keepers/booking-list";
+import { ClientGameSheet } from "../clients/client-game-sheet";
+import { ClientGames } from "../clients/client-games";
 import { KeeperScreen } from "../frame/keeper-screen";
 
 export function EarningsScreen() {
@@ -17,6 +22,11 @@ export function EarningsScreen() {
   const toReceive = useView(keeperToReceive);
   const months = useView(keeperEarnings);
   const [chosen, choose] = useState<string | null>(null);
+  const [opened, open] = useState<OutsideGame | null>(null);
+  // What was paid is history, which arrives last.
+  const loading = useStatus(
+    (status) => status.loadingHistory || (status.online && !status.hasPulled),
+  );
   const shown = months.find(({ month }) => month === chosen) ?? months[0];
 
   return (
@@ -28,6 +38,9 @@ export function EarningsScreen() {
         <Text variant="headline">{formatMoney(toReceive.totalCents)}</Text>
       </Card>
       <BookingList details={toReceive.invites} />
+      <ClientGames games={toReceive.outside} onOpen={open} />
+      <BookingList title={t("bookings.pix.refunds")} details={toReceive.refunds} />
+      {opened && <ClientGameSheet opened={opened} onClose={() => open(null)} />}
       {shown ? (
         <>
           <SectionTitle title={t("keeperMode.earnings.received")} />
@@ -39,7 +52,10 @@ export function EarningsScreen() {
             onChange={choose}
           />
           <Card>
-            <ValueRow label={t("keeperMode.earnings.games")} value={String(shown.invites.length)} />
+            <ValueRow
+              label={t("keeperMode.earnings.games")}
+              value={String(shown.invites.length + shown.outside.length)}
+            />
             <ValueRow
               total
               label={t("keeperMode.earnings.total")}
@@ -47,7 +63,10 @@ export function EarningsScreen() {
             />
           </Card>
           <BookingList details={shown.invites} />
+          <ClientGames games={shown.outside} onOpen={open} />
         </>
+      ) : loading ? (
+        <Loading />
       ) : (
         <EmptyState
           picture="coins"

@@ -1,10 +1,11 @@
-import { answeredInvites, keeperDuties, ownKeeperProfile } from "@pelada/core";
+import { answeredInvites, keeperDuties, ownKeeperProfile, pastChatsView } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { EmptyState } from "@/component/empty-state";
 import { useView } from "@/data/views";
 import { useClosedWithUnread } from "@/app/shared/chat/use-unread";
 import { BookingList, without } from "@/app/shared/keepers/booking-list";
+import { WeeklyList } from "@/app/shared/keepers/weekly-list";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
@@ -17,6 +18,7 @@ export function InvitationsScreen() {
   const past = useView(answeredInvites);
   const underWay = past.filter(({ invite }) => !invite.closed);
   const unread = useClosedWithUnread("keeper");
+  const chats = useView(pastChatsView, "keeper");
   const resume = {
     label: t("keeperMode.invites.resume"),
     onPress: () => changeKeeperProfile({ paused: false }),
@@ -43,11 +45,13 @@ export function InvitationsScreen() {
         ) : (
           !profile.paused && <Banner {...none} />
         ))}
+      <WeeklyList side="keeper" />
       <BookingList title={t("keeperMode.invites.underWay")} details={underWay} />
       <BookingList
         title={t("keeperMode.invites.past")}
         details={without(past, [...underWay, ...unread])}
       />
+      <BookingList title={t("invite.pastChats")} details={without(chats, [...past, ...unread])} />
     </KeeperScreen>
   );
 }

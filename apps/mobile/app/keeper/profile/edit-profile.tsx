@@ -15,6 +15,7 @@ import { CityField } from "@/app/shared/input/city-field";
 import { isPayeeRight, withPinChecked } from "@/app/shared/input/left-behind";
 import { PixKeyField } from "@/app/shared/input/pix-key-field";
 import { useFormDraft } from "@/data/form-draft";
+import { About } from "./about";
 import { changeKeeperProfile } from "./change-profile";
 import { Hours } from "./hours";
 import { Terms } from "./terms";
@@ -81,6 +82,8 @@ export function EditKeeperProfileScreen() {
       <Hours control={control} />
       <SectionTitle title={t("keeperMode.form.terms")} />
       <Terms control={control} />
+      <SectionTitle title={t("bookings.profile.about")} />
+      <About control={control} />
     </Screen>
   );
 }

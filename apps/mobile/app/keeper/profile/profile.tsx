@@ -77,6 +77,7 @@ function Summary({ profile }: { profile: KeeperProfile }) {
           <Text variant="caption">{`${city}, ${state} · ${count > 0 ? t("keepers.profile.ratings", { count }) : t("keepers.profile.new")}`}</Text>
         </View>
       </View>
+      {!!profile.bio && <Text>{profile.bio}</Text>}
       <KeeperFigures keeper={profile} />
       <SwitchRow
         label={t("keeperMode.profile.pause")}

@@ -3,7 +3,6 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
-import { FormField } from "@/component/form-field";
 import { Stepper } from "@/component/stepper";
 import { SwitchRow } from "@/component/switch-row";
 import { showToast } from "@/component/toast";
@@ -14,6 +13,7 @@ export function Terms({ control }: { control: KeeperControl }) {
   const { t } = useTranslation();
   const { field: gap } = useController({ control, name: "gapMin" });
   const { field: term } = useController({ control, name: "lateCancelPercent" });
+  const { field: payBefore } = useController({ control, name: "payBefore" });
   const { field: lat } = useController({ control, name: "lat" });
   const { field: lng } = useController({ control, name: "lng" });
   const { field: radius } = useController({ control, name: "radiusKm" });
@@ -36,6 +36,12 @@ export function Terms({ control }: { control: KeeperControl }) {
         }))}
         value={term.value}
         onChange={term.onChange}
+      />
+      <SwitchRow
+        label={t("bookings.profile.payBefore")}
+        hint={t("bookings.profile.payBeforeHint")}
+        value={!!payBefore.value}
+        onChange={payBefore.onChange}
       />
       <Stepper
         label={t("keeperMode.form.gap")}
@@ -63,14 +69,6 @@ export function Terms({ control }: { control: KeeperControl }) {
           format={(km) => `${km} km`}
         />
       )}
-      <FormField
-        control={control}
-        name="bio"
-        label={t("keeperMode.form.bio")}
-        hint={t("common.optional")}
-        multiline
-        maxLength={280}
-      />
     </Card>
   );
 }

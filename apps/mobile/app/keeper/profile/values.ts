@@ -3,6 +3,7 @@ import {
   KEEPER_DEFAULTS,
   keeperProfileFields,
   moneyText,
+  parseHeight,
   parseMoney,
   parseTime,
 } from "@pelada/core";
@@ -11,17 +12,27 @@ import type { Control } from "react-hook-form";
 import { z } from "zod";
 import type { City } from "@/app/shared/input/city-field";
 import { typedPixKey } from "@/app/shared/input/pix-key-field";
-import { typed } from "@/app/shared/input/typed";
+import { typed, unlessEmpty } from "@/app/shared/input/typed";
 
 const rules = keeperProfileFields.shape;
 const time = typed(rules.slots.element.shape.from, "keeperMode.form.badTime", parseTime);
 const place = keeperProfileFields.pick({ city: true, state: true });
 
+const yearsIn = (text: string) => Number(/^\s*(\d+)\s*(anos?|years?)?\s*$/i.exec(text)?.[1]);
+
 export const MAX_STRETCHES = 6;
 
 /** The profile as it is typed. A stretch is the same hours on several weekdays. */
 export const keeperForm = keeperProfileFields
-  .pick({ gapMin: true, lateCancelPercent: true, lat: true, lng: true, radiusKm: true })
+  .pick({
+    payBefore: true,
+    pitches: true,
+    gapMin: true,
+    lateCancelPercent: true,
+    lat: true,
+    lng: true,
+    radiusKm: true,
+  })
   .extend({
     priceCents: typed(rules.priceCents, "keeperMode.form.badPrice", parseMoney),
     place: z
@@ -31,6 +42,16 @@ export const keeperForm = keeperProfileFields
     pixKey: typedPixKey.pipe(z.string("keeperMode.form.needsKey")),
     payeeName: typed(rules.payeeName, "keeperMode.form.needsPayee"),
     bio: typed(rules.bio, "keeperMode.form.longBio"),
+    yearsInGoal: typed(
+      rules.yearsInGoal.unwrap(),
+      "bookings.profile.badYears",
+      unlessEmpty(yearsIn),
+    ),
+    heightCm: typed(
+      rules.heightCm.unwrap(),
+      "bookings.profile.badHeight",
+      unlessEmpty(parseHeight),
+    ),
     stretches: z.array(
       z.object({
         weekdays: z.array(z.int()).min(1, "keeperMode.form.needsDay"),
@@ -63,10 +84,15 @@ function stretchesOf(slots: WeeklySlot[]): Typed["stretches"] {
 /** A first profile starts from what Onboarding was told. */
 export function typedFrom(profile: KeeperProfile | null, user: User | null): Typed {
   const { gapMin, lateCancelPercent, radiusKm, bio, slots } = profile ?? KEEPER_DEFAULTS;
+  const { payBefore, pitches, yearsInGoal, heightCm } = profile ?? KEEPER_DEFAULTS;
   const known = profile ?? user;
   return {
     ...{ gapMin, radiusKm, bio, lat: known?.lat ?? null, lng: known?.lng ?? null },
     lateCancelPercent: rules.lateCancelPercent.parse(lateCancelPercent),
+    payBefore,
+    pitches,
+    yearsInGoal: String(yearsInGoal ?? ""),
+    heightCm: String(heightCm ?? ""),
     priceCents: profile ? moneyText(profile.priceCents) : "",
     place: { city: known?.city ?? "", state: known?.state ?? null },
     pixKey: profile ? formatPixKey(profile.pixKey) : "",

@@ -159,6 +159,7 @@ function Search({ keepers, open }: SearchProps) {
       {opened && (
         <KeeperSheet
           groupId={group.id}
+          sessionId={game.id}
           keeper={opened}
           onChoose={onChoose}
           onClose={() => setOpenId(null)}

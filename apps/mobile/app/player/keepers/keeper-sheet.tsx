@@ -10,6 +10,7 @@ import { monthTitle } from "@/locales/dates";
 import { ChooseButton, RatingAndPlace } from "./keeper-card";
 import type { Candidate } from "./keeper-card";
 import { KeeperFigures } from "@/app/shared/keepers/keeper-figures";
+import { OfferWeekly } from "@/app/shared/keepers/offer-weekly";
 import { Rating } from "@/app/shared/keepers/rating";
 
 function Ratings({ groupId, keeper }: { groupId: string; keeper: Candidate }) {
@@ -41,12 +42,13 @@ function Ratings({ groupId, keeper }: { groupId: string; keeper: Candidate }) {
 
 type Props = {
   groupId: string;
+  sessionId: string;
   keeper: Candidate;
   onChoose: (keeper: Candidate) => void;
   onClose: () => void;
 };
 
-export function KeeperSheet({ groupId, keeper, onChoose, onClose }: Props) {
+export function KeeperSheet({ groupId, sessionId, keeper, onChoose, onClose }: Props) {
   const { name, nickname, bio } = keeper;
   function chooseAndClose() {
     onClose();
@@ -62,6 +64,7 @@ export function KeeperSheet({ groupId, keeper, onChoose, onClose }: Props) {
       <RatingAndPlace keeper={keeper} />
       {!!bio && <Text>{bio}</Text>}
       <KeeperFigures keeper={keeper} />
+      <OfferWeekly groupId={groupId} sessionId={sessionId} keeper={keeper} />
       {keeper.ratingCount > 0 && <Ratings groupId={groupId} keeper={keeper} />}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { formatMoney, hiringOverview, keeperDuties } from "@pelada/core";
+import { formatMoney, hiringOverview, keeperDuties, pastChatsView } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -18,6 +18,7 @@ import { useClosedWithUnread, useUnreadInInvites } from "@/app/shared/chat/use-u
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { BookingList, without } from "@/app/shared/keepers/booking-list";
 import { KeeperSlots } from "@/app/shared/keepers/game-keepers";
+import { WeeklyList } from "@/app/shared/keepers/weekly-list";
 
 function KeeperMode({ waiting, messages }: { waiting: number; messages: number }) {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function KeepersScreen() {
   const { t } = useTranslation();
   const { runsAGroup, games, toDo, debtCents, underWay, past, blocked } = useView(hiringOverview);
   const unread = without(useClosedWithUnread("group"), toDo);
+  const chats = useView(pastChatsView, "group");
   const duties = useView(keeperDuties);
   const waiting = duties.waiting.length + duties.toDo.length;
   const messages = useUnreadInInvites("keeper");
@@ -62,6 +64,7 @@ export function KeepersScreen() {
         details={toDo}
       />
       <BookingList title={t("keepers.tab.unread")} details={unread} />
+      <WeeklyList side="group" />
       {games.length > 0 && <SectionTitle title={t("keepers.tab.games")} />}
       {games.map((keepers) => (
         <Card key={keepers.game.id} outline="green">
@@ -84,6 +87,10 @@ export function KeepersScreen() {
       )}
       <BookingList title={t("keepers.tab.underWay")} details={underWay} />
       <BookingList title={t("keepers.tab.past")} details={without(past, unread)} />
+      <BookingList
+        title={t("invite.pastChats")}
+        details={without(chats, [...unread, ...blocked])}
+      />
       <BookingList title={t("keepers.tab.blocked")} details={blocked} />
       {!modeFirst && mode}
     </Screen>

@@ -42,6 +42,7 @@ export const ChargeCard = memo(function ChargeCard({ groupId, cardId }: Props) {
       cents={cents}
       description={[titles.join(", "), nameOf(payer)].filter(Boolean).join(" - ")}
       payee={paying ? payee : null}
+      folded={!paying && state !== "claimed"}
       state={{ text: t(`money.cardStates.${state}`), tone: TONES[state] }}
     >
       {paying && !payee && <Banner tone="warn" text={t("refusals.no_pix_key")} />}

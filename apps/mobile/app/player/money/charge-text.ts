@@ -1,4 +1,4 @@
-import { formatMoney, type Charge, type Membership } from "@pelada/core";
+import { expenseTitle, formatMoney, type Charge, type Membership } from "@pelada/core";
 import { t } from "i18next";
 import { dayAndMonth } from "@/locales/dates";
 import { nameOf } from "@/locales/names";
@@ -20,9 +20,8 @@ export function chargeAmount({ amountCents, paidCents, owed }: Charge): string {
   return t("money.partlyPaid", { amount, due: formatMoney(amountCents - paidCents) });
 }
 
-/** Only a keeper's expense has no description. */
-export const entryTitle = ({ description }: { description: string }) =>
-  description || t("money.expense.keeper");
+export const entryTitle = (entry: Parameters<typeof expenseTitle>[0]) =>
+  expenseTitle(entry, t("money.expense.keeper"));
 
 /** A row's lines under a name: whose guest they are, then their figures. */
 export function linesUnder({ host }: { host: Membership | null }, figures = ""): string {

@@ -32,7 +32,7 @@ export function BookingRow({ detail, withGame }: { detail: InviteDetail; withGam
           <Text variant="strong" numberOfLines={1} className="flex-1">
             {otherSideOf(detail)}
           </Text>
-          <Text variant="label">{formatMoney(amountCents)}</Text>
+          {amountCents > 0 && <Text variant="label">{formatMoney(amountCents)}</Text>}
         </View>
         {withGame && (
           <Text variant="caption" numberOfLines={1}>

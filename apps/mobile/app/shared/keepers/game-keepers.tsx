@@ -1,4 +1,4 @@
-import { formatMoney, gameKeepers } from "@pelada/core";
+import { gameKeepers } from "@pelada/core";
 import type { GameKeepers as Keepers, SlotStanding } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -11,8 +11,9 @@ import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
-import { askKeepers, useSlotsBeingAsked } from "./ask-keepers";
+import { useSlotsBeingAsked } from "./ask-keepers";
 import { BookingRow } from "./booking-list";
+import { InviteAgain } from "./invite-again";
 import { otherSideOf } from "./other-side";
 import { Replacement } from "./replacement";
 
@@ -32,23 +33,7 @@ function Slot({ keepers, standing, sending }: SlotProps) {
       </>
     );
   }
-  if (calledOff.length > 0) {
-    const same = calledOff.map(({ keeperId, priceCents }) => ({ id: keeperId, priceCents }));
-    const names = calledOff.map(
-      (each) => `${each.keeperName ?? ""} (${formatMoney(each.priceCents)})`,
-    );
-    return (
-      <Banner
-        tone="warn"
-        title={t("keepers.game.calledOff")}
-        text={names.join(", ")}
-        action={{
-          label: t("keepers.game.again"),
-          onPress: () => askKeepers(keepers.game, slot, same),
-        }}
-      />
-    );
-  }
+  if (calledOff.length > 0) return <InviteAgain game={keepers.game} standing={standing} />;
   if (nobodyCame) return <Banner tone="warn" text={t("keepers.game.nobodyCame")} />;
   return waiting.map((detail) => <BookingRow key={detail.invite.id} detail={detail} />);
 }

@@ -1,27 +1,39 @@
 import { formatMoney, inviteDetail } from "@pelada/core";
 import type { InviteAction, InviteDetail } from "@pelada/core";
 import { t } from "i18next";
-import { useState } from "react";
 import { Button } from "@/component/button";
 import { askToConfirm, showGoodNews } from "@/component/dialog";
 import { showToast } from "@/component/toast";
 import { discardOps, dispatch, refusalText } from "@/data/ops";
 import { readView } from "@/data/views";
 import { longDate, withTime } from "@/locales/dates";
-import { RatingSheet, ReplySheet } from "./rating-sheets";
+import { isWritten, openInviteSheet } from "./invite-sheets";
+import type { WrittenAction } from "./invite-sheets";
 
-type PlainAction = Exclude<InviteAction, "rateKeeper" | "replyToRating">;
+type PlainAction = Exclude<InviteAction, WrittenAction>;
+
+function cancellingCosts(detail: InviteDetail): string {
+  const { cancelFeeCents: fee, cancelRefundCents: back, invite } = detail;
+  const name = invite.keeperName;
+  if (detail.cancelIsNoShow) return t("invite.warn.cancelIsNoShow", { name });
+  if (back > 0) {
+    const figures = { name, fee: formatMoney(fee), amount: formatMoney(back) };
+    return t(fee > 0 ? "invite.warn.refund" : "invite.warn.refundAll", figures);
+  }
+  if (fee === 0) return t("invite.warn.noFee", { name });
+  return invite.paidCents + invite.claimedCents > 0
+    ? t("invite.warn.feePaid", { name })
+    : t("invite.warn.fee", { amount: formatMoney(fee), name });
+}
 
 /** What cannot be undone says first what it will cost. */
 function warningFor(action: PlainAction, detail: InviteDetail): string | null {
-  const { cancelFeeCents: fee, invite, withdrawalIsLate, side } = detail;
-  const name = invite.keeperName;
+  const { invite, withdrawalIsLate, side } = detail;
   switch (action) {
     case "cancelInvite":
-      if (invite.booking === "sent") return null;
-      return fee > 0
-        ? t("invite.warn.fee", { amount: formatMoney(fee), name })
-        : t("invite.warn.noFee", { name });
+      return invite.booking === "sent" ? null : cancellingCosts(detail);
+    case "refuseChange":
+      return t(invite.weeklyId ? "invite.warn.refuseEveryWeek" : "invite.warn.refuseChange");
     case "withdrawBooking":
       return t(withdrawalIsLate ? "invite.warn.lateWithdrawal" : "invite.warn.withdrawal");
     case "confirmKeeperPayment":
@@ -39,7 +51,7 @@ function warningFor(action: PlainAction, detail: InviteDetail): string | null {
     case "reportNoShow":
     case "waiveKeeperPayment":
     case "concedeDispute":
-    case "refuseChange":
+    case "upholdNoShow":
       return t(`invite.warn.${action}`);
     default:
       return null;
@@ -52,9 +64,15 @@ function questionFor(action: PlainAction): string | null {
   return action === "disputeKeeperPayment" ? t("invite.warn.disputeTitle") : null;
 }
 
-function titleOf(action: InviteAction, { invite }: InviteDetail): string {
-  const booked = action === "cancelInvite" && invite.booking === "accepted";
-  return t(booked ? "keepers.action.cancelBooking" : `keepers.action.${action}`);
+function titleOf(
+  action: InviteAction,
+  { invite, amountCents, cancelIsNoShow }: InviteDetail,
+): string {
+  const leaving =
+    invite.booking === "accepted" && ["cancelInvite", "withdrawBooking"].includes(action);
+  if (leaving && invite.weeklyId && !cancelIsNoShow) return t("keepers.action.skipWeek");
+  if (leaving && action === "cancelInvite") return t("keepers.action.cancelBooking");
+  return t(`keepers.action.${action}`, { amount: formatMoney(amountCents) });
 }
 
 async function takeAction(action: PlainAction, detail: InviteDetail): Promise<void> {
@@ -75,6 +93,9 @@ async function takeAction(action: PlainAction, detail: InviteDetail): Promise<vo
     discardOps([id]);
     return takeAction(action, readView(inviteDetail, detail.invite.id) ?? detail);
   }
+  if (!refused && action === "chaseKeeperPayment") {
+    showToast({ text: t("bookings.weekly.chased"), tone: "success" });
+  }
   if (!refused && (action === "acceptInvite" || action === "acceptChange")) {
     const { groupName, date, startTime } = detail.invite;
     showGoodNews({
@@ -90,21 +111,7 @@ interface Props extends Pick<Parameters<typeof Button>[0], "variant" | "color" |
 }
 
 export function ActionButton({ action, detail, ...look }: Props) {
-  const [writing, setWriting] = useState(false);
-  const close = () => setWriting(false);
   const onPress = () =>
-    action === "rateKeeper" || action === "replyToRating"
-      ? setWriting(true)
-      : void takeAction(action, detail);
-  return (
-    <>
-      <Button {...look} title={titleOf(action, detail)} onPress={onPress} />
-      {writing &&
-        (action === "rateKeeper" ? (
-          <RatingSheet invite={detail.invite} onClose={close} />
-        ) : (
-          <ReplySheet invite={detail.invite} onClose={close} />
-        ))}
-    </>
-  );
+    isWritten(action) ? openInviteSheet(detail.invite.id, action) : void takeAction(action, detail);
+  return <Button {...look} title={titleOf(action, detail)} onPress={onPress} />;
 }

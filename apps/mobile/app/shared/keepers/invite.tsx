@@ -16,6 +16,7 @@ import { useUnreadMessages } from "../chat/use-unread";
 import { SyncBadge } from "../sync/sync-badge";
 import { InvitePane } from "./invite-pane";
 import { hasPayment, InvitePayment } from "./invite-payment";
+import { InviteSheets } from "./invite-sheets";
 import { otherSideOf } from "./other-side";
 
 const QUICK_REPLIES = ["first", "second", "third"] as const;
@@ -48,6 +49,7 @@ export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string; ta
     <Screen panes header={header(`${shortDate(detail.invite.date)} · ${otherSideOf(detail)}`)}>
       <Tabs tabs={tabs} value={tab} onChange={setTab} />
       {tab === "invite" ? <InvitePane detail={detail} /> : <InviteChat detail={detail} />}
+      <InviteSheets detail={detail} />
     </Screen>
   );
 }
@@ -59,7 +61,7 @@ function InviteChat({ detail }: { detail: InviteDetail }) {
   const card = {
     id: "pix",
     createdAt: invite.history.at(-1)?.at ?? invite.sentAt,
-    node: <InvitePayment detail={detail} withCode />,
+    node: <InvitePayment detail={detail} withCode inChat />,
   };
   return (
     <Conversation

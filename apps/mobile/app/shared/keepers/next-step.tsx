@@ -8,6 +8,7 @@ import { ActionButton } from "./invite-actions";
 /** A next step that is a question comes with its "no". */
 const OPPOSITE: Partial<Record<InviteAction, InviteAction>> = {
   acceptInvite: "declineInvite",
+  acceptCounterOffer: "cancelInvite",
   acceptChange: "refuseChange",
   confirmKeeperPayment: "disputeKeeperPayment",
   completeBooking: "reportNoShow",

@@ -14,6 +14,8 @@ const TONES: Record<InviteState, Tone> = {
   noShow: "danger",
   filled: "pending",
   unavailable: "pending",
+  countered: "warn",
+  waived: "done",
   changed: "warn",
   claimed: "action",
   paid: "going",

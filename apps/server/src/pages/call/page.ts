@@ -18,7 +18,7 @@ export interface Trouble {
 
 function payerRecord({ language }: Visit, record: PublicCall["ownerRecord"]) {
   const words = CALL_WORDS[language].record;
-  const marks = (["overdue", "disputed", "cancelledLate"] as const).filter(
+  const marks = (["overdue", "disputed", "cancelledLate", "contestedNoShows"] as const).filter(
     (mark) => record[mark] > 0,
   );
   return html`<section class="card">

@@ -29,6 +29,7 @@ const pt = {
       `Pagou ${paid} de ${plural(hired, "jogo", "jogos")} com goleiro.`,
     overdue: (count: number) => plural(count, "pagamento atrasado", "pagamentos atrasados"),
     disputed: (count: number) => plural(count, "pagamento contestado", "pagamentos contestados"),
+    contestedNoShows: (count: number) => plural(count, "falta contestada", "faltas contestadas"),
     cancelledLate: (count: number) =>
       `${plural(count, "cancelamento", "cancelamentos")} em cima da hora`,
   },
@@ -77,6 +78,7 @@ const en: typeof pt = {
     paid: (paid, hired) => `Paid for ${paid} of ${plural(hired, "game", "games")} with a keeper.`,
     overdue: (count) => plural(count, "overdue payment", "overdue payments"),
     disputed: (count) => plural(count, "disputed payment", "disputed payments"),
+    contestedNoShows: (count) => plural(count, "contested no-show", "contested no-shows"),
     cancelledLate: (count) => plural(count, "late cancellation", "late cancellations"),
   },
   yours: "The slot is yours!",

@@ -1,11 +1,17 @@
+import { DAY } from "../../engine/time";
 import type { InviteAction } from "../../keepers/actions";
+import { clash } from "../../keepers/availability";
 import { inviteDetail } from "../../keepers/invite-views";
 import { holdsSlot } from "../../keepers/lifecycle";
+import { OUTSIDE_MARKS } from "../../keepers/outside";
+import { standsInTheWay } from "../../keepers/outside-rows";
 import { KEEPER_DEFAULTS } from "../../keepers/profile";
 import { countsForKeeper, countsForOwner, ownerRecordOf } from "../../keepers/records";
 import { KEEPER_SLOTS } from "../../keepers/rows";
 import type { keepers } from "../../keepers/topic";
-import { keeperFields, withKeepers } from "../hiring";
+import { weeklyDetail } from "../../keepers/weekly-views";
+import { localDate } from "../../schedule/local-time";
+import { keeperFields, offerWeekly, OWN_CLIENT, withKeepers } from "../hiring";
 import { must } from "../play";
 import type { Play, Turn } from "../play";
 
@@ -21,16 +27,25 @@ function offered<Action extends InviteAction>(action: Action, percent = 100) {
   };
 }
 
+function ownGame({ db, dice }: Turn) {
+  const booking = dice.pick(db.where("outsideBookings", {}));
+  return booking && dice.chance(30) ? { bookingId: booking.id, week: dice.between(0, 3) } : null;
+}
+
 const total = (figures: number[]) => figures.reduce((sum, each) => sum + each, 0);
 
 export const keepersPlay: Play<typeof keepers> = {
   async setUp(fc) {
-    const always = { slots: KEEPER_DEFAULTS.slots, lateCancelPercent: 50 } as const;
-    const { k1, k2, k3, book } = await withKeepers(fc, always);
+    const always = {
+      slots: KEEPER_DEFAULTS.slots,
+      lateCancelPercent: 50,
+      payBefore: true,
+    } as const;
+    const { k1, k2, k3, book, tap } = await withKeepers(fc, always);
     keeperIds = [k1, k2, k3].map(({ userId }) => userId);
     await book(k1);
     await book(k2, { slot: 2 });
-    await book(k3, { sessionId: fc.weekly(2) });
+    await tap(k3, "acceptInvite", await offerWeekly(fc, k3));
     await fc.p(1).do("editGroup", { changes: { venueName: "Quadra Pompeia" } });
     return [k1, k2, k3];
   },
@@ -64,6 +79,43 @@ export const keepersPlay: Play<typeof keepers> = {
     },
     acceptInvite: offered("acceptInvite"),
     declineInvite: offered("declineInvite", 20),
+    counterOffer: (turn) => {
+      const input = offered("counterOffer", 50)(turn);
+      return input && { ...input, cents: turn.dice.pick([4000, 6001]) };
+    },
+    acceptCounterOffer: offered("acceptCounterOffer"),
+    offerWeeklyBooking: ({ place, dice }) => {
+      const keeperId = dice.pick(keeperIds);
+      if (!place?.game || !keeperId || dice.chance(70)) return null;
+      const terms = { keeperId, priceCents: 4001, monthly: dice.chance(50) };
+      return { groupId: place.group.id, sessionId: place.game.id, ...terms };
+    },
+    endWeeklyBooking: ({ db, dice }) => {
+      const weekly = dice.pick(db.where("weeklyBookings", { active: true }));
+      return weekly && dice.chance(10) ? { groupId: weekly.groupId, weeklyId: weekly.id } : null;
+    },
+    settleKeeperMonth: (turn) => {
+      const weekly = turn.dice.pick(turn.db.where("weeklyBookings", {}));
+      const [month] = (weekly && weeklyDetail(turn, weekly.id)?.months) ?? [];
+      return month && turn.dice.chance(50) ? turn.dice.pick(month.steps) : null;
+    },
+    addOutsideBooking: ({ db, userId, now, dice, newId }) => {
+      if (!db.get("keeperProfiles", userId) || dice.chance(70)) return null;
+      const date = localDate(now + dice.between(0, 8) * DAY, "America/Sao_Paulo");
+      return { ...OWN_CLIENT, bookingId: newId(), date, weekly: dice.chance(50) };
+    },
+    markOutsideGame: (turn) => {
+      const game = ownGame(turn);
+      return game && { ...game, mark: turn.dice.pick(OUTSIDE_MARKS) };
+    },
+    endOutsideBooking: ownGame,
+    shareWhatsApp: (turn) => {
+      const input = offered("shareWhatsApp", 30)(turn);
+      return input && { ...input, phone: "+5511999990000" };
+    },
+    hideWhatsApp: offered("hideWhatsApp", 30),
+    upholdNoShow: offered("upholdNoShow"),
+    chaseKeeperPayment: offered("chaseKeeperPayment"),
     acceptChange: offered("acceptChange"),
     refuseChange: offered("refuseChange", 10),
     withdrawBooking: offered("withdrawBooking", 10),
@@ -89,7 +141,7 @@ export const keepersPlay: Play<typeof keepers> = {
     blockOtherSide: offered("blockOtherSide", 5),
     unblockOtherSide: offered("unblockOtherSide"),
   },
-  check(db) {
+  check(db, now) {
     const invites = db.where("invites", {});
     for (const invite of invites) {
       const { sessionId, slot, ownerId } = invite;
@@ -100,6 +152,25 @@ export const keepersPlay: Play<typeof keepers> = {
       must(held === 0 || open === 0, "a filled slot has no open invites");
       must(invite.acceptedAt !== null || invite.pix === null, "the key waits for acceptance");
       must(invite.paidCents <= invite.priceCents, "never paid past the price");
+      if (
+        invite.booking === "accepted" &&
+        !invite.change &&
+        now < invite.startsAt &&
+        !invite.checkedIn
+      ) {
+        const { keeperId } = invite;
+        const others = db
+          .where("invites", { keeperId, booking: "accepted" })
+          .filter(
+            (each) => each !== invite && !each.change && !each.checkedIn && now < each.startsAt,
+          );
+        must(!others.some((each) => clash(each, invite, 0)), "a keeper is in one place at a time");
+        const own = db.where("outsideBookings", { keeperId });
+        must(
+          !own.some((each) => standsInTheWay(each, invite, 0)),
+          "their own clients' hours are kept",
+        );
+      }
       const owed = db.where("invites", { ownerId }).map(countsForOwner);
       for (const [name, figure] of Object.entries(ownerRecordOf(db, ownerId))) {
         const counted = total(owed.map((each) => each[name as keyof typeof each]));
@@ -108,7 +179,13 @@ export const keepersPlay: Play<typeof keepers> = {
     }
     for (const keeper of db.where("keeperProfiles", {})) {
       const counts = db.where("invites", { keeperId: keeper.id }).map(countsForKeeper);
-      for (const name of ["ratingSum", "gamesPlayed", "lateWithdrawals", "noShows"] as const) {
+      for (const name of [
+        "ratingSum",
+        "gamesPlayed",
+        "lateWithdrawals",
+        "noShows",
+        "contestedNoShows",
+      ] as const) {
         must(keeper[name] === total(counts.map((each) => each[name])), "a keeper's record adds up");
       }
     }

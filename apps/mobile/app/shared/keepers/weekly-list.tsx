@@ -1,0 +1,60 @@
+import { formatMoney, weeklyBookingsOf } from "@pelada/core";
+import type { InviteSide, WeeklyDetail } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "@/component/card";
+import { Pill } from "@/component/pill";
+import { SectionTitle } from "@/component/section-title";
+import { Text } from "@/component/text";
+import { useView } from "@/data/views";
+import { weeklySlots } from "@/locales/dates";
+import { otherSideOf } from "./other-side";
+
+export function WeeklyTerms({ detail: { weekly, offer, toDo } }: { detail: WeeklyDetail }) {
+  const { t } = useTranslation();
+  const price = t("bookings.weekly.perGame", { amount: formatMoney(weekly.priceCents) });
+  const billing = t(weekly.monthly ? "bookings.weekly.byMonth" : "bookings.weekly.byGame");
+  return (
+    <>
+      <View>
+        <Text variant="heading" numberOfLines={2}>
+          {otherSideOf(offer)}
+        </Text>
+        <Text>{`${weeklySlots([weekly.agreed])} · ${weekly.agreed.venueName}`}</Text>
+        <Text color="muted">{`${price} · ${billing}`}</Text>
+      </View>
+      {!weekly.active && <Pill text={t("bookings.weekly.ended")} />}
+      {toDo && (
+        <Pill
+          tone="warn"
+          text={
+            offer.side === "keeper"
+              ? t("invite.toDo.confirmKeeperPayment")
+              : t("bookings.weekly.pay", { amount: formatMoney(toDo.cents) })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function WeeklyList({ side }: { side: InviteSide }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const details = useView(weeklyBookingsOf, side);
+  if (details.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t("bookings.weekly.title")} />
+      {details.map((detail) => (
+        <Card
+          key={detail.weekly.id}
+          onPress={() => navigation.navigate("WeeklyBooking", { weeklyId: detail.weekly.id })}
+        >
+          <WeeklyTerms detail={detail} />
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { weeklyDetail } from "@pelada/core";
+import type { WeeklyBooking } from "@pelada/core";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
+import { Card } from "@/component/card";
+import { askToConfirm } from "@/component/dialog";
+import { EmptyState } from "@/component/empty-state";
+import { Header } from "@/component/header";
+import { Loading } from "@/component/loading";
+import { Pill } from "@/component/pill";
+import { Screen } from "@/component/screen";
+import { Text } from "@/component/text";
+import { act, useOps } from "@/data/ops";
+import { useStatus } from "@/data/status";
+import { useView } from "@/data/views";
+import { SyncBadge } from "../sync/sync-badge";
+import { BookingList } from "./booking-list";
+import { MonthPayment } from "./month-payment";
+import { WeeklyTerms } from "./weekly-list";
+
+export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: string }>) {
+  const { t } = useTranslation();
+  const detail = useView(weeklyDetail, route.params.weeklyId);
+  const loading = useStatus((status) => status.loadingHistory && status.online);
+  const header = <Header title={t("bookings.weekly.title")} right={<SyncBadge />} />;
+  if (!detail) {
+    return (
+      <Screen header={header}>
+        {loading ? <Loading /> : <EmptyState picture="keeper" title={t("invite.missing")} />}
+      </Screen>
+    );
+  }
+  const { weekly, months, games } = detail;
+  return (
+    <Screen header={header}>
+      <Card outline="blue">
+        <WeeklyTerms detail={detail} />
+        {weekly.active && <Text variant="caption">{t("bookings.weekly.skipHint")}</Text>}
+      </Card>
+      {months.map((month) => (
+        <MonthPayment key={month.month} month={month} />
+      ))}
+      <BookingList title={t("bookings.weekly.games")} details={games} />
+      {weekly.active && <End weekly={weekly} />}
+    </Screen>
+  );
+}
+
+function End({ weekly: { groupId, id: weeklyId } }: { weekly: WeeklyBooking }) {
+  const { t } = useTranslation();
+  const sending = useOps("endWeeklyBooking").some(
+    ({ input, state }) => input.weeklyId === weeklyId && state !== "refused",
+  );
+  const title = t("bookings.weekly.end");
+
+  async function end() {
+    const question = { title: `${title}?`, text: t("bookings.weekly.endText"), danger: true };
+    if (await askToConfirm({ ...question, confirm: title, cancel: t("common.back") }))
+      act("endWeeklyBooking", { groupId, weeklyId });
+  }
+
+  if (sending) return <Pill icon="cloud-upload-outline" text={t("chat.unsent")} />;
+  return <Button variant="text" color="danger" title={title} onPress={() => void end()} />;
+}

@@ -1,0 +1,87 @@
+import type { Sight } from "../engine/query";
+import { WEEK } from "../engine/time";
+import { addDays } from "../schedule/local-time";
+import type { OutsideMark } from "./outside";
+import { hasWeek, periodOfWeek } from "./outside-rows";
+import type { OutsideBooking } from "./outside-rows";
+
+export interface OutsideGame {
+  booking: OutsideBooking;
+  week: number;
+  date: string;
+  startsAt: number;
+  over: boolean;
+  mark: OutsideMark;
+}
+
+function gameOf(booking: OutsideBooking, week: number, now: number): OutsideGame {
+  const mark = booking.paid.includes(week)
+    ? "paid"
+    : booking.skipped.includes(week)
+      ? "skipped"
+      : "open";
+  const { startsAt, endsAt } = periodOfWeek(booking, week);
+  return {
+    booking,
+    week,
+    date: addDays(booking.date, 7 * week),
+    mark,
+    startsAt,
+    over: endsAt <= now,
+  };
+}
+
+const weeksFrom = (from: number, length: number) =>
+  Array.from({ length }, (_, each) => from + each);
+
+/** The games of the weeks that `weeksOf` picks from each of the user's own clients, soonest first. */
+function gamesOf(
+  { db, userId, now }: Sight,
+  weeksOf: (booking: OutsideBooking) => number[],
+): OutsideGame[] {
+  return db
+    .where("outsideBookings", { keeperId: userId })
+    .flatMap((booking) =>
+      weeksOf(booking)
+        .filter((week) => hasWeek(booking, week))
+        .map((week) => gameOf(booking, week, now)),
+    )
+    .sort((a, b) => a.startsAt - b.startsAt);
+}
+
+const weeksOver = ({ endsAt, weeks }: OutsideBooking, now: number) =>
+  Math.min(Math.max(0, Math.floor((now - endsAt) / WEEK) + 1), weeks ?? Infinity);
+
+export function outsideGame(
+  { db, now }: Sight,
+  bookingId: string,
+  week: number,
+): OutsideGame | null {
+  const booking = db.get("outsideBookings", bookingId);
+  return booking && hasWeek(booking, week) ? gameOf(booking, week, now) : null;
+}
+
+/** Those of one month ("2027-05"), skipped ones too, or else each client's next. */
+export function outsideAgenda(sight: Sight, month?: string): OutsideGame[] {
+  if (month) {
+    const first = ({ date }: OutsideBooking) =>
+      Math.ceil((Date.parse(`${month}-01`) - Date.parse(date)) / WEEK);
+    return gamesOf(sight, (booking) => weeksFrom(first(booking), 5)).filter(({ date }) =>
+      date.startsWith(month),
+    );
+  }
+  return gamesOf(sight, (booking) =>
+    weeksFrom(weeksOver(booking, sight.now), booking.skipped.length + 1)
+      .filter((week) => !booking.skipped.includes(week))
+      .slice(0, 1),
+  );
+}
+
+export const outsideUnpaid = (sight: Sight) =>
+  gamesOf(sight, (booking) =>
+    weeksFrom(0, weeksOver(booking, sight.now)).filter(
+      (week) => !booking.paid.includes(week) && !booking.skipped.includes(week),
+    ),
+  );
+
+export const outsidePaid = (sight: Sight) => gamesOf(sight, ({ paid }) => paid);

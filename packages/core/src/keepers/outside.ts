@@ -1,0 +1,146 @@
+import { z } from "zod";
+import { command } from "../engine/command";
+import type { Context } from "../engine/context";
+import { cents, clockTime, isoDate, line, newRowId, rowId } from "../engine/fields";
+import { byId, query } from "../engine/query";
+import { refuse } from "../engine/refusal";
+import { DAY, MINUTE, WEEK } from "../engine/time";
+import { timer } from "../engine/topic";
+import { zoneOfState } from "../input";
+import { instantOf } from "../schedule/local-time";
+import { closeUnanswered } from "./accepting";
+import { hasWeek, periodOfWeek, standsInTheWay } from "./outside-rows";
+import type { OutsideBooking } from "./outside-rows";
+import { MAX_PRICE_CENTS } from "./profile";
+
+declare module "../engine/refusal" {
+  interface Refusals {
+    too_many_clients: true;
+  }
+}
+
+const MAX_OPEN = 100;
+const week = z.int().min(0).max(5000);
+
+export const outsideFields = z.object({
+  client: line(60),
+  venueName: line(80, 0),
+  date: isoDate.startsWith("20"),
+  startTime: clockTime,
+  durationMin: z.int().min(10).max(720),
+  priceCents: cents.max(MAX_PRICE_CENTS),
+  weekly: z.boolean(),
+});
+
+const reads = ({ bookingId }: { bookingId: string }, keeperId: string) => [
+  byId("keeperProfiles", keeperId),
+  byId("outsideBookings", bookingId),
+  query("outsideBookings", { keeperId, closed: false }),
+  query("invites", { keeperId, booking: "accepted" }),
+  query("invites", { keeperId, booking: "sent" }),
+];
+
+/** Whether a game of `b` that is still ahead meets one of `a`. Past all skips, the weeks repeat. */
+function overlap(a: OutsideBooking, b: OutsideBooking, now: number): boolean {
+  const first = Math.max(0, Math.floor((Math.max(now, a.startsAt) - b.startsAt) / WEEK));
+  return Array.from(
+    { length: a.skipped.length + b.skipped.length + 2 },
+    (_, ahead) => first + ahead,
+  )
+    .filter((each) => hasWeek(b, each) && !b.skipped.includes(each))
+    .map((each) => periodOfWeek(b, each))
+    .some((game) => game.endsAt > now && standsInTheWay(a, game, 0));
+}
+
+/** The keeper knows how near two courts are, so only games at the same time are refused. */
+function takeTheTime(ctx: Context, booking: OutsideBooking): void {
+  const { keeperId } = booking;
+  const { gapMin } = ctx.need("keeperProfiles", keeperId);
+  const others = ctx
+    .where("outsideBookings", { keeperId, closed: false })
+    .filter(({ id }) => id !== booking.id);
+  const promised = ctx
+    .where("invites", { keeperId, booking: "accepted" })
+    .filter(({ change }) => change === null);
+  if (promised.some((game) => standsInTheWay(booking, game, 0))) refuse("keeper_busy");
+  if (others.some((other) => overlap(booking, other, ctx.now))) refuse("keeper_busy");
+  const waiting = ctx.where("invites", { keeperId, booking: "sent" });
+  closeUnanswered(
+    ctx,
+    waiting.filter((game) => standsInTheWay(booking, game, gapMin)),
+    "unavailable",
+  );
+}
+
+export const addOutsideBooking = command({
+  kind: "request",
+  input: outsideFields.extend({ bookingId: newRowId }),
+  reads,
+  run(ctx, { bookingId: id, weekly, ...fields }) {
+    const { id: keeperId, state } = ctx.need("keeperProfiles", ctx.userId);
+    if (ctx.where("outsideBookings", { keeperId, closed: false }).length >= MAX_OPEN)
+      refuse("too_many_clients");
+    const startsAt = instantOf(fields.date, fields.startTime, zoneOfState(state));
+    const times = {
+      startsAt,
+      endsAt: startsAt + fields.durationMin * MINUTE,
+      weeks: weekly ? null : 1,
+    };
+    const booking = { id, keeperId, ...fields, ...times, skipped: [], paid: [], closed: false };
+    takeTheTime(ctx, ctx.insert("outsideBookings", booking));
+  },
+});
+
+function own(ctx: Context<string>, bookingId: string): OutsideBooking {
+  const booking = ctx.need("outsideBookings", bookingId);
+  return booking.keeperId === ctx.userId ? booking : refuse("not_found");
+}
+
+export const OUTSIDE_MARKS = ["open", "paid", "skipped"] as const;
+export type OutsideMark = (typeof OUTSIDE_MARKS)[number];
+
+export const markOutsideGame = command({
+  kind: "request",
+  input: z.object({ bookingId: rowId, week, mark: z.enum(OUTSIDE_MARKS) }),
+  reads,
+  run(ctx, input) {
+    const before = own(ctx, input.bookingId);
+    if (!hasWeek(before, input.week)) refuse("not_found");
+    const marked = (mark: "paid" | "skipped") => [
+      ...before[mark].filter((each) => each !== input.week),
+      ...(input.mark === mark ? [input.week] : []),
+    ];
+    const booking = ctx.update("outsideBookings", before.id, {
+      paid: marked("paid"),
+      skipped: marked("skipped"),
+    });
+    if (booking.skipped.length === before.skipped.length - 1) {
+      takeTheTime(ctx, { ...booking, ...periodOfWeek(booking, input.week), weeks: 1, skipped: [] });
+    }
+  },
+});
+
+/** Takes away this game and those after it, but for any that were paid. */
+export const endOutsideBooking = command({
+  kind: "request",
+  input: z.object({ bookingId: rowId, week }),
+  reads,
+  run(ctx, input) {
+    const booking = own(ctx, input.bookingId);
+    if (!hasWeek(booking, input.week)) return;
+    const weeks = Math.max(input.week, ...booking.paid.map((each) => each + 1));
+    const skipped = Array.from({ length: weeks }, (_, each) => each).filter(
+      (each) =>
+        booking.skipped.includes(each) || (each >= input.week && !booking.paid.includes(each)),
+    );
+    if (weeks === 0) ctx.remove("outsideBookings", booking.id);
+    else ctx.update("outsideBookings", booking.id, { weeks, skipped });
+  },
+});
+
+export const closeOutsideBookings = timer("outsideBookings", {
+  housekeeping: true,
+  dueAt: ({ closed, weeks, ...times }) =>
+    closed || weeks === null ? null : periodOfWeek(times, weeks - 1).endsAt + DAY,
+  run: (ctx, { id }) => void ctx.update("outsideBookings", id, { closed: true }),
+});

@@ -1,0 +1,38 @@
+import type { Table } from "../engine/table";
+import type { Engagement, KeeperSlot } from "./rows";
+
+/** What all the games of a weekly booking are like. 0 is Sunday. */
+export type WeeklyEngagement = Omit<Engagement, "date"> & { weekday: number };
+
+/** A "goleiro fixo". Its id is that of the invite that offered it, and each game gets an invite. */
+export interface WeeklyBooking {
+  id: string;
+  groupId: string;
+  keeperId: string;
+  seriesId: string;
+  slot: KeeperSlot;
+  /** The first game's place in the series. */
+  fromOrdinal: number;
+  agreed: WeeklyEngagement;
+  priceCents: number;
+  lateCancelPercent: number;
+  payBefore: boolean;
+  monthly: boolean;
+  active: boolean;
+}
+
+declare module "../engine/table" {
+  interface Rows {
+    weeklyBookings: WeeklyBooking;
+  }
+}
+
+export const weeklyBookings: Table<WeeklyBooking> = {
+  scopes: ["groupId", "keeperId"],
+  lookups: [
+    ["groupId", "active"],
+    ["keeperId", "active"],
+  ],
+  current: {},
+  show: (weekly, { access }) => (access === "self" || access === "admin" ? weekly : null),
+};

@@ -1,0 +1,33 @@
+import { dequal } from "dequal/lite";
+import type { Reader } from "../engine/query";
+import { weekdayOf } from "../schedule/local-time";
+import { engagementOf } from "./lifecycle";
+import type { Invite } from "./rows";
+import type { WeeklyEngagement } from "./weekly-rows";
+
+export function weeklyEngagementOf(game: Parameters<typeof engagementOf>[0]): WeeklyEngagement {
+  const { date, ...rest } = engagementOf(game);
+  return { ...rest, weekday: weekdayOf(date) };
+}
+
+/** Whether a game is what the keeper agreed to. A shorter one asks nothing more of them. */
+export const isAsAgreed = (game: WeeklyEngagement, agreed: WeeklyEngagement) =>
+  game.durationMin <= agreed.durationMin &&
+  dequal({ ...game, durationMin: 0 }, { ...agreed, durationMin: 0 });
+
+/** A weekly booking's games that are ahead or not paid for, earliest first. */
+export function openWeeks(db: Reader, weeklyId: string): Invite[] {
+  return [...db.where("invites", { weeklyId, closed: false })].sort(
+    (a, b) => a.startsAt - b.startsAt,
+  );
+}
+
+/** The weekly booking's other games that wait for an answer to the same change. */
+export function changedAlike(db: Reader, invite: Invite): Invite[] {
+  if (invite.weeklyId === null) return [];
+  const terms = weeklyEngagementOf(invite);
+  return openWeeks(db, invite.weeklyId).filter(
+    (other) =>
+      other.id !== invite.id && other.change !== null && dequal(weeklyEngagementOf(other), terms),
+  );
+}
