@@ -20,7 +20,7 @@ test("the phone apps declare only what they use, in our own words", async () => 
   const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
   expect(Object.fromEntries(texts)).toEqual(locales["pt-BR"].ios);
   expect(ios.entitlements).not.toHaveProperty("aps-environment");
-  expect(ios.infoPlist).not.toHaveProperty("UIBackgroundModes");
+  expect(ios.infoPlist.UIBackgroundModes.toSorted()).toEqual(["fetch", "processing"]);
 
   const asked = android.manifest.manifest["uses-permission"]
     .filter(({ $ }) => $["tools:node"] !== "remove")

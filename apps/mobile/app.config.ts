@@ -96,6 +96,7 @@ const config: ExpoConfig = {
         sounds: ["./assets/whistle.wav"],
       },
     ],
+    "expo-background-task",
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],

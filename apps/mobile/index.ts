@@ -2,6 +2,7 @@ import "./app/account-part";
 import "./app/global.css";
 import "./services/validation";
 import "./locales";
+import "./app/background";
 import { registerRootComponent } from "expo";
 import { RootLayout } from "./app/layout";
 import { watchBackButton } from "./services/back-button";

@@ -51,6 +51,8 @@ test("a player in two groups, and their settings", async ({ quinta, open }) => {
   await look("overview/settings", button(page, "Copiar endereço"));
   await button(page, "Editar perfil").click();
   await look("people/edit-profile", field(page, "Apelido"));
+  await visit(page, "/account/contacts");
+  await look("people/contacts", button(page, "Trocar e-mail"));
   await visit(page, "/account/delete");
   await look("people/delete-account", heading(page, "Seus dados"));
 });

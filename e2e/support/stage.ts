@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { parseContact, parseSignInCode } from "@pelada/core";
+import { parseSignInCode } from "@pelada/core";
 import type { Backend } from "@pelada/core/testing";
 import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
 import type { Message } from "../../apps/server/src/senders/senders";
@@ -8,6 +8,7 @@ import { readSettings } from "../../apps/server/src/settings";
 import type { Environment } from "../../apps/server/src/settings";
 import { openSession } from "../../apps/server/src/sign-in/accounts";
 import { createCredentials } from "../../apps/server/src/sign-in/credentials";
+import { lastCodeMessage } from "../../apps/server/src/testing/code-message";
 import { SMALL_PHONE } from "../../scripts/lib/chromium";
 
 export type Stage = Awaited<ReturnType<typeof startStage>>;
@@ -64,7 +65,7 @@ export async function startStage(env: Environment, start: number) {
     backend,
     messages,
     lastCode(contact: string): string {
-      const sent = messages.findLast(({ address }) => address === parseContact(contact)?.address);
+      const sent = lastCodeMessage(messages, contact);
       return parseSignInCode(sent?.text ?? "") ?? "";
     },
     /** A blank tab on a phone of its own, signed in as this person if there is one. */

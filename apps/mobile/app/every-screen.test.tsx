@@ -27,6 +27,7 @@ const stack = (fc) => ({
   Paywall: [["Pro"]],
   Settings: [["P01"]],
   EditProfile: [["P01"]],
+  Contacts: [["@example.com"]],
   DeleteAccount: [["Quinta FC"]],
 });
 const keeperStack = {

@@ -19,6 +19,7 @@ import { inviteRoutes } from "./shared/keepers/routes";
 import { plansRoutes } from "./shared/money/routes";
 import { noticesRoutes } from "./shared/notices/routes";
 import { settingsRoutes } from "./shared/overview/routes";
+import { answerReminder } from "./player/attendance/answer-reminder";
 import { accountRoutes } from "./shared/people/routes";
 import { InviteOpener } from "./player/people/invite-opener";
 import { DownloadSheet } from "./shared/files/download-sheet";
@@ -43,7 +44,7 @@ const Stack = createNativeStackNavigator({
     <>
       {children}
       <InviteOpener />
-      <NoticeWatcher />
+      <NoticeWatcher answer={answerReminder} />
       <DownloadSheet />
     </>
   ),

@@ -89,6 +89,14 @@ async function expire(): Promise<void> {
   await remember(ACCOUNT, JSON.stringify(status().account));
 }
 
+/** It is where a code goes if the sign-in expires. */
+export async function keepContact(userId: string, contact: string): Promise<void> {
+  const { account } = status();
+  if (account?.userId !== userId || account.contact === contact) return;
+  setStatus({ account: { ...account, contact } });
+  await remember(ACCOUNT, JSON.stringify(status().account));
+}
+
 /** The screens go first, so that none of them reads a device that is gone. */
 async function closeAccount({ wipe = false } = {}): Promise<void> {
   const { device } = status();

@@ -21,7 +21,7 @@ export async function callApi<Answer>(
   schema: z.ZodType<Answer>,
   { body, token }: Call = {},
 ): Promise<Answer> {
-  const device = method === "POST" && path.startsWith("/auth/") ? await deviceKeyHeader() : {};
+  const device = method === "POST" && /^\/(auth|me)\//.test(path) ? await deviceKeyHeader() : {};
   // React Native has no AbortSignal.timeout.
   const abort = new AbortController();
   const timeout = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS);

@@ -14,17 +14,20 @@ export const pt = {
     urgent: "Urgentes por SMS ou e-mail",
     urgentHint:
       "Vaga liberada, jogo cancelado ou mudado, convite ou recado de goleiro: vão para o seu contato se você não vir no app em 1 minuto.",
-    phoneOff: "Ative as notificações para receber os lembretes com o app fechado.",
+    mail: "Lembretes e cobranças por e-mail",
+    mailHint: "Só o que você não vir no app em 15 minutos. Precisa de um e-mail na sua conta.",
+    phoneOff: "Ative as notificações para receber lembretes e avisos com o app fechado.",
     allow: "Ativar notificações",
     phoneBlocked: "As notificações estão desligadas neste celular. Os avisos continuam no app.",
     openSystem: "Abrir ajustes do celular",
   },
-  channel: "Lembretes de jogo",
+  channel: "Lembretes e avisos",
   refusals: {},
   commands: {
     seeNotices: "Marcar avisos como lidos",
     muteReminder: "Ligar ou desligar um lembrete",
     setUrgentByContact: "Avisos por SMS ou e-mail",
+    setRemindersByMail: "Lembretes por e-mail",
     setCalendarKey: "Endereço do calendário",
   },
 };
@@ -46,17 +49,21 @@ export const en: typeof pt = {
     urgent: "Urgent ones by SMS or e-mail",
     urgentHint:
       "A freed place, a cancelled or changed game, a keeper invite or message: they go to your contact if you have not seen them in the app within a minute.",
-    phoneOff: "Turn on notifications to get reminders while the app is closed.",
+    mail: "Reminders and charges by e-mail",
+    mailHint:
+      "Only what you have not seen in the app in 15 minutes. Your account needs an address.",
+    phoneOff: "Turn on notifications to get reminders and notices while the app is closed.",
     allow: "Turn on notifications",
     phoneBlocked: "Notifications are off on this phone. Notices still show in the app.",
     openSystem: "Open the phone's settings",
   },
-  channel: "Game reminders",
+  channel: "Reminders and notices",
   refusals: {},
   commands: {
     seeNotices: "Mark notices as read",
     muteReminder: "Turn a reminder on or off",
     setUrgentByContact: "Notices by SMS or e-mail",
+    setRemindersByMail: "Reminders by e-mail",
     setCalendarKey: "Calendar address",
   },
 };

@@ -1,15 +1,26 @@
+import type { PhoneNotification, PhoneSubject } from "@pelada/core";
 import * as Notifications from "expo-notifications";
 import { t } from "i18next";
 import { Platform } from "react-native";
 import { z } from "zod";
 import { reportCrash } from "./crash-reports";
-import type { GameIds, Permission, Reminder } from "./reminder";
+import type { Permission, Reminder, Tap } from "./reminder";
 import { HARD_VIBRATION } from "./vibration";
 
 const CHANNEL = "reminders";
 const MATCH_END = "match-end";
 const WHISTLE = "whistle.wav";
-const gameIds = z.object({ groupId: z.string(), sessionId: z.string() });
+const [ASKING, GOING, NOT_GOING] = ["asking", "going", "notGoing"];
+
+const optional = z.string().optional();
+/** A reminder that 0.1.0 set has no kind: it opens its game, and is replaced at the first chance. */
+const subject = z
+  .object({
+    kind: z.string().default(""),
+    ...{ noticeId: optional, groupId: optional, sessionId: optional },
+    ...{ date: optional, startTime: optional },
+  })
+  .refine(({ noticeId, sessionId }) => noticeId ?? sessionId);
 
 function standingOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) {
   return granted ? "granted" : canAskAgain ? "askable" : "blocked";
@@ -34,25 +45,40 @@ export async function askPermission(): Promise<Permission> {
   return standingOf(await Notifications.requestPermissionsAsync());
 }
 
-const idOf = ({ kind, sessionId, at }: Reminder) => `${kind}/${sessionId}/${at}`;
+/** The buttons open the app: a closed iPhone app hears of no other kind, and the answer may be "wait". */
+async function prepare(): Promise<void> {
+  await makeChannel();
+  await Notifications.setNotificationCategoryAsync(ASKING, [
+    { identifier: GOING, buttonTitle: t("attendance.going") },
+    { identifier: NOT_GOING, buttonTitle: t("attendance.notGoing") },
+  ]);
+}
+
+const contentOf = ({ title, body, asks, about }: PhoneNotification) => ({
+  ...{ title, body, sound: true, data: { ...about } },
+  ...(asks && { categoryIdentifier: ASKING }),
+});
+
+const idOf = ({ about, at }: Reminder) => `${about.kind}/${about.sessionId}/${at}`;
 
 async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
   const missing = new Map(reminders.map((reminder) => [idOf(reminder), reminder]));
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (identifier === MATCH_END) continue;
     const wanted = missing.get(identifier);
-    if (wanted?.title === content.title && wanted.body === content.body) missing.delete(identifier);
+    const isSame = wanted?.title === content.title && wanted.body === content.body;
+    if (isSame && subject.safeParse(content.data).data?.kind) missing.delete(identifier);
     else await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  if (missing.size > 0) await makeChannel();
-  for (const [identifier, { title, body, at, groupId, sessionId }] of missing) {
+  if (missing.size > 0) await prepare();
+  for (const [identifier, reminder] of missing) {
     // iOS throws at a time that is past on the phone's own clock. The later ones must still be set.
     await Notifications.scheduleNotificationAsync({
       identifier,
-      content: { title, body, sound: true, data: { groupId, sessionId } },
+      content: contentOf(reminder),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: at,
+        date: reminder.at,
         channelId: CHANNEL,
       },
     }).catch(reportCrash);
@@ -73,6 +99,30 @@ function inTurn(task: () => Promise<void>): Promise<void> {
  */
 export function scheduleOnly(reminders: readonly Reminder[]): Promise<void> {
   return inTurn(() => replaceWith(reminders));
+}
+
+/** Shows these now, unless the app is open. */
+export function showNow(notifications: readonly PhoneNotification[]): Promise<void> {
+  return inTurn(async () => {
+    if (notifications.length > 0) await prepare();
+    for (const notification of notifications) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: notification.about.noticeId,
+        content: contentOf(notification),
+        trigger: { channelId: CHANNEL },
+      });
+    }
+  });
+}
+
+/** Takes the others off the lock screen and out of the tray. */
+export function keepShownOnly(stands: (about: PhoneSubject) => boolean): Promise<void> {
+  return inTurn(async () => {
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      const about = subject.safeParse(request.content.data).data;
+      if (about && !stands(about)) await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  });
 }
 
 /** Whistles in `msLeft` if the phone is locked or in another app by then. Null calls that off. */
@@ -102,13 +152,30 @@ export function notifyOfMatchEnd(msLeft: number | null): Promise<void> {
   });
 }
 
-/** Hands over the game of the reminder that started the app, and of each one tapped later. */
-export function watchReminderTaps(onTap: (game: GameIds) => void): () => void {
+async function isOnShow(identifier: string): Promise<boolean> {
+  const shown = await Notifications.getPresentedNotificationsAsync();
+  return shown.some(({ request }) => request.identifier === identifier);
+}
+
+async function tapOf({ actionIdentifier, notification }: Notifications.NotificationResponse) {
+  const { identifier, content } = notification.request;
+  const about = subject.safeParse(content.data).data;
+  if (!about || ![GOING, NOT_GOING].includes(actionIdentifier)) return about;
+  // Android leaves it up after a button, and repeats the tap if it restarts the app days later.
+  const isFresh = Platform.OS !== "android" || (await isOnShow(identifier));
+  await Notifications.dismissNotificationAsync(identifier);
+  return isFresh ? { ...about, going: actionIdentifier === GOING } : about;
+}
+
+/** Hands over the tap that started the app, and each later one. */
+export function watchNotificationTaps(onTap: (tap: Tap) => void): () => void {
   const follow = (response: Notifications.NotificationResponse | null | undefined) => {
-    const game = gameIds.safeParse(response?.notification.request.content.data).data;
-    if (!game) return;
+    if (!response) return;
     Notifications.clearLastNotificationResponse();
-    onTap(game);
+    inTurn(async () => {
+      const tap = await tapOf(response);
+      if (tap) onTap(tap);
+    }).catch(reportCrash);
   };
   follow(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(follow);

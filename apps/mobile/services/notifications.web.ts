@@ -5,4 +5,6 @@ export const readPermission: typeof Phone.readPermission = () => Promise.resolve
 export const askPermission: typeof Phone.askPermission = () => Promise.resolve("none");
 export const scheduleOnly: typeof Phone.scheduleOnly = () => Promise.resolve();
 export const notifyOfMatchEnd: typeof Phone.notifyOfMatchEnd = () => Promise.resolve();
-export const watchReminderTaps: typeof Phone.watchReminderTaps = () => () => undefined;
+export const showNow: typeof Phone.showNow = () => Promise.resolve();
+export const keepShownOnly: typeof Phone.keepShownOnly = () => Promise.resolve();
+export const watchNotificationTaps: typeof Phone.watchNotificationTaps = () => () => undefined;

@@ -1,13 +1,12 @@
-export interface GameIds {
-  groupId: string;
-  sessionId: string;
+import type { PhoneNotification, PhoneSubject } from "@pelada/core";
+
+export interface Reminder extends PhoneNotification {
+  at: number;
 }
 
-export interface Reminder extends GameIds {
-  kind: string;
-  at: number;
-  title: string;
-  body: string;
+/** `going` is missing if the notification itself was tapped, and not one of its buttons. */
+export interface Tap extends PhoneSubject {
+  going?: boolean;
 }
 
 /** "blocked" can be undone only in the system's settings. A browser has "none". */

@@ -1,10 +1,17 @@
 // Stands in for expo-notifications, from its types. Nothing here has run against a phone.
 const untouched = () => ({ granted: false, canAskAgain: true, willAllow: true, asked: 0, now: 0 });
 
-export const phone = { ...untouched(), scheduled: new Map(), tapListeners: new Set() };
+export const phone = {
+  ...untouched(),
+  scheduled: new Map(),
+  shown: new Map(),
+  buttons: new Map(),
+  tapListeners: new Set(),
+};
 
 afterEach(() => {
   Object.assign(phone, untouched()).scheduled.clear();
+  phone.shown.clear();
 });
 
 export const AndroidImportance = { HIGH: 6 };
@@ -23,8 +30,27 @@ export const cancelScheduledNotificationAsync = async (id) => void phone.schedul
 
 export async function scheduleNotificationAsync(request) {
   if (request.trigger.date <= phone.now) throw new Error("time interval must be greater than 0");
-  phone.scheduled.set(request.identifier, request);
+  phone[request.trigger.type ? "scheduled" : "shown"].set(request.identifier, request);
   return request.identifier;
+}
+
+export const setNotificationCategoryAsync = async (id, buttons) => phone.buttons.set(id, buttons);
+export const getPresentedNotificationsAsync = async () =>
+  [...phone.shown.values()].map((request) => ({ request }));
+export const dismissNotificationAsync = async (id) => void phone.shown.delete(id);
+
+/** The time of a scheduled one has come. */
+export function ring(request) {
+  phone.scheduled.delete(request.identifier);
+  phone.shown.set(request.identifier, request);
+}
+
+/** Taps a notification, or its button with this title. */
+export function tap(request, title) {
+  const buttons = phone.buttons.get(request.content.categoryIdentifier);
+  const button = title && buttons.find(({ buttonTitle }) => buttonTitle === title);
+  const response = { actionIdentifier: button?.identifier ?? "default", notification: { request } };
+  for (const listener of phone.tapListeners) listener(response);
 }
 
 export const getLastNotificationResponse = () => null;

@@ -84,9 +84,25 @@ describe.each([
     expect((await server.call("GET", "/me", { token: body.token })).body).toEqual({
       id: body.userId,
       contact: "+5511987654321",
+      contacts: { sms: "+5511987654321", email: null },
     });
     expect((await verify("11987654321", code)).body.error).toBe("expired_code");
     expect((await signIn(fc.p(1).contact)).firstTime).toBe(false);
+  });
+
+  it("adds a contact by a code, unless it is taken, and removes any but the last", async () => {
+    const { token } = await signIn("11987654321");
+    async function add(contact) {
+      await server.call("POST", "/auth/code", { body: { contact } });
+      const body = { contact, code: server.lastCode(contact) };
+      return (await server.call("POST", "/me/contacts", { token, body })).body;
+    }
+    const remove = async (channel) =>
+      (await server.call("DELETE", `/me/contacts/${channel}`, { token })).body;
+    expect((await add(fc.p(1).contact)).error).toBe("contact_taken");
+    expect((await add("ana@example.com")).contact).toBe("+5511987654321");
+    expect((await remove("sms")).contacts).toEqual({ sms: null, email: "ana@example.com" });
+    expect((await remove("email")).error).toBe("only_contact");
   });
 
   it("turns away a missing token, a revoked one, and another person's ops", async () => {

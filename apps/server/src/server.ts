@@ -85,7 +85,7 @@ async function serve(database: Database, options: ServerOptions) {
   });
   addInviteRoutes(app, { database, clock, webDir, origin, game: sync });
   addCalendarRoutes(app, { database, clock, origin });
-  addDeliveries(app, { ...settings, database, clock, senders, origin });
+  addDeliveries(app, { ...settings, database, clock, senders, sync, origin });
   addDownloadRoutes(app, database, clock);
   addKeeperRoutes(app, database, clock);
   addAppLinkRoutes(app, settings);

@@ -16,15 +16,15 @@ export function createSyncService(options: SyncServiceOptions) {
   return {
     ...path,
 
-    /** The `contact` that it signed in with may also be a group's Pix key. */
-    eraseAccount: async (userId: string, contact?: string): Promise<void> => {
+    /** A contact that it signed in with may also be a group's Pix key. */
+    eraseAccount: async (userId: string, ...contacts: string[]): Promise<void> => {
       await path.perform({
         seed: userId,
         userId,
         scopes: [userId],
         reads: [byId("users", userId)],
         phases: [
-          (ctx) => eraseAccount(ctx, userId, contact),
+          (ctx) => eraseAccount(ctx, userId, contacts),
           (ctx) => deleteAbandonedGroups(ctx, userId),
         ],
       });

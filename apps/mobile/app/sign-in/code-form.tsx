@@ -14,15 +14,17 @@ interface Props {
   contact: string;
   sending: Sending;
   dark?: boolean;
+  /** What the code is for, if not signing in. */
+  purpose?: { title: string; run(code: string): Promise<void> };
 }
 
-/** Signs in as soon as six digits are there, typed, pasted or filled in by the phone. */
-export function CodeForm({ contact, sending, dark }: Props) {
+/** Goes on as soon as six digits are there, typed, pasted or filled in by the phone. */
+export function CodeForm({ contact, sending, dark, purpose }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [incomplete, setIncomplete] = useState(false);
   const [resent, setResent] = useState<Sending | null>(null);
-  const verify = useServerCall((code: string) => signIn(contact, code));
+  const verify = useServerCall((code: string) => purpose?.run(code) ?? signIn(contact, code));
   const resend = useServerCall(async () => {
     setResent(null);
     setResent(await requestCode(contact));
@@ -60,7 +62,11 @@ export function CodeForm({ contact, sending, dark }: Props) {
       />
       {!!resend.problem && <Banner tone="error" text={resend.problem} />}
       {resent === "sentTo" && <Banner tone="success" text={t("signIn.resent")} />}
-      <Button title={t("signIn.enter")} loading={verify.busy} onPress={() => submit(typed)} />
+      <Button
+        title={purpose?.title ?? t("signIn.enter")}
+        loading={verify.busy}
+        onPress={() => submit(typed)}
+      />
       <Button
         variant="text"
         color={dark ? "sky" : "primary"}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
-import { Field } from "@/component/field";
 import { Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
 import { Text } from "@/component/text";
@@ -14,19 +13,15 @@ import { useDraft } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
 import { requestCode, useChannels, type Sending } from "@/data/sign-in";
 import { CodeForm } from "./code-form";
+import { ContactField } from "./contact-field";
 import { InviteCard } from "./invite-card";
 import { useServerCall } from "./use-server-call";
-
-const INPUTS = {
-  sms: { icon: "call-outline", inputMode: "tel", autoComplete: "tel" },
-  email: { icon: "mail-outline", inputMode: "email", autoComplete: "email" },
-} as const;
 
 export function SignIn() {
   const { t } = useTranslation();
   const invite = usePreferences((preferences) => preferences.invite);
   const channels = useChannels();
-  const [chosen, setChosen] = useDraft<keyof typeof INPUTS>("sign-in/channel", "sms");
+  const [chosen, setChosen] = useDraft<"sms" | "email">("sign-in/channel", "sms");
   const [typed, setTyped] = useDraft("sign-in/contact", { sms: "", email: "" });
   const [mistyped, setMistyped] = useState(false);
   const [sentTo, setSentTo] = useDraft<string | null>("sign-in/sent-to", null);
@@ -81,18 +76,12 @@ export function SignIn() {
                 send.reset();
               }}
             />
-            <Field
+            <ContactField
               key={channel}
               dark
-              {...INPUTS[channel]}
-              label={t(`signIn.${channel}.label`)}
-              placeholder={t(`signIn.${channel}.placeholder`)}
+              channel={channel}
+              mistyped={mistyped}
               hint={t("signIn.private")}
-              error={mistyped ? t(`signIn.${channel}.invalid`) : undefined}
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="send"
-              maxLength={300}
               value={typed[channel]}
               onChangeText={(text) => {
                 setTyped({ ...typed, [channel]: text });

@@ -17,6 +17,8 @@ function inWords(error: Error): string {
     case "too_many_tries":
     case "channel_unavailable":
     case "sender_failed":
+    case "contact_taken":
+    case "only_contact":
     case "signed_out":
       return t(`signIn.errors.${code}`);
     default:

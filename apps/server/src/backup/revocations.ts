@@ -13,16 +13,17 @@ import { isPageWay, pageWayOf } from "./page-ways";
  * Something that was ended, and that no restore may bring back. `id` is the account's, the token's
  * hash, the group's or the user's, and `secret` the digest of the invite code, calendar key or page key.
  * A "way" in through a group's light pages has only an `id`, which is a digest.
+ * A "contact" has its account's id, and a `secret` that says which, but holds nothing of the address.
  */
 export interface Revocation {
-  kind: "account" | "token" | "invite" | "calendar" | "page" | "way";
+  kind: "account" | "token" | "invite" | "calendar" | "page" | "way" | "contact";
   id: string;
   secret?: string;
 }
 
 /** A line for each revocation, and one that names the file, so that a backup can refer to it. */
 const LINE =
-  /^(account|token|invite|calendar|page|way|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
+  /^(account|token|invite|calendar|page|way|contact|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
 
 const fileIn = (dataDir: string) => join(dataDir, "revoked");
 

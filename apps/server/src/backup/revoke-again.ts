@@ -4,6 +4,8 @@ import type { Clock } from "../clock";
 import type { Connection } from "../database/database";
 import { digest } from "../digest";
 import { closeAccount } from "../sign-in/accounts";
+import { addressesOf } from "../sign-in/contacts";
+import { endOldContacts } from "./old-contacts";
 import { pageWays } from "./page-ways";
 import { readRevocations, type Revocation } from "./revocations";
 
@@ -41,14 +43,18 @@ export async function waysIn(database: Connection): Promise<Revocation[]> {
 /** Ends those of the revocations that the database has undone. Running it twice does no harm. */
 export async function revokeAgain({ database, sync, clock }: Restored, revocations: Revocation[]) {
   if (revocations.length === 0) return;
-  const accounts = await database.query<{ id: string; contact: string }>(
-    'select id, contact from accounts where id = any($1::uuid[]) and "deletedAt" is null',
-    [idsOf("account", revocations)],
-  );
-  for (const { id, contact } of accounts) {
-    await sync.eraseAccount(id, contact);
+  const accounts = await database.query<{
+    id: string;
+    contact: string | null;
+    email: string | null;
+  }>('select id, contact, email from accounts where id = any($1::uuid[]) and "deletedAt" is null', [
+    idsOf("account", revocations),
+  ]);
+  for (const { id, ...contacts } of accounts) {
+    await sync.eraseAccount(id, ...addressesOf(contacts));
     await closeAccount(database, id, clock());
   }
+  await endOldContacts(database, revocations, clock());
 
   const open = await waysIn(database);
   const back = without(open, without(open, revocations));
@@ -72,6 +78,7 @@ export async function afterForeignRestore(restored: Restored, dataDir: string): 
   const personal = (await waysIn(restored.database)).filter(
     ({ kind }) => kind === "token" || kind === "calendar",
   );
+  await restored.database.query('delete from "messageLinks"');
   await revokeAgain(restored, [...(await readRevocations(dataDir)).revocations, ...personal]);
 }
 

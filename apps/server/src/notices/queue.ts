@@ -4,34 +4,52 @@ import { readAllowances, refund } from "../database/allowances";
 import type { Allowance } from "../database/allowances";
 import type { Connection, Database } from "../database/database";
 import { logFailure } from "../log";
+import { channelOf, type Senders } from "../senders/senders";
 import { fetchRows } from "../sync/reading";
+import { makeMessageLink } from "./message-links";
 
 const RETRY_AFTER = 5 * MINUTE;
-const PER_PERSON = perDay(10);
-/** So that one group cannot use up what a person would hear from their others. */
-const PER_PERSON_AND_GROUP = perDay(6);
+/**
+ * Counted apart, so that reminders never crowd out what is urgent. A limit for each group keeps one
+ * from using up what a person would hear from their others.
+ */
+const LIMITS = {
+  urgent: {
+    name: "notices",
+    person: perDay(10),
+    personAndGroup: perDay(6),
+    reached: "DAILY_NOTICE_LIMIT is reached: no urgent notice goes by SMS or e-mail.",
+  },
+  mail: {
+    name: "reminders",
+    person: perDay(4),
+    personAndGroup: perDay(3),
+    reached: "DAILY_NOTICE_LIMIT is reached: no reminder goes by e-mail.",
+  },
+};
 const SHARE_OF_A_GROUP = 1 / 4;
 /** One lock covers the queue and every counter of notices. */
 const LOCK = "deliveries";
 
-/** All that waits for one person from one source. */
+/** All that waits for one person from one source, and is as urgent. */
 interface Waiting extends Parcel {
-  source: string;
-  /** Null once the account is deleted. */
-  address: string | null;
+  /** In order of preference. A deleted account has none. */
+  addresses: (string | null)[] | null;
 }
 
 /** A message that has left the queue and been counted. */
 export interface Delivery extends Waiting {
   address: string;
   dispatch: Dispatch;
+  /** Of its links. */
+  secret: string;
   spent: Allowance[];
 }
 
 export interface Room {
   most: number;
   dailyLimit: number;
-  canReach: (address: string) => boolean;
+  channels: Senders["channels"];
 }
 
 /** What is not due yet goes along with what is, since it may undo it. Ids are in order of making. */
@@ -39,31 +57,40 @@ async function takeWaiting(tx: Connection, now: number, most: number): Promise<W
   // A notice that was seen in time must not cut short the wait of a later one.
   await tx.query(
     `delete from deliveries d where "dueAt" <= $1::bigint
-       and (select "seenAt" from notices where id = d."noticeId") is not null`,
+       and ((select "seenAt" from notices where id = d."noticeId") is not null
+         or not urgent and (select coalesce(email, contact) not like '%@%'
+           from accounts where id = d."userId"))`,
     [now],
   );
   return tx.query<Waiting>(
     `with taken as (
-       delete from deliveries where ("userId", source) in (
-         select "userId", source from deliveries where "dueAt" <= $1::bigint
-         order by "dueAt" limit $2::int)
+       delete from deliveries where ("userId", source, urgent) in (
+         select "userId", source, urgent from deliveries where "dueAt" <= $1::bigint
+         order by urgent desc, "dueAt" limit $2::int)
        returning *)
-     select "userId", source, (select contact from accounts where id = taken."userId") as address,
+     select "userId", source, urgent,
+       (select json_build_array(contact, email) from accounts where id = taken."userId") as addresses,
        json_agg("noticeId" order by (select version from notices where id = "noticeId")) as "noticeIds"
-     from taken group by "userId", source order by min("dueAt"), "userId"`,
+     from taken group by "userId", source, urgent order by urgent desc, min("dueAt"), "userId"`,
     [now, most],
   );
 }
 
-function allowancesOf({ userId, source }: Waiting, { limits }: Dispatch, dailyLimit: number) {
-  const reached = "DAILY_NOTICE_LIMIT is reached: no notice goes by SMS or e-mail.";
+function allowancesOf(waiting: Waiting, { limits }: Dispatch, dailyLimit: number) {
+  const { userId, source, urgent } = waiting;
+  const { name, person, personAndGroup, reached } = LIMITS[urgent ? "urgent" : "mail"];
   return [
-    { key: "notices", limit: perDay(dailyLimit), reached },
-    { key: `noticesFrom:${source}`, limit: perDay(Math.ceil(dailyLimit * SHARE_OF_A_GROUP)) },
-    { key: `notices:${userId}`, limit: PER_PERSON },
-    { key: `notices:${userId}:${source}`, limit: PER_PERSON_AND_GROUP },
-    ...limits.map((own) => ({ key: `notices:${userId}:${own.name}`, limit: perDay(own.perDay) })),
+    { key: name, limit: perDay(dailyLimit), reached },
+    { key: `${name}From:${source}`, limit: perDay(Math.ceil(dailyLimit * SHARE_OF_A_GROUP)) },
+    { key: `${name}:${userId}`, limit: person },
+    { key: `${name}:${userId}:${source}`, limit: personAndGroup },
+    ...limits.map((own) => ({ key: `${name}:${userId}:${own.name}`, limit: perDay(own.perDay) })),
   ];
+}
+
+function addressFor({ addresses, urgent }: Waiting, channels: Room["channels"]) {
+  const usable = channels.filter((channel) => urgent || channel === "email");
+  return addresses?.find((address) => address && usable.includes(channelOf(address)));
 }
 
 /**
@@ -73,7 +100,7 @@ function allowancesOf({ userId, source }: Waiting, { limits }: Dispatch, dailyLi
 export async function takeDue(
   database: Database,
   now: number,
-  { most, dailyLimit, canReach }: Room,
+  { most, dailyLimit, channels }: Room,
 ): Promise<Delivery[] | null> {
   const anyDue = 'select from deliveries where "dueAt" <= $1::bigint limit 1';
   if ((await database.query(anyDue, [now])).length === 0) return null;
@@ -86,13 +113,16 @@ export async function takeDue(
     const dispatches = await dispatchesOf(source, taken, now);
     const deliveries: Delivery[] = [];
     for (const [index, waiting] of taken.entries()) {
-      const [{ address }, dispatch] = [waiting, dispatches[index]];
-      if (!dispatch || !address || !canReach(address)) continue;
+      const [address, dispatch] = [addressFor(waiting, channels), dispatches[index]];
+      if (!dispatch || !address) continue;
       const spent = allowancesOf(waiting, dispatch, dailyLimit);
       const allowances = await readAllowances(tx, spent, now);
       if (allowances.waitMs > 0) continue;
       await allowances.spend();
-      deliveries.push({ ...waiting, address, dispatch, spent });
+      const { userId, urgent } = waiting;
+      const noticeIds = dispatch.lines.map(({ noticeId }) => noticeId);
+      const secret = await makeMessageLink(tx, { userId, noticeIds, urgent, sentAt: now });
+      deliveries.push({ ...waiting, address, dispatch, secret, spent });
     }
     return deliveries;
   });
@@ -103,8 +133,8 @@ export function putBack(database: Database, delivery: Delivery, now: number): Pr
   return database.transaction([LOCK], async (tx) => {
     await refund(tx, delivery.spent);
     await tx.query(
-      `insert into deliveries ("noticeId", "userId", source, "dueAt")
-       select id, "userId", $2::uuid, $3::bigint from notices where id = any($1::uuid[])`,
+      `insert into deliveries ("noticeId", "userId", source, urgent, "dueAt")
+       select id, "userId", $2::uuid, urgent, $3::bigint from notices where id = any($1::uuid[])`,
       [delivery.noticeIds, delivery.source, now + RETRY_AFTER],
     );
   });

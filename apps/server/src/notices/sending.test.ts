@@ -22,12 +22,14 @@ async function tuesday({ dailyNoticeLimit = 100, players = 4, send, ...options }
     profile: (n) => (n === 4 ? { language: "en" } : {}),
   });
   await fc.at("11/05 09:00");
+  await server.database.query("delete from deliveries where not urgent");
   const sent = [];
   let passed = 0;
   const process = () =>
     createDeliveries({
       database: server.database,
       clock: () => server.clock() + passed,
+      sync: server.sync,
       dailyNoticeLimit,
       origin: () => "https://pelada.example",
       senders: {
@@ -77,7 +79,7 @@ describe("urgent notices", () => {
     await fc.after(30 * MINUTE);
     expect(fc.sent).toHaveLength(3);
     expect(fc.to(fc.p(3))[0].text).toMatch(
-      /^O jogo de qui 13\/05 20:00 foi cancelado\.\nhttps:\/\/pelada\.example\/notices\/\w{8}$/,
+      /^O jogo de qui 13\/05 20:00 foi cancelado\.\nVer: https:\/\/pelada\.example\/p\/a\/\w{16}\n/,
     );
     expect(fc.to(fc.p(4))[0].subject).toBe("Pelada: The game of Thu May 13 20:00 was cancelled");
   });
@@ -239,7 +241,7 @@ describe("urgent notices", () => {
     const restarted = await startTestServer({ database, clock });
     closers.push(() => restarted.close());
     await expect.poll(() => restarted.messages.length).toBe(3);
-    for (const { text } of restarted.messages) expect(text).toContain(`${restarted.url}/notices/`);
+    for (const { text } of restarted.messages) expect(text).toContain(`${restarted.url}/p/a/`);
     expect(restarted.messages.map(({ text }) => text).join()).not.toMatch(/passou|moved/);
   });
 });

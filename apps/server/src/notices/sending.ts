@@ -1,43 +1,58 @@
-import { asEmail, asSms } from "@pelada/core";
+import { randomUUID } from "node:crypto";
+import { asEmail, asSms, ownPayLinkErrand, PAGES_ROOT, personPathOf } from "@pelada/core";
+import type { SyncService } from "@pelada/core";
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { logFailure } from "../log";
 import { repeat } from "../repeat";
-import { Unconfirmed, type Senders } from "../senders/senders";
+import { channelOf, Unconfirmed, type Message, type Senders } from "../senders/senders";
+import { MESSAGE_PAGES } from "./message-links";
 import { putBack, takeDue } from "./queue";
 import type { Delivery } from "./queue";
+import { addOneClickUnsubscribe } from "./unsubscribing";
 
 const LOOK_EVERY_MS = 10_000;
 /** Mail servers turn away a client that opens a connection for each of a group's members at once. */
 const MAX_UNDER_WAY = 10;
 
-const channelOf = (address: string) => (address.includes("@") ? "email" : "sms");
-
 export interface DeliveryParts {
   database: Database;
   clock: Clock;
   senders: Senders;
+  sync: Pick<SyncService, "attempt" | "push">;
   dailyNoticeLimit: number;
   /** Where links to this server start. */
   origin: () => string;
 }
 
-/** Drains the queue of deliveries to each person's sign-in contact. Core says what each holds. */
+/** Drains the queue of deliveries to each person's contacts. Core says what each holds. */
 export function createDeliveries(parts: DeliveryParts) {
-  const { database, clock, senders, dailyNoticeLimit, origin } = parts;
+  const { database, clock, senders, sync, dailyNoticeLimit, origin } = parts;
   // Not p-limit or p-queue: what waits must stay in the database, where any process can take it.
   const underWay = new Set<Promise<void>>();
-  const canReach = (address: string) => senders.channels.includes(channelOf(address));
+
+  async function payLink({ source, userId, dispatch }: Delivery): Promise<string | undefined> {
+    if (!dispatch.lines.some(({ action }) => action === "pay")) return undefined;
+    const linkId = randomUUID();
+    const refusal = await sync.attempt(ownPayLinkErrand(source, userId, linkId));
+    return refusal ? undefined : origin() + personPathOf("pay", linkId);
+  }
+
+  async function messageOf(delivery: Delivery): Promise<Message> {
+    const { address, dispatch, secret } = delivery;
+    const link = (page: keyof typeof MESSAGE_PAGES) =>
+      `${origin()}${PAGES_ROOT}${MESSAGE_PAGES[page]}/${secret}`;
+    if (channelOf(address) === "sms") {
+      return { address, subject: "", text: asSms(dispatch, link("read")) };
+    }
+    const links = { read: link("read"), stop: link("stop"), pay: await payLink(delivery) };
+    return { address, ...asEmail(dispatch, links), unsubscribe: link("stopAtOnce") };
+  }
 
   async function send(delivery: Delivery): Promise<void> {
-    const { address, dispatch } = delivery;
-    const message =
-      channelOf(address) === "email"
-        ? asEmail(dispatch, origin())
-        : { subject: "", text: asSms(dispatch, origin()) };
     try {
-      await senders.send({ address, ...message });
+      await senders.send(await messageOf(delivery));
     } catch (error) {
       logFailure("Sending a notice", error);
       // A gateway that only answered late may have sent it, and each repeat would be paid for.
@@ -60,7 +75,10 @@ export function createDeliveries(parts: DeliveryParts) {
         if (underWay.size >= MAX_UNDER_WAY) await Promise.race(underWay);
         if (stopping?.aborted) return;
         const room = { most: MAX_UNDER_WAY - underWay.size, dailyLimit: dailyNoticeLimit };
-        const deliveries = await takeDue(database, clock(), { ...room, canReach });
+        const deliveries = await takeDue(database, clock(), {
+          ...room,
+          channels: senders.channels,
+        });
         if (!deliveries) return;
         deliveries.forEach(start);
       }
@@ -71,6 +89,7 @@ export function createDeliveries(parts: DeliveryParts) {
 
 /** Keeps sending for as long as the server listens. */
 export function addDeliveries(app: App, parts: DeliveryParts): void {
+  addOneClickUnsubscribe(app, parts);
   const { sendDue, settled } = createDeliveries(parts);
   const stopping = new AbortController();
   let stop: (() => Promise<void>) | undefined;

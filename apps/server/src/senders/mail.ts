@@ -17,6 +17,12 @@ export function mayBePlain(smtpUrl: string): boolean {
   return isLoopback(url) && !url.username && !url.password;
 }
 
+const unsubscribeHeaders = (url: string) => ({
+  // Folded onto a line of its own, as a long one would be, some mail services miss the address.
+  "List-Unsubscribe": { prepared: true, value: `<${url}>` },
+  "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+});
+
 export function bySmtp(
   url: string,
   { mailFrom, publicUrl }: Pick<Settings, "mailFrom" | "publicUrl">,
@@ -29,7 +35,7 @@ export function bySmtp(
     // A server that was given up on is not waited for again, to say goodbye.
     socketCloseTimeout: 0,
   };
-  return async ({ address, subject, text }) => {
+  return async ({ address, subject, text, unsubscribe }) => {
     let underWay = false;
     const transport = createTransport(options);
     // The message is read only once the server has greeted and taken the password.
@@ -41,7 +47,8 @@ export function bySmtp(
       next();
     });
     const signal = AbortSignal.timeout(deadlineMs);
-    const mail = { from: mailFrom, to: { name: "", address }, subject, text, signal };
+    const headers = unsubscribe ? unsubscribeHeaders(unsubscribe) : {};
+    const mail = { from: mailFrom, to: { name: "", address }, subject, text, headers, signal };
     await transport.sendMail(mail).catch((error: unknown) => {
       const { responseCode } = error as { responseCode?: number };
       throw underWay && !responseCode ? new Unconfirmed(error) : error;

@@ -3,7 +3,11 @@ export interface Message {
   address: string;
   subject: string;
   text: string;
+  /** For an e-mail: where one POST stops the like of it, as in RFC 8058. */
+  unsubscribe?: string;
 }
+
+export const channelOf = (address: string) => (address.includes("@") ? "email" : "sms");
 
 export type Send = (message: Message) => Promise<void>;
 

@@ -1,10 +1,10 @@
 import type { Contact } from "@pelada/core";
 import type { Settings } from "../settings";
 import { bySmtp } from "./mail";
-import type { Message, Send } from "./message";
+import { channelOf, type Message, type Send } from "./message";
 import { byWebhook } from "./sms";
 
-export { Unconfirmed, type Message } from "./message";
+export { channelOf, Unconfirmed, type Message } from "./message";
 
 export interface Senders {
   /** The channels that `send` can reach. */
@@ -32,7 +32,7 @@ export function createSenders(settings: Settings, deadlineMs = DEADLINE_MS): Sen
   return {
     channels: (["sms", "email"] as const).filter((channel) => senders[channel]),
     async send(message) {
-      const channel = message.address.includes("@") ? "email" : "sms";
+      const channel = channelOf(message.address);
       const send = senders[channel];
       if (!send) throw new Error(`No ${channel} sender is configured.`);
       await send(message);

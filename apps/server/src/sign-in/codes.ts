@@ -15,7 +15,7 @@ import {
 } from "@pelada/core";
 import type { Clock } from "../clock";
 import { keysOf, readAllowances, refund, type Allowance } from "../database/allowances";
-import type { Database } from "../database/database";
+import type { Connection, Database } from "../database/database";
 import { logFailure } from "../log";
 import { Unconfirmed, type Senders } from "../senders/senders";
 import { openSession, type Session } from "./accounts";
@@ -107,11 +107,16 @@ export async function sendCode(
   return { contact, expiresInSeconds, ...(accountsOnly && { accountsOnly }) };
 }
 
-export async function redeemCode(
+/**
+ * Spends a code, and does what it proves the right to under the contact's lock, so that a contact
+ * goes to one account. If `proven` throws, the code can be used again.
+ */
+export async function spendCode<Outcome>(
   { database, clock }: Pick<CodeParts, "database" | "clock">,
   request: VerifyRequest,
   asker: Asker,
-): Promise<Session> {
+  proven: (tx: Connection, contact: string, now: number) => Promise<Outcome>,
+): Promise<Outcome> {
   const { address: contact } = contactOf(request.contact);
   const code = parseSignInCode(request.code);
   if (!code) throw new ApiError({ error: "invalid_code" });
@@ -138,9 +143,7 @@ export async function redeemCode(
     );
     if (verdict.accepted) {
       await storeCodes(tx, contact, []);
-      const session = await openSession(tx, contact, now);
-      if (asker.deviceKey) await rememberDevice(tx, session.userId, asker.deviceKey, now);
-      return session;
+      return proven(tx, contact, now);
     }
     if (tried.length > 0) {
       for (const each of tried) each.wrongTries++;
@@ -152,4 +155,16 @@ export async function redeemCode(
   });
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
+}
+
+export function redeemCode(
+  parts: Pick<CodeParts, "database" | "clock">,
+  request: VerifyRequest,
+  asker: Asker,
+): Promise<Session> {
+  return spendCode(parts, request, asker, async (tx, contact, now) => {
+    const session = await openSession(tx, contact, now);
+    if (asker.deviceKey) await rememberDevice(tx, session.userId, asker.deviceKey, now);
+    return session;
+  });
 }

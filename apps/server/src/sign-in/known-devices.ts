@@ -1,7 +1,8 @@
 import { and, desc, eq, notInArray } from "drizzle-orm";
 import type { Connection } from "../database/database";
-import { accounts, knownDevices } from "../database/schema/sign-in";
+import { knownDevices } from "../database/schema/sign-in";
 import { digest } from "../digest";
+import { accountWith } from "./accounts";
 
 const KEPT_PER_ACCOUNT = 10;
 
@@ -32,13 +33,13 @@ export async function rememberDevice(
 export type Standing = "newcomer" | "account" | "known";
 
 export async function standingOf(
-  { orm }: Connection,
+  database: Connection,
   contact: string,
   deviceKey: string | undefined,
 ): Promise<Standing> {
-  const [account] = await orm.select().from(accounts).where(eq(accounts.contact, contact));
-  if (!account) return "newcomer";
+  const accountId = await accountWith(database, contact);
+  if (!accountId) return "newcomer";
   if (!deviceKey) return "account";
-  const known = eq(knownDevices.keyHash, hashOf(account.id, deviceKey));
-  return (await orm.$count(knownDevices, known)) > 0 ? "known" : "account";
+  const known = eq(knownDevices.keyHash, hashOf(accountId, deviceKey));
+  return (await database.orm.$count(knownDevices, known)) > 0 ? "known" : "account";
 }

@@ -1,7 +1,6 @@
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import {
-  ApiError,
   channelsAnswerSchema,
   codeAnswerSchema,
   codeRequestSchema,
@@ -14,8 +13,10 @@ import type { Remember } from "../backup/revocations";
 import { digest } from "../digest";
 import { addressOf, type App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
-import { closeAccount, contactOfAccount, revokeToken } from "./accounts";
+import { closeAccount, revokeToken } from "./accounts";
 import { redeemCode, sendCode, type CodeParts } from "./codes";
+import { addContactRoutes } from "./contact-routes";
+import { addressesOf, asMe, readAccount } from "./contacts";
 import type { Credentials } from "./credentials";
 import { rememberDevice } from "./known-devices";
 
@@ -117,12 +118,10 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
         response: answers(meAnswerSchema),
       },
     },
-    async ({ userId }) => {
-      const contact = await contactOfAccount(database, userId);
-      if (contact === null) throw new ApiError({ error: "account_deleted" });
-      return { id: userId, contact };
-    },
+    async ({ userId }) => asMe(await readAccount(database, userId)),
   );
+
+  addContactRoutes(app, parts, askerOf);
 
   app.delete(
     "/me",
@@ -132,7 +131,7 @@ export function addSignInRoutes(app: App, parts: SignInParts): void {
     },
     async ({ userId }, reply) => {
       // In this order, a failure leaves an account that can still ask again.
-      await game.eraseAccount(userId, (await contactOfAccount(database, userId)) ?? undefined);
+      await game.eraseAccount(userId, ...addressesOf(await readAccount(database, userId)));
       await parts.remember([{ kind: "account", id: userId }]);
       await closeAccount(database, userId, clock());
       credentials.clearCookie(reply);

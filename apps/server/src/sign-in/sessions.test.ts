@@ -43,6 +43,7 @@ describe("a token", () => {
       expect((await ze.call("GET", "/me")).body).toEqual({
         id: ze.userId,
         contact: "ze@example.com",
+        contacts: { sms: null, email: "ze@example.com" },
       });
     }
     server.clock.advance(181 * DAY);

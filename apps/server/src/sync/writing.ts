@@ -62,7 +62,7 @@ export function writeCommit(tx: Transaction, commit: Commit): void {
   );
   saving.insert(
     "deliveries",
-    ['"noticeId"', '"userId"', "source", '"dueAt"'],
+    ['"noticeId"', '"userId"', "source", "urgent", '"dueAt"'],
     deliveriesOf(changes),
   );
   saving.replace("scopes", ['"id"', "version", "tables"], heads);

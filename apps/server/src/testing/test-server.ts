@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { parseContact, parseSignInCode } from "@pelada/core";
+import { parseSignInCode } from "@pelada/core";
 import type { Backend } from "@pelada/core/testing";
 import type { Message, Senders } from "../senders/senders";
 import { startServer, type ServerOptions } from "../server";
@@ -8,6 +8,7 @@ import { openSession } from "../sign-in/accounts";
 import { redeemCode, sendCode } from "../sign-in/codes";
 import { callerOf, type Call } from "./client";
 import { withDataDir } from "./data-dir";
+import { lastCodeMessage } from "./code-message";
 import { createTestClock, type TestClock } from "./test-clock";
 import { createTestDatabase, type TestDatabase } from "./test-database";
 
@@ -32,7 +33,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const call = callerOf(server.url);
 
   function lastCode(contact: string): string {
-    const message = messages.findLast(({ address }) => address === parseContact(contact)?.address);
+    const message = lastCodeMessage(messages, contact);
     const code = parseSignInCode(message?.text ?? "");
     if (!code) throw new Error(`No code was sent to ${contact}.`);
     return code;

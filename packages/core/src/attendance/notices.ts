@@ -107,12 +107,22 @@ export const attendanceNotices = kinds({
   reminder_list_open: kind<OfGame>({
     pt: ({ group, when }) => `A lista abriu: ${group}, ${when}. Você vai?`,
     en: ({ group, when }) => `The list for ${group} is open: ${when}. Are you in?`,
+    mail: {
+      action: "answer",
+      pt: ({ when }) => `Abriu a lista de ${when}`,
+      en: ({ when }) => `The list for ${when} is open`,
+    },
     reminder: { pt: "Quando a lista abre", en: "When the list opens" },
     holds: isUnanswered,
   }),
   reminder_still_silent: kind<OfGame>({
     pt: ({ group, when }) => `Falta você responder: ${group}, ${when}. Você vai?`,
     en: ({ group, when }) => `You have not answered yet: ${group}, ${when}. Are you in?`,
+    mail: {
+      action: "answer",
+      pt: ({ when }) => `Falta você responder se vai ${when}`,
+      en: ({ when }) => `You have not answered for ${when}`,
+    },
     reminder: {
       pt: "Na véspera ou perto do prazo, se eu não respondi",
       en: "A day before or near the deadline, if I have not answered",
@@ -124,26 +134,46 @@ export const attendanceNotices = kinds({
       `Você está na lista: ${group}, ${when}. Se não for, avise${by ? ` até ${DATE_WORDS.pt.dateAndTime(by.date, by.time)}` : ""}.`,
     en: ({ group, when }, { by }) =>
       `You are in for ${group}, ${when}. If you cannot come, say so${by ? ` by ${DATE_WORDS.en.dateAndTime(by.date, by.time)}` : ""}.`,
+    mail: {
+      action: "answer",
+      pt: ({ when }) => `Você está na lista de ${when}. Se não for, avise`,
+      en: ({ when }) => `You are in for ${when}. If you cannot come, say so`,
+    },
     reminder: { pt: "Quando entro na lista como mensalista", en: "When I am put in as a regular" },
     holds: (facts, sight) => isAhead(facts, sight) && !!ownAttendance(facts, sight)?.byDefault,
   }),
   reminder_nudge: kind<OfGame>({
     pt: ({ group, when }) => `A turma quer saber se você vai: ${group}, ${when}.`,
     en: ({ group, when }) => `${group} wants to know if you are in: ${when}.`,
+    mail: {
+      action: "answer",
+      pt: ({ when }) => `A turma quer saber se você vai ${when}`,
+      en: ({ when }) => `The group wants to know if you are in for ${when}`,
+    },
     reminder: { pt: "Quando pedem minha resposta", en: "When I am asked for my answer" },
     holds: isUnanswered,
   }),
   reminder_game_soon: kind<OfGame>({
     pt: ({ group, when, venue }) => `Tem jogo daqui a pouco: ${group}, ${when}, em ${venue}.`,
     en: ({ group, when, venue }) => `You play soon: ${group}, ${when}, at ${venue}.`,
+    mail: {
+      action: "see",
+      pt: ({ when }) => `Tem jogo daqui a pouco: ${when}`,
+      en: ({ when }) => `You play soon: ${when}`,
+    },
     reminder: { pt: "Três horas antes do jogo", en: "Three hours before the game" },
-    holds: isAhead,
+    holds: (facts, sight) => isAhead(facts, sight) && statusOf(facts, sight) !== "declined",
   }),
   reminder_few_players: kind<OfShortage>({
     pt: ({ group, when }, { coming, needed }) =>
       `Falta gente: ${group}, ${when}. Só ${coming} de ${needed} para fechar dois times.`,
     en: ({ group, when }, { coming, needed }) =>
       `${group} is short on ${when}: ${coming} of the ${needed} for two teams.`,
+    mail: {
+      action: "see",
+      pt: ({ when }) => `Falta gente para ${when}`,
+      en: ({ when }) => `Players are short for ${when}`,
+    },
     reminder: { pt: "Quando falta jogador", en: "When players are short", adminsOnly: true },
     holds: isAhead,
   }),
@@ -152,6 +182,11 @@ export const attendanceNotices = kinds({
       `Falta goleiro: ${group}, ${when}. Tem ${coming} de ${needed}.`,
     en: ({ group, when }, { coming, needed }) =>
       `${group} is short of keepers on ${when}: ${coming} of ${needed}.`,
+    mail: {
+      action: "see",
+      pt: ({ when }) => `Falta goleiro para ${when}`,
+      en: ({ when }) => `Keepers are short for ${when}`,
+    },
     reminder: { pt: "Quando falta goleiro", en: "When keepers are short", adminsOnly: true },
     holds: isAhead,
   }),

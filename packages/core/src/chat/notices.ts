@@ -1,7 +1,9 @@
 import type { Context } from "../engine/context";
 import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
-import { holdsSlot, isLate } from "../keepers/lifecycle";
+import { HOUR } from "../engine/time";
+import { timer, whenSaved } from "../engine/topic";
+import { holdsSlot } from "../keepers/lifecycle";
 import { aboutInvite } from "../keepers/notices";
 import type { Invite } from "../keepers/rows";
 import type { OfGroup } from "../notices/facts";
@@ -30,14 +32,19 @@ export const chatNotices = kinds({
   }),
 });
 
-/** Close to the game, "which court?" cannot wait until the other side happens to look. */
-export function tellOfMessage(ctx: Context<string>, invite: Invite): void {
-  if (ctx.guessing || !holdsSlot(invite)) return;
-  if (!isLate(invite, ctx.now) || ctx.now >= invite.endsAt) return;
+const URGENT_WITHIN = 3 * HOUR;
+
+const isUrgent = (invite: Invite, now: number) =>
+  holdsSlot(invite) && now >= invite.startsAt - URGENT_WITHIN && now < invite.endsAt;
+
+/** Tells one side of the other's message of this number, unless one of them has read it. */
+function tell(ctx: Context, invite: Invite, side: "keeper" | "group", number: number): void {
+  if (number === 0) return;
   const keeper = invite.keeperName === null ? [] : [{ userId: invite.keeperId }];
-  const otherSide = ctx.userId === invite.keeperId ? adminsOf(ctx, invite.groupId) : keeper;
-  const userIds = otherSide.flatMap(({ userId }) => userId ?? []);
+  const people = side === "keeper" ? keeper : adminsOf(ctx, invite.groupId);
+  const userIds = people.flatMap(({ userId }) => userId ?? []);
   ctx.preload(userIds.map((userId) => byId("chatMarks", markIdOf(invite.id, userId))));
+  if (userIds.some((userId) => readUpToOf(ctx, invite.id, userId) >= number)) return;
   for (const userId of userIds) {
     notify(ctx, [{ userId }], chatNotices.booking_message, {
       ...aboutInvite(invite),
@@ -46,3 +53,31 @@ export function tellOfMessage(ctx: Context<string>, invite: Invite): void {
     });
   }
 }
+
+/** Close to the game, "which court?" cannot wait until the other side happens to look. */
+export function tellOfMessage(ctx: Context<string>, invite: Invite, number: number): void {
+  if (ctx.guessing) return;
+  const byKeeper = ctx.userId === invite.keeperId;
+  const urgentAt = invite.startsAt - URGENT_WITHIN;
+  ctx.update("channels", invite.id, {
+    ...(byKeeper ? { keeperWrote: number } : { groupWrote: number }),
+    ...(urgentAt > ctx.now && { urgentAt }),
+  });
+  if (isUrgent(invite, ctx.now)) tell(ctx, invite, byKeeper ? "group" : "keeper", number);
+}
+
+export const tellOfUnread = timer("channels", {
+  dueAt: (channel) => channel.urgentAt,
+  run(ctx, { id, keeperWrote, groupWrote }) {
+    ctx.update("channels", id, { urgentAt: null });
+    const invite = ctx.get("invites", id);
+    if (!invite || !isUrgent(invite, ctx.now)) return;
+    tell(ctx, invite, "keeper", groupWrote);
+    tell(ctx, invite, "group", keeperWrote);
+  },
+});
+
+export const urgencyFollowsBooking = whenSaved("invites", (ctx, { id, startsAt }, before) => {
+  if (ctx.guessing || !before || before.startsAt === startsAt || !ctx.get("channels", id)) return;
+  ctx.update("channels", id, { urgentAt: startsAt - URGENT_WITHIN });
+});

@@ -9,6 +9,11 @@ export interface Channel {
   keeperId: string | null;
   /** The number of its latest message. */
   count: number;
+  /** In an invite's chat, the number of each side's latest message. */
+  keeperWrote: number;
+  groupWrote: number;
+  /** When whatever is still unread becomes urgent. Null once that has been looked into. */
+  urgentAt: number | null;
 }
 
 export interface Message {

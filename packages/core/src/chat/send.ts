@@ -27,6 +27,8 @@ const BURST = { room: 1000, withinMs: 5 * MINUTE };
 /** What waited for a signal arrives all at once, however slowly it was written. */
 const WEIGHT = { live: 10, queued: 1 };
 
+const UNUSED_CHANNEL = { count: 0, keeperWrote: 0, groupWrote: 0, urgentAt: null };
+
 const inChannel = z.object({ groupId: rowId, channelId: rowId });
 type InChannel = z.infer<typeof inChannel>;
 
@@ -95,11 +97,11 @@ export const sendMessage = command({
     countAgainstBurst(ctx, channelId);
     const channel =
       ctx.get("channels", channelId) ??
-      ctx.insert("channels", { id: channelId, groupId, keeperId, count: 0 });
+      ctx.insert("channels", { id: channelId, groupId, keeperId, ...UNUSED_CHANNEL });
     const { count: number } = ctx.update("channels", channelId, { count: channel.count + 1 });
     const place = { groupId, keeperId, channelId, number, page: pageOf(number) };
     ctx.insert("messages", { id, ...place, authorId: ctx.userId, text, createdAt: ctx.now });
-    if (keeperId) tellOfMessage(ctx, ctx.need("invites", channelId));
+    if (keeperId) tellOfMessage(ctx, ctx.need("invites", channelId), number);
   },
 });
 

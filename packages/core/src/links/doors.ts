@@ -93,5 +93,5 @@ export function doorOf(db: ServerReader, now: number, caller: Caller) {
 
 export type Entrance = NonNullable<ReturnType<typeof doorOf>>;
 
-export const takesAnswers = ({ group, game }: Entrance, now: number) =>
+export const takesAnswers = ({ group, game }: Pick<Entrance, "group" | "game">, now: number) =>
   game !== null && game.cancelledAt === null && !group.archived && now < game.startsAt;

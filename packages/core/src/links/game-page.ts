@@ -44,7 +44,12 @@ function listOf(db: ServerReader, game: Session, { me }: Entrance, language: Lan
   };
 }
 
-function standingOf(db: ServerReader, now: number, game: Session, { me, actor }: Entrance) {
+export function standingOf(
+  db: ServerReader,
+  now: number,
+  game: Session,
+  { me, actor }: Pick<Entrance, "me" | "actor">,
+) {
   if (!me || !actor) return null;
   const sight = { db, userId: actor, now };
   const own = ownAnswerView(sight, game.groupId, game.id);

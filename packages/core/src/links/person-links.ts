@@ -50,6 +50,10 @@ export const makeAnswerLink = groupCommand(
   },
 );
 
+export function addPayLink(ctx: Context, link: Omit<PersonLink, "kind" | "expiresAt">): void {
+  ctx.insert("personLinks", { ...link, kind: "pay", expiresAt: ctx.now + PAY_LINK_LASTS });
+}
+
 /** Each is new, so that charging again changes nothing under someone who is paying the last. */
 export const makePayLink = groupCommand(
   { linkId: newRowId, membershipId: rowId, asked: askedCharges },
@@ -61,8 +65,7 @@ export const makePayLink = groupCommand(
     run(ctx, { groupId, linkId: id, membershipId, asked }) {
       const person = personIn(ctx, groupId, membershipId);
       if (person.name === null) refuse("person_left");
-      const link = { id, groupId, membershipId: person.id, asked };
-      ctx.insert("personLinks", { ...link, kind: "pay", expiresAt: ctx.now + PAY_LINK_LASTS });
+      addPayLink(ctx, { id, groupId, membershipId: person.id, asked });
     },
   },
 );

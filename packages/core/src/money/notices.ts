@@ -1,8 +1,24 @@
+import type { Sight } from "../engine/query";
 import type { OfGame, OfGroup } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
+import type { PlainTerms } from "../notices/terms";
+import { membershipIdOf } from "../people/rows";
 
 type OfMoney = OfGroup & { cents: number; tab: "finance" };
 type OfPerson = OfMoney & { membershipId: string };
+
+/** For news of a debt. An e-mail gives all that is open as it leaves, and the way to pay it. */
+const owing = {
+  mail: {
+    action: "pay",
+    pt: ({ amount }: PlainTerms) => `Você tem ${amount} a pagar na pelada`,
+    en: ({ amount }: PlainTerms) => `You have ${amount} to pay to your group`,
+  },
+  holds: ({ groupId }: OfMoney, { db, userId }: Sight) =>
+    db
+      .where("charges", { payerId: membershipIdOf(groupId, userId), owed: true })
+      .some(({ state }) => state === "open"),
+} as const;
 
 export const moneyNotices = kinds({
   charge_claimed: kind<OfPerson>({
@@ -36,6 +52,13 @@ export const moneyNotices = kinds({
   charge_added: kind<OfMoney>({
     pt: ({ amount, group }) => `Nova cobrança de ${amount} em ${group}.`,
     en: ({ amount, group }) => `A new charge of ${amount} in ${group}.`,
+    ...owing,
+  }),
+  reminder_fee_due: kind<OfMoney>({
+    pt: ({ amount, group }) => `Você tem ${amount} a pagar em ${group}.`,
+    en: ({ amount, group }) => `You have ${amount} to pay in ${group}.`,
+    reminder: { pt: "Mensalidade ou diária a pagar", en: "A monthly or daily fee to pay" },
+    ...owing,
   }),
   old_debt_kept: kind<OfPerson & OfGame>({
     pt: ({ person, amount, group, when }) =>

@@ -10,6 +10,7 @@ import { moneyFollowsLinks } from "./merge";
 import { booksFollowGroup, chargeMonth, chargeOnTheFirst } from "./monthly";
 import { markPaid, takeAdvance, undoPayments } from "./payments";
 import { grantPro } from "./pro";
+import { remindOfFees } from "./reminders";
 import {
   billingChanges,
   books,
@@ -69,6 +70,7 @@ export const money = {
     feeFollowsHost,
     ...chargesFollowBilling,
     chargesFollowGames,
+    ...remindOfFees,
     ...statementsFollowEntries,
   ],
   timers: [chargeOnTheFirst, repeatExpenses],

@@ -1,6 +1,7 @@
 import type { Sight } from "../engine/query";
 import type { Language } from "../input/language";
 import type { Facts } from "./facts";
+import type { Action } from "./message";
 import type { PlainTerms, Terms } from "./terms";
 
 /** One matter that a notice moves from one state to another, such as a game from on to off. */
@@ -20,10 +21,17 @@ interface Urgency<F> extends Record<Language, (terms: PlainTerms) => string> {
   perDay?: number;
 }
 
+/** How a notice that can wait goes by e-mail, if it stays unseen. */
+interface Mailing extends Record<Language, (terms: PlainTerms) => string> {
+  /** What its link is for. Of those that ask the same about one game, only the last goes. */
+  action: Action;
+}
+
 interface Declaration<F> {
   pt(terms: Terms, facts: F): string;
   en(terms: Terms, facts: F): string;
   urgent?: Urgency<F>;
+  mail?: Mailing;
   /** Whether it is still true for its person. Once not, it is not sent, and a reminder is not new. */
   holds?(facts: F, sight: Sight): boolean;
   /** Its switch in the settings. Its name must start with "reminder_". */

@@ -13,10 +13,11 @@ interface Matter extends Turn {
   was: Facts["was"];
 }
 
-/** With no turns of its own, a notice only overtakes those of its kind about the same thing. */
+/** With no turns of its own, a notice only overtakes those that say or ask the same of one thing. */
 function turnsOf({ notice, kind }: Told): Turn[] {
   const { sessionId, inviteId, membershipId } = notice.details;
-  const of = [kind.name, sessionId, inviteId, membershipId].join();
+  const asks = kind.mail?.action ?? "see";
+  const of = [asks === "see" ? kind.name : asks, sessionId, inviteId, membershipId].join();
   return kind.urgent?.turns?.(notice.details) ?? [{ of, from: "untold", to: "told" }];
 }
 

@@ -1,11 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { DAY } from "../engine/time";
-import {
-  inboxView,
-  noticesAboutView,
-  phoneRemindersView,
-  unseenCountView,
-} from "../overview/inbox";
+import { inboxView, noticesAboutView, unseenCountView } from "../overview/inbox";
+import { phoneRemindersView } from "../overview/on-the-phone";
 import { withKeepers } from "../testing/hiring";
 import { quinta, QUINTA_FC, when } from "../testing/quinta";
 
@@ -100,7 +96,7 @@ describe("notices", () => {
     expect(await fc.p(3).try("muteReminder", { kind: "game_cancelled", muted: true })).toBe(
       "invalid",
     );
-    expect(phoneRemindersView(fc.sight(fc.p(3)), "pt")[0].kind).toBe("reminder_still_silent");
+    expect(phoneRemindersView(fc.sight(fc.p(3)), "pt")[0].about.kind).toBe("reminder_still_silent");
     await fc.at("10/05 20:00");
     expect(fc.inbox(fc.p(3), "reminder_list_open")).toEqual([]);
     expect(fc.inbox(fc.p(4), "reminder_list_open")).toHaveLength(1);

@@ -20,6 +20,8 @@ export interface NoticeSettings {
   /** The kinds of reminder that they do not want. */
   muted: string[];
   urgentByContact: boolean;
+  /** They want no reminders or charges by e-mail. */
+  mailOff: boolean;
   /** The secret in their calendar feed's address; null while they have no feed. */
   calendarKey: string | null;
 }
@@ -43,6 +45,6 @@ export const noticeSettings: Table<NoticeSettings> = { scopes: ["id"], current: 
 export const isReminder = (kind: string) => kind.startsWith("reminder_");
 
 export function settingsOf(db: Reader, userId: string): NoticeSettings {
-  const untouched = { id: userId, muted: [], urgentByContact: true, calendarKey: null };
-  return db.get("noticeSettings", userId) ?? untouched;
+  const untouched = { muted: [], urgentByContact: true, mailOff: false, calendarKey: null };
+  return db.get("noticeSettings", userId) ?? { id: userId, ...untouched };
 }

@@ -26,7 +26,7 @@ const BLANK = {
   proUntil: null,
 } satisfies Partial<User>;
 
-export function eraseAccount(ctx: Context, userId: string, contact?: string): void {
+export function eraseAccount(ctx: Context, userId: string, contacts: string[] = []): void {
   const user = ctx.get("users", userId);
   const erased = { ...BLANK, deletedAt: ctx.now };
   if (!user) {
@@ -35,7 +35,7 @@ export function eraseAccount(ctx: Context, userId: string, contact?: string): vo
   } else if (user.deletedAt === null) {
     for (const group of ctx.where("groups", { ownerId: userId })) passOn(ctx, group);
     for (const membership of ctx.where("memberships", { userId })) {
-      stopPaying(ctx, membership, userId, contact);
+      stopPaying(ctx, membership, userId, contacts);
       depart(ctx, membership);
     }
     ctx.update("users", userId, erased);

@@ -1,4 +1,3 @@
-import { foreseenReminders } from "../attendance/reminders";
 import type { Sight } from "../engine/query";
 import type { Language } from "../input/language";
 import type { Subject } from "../notices/facts";
@@ -84,22 +83,6 @@ export function wordingView(
     title: names.group ?? "Pelada",
     text: kindOf(notice)?.[language](termsOf(details, names, language), details) ?? null,
   };
-}
-
-/** iOS keeps an app's 64 soonest notifications and drops the rest. */
-const MAX_SCHEDULED = 60;
-
-/** The reminders for the phone to raise by itself, soonest first. */
-export function phoneRemindersView(sight: Sight, language: Language) {
-  const { muted } = noticeSettingsView(sight);
-  return foreseenReminders(sight)
-    .filter(({ kind }) => !muted.includes(kind))
-    .slice(0, MAX_SCHEDULED)
-    .map((reminder) => {
-      const { groupId, sessionId } = reminder.details;
-      const { title, text } = wordingView(sight, reminder, language);
-      return { kind: reminder.kind, at: reminder.at, groupId, sessionId, title, body: text ?? "" };
-    });
 }
 
 /** The reminders that the user can get, each with its switch. */

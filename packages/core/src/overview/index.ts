@@ -3,6 +3,8 @@ export * from "./glance";
 export * from "./groups";
 export * from "./inbox";
 export type { InvitePreview } from "./invite-preview";
+export * from "./notice-page";
+export * from "./on-the-phone";
 export * from "./previews";
 export * from "./op-subject";
 export * from "./to-do";

@@ -22,10 +22,15 @@ function pays(ctx: Context, group: Group, person: Membership, ownKeys: readonly 
   );
 }
 
-/** Takes a key that pays this person off their group's cards. `contact` is what they signed in with. */
-export function stopPaying(ctx: Context, person: Membership, userId: string, contact?: string) {
+/** Takes a key that pays this person off their group's cards. `contacts` are what they signed in with. */
+export function stopPaying(
+  ctx: Context,
+  person: Membership,
+  userId: string,
+  contacts: string[] = [],
+) {
   const group = ctx.need("groups", person.groupId);
-  const ownKeys = [contact, ctx.get("keeperProfiles", userId)?.pixKey];
+  const ownKeys = [...contacts, ctx.get("keeperProfiles", userId)?.pixKey];
   if (!pays(ctx, group, person, ownKeys)) return;
   ctx.update("groups", group.id, { pixKey: null, payeeName: null });
   notify(ctx, [{ userId: group.ownerId }], peopleNotices.payee_gone, { groupId: group.id });

@@ -44,6 +44,13 @@ export const setUrgentByContact = command({
   run: (ctx, { on }) => save(ctx, "urgent", { urgentByContact: on }),
 });
 
+export const setRemindersByMail = command({
+  kind: "request",
+  input: z.object({ on: z.boolean() }),
+  reads,
+  run: (ctx, { on }) => save(ctx, "mail", { mailOff: !on }),
+});
+
 /** A new key revokes the old address, and null revokes it for good. Neither holds until sent. */
 export const setCalendarKey = command({
   kind: "request",

@@ -4,7 +4,13 @@ import { archiveGroup } from "./group";
 import { answerGroupOffer, offerGroup } from "./handover";
 import { joinGroup, replaceInviteLink } from "./invite";
 import { allowBack, leaveGroup, removeMember, setBilling, setRating, setRole } from "./members";
-import { eraseNotices, muteReminder, setCalendarKey, setUrgentByContact } from "./notice-settings";
+import {
+  eraseNotices,
+  muteReminder,
+  setCalendarKey,
+  setRemindersByMail,
+  setUrgentByContact,
+} from "./notice-settings";
 import { editProfile, membershipsFollowProfile, saveProfile } from "./profile";
 import { markNamesakes } from "./namesakes";
 import { groups, memberships, users } from "./rows";
@@ -28,6 +34,7 @@ export const people = {
     answerGroupOffer,
     muteReminder,
     setUrgentByContact,
+    setRemindersByMail,
     setCalendarKey,
   },
   reactions: [eraseEdits, membershipsFollowProfile, markNamesakes, eraseNotices],

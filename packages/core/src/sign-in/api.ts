@@ -13,6 +13,8 @@ export const API_ERROR_STATUS = {
   signed_out: 401,
   cross_site: 403,
   not_found: 404,
+  contact_taken: 409,
+  only_contact: 409,
   account_deleted: 410,
   too_large: 413,
   not_json: 415,
@@ -52,7 +54,8 @@ export class ApiError extends Error {
 /** A contact or a code as typed or pasted. The server reads it with the form's own parser. */
 const typed = z.string().max(500);
 
-export const channelsAnswerSchema = z.object({ channels: z.array(z.enum(["sms", "email"])) });
+export const channelSchema = z.enum(["sms", "email"]);
+export const channelsAnswerSchema = z.object({ channels: z.array(channelSchema) });
 
 /** `language` is a tag such as "en-US". The message is in Portuguese unless it names English. */
 export const codeRequestSchema = z.object({
@@ -76,7 +79,12 @@ export const verifyAnswerSchema = z.object({
   userId: z.uuid(),
 });
 
-export const meAnswerSchema = z.object({ id: z.uuid(), contact: z.string() });
+export const meAnswerSchema = z.object({
+  id: z.uuid(),
+  /** The phone number if there is one, or else the e-mail address. Empty if a restore left neither. */
+  contact: z.string(),
+  contacts: z.object({ sms: z.string().nullable(), email: z.string().nullable() }),
+});
 
 /** All that someone who is signed out may learn from an invite link. Weekday 0 is Sunday. */
 export const invitePreviewSchema = z.object({

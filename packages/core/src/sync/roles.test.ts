@@ -37,7 +37,7 @@ const WHO_MAY = {
   /** These act on the sender's own account, and on nobody else's rows. */
   anyone: `saveProfile editProfile createGroup joinGroup grantPro saveKeeperProfile editKeeperProfile
     setKeeperPage withdrawOffer addOutsideBooking markOutsideGame endOutsideBooking
-    seeNotices muteReminder setUrgentByContact setCalendarKey`,
+    seeNotices muteReminder setUrgentByContact setRemindersByMail setCalendarKey`,
 };
 
 const LOWEST = Object.fromEntries(

@@ -66,9 +66,38 @@ export function createStandIn() {
 
   function callerOf(token: Request["token"]) {
     const id = tokens.get(token ?? "") ?? fail("signed_out");
-    const [contact] = [...accounts].find(([, userId]) => userId === id) ?? fail("account_deleted");
-    return { id, contact };
+    const own = [...accounts].flatMap(([contact, userId]) => (userId === id ? contact : []));
+    const by = (channel: string) => own.find((each) => parseContact(each)?.channel === channel);
+    const contacts = { sms: by("sms") ?? null, email: by("email") ?? null };
+    return { id, contact: contacts.sms ?? contacts.email ?? fail("account_deleted"), contacts };
   }
+
+  /** Gives the contact that the code was sent to. */
+  function spendCode(body: unknown): string {
+    const typed = read(verifyRequestSchema, body);
+    const contact = addressOf(typed.contact);
+    const sent = codes.get(contact);
+    const verdict = judgeCode(
+      sent,
+      parseSignInCode(typed.code) ?? fail("invalid_code"),
+      clock.now(),
+    );
+    if (!verdict.accepted) {
+      if (sent) sent.wrongTries = verdict.wrongTries ?? sent.wrongTries;
+      throw new ApiError(verdict.refusal);
+    }
+    codes.delete(contact);
+    return contact;
+  }
+
+  const removing =
+    (channel: "sms" | "email") =>
+    ({ token }: Request) => {
+      const { contacts } = callerOf(token);
+      if (!contacts[channel === "sms" ? "email" : "sms"]) fail("only_contact");
+      accounts.delete(contacts[channel] ?? "");
+      return callerOf(token);
+    };
 
   function sync({ token, body }: Request) {
     const { id } = callerOf(token);
@@ -85,20 +114,7 @@ export function createStandIn() {
       return { contact, expiresInSeconds: CODE_LIFETIME_MS / 1000 };
     },
     "POST /auth/verify": async ({ body }) => {
-      const typed = read(verifyRequestSchema, body);
-      const contact = addressOf(typed.contact);
-      const sent = codes.get(contact);
-      const verdict = judgeCode(
-        sent,
-        parseSignInCode(typed.code) ?? fail("invalid_code"),
-        clock.now(),
-      );
-      if (!verdict.accepted) {
-        if (sent) sent.wrongTries = verdict.wrongTries ?? sent.wrongTries;
-        throw new ApiError(verdict.refusal);
-      }
-      codes.delete(contact);
-      const session = openSession(contact);
+      const session = openSession(spendCode(body));
       return { ...session, firstTime: !(await service.hasProfile(session.userId)) };
     },
     "POST /auth/sign-out": ({ token }) => {
@@ -106,10 +122,20 @@ export function createStandIn() {
       return { ok: true };
     },
     "GET /me": ({ token }) => callerOf(token),
+    "POST /me/contacts": ({ token, body }) => {
+      const [{ id, contacts }, contact] = [callerOf(token), spendCode(body)];
+      if ((accounts.get(contact) ?? id) !== id) fail("contact_taken");
+      accounts.delete(contacts[contact.includes("@") ? "email" : "sms"] ?? "");
+      accounts.set(contact, id);
+      return callerOf(token);
+    },
+    "DELETE /me/contacts/sms": removing("sms"),
+    "DELETE /me/contacts/email": removing("email"),
     "DELETE /me": async ({ token }) => {
-      const { id, contact } = callerOf(token);
-      await service.eraseAccount(id, contact);
-      accounts.delete(contact);
+      const { id, contacts } = callerOf(token);
+      const own = Object.values(contacts).filter((contact) => contact !== null);
+      await service.eraseAccount(id, ...own);
+      for (const contact of own) accounts.delete(contact);
       return { ok: true };
     },
     "POST /sync": sync,

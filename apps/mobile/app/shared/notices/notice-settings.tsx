@@ -1,5 +1,7 @@
 import { noticeSettingsView, reminderSwitchesView } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { SectionTitle } from "@/component/section-title";
 import { SwitchRow } from "@/component/switch-row";
@@ -11,7 +13,8 @@ import { PermissionOffer } from "./permission-offer";
 
 export function NoticeSettings() {
   const { t, i18n } = useTranslation();
-  const { urgentByContact } = useView(noticeSettingsView);
+  const navigation = useNavigation();
+  const { urgentByContact, mailOff } = useView(noticeSettingsView);
   const reminders = useView(reminderSwitchesView, languageOf(i18n));
   return (
     <>
@@ -23,6 +26,17 @@ export function NoticeSettings() {
           hint={t("notices.settings.urgentHint")}
           value={urgentByContact}
           onChange={(on) => act("setUrgentByContact", { on })}
+        />
+        <SwitchRow
+          label={t("notices.settings.mail")}
+          hint={t("notices.settings.mailHint")}
+          value={!mailOff}
+          onChange={(on) => act("setRemindersByMail", { on })}
+        />
+        <Button
+          variant="text"
+          title={t("settings.contacts.see")}
+          onPress={() => navigation.navigate("Contacts")}
         />
       </Card>
       <SectionTitle title={t("notices.settings.reminders")} />

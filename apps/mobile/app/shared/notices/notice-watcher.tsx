@@ -9,7 +9,8 @@ import { showToast } from "@/component/toast";
 import { push } from "@/data/push";
 import { readView, useView } from "@/data/views";
 import { currentLanguage } from "@/locales";
-import { watchReminderTaps } from "@/services/notifications";
+import { watchNotificationTaps } from "@/services/notifications";
+import type { Tap } from "@/services/reminder";
 import { destinationOf, markSeen, openNotice } from "./open-notice";
 import { PhoneReminders } from "./phone-reminders";
 import { checkPermission } from "./use-permission";
@@ -23,7 +24,18 @@ function onShow(navigation: Navigation): Subject {
   return { groupId, sessionId, inviteId, tab: route?.name === "GroupHome" ? (tab ?? "game") : tab };
 }
 
-function watch(navigation: Navigation, setOpened: (opened: Subject) => void): (() => void)[] {
+/** "Vou" or "Não vou" on a notification, once its game is on screen. */
+type Answer = (game: { groupId: string; sessionId: string }, going: boolean) => void;
+
+function follow(navigation: Navigation, answer: Answer, tap: Tap): void {
+  const { noticeId, groupId, sessionId, going } = tap;
+  if (noticeId && going === undefined) return navigation.navigate("Notices", { open: noticeId });
+  if (!groupId || !sessionId) return;
+  navigation.navigate("Game", { groupId, sessionId });
+  if (going !== undefined) answer({ groupId, sessionId }, going);
+}
+
+function watch(navigation: Navigation, answer: Answer, setOpened: (opened: Subject) => void) {
   const look = () => setOpened(onShow(navigation));
   look();
   const appState = AppState.addEventListener("change", (state) => {
@@ -33,7 +45,7 @@ function watch(navigation: Navigation, setOpened: (opened: Subject) => void): ((
   return [
     () => appState.remove(),
     navigation.addListener("state", look),
-    watchReminderTaps((game) => navigation.navigate("Game", game)),
+    watchNotificationTaps((tap) => follow(navigation, answer, tap)),
     push.onNotification((notice) => {
       // The screen on top says it better.
       if (readView(noticesAboutView, onShow(navigation)).includes(notice.id)) return;
@@ -48,7 +60,7 @@ function watch(navigation: Navigation, setOpened: (opened: Subject) => void): ((
 }
 
 /** Announces new notices, marks those whose subject is on screen, and looks after reminders. */
-export function NoticeWatcher() {
+export function NoticeWatcher({ answer }: { answer: Answer }) {
   const navigation = use(NavigationContainerRefContext);
   const [opened, setOpened] = useState<Subject>({});
   const read = useView(noticesAboutView, opened);
@@ -58,12 +70,12 @@ export function NoticeWatcher() {
     if (!navigation) return;
     let stops: (() => void)[] = [];
     // This sits inside the navigator, which takes no action until its own effects have run.
-    const start = setTimeout(() => (stops = watch(navigation, setOpened)));
+    const start = setTimeout(() => (stops = watch(navigation, answer, setOpened)));
     return () => {
       clearTimeout(start);
       for (const stop of stops) stop();
     };
-  }, [navigation]);
+  }, [navigation, answer]);
 
   return <PhoneReminders />;
 }

@@ -5,7 +5,7 @@ import { signOut } from "@/data/account";
 import { syncNow } from "@/data/ops";
 import { addToCalendar } from "@/services/calendar";
 import { renderApp, standInQuinta } from "@/testing/app";
-import { phone } from "@/testing/notifications";
+import { phone, ring, tap } from "@/testing/notifications";
 
 const sync = () => act(async () => void (await syncNow()));
 const scheduledFor = (sessionId) =>
@@ -47,7 +47,26 @@ it("opens a tapped reminder's game", async () => {
   await renderApp(fc, fc.p(3), "account");
   await waitFor(() => expect(scheduledFor(fc.sessionId)).toHaveLength(1));
   const [request] = scheduledFor(fc.sessionId);
-  await act(async () => phone.tapListeners.forEach((tap) => tap({ notification: { request } })));
+  await act(async () => tap(request));
+  expect(await screen.findByRole("button", { name: "Enviar lista" })).toBeTruthy();
+});
+
+it("answers from a reminder's button, and shows the game", async () => {
+  const fc = await tuesday();
+  phone.granted = true;
+  await renderApp(fc, fc.p(3), "account");
+  await waitFor(() => expect(scheduledFor(fc.sessionId)).toHaveLength(1));
+  const [request] = scheduledFor(fc.sessionId);
+  const own = () => fc.db.where("attendances", { membershipId: fc.p(3).id })[0];
+  for (const [button, status] of [
+    ["Vou", "confirmed"],
+    ["Não vou", "declined"],
+  ]) {
+    ring(request);
+    await act(async () => tap(request, button));
+    await waitFor(() => expect(own()?.status).toBe(status));
+    expect(phone.shown.size).toBe(0);
+  }
   expect(await screen.findByRole("button", { name: "Enviar lista" })).toBeTruthy();
 });
 

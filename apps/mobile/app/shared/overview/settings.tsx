@@ -83,6 +83,11 @@ export function SettingsScreen() {
       <SectionTitle title={t("settings.account")} />
       <Card flush>
         <ListRow
+          icon="at-outline"
+          title={t("settings.contacts.title")}
+          onPress={() => navigation.navigate("Contacts")}
+        />
+        <ListRow
           icon="log-out-outline"
           title={t("settings.signOut.action")}
           onPress={() => void askToSignOut()}

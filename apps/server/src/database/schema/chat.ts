@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { byVersion, instant, partOf, version } from "../columns";
+import { byDueAt, byVersion, dueAt, instant, partOf, version } from "../columns";
 import { groups, users } from "./people";
 
 export const channels = pgTable(
@@ -8,6 +8,9 @@ export const channels = pgTable(
   {
     id: uuid().primaryKey(),
     count: integer().notNull(),
+    keeperWrote: integer().notNull().default(0),
+    groupWrote: integer().notNull().default(0),
+    urgentAt: instant(),
     groupId: uuid().notNull(),
     keeperId: partOf(() => users.id),
     /** A group's own chat goes with the group, while an invite's stays with its keeper. */
@@ -16,11 +19,13 @@ export const channels = pgTable(
     ),
     version: version().notNull(),
     secondVersion: version(),
+    dueAt: dueAt(),
   },
   (table) => [
     byVersion(table.groupId, table.version),
     byVersion(table.keeperId, table.secondVersion),
     index().on(table.goesWith),
+    byDueAt(table.dueAt),
   ],
 );
 

@@ -23,6 +23,7 @@ export const noticeSettings = pgTable("noticeSettings", {
   id: partOf(() => users.id).primaryKey(),
   muted: jsonb().$type<string[]>().notNull(),
   urgentByContact: boolean().notNull(),
+  mailOff: boolean().notNull().default(false),
   calendarKey: uuid(),
   version: version().notNull(),
 });
@@ -34,9 +35,23 @@ export const deliveries = pgTable(
     noticeId: partOf(() => notices.id).primaryKey(),
     userId: uuid().notNull(),
     source: uuid().notNull(),
+    urgent: boolean().notNull().default(true),
     dueAt: instant().notNull(),
   },
   (table) => [index().on(table.dueAt), index().on(table.userId, table.source)],
+);
+
+/** The link in one SMS or e-mail. No device sees this table, and the secret is only in the message. */
+export const messageLinks = pgTable(
+  "messageLinks",
+  {
+    secretHash: text().primaryKey(),
+    userId: uuid().notNull(),
+    noticeIds: jsonb().$type<readonly string[]>().notNull(),
+    urgent: boolean().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.sentAt)],
 );
 
 export const aliases = pgTable(

@@ -1,4 +1,4 @@
-import type { SentCode } from "@pelada/core";
+import type { Contact, SentCode } from "@pelada/core";
 import { bigint, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 const instant = () => bigint({ mode: "number" });
@@ -6,7 +6,12 @@ const instant = () => bigint({ mode: "number" });
 /** A deleted account keeps its row, without the contact, so that its devices can be told. */
 export const accounts = pgTable("accounts", {
   id: uuid().primaryKey(),
+  /** The phone number if there is one, or else the e-mail address. */
   contact: text().unique(),
+  /** The e-mail address of someone who also has a phone number. Either signs in. */
+  email: text().unique(),
+  /** When each was set, if not with the account. It names a contact without giving it away. */
+  setAt: jsonb().$type<Partial<Record<Contact["channel"], number>>>().notNull().default({}),
   createdAt: instant().notNull(),
   deletedAt: instant(),
 });

@@ -1,11 +1,14 @@
 import { html } from "hono/html";
 import { DATE_WORDS, localDate, localTime, type GamePage } from "@pelada/core";
-import type { Page } from "../frame";
+import type { Html, Page } from "../frame";
 import { field, form, note } from "../parts";
 import type { Visit } from "../visit";
 import { GAME_WORDS } from "./words";
 
 type Game = NonNullable<GamePage["game"]>;
+/** All that answering needs to know of a game. */
+type Answerable = Omit<Game, "list" | "capacity" | "hasKeeperPlaces">;
+type Group = Pick<GamePage, "groupName">;
 
 /** Why the last form did nothing, and what was typed in it. */
 export interface Trouble {
@@ -17,13 +20,13 @@ const moment = ({ language }: Visit, instant: number, zone: string) =>
   DATE_WORDS[language].dateAndTime(localDate(instant, zone), localTime(instant, zone));
 
 /** What the page showed, which the answer is about. */
-const shown = (game: Game) => ({
+const shown = (game: Answerable) => ({
   game: game.id,
   revision: String(game.revision),
   promoted: game.standing?.unseen === "promotion" ? "1" : "",
 });
 
-function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Game) {
+function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Answerable) {
   if (!standing) return [];
   const words = GAME_WORDS[visit.language];
   const { status, position, heldUntil } = standing;
@@ -57,16 +60,12 @@ function nameChooser({ language }: Visit, { choices, game }: GamePage, typed?: s
     }`;
 }
 
-function answerCard(visit: Visit, view: GamePage, game: Game, typed?: string) {
+/** "Vou" and "Não vou" under a question, or why the game takes no answer. */
+export function answerCard(visit: Visit, game: Answerable, question: Html) {
   const words = GAME_WORDS[visit.language];
   if (game.cancelled) return note("bad", words.cancelled);
   if (!game.takesAnswers) return note("plain", words.started);
-  if (view.removed) return note("bad", words.refusals.removed_from_group ?? words.refused);
   const canConfirm = game.standing?.canConfirm ?? game.opensAt === null;
-  const question = view.asksName
-    ? nameChooser(visit, view, typed)
-    : html`<h2>${view.myName ? words.ask(view.myName) : words.askAnyone}</h2>
-        ${!view.myName && html`<p class="muted">${words.joins}</p>`}`;
   const content = html`${question} ${standingNotes(visit, game)}
     ${game.opensAt !== null && note("plain", words.opens(moment(visit, game.opensAt, game.zone)))}
     <div class="pair held">
@@ -74,6 +73,18 @@ function answerCard(visit: Visit, view: GamePage, game: Game, typed?: string) {
       <button class="danger" name="going" value="0">${words.notGoing}</button>
     </div>`;
   return html`<section class="card main">${form(visit, content, shown(game))}</section>`;
+}
+
+function askCaller(visit: Visit, view: GamePage, game: Game, typed?: string) {
+  const words = GAME_WORDS[visit.language];
+  if (view.removed && game.takesAnswers) {
+    return note("bad", words.refusals.removed_from_group ?? words.refused);
+  }
+  const question = view.asksName
+    ? nameChooser(visit, view, typed)
+    : html`<h2>${view.myName ? words.ask(view.myName) : words.askAnyone}</h2>
+        ${!view.myName && html`<p class="muted">${words.joins}</p>`}`;
+  return answerCard(visit, game, question);
 }
 
 function lists({ language }: Visit, { list, capacity }: Game) {
@@ -114,7 +125,7 @@ function accountOffer(visit: Visit, { heldName, groupId, game }: GamePage) {
   ${inApp && html`<a class="button outline" href="${inApp}">${words.openApp}</a>`}`;
 }
 
-function headOf({ language }: Visit, { groupName }: GamePage, game: Game) {
+export function headOf({ language }: Visit, { groupName }: Group, game: Answerable) {
   const when = DATE_WORDS[language].dateAndTime(game.date, game.startTime);
   return {
     over: groupName,
@@ -137,12 +148,17 @@ export function gamePage(visit: Visit, view: GamePage, { error, typed }: Trouble
     ...headOf(visit, view, game),
     status: error ? 409 : 200,
     body: html`${trouble} ${view.asksName && form(visit, signIn, { want: "signIn" })}
-    ${answerCard(visit, view, game, typed)} ${lists(visit, game)} ${accountOffer(visit, view)}`,
+    ${askCaller(visit, view, game, typed)} ${lists(visit, game)} ${accountOffer(visit, view)}`,
   };
 }
 
 /** Giving up a place that someone is waiting for cannot be undone, so it is asked first. */
-export function giveUpPage(visit: Visit, view: GamePage, game: Game, what: "place" | "turn"): Page {
+export function giveUpPage(
+  visit: Visit,
+  view: Group,
+  game: Answerable,
+  what: "place" | "turn",
+): Page {
   const words = GAME_WORDS[visit.language];
   const [question, why, confirm] = words.giveUp[what];
   // Staying comes first, where the tail of a double tap on "Não vou" lands.

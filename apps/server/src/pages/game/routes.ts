@@ -19,7 +19,7 @@ import { WORDS } from "../words";
 import { gamePage, giveUpPage, type Trouble } from "./page";
 import { GAME_WORDS } from "./words";
 
-const answerForm = z.object({
+export const answerForm = z.object({
   game: z.uuid(),
   revision: z.coerce.number().int().min(0),
   going: z.enum(["0", "1"]),

@@ -38,6 +38,7 @@ export const peoplePlay: Play<typeof people> = {
     answerGroupOffer: ({ place, dice }) =>
       place?.group.heirId ? { groupId: place.group.id, accept: dice.chance(70) } : null,
     muteReminder: ({ dice }) => ({ kind: "reminder_list_open", muted: dice.chance(60) }),
+    setRemindersByMail: ({ dice }) => ({ on: dice.chance(50) }),
     setUrgentByContact: ({ dice }) => ({ on: dice.chance(50) }),
     setCalendarKey: ({ dice, newId }) => ({ key: dice.chance(70) ? newId() : null }),
   },

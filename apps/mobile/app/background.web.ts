@@ -1,0 +1,2 @@
+// A closed page does no work, and shows no notification.
+export {};
