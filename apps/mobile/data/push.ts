@@ -17,7 +17,7 @@ export interface Push {
 /** A notice that waited for the app to open is for the inbox, not for an interruption. */
 const NEWS_FOR = MINUTE;
 
-/** With no vendor, a notification is a notice that reaches the app while it is open. */
+/** With no vendor, a notification is a notice that reaches the app. See also `phone-notices`. */
 export const push: Push = {
   register: askPermission,
   onNotification(listener) {

@@ -91,7 +91,7 @@ describe.each([
   });
 
   it("adds a contact by a code, unless it is taken, and removes any but the last", async () => {
-    const { token } = await signIn("11987654321");
+    const { token } = await signIn("21912345678");
     async function add(contact) {
       await server.call("POST", "/auth/code", { body: { contact } });
       const body = { contact, code: server.lastCode(contact) };
@@ -100,7 +100,7 @@ describe.each([
     const remove = async (channel) =>
       (await server.call("DELETE", `/me/contacts/${channel}`, { token })).body;
     expect((await add(fc.p(1).contact)).error).toBe("contact_taken");
-    expect((await add("ana@example.com")).contact).toBe("+5511987654321");
+    expect((await add("ana@example.com")).contact).toBe("+5521912345678");
     expect((await remove("sms")).contacts).toEqual({ sms: null, email: "ana@example.com" });
     expect((await remove("email")).error).toBe("only_contact");
   });
