@@ -13,7 +13,7 @@ export const SPOT_TONES: Record<Spot, Tone> = {
 export function changeText(difference: Difference): string[] {
   const { kind, person, from, to, inGoal, hostName, standing, doubt } = difference;
   const billing = standing && t(`members.billing.${standing.billing}`);
-  const moves = person && from && from !== to && !doubt;
+  const moves = person && from && from !== to && !doubt && kind !== "missing";
   return [
     doubt && t(`lists.doubts.${doubt}`),
     moves && t(`lists.change.was.${from}`),

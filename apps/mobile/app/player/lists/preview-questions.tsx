@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
+import { Text } from "@/component/text";
 
 type Props = { preview: Preview; onClarify: (clarified: Clarified) => void };
 
@@ -20,10 +21,12 @@ export function PreviewQuestions({ preview, onClarify }: Props) {
       {seating &&
         headings.map(({ text, meaning, names }) => (
           <Card key={text}>
+            <Text variant="strong">{t("lists.preview.heading", { heading: text })}</Text>
+            <Text variant="caption">{names.join(", ")}</Text>
             <ChoiceChips
               wrap
+              hideLabel
               label={t("lists.preview.heading", { heading: text })}
-              hint={names.join(", ")}
               options={(Object.keys(MEANINGS) as Meaning[]).map((value) => ({
                 value,
                 label: t(`lists.meanings.${value}`),

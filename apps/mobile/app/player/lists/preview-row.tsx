@@ -13,6 +13,7 @@ function choiceText(line: PreviewLine, difference?: Difference): string | undefi
   if (choice === "skip" && line.guest) return t("lists.preview.guestSkipped");
   if (choice === "guest" && difference?.hostName) return undefined;
   if (choice === "guest" && host) return t("lists.preview.noHost");
+  if (choice === "nameOnly" && standing === "new") return t("lists.kinds.nameOnly");
   if (typeof choice === "string") return t(`lists.choices.${choice}`);
   const { person } = choice;
   const known = [person.name, displayName(person)].find((each) => each && each !== name);
@@ -59,7 +60,7 @@ export function DifferenceRow({ difference, onFlip }: DifferenceProps) {
   return (
     <ListRow
       title={nameOf(person)}
-      subtitle={notes.filter(Boolean).join(" · ")}
+      subtitle={notes.filter(Boolean).join(". ")}
       right={!onFlip && <SpotPill to={to} />}
       checked={onFlip && applied}
       onPress={onFlip}

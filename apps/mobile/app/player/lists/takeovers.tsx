@@ -7,13 +7,13 @@ import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
-import { bothNamesOf, nameOf } from "@/locales/names";
+import { bothNamesOf } from "@/locales/names";
 
 /** For admins: the newcomers who say that a name with no account is theirs. */
 export function Takeovers({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   return useView(takeoversView, groupId).map(({ named, member }) => {
-    const names = { name: nameOf(named), member: bothNamesOf(member) };
+    const names = { name: named.name ?? "", member: bothNamesOf(member) };
     const name = { groupId, membershipId: named.id };
     const confirm = () => {
       if (!act("linkPerson", { ...name, memberId: member.id })) return;

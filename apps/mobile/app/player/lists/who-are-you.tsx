@@ -32,7 +32,7 @@ export function WhoAreYou({ me }: { me: Membership }) {
         <Banner
           icon="link"
           text={t(moved ? "lists.takeover.moved" : "lists.takeover.waiting", {
-            name: nameOf(name),
+            name: name.name,
           })}
           action={{ label: t("common.undo"), onPress: undo }}
         />
@@ -49,19 +49,26 @@ export function WhoAreYou({ me }: { me: Membership }) {
   return (
     <View className="px-4 pt-3">
       <Card outline="blue">
-        <View>
+        <View className="-mr-2 -mt-1 flex-row items-center"><View className="flex-1">
           <Text variant="strong">{t("lists.takeover.ask")}</Text>
           <Text variant="caption" numberOfLines={1}>
             {view.choices.map(({ person }) => nameOf(person)).join(", ")}
           </Text>
         </View>
+          <Button
+            small
+            variant="text"
+            title={t("lists.takeover.none")}
+            onPress={() => prefer({ noneOfThese: [...refused, me.id].slice(-REFUSALS_KEPT) })}
+          />
+</View>
         <View className="flex-row flex-wrap gap-2">
           {likeliest && !another && (
             <Button
               small
               variant="going"
-              className="grow"
-              title={t("lists.takeover.iAm", { name: nameOf(likeliest.person) })}
+              className="max-w-full grow"
+              title={t("lists.takeover.iAm", { name: likeliest.person.name })}
               onPress={() => take(likeliest)}
             />
           )}
@@ -74,12 +81,6 @@ export function WhoAreYou({ me }: { me: Membership }) {
               onPress={() => setPicking(true)}
             />
           )}
-          <Button
-            small
-            variant="text"
-            title={t("lists.takeover.none")}
-            onPress={() => prefer({ noneOfThese: [...refused, me.id].slice(-REFUSALS_KEPT) })}
-          />
         </View>
       </Card>
       {picking && (

@@ -3,6 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
 import { useView } from "@/data/views";
+import { WhoAreYou } from "../lists/who-are-you";
 import { NoGroup } from "../people/no-group";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { GamePane } from "./game-pane";
@@ -13,6 +14,7 @@ export function GameScreen({ route }: StaticScreenProps<{ groupId: string; sessi
   if (!place) return <NoGroup />;
   return (
     <Screen panes header={<Header title={place.group.name} right={<SyncBadge />} />}>
+      <WhoAreYou me={place.me} />
       <GamePane groupId={groupId} sessionId={sessionId} />
     </Screen>
   );
