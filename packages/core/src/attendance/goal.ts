@@ -16,7 +16,7 @@ import { listReads, takeTurn } from "./places";
 import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
 
 /** Where keepers have places of their own, changing sides is joining the other side's list. */
-export function setInGoal(ctx: Context, game: Session, person: Membership, inGoal: boolean): void {
+function setInGoal(ctx: Context, game: Session, person: Membership, inGoal: boolean): void {
   const before = attendanceOf(ctx, game, person.id);
   if (before.inGoal === inGoal) return;
   const attendance = ctx.update("attendances", before.id, { inGoal });

@@ -43,7 +43,7 @@ export function makeGuest(ctx: Context, game: Session, fields: GuestFields): Mem
   );
 }
 
-export function bringGuest(ctx: Context, game: Session, fields: GuestFields): Membership {
+function bringGuest(ctx: Context, game: Session, fields: GuestFields): Membership {
   const guest = makeGuest(ctx, game, fields);
   setAnswer(ctx, game, guest, "going");
   return guest;

@@ -56,7 +56,8 @@ export const postponingUndoesCheckIns = whenSaved("sessions", (ctx, game, before
 
 export const listsFollowRegulars = whenSaved("memberships", (ctx, person, before) => {
   if (ctx.guessing || !person.active) return;
-  const standing = ({ billing, days }: Membership) => `${billing !== "daily"} ${days?.join()}`;
+  const standing = ({ billing, days }: Membership) =>
+    `${billing !== "daily"} ${days?.join() ?? ""}`;
   const isNews = before?.active
     ? standing(before) !== standing(person)
     : person.billing !== "daily";

@@ -45,8 +45,8 @@ export async function quintaWithPastes(options: QuintaOptions = {}) {
     changes(preview: Preview) {
       const { differences, reorders } = plan(preview);
       const told = differences.map(({ person, line = 0, from, to, standing, kind, doubt }) => {
-        const what = kind === "standing" ? (standing?.billing ?? "keeper") : `${from}>${to}`;
-        return `${person?.name ?? preview.entries[line]?.name} ${what}${doubt ? `?${doubt}` : ""}`;
+        const what = kind === "standing" ? (standing?.billing ?? "keeper") : [from, to].join(">");
+        return `${person?.name ?? preview.entries[line]?.name ?? ""} ${what}${doubt ? `?${doubt}` : ""}`;
       });
       return reorders ? [...told, "order"] : told;
     },

@@ -49,19 +49,20 @@ export function WhoAreYou({ me }: { me: Membership }) {
   return (
     <View className="px-4 pt-3">
       <Card outline="blue">
-        <View className="-mr-2 -mt-1 flex-row items-center"><View className="flex-1">
-          <Text variant="strong">{t("lists.takeover.ask")}</Text>
-          <Text variant="caption" numberOfLines={1}>
-            {view.choices.map(({ person }) => nameOf(person)).join(", ")}
-          </Text>
-        </View>
+        <View className="-mr-2 -mt-1 flex-row items-center">
+          <View className="flex-1">
+            <Text variant="strong">{t("lists.takeover.ask")}</Text>
+            <Text variant="caption" numberOfLines={1}>
+              {view.choices.map(({ person }) => nameOf(person)).join(", ")}
+            </Text>
+          </View>
           <Button
             small
             variant="text"
             title={t("lists.takeover.none")}
             onPress={() => prefer({ noneOfThese: [...refused, me.id].slice(-REFUSALS_KEPT) })}
           />
-</View>
+        </View>
         <View className="flex-row flex-wrap gap-2">
           {likeliest && !another && (
             <Button

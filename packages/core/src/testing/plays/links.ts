@@ -31,11 +31,12 @@ export const linksPlay: Play<typeof links> = {
       return takeover && { groupId: takeover.groupId, membershipId: takeover.id };
     },
   },
-  async setUp({ p, backend, admit, stranger }) {
+  async setUp(fc) {
+    const { p, backend } = fc;
     const people = ["Tadeu", "Binho"].map((name) => ({ id: backend.newId(), name, keeper: false }));
     await p(1).do("addNameOnlyMembers", { people });
     await p(1).do("chargeMonth", { membershipId: p(3).id, period: "2027-05" });
-    return [await admit(await stranger("Tadeu Reis"))];
+    return [await fc.admit(await fc.stranger("Tadeu Reis"))];
   },
   check(db) {
     for (const { id, memberId, moved } of db.where("takeovers", {})) {
