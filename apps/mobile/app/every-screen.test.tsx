@@ -31,6 +31,7 @@ const stack = (fc) => ({
   DeleteAccount: [["Quinta FC"]],
 });
 const keeperStack = {
+  Calls: [["Nenhuma vaga agora"]],
   EditKeeperProfile: [["50,00"]],
   Invite: [["Quinta FC", "Chega às 19h45?"]],
   WeeklyBooking: [["não está disponível"], { weeklyId: "someone else's" }],
@@ -38,6 +39,7 @@ const keeperStack = {
 const playerTabs = { groups: ["Quinta FC"], keepers: ["K2"], notices: ["K2"], settings: ["P01"] };
 const keeperTabs = {
   invitations: ["Quinta FC", "14/01"],
+  board: ["Nenhuma vaga agora"],
   agenda: ["Quinta FC", "07/01"],
   earnings: ["R$"],
   profile: ["50,00"],

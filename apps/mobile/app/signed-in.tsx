@@ -31,6 +31,7 @@ const TAB_PATHS = {
   notices: "inbox",
   settings: "settings",
   invitations: "keeper",
+  board: "keeper/board",
   agenda: "keeper/agenda",
   earnings: "keeper/earnings",
   profile: "keeper/profile",

@@ -5,6 +5,7 @@ import { tab, TAB_BAR } from "@/component/tab-bar";
 import { useView } from "@/data/views";
 import { useUnreadInInvites } from "@/app/shared/chat/use-unread";
 import { AgendaScreen } from "./agenda/agenda";
+import { BoardScreen } from "./board/board";
 import { EarningsScreen } from "./earnings/earnings";
 import { InvitationsScreen } from "./invites/invitations";
 import { KeeperProfileScreen } from "./profile/profile";
@@ -21,6 +22,11 @@ export function KeeperTabs() {
         name="invitations"
         component={InvitationsScreen}
         options={tab(t("keeperMode.invites.title"), "mail", waiting.length + toDo.length + unread)}
+      />
+      <Tab.Screen
+        name="board"
+        component={BoardScreen}
+        options={tab(t("market.board.title"), "megaphone")}
       />
       <Tab.Screen
         name="agenda"

@@ -51,6 +51,16 @@ it("shows each keeper the calls that the rules do, and nothing private", async (
   expect((await server.call("GET", "/marketplace/calls")).status).toBe(401);
 });
 
+it("tells keepers of five of a group's calls a day at most", async () => {
+  const fc = await foundQuinta(server.backend, { players: 1 });
+  const { k1 } = await withKeepers(fc);
+  for (let week = 0; week < 7; week++)
+    await callFor(fc, { sessionId: fc.weekly(week), listed: true });
+  await announceCalls(server.database, server.backend.service, server.clock());
+
+  expect((await k1.phone()).rows.where("notices", { kind: "call_listed" })).toHaveLength(5);
+});
+
 it("tells the free keepers of a listed call, once", async () => {
   const people = await market(server.backend);
   const announce = () => announceCalls(server.database, server.backend.service, server.clock());

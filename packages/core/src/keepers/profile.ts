@@ -108,12 +108,15 @@ export const saveKeeperProfile = command({
   },
 });
 
-export const keeperProfileChanges = (shown: object, typed: KeeperProfileFields) =>
-  changesOf(shown, typed, WHEREABOUTS);
+const profileChanges = changesTo(keeperProfileFields);
+
+/** Only what is typed is checked, since a profile that began with a call has no Pix key yet. */
+export const keeperProfileChanges = (shown: KeeperProfile, typed: Partial<KeeperProfileFields>) =>
+  profileChanges.parse(changesOf(shown, { ...shown, ...profileChanges.parse(typed) }, WHEREABOUTS));
 
 export const editKeeperProfile = command({
   kind: "request",
-  input: z.object({ changes: changesTo(keeperProfileFields) }),
+  input: z.object({ changes: profileChanges }),
   reads,
   run: (ctx, { changes }) => edit(ctx, changes),
 });

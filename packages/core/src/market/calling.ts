@@ -3,6 +3,7 @@ import type { Context } from "../engine/context";
 import { newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
+import { DAY } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { townOf, weekSpanOf } from "../keepers/availability";
 import { holdsSlot } from "../keepers/lifecycle";
@@ -14,7 +15,7 @@ import { groupCommand, ofGroup } from "../people/access";
 import { gameCommand } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { marketNotices } from "./notices";
-import { stateOf } from "./rows";
+import { CALL_STATES, stateOf } from "./rows";
 import type { Call, CallState, Offer } from "./rows";
 
 declare module "../engine/refusal" {
@@ -24,8 +25,10 @@ declare module "../engine/refusal" {
   }
 }
 
-/** Each new one that is listed notifies a town's keepers. */
 const MAX_CALLS_A_GAME = 10;
+
+/** So that one group cannot flood a town's keepers. Its further calls are only on the board. */
+const ANNOUNCED_A_DAY = 5;
 
 export const callFields = z.object({
   priceCents: keeperProfileFields.shape.priceCents,
@@ -165,7 +168,13 @@ export const closeCalls = timer("calls", {
 export function announceCall(ctx: Context, callId: string, keeperIds: readonly string[]): void {
   const call = ctx.get("calls", callId);
   if (!call?.listed || call.announced || stateOf(call, ctx.now) !== "open") return;
+  const { groupId } = call;
+  ctx.preload(CALL_STATES.map((state) => query("calls", { groupId, state })));
+  const lately = CALL_STATES.flatMap((state) => ctx.where("calls", { groupId, state })).filter(
+    ({ announced, openedAt }) => announced && openedAt > ctx.now - DAY,
+  );
   ctx.update("calls", callId, { announced: true });
+  if (lately.length >= ANNOUNCED_A_DAY) return;
   const { date, startTime, venueName } = ctx.need("sessions", call.sessionId);
   const asked = ctx.where("invites", { sessionId: call.sessionId }).map(({ keeperId }) => keeperId);
   const people = keeperIds.filter((id) => !asked.includes(id)).map((userId) => ({ userId }));

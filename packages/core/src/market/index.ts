@@ -4,6 +4,5 @@ export { requestFields } from "./clients";
 export * from "./public-views";
 export { CALL_STATES } from "./rows";
 export type * from "./rows";
-export { RELEASE_WITHIN_MIN } from "./taking";
 export * from "./views";
 export { callHeadline } from "./words";

@@ -2,11 +2,11 @@ import type { Sight } from "../engine/query";
 import { PAGES_ROOT, secretOf } from "../engine/secrets";
 import { MINUTE } from "../engine/time";
 import { isOnTrial } from "../keepers/lifecycle";
-import { invitesOf } from "../keepers/sending";
 import { localDate } from "../schedule/local-time";
 import type { CallFields } from "./calling";
 import { stateOf } from "./rows";
 import type { Call, Offer } from "./rows";
+import { RELEASE_WITHIN_MIN } from "./taking";
 
 export const CALL_PATH = "/vaga";
 export const KEEPER_PATH = "/goleiro";
@@ -23,26 +23,25 @@ export interface OpenCall {
   offers: Offer[];
 }
 
-/** For a game's admins: its open calls, and the strangers who can still be released at no cost. */
-export function gameCalls({ db, now }: Sight, sessionId: string) {
-  const open = db
+export function openCalls({ db, now }: Sight, sessionId: string): OpenCall[] {
+  return db
     .where("calls", { sessionId })
     .filter((call) => stateOf(call, now) === "open")
     .sort((a, b) => a.slot - b.slot || a.openedAt - b.openedAt)
-    .map((call): OpenCall => {
+    .map((call) => {
       const offers = [...db.where("offers", { callId: call.id })];
       return {
         call,
         offers: offers.sort((a, b) => a.cents - b.cents || a.offeredAt - b.offeredAt),
       };
     });
-  const onTrial = invitesOf(db, sessionId, now)
-    .filter((invite) => isOnTrial(invite, now) && !invite.checkedIn)
-    .map((invite) => ({
-      invite,
-      minutesLeft: Math.ceil(((invite.freeUntil ?? now) - now) / MINUTE),
-    }));
-  return { open, onTrial };
+}
+
+/** Null unless the stranger who took a call can be released at no cost. */
+export function trialMinutesLeft({ db, now }: Sight, inviteId: string): number | null {
+  const invite = db.get("invites", inviteId);
+  if (!invite?.freeUntil || !isOnTrial(invite, now) || invite.checkedIn) return null;
+  return Math.min(Math.ceil((invite.freeUntil - now) / MINUTE), RELEASE_WITHIN_MIN);
 }
 
 /** A new call starts from the group's last, or else from the last price that it agreed. */

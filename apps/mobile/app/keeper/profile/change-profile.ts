@@ -11,7 +11,7 @@ import { readView } from "@/data/views";
 export function changeKeeperProfile(changes: Partial<KeeperProfileFields>): boolean {
   const profile = readView(ownKeeperProfile);
   // Parsing rounds the position before it leaves the phone.
-  const fields = keeperProfileFields.parse({ ...KEEPER_DEFAULTS, ...profile, ...changes });
-  if (!profile) return act("saveKeeperProfile", fields);
-  return act("editKeeperProfile", { changes: keeperProfileChanges(profile, fields) });
+  return profile
+    ? act("editKeeperProfile", { changes: keeperProfileChanges(profile, changes) })
+    : act("saveKeeperProfile", keeperProfileFields.parse({ ...KEEPER_DEFAULTS, ...changes }));
 }

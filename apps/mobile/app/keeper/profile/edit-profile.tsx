@@ -18,6 +18,7 @@ import { useFormDraft } from "@/data/form-draft";
 import { About } from "./about";
 import { changeKeeperProfile } from "./change-profile";
 import { Hours } from "./hours";
+import { OtherCities } from "./other-cities";
 import { Terms } from "./terms";
 import { keeperForm, typedFrom } from "./values";
 
@@ -25,6 +26,8 @@ export function EditKeeperProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [keeper, user] = [useView(ownKeeperProfile), useView(profileView)];
+  // One that began with a call is paused until it is filled in.
+  const isDraft = keeper?.pixKey === "";
   const defaultValues = typedFrom(keeper, user);
   const form = useForm({
     resolver: zodResolver(keeperForm),
@@ -35,13 +38,13 @@ export function EditKeeperProfileScreen() {
   const { field: place, fieldState } = useController({ control, name: "place" });
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const save = handleSubmit(async (typed) => {
-    if (!(await isPayeeRight(keeper, typed))) {
+    if (!(await isPayeeRight(isDraft ? null : keeper, typed))) {
       form.setValue("payeeName", "", { shouldDirty: true });
       form.setError("payeeName", { message: "keeperMode.form.needsPayee" }, { shouldFocus: true });
       return;
     }
     const fields = await withPinChecked(keeper ?? user, typed);
-    if (!changeKeeperProfile(fields)) return;
+    if (!changeKeeperProfile({ ...fields, ...(isDraft && { paused: false }) })) return;
     allowLeaving();
     navigation.goBack();
   });
@@ -69,6 +72,7 @@ export function EditKeeperProfileScreen() {
           onChange={place.onChange}
           error={cityError}
         />
+        <OtherCities control={control} />
         <PixKeyField control={control} name="pixKey" />
         <FormField
           control={control}

@@ -1,4 +1,4 @@
-import { averageStars, groupsBlocked, latestRated, ownKeeperProfile } from "@pelada/core";
+import { averageStars, citiesOf, groupsBlocked, latestRated, ownKeeperProfile } from "@pelada/core";
 import type { KeeperProfile } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -20,6 +20,7 @@ import { Rating } from "@/app/shared/keepers/rating";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "./change-profile";
 import { NoProfile } from "./no-profile";
+import { OwnPage } from "./own-page";
 
 export function KeeperProfileScreen() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function KeeperProfileScreen() {
   return (
     <KeeperScreen title={t("keeperMode.profile.title")}>
       {profile ? <Summary profile={profile} /> : <NoProfile />}
+      {!!profile?.pixKey && <OwnPage profile={profile} />}
       <Card flush>
         <ListRow
           icon="swap-horizontal"
@@ -63,7 +65,8 @@ export function KeeperProfileScreen() {
 function Summary({ profile }: { profile: KeeperProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, city, state, ratingCount: count } = profile;
+  const { name, ratingCount: count } = profile;
+  const cities = citiesOf(profile).map(({ city }) => city);
   const stars = averageStars(profile);
   return (
     <Card outline="green">
@@ -74,7 +77,7 @@ function Summary({ profile }: { profile: KeeperProfile }) {
             {name}
           </Text>
           {stars !== null && <Stars value={stars} />}
-          <Text variant="caption">{`${city}, ${state} · ${count > 0 ? t("keepers.profile.ratings", { count }) : t("keepers.profile.new")}`}</Text>
+          <Text variant="caption">{`${cities.join(", ")} · ${count > 0 ? t("keepers.profile.ratings", { count }) : t("keepers.profile.new")}`}</Text>
         </View>
       </View>
       {!!profile.bio && <Text>{profile.bio}</Text>}

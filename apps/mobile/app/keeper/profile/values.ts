@@ -20,6 +20,15 @@ const place = keeperProfileFields.pick({ city: true, state: true });
 
 const yearsIn = (text: string) => Number(/^\s*(\d+)\s*(anos?|years?)?\s*$/i.exec(text)?.[1]);
 
+const typedPlace = z
+  .custom<City>()
+  .refine((value) => place.safeParse(value).success)
+  .pipe(place);
+const leftBlank = z
+  .custom<City>()
+  .refine(({ city }) => city.trim() === "")
+  .transform(() => null);
+
 export const MAX_STRETCHES = 6;
 
 /** The profile as it is typed. A stretch is the same hours on several weekdays. */
@@ -35,10 +44,8 @@ export const keeperForm = keeperProfileFields
   })
   .extend({
     priceCents: typed(rules.priceCents, "keeperMode.form.badPrice", parseMoney),
-    place: z
-      .custom<City>()
-      .refine((value) => place.safeParse(value).success)
-      .pipe(place),
+    place: typedPlace,
+    otherCities: z.array(z.object({ place: z.union([typedPlace, leftBlank]) })),
     pixKey: typedPixKey.pipe(z.string("keeperMode.form.needsKey")),
     payeeName: typed(rules.payeeName, "keeperMode.form.needsPayee"),
     bio: typed(rules.bio, "keeperMode.form.longBio"),
@@ -60,9 +67,10 @@ export const keeperForm = keeperProfileFields
       }),
     ),
   })
-  .transform(({ place: where, stretches, ...fields }) => ({
+  .transform(({ place: where, otherCities, stretches, ...fields }) => ({
     ...fields,
     ...where,
+    otherCities: otherCities.flatMap((other) => other.place ?? []),
     slots: stretches.flatMap(({ weekdays, from, to }) =>
       weekdays.map((weekday) => ({ weekday, from, to })),
     ),
@@ -95,7 +103,8 @@ export function typedFrom(profile: KeeperProfile | null, user: User | null): Typ
     heightCm: String(heightCm ?? ""),
     priceCents: profile ? moneyText(profile.priceCents) : "",
     place: { city: known?.city ?? "", state: known?.state ?? null },
-    pixKey: profile ? formatPixKey(profile.pixKey) : "",
+    otherCities: profile?.otherCities.map((other) => ({ place: other })) ?? [],
+    pixKey: profile?.pixKey ? formatPixKey(profile.pixKey) : "",
     payeeName: profile?.payeeName ?? user?.name ?? "",
     stretches: stretchesOf(slots),
   };

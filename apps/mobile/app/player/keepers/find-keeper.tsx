@@ -1,9 +1,9 @@
-import { gameKeepers, KEEPER_SORTS } from "@pelada/core";
-import type { FoundKeeper, GameKeepers, SlotStanding } from "@pelada/core";
+import { gameKeepers, KEEPER_SORTS, openCalls } from "@pelada/core";
+import type { FoundKeeper, GameKeepers, KeeperSlot } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
@@ -21,31 +21,42 @@ import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
 import { askKeepers } from "@/app/shared/keepers/ask-keepers";
+import { CallSheet } from "@/app/shared/market/call-sheet";
+import { hasMap } from "@/services/pin-map";
 import { KeeperCard } from "./keeper-card";
 import type { Candidate } from "./keeper-card";
 import { KeeperMap } from "./keeper-map";
 import { KeeperSheet } from "./keeper-sheet";
-import { NoKeepers } from "./no-keepers";
+import { NoAnswer, NoKeepers } from "./no-keepers";
 import { useCandidates } from "./use-candidates";
+import { useSlot } from "./use-slot";
+import type { OpenSlots } from "./use-slot";
 
-type SearchProps = { keepers: GameKeepers; open: [SlotStanding, ...SlotStanding[]] };
+type SearchProps = { keepers: GameKeepers; open: OpenSlots };
 
 function Search({ keepers, open }: SearchProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { game, group } = keepers;
-  const [wantedSlot, setWantedSlot] = useState(open[0].slot);
+  const [calling, setCalling] = useState<KeeperSlot | null>(null);
   const [picked, setChosen] = useState<FoundKeeper[]>([]);
   const [onMap, setOnMap] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
-  const { slot, room } = open.find((each) => each.slot === wantedSlot) ?? open[0];
+  const { slot, room, choose, takenBy, ifMeant } = useSlot(keepers, open);
+  const calls = useView(openCalls, game.id);
+  const call = calls.find((each) => each.call.slot === slot)?.call;
   const chosen = picked.slice(0, room);
   const { search, candidates, sort, sortBy, venue, phone, denied, locate } = useCandidates(
     keepers,
     chosen,
   );
   const opened = candidates.find(({ id }) => id === openId);
-  const nobody = search.data?.length === 0;
+  const { fetchNextPage } = search;
+  const mapLacksSome = onMap && search.hasNextPage && !search.isFetching && !search.isError;
+  const pagesIn = search.dataUpdatedAt;
+  useEffect(() => {
+    if (mapLacksSome) void fetchNextPage();
+  }, [mapLacksSome, pagesIn, fetchNextPage]);
   const center =
     (venue && { ...venue, name: game.venueName }) ??
     (phone && { ...phone, name: t("keepers.find.you") });
@@ -60,18 +71,34 @@ function Search({ keepers, open }: SearchProps) {
     else showToast({ text: t("keepers.find.full") });
   }
 
-  function invite() {
-    askKeepers(game, slot, chosen);
+  function leave() {
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.navigate("Game", { groupId: group.id, sessionId: game.id });
+  }
+
+  const onSlot = (work: (meant: KeeperSlot) => void) =>
+    void ifMeant((meant) => {
+      work(meant);
+      leave();
+    });
+  const invite = () => onSlot((meant) => askKeepers(game, meant, chosen));
+
+  const subtitle = `${shortDate(game.date)} · ${game.startTime} · ${game.venueName}`;
+  const banner = !!takenBy && (
+    <Banner tone="warn" text={t("market.search.filled", { name: takenBy })} />
+  );
+  if (search.data?.keepers.length === 0 && calling !== slot) {
+    return (
+      <NoKeepers {...{ keepers, call, subtitle, banner, onSlot }} anyHere={search.data.anyHere} />
+    );
   }
 
   const header = (
     <Header
       title={t("keepers.find.title")}
-      subtitle={`${shortDate(game.date)} · ${game.startTime} · ${game.venueName}`}
+      subtitle={subtitle}
       right={
-        !nobody && (
+        (hasMap || venue) && (
           <IconButton
             variant="square"
             icon={onMap ? "list" : "map-outline"}
@@ -86,15 +113,25 @@ function Search({ keepers, open }: SearchProps) {
     chosen.length > 0 ? (
       <Button title={t("keepers.find.invite", { count: chosen.length })} onPress={invite} />
     ) : (
-      candidates.length > 0 && (
-        <Text variant="caption" className="text-center">
-          {t("keepers.find.hint", { count: room })}
-        </Text>
-      )
+      <>
+        {candidates.length > 0 && (
+          <Text variant="caption" className="text-center">
+            {t("keepers.find.hint", { count: room })}
+          </Text>
+        )}
+        <Button
+          variant="outline"
+          color="going"
+          icon="logo-whatsapp"
+          title={t("market.call.start")}
+          onPress={() => void ifMeant(setCalling)}
+        />
+      </>
     );
   const controls = (
     <View className="gap-2 pb-3">
-      {open.length > 1 && open.some(({ waiting }) => waiting.length > 0) && (
+      {banner}
+      {open.length > 1 && (calls.length > 0 || open.some(({ waiting }) => waiting.length > 0)) && (
         <ChoiceChips
           label={t("keepers.find.slot")}
           hideLabel
@@ -104,7 +141,7 @@ function Search({ keepers, open }: SearchProps) {
             icon: each.waiting.length > 0 ? "time-outline" : undefined,
           }))}
           value={slot}
-          onChange={setWantedSlot}
+          onChange={choose}
         />
       )}
       <ChoiceChips
@@ -138,8 +175,8 @@ function Search({ keepers, open }: SearchProps) {
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ padding: 16 }}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={nobody ? null : controls}
-        ListEmptyComponent={<NoKeepers search={search} city={group.city} />}
+        ListHeaderComponent={controls}
+        ListEmptyComponent={<NoAnswer search={search} />}
         ListFooterComponent={
           search.hasNextPage ? (
             <Button
@@ -156,6 +193,9 @@ function Search({ keepers, open }: SearchProps) {
           </View>
         )}
       />
+      {calling === slot && (
+        <CallSheet {...{ keepers, slot, call }} onShared={leave} onClose={() => setCalling(null)} />
+      )}
       {opened && (
         <KeeperSheet
           groupId={group.id}

@@ -17,7 +17,7 @@ export function useCandidates({ game, askedIds }: GameKeepers, chosen: readonly 
   const phone = typeof here === "string" ? null : here;
   const origin = phone && (venue ?? phone);
 
-  const candidates = (search.data ?? []).map((keeper): Candidate => {
+  const candidates = (search.data?.keepers ?? []).map((keeper): Candidate => {
     const home = pinOf(keeper);
     return {
       ...keeper,

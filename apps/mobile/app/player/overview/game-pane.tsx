@@ -1,4 +1,4 @@
-import { gameKeepers, listView } from "@pelada/core";
+import { gameKeepers, listView, openCalls } from "@pelada/core";
 import type { GameList, Sight } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -41,10 +41,11 @@ export function GamePane({ groupId, sessionId }: Props) {
 
 /** Invites and bookings go above the list, since a keeper's withdrawal needs an answer in minutes. */
 const isHiringView = (sight: Sight, sessionId: string) =>
-  gameKeepers(sight, sessionId)?.slots.some(
+  openCalls(sight, sessionId).length > 0 ||
+  !!gameKeepers(sight, sessionId)?.slots.some(
     ({ booked, waiting, lost, calledOff, nobodyCame }) =>
       !!(booked ?? lost) || waiting.length + calledOff.length > 0 || nobodyCame,
-  ) ?? false;
+  );
 
 function Game({ list }: { list: GameList }) {
   const [chosenId, setChosenId] = useState<string | null>(null);

@@ -20,6 +20,7 @@ export interface City {
 interface Props {
   value: City;
   onChange: (value: City) => void;
+  label?: string;
   error?: string;
   hint?: string;
   dark?: boolean;
@@ -68,7 +69,7 @@ export function CityField({ value, onChange, dark, ...field }: Props) {
       <Field
         {...field}
         dark={dark}
-        label={t("people.city.label")}
+        label={field.label ?? t("people.city.label")}
         placeholder={t("people.city.placeholder")}
         icon="business-outline"
         autoCapitalize="words"

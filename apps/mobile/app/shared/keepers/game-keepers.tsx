@@ -11,6 +11,8 @@ import { Pill } from "@/component/pill";
 import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
+import { GameCalls } from "../market/game-calls";
+import { Trial } from "../market/trial";
 import { useSlotsBeingAsked } from "./ask-keepers";
 import { BookingRow } from "./booking-list";
 import { InviteAgain } from "./invite-again";
@@ -22,7 +24,13 @@ type SlotProps = { keepers: Keepers; standing: SlotStanding; sending: boolean };
 function Slot({ keepers, standing, sending }: SlotProps) {
   const { t } = useTranslation();
   const { slot, booked, waiting, lost, calledOff, nobodyCame } = standing;
-  if (booked) return <BookingRow detail={booked} />;
+  if (booked)
+    return (
+      <>
+        <BookingRow detail={booked} />
+        <Trial invite={booked.invite} />
+      </>
+    );
   if (sending) return <Pill text={t("keepers.game.sending")} icon="time-outline" />;
   if (lost) {
     const name = otherSideOf(lost);
@@ -71,6 +79,7 @@ export function KeeperSlots({ keepers }: { keepers: Keepers }) {
           sending={sending.includes(standing.slot)}
         />
       ))}
+      <GameCalls keepers={keepers} />
       {slots.length === 0 &&
         hired.map((person) => (
           <Text key={person.id} variant="caption">

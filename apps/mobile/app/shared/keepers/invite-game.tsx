@@ -92,7 +92,7 @@ export function InviteGame({ detail }: { detail: InviteDetail }) {
   );
 }
 
-function OwnerRecord({ record }: { record: NonNullable<Invite["ownerRecord"]> }) {
+export function OwnerRecord({ record }: { record: NonNullable<Invite["ownerRecord"]> }) {
   const { t } = useTranslation();
   const marks = (["overdue", "disputed", "cancelledLate"] as const).filter(
     (mark) => record[mark] > 0,

@@ -12,6 +12,7 @@ import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { dayAndMonth } from "@/locales/dates";
 import { openInMaps } from "@/services/maps-app";
+import { Trial } from "../market/trial";
 import { GameKeepers } from "./game-keepers";
 import { ActionButton } from "./invite-actions";
 import { InviteGame } from "./invite-game";
@@ -84,6 +85,7 @@ export function InvitePane({ detail }: { detail: InviteDetail }) {
           />
         )}
       </Card>
+      {side === "group" && <Trial invite={invite} />}
       {waitingFor && waitingFor !== next && <Banner text={t(`invite.waiting.${waitingFor}`)} />}
       {!live && unfilled && <GameKeepers groupId={invite.groupId} sessionId={invite.sessionId} />}
       {hasPayment(detail) && (

@@ -14,7 +14,8 @@ export function markSeen(ids: readonly string[]): void {
 
 /** The most exact screen that the user can still open; null if there is none. */
 export function destinationOf(notice: Notice): Action | null {
-  const { tab } = notice.details;
+  const { tab, callId, groupId } = notice.details;
+  if (callId && !groupId) return CommonActions.navigate("Calls");
   const { invite, game, group, isMember } = readView(subjectView, notice.details);
   if (invite && !opensGame(notice))
     return CommonActions.navigate("Invite", { inviteId: invite.id, tab });
