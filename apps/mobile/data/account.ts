@@ -171,9 +171,9 @@ export function callAsUser<Answer>(
  * A person taps "Vou" and goes straight back to WhatsApp. The tab cannot hold the disk for the
  * answer, since it may be frozen first: the ops stay in the outbox, and are answered when repeated.
  */
-function sendLastWords({ replica }: Device): void {
+function sendLastWords({ replica, hasSignal }: Device): void {
   const request = replica.request();
-  if (request.ops.length > 0)
+  if (hasSignal && request.ops.length > 0)
     callApi("POST", "/sync", z.unknown(), { body: request }).catch(() => null);
 }
 

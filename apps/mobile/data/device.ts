@@ -277,6 +277,11 @@ export class Device {
     this.on.changed();
   }
 
+  /** As the system reports it, whether or not the server answers. */
+  get hasSignal(): boolean {
+    return this.running?.line.hasSignal ?? false;
+  }
+
   private setOnline(online: boolean): void {
     if (this.online === online) return;
     this.online = online;
