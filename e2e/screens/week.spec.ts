@@ -1,4 +1,4 @@
-import { button, closeSheet, dialog, radio, shown } from "../support/controls";
+import { button, closeSheet, dialog, radio, shown, toggle } from "../support/controls";
 import { expect, longNames, look, test, visit } from "./tour";
 
 test("a group with fixed places, keeper places and two days", async ({ quinta, open }) => {
@@ -33,7 +33,7 @@ test("a group with fixed places, keeper places and two days", async ({ quinta, o
   await look("overview/playing-day", shown(page, "A mensalidade cobre este dia"));
   await button(page, /^Como a lista funciona/).click();
   await radio(page, "Se confirmar").click();
-  await shown(page, "Tem prazo para responder?").scrollIntoViewIfNeeded();
+  await toggle(page, "Prazo para responder").click();
   await look("people/form/list-rules", shown(page, "Vagas de goleiro"));
   await button(page, "Adicionar e avisar").click();
 

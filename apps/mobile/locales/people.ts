@@ -165,11 +165,17 @@ export const pt = {
       none: "Goleiro conta como vaga comum.",
       apart: "Além das de linha, com espera própria.",
     },
-    opens: { label: "Quando a lista abre?", usual: "3 dias antes", time: "Hora em que abre" },
+    opens: {
+      label: "Escolher quando a lista abre",
+      usual: "Senão, abre 3 dias antes.",
+      day: "Dia em que abre",
+      time: "Hora em que abre",
+    },
     deadline: {
-      label: "Tem prazo para responder?",
-      none: "Sem prazo",
-      dayBefore: "24 h antes",
+      label: "Prazo para responder",
+      none: "Senão, vale até o jogo começar.",
+      dayBefore: "Senão, é 24 h antes.",
+      day: "Dia do prazo",
       time: "Hora do prazo",
     },
     firmDeadline: {
@@ -409,11 +415,17 @@ export const en: typeof pt = {
       none: "A keeper takes an ordinary place.",
       apart: "Besides the outfield ones, with their own waitlist.",
     },
-    opens: { label: "When does the list open?", usual: "3 days before", time: "Opening time" },
+    opens: {
+      label: "Choose when the list opens",
+      usual: "Otherwise it opens 3 days before.",
+      day: "Opening day",
+      time: "Opening time",
+    },
     deadline: {
-      label: "Is there a deadline to answer?",
-      none: "No deadline",
-      dayBefore: "24 h before",
+      label: "A deadline to answer",
+      none: "Otherwise answers count until the start.",
+      dayBefore: "Otherwise it is 24 h before.",
+      day: "Deadline's day",
       time: "Deadline's time",
     },
     firmDeadline: {

@@ -1,5 +1,5 @@
 import { groupFields, PLACE_RULES } from "@pelada/core";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "@/component/chip";
 import { FormField } from "@/component/form-field";
@@ -9,33 +9,44 @@ import { weekdayShort } from "@/locales/dates";
 import { WEEK } from "./values";
 import type { Part } from "./values";
 
-const USUAL = -1;
+/** How many days before the game each moment starts out, once it is turned on. */
+const DAYS_BEFORE = { opens: 3, deadline: 1 };
+const THURSDAY = 4;
 
 function Moment({ control, name, usual }: Part & { name: "opens" | "deadline"; usual: string }) {
   const { t } = useTranslation();
   const { field: day } = useController({ control, name: `${name}Day` });
+  const weekday = useWatch({ control, name: "weekday" });
+  const suggested = ((Number.isInteger(weekday) ? weekday : THURSDAY) + 7 - DAYS_BEFORE[name]) % 7;
   return (
     <>
-      <ChoiceChips
-        tone="done"
+      <SwitchRow
         label={t(`people.form.${name}.label`)}
-        options={[
-          { value: USUAL, label: usual },
-          ...WEEK.map((value) => ({ value, label: weekdayShort(value) })),
-        ]}
-        value={day.value ?? USUAL}
-        onChange={(value) => day.onChange(value === USUAL ? null : value)}
+        hint={day.value === null ? usual : undefined}
+        value={day.value !== null}
+        onChange={(on) => day.onChange(on ? suggested : null)}
       />
       {day.value !== null && (
-        <FormField
-          control={control}
-          name={`${name}Time`}
-          label={t(`people.form.${name}.time`)}
-          icon="time-outline"
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          selectTextOnFocus
-        />
+        <>
+          <ChoiceChips
+            wrap
+            hideLabel
+            tone="done"
+            label={t(`people.form.${name}.day`)}
+            options={WEEK.map((value) => ({ value, label: weekdayShort(value) }))}
+            value={day.value}
+            onChange={day.onChange}
+          />
+          <FormField
+            control={control}
+            name={`${name}Time`}
+            label={t(`people.form.${name}.time`)}
+            icon="time-outline"
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            selectTextOnFocus
+          />
+        </>
       )}
     </>
   );
