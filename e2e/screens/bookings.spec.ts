@@ -1,6 +1,6 @@
 import { offerWeekly, withKeepers } from "@pelada/core/testing";
 import { button, closeSheet, confirm, day, field, shown, tab, toggle } from "../support/controls";
-import { longNames, look, test, visit } from "./tour";
+import { longNames, look, test } from "./tour";
 
 test("a keeper bargains, becomes a regular, and keeps a client of their own", async ({
   quinta,
@@ -69,7 +69,8 @@ test("an organizer takes a counter-offer, pays ahead and cancels late", async ({
   await look("keepers/invite chat before the Pix is due", button(page, /^Pix R\$ 45,93/));
 
   await tap(k1, "confirmKeeperPayment", inviteId);
-  await visit(page, `/invite/${inviteId}`);
+  await tab(page, "Detalhes").click();
+  await shown(page, "Recebido").waitFor();
   await button(page, "Cancelar contratação").click();
   await shown(page, /K1 devolve R\$ 22,97/).waitFor();
   await confirm(page, "Cancelar contratação?", "Cancelar contratação");

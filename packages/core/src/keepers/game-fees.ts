@@ -1,6 +1,7 @@
 import type { Reader, Sight } from "../engine/query";
 import { whenSaved } from "../engine/topic";
-import { asOf, cancellationFee } from "./lifecycle";
+import { asOf, cancellationFee, isLive, paidBeyond } from "./lifecycle";
+import { invitesOf } from "./sending";
 
 /** What the group would owe its keepers if it called this game off now. */
 export function keeperFeeFor(db: Reader, sessionId: string, now: number): number {
@@ -11,6 +12,13 @@ export function keeperFeeFor(db: Reader, sessionId: string, now: number): number
 
 export function gameCancellationFee({ db, now }: Sight, sessionId: string): number {
   return keeperFeeFor(db, sessionId, now);
+}
+
+/** What its keepers would send back, of what they were paid ahead. */
+export function gameCancellationRefund({ db, now }: Sight, sessionId: string): number {
+  return invitesOf(db, sessionId, now)
+    .filter(isLive)
+    .reduce((sum, invite) => sum + paidBeyond(invite, cancellationFee(invite, now)), 0);
 }
 
 /** Runs before the invites follow their game, while they still say what is due. */

@@ -1,6 +1,6 @@
 export type { InviteAction } from "./actions";
 export { citiesOf, distanceKm, pinOf, townOf, weekSpanOf } from "./availability";
-export { gameCancellationFee } from "./game-fees";
+export { gameCancellationFee, gameCancellationRefund } from "./game-fees";
 export * from "./group-views";
 export { inviteDetail } from "./invite-views";
 export type { InviteDetail, InviteState } from "./invite-views";

@@ -12,6 +12,7 @@ import {
   isLive,
   isOverdue,
   isPayableAhead,
+  paidBeyond,
   refundCents,
   withdrawsLate,
 } from "./lifecycle";
@@ -127,7 +128,7 @@ export function detailOf(stored: Invite, side: InviteSide, now: number): InviteD
     pix: cents > 0 ? invite.pix : null,
     payNow: cents > 0 && (hasCome || isPayableAhead(invite, now)),
     cancelFeeCents: fee,
-    cancelRefundCents: Math.max(invite.paidCents + invite.claimedCents - fee, 0),
+    cancelRefundCents: paidBeyond(invite, fee),
     cancelIsNoShow,
     withdrawalIsLate: withdrawsLate(invite, now),
     blocked: isBlocked(invite),

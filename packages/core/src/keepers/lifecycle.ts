@@ -46,6 +46,10 @@ export const dueCents = (invite: Invite) => Math.max(invite.owedCents - invite.p
 
 export const refundCents = (invite: Invite) => Math.max(invite.paidCents - invite.owedCents, 0);
 
+/** Of what was paid or is said to be, the part that this fee would not take. */
+export const paidBeyond = (invite: Invite, fee: number) =>
+  Math.max(invite.paidCents + invite.claimedCents - fee, 0);
+
 export const isUnpaid = (invite: Invite) => dueCents(invite) > 0 && invite.payment !== "claimed";
 
 export const monthEndsAt = ({ date, zone }: Invite) =>

@@ -6,7 +6,7 @@ import { adminsOf } from "../people/access";
 import { asOf, engagementOf, nextDeadline } from "./lifecycle";
 import { aboutInvite, keeperNotices } from "./notices";
 import type { Invite, InviteEvent, InviteSide, InviteStep } from "./rows";
-import { changedAlike } from "./weeks";
+import { changedAlike, overdueOfMonth } from "./weeks";
 
 type News = [kind: keyof typeof keeperNotices, to: InviteSide | "both"];
 
@@ -44,15 +44,20 @@ const NEWS: Partial<Record<InviteEvent, News>> = {
 export function tell(ctx: Context, invite: Invite, step: InviteStep, before = invite): void {
   const news = NEWS[step.event];
   if (ctx.guessing || !news) return;
-  // A change to every week of a weekly booking is one question.
+  // A change to every week of a weekly booking is one question, and its month is one debt.
   if (step.event === "changed" && changedAlike(ctx, invite).length > 0) return;
+  const cents =
+    step.event === "overdue" && invite.monthly
+      ? overdueOfMonth(ctx, invite)
+      : (step.cents ?? invite.owedCents);
+  if (cents === null) return;
   const [kind, to] = news;
   const keeper = to === "group" || invite.keeperName === null ? [] : [{ userId: invite.keeperId }];
   const admins = to === "keeper" ? [] : adminsOf(ctx, invite.groupId);
   notify(ctx, [...keeper, ...admins], keeperNotices[kind], {
     ...aboutInvite(invite),
     venueName: invite.venueName,
-    cents: step.cents ?? invite.owedCents,
+    cents,
     ...(step.event === "sent" && invite.weeklyId !== null && { weekly: true as const }),
     ...(step.event === "changed" && {
       ...engagementOf(invite),

@@ -3,6 +3,7 @@ import { pastChatsView } from "../chat/views";
 import { wordingView } from "../overview/inbox";
 import { quinta, when } from "../testing";
 import { withKeepers } from "../testing/hiring";
+import { gameCancellationRefund } from "./game-fees";
 import { gameKeepers, hiringOverview } from "./group-views";
 import { keeperEarnings, keeperToReceive } from "./keeper-views";
 
@@ -44,6 +45,7 @@ it("shows 22,97 to come back everywhere, after 45,93 was prepaid and cancelled l
     cancelFeeCents: 2296,
     cancelRefundCents: 2297,
   });
+  expect(gameCancellationRefund(fc.sight(fc.owner), fc.sessionId)).toBe(2297);
   await fc.tap(fc.owner, "cancelInvite", fc.id);
 
   for (const person of [fc.owner, fc.k1])

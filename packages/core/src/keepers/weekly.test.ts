@@ -167,6 +167,9 @@ it("is paid in one Pix for the games of a month, which are not overdue meanwhile
   expect(fc.db.get("ownerRecords", fc.owner.userId)).toBeUndefined();
   await fc.at("06/06 09:00");
   expect(fc.may(fc.owner)).toMatchObject({ due: true, state: "overdue" });
+  expect(fc.notices("keeper_payment_overdue").map(({ details }) => details.cents)).toEqual([
+    8000, 8000, 8000,
+  ]);
   await fc.settle(fc.k1, "chaseKeeperPayment");
   await fc.settle(fc.owner, "claimKeeperPayment");
   await fc.settle(fc.k1, "confirmKeeperPayment");

@@ -1,7 +1,7 @@
 import { dequal } from "dequal/lite";
 import type { Reader } from "../engine/query";
 import { weekdayOf } from "../schedule/local-time";
-import { engagementOf } from "./lifecycle";
+import { dueCents, engagementOf, isUnpaid } from "./lifecycle";
 import type { Invite } from "./rows";
 import type { WeeklyEngagement } from "./weekly-rows";
 
@@ -30,4 +30,14 @@ export function changedAlike(db: Reader, invite: Invite): Invite[] {
     (other) =>
       other.id !== invite.id && other.change !== null && dequal(weeklyEngagementOf(other), terms),
   );
+}
+
+/** What is unpaid of this game's month, or null while another of its games has yet to fall overdue. */
+export function overdueOfMonth(db: Reader, { weeklyId, date }: Invite): number | null {
+  const unpaid = openWeeks(db, weeklyId ?? "").filter(
+    (week) => week.date.startsWith(date.slice(0, 7)) && isUnpaid(week),
+  );
+  return unpaid.every(({ pastDue }) => pastDue)
+    ? unpaid.reduce((sum, week) => sum + dueCents(week), 0)
+    : null;
 }

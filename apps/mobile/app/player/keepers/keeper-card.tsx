@@ -30,9 +30,12 @@ const oneDecimal = (value: number, language: string) =>
 export function RatingAndPlace({ keeper }: { keeper: Candidate }) {
   const { t, i18n } = useTranslation();
   const stars = averageStars(keeper);
+  const unrated = keeper.yearsInGoal
+    ? t("bookings.profile.yearsOf", { count: keeper.yearsInGoal })
+    : t("keepers.profile.new");
   const rating =
     stars === null
-      ? t("keepers.profile.new")
+      ? unrated
       : `${oneDecimal(stars, i18n.language)} (${t("keepers.profile.ratings", { count: keeper.ratingCount })})`;
   const place =
     keeper.km === null
@@ -120,6 +123,7 @@ export function KeeperCard({
         </View>
         <ChooseButton keeper={keeper} onChoose={onChoose} />
       </View>
+      {keeper.payBefore && <Text variant="caption">{t("bookings.profile.payBefore")}</Text>}
       {percent > 0 && <Text variant="caption">{t("keepers.profile.termShort", { percent })}</Text>}
     </Card>
   );

@@ -1,4 +1,9 @@
-import { cleanText, gameCancellationFee, MAX_REASON_LENGTH } from "@pelada/core";
+import {
+  cleanText,
+  gameCancellationFee,
+  gameCancellationRefund,
+  MAX_REASON_LENGTH,
+} from "@pelada/core";
 import type { Session } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -25,6 +30,7 @@ export function CancelSheet({ frame, game, holiday, onClose, onDone }: Props) {
     holiday ? t("schedule.cancel.reasons.holiday") : "",
   );
   const feeCents = useView(gameCancellationFee, game.id);
+  const refundCents = useView(gameCancellationRefund, game.id);
   const cancel = () => {
     const news = cancelGame(frame.group, game, cleanText(reason), feeCents);
     if (news) onDone(news);
@@ -38,7 +44,7 @@ export function CancelSheet({ frame, game, holiday, onClose, onDone }: Props) {
       onClose={onClose}
       footer={<Button variant="danger" title={t("schedule.cancel.confirm")} onPress={cancel} />}
     >
-      <KeeperFee cents={feeCents} />
+      <KeeperFee cents={feeCents} refundCents={refundCents} />
       <ChoiceChips
         wrap
         hideLabel

@@ -64,15 +64,19 @@ function questionFor(action: PlainAction): string | null {
   return action === "disputeKeeperPayment" ? t("invite.warn.disputeTitle") : null;
 }
 
-function titleOf(
-  action: InviteAction,
-  { invite, amountCents, cancelIsNoShow }: InviteDetail,
-): string {
+function titleOf(action: InviteAction, { invite, cancelIsNoShow }: InviteDetail): string {
   const leaving =
     invite.booking === "accepted" && ["cancelInvite", "withdrawBooking"].includes(action);
   if (leaving && invite.weeklyId && !cancelIsNoShow) return t("keepers.action.skipWeek");
   if (leaving && action === "cancelInvite") return t("keepers.action.cancelBooking");
-  return t(`keepers.action.${action}`, { amount: formatMoney(amountCents) });
+  // With two prices on the table, accepting says which.
+  if (invite.counterCents !== null && ["acceptInvite", "acceptCounterOffer"].includes(action)) {
+    const cents = action === "acceptInvite" ? invite.priceCents : invite.counterCents;
+    return t("keepers.action.acceptCounterOffer", {
+      amount: formatMoney(cents).replace(" ", "\u00a0"),
+    });
+  }
+  return t(`keepers.action.${action}`);
 }
 
 async function takeAction(action: PlainAction, detail: InviteDetail): Promise<void> {

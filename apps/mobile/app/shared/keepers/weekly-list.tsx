@@ -1,5 +1,5 @@
 import { formatMoney, weeklyBookingsOf } from "@pelada/core";
-import type { InviteSide, WeeklyDetail } from "@pelada/core";
+import type { Invite, InviteSide, WeeklyDetail } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +8,8 @@ import { Pill } from "@/component/pill";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
 import { useView } from "@/data/views";
-import { weeklySlots } from "@/locales/dates";
+import { dayAndMonth, weeklySlots } from "@/locales/dates";
+import { useUnreadMessages } from "../chat/use-unread";
 import { otherSideOf } from "./other-side";
 
 export function WeeklyTerms({ detail: { weekly, offer, toDo } }: { detail: WeeklyDetail }) {
@@ -39,6 +40,14 @@ export function WeeklyTerms({ detail: { weekly, offer, toDo } }: { detail: Weekl
   );
 }
 
+/** Its weeks are in no other list, and each has a chat. */
+function Unread({ invite }: { invite: Invite }) {
+  const { t } = useTranslation();
+  const count = useUnreadMessages(invite.id);
+  const text = `${dayAndMonth(invite.date)} · ${t("chat.unread", { count })}`;
+  return count > 0 && <Pill tone="done" icon="chatbubble" text={text} />;
+}
+
 export function WeeklyList({ side }: { side: InviteSide }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -53,6 +62,9 @@ export function WeeklyList({ side }: { side: InviteSide }) {
           onPress={() => navigation.navigate("WeeklyBooking", { weeklyId: detail.weekly.id })}
         >
           <WeeklyTerms detail={detail} />
+          {detail.games.map(({ invite }) => (
+            <Unread key={invite.id} invite={invite} />
+          ))}
         </Card>
       ))}
     </>

@@ -1,5 +1,6 @@
 import { weeklyDetail } from "@pelada/core";
 import type { WeeklyBooking } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -21,6 +22,7 @@ import { WeeklyTerms } from "./weekly-list";
 
 export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: string }>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const detail = useView(weeklyDetail, route.params.weeklyId);
   const loading = useStatus((status) => status.loadingHistory && status.online);
   const header = <Header title={t("bookings.weekly.title")} right={<SyncBadge />} />;
@@ -32,13 +34,22 @@ export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: str
     );
   }
   const { weekly, months, games } = detail;
+  // The games of a later month are not all made yet.
+  const payable = months.filter(({ state, due }, index) => index === 0 || due || state !== "open");
   return (
     <Screen header={header}>
       <Card outline="blue">
         <WeeklyTerms detail={detail} />
         {weekly.active && <Text variant="caption">{t("bookings.weekly.skipHint")}</Text>}
+        <Button
+          small
+          variant="outline"
+          icon="chatbubble-outline"
+          title={t("invite.chat")}
+          onPress={() => navigation.navigate("Invite", { inviteId: weekly.id, tab: "chat" })}
+        />
       </Card>
-      {months.map((month) => (
+      {payable.map((month) => (
         <MonthPayment key={month.month} month={month} />
       ))}
       <BookingList title={t("bookings.weekly.games")} details={games} />

@@ -115,10 +115,18 @@ function terms({ language }: Visit, { keeper }: Shown) {
   const words = KEEPER_WORDS[language];
   const percent = keeper.lateCancelPercent;
   const figures = ["gamesPlayed", "lateWithdrawals", "noShows"] as const;
+  const { gameTypes } = CALL_WORDS[language];
+  const { yearsInGoal, heightCm, pitches, contestedNoShows } = keeper;
   return html`<section class="card">
-    ${keeper.bio && html`<p>${keeper.bio}</p>`} ${row(words.price, formatMoney(keeper.priceCents))}
+    ${keeper.bio && html`<p>${keeper.bio}</p>`}
+    ${yearsInGoal !== null && row(words.years, `${yearsInGoal}`)}
+    ${heightCm !== null && row(words.height, `${heightCm} cm`)}
+    ${pitches.length > 0 && row(words.pitches, pitches.map((pitch) => gameTypes[pitch]).join(", "))}
+    ${row(words.price, formatMoney(keeper.priceCents))}
     ${row(words.term, percent > 0 ? `${percent}%` : words.noFee)}
+    ${keeper.payBefore && note("plain", words.payBefore)}
     ${figures.some((name) => keeper[name] > 0) && figures.map((name) => row(words[name], `${keeper[name]}`))}
+    ${contestedNoShows > 0 && row(words.contestedNoShows, `${contestedNoShows}`)}
   </section>`;
 }
 
