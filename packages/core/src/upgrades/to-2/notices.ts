@@ -10,6 +10,7 @@ const whenAndWhere = ({ date, startTime, venueName }: Invite | Session) => ({
 
 export const notices: Upgrade = {
   rows: {
+    noticeSettings: (settings) => ({ ...settings, mailOff: false }),
     // A game's date, time and venue are a notice's facts only if it cannot have changed since.
     notices(notice, old) {
       const { details, createdAt } = notice;
