@@ -10,7 +10,10 @@ let announcing = Promise.resolve();
 
 /** At every change, since the socket may bring a notice before the system's turn does. */
 function announceIfAway(): void {
-  if (AppState.currentState !== "background") return stopAnnouncing();
+  if (AppState.currentState !== "background") {
+    stopAnnouncing();
+    return;
+  }
   const earlier = announcing;
   announcing = announce()
     .catch(reportCrash)

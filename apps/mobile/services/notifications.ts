@@ -59,7 +59,7 @@ const contentOf = ({ title, body, asks, about }: PhoneNotification) => ({
   ...(asks && { categoryIdentifier: ASKING }),
 });
 
-const idOf = ({ about, at }: Reminder) => `${about.kind}/${about.sessionId}/${at}`;
+const idOf = ({ about, at }: Reminder) => [about.kind, about.sessionId, at].join("/");
 
 async function replaceWith(reminders: readonly Reminder[]): Promise<void> {
   const missing = new Map(reminders.map((reminder) => [idOf(reminder), reminder]));

@@ -29,7 +29,10 @@ type Answer = (game: { groupId: string; sessionId: string }, going: boolean) => 
 
 function follow(navigation: Navigation, answer: Answer, tap: Tap): void {
   const { noticeId, groupId, sessionId, going } = tap;
-  if (noticeId && going === undefined) return navigation.navigate("Notices", { open: noticeId });
+  if (noticeId && going === undefined) {
+    navigation.navigate("Notices", { open: noticeId });
+    return;
+  }
   if (!groupId || !sessionId) return;
   navigation.navigate("Game", { groupId, sessionId });
   if (going !== undefined) answer({ groupId, sessionId }, going);
