@@ -6,6 +6,16 @@ export const pt = {
   unread_other: "{{count}} mensagens novas",
   erased: "Mensagem apagada",
   earlier: "Ver mensagens anteriores",
+  later: "Ver mensagens seguintes",
+  fromHere: "Não lidas",
+  showUnread: "Ver as não lidas",
+  readAll: "Marcar como lidas",
+  delete: {
+    open: "Apagar mensagem",
+    title: "Apagar esta mensagem?",
+    text: "Ela some para todos, e não dá para desfazer.",
+    confirm: "Apagar",
+  },
   empty: "Nenhuma mensagem ainda",
   emptyGroup: "Puxe a resenha. O que você escrever sem sinal sai quando ele voltar.",
   emptyInvite: "Só o goleiro e os admins do grupo leem esta conversa.",
@@ -29,6 +39,7 @@ export const pt = {
   },
   commands: {
     sendMessage: "Mensagem",
+    deleteMessage: "Apagar mensagem",
     readChat: "Ler a conversa",
   },
 };
@@ -41,6 +52,16 @@ export const en: typeof pt = {
   unread_other: "{{count}} new messages",
   erased: "Message deleted",
   earlier: "Show earlier messages",
+  later: "Show later messages",
+  fromHere: "Unread",
+  showUnread: "Go to unread",
+  readAll: "Mark as read",
+  delete: {
+    open: "Delete message",
+    title: "Delete this message?",
+    text: "It goes for everyone, and cannot be brought back.",
+    confirm: "Delete",
+  },
   empty: "No messages yet",
   emptyGroup: "Say hello. Anything you write offline is sent when the signal is back.",
   emptyInvite: "Only the keeper and the group's admins read this chat.",
@@ -64,6 +85,7 @@ export const en: typeof pt = {
   },
   commands: {
     sendMessage: "Message",
+    deleteMessage: "Delete a message",
     readChat: "Read the chat",
   },
 };

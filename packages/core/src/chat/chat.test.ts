@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { MINUTE } from "../engine";
 import { Replica } from "../sync";
 import { quinta, withKeepers } from "../testing";
-import { conversationView, unreadInInvitesView, unreadView } from "./views";
+import { conversationView, openingView, unreadInInvitesView, unreadView } from "./views";
 
 const sightOf = ({ rows, userId }) => ({ db: rows, userId, now: 0 });
 
@@ -144,4 +144,54 @@ it("erases a deleted account's texts and name, also on other phones", async () =
   await backend.service.eraseAccount(p(3).userId);
   const { lines } = conversationView(sightOf(await phone.sync()), groupId, 1);
   expect(lines).toMatchObject([{ text: null, author: null }]);
+});
+
+it.each([-3, 0, 3, 40, 600])(
+  "takes a long queue from a phone whose clock is %i minutes ahead",
+  async (minutes) => {
+    const { p, groupId, message, at, backend } = await chatting();
+    const phone = await p(3).phone();
+    phone.skew = minutes * MINUTE;
+    for (let n = 1; n <= 150; n++) {
+      backend.clock.set(backend.clock.now() + MINUTE / 6);
+      expect(phone.tap("sendMessage", message(groupId, `${n}`))).toBeNull();
+    }
+    await at(backend.clock.now());
+    expect((await phone.sync()).failed).toEqual([]);
+  },
+);
+
+it("opens at the first unread message, with a few drawn and the rest to come", async () => {
+  const { p, groupId, say } = await chatting();
+  for (let n = 1; n <= 70; n++) await say(p(n <= 25 ? 1 : 3), groupId, `${n}`);
+  const sight = sightOf(await p(1).phone());
+  expect(openingView(sight, groupId)).toEqual({ first: 26, from: 25, to: 44 });
+  const { lines, later } = conversationView(sight, groupId, 25, 44);
+  expect([lines[0].text, lines.at(-1).text, later]).toEqual(["25", "44", { from: 25, to: 64 }]);
+  expect(conversationView(sight, groupId, 25, 64).later).toEqual({ from: 25, to: null });
+
+  const after = async (upTo) => {
+    await p(1).do("readChat", { channelId: groupId, upTo });
+    return openingView(sightOf(await p(1).phone()), groupId);
+  };
+  expect([await after(68), await after(70)]).toEqual([{ first: 69, from: 51, to: null }, null]);
+});
+
+it("lets an author delete their message, and an admin anyone's in the group's chat alone", async () => {
+  const { p, k1, groupId, inviteId, message, read } = await chatting();
+  async function deleted(author, channelId, by) {
+    const { id, text } = message(channelId, "Oi");
+    await author.do("sendMessage", { id, channelId, text });
+    return by.try("deleteMessage", { id, channelId });
+  }
+  expect([
+    await deleted(p(3), groupId, p(3)),
+    await deleted(p(3), groupId, p(2)),
+    await deleted(p(3), groupId, p(4)),
+    await deleted(k1, inviteId, k1),
+    await deleted(k1, inviteId, p(1)),
+    await deleted(p(1), inviteId, k1),
+  ]).toEqual([null, null, "not_allowed", null, "not_allowed", "not_allowed"]);
+  expect(await read(p(4), groupId)).toEqual(["P03: null", "P03: null", "P03: Oi"]);
+  expect(await read(p(2), inviteId)).toEqual(["K1: null", "K1: Oi", "P01: Oi"]);
 });

@@ -1,6 +1,5 @@
 import type { Context } from "../engine/context";
 import { byId } from "../engine/query";
-import type { Reader } from "../engine/query";
 import { HOUR } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { holdsSlot } from "../keepers/lifecycle";
@@ -10,13 +9,10 @@ import type { OfGroup } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
 import { notify } from "../notices/notify";
 import { adminsOf } from "../people/access";
-import { markIdOf } from "./rows";
+import { markIdOf, readUpToOf } from "./rows";
 
 /** `readUpTo` is how far its person had read, so a run of unread messages makes one notice. */
 type OfUnread = OfGroup & { inviteId: string; tab: "chat"; readUpTo: number };
-
-const readUpToOf = (db: Reader, channelId: string, userId: string) =>
-  db.get("chatMarks", markIdOf(channelId, userId))?.readUpTo ?? 0;
 
 export const chatNotices = kinds({
   booking_message: kind<OfUnread>({

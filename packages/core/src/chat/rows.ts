@@ -1,4 +1,5 @@
 import { derivedId } from "../engine/ids";
+import type { Reader } from "../engine/query";
 import { isMember, toSelf } from "../engine/table";
 import type { Table, Viewer } from "../engine/table";
 
@@ -26,7 +27,7 @@ export interface Message {
   /** Lets a screen read the latest messages without the rest. */
   page: number;
   authorId: string;
-  /** Null once its author's account is deleted. */
+  /** Null once it, or its author's account, is deleted. */
   text: string | null;
   createdAt: number;
 }
@@ -53,6 +54,9 @@ export const pageOf = (number: number) => Math.floor((number - 1) / PAGE_SIZE);
 
 export const markIdOf = (channelId: string, userId: string) =>
   derivedId("chatMark", channelId, userId);
+
+export const readUpToOf = (db: Reader, channelId: string, userId: string) =>
+  db.get("chatMarks", markIdOf(channelId, userId))?.readUpTo ?? 0;
 
 function takesPart({ keeperId }: Pick<Channel, "keeperId">, viewer: Viewer): boolean {
   return keeperId === null

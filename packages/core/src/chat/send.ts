@@ -3,6 +3,7 @@ import { command } from "../engine/command";
 import type { Context } from "../engine/context";
 import { newRowId, rowId } from "../engine/fields";
 import { byId } from "../engine/query";
+import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { MINUTE } from "../engine/time";
 import { cleanMultilineText } from "../input";
@@ -11,6 +12,7 @@ import { sideOf } from "../keepers/side";
 import { enterGroup, ofGroup } from "../people/access";
 import { whenErased } from "../people/erasure";
 import { membershipIdOf } from "../people/rows";
+import { isAdmin } from "../people/viewer";
 import { tellOfMessage } from "./notices";
 import { markIdOf, pageOf } from "./rows";
 import type { ChatMark } from "./rows";
@@ -64,9 +66,11 @@ function markOf(ctx: Context<string>, channelId: string): ChatMark {
   );
 }
 
-function countAgainstBurst(ctx: Context<string>, channelId: string): void {
+function countAgainstBurst(ctx: Context<string>, channelId: string, writtenAt: number): void {
   const { id, burstFrom, burstCount } = markOf(ctx, channelId);
-  const weight = ctx.now - ctx.actedAt > BURST.withinMs ? WEIGHT.queued : WEIGHT.live;
+  // A signal corrects a phone's clock, so a time still to come was also written without one.
+  const isLive = writtenAt <= ctx.now && ctx.now - writtenAt <= BURST.withinMs;
+  const weight = isLive ? WEIGHT.live : WEIGHT.queued;
   if (ctx.now >= burstFrom + BURST.withinMs) {
     ctx.update("chatMarks", id, { burstFrom: ctx.now, burstCount: weight });
   } else if (burstCount + weight <= BURST.room) {
@@ -85,7 +89,10 @@ export const sendMessage = command({
       .overwrite((text) => cleanMultilineText(text))
       .min(1)
       .max(MAX_MESSAGE_LENGTH),
+    /** By the phone's clock. Unlike `actedAt`, it may be ahead of the server's. */
+    writtenAt: z.number().optional(),
   }),
+  sees: ({ now }) => ({ writtenAt: now }),
   event: "message:send",
   scopes: ({ groupId }, userId) => [groupId, userId],
   reads: (input, userId) => [...reads(input, userId), byId("messages", input.id)],
@@ -94,7 +101,7 @@ export const sendMessage = command({
     const { keeperId, closed } = enterChannel(ctx, input);
     if (closed === "chat_blocked") refuse(closed);
     if (closed) ctx.object(closed);
-    countAgainstBurst(ctx, channelId);
+    countAgainstBurst(ctx, channelId, input.writtenAt ?? ctx.actedAt);
     const channel =
       ctx.get("channels", channelId) ??
       ctx.insert("channels", { id: channelId, groupId, keeperId, ...UNUSED_CHANNEL });
@@ -102,6 +109,29 @@ export const sendMessage = command({
     const place = { groupId, keeperId, channelId, number, page: pageOf(number) };
     ctx.insert("messages", { id, ...place, authorId: ctx.userId, text, createdAt: ctx.now });
     if (keeperId) tellOfMessage(ctx, ctx.need("invites", channelId), number);
+  },
+});
+
+/** A group's admins can delete anyone's message in its chat, and none in an invite's. */
+export function moderates(db: Reader, channelId: string, userId: string): boolean {
+  const me = db.get("memberships", membershipIdOf(channelId, userId));
+  return !!me && isAdmin(me);
+}
+
+export const deleteMessage = command({
+  kind: "record",
+  input: inChannel.extend({ id: rowId }),
+  scopes: ({ groupId }) => [groupId],
+  reads: (input, userId) => [...reads(input, userId), byId("messages", input.id)],
+  run(ctx, input) {
+    enterChannel(ctx, input);
+    const message = ctx.get("messages", input.id);
+    // It may have been deleted while it waited, and then been refused.
+    if (message?.channelId !== input.channelId) return;
+    const { userId } = ctx;
+    if (message.authorId !== userId && !moderates(ctx, input.channelId, userId))
+      refuse("not_allowed");
+    ctx.update("messages", message.id, { text: null });
   },
 });
 

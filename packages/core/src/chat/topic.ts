@@ -1,11 +1,11 @@
 import type { Topic } from "../engine/topic";
 import { tellOfUnread, urgencyFollowsBooking } from "./notices";
 import { channels, chatMarks, messages } from "./rows";
-import { eraseFromChat, readChat, sendMessage } from "./send";
+import { deleteMessage, eraseFromChat, readChat, sendMessage } from "./send";
 
 export const chat = {
   tables: { channels, messages, chatMarks },
-  commands: { sendMessage, readChat },
+  commands: { sendMessage, deleteMessage, readChat },
   reactions: [eraseFromChat, urgencyFollowsBooking],
   timers: [tellOfUnread],
 } satisfies Topic;

@@ -5,17 +5,18 @@ import type { Invite, InviteSide } from "../keepers/rows";
 import { sideOf } from "../keepers/side";
 import { membershipIdOf } from "../people/rows";
 import { displayName } from "../people/views";
-import { markIdOf, pageOf } from "./rows";
+import { pageOf, readUpToOf } from "./rows";
 import type { Message } from "./rows";
+import { moderates } from "./send";
 
 /** Unread messages are counted this far back, which is more than a badge can show. */
 const UNREAD_WITHIN = 120;
-/** More than a screenful: what a conversation opens with, and what "earlier" adds. */
+/** More than a screenful: what a conversation opens with, and what "earlier" or "later" adds. */
 const SHOWN = 20;
 /** Of the chats of closed invites, which pile up for years, only the latest are looked into. */
 const CLOSED_WATCHED = 50;
 
-export interface ChatLine extends Pick<Message, "id" | "text" | "createdAt"> {
+export interface ChatLine extends Pick<Message, "id" | "number" | "text" | "createdAt"> {
   mine: boolean;
   /** Null for a deleted account. To a keeper, every admin speaks as the group. */
   author: string | null;
@@ -23,13 +24,15 @@ export interface ChatLine extends Pick<Message, "id" | "text" | "createdAt"> {
 
 const countOf = (db: Reader, channelId: string) => db.get("channels", channelId)?.count ?? 0;
 
-/** In order, from that number to the latest. Only their pages are read. */
-function messagesFrom(db: Reader, channelId: string, from: number): Message[] {
-  const last = pageOf(countOf(db, channelId));
+/** In order, from one number to another, or to the latest. Only their pages are read. */
+function messagesFrom(db: Reader, channelId: string, from: number, to = Infinity): Message[] {
+  const last = pageOf(Math.min(to, countOf(db, channelId)));
   const messages: Message[] = [];
   for (let page = pageOf(Math.max(from, 1)); page <= last; page++)
     messages.push(...db.where("messages", { channelId, page }));
-  return messages.filter(({ number }) => number >= from).sort((a, b) => a.number - b.number);
+  return messages
+    .filter(({ number }) => number >= from && number <= to)
+    .sort((a, b) => a.number - b.number);
 }
 
 function authorOf({ db, userId }: Sight, { groupId, channelId, keeperId, authorId }: Message) {
@@ -39,8 +42,11 @@ function authorOf({ db, userId }: Sight, { groupId, channelId, keeperId, authorI
   return member ? displayName(member) : null;
 }
 
+export const moderatesView = ({ db, userId }: Sight, channelId: string) =>
+  moderates(db, channelId, userId);
+
 export function unreadView({ db, userId }: Sight, channelId: string) {
-  const readUpTo = db.get("chatMarks", markIdOf(channelId, userId))?.readUpTo ?? 0;
+  const readUpTo = readUpToOf(db, channelId, userId);
   const from = Math.max(readUpTo + 1, countOf(db, channelId) - UNREAD_WITHIN);
   const unread = messagesFrom(db, channelId, from).filter(({ authorId }) => authorId !== userId);
   return { count: unread.length, upTo: unread.at(-1)?.number ?? readUpTo };
@@ -78,22 +84,48 @@ export function pastChatsView({ db, userId, now }: Sight, side: InviteSide): Inv
     .map((invite) => detailOf(invite, side, now));
 }
 
-/** A channel's messages from a number on, or else its latest few. `earlier` is where more begin. */
-export function conversationView(sight: Sight, channelId: string, wanted: number | null) {
+/** Messages from one number to another; a null end takes in whatever comes. */
+function stretchOf(db: Reader, channelId: string, from: number, to: number) {
+  return { from, to: to < countOf(db, channelId) ? to : null };
+}
+
+/** The first unread message, however far back, and those to draw around it. Null if all is read. */
+export function openingView({ db, userId }: Sight, channelId: string) {
+  const [readUpTo, count] = [readUpToOf(db, channelId, userId), countOf(db, channelId)];
+  for (let next = readUpTo + 1; next <= count; next += SHOWN) {
+    const first = messagesFrom(db, channelId, next, next + SHOWN - 1).find(
+      ({ authorId }) => authorId !== userId,
+    )?.number;
+    if (first === undefined) continue;
+    const from = Math.min(first - 1, count - SHOWN + 1);
+    return { first, ...stretchOf(db, channelId, from, from + SHOWN - 1) };
+  }
+  return null;
+}
+
+/** A channel's messages from a number on, or else its latest few, and how to ask for more. */
+export function conversationView(
+  sight: Sight,
+  channelId: string,
+  wanted: number | null,
+  to: number | null = null,
+) {
   const from = wanted ?? countOf(sight.db, channelId) - SHOWN + 1;
-  const messages = messagesFrom(sight.db, channelId, from - 1);
+  const messages = messagesFrom(sight.db, channelId, from - 1, to ?? undefined);
   const hasEarlier = messages[0]?.number === from - 1;
   const authors = new Map<string, string | null>();
   const lines = messages.slice(hasEarlier ? 1 : 0).map((message): ChatLine => {
-    const { id, text, createdAt, authorId } = message;
+    const { id, number, text, createdAt, authorId } = message;
     if (!authors.has(authorId)) authors.set(authorId, authorOf(sight, message));
     return {
       id,
+      number,
       text,
       createdAt,
       mine: authorId === sight.userId,
       author: authors.get(authorId) ?? null,
     };
   });
-  return { lines, from, earlier: hasEarlier ? from - SHOWN : null };
+  const later = to === null ? null : stretchOf(sight.db, channelId, from, to + SHOWN);
+  return { lines, from, earlier: hasEarlier ? from - SHOWN : null, later };
 }

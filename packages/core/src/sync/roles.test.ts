@@ -27,7 +27,7 @@ const WHO_MAY = {
     setWentHome callOffMatch borrowPlayer strikeEvent correctGoal
     judgeTwinGoal takeOverScore endMatch endNight`,
   player: `leaveGroup answerGroupOffer openGroup playInGoal answer checkIn addGuest seeGame markAway cancelAway
-    takeOverName giveNameBack sendMessage readChat`,
+    takeOverName giveNameBack sendMessage deleteMessage readChat`,
   former: `postPixCard claimPixCard`,
   keeper: `acceptInvite declineInvite acceptChange refuseChange withdrawBooking contestNoShow
     confirmKeeperPayment disputeKeeperPayment waiveKeeperPayment replyToRating counterOffer

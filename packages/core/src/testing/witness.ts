@@ -54,6 +54,7 @@ const TRACES: { [Name in CommandName]?: Trace<Name> } = {
   addCharges: (db, { input }) =>
     input.people.every((each) => db.get("charges", extraChargeIdOf(input.key, each.membershipId))),
   sendMessage: (db, { input }) => !!db.get("messages", input.id),
+  deleteMessage: (db, { input }) => !db.get("messages", input.id)?.text,
   startMatch: (db, made) =>
     nightsOf(db, made).some(({ id }) => hasMatch(db, id, made.input.number)),
   recordGoal: (db, made) =>

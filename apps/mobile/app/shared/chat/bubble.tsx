@@ -1,14 +1,17 @@
 import { localDate, localTime } from "@pelada/core";
 import type { ChatLine } from "@pelada/core";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Button } from "@/component/button";
+import { askToConfirm } from "@/component/dialog";
 import { Icon } from "@/component/icon";
+import { IconButton } from "@/component/icon-button";
 import { Text } from "@/component/text";
-import { discardOps, refusalText, retryOps } from "@/data/ops";
+import { act, discardOps, refusalText, retryOps } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
 import { longDate } from "@/locales/dates";
+import type { Shown } from "./shown";
 
 type DayProps = { at: number; after: number | undefined; zone: string };
 
@@ -25,29 +28,96 @@ export const NewDay = memo(function NewDay({ at, after, zone }: DayProps) {
   );
 });
 
-type Props = ChatLine & { unsent: boolean; zone: string };
+/** Room above the line, for the end of what came before. */
+const CONTEXT = 48;
 
-export const Bubble = memo(function Bubble({ mine, author, text, createdAt, unsent, zone }: Props) {
+export function UnreadLine({ onPlaced }: { onPlaced: (y: number) => void }) {
   const { t } = useTranslation();
   return (
     <View
-      testID="message"
-      className={`max-w-[85%] rounded-2xl border px-3 py-1.5 ${mine ? "self-end rounded-br-md border-outline bg-primary-soft" : "self-start rounded-tl-md border-line bg-card"}`}
+      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.y - CONTEXT)}
+      className="flex-row items-center gap-2"
     >
-      {!mine && (
-        <Text variant="label" color="done" numberOfLines={1}>
-          {author ?? t("common.formerPlayer")}
-        </Text>
-      )}
-      <Text selectable color={text === null ? "muted" : "ink"}>
-        {text ?? t("chat.erased")}
+      <View className="h-px flex-1 bg-outline" />
+      <Text variant="label" color="done">
+        {t("chat.fromHere")}
       </Text>
-      <View className="flex-row items-center gap-1 self-end">
-        <Text variant="tiny" color="muted">
-          {unsent ? t("chat.unsent") : localTime(createdAt, zone)}
+      <View className="h-px flex-1 bg-outline" />
+    </View>
+  );
+}
+
+interface Props extends ChatLine {
+  groupId: string;
+  channelId: string;
+  zone: string;
+  shown: Shown;
+  unsent: boolean;
+  deletable: boolean;
+}
+
+/** A tap on one that may be deleted brings out the bin. */
+export const Bubble = memo(function Bubble({
+  groupId,
+  channelId,
+  shown,
+  deletable,
+  ...line
+}: Props) {
+  const { t } = useTranslation();
+  const { id, number, mine, author, text, createdAt, unsent, zone } = line;
+  const [picked, pick] = useState(false);
+  const Frame = deletable ? Pressable : View;
+
+  async function remove() {
+    const sure = await askToConfirm({
+      title: t("chat.delete.title"),
+      text: t("chat.delete.text"),
+      confirm: t("chat.delete.confirm"),
+      danger: true,
+    });
+    pick(false);
+    if (sure) act("deleteMessage", { groupId, channelId, id });
+  }
+
+  return (
+    <View
+      ref={mine ? undefined : (view) => shown.hold(number, view)}
+      collapsable={false}
+      className={`items-center ${mine ? "flex-row-reverse" : "flex-row"}`}
+    >
+      <Frame
+        {...(deletable && {
+          role: "button",
+          "aria-expanded": picked,
+          onPress: () => pick(!picked),
+        })}
+        testID="message"
+        className={`max-w-[85%] rounded-2xl border px-3 py-1.5 ${mine ? "rounded-br-md border-outline bg-primary-soft" : "rounded-tl-md border-line bg-card"} ${deletable ? "active:opacity-70" : ""}`}
+      >
+        {!mine && (
+          <Text variant="label" color="done" numberOfLines={1}>
+            {author ?? t("common.formerPlayer")}
+          </Text>
+        )}
+        <Text selectable color={text === null ? "muted" : "ink"}>
+          {text ?? t("chat.erased")}
         </Text>
-        {mine && <Icon name={unsent ? "time-outline" : "checkmark"} size={14} color="muted" />}
-      </View>
+        <View className="flex-row items-center gap-1 self-end">
+          <Text variant="tiny" color="muted">
+            {unsent ? t("chat.unsent") : localTime(createdAt, zone)}
+          </Text>
+          {mine && <Icon name={unsent ? "time-outline" : "checkmark"} size={14} color="muted" />}
+        </View>
+      </Frame>
+      {picked && deletable && (
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t("chat.delete.open")}
+          onPress={() => void remove()}
+        />
+      )}
     </View>
   );
 });

@@ -1,8 +1,8 @@
-import { conversationView } from "@pelada/core";
-import { Fragment, useState } from "react";
+import { moderatesView } from "@pelada/core";
+import { Fragment } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "@/component/button";
 import { EmptyState } from "@/component/empty-state";
 import { Loading } from "@/component/loading";
@@ -12,11 +12,10 @@ import { useOps } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { KEYBOARD_SCROLLS } from "@/services/keyboard";
-import { Bubble, FailedBubble, NewDay } from "./bubble";
+import { Bubble, FailedBubble, NewDay, UnreadLine } from "./bubble";
 import { Composer } from "./composer";
 import type { ChannelProps } from "./composer";
-import { useScrolling } from "./use-scrolling";
-import { useReadMark } from "./use-unread";
+import { useReading } from "./use-reading";
 
 interface Entry {
   id: string;
@@ -37,37 +36,27 @@ interface Props extends ChannelProps {
 export function Conversation({ zone, cards, closed, empty, ...channel }: Props) {
   const { t } = useTranslation();
   const { groupId, channelId } = channel;
-  // Only the latest few are drawn, until the reader goes back: then the first one is pinned.
-  const [pinned, pin] = useState<number | null>(null);
-  const { lines, from, earlier } = useView(conversationView, channelId, pinned);
-  const { list, props, toEnd, holdPlace } = useScrolling(lines.at(-1)?.id, () => pin(from));
+  const reading = useReading(groupId, channelId);
+  const { lines, line, shown, showEarlier, showLater } = reading;
+  const { list, props, restAt } = reading.scrolling;
+  const moderates = useView(moderatesView, channelId);
   const ops = useOps("sendMessage").filter(({ input }) => input.channelId === channelId);
-  useReadMark(groupId, channelId);
   const loading = useStatus((status) => status.loadingHistory && status.online);
 
-  const since = earlier === null ? 0 : (lines[0]?.createdAt ?? 0);
-  const entries: Entry[] = lines.map((line) => {
-    const unsent = ops.some(({ input, state }) => input.id === line.id && state === "waiting");
-    return {
-      id: line.id,
-      createdAt: line.createdAt,
-      node: <Bubble {...line} unsent={unsent} zone={zone} />,
-    };
+  const since = showEarlier ? (lines[0]?.createdAt ?? 0) : 0;
+  const until = showLater ? (lines.at(-1)?.createdAt ?? 0) : Infinity;
+  const belowLine = lines.find(({ number }) => number === line?.number)?.id;
+  const entries: Entry[] = lines.map((message) => {
+    const { id, createdAt, mine, text } = message;
+    const unsent = ops.some(({ input, state }) => input.id === id && state === "waiting");
+    const deletable = text !== null && (mine || moderates);
+    const place = { groupId, channelId, zone, shown };
+    return { id, createdAt, node: <Bubble {...message} {...place} {...{ unsent, deletable }} /> };
   });
   // Messages keep the server's order even where an unsent one has an earlier time.
-  for (const card of cards.filter(({ createdAt }) => createdAt >= since)) {
+  for (const card of cards.filter(({ createdAt }) => createdAt >= since && createdAt <= until)) {
     const next = entries.findIndex(({ createdAt }) => createdAt > card.createdAt);
     entries.splice(next < 0 ? entries.length : next, 0, card);
-  }
-
-  function showEarlier() {
-    holdPlace();
-    pin(earlier);
-  }
-
-  function showLatest() {
-    pin(null);
-    toEnd();
   }
 
   return (
@@ -79,30 +68,50 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
             {closed}
           </Text>
         ) : (
-          <Composer {...channel} onSent={showLatest} />
+          <Composer {...channel} onSent={reading.onSent} />
         )
       }
     >
-      <ScrollView
-        ref={list}
-        tabIndex={KEYBOARD_SCROLLS}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", gap: 8, padding: 12 }}
-        {...props}
-      >
-        {earlier !== null && (
-          <Button variant="text" title={t("chat.earlier")} onPress={showEarlier} />
-        )}
-        {entries.length + ops.length === 0 &&
-          (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
-        {entries.map(({ id, createdAt, node }, index) => (
-          <Fragment key={id}>
-            <NewDay at={createdAt} after={entries[index - 1]?.createdAt} zone={zone} />
-            {node}
-          </Fragment>
-        ))}
-        {ops.map((op) => op.state === "refused" && <FailedBubble key={op.id} op={op} />)}
-      </ScrollView>
+      <View ref={shown.holdFrame} collapsable={false} className="flex-1">
+        <ScrollView
+          ref={list}
+          tabIndex={KEYBOARD_SCROLLS}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", gap: 8, padding: 12 }}
+          {...props}
+        >
+          {showEarlier && <Button variant="text" title={t("chat.earlier")} onPress={showEarlier} />}
+          {entries.length + ops.length === 0 &&
+            (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
+          {entries.map(({ id, createdAt, node }, index) => (
+            <Fragment key={id}>
+              <NewDay at={createdAt} after={entries[index - 1]?.createdAt} zone={zone} />
+              {id === belowLine && <UnreadLine key={line?.turn} onPlaced={restAt} />}
+              {node}
+            </Fragment>
+          ))}
+          {showLater && <Button variant="text" title={t("chat.later")} onPress={showLater} />}
+          {ops.map((op) => op.state === "refused" && <FailedBubble key={op.id} op={op} />)}
+        </ScrollView>
+      </View>
+      {reading.behind && (
+        <View className="flex-row flex-wrap justify-between bg-primary-soft px-2">
+          <Button
+            small
+            variant="text"
+            color="done"
+            title={t("chat.showUnread")}
+            onPress={reading.showUnread}
+          />
+          <Button
+            small
+            variant="text"
+            color="done"
+            title={t("chat.readAll")}
+            onPress={reading.readAll}
+          />
+        </View>
+      )}
     </Pane>
   );
 }

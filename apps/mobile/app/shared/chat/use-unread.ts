@@ -1,9 +1,5 @@
 import { closedWithUnreadView, unreadInInvitesView, unreadView } from "@pelada/core";
 import type { InviteDetail, InviteSide } from "@pelada/core";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
-import { AppState } from "react-native";
-import { dispatch } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 
@@ -22,21 +18,4 @@ export function useUnreadInInvites(side: InviteSide): number {
 export function useClosedWithUnread(side: InviteSide): InviteDetail[] {
   const details = useView(closedWithUnreadView, side);
   return useOnceLoaded(details.length) > 0 ? details : [];
-}
-
-/** Marks as read whatever arrives while the conversation is on screen. */
-export function useReadMark(groupId: string, channelId: string): void {
-  const { count, upTo } = useView(unreadView, channelId);
-  const unseen = useIsFocused() && count > 0;
-  useEffect(() => {
-    if (!unseen) return;
-    // What arrives while the phone is in a pocket has not been read.
-    const read = () => {
-      if (AppState.currentState !== "background")
-        dispatch("readChat", { groupId, channelId, upTo });
-    };
-    read();
-    const returning = AppState.addEventListener("change", read);
-    return () => returning.remove();
-  }, [unseen, groupId, channelId, upTo]);
 }

@@ -27,6 +27,10 @@ export const chatPlay: Play<typeof chat> = {
         }
       );
     },
+    deleteMessage({ db, dice }) {
+      const message = dice.pick(db.where("messages", {}));
+      return message && { groupId: message.groupId, channelId: message.channelId, id: message.id };
+    },
     readChat(turn) {
       const channel = channelOf(turn);
       return channel && { ...channel, upTo: turn.dice.between(1, 20) };
