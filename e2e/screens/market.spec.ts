@@ -42,7 +42,7 @@ test("a keeper looks for work", async ({ quinta, open }) => {
   await (
     await callFor(fc, { listed: true, choosing: true, sessionId: fc.weekly(0) })
   ).offer(k1, 7000);
-  await look("board/board", shown(page, "Você ofereceu"));
+  await look("board/board", shown(page, "O organizador escolhe"));
   await button(page, "Pedir outro valor").first().click();
   await look("board/offer-sheet", field(page, "Seu preço"));
   await closeSheet(page);

@@ -3,13 +3,13 @@ import type { Context } from "../engine/context";
 import { newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { DAY } from "../engine/time";
+import { DAY, MINUTE } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { townOf, weekSpanOf } from "../keepers/availability";
 import { holdsSlot } from "../keepers/lifecycle";
 import { keeperProfileFields } from "../keepers/profile";
 import { KEEPER_SLOTS } from "../keepers/rows";
-import { needOpenSlot } from "../keepers/sending";
+import { invitesOf, needOpenSlot, soughtUntil } from "../keepers/sending";
 import { notify } from "../notices/notify";
 import { groupCommand, ofGroup } from "../people/access";
 import { gameCommand } from "../schedule/game";
@@ -38,15 +38,16 @@ export const callFields = z.object({
 
 export type CallFields = z.output<typeof callFields>;
 
-function timesOf(game: Session, now: number) {
-  const { date, startsAt, endsAt } = game;
-  return {
-    date,
-    startsAt,
-    endsAt,
-    span: weekSpanOf(game),
-    closesAt: now < startsAt ? startsAt : endsAt,
-  };
+/** A call for a game that lost its keeper outlasts the kick-off, but not so long that little is left to play. */
+const OPEN_INTO_THE_GAME = 30 * MINUTE;
+
+function timesOf(ctx: Context, game: Session) {
+  const { id: sessionId, date, startsAt, endsAt } = game;
+  const closesAt = Math.min(
+    soughtUntil(game, invitesOf(ctx, sessionId, ctx.now)),
+    Math.max(startsAt, ctx.now) + OPEN_INTO_THE_GAME,
+  );
+  return { date, startsAt, endsAt, span: weekSpanOf(game), closesAt };
 }
 
 export function dropOffer(ctx: Context, offer: Offer, why: "offer_passed_over" | "offer_outdated") {
@@ -100,7 +101,7 @@ export const openCall = gameCommand(
       ctx.insert("calls", {
         ...{ id: callId, groupId: group.id, sessionId: game.id, slot },
         ...{ priceCents, choosing, listed, town: townOf(group) },
-        ...timesOf(game, ctx.now),
+        ...timesOf(ctx, game),
         announced: false,
         state: "open",
         openedAt: ctx.now,
@@ -143,7 +144,7 @@ export const callsFollowGame = whenSaved("sessions", (ctx, game, before) => {
       end(ctx, call, "closed");
       continue;
     }
-    ctx.update("calls", call.id, timesOf(game, ctx.now));
+    ctx.update("calls", call.id, timesOf(ctx, game));
     for (const offer of ctx.where("offers", { callId: call.id }))
       dropOffer(ctx, offer, "offer_outdated");
   }

@@ -82,11 +82,12 @@ it("books the chosen offer at its price, and tells each keeper", async () => {
   ))
     expect(breachesOfPrivacy(fc.db, rows, userId)).toEqual([]);
   await call.offer(k1, 7550);
+  await k1.do("editKeeperProfile", { changes: { payBefore: true } });
 
   expect(await call.choose(k1, 7000)).toBe("keeper_price_rose");
   expect(await call.choose(k1, 7550)).toBeNull();
 
-  expect(inviteOf(k1)).toMatchObject({ booking: "accepted", owedCents: 7550, freeUntil: null });
+  expect(inviteOf(k1)).toMatchObject({ booking: "accepted", owedCents: 7550, payBefore: false, freeUntil: null });
   expect([told(k1), told(k2)]).toEqual([["call_won"], ["offer_passed_over"]]);
   expect(fc.db.where("offers", {})).toEqual([]);
 });
@@ -105,6 +106,16 @@ it("holds nobody to a price or a game that they did not see", async () => {
   await fc.at("13/05 20:30");
   await k1.do("takeCall", { ...call.seen, ...(await call.page()).call });
   expect(inviteOf(k1)).toMatchObject({ priceCents: 8000, startTime: "21:00" });
+});
+
+it("keeps a replacement's call open for the game's first half hour", async () => {
+  const { fc, k1, k2, book, tap } = await atTwentyToSeven();
+  await tap(k1, "withdrawBooking", await book(k1));
+  const call = await callFor(fc);
+  await fc.at("13/05 20:29");
+  expect(await call.offer(k2)).toBeNull();
+  await fc.at("13/05 20:30");
+  expect(await call.take(k2)).toBe("call_closed");
 });
 
 it("lists a call for those who play in its city and are free then", async () => {

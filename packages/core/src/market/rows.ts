@@ -1,6 +1,8 @@
+import type { z } from "zod";
 import { derivedId } from "../engine/ids";
 import type { Table } from "../engine/table";
 import type { KeeperProfile, KeeperSlot, WeekSpan } from "../keepers/rows";
+import { publicKeeper } from "../keepers/search";
 
 export const CALL_STATES = ["open", "filled", "closed"] as const;
 export type CallState = (typeof CALL_STATES)[number];
@@ -29,6 +31,11 @@ export interface Call {
   span: WeekSpan;
 }
 
+/** What an offer tells of its keeper. Their terms hold as they were when they offered. */
+export const offerer = publicKeeper.pick({
+  name: true, lateCancelPercent: true, payBefore: true, ratingCount: true, ratingSum: true, gamesPlayed: true, lateWithdrawals: true, noShows: true,
+});
+
 /** A keeper's price for a call. It is removed once it is answered or no longer holds. */
 export interface Offer {
   id: string;
@@ -38,16 +45,7 @@ export interface Offer {
   cents: number;
   offeredAt: number;
   /** Copied, since neither side can read the other's rows. */
-  keeper: Pick<
-    KeeperProfile,
-    | "name"
-    | "lateCancelPercent"
-    | "ratingCount"
-    | "ratingSum"
-    | "gamesPlayed"
-    | "lateWithdrawals"
-    | "noShows"
-  >;
+  keeper: z.output<typeof offerer>;
   groupName: string;
   date: string;
   startTime: string;

@@ -25,7 +25,7 @@ import type { Group } from "../people/rows";
 import type { Session } from "../schedule/rows";
 import { callFields, dropOffer } from "./calling";
 import { marketNotices } from "./notices";
-import { offerIdOf, stateOf } from "./rows";
+import { offerer, offerIdOf, stateOf } from "./rows";
 import type { Call } from "./rows";
 
 declare module "../engine/refusal" {
@@ -83,6 +83,7 @@ const keeperReads = ({ callId }: { callId: string }, keeperId: string) => [
   query("ownerBlocks", { keeperId }),
   query("offers", { keeperId }),
   query("offers", { callId }),
+  query("outsideBookings", { keeperId, closed: false }),
   query("invites", { keeperId, booking: "accepted" }),
   query("invites", { keeperId, booking: "sent" }),
 ];
@@ -102,7 +103,7 @@ function answerCall(ctx: Context<string>, seen: z.output<z.ZodObject<typeof game
   return { opening, keeper };
 }
 
-type Terms = Pick<Invite, "priceCents"> & Partial<Pick<Invite, "freeUntil" | "lateCancelPercent">>;
+type Terms = Pick<Invite, "priceCents"> & Partial<Pick<Invite, "freeUntil" | "lateCancelPercent" | "payBefore">>;
 
 const ONE_GAME = { weeklyId: null, monthly: false };
 
@@ -153,27 +154,10 @@ export const offerOnCall = command({
     const { opening, keeper } = answerCall(ctx, { callId, ...seen });
     const { group, game } = opening;
     const id = offerIdOf(callId, keeper.id);
-    const {
-      name,
-      lateCancelPercent,
-      ratingCount,
-      ratingSum,
-      gamesPlayed,
-      lateWithdrawals,
-      noShows,
-    } = keeper;
     const { date, startTime, venueName, startsAt, endsAt } = game;
     const offer = {
       ...{ id, callId, groupId: group.id, keeperId: keeper.id, cents, offeredAt: ctx.now },
-      keeper: {
-        name,
-        lateCancelPercent,
-        ratingCount,
-        ratingSum,
-        gamesPlayed,
-        lateWithdrawals,
-        noShows,
-      },
+      keeper: offerer.parse(keeper),
       ...{ groupName: group.name, date, startTime, venueName, startsAt, endsAt },
     };
     const earlier = ctx.get("offers", id);
@@ -224,7 +208,7 @@ export const acceptOffer = groupCommand(
         refuse("keepers_unavailable");
       const invite = book(ctx, opening, keeper, {
         priceCents,
-        lateCancelPercent: offered.lateCancelPercent,
+        lateCancelPercent: offered.lateCancelPercent, payBefore: offered.payBefore,
       });
       const facts = { ...aboutInvite(invite), venueName: invite.venueName, cents: priceCents };
       notify(ctx, [{ userId: keeperId }], marketNotices.call_won, facts);

@@ -4,6 +4,7 @@ import { MINUTE } from "../engine/time";
 import { isOnTrial } from "../keepers/lifecycle";
 import { localDate } from "../schedule/local-time";
 import type { CallFields } from "./calling";
+import { marketNotices } from "./notices";
 import { stateOf } from "./rows";
 import type { Call, Offer } from "./rows";
 import { RELEASE_WITHIN_MIN } from "./taking";
@@ -53,6 +54,14 @@ export function usualCall({ db }: Sight, groupId: string): CallFields {
     .filter(({ acceptedAt }) => acceptedAt !== null)
     .sort((a, b) => b.sentAt - a.sentAt);
   return { priceCents: hire?.priceCents ?? FIRST_PRICE_CENTS, choosing: false, listed: false };
+}
+
+/** The notices that an open board makes needless. */
+export function unseenCallNotices({ db, userId }: Sight): string[] {
+  return db
+    .where("notices", { userId, kind: marketNotices.call_listed.name })
+    .filter(({ seenAt }) => seenAt === null)
+    .map(({ id }) => id);
 }
 
 export const todayIn = ({ now }: Sight, zone: string) => localDate(now, zone);

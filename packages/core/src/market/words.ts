@@ -14,5 +14,5 @@ export function callHeadline(call: Summed, today: string, language: Language): s
     NEAR[language][[today, addDays(today, 1)].indexOf(date)] ?? DATE_WORDS[language].longDate(date);
   const time =
     language === "pt" ? startTime.replace(/^0?(\d+):(?:00|(\d\d))$/, "$1h$2") : startTime;
-  return `${day} ${time}, ${venueName}, ${formatMoney(priceCents).replace(/,00$/, "")}`;
+  return `${day} ${time}, ${venueName}, ${formatMoney(priceCents).replace(/,00$/, "").replace(" ", "\u00a0")}`;
 }

@@ -1,6 +1,7 @@
-import { citiesOf, ownKeeperProfile, ownOffers } from "@pelada/core";
+import { citiesOf, ownKeeperProfile, ownOffers, unseenCallNotices } from "@pelada/core";
 import type { KeeperProfile, PublicCall } from "@pelada/core";
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
@@ -11,10 +12,11 @@ import { Loading } from "@/component/loading";
 import { Screen } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
-import { useCallBoard } from "@/data/keeper-search";
+import { refreshBoard, useCallBoard } from "@/data/keeper-search";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { dateAndTime } from "@/locales/dates";
+import { markSeen } from "@/app/shared/notices/open-notice";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { NoProfile } from "../profile/no-profile";
 import { CallCard, OwnOffer } from "./call-card";
@@ -26,6 +28,13 @@ function Calls({ profile }: { profile: KeeperProfile }) {
   const { data, isError, refetch } = useCallBoard();
   const offers = useView(ownOffers);
   const [pricing, setPricing] = useState<PublicCall | null>(null);
+  const onShow = useIsFocused();
+  const news = useView(unseenCallNotices);
+  useEffect(() => {
+    if (!onShow || news.length === 0) return;
+    refreshBoard();
+    markSeen(news);
+  }, [onShow, news]);
   const calls = data?.calls ?? [];
   const elsewhere = offers.filter(({ callId }) => !calls.some(({ id }) => id === callId));
   const cities = citiesOf(profile)

@@ -45,9 +45,10 @@ function Tag({
       className="absolute -ml-9 -mt-[22px] h-11 w-[72px] items-center justify-center active:opacity-60"
       style={{ left: `${x}%`, top: `${y}%` }}
     >
-      <View className={`max-w-full rounded-full border border-white px-1 py-0.5 ${fill}`}>
-        <Text variant="tiny" color="white" numberOfLines={1}>
-          {count > 1 ? t("market.search.spot", { count }) : amount}
+      <View className={`max-w-full flex-row items-center gap-1 rounded-full border border-white px-1 py-0.5 ${fill}`}>
+{count > 1 && <Icon name="people" size={14} color="white" />}
+        <Text variant="tiny" color="white" numberOfLines={1} className="shrink">
+          {count > 1 ? count : amount}
         </Text>
       </View>
     </Pressable>
@@ -72,6 +73,12 @@ export function KeeperPlot({ placed, venueName, onOpen }: Props) {
       aria-label={t("keepers.find.map")}
       className="w-full max-w-md gap-1 self-center"
     >
+      <View className="flex-row items-center gap-2">
+        <View className="h-2 border-x border-b border-ink" style={{ width: `${EDGE / RINGS}%` }} />
+        <Text variant="caption" color="ink" numberOfLines={1} className="flex-1">
+          {t("market.search.scale", { km, venue: venueName })}
+        </Text>
+      </View>
       <View className="aspect-square overflow-hidden rounded-2xl border border-line bg-mint">
         <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100">
           <G fill="none" stroke={colors.steel} strokeWidth={0.3}>
@@ -98,12 +105,6 @@ export function KeeperPlot({ placed, venueName, onOpen }: Props) {
             }
           />
         ))}
-      </View>
-      <View className="flex-row items-center gap-2">
-        <View className="h-2 border-x border-b border-ink" style={{ width: `${EDGE / RINGS}%` }} />
-        <Text variant="caption" color="ink" className="flex-1">
-          {t("market.search.scale", { km, venue: venueName })}
-        </Text>
       </View>
       {crowd && (
         <Sheet flush title={t("market.search.spotTitle")} onClose={() => setCrowd(null)}>

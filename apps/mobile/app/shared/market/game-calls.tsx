@@ -31,7 +31,7 @@ function CallRow({
     <View className="flex-row items-center rounded-xl bg-mint py-1 pl-3">
       <View className="flex-1">
         <Text variant="label" color="going">
-          {t("market.call.open", { amount: formatMoney(call.priceCents) })}
+          {t("market.call.open", { amount: formatMoney(call.priceCents).replace(" ", "\u00a0") })}
         </Text>
         <Text variant="caption">{terms.filter(Boolean).join(" · ")}</Text>
       </View>

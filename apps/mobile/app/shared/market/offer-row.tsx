@@ -23,6 +23,7 @@ export function OfferRow({ offer }: { offer: Offer }) {
     ...(["lateWithdrawals", "noShows"] as const).map(
       (mark) => keeper[mark] > 0 && `${t(`keepers.profile.${mark}`)}: ${keeper[mark]}`,
     ),
+    keeper.payBefore && t("bookings.profile.payBefore"),
     percent > 0 && t("keepers.profile.termShort", { percent }),
   ];
 
