@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { appendFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { groupIdOf } from "@pelada/core";
-import { foundQuinta, Person, QUINTA_FC } from "@pelada/core/testing";
+import { groupIdOf, keeperPagePath } from "@pelada/core";
+import { foundQuinta, keeperFields, Person, QUINTA_FC } from "@pelada/core/testing";
 import { execa } from "execa";
 import { describe, expect, inject, onTestFinished, test, vi } from "vitest";
 import { Browser } from "../testing/browser";
@@ -19,7 +19,7 @@ const ENDED = {
   token: 401,
   link: 404,
   calendar: 404,
-  pages: [404, 404],
+  pages: [404, 404, 404],
   message: false,
 };
 const KEPT = { token: 200, link: 200, calendar: 200, page: 200 };
@@ -49,7 +49,9 @@ async function story() {
     await server.signIn(fc.p(2).contact),
     await server.signIn(fc.p(3).contact),
   ];
-  const [keptKey, oldKey] = [randomUUID(), randomUUID()];
+  const [keptKey, oldKey, pageKey] = [randomUUID(), randomUUID(), randomUUID()];
+  await fc.p(2).do("saveKeeperProfile", keeperFields("P02"));
+  await fc.p(2).do("setKeeperPage", { key: pageKey });
   await fc.p(1).do("setCalendarKey", { key: keptKey });
   await fc.p(2).do("setCalendarKey", { key: oldKey });
   await fc
@@ -65,6 +67,7 @@ async function story() {
     async revoke() {
       await fc.p(1).do("replaceInviteLink");
       await fc.p(2).do("setCalendarKey", { key: randomUUID() });
+      await fc.p(2).do("setKeeperPage", { key: null });
       await other.owner.do("replaceListLink", { key: randomUUID() });
       await other.owner.do("freeName", { membershipId: other.ids["Zé"] });
       await signsOut.call("POST", "/auth/sign-out");
@@ -78,6 +81,7 @@ async function story() {
       pages: [
         await status(list),
         await status(ended),
+        await status(keeperPagePath(pageKey)),
         ...(await server.database.query('table "heldNames"')),
       ],
       message: JSON.stringify(await server.database.query("table messages")).includes("Azul"),

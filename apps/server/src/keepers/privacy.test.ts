@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { OP_EVENTS } from "@pelada/core";
-import { foundQuinta, requestOf, withKeepers } from "@pelada/core/testing";
+import { callFor, foundQuinta, requestOf, withKeepers } from "@pelada/core/testing";
 import { io } from "socket.io-client";
 import { afterEach, expect, it } from "vitest";
 import { startTestServer } from "../testing/test-server";
@@ -20,6 +20,7 @@ async function listener(server, fc, person, keeperIds) {
   await new Promise((connected) => socket.once("connect", connected));
   const paths = [
     "/me",
+    "/marketplace/calls",
     `/invites/${fc.inviteCode}`,
     `/marketplace/keepers?sessionId=${fc.sessionId}&sort=distance`,
     ...keeperIds.map((id) => `/marketplace/reviews?groupId=${fc.groupId}&keeperId=${id}`),
@@ -68,6 +69,11 @@ it("tells nobody a contact, an exact position, an unrevealed key or someone else
   await say(fc.p(1), refused, "só para o K2");
   await say(fc.p(1), fc.groupId, "só para o grupo");
   await tap(k2, "declineInvite", refused);
+  const unlisted = await callFor(fc, { sessionId: fc.weekly(2) });
+  const listed = await callFor(fc, { sessionId: fc.weekly(3), listed: true });
+  await listed.offer(k3, 987_654);
+  const pageKey = randomUUID();
+  await k3.do("setKeeperPage", { key: pageKey });
   await askAll();
   expect(admin.text()).not.toContain("pix.k1");
 
@@ -85,16 +91,22 @@ it("tells nobody a contact, an exact position, an unrevealed key or someone else
     /pix\.k1@example\.com.*só entre nós|só entre nós.*pix\.k1@example\.com/,
   );
   expect(declined.text()).toContain("só para o K2");
+  expect(declined.text()).toContain(listed.callId);
+  expect(admin.text()).toContain('"cents":987654');
   expect(player.text()).toContain("só para o grupo");
   await expect.poll(() => declined.text()).toContain('["changed"');
 
   for (const { person, text } of listeners) {
     const others = [...fc.people, k1, k2, k3, visitor].filter((each) => each !== person);
     for (const { contact } of others) expect(text()).not.toContain(`"${contact}`);
+    expect(text()).not.toContain(pageKey);
     expect(text()).not.toMatch(/23\.511|46\.724|pix\.k3/);
   }
   for (const { text } of [stranger, player, declined])
     expect(text()).not.toMatch(/pix\.k1|só entre nós/);
+  for (const { text } of [stranger, player, declined])
+    expect(text()).not.toMatch(new RegExp(`${unlisted.callId}|"cents":987654`));
+  for (const { text } of [stranger, player]) expect(text()).not.toContain(listed.callId);
   for (const { text } of [stranger, player]) expect(text()).not.toContain("só para o K2");
   for (const { text } of [stranger, player, admin]) expect(text()).not.toContain("pix.k2");
   for (const { text } of [stranger, declined])

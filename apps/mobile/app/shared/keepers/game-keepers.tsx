@@ -23,7 +23,7 @@ type SlotProps = { keepers: Keepers; standing: SlotStanding; sending: boolean };
 
 function Slot({ keepers, standing, sending }: SlotProps) {
   const { t } = useTranslation();
-  const { slot, booked, waiting, lost, calledOff, nobodyCame } = standing;
+  const { booked, waiting, lost, calledOff, nobodyCame } = standing;
   if (booked)
     return (
       <>
