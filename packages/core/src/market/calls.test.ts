@@ -87,7 +87,12 @@ it("books the chosen offer at its price, and tells each keeper", async () => {
   expect(await call.choose(k1, 7000)).toBe("keeper_price_rose");
   expect(await call.choose(k1, 7550)).toBeNull();
 
-  expect(inviteOf(k1)).toMatchObject({ booking: "accepted", owedCents: 7550, payBefore: false, freeUntil: null });
+  expect(inviteOf(k1)).toMatchObject({
+    booking: "accepted",
+    owedCents: 7550,
+    payBefore: false,
+    freeUntil: null,
+  });
   expect([told(k1), told(k2)]).toEqual([["call_won"], ["offer_passed_over"]]);
   expect(fc.db.where("offers", {})).toEqual([]);
 });
@@ -137,12 +142,10 @@ it("lists a call for those who play in its city and are free then", async () => 
 
   expect([k1, visitor].map(board)).toEqual([[callId], [callId]]);
   expect([k2, away, mornings, fc.p(3)].flatMap(board)).toEqual([]);
-  await fc
-    .p(1)
-    .do("inviteKeepers", {
-      slot: 1,
-      keepers: [{ keeperId: visitor.userId, priceSeenCents: 4590 }],
-    });
+  await fc.p(1).do("inviteKeepers", {
+    slot: 1,
+    keepers: [{ keeperId: visitor.userId, priceSeenCents: 4590 }],
+  });
 });
 
 it("leaves nothing of a keeper who deletes their account", async () => {

@@ -33,7 +33,14 @@ export interface Call {
 
 /** What an offer tells of its keeper. Their terms hold as they were when they offered. */
 export const offerer = publicKeeper.pick({
-  name: true, lateCancelPercent: true, payBefore: true, ratingCount: true, ratingSum: true, gamesPlayed: true, lateWithdrawals: true, noShows: true,
+  name: true,
+  lateCancelPercent: true,
+  payBefore: true,
+  ratingCount: true,
+  ratingSum: true,
+  gamesPlayed: true,
+  lateWithdrawals: true,
+  noShows: true,
 });
 
 /** A keeper's price for a call. It is removed once it is answered or no longer holds. */

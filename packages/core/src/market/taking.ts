@@ -103,7 +103,8 @@ function answerCall(ctx: Context<string>, seen: z.output<z.ZodObject<typeof game
   return { opening, keeper };
 }
 
-type Terms = Pick<Invite, "priceCents"> & Partial<Pick<Invite, "freeUntil" | "lateCancelPercent" | "payBefore">>;
+type Terms = Pick<Invite, "priceCents"> &
+  Partial<Pick<Invite, "freeUntil" | "lateCancelPercent" | "payBefore">>;
 
 const ONE_GAME = { weeklyId: null, monthly: false };
 
@@ -208,7 +209,8 @@ export const acceptOffer = groupCommand(
         refuse("keepers_unavailable");
       const invite = book(ctx, opening, keeper, {
         priceCents,
-        lateCancelPercent: offered.lateCancelPercent, payBefore: offered.payBefore,
+        lateCancelPercent: offered.lateCancelPercent,
+        payBefore: offered.payBefore,
       });
       const facts = { ...aboutInvite(invite), venueName: invite.venueName, cents: priceCents };
       notify(ctx, [{ userId: keeperId }], marketNotices.call_won, facts);

@@ -45,8 +45,10 @@ function Tag({
       className="absolute -ml-9 -mt-[22px] h-11 w-[72px] items-center justify-center active:opacity-60"
       style={{ left: `${x}%`, top: `${y}%` }}
     >
-      <View className={`max-w-full flex-row items-center gap-1 rounded-full border border-white px-1 py-0.5 ${fill}`}>
-{count > 1 && <Icon name="people" size={14} color="white" />}
+      <View
+        className={`max-w-full flex-row items-center gap-1 rounded-full border border-white px-1 py-0.5 ${fill}`}
+      >
+        {count > 1 && <Icon name="people" size={14} color="white" />}
         <Text variant="tiny" color="white" numberOfLines={1} className="shrink">
           {count > 1 ? count : amount}
         </Text>
