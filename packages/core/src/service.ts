@@ -1,5 +1,6 @@
 import { byId, query } from "./engine/query";
 import { RowSet } from "./engine/row-set";
+import { endPayLinksOf } from "./links/person-links";
 import { deleteAbandonedGroups, eraseAccount } from "./overview/erasure";
 import { invitePreview } from "./overview/invite-preview";
 import { newInviteCode } from "./people/invite";
@@ -58,9 +59,23 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [(ctx) => ctx.update("keeperProfiles", userId, { pageKey: null })],
       }),
 
-    /** Ends a held name or a personal link, or gives a group's games new links from `key`. */
+    /** For someone who gave up a contact, where any of them may have been sent. */
+    endPayLinksOf: (userId: string) =>
+      path.perform({
+        seed: userId,
+        userId,
+        scopes: [userId],
+        reads: [query("memberships", { userId })],
+        phases: [(ctx) => endPayLinksOf(ctx, userId)],
+      }),
+
+    /** Ends a held name, a personal link or a call, or gives a group's games new links from `key`. */
     endPageWay: (
-      row: { table: "listLinks" | "heldNames" | "personLinks"; id: string; groupId: string },
+      row: {
+        table: "listLinks" | "heldNames" | "personLinks" | "calls";
+        id: string;
+        groupId: string;
+      },
       key: string,
     ) =>
       path.perform({
@@ -71,6 +86,7 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [
           (ctx) => {
             if (row.table === "listLinks") ctx.update(row.table, row.id, { key, replaced: {} });
+            else if (row.table === "calls") ctx.update(row.table, row.id, { closesAt: ctx.now });
             else ctx.remove(row.table, row.id);
           },
         ],

@@ -7,6 +7,7 @@ const WAYS = {
   listLinks: ({ key, replaced }: Rows["listLinks"]) => [key, ...Object.values(replaced).sort()],
   heldNames: ({ id, browser, since }: Rows["heldNames"]) => [id, browser, since],
   personLinks: ({ id }: Rows["personLinks"]) => [id],
+  calls: ({ id, state }: Rows["calls"]) => [id, state],
 };
 
 type WayTable = keyof typeof WAYS;
@@ -22,7 +23,8 @@ export function pageWayOf(table: WayTable, row: object): string {
 export async function pageWays(database: Connection) {
   const ways = [];
   for (const table of Object.keys(WAYS) as WayTable[]) {
-    for (const row of await database.query<{ id: string; groupId?: string }>(`table "${table}"`)) {
+    const open = `select * from "${table}" ${table === "calls" ? "where state = 'open'" : ""}`;
+    for (const row of await database.query<{ id: string; groupId?: string }>(open)) {
       ways.push({ table, id: row.id, groupId: row.groupId ?? row.id, way: pageWayOf(table, row) });
     }
   }

@@ -8,6 +8,7 @@ import type { Database, Place } from "../database/database";
 import { syncFolder, unlessMissing } from "../database/disk";
 import { clusterIn, openCluster } from "../database/embedded";
 import { lockFolder } from "../database/folder-lock";
+import { endAllMessageLinks } from "../notices/message-links";
 import { reasonOf, StartupError } from "../startup-error";
 import { beginEpoch } from "../sync/epoch";
 import { createSync } from "../sync/service";
@@ -101,6 +102,7 @@ export async function restore(
 
       const sync = await createSync({ database: backup, clock, settings: { localBilling: false } });
       const doubtful = recorded ? [] : await unconfirmed(backup, dataDir);
+      if (!recorded) await endAllMessageLinks(backup);
       await revokeAgain({ database: backup, sync, clock }, [...revocations, ...doubtful]);
       if (databaseUrl) {
         await moveToPostgres(backup, place);

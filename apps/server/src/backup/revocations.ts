@@ -72,7 +72,7 @@ export function rememberIn({ dataDir, databaseUrl }: Place): Remember {
   };
 }
 
-/** The links, held names, calendar addresses and keepers' pages that a commit ends. */
+/** The links, held names, calls, calendar addresses and keepers' pages that a commit ends. */
 export function revokedBy({ changes, userId }: Commit): Revocation[] {
   const revoked: Revocation[] = [];
   for (const { table, id, before, after } of changes) {

@@ -3,6 +3,7 @@ import type { SyncService } from "@pelada/core";
 import type { Clock } from "../clock";
 import type { Connection } from "../database/database";
 import { digest } from "../digest";
+import { endAllMessageLinks } from "../notices/message-links";
 import { closeAccount } from "../sign-in/accounts";
 import { addressesOf } from "../sign-in/contacts";
 import { endOldContacts } from "./old-contacts";
@@ -78,7 +79,7 @@ export async function afterForeignRestore(restored: Restored, dataDir: string): 
   const personal = (await waysIn(restored.database)).filter(
     ({ kind }) => kind === "token" || kind === "calendar",
   );
-  await restored.database.query('delete from "messageLinks"');
+  await endAllMessageLinks(restored.database);
   await revokeAgain(restored, [...(await readRevocations(dataDir)).revocations, ...personal]);
 }
 

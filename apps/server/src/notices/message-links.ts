@@ -44,6 +44,11 @@ export async function endMessageLinks({ orm }: Connection, userId: string): Prom
   await orm.delete(messageLinks).where(eq(messageLinks.userId, userId));
 }
 
+/** After a restore that cannot tell which of them had been ended. */
+export async function endAllMessageLinks({ orm }: Connection): Promise<void> {
+  await orm.delete(messageLinks);
+}
+
 export async function forgetOldMessageLinks({ orm }: Connection, now: number): Promise<void> {
   await orm.delete(messageLinks).where(lt(messageLinks.sentAt, now - WORKS_FOR.stop));
 }

@@ -2,7 +2,7 @@ import formBody from "@fastify/formbody";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { html } from "hono/html";
 import { z } from "zod";
-import { ApiError, MINUTE, PAGES_ROOT, type RateLimit } from "@pelada/core";
+import { ApiError, HOUR, MINUTE, PAGES_ROOT, type RateLimit } from "@pelada/core";
 import { addressOf, type App } from "../http/app";
 import { noteError } from "../http/errors";
 import { createTally } from "../sync/pace";
@@ -15,6 +15,8 @@ import { errorText, WORDS } from "./words";
 export const PAGE_LIMITS = {
   opened: { max: 600, windowMs: MINUTE },
   posted: { max: 120, windowMs: MINUTE },
+  /** For one person, from any address: each change is stored, and most need no account. */
+  changed: { max: 30, windowMs: HOUR },
 } satisfies Record<string, RateLimit>;
 
 const FORM_LIMIT_BYTES = 16 * 1024;
@@ -56,6 +58,7 @@ function troublePage(error: FastifyError, request: FastifyRequest, reply: Fastif
 export async function addPages(app: App, parts: PageParts, routes: PageRoute[]): Promise<void> {
   const opened = createTally(parts.clock, PAGE_LIMITS.opened);
   const posted = createTally(parts.clock, PAGE_LIMITS.posted);
+  const changed = createTally(parts.clock, PAGE_LIMITS.changed);
 
   async function send(request: FastifyRequest, reply: FastifyReply, answer: Answer) {
     reply.headers(PAGE_HEADERS);
@@ -98,7 +101,7 @@ export async function addPages(app: App, parts: PageParts, routes: PageRoute[]):
           url: route.path,
           schema: { hide: true },
           async handler(request, reply) {
-            const visit = await visitOf(parts, request, reply);
+            const visit = await visitOf(parts, changed, request, reply);
             const answer = request.method === "POST" ? submit(route, visit) : route.show(visit);
             return send(request, reply, await answer);
           },

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { ApiError } from "@pelada/core";
-import type { CommandName, InputOf, Language, SyncService } from "@pelada/core";
+import type { CommandName, InputOf, Language, Refusal, SyncService } from "@pelada/core";
 import { digest } from "../digest";
 import { addressOf } from "../http/app";
 import { findBearer, renewToken } from "../sign-in/accounts";
 import type { CodeParts } from "../sign-in/codes";
 import type { Credentials } from "../sign-in/credentials";
+import type { Tally } from "../sync/pace";
 import type { Page } from "./frame";
 
 export interface PageParts extends CodeParts {
@@ -45,8 +46,24 @@ async function signedInUser(parts: PageParts, request: FastifyRequest, reply: Fa
   }
 }
 
+/** What is refused does not count, or asking for someone's name would use up their changes. */
+async function counted(changed: Tally, actor: string, change: () => Promise<Refusal | null>) {
+  const retryAfterSeconds = Math.ceil(changed.waitMs(actor) / 1000);
+  if (retryAfterSeconds > 0) throw new ApiError({ error: "rate_limited", retryAfterSeconds });
+  const refusal = await change();
+  if (!refusal) changed.add(actor, 1);
+  return refusal;
+}
+
+type Errand = Parameters<SyncService["attempt"]>[0] & { userId: string };
+
 /** One request for a page: who asks, and what the page can do for them. */
-export async function visitOf(parts: PageParts, request: FastifyRequest, reply: FastifyReply) {
+export async function visitOf(
+  parts: PageParts,
+  changed: Tally,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
   const sent = parts.credentials.browserKey(request.headers);
   // A form gives no new key: another site's form comes with no cookies, and would replace the old.
   const key = sent ?? (request.method === "POST" ? null : randomUUID());
@@ -67,10 +84,14 @@ export async function visitOf(parts: PageParts, request: FastifyRequest, reply: 
     seal: key ? digest(`form ${key}`) : "",
     userId: await signedInUser(parts, request, reply),
     /** Runs one of core's commands. Gives its refusal, or null. */
-    async act<Name extends CommandName>(userId: string, command: Name, input: InputOf<Name>) {
+    act<Name extends CommandName>(userId: string, command: Name, input: InputOf<Name>) {
       const op = { id: randomUUID(), command, input, actedAt: parts.clock() };
-      const [result] = await parts.sync.push(userId, [op]);
-      return result?.refusal ?? null;
+      return counted(changed, userId, async () => {
+        const [result] = await parts.sync.push(userId, [op]);
+        return result?.refusal ?? null;
+      });
     },
+    /** The same for one of core's errands. */
+    attempt: (errand: Errand) => counted(changed, errand.userId, () => parts.sync.attempt(errand)),
   };
 }

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { ApiError, channelSchema, meAnswerSchema, verifyRequestSchema } from "@pelada/core";
+import type { SyncService } from "@pelada/core";
 import type { Remember } from "../backup/revocations";
 import type { Connection } from "../database/database";
 import type { App } from "../http/app";
@@ -13,10 +14,10 @@ import { asMe, markOf, putContact, readAccount } from "./contacts";
 
 export function addContactRoutes(
   app: App,
-  parts: CodeParts & { remember: Remember },
+  parts: CodeParts & { remember: Remember; game: Pick<SyncService, "endPayLinksOf"> },
   askerOf: (request: FastifyRequest) => Asker,
 ): void {
-  const { database, clock, senders, remember } = parts;
+  const { database, clock, senders, remember, game } = parts;
 
   async function change(tx: Connection, id: string, to: Parameters<typeof putContact>[2]) {
     const account = await readAccount(tx, id);
@@ -34,6 +35,7 @@ export function addContactRoutes(
   /** After the commit: the record of a change that failed would end a contact that is still theirs. */
   async function recorded({ me, ended }: Awaited<ReturnType<typeof change>>) {
     await remember(ended);
+    if (ended.length > 0) await game.endPayLinksOf(me.id);
     return me;
   }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { MINUTE, SIGN_IN_LIMITS } from "@pelada/core";
 import { foundQuinta } from "@pelada/core/testing";
 import { expect, onTestFinished, test } from "vitest";
@@ -76,6 +77,10 @@ test("urgent news goes to the phone and reminders to the address, whose links en
   await set(player, PHONE);
   await fc.at("11/05 09:00");
   await fc.p(1).do("nudgeSilent");
+  await fc.p(1).do("addCharges", {
+    ...{ key: randomUUID(), description: "Churrasco", date: "2027-05-11" },
+    people: [{ membershipId: fc.p(2).id, cents: 3000 }],
+  });
   await fc.p(1).do("changeGame", { changes: { startTime: "21:00" } });
   const sent = [];
   const { sendDue, settled } = createDeliveries({
@@ -87,10 +92,11 @@ test("urgent news goes to the phone and reminders to the address, whose links en
   const to = (contact) => sent.filter(({ address }) => address === contact).map(({ text }) => text);
   expect(to(PHONE)).toEqual([expect.stringContaining("passou")]);
   expect(to(fc.p(2).contact)).toEqual([expect.stringContaining("A turma quer saber")]);
-  const [link] = /http\S+/.exec(to(fc.p(2).contact)[0]);
-  expect((await fetch(link)).status).toBe(200);
+  const links = to(fc.p(2).contact)[0].match(/http\S+/g);
+  const statuses = () => Promise.all(links.map(async (link) => (await fetch(link)).status));
+  expect(await statuses()).toEqual([200, 200, 200]);
   await set(player, "outro@example.com");
-  expect((await fetch(link)).status).toBe(404);
+  expect(await statuses()).toEqual([404, 404, 404]);
 });
 
 test("a restore ends a contact that was given up, and not one that was taken back", async () => {

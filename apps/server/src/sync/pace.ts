@@ -47,7 +47,8 @@ export function createTally(clock: Clock, limit: RateLimit) {
   return { waitMs, add, spend };
 }
 
-export type Pace = Record<keyof typeof SYNC_LIMITS, ReturnType<typeof createTally>>;
+export type Tally = ReturnType<typeof createTally>;
+export type Pace = Record<keyof typeof SYNC_LIMITS, Tally>;
 
 export const createPace = (clock: Clock): Pace => ({
   requests: createTally(clock, SYNC_LIMITS.requests),

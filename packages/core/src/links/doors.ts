@@ -50,10 +50,14 @@ interface Door {
   vouched: Membership | null;
 }
 
-function listDoor(db: ServerReader, now: number, { secret, userId }: Caller): Door | null {
-  const sessionId = idOfSecret(secret.split(".")[0]);
+function shownGame(db: ServerReader, now: number, sessionId: string | null): Session | null {
   const game = sessionId === null ? undefined : db.get("sessions", sessionId);
-  if (!game || now >= game.startsAt + NAMES_SHOW_FOR) return null;
+  return game && now < game.startsAt + NAMES_SHOW_FOR ? game : null;
+}
+
+function listDoor(db: ServerReader, now: number, { secret, userId }: Caller): Door | null {
+  const game = shownGame(db, now, idOfSecret(secret.split(".")[0]));
+  if (!game) return null;
   const group = groupBehind(db, game.groupId, userId);
   return group && listSecretOf(db, group, game.id) === secret
     ? { group, game, vouched: null }
@@ -65,9 +69,9 @@ function personDoor(db: ServerReader, now: number, caller: Caller): Door | null 
   const group = link && groupBehind(db, link.groupId, caller.userId);
   const vouched = group && db.get("memberships", link.membershipId);
   if (!link || !group || !vouched?.active) return null;
-  const meant = caller.sessionId && db.get("sessions", caller.sessionId);
-  const game = meant && meant.groupId === vouched.groupId ? meant : nextGame(db, link.groupId, now);
-  return { group, game, vouched };
+  if (!caller.sessionId) return { group, game: nextGame(db, group.id, now), vouched };
+  const meant = shownGame(db, now, caller.sessionId);
+  return { group, game: meant?.groupId === group.id ? meant : null, vouched };
 }
 
 /** Null for a link that is wrong, revoked or expired, or while the group has these links off. */

@@ -114,6 +114,8 @@ export const linksFollowAccount = whenSaved("memberships", (ctx, { id, linkedTo 
   }
 });
 
-export const erasePayLinks = whenErased((ctx, userId) => {
+export function endPayLinksOf(ctx: Context, userId: string): void {
   for (const { id } of ctx.where("memberships", { userId })) endLinks(ctx, id, "pay");
-});
+}
+
+export const erasePayLinks = whenErased(endPayLinksOf);

@@ -112,6 +112,13 @@ describe("Você é um destes?", () => {
     expect([club.names("confirmed")[0], club.billing()]).toEqual(["Tadeu Reis", "monthly"]);
   });
 
+  it("only asks an admin about a name that was sent a personal link", async () => {
+    const club = await withNewcomer();
+    await club.p(1).do("makeAnswerLink", { ...club.name, linkId: club.backend.newId() });
+    await club.tadeu.do("takeOverName", club.name);
+    expect([club.names("confirmed")[0], club.billing()]).toEqual(["Tadeu", "daily"]);
+  });
+
   it.each(["taken over", "linked"])("keeps their own no when the name is %s", async (way) => {
     const club = await withNewcomer();
     await club.tadeu.do("answer", { going: false });

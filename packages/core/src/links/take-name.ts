@@ -6,6 +6,7 @@ import { namesOpenTo } from "../lists/views";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
 import { isAdmin } from "../people/viewer";
+import { freeNames } from "./game-page";
 import { linkNotices } from "./notices";
 
 declare module "../engine/refusal" {
@@ -21,17 +22,19 @@ export const takeOverName = groupCommand(
     kind: "request",
     rank: "player",
     news: ["name_not_free"],
-    reads: ({ groupId, membershipId }) => [
+    reads: ({ groupId }) => [
       query("memberships", { groupId, active: true }),
       query("takeovers", { groupId }),
-      byId("heldNames", membershipId),
+      query("heldNames", { groupId }),
+      query("personLinks", { groupId, kind: "answer" }),
     ],
     run(ctx, { groupId, membershipId }, { me }) {
       if (ctx.get("takeovers", membershipId)?.memberId === me.id) return;
       const name = namesOpenTo(ctx, me, ctx.now).find(({ id }) => id === membershipId);
       if (!name) refuse("name_not_free");
-      // Whoever answers for it in a browser may be someone else, and keeps it until an admin says.
-      takeOver(ctx, name, me, !ctx.get("heldNames", name.id));
+      // Whoever answers for it by link may be someone else, and keeps it until an admin says.
+      const isFree = freeNames(ctx, groupId).some(({ id }) => id === name.id);
+      takeOver(ctx, name, me, isFree);
       const details = { groupId, membershipId: me.id, tab: "members" };
       notify(ctx, adminsOf(ctx, groupId), linkNotices.name_taken_over, details);
     },

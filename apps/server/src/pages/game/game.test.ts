@@ -5,6 +5,7 @@ import { afterAll, beforeAll, beforeEach, expect, it } from "vitest";
 import { Browser } from "../../testing/browser";
 import { linkedGroup } from "../../testing/linked-group";
 import { startTestServer } from "../../testing/test-server";
+import { PAGE_LIMITS } from "../site";
 
 let server, fc, path;
 beforeAll(async () => void (server = await startTestServer()));
@@ -167,6 +168,27 @@ it("answers for the person of a personal link, in any browser, until the name is
   await fc.owner.do("freeName", { membershipId: fc.ids["Zé"] });
   expect((await visit(personal)).status).toBe(404);
 });
+
+it("leads from a personal link's old form to the next game, and answers for neither", async () => {
+  await fc.confirm(fc.p(2));
+  const ze = await visit(await fc.personalPath(fc.ids["Zé"]));
+  const stale = ze.formOf("Vou");
+  await fc.at("26/05 09:00");
+  for (const game of [stale.game, randomUUID()]) {
+    await ze.open(ze.path, { ...stale, game });
+    expect(ze.text).toMatch(/27\/05.*Confirmados \(0/);
+  }
+});
+
+it("stops one person's changes past an hour's limit, and nobody else's", async () => {
+  const ze = await asZe();
+  for (let n = 1; n < PAGE_LIMITS.changed.max; n++) await ze.press(n % 2 ? "Não vou" : "Vou");
+  const again = ze.formOf("Vou");
+  expect((await ze.open(path, again)).status).toBe(429);
+  expect((await (await visit()).press("Vou", { person: fc.ids.Tadeu })).status).toBe(200);
+  server.clock.advance(PAGE_LIMITS.changed.windowMs);
+  expect((await ze.open(path, again)).status).toBe(200);
+}, 120_000);
 
 it("lets nobody who was removed answer", async () => {
   const ze = await asZe();

@@ -57,7 +57,9 @@ async function answer(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   if (!fields) throw new ApiError({ error: "invalid_request" });
   const caller = { ...entered, sessionId: fields.game };
   const view = await read(visit, caller);
-  if (!view?.game) return gone(visit);
+  if (!view) return gone(visit);
+  // A personal link outlives the game that an old tab still shows.
+  if (!view.game) return { redirect: visit.path };
   const going = fields.going === "1";
   const { takesAnswers, standing } = view.game;
   if (!takesAnswers) return { ...gamePage(visit, view), status: 409 };
@@ -71,7 +73,7 @@ async function answer(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   if (visit.userId && !view.myName) await needAccount(visit, form);
   const given = { going, revision: fields.revision, sawPromotion: !!form.promoted, as };
   const errand = await visit.sync.look((db, now) => answerErrand(db, now, caller, given));
-  return errand ? outcome(visit, caller, await visit.sync.attempt(errand), typed) : gone(visit);
+  return errand ? outcome(visit, caller, await visit.attempt(errand), typed) : gone(visit);
 }
 
 async function signIn(visit: Visit, entered: LinkCaller, form: Form): Promise<Answer> {
@@ -82,7 +84,7 @@ async function signIn(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   const position = (keeps && view.heldPosition) || undefined;
   const caller = { ...entered, userId: await needAccount(visit, form, { name, position }) };
   const errand = keeps && (await visit.sync.look((db, now) => keepNameErrand(db, now, caller)));
-  const refusal = errand ? await visit.sync.attempt(errand) : null;
+  const refusal = errand ? await visit.attempt(errand) : null;
   // A personal link ends as its name passes to the account.
   if (errand && !refusal && caller.by === "person") return { redirect: "/" };
   return outcome({ ...visit, userId: caller.userId }, caller, refusal);

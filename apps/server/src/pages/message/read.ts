@@ -67,7 +67,7 @@ export const readRoute: PageRoute = {
     const given = { sessionId: game.id, going, revision, sawPromotion: !!form.promoted };
     const errand = await visit.sync.look((db, now) => noticeAnswerErrand(db, now, sent, given));
     if (!errand) return gone(visit);
-    const refusal = await visit.sync.attempt(errand);
+    const refusal = await visit.attempt(errand);
     if (!refusal) return { redirect: visit.path };
     const words = GAME_WORDS[visit.language];
     return noticePage(

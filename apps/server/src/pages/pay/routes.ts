@@ -28,7 +28,7 @@ export const payRoute: PageRoute = {
     const claim = { cardId: randomUUID(), asked };
     const secret = visit.params.secret ?? "";
     const errand = await visit.sync.look((db, now) => claimErrand(db, now, secret, claim));
-    if (errand && !(await visit.sync.attempt(errand))) return { redirect: visit.path };
+    if (errand && !(await visit.attempt(errand))) return { redirect: visit.path };
     const view = await read(visit, asked);
     return view ? payPage(visit, view, PAY_WORDS[visit.language].refused) : gone(visit);
   },
