@@ -68,7 +68,8 @@ export const pt = {
     edit: "Dia de jogo",
     end: "Parar de jogar neste dia",
     endQuestion: "Parar de jogar neste dia?",
-    endText: "Os próximos jogos dele são cancelados, e todos são avisados. O histórico fica.",
+    endText:
+      "Os próximos jogos dele são cancelados, e todos são avisados. Quem era mensalista só nele vira diarista. O histórico fica.",
     endConfirm: "Parar e avisar",
   },
   overtaken: {
@@ -273,7 +274,8 @@ export const en: typeof pt = {
     edit: "Playing day",
     end: "Stop playing on this day",
     endQuestion: "Stop playing on this day?",
-    endText: "Its coming games are cancelled, and everyone is told. The history stays.",
+    endText:
+      "Its coming games are cancelled, and everyone is told. Whoever was monthly only on it becomes daily. The history stays.",
     endConfirm: "Stop and tell everyone",
   },
   overtaken: {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { PGlite } from "@electric-sql/pglite";
-import { DAY, Replica, upgradeOutbox, upgradeRows } from "@pelada/core";
+import { DAY, HOUR, Replica, upgradeOutbox, upgradeRows } from "@pelada/core";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
@@ -162,3 +162,31 @@ describe.each(versions)("a database left by %s", (version) => {
     }
   });
 });
+
+test("a 0.1.0 group whose monthly members came first keeps that rule, on the server and the phone", async () => {
+  const database = await createTestDatabase({ migrated: false });
+  onTestFinished(() => database.remove());
+  const raw = await connect(database.env);
+  await raw.exec(`${readFileSync(new URL("0.1.0/server.sql", FIXTURES), "utf8")};
+    reset search_path; update groups set "monthlyFirstHours" = 30`);
+  const released = await contentsOf(async (sql) => (await raw.query(sql)).rows);
+  await raw.close();
+  const opened = await openDatabase(readSettings(database.env));
+  const migrated = await contentsOf((sql) => opened.query(sql)).finally(() => opened.close());
+
+  const rowsOf = (contents) =>
+    ["groups", "series", "sessions"].flatMap((table) =>
+      Object.values(contents[table]).map((row) => ({ table, row })),
+    );
+  const rule = { placeRule: "monthlyFirst", firmDeadline: false, keeperPlaces: 0, opensOn: null };
+  for (const rows of [rowsOf(migrated), upgradeRows(1, rowsOf(released))]) {
+    const of = (name) => rows.flatMap(({ table, row }) => (table === name ? row : []));
+    const games = of("sessions");
+    expect(games.length).toBeGreaterThan(8);
+    for (const game of games) expect(game.deadlineAt).toBe(game.startsAt - 30 * HOUR);
+    for (const each of [...games, ...of("series").map(({ pattern }) => pattern)]) {
+      const [hours, minutes] = each.startTime.split(":").map(Number);
+      expect(each).toMatchObject({ ...rule, deadlineOn: (hours - 30) * 60 + minutes });
+    }
+  }
+}, 180_000);

@@ -13,10 +13,11 @@ import { isAdmin } from "../people/viewer";
 import { gameCommand } from "../schedule/game";
 import type { InGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
+import { logOf } from "./log";
 import { attendanceNotices } from "./notices";
 import { isHired, joinList, leaveList, listReads } from "./places";
 import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
-import type { Attendance } from "./rows";
+import type { Attendance, LogAct } from "./rows";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -32,20 +33,29 @@ declare module "../engine/refusal" {
 
 const LATE_WITHIN = 3 * HOUR;
 
+const GIVEN_A_PLACE: readonly LogAct[] = ["seated", "promoted", "swappedIn"];
+
 /** A firm deadline binds only those who knew of their place, and of the game as it is, in time. */
-function missedDeadline(game: Session, attendance: Attendance, now: number): boolean {
+function missedDeadline(db: Reader, game: Session, attendance: Attendance, now: number): boolean {
   const { firmDeadline, deadlineAt } = game;
   if (!firmDeadline || deadlineAt === null || now <= deadlineAt) return false;
-  const seatedSince = attendance.byDefault && (attendance.confirmedAt ?? 0) > deadlineAt;
-  return !seatedSince && !attendance.promotionUnseen && attendance.seenRevision >= game.revision;
+  if (attendance.promotionUnseen || attendance.seenRevision < game.revision) return false;
+  return !logOf(db, game.id, attendance.membershipId).some(
+    ({ act, at }) => at > deadlineAt && GIVEN_A_PLACE.includes(act),
+  );
 }
 
 /** Whether giving up this place now is a late drop-out. */
-export function isLateToDrop(game: Session, attendance: Attendance, now: number): boolean {
+export function isLateToDrop(
+  db: Reader,
+  game: Session,
+  attendance: Attendance,
+  now: number,
+): boolean {
   if (attendance.status !== "confirmed" || game.cancelledAt !== null || now >= game.startsAt) {
     return false;
   }
-  return now > game.startsAt - LATE_WITHIN || missedDeadline(game, attendance, now);
+  return now > game.startsAt - LATE_WITHIN || missedDeadline(db, game, attendance, now);
 }
 
 export function decline(
@@ -55,7 +65,7 @@ export function decline(
   how: "declined" | "away",
 ): void {
   const replaced = leaveList(ctx, game, attendance, how);
-  if (!isLateToDrop(game, attendance, ctx.now)) return;
+  if (!isLateToDrop(ctx, game, attendance, ctx.now)) return;
   ctx.update("attendances", attendance.id, { droppedLate: true });
   if (replaced) return;
   const details = { ...aboutGame(game), membershipId: attendance.membershipId };

@@ -11,7 +11,7 @@ import { currentGames } from "../schedule/game";
 import { addDays, instantOf, localDate } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
 import { decline, isLatestAnswer } from "./answer";
-import { leaveList, listReads } from "./places";
+import { listReads, settlePlaces, strike } from "./places";
 import { attendanceIdOf, attendanceOf } from "./rows";
 import type { Absence } from "./rows";
 
@@ -48,7 +48,8 @@ export function gamesAhead(ctx: Context, groupId: string, membershipIds: string[
 
 /**
  * For a game that is new or has moved, or when away dates change: the silent who are away
- * decline, and those who no longer are go back to silent. An answer of their own stands.
+ * decline, even if they are in by default, and those who no longer are go back to silent. An answer
+ * of their own stands.
  */
 export function followAbsences(ctx: Context, game: Session, onlyId?: string): void {
   const concerns = ({ membershipId }: { membershipId: string }) =>
@@ -58,13 +59,13 @@ export function followAbsences(ctx: Context, game: Session, onlyId?: string): vo
   ctx.preload([...away].map((id) => byId("attendances", attendanceIdOf(game.id, id))));
   for (const id of away) {
     const attendance = attendanceOf(ctx, game, id);
-    if (attendance.status === "none") leaveList(ctx, game, attendance, "away");
+    if (attendance.status === "none" || attendance.byDefault) strike(ctx, attendance, "away");
   }
   for (const attendance of ctx.where("attendances", { sessionId: game.id }).filter(concerns)) {
-    if (attendance.away && !away.has(attendance.membershipId)) {
-      leaveList(ctx, game, attendance, "cleared");
-    }
+    if (attendance.away && !away.has(attendance.membershipId)) strike(ctx, attendance, "cleared");
   }
+  // Only now, or a regular who is away would be put in while another was being taken off.
+  settlePlaces(ctx, game);
 }
 
 export const markAway = groupCommand(

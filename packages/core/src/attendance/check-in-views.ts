@@ -7,9 +7,10 @@ import { displayName } from "../people/views";
 import { isEarlyToCheckIn } from "./check-in";
 import { isExpected } from "./hired";
 import { gameInSight, hostOf } from "./list-views";
+import { placesOn, sideOnList, sidesOf } from "./queues";
 import { playersNeeded } from "./reminders";
 import { isOnList } from "./rows";
-import type { AttendanceStatus } from "./rows";
+import type { Attendance, AttendanceStatus } from "./rows";
 
 export const DOOR_SECTIONS = ["expected", "waiting", "others"] as const;
 
@@ -99,14 +100,30 @@ export function awaitedView({ db }: Sight, sessionId: string): string[] {
 export const anyAwaitedView = (sight: Sight, sessionId: string) =>
   awaitedView(sight, sessionId).length > 0;
 
-/** What an admin is asked about before checking in this many more people, if anything. */
-export function checkInDoubtsView({ db, now }: Sight, sessionId: string, more: number) {
+/** Someone's id, or a guest who is about to be added. */
+export type Arriving = string | { inGoal: boolean };
+
+/** What an admin is asked about before checking these people in, if anything. */
+export function checkInDoubtsView(
+  { db, now }: Sight,
+  sessionId: string,
+  arriving: readonly Arriving[],
+) {
   const game = db.get("sessions", sessionId);
   if (!game) return null;
-  const inPlaces = db
-    .where("attendances", { sessionId })
-    .filter(({ checkedIn, status }) => checkedIn && status !== "hired").length;
+  const attendances = db.where("attendances", { sessionId });
+  const placed = (each: Attendance) => (each.status === "hired" ? [] : sideOnList(game, each));
+  const coming = arriving.flatMap((who) => {
+    if (typeof who !== "string") return sideOnList(game, who);
+    const attendance = attendances.find(({ membershipId }) => membershipId === who);
+    if (attendance) return placed(attendance);
+    return sideOnList(game, { inGoal: db.get("memberships", who)?.position === "GK" });
+  });
+  const sides = [...attendances.filter(({ checkedIn }) => checkedIn).flatMap(placed), ...coming];
+  const over = sidesOf(game).find(
+    (side) =>
+      coming.includes(side) && sides.filter((each) => each === side).length > placesOn(game, side),
+  );
   const early = isEarlyToCheckIn(game, now);
-  const overCapacity = more > 0 && inPlaces + more > game.capacity;
-  return early || overCapacity ? { game, early, overCapacity } : null;
+  return early || over ? { game, early, over: over ?? null } : null;
 }

@@ -121,10 +121,11 @@ describe("check-in by admins", () => {
     const fc = await quintaWithLists();
     await fc.fullList();
     const phone = await fc.p(1).phone();
-    const doubts = (more) => checkInDoubtsView(fc.sight(phone), fc.sessionId, more);
+    const doubts = (more) =>
+      checkInDoubtsView(fc.sight(phone), fc.sessionId, Array(more).fill({ inGoal: false }));
     const door = () => doorView(fc.sight(phone), fc.groupId, fc.sessionId);
     await fc.at("13/05 16:59");
-    expect(doubts(1)).toMatchObject({ early: true, overCapacity: false });
+    expect(doubts(1)).toMatchObject({ early: true, over: null });
     await fc.at("13/05 17:00");
     expect(doubts(15)).toBeNull();
 
@@ -132,7 +133,7 @@ describe("check-in by admins", () => {
     const membershipIds = fc.range(1, 15).map(({ id }) => id);
     phone.tap("checkInMany", { membershipIds, checkedIn: true });
     expect(door()).toEqual(before);
-    expect(doubts(1)).toMatchObject({ early: false, overCapacity: true });
+    expect(doubts(1)).toMatchObject({ early: false, over: "line" });
     await phone.sync();
     expect(fc.present()).toEqual(fc.span(1, 15));
   });

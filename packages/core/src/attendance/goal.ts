@@ -5,6 +5,7 @@ import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { whenSaved } from "../engine/topic";
 import { personIn } from "../people/access";
+import { isOvertaken } from "../people/edits";
 import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { gameCommand } from "../schedule/game";
@@ -44,6 +45,8 @@ export const playInGoal = gameCommand(
       const isPresent = ctx.get("attendances", attendanceIdOf(game.id, person.id))?.checkedIn;
       // By then it may decide their fee.
       if (isPresent && !isAdmin(me)) refuse("not_allowed");
+      const id = attendanceIdOf(game.id, person.id);
+      if (isOvertaken(ctx, { table: "attendances", id, groupId }, "inGoal")) return;
       setInGoal(ctx, game, person, inGoal);
     },
   },

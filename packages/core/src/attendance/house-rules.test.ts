@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
+import { toDoView } from "../overview/to-do";
 import { momentOf, weekTimeOf } from "../schedule/moments";
 import { QUINTA_FC, when } from "../testing";
 import { quintaWithLists } from "../testing/lists";
+import { checkInDoubtsView } from "./check-in-views";
 import { listView, ownAnswerView } from "./list-views";
 import { foreseenReminders } from "./reminders";
 
@@ -72,6 +74,32 @@ describe("monthly members are in unless they say no", () => {
     expect(fc.told("reminder_fixed_place")).toEqual(regulars);
     expect(fc.told("reminder_list_open")).toEqual(fc.span(13, 28));
     expect(fc.told("promoted")).toEqual([]);
+  });
+
+  test("a game that moves into their away dates takes them off it", async () => {
+    const fc = await fixed({ capacity: 12 });
+    await fc.at("10/05 09:00");
+    const away = { firstDate: "2027-05-14", lastDate: "2027-05-16" };
+    for (const n of [4, 5]) {
+      await fc.p(n).do("markAway", { absenceId: fc.backend.newId(), ...away });
+    }
+    await fc.confirm(fc.p(5), fc.p(13));
+    await fc.p(1).do("changeGame", { changes: { date: "2027-05-14" } });
+    expect([fc.names("declined"), fc.told("promoted")]).toEqual([["P04"], ["P13"]]);
+    await fc.p(1).do("changeGame", { changes: { date: "2027-05-13" } });
+    expect(fc.names("waitlist")).toEqual(["P04"]);
+  });
+
+  test("a game that is moved so near that it opens puts in nobody who is away", async () => {
+    const fc = await fixed();
+    await fc.at("08/05 10:00");
+    const away = { firstDate: "2027-05-10", lastDate: "2027-05-11" };
+    for (const n of [4, 5]) {
+      await fc.p(n).do("markAway", { absenceId: fc.backend.newId(), ...away });
+    }
+    await fc.p(1).do("changeGame", { changes: { date: "2027-05-10" } });
+    expect(fc.names("declined").sort()).toEqual(["P04", "P05"]);
+    expect(fc.db.where("logLines", { sessionId: fc.sessionId, act: "seated" })).toHaveLength(10);
   });
 
   test("a daily player who beats the sweep still takes only what is left", async () => {
@@ -162,6 +190,45 @@ describe("keeper places", () => {
     await fc.at("17/05 09:00");
     await fc.p(3).do("answer", { sessionId: fc.weekly(2), going: true });
     expect(fc.attendance(fc.p(3).id, fc.weekly(2)).inGoal).toBe(false);
+  });
+
+  test("check-in asks about each side's own places", async () => {
+    const fc = await withRules({ keeperPlaces: 2 });
+    await fc.at("13/05 19:00");
+    const ids = (people) => people.map(({ id }) => id);
+    const phone = await fc.p(1).phone();
+    const over = (arriving) => checkInDoubtsView(fc.sight(phone), fc.sessionId, arriving)?.over;
+    expect(over(ids([...fc.range(1, 14), ...fc.range(26, 27)]))).toBeUndefined();
+    phone.tap("checkInMany", { membershipIds: ids(fc.range(1, 14)), checkedIn: true });
+    expect([over([fc.p(26).id]), over([{ inGoal: true }])]).toEqual([undefined, undefined]);
+    expect([over([fc.p(15).id]), over(ids(fc.range(26, 28)))]).toEqual(["line", "goal"]);
+  });
+
+  test.each(["firstCome", "monthlyFirst"])(
+    "under %s, a keeper who waits neither fills the line nor counts as coming",
+    async (placeRule) => {
+      const fc = await withRules({ keeperPlaces: 2, placeRule });
+      await fc.at("10/05 09:00");
+      await fc.confirm(...fc.range(26, 28));
+      const toDo = toDoView(fc.sight(await fc.p(1).phone()), fc.groupId, fc.sessionId);
+      expect(toDo.filter(({ kind }) => kind !== "debt")).toEqual([
+        { kind: "short", count: 8 },
+        { kind: "silent", count: 24 },
+      ]);
+    },
+  );
+
+  test("an older change of side does not undo a newer one", async () => {
+    const fc = await withRules({ keeperPlaces: 2 });
+    await fc.at("10/05 09:00");
+    await fc.confirm(fc.p(26));
+    const phone = await fc.p(1).phone();
+    phone.tap("playInGoal", { membershipId: fc.p(26).id, inGoal: false });
+    await fc.at("10/05 12:00");
+    await fc.p(26).do("playInGoal", { inGoal: false });
+    await fc.p(26).do("playInGoal", { inGoal: true });
+    await phone.sync();
+    expect(fc.attendance(fc.p(26).id).inGoal).toBe(true);
   });
 
   test("keepers do not wait for the monthly members' deadline", async () => {

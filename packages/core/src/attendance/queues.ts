@@ -46,6 +46,11 @@ export function monthlyFirstUntil({ placeRule, deadlineAt }: Session, now: numbe
     : null;
 }
 
+/** How many wait only for the deadline, and will then be let in if there is room. */
+export function heldForDeadline(db: Reader, game: Session, now: number): number {
+  return monthlyFirstUntil(game, now) ? queueOf(db, game, "waitlist", "line").length : 0;
+}
+
 /** Whether a regular who has to wait goes ahead of the daily players who are waiting. */
 export function regularsGoAhead(game: Session, now: number) {
   const { placeRule, firmDeadline, deadlineAt, startsAt } = game;

@@ -16,7 +16,7 @@ import type { Session } from "../schedule/rows";
 import { keepersComing, whoIsComing } from "./hired";
 import { attendanceNotices } from "./notices";
 import { settlePlaces } from "./places";
-import { hasFixedPlaces, inOrder, monthlyFirstUntil } from "./queues";
+import { hasFixedPlaces, heldForDeadline, inOrder, monthlyFirstUntil } from "./queues";
 import { attendanceIdOf } from "./rows";
 import type { AttendanceStatus, RollCall } from "./rows";
 
@@ -95,8 +95,7 @@ export function rewindReminders(ctx: Context, game: Session): void {
 
 function alertAdmins(ctx: Context, group: Group, game: Session): void {
   const coming = whoIsComing(ctx, game.id);
-  // Those who wait only for the deadline will be let in.
-  const held = monthlyFirstUntil(game, ctx.now) ? inOrder(ctx, game.id, "waitlist").length : 0;
+  const held = heldForDeadline(ctx, game, ctx.now);
   const counts = [
     ["reminder_few_players", coming.length + held, playersNeeded(group)],
     ["reminder_few_keepers", keepersComing(ctx, game.id), keepersNeeded(game)],

@@ -62,7 +62,8 @@ export function rewriteList(ctx: Context, game: Session, people: Rewriting[], or
     ctx.update("attendances", attendance.id, { inGoal });
     if (inGoal !== attendance.inGoal) log(ctx, attendance, inGoal ? "toGoal" : "toLine");
     if (isNew && answer !== "going") {
-      if (answer === "declined" && isLateToDrop(game, attendance, ctx.now)) late.push(attendance);
+      if (answer === "declined" && isLateToDrop(ctx, game, attendance, ctx.now))
+        late.push(attendance);
       strike(ctx, attendance, answer === "none" ? "cleared" : "declined");
     }
     const onList = isNew ? answer === "going" : undefined;

@@ -45,7 +45,7 @@ export function paysFor(db: Reader, game: Session, person: Membership): boolean 
   if (changes.length === 0) {
     // A charge for the game shows that they paid by the game then, even with no change on record.
     if (db.where("charges", { sessionId: game.id, membershipId: person.id })[0]) return true;
-    if (!game.closed) return person.billing === "daily";
+    if (!game.closed && person.billing === "daily") return true;
   }
   const later = changes.find(({ at }) => at > game.endsAt);
   const then = later ? { billing: later.was, days: later.wasDays } : person;

@@ -1,6 +1,6 @@
 import { keepersComing, whoIsComing } from "../attendance/hired";
 import { gameInSight } from "../attendance/list-views";
-import { inOrder, monthlyFirstUntil } from "../attendance/queues";
+import { heldForDeadline, inOrder, queueOf } from "../attendance/queues";
 import {
   keepersNeeded,
   nudgeRestsUntil,
@@ -40,7 +40,7 @@ function keepersToFind(db: Reader, { game }: InGame, now: number): ToDo[] {
 function ofAdmin(db: Reader, place: InGame, now: number): ToDo[] {
   const { group, game } = place;
   const items = keepersToFind(db, place, now);
-  const held = monthlyFirstUntil(game, now) ? inOrder(db, game.id, "waitlist").length : 0;
+  const held = heldForDeadline(db, game, now);
   const short = playersNeeded(group) - whoIsComing(db, game.id).length - held;
   if (short > 0) items.push({ kind: "short", count: short });
   const unseen = inOrder(db, game.id, "confirmed")
@@ -51,7 +51,7 @@ function ofAdmin(db: Reader, place: InGame, now: number): ToDo[] {
     .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []);
   if (unseen[0]) items.push({ kind: "unseen", count: unseen.length, person: unseen[0] });
   const silent = whoAnswered(db, game, "none").filter(({ id }) => id !== place.me.id).length;
-  const isFull = inOrder(db, game.id, "waitlist").length > held;
+  const isFull = queueOf(db, game, "waitlist", "line").length > held;
   if (silent > 0 && !isFull && !nudgeRestsUntil(db, game.id, now))
     items.push({ kind: "silent", count: silent });
   return items;

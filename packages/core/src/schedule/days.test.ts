@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { paysFor } from "../money/billing";
 import { changePreview } from "../overview";
 import { quinta, QUINTA_FC } from "../testing";
 import { diaryOf } from "../testing/diary";
@@ -53,6 +54,53 @@ describe("several days", () => {
     const pattern = { ...SATURDAY, startTime: "09:30" };
     const input = { id: fc.backend.newId(), pattern, monthlyToo: true };
     expect(await fc.p(1).try("addDay", input)).toBe("games_overlap");
+  });
+
+  test("a day cannot be moved onto another, but extra games do not stop a new one", async () => {
+    const fc = await withSaturdays();
+    const changes = { weekday: 6, startTime: "09:30" };
+    expect(await fc.p(1).try("editGroup", { changes })).toBe("games_overlap");
+    for (const date of ["2027-05-16", "2027-05-23"]) {
+      await fc.p(1).do("addGame", { id: fc.backend.newId(), date, startTime: "09:00" });
+    }
+    const input = {
+      id: fc.backend.newId(),
+      pattern: { ...SATURDAY, weekday: 0 },
+      monthlyToo: true,
+    };
+    expect(await fc.p(1).try("addDay", input)).toBeNull();
+  });
+
+  test("a day that has ended does not keep the monthly from a new one", async () => {
+    const fc = await withSaturdays();
+    await fc.p(1).do("endDay", { seriesId: fc.seriesId });
+    const id = fc.backend.newId();
+    const pattern = { ...SATURDAY, weekday: 0, capacity: 14, placeRule: "monthlyIn" };
+    await fc.p(1).do("addDay", { id, pattern, monthlyToo: true });
+    await fc.at("15/05 09:00");
+    expect(fc.names("confirmed", weeklyGameId(id, 0))).toHaveLength(12);
+  });
+
+  test("whoever was monthly only on a day that ends is not billed both ways", async () => {
+    const fc = await withSaturdays();
+    const membershipId = fc.p(13).id;
+    await fc.p(1).do("setBilling", { membershipId, billing: "monthly", days: [fc.seriesId] });
+    await fc.p(1).do("endDay", { seriesId: fc.seriesId });
+    const billing = (n) => fc.db.get("memberships", fc.p(n).id).billing;
+    expect([billing(13), billing(3)]).toEqual(["daily", "monthly"]);
+  });
+
+  test("someone who came as monthly for one day pays by the game on another", async () => {
+    const fc = await withSaturdays();
+    const newcomer = { ...fc.db.get("memberships", fc.p(3).id), id: fc.backend.newId() };
+    const pays = (id) => paysFor(fc.db, fc.db.get("sessions", id), newcomer);
+    expect([pays(fc.sessionId), pays(fc.saturday)]).toEqual([false, true]);
+  });
+
+  test("one game's own venue is not given as where the group plays", async () => {
+    const fc = await withSaturdays();
+    await fc.p(1).do("changeGame", { sessionId: fc.saturday, changes: { venueName: "Ginásio" } });
+    expect(playingDays(fc.db, fc.groupId, fc.backend.clock.now())[1].venueName).toBe("Campinho");
   });
 
   test("a monthly member pays by the game, and has no fixed place, on a day that is not theirs", async () => {

@@ -4,12 +4,21 @@ import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { aboutGame } from "../notices/facts";
 import { groupCommand, ofGroup, roster } from "../people/access";
+import { editPerson } from "../people/members";
 import { announce } from "./announce";
 import { feeSeen } from "./cancel";
-import { calledOff, currentGames, hasStarted, isLive, saveGames, scheduleReads } from "./game";
+import {
+  calledOff,
+  currentGames,
+  daysClash,
+  hasStarted,
+  isLive,
+  saveGames,
+  scheduleReads,
+} from "./game";
 import { addDays } from "./local-time";
 import { scheduleNotices } from "./notices";
-import { patternFields, usualOf, weekliesOf } from "./pattern";
+import { isRegular, patternFields, usualOf, weekliesOf } from "./pattern";
 import type { Session } from "./rows";
 import { firstDate, startSeries } from "./series";
 
@@ -52,13 +61,14 @@ export const addDay = groupCommand(
         startsOn === addDays(soonest, 7) ? startsOn : soonest,
       );
       const games = currentGames(ctx, groupId).filter(({ seriesId }) => seriesId === id);
-      // One clash is with an extra game. More are with another weekly day.
-      if (games.filter(({ cancelCause }) => cancelCause === "overlap").length > 1) {
-        refuse("games_overlap");
-      }
-      for (const person of monthlyToo ? [] : roster(ctx, groupId)) {
-        if (person.billing === "daily" || person.days) continue;
-        ctx.update("memberships", person.id, { days });
+      if (daysClash(currentGames(ctx, groupId), games)) refuse("games_overlap");
+      for (const person of roster(ctx, groupId)) {
+        if (
+          person.billing === "daily" ||
+          !days.every((seriesId) => isRegular(person, { seriesId }))
+        )
+          continue;
+        ctx.update("memberships", person.id, { days: monthlyToo ? null : days });
       }
       const first = games.find(isLive);
       if (!first) return;
@@ -91,6 +101,12 @@ export const endDay = groupCommand(
       if (weekliesOf(ctx, groupId).length === 1) refuse("last_day");
       ctx.budget.allow(feeSeenCents);
       ctx.update("series", seriesId, { ended: true, makeAt: null });
+      const left = weekliesOf(ctx, groupId).map(({ series }) => ({ seriesId: series.id }));
+      for (const person of roster(ctx, groupId)) {
+        // Or they would pay for the month, and for every game too.
+        if (person.billing !== "monthly" || left.some((day) => isRegular(person, day))) continue;
+        editPerson(ctx, person, { billing: "daily", days: null });
+      }
       const games = weeklyGamesAhead(currentGames(ctx, groupId), seriesId, ctx.now);
       saveGames(
         ctx,

@@ -88,17 +88,30 @@ export function changedDetails(before: Session, after: Session): Detail[] {
   return DETAILS.filter((detail) => before[detail] !== after[detail]);
 }
 
+/** Nobody could keep a deadline that had passed when it was set, or when the game moved. */
+function isFirm(before: Session, after: Session, usual: ListRules, now: number): boolean {
+  if (after.deadlineAt === null || now < after.deadlineAt) return usual.firmDeadline;
+  const isAsKnown = after.revision === before.revision && after.deadlineAt === before.deadlineAt;
+  return isAsKnown && before.firmDeadline && usual.firmDeadline;
+}
+
 /** The game with these details, and all that follows from them. */
-export function withDetails(game: Session, details: Details, now: number): Session {
+export function withDetails(
+  game: Session,
+  details: Details,
+  usual: ListRules,
+  now: number,
+): Session {
   const changed = { ...game, ...details };
   const times = timesOf(changed);
   const moved = times.startsAt !== game.startsAt || changed.venueName !== game.venueName;
   const was = DETAILS.map((detail) => [detail, game.was[detail] ?? game[detail]] as const);
-  return {
+  const after = {
     ...changed,
     ...times,
     opensAt: now >= game.opensAt ? Math.min(game.opensAt, times.opensAt) : times.opensAt,
     revision: game.revision + (moved ? 1 : 0),
     was: Object.fromEntries(was.filter(([detail, value]) => value !== changed[detail])),
   };
+  return { ...after, firmDeadline: isFirm(game, after, usual, now) };
 }

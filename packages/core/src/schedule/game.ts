@@ -51,6 +51,18 @@ export function overlapping(game: Session, others: readonly Session[]): Session 
   );
 }
 
+/** At the day and hour that its series gives it. */
+export const isAtUsualTime = ({ own }: Session) =>
+  !own.includes("date") && !own.includes("startTime");
+
+/** Whether these games were put at the usual time of another weekly day, as they would be every week. */
+export function daysClash(all: readonly Session[], placed: readonly Session[]): boolean {
+  return placed.some((game) => {
+    const others = all.filter((each) => each.seriesId !== game.seriesId && isAtUsualTime(each));
+    return game.cancelCause === "overlap" && isAtUsualTime(game) && !!overlapping(game, others);
+  });
+}
+
 export function calledOff(game: Session, cause: CancelCause, now: number): Session {
   return { ...game, cancelledAt: now, cancelCause: cause };
 }

@@ -3,6 +3,7 @@ import { changesTo } from "../engine/changes";
 import { command } from "../engine/command";
 import { rowId } from "../engine/fields";
 import type { Reader } from "../engine/query";
+import { refuse } from "../engine/refusal";
 import { groupCommand } from "../people/access";
 import { notOvertaken } from "../people/edits";
 import { foundGroup, houseFields } from "../people/group";
@@ -10,7 +11,7 @@ import { groupIdOf } from "../people/rows";
 import type { Group } from "../people/rows";
 import { saveSchedule } from "./break-days";
 import { applyPlan, latestOfSeries } from "./following";
-import { currentGames, hasStarted, scheduleReads } from "./game";
+import { currentGames, daysClash, hasStarted, isLive, scheduleReads } from "./game";
 import { addDays, instantOf, weekdayOf } from "./local-time";
 import { patternFields, PLAIN_LIST, usualOf, weekliesOf } from "./pattern";
 import type { Usual, Weekly } from "./pattern";
@@ -146,6 +147,8 @@ export const editGroup = groupCommand(
       );
       saveSchedule(ctx, ctx.update("groups", groupId, latest), {});
       applyPlan(ctx, group.id, plan);
+      const placed = plan.moves.flatMap(({ before, after }) => (isLive(before) ? after : []));
+      if (daysClash(currentGames(ctx, groupId), placed)) refuse("games_overlap");
     },
   },
 );

@@ -69,7 +69,12 @@ export function planChange(
   changes: GameChanges,
   now: number,
 ): GamePlan {
-  const after = withDetails(before, withPin(changes, before.venueName, weekly.usual), now);
+  const after = withDetails(
+    before,
+    withPin(changes, before.venueName, weekly.usual),
+    weekly.usual,
+    now,
+  );
   const usual = { ...weekly.usual, date: before.weeklyDate };
   const changed = changedDetails(before, after);
   const own = DETAILS.filter((detail) =>

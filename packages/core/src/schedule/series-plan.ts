@@ -58,11 +58,12 @@ function followed(game: Session, change: SeriesChange, now: number): Session {
     ),
   );
   const inSeries = { ...game, weeklyDate: date ?? game.weeklyDate };
-  const after = withDetails(inSeries, details, now);
+  const { pattern } = change.series;
+  const after = withDetails(inSeries, details, pattern, now);
   if (after.startsAt > now) return after;
   // Tonight's game cannot move to an hour that has passed, so it keeps its own.
   const { startTime, zone } = game;
-  return withDetails(inSeries, { ...details, date: game.date, startTime, zone }, now);
+  return withDetails(inSeries, { ...details, date: game.date, startTime, zone }, pattern, now);
 }
 
 /**

@@ -3,7 +3,7 @@ import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { breakOn } from "./break-days";
 import { awaitsOpening } from "./dormancy";
-import { currentGames } from "./game";
+import { currentGames, isAtUsualTime } from "./game";
 import { addDays, localDate, weekdayOf } from "./local-time";
 import { weekliesOf, weeklyOf } from "./pattern";
 import type { Pattern } from "./rows";
@@ -54,11 +54,12 @@ export function firstDatesView(
 export function playingDays(db: Reader, groupId: string, now: number) {
   const games = currentGames(db, groupId);
   return weekliesOf(db, groupId).map(({ series: { id, pattern } }) => {
-    const next = games.find(
-      ({ seriesId, own, endsAt }) =>
-        seriesId === id && now < endsAt && !own.includes("date") && !own.includes("startTime"),
+    const ahead = games.filter(
+      (game) => game.seriesId === id && now < game.endsAt && isAtUsualTime(game),
     );
-    const { startTime, venueName } = next ?? pattern;
+    const [next] = ahead;
+    const { startTime } = next ?? pattern;
+    const { venueName } = ahead.find(({ own }) => !own.includes("venueName")) ?? pattern;
     const weekday = next ? weekdayOf(next.date) : pattern.weekday;
     return { id, weekday, startTime, venueName, everyWeeks: pattern.everyWeeks };
   });

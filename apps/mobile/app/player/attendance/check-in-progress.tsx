@@ -48,7 +48,7 @@ export function CheckInAll({ groupId, sessionId }: Props) {
     const count = membershipIds.length;
     const set = (checkedIn: boolean) =>
       act("checkInMany", { groupId, sessionId, membershipIds, checkedIn });
-    if (!(await mayCheckIn(sessionId, count)) || !set(true)) return;
+    if (!(await mayCheckIn(sessionId, membershipIds)) || !set(true)) return;
     const action = { label: t("common.undo"), onPress: () => set(false) };
     showToast({ text: t("attendance.door.allDone", { count }), action });
   };

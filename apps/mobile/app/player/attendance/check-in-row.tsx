@@ -36,7 +36,7 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
     act("checkIn", { ...ids, checkedIn }, { showFirst: arrivalView });
   const toggle = async () => {
     if (!here) {
-      if (await mayCheckIn(sessionId, status === "hired" ? 0 : 1)) set(true);
+      if (await mayCheckIn(sessionId, [person.id])) set(true);
     } else if (set(false)) {
       const action = { label: t("common.undo"), onPress: () => set(true) };
       showToast({ text: t("attendance.door.undone", { name }), action });

@@ -41,16 +41,20 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
   const ids = { groupId, sessionId };
   const checkedIn = walkIn !== undefined;
 
-  const mayAdd = async () => !checkedIn || (await mayCheckIn(sessionId, 1));
-  const added = (name: string) => {
+  const mayAdd = async (inGoal: boolean) =>
+    !checkedIn || (await mayCheckIn(sessionId, [{ inGoal }]));
+  const added = (name: string, inGoal: boolean) => {
     onClose();
     onAdded?.();
-    if (!checkedIn && readView(wouldWaitView, sessionId, { billing: "daily", days: null })) {
+    if (
+      !checkedIn &&
+      readView(wouldWaitView, sessionId, { billing: "daily", days: null }, inGoal)
+    ) {
       showToast({ text: t("attendance.person.answeredWaiting", { name }) });
     } else showToast({ text: t("attendance.guest.added", { name }), tone: "success" });
   };
   const save = handleSubmit(async ({ name, hostId, keeper }) => {
-    if (!(await mayAdd())) return;
+    if (!(await mayAdd(keeper))) return;
     const { refusal } = dispatch("addGuest", {
       ...{ ...ids, name, checkedIn },
       guestId: newId(),
@@ -58,17 +62,18 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
       position: keeper ? "GK" : null,
     });
     if (refusal) setError("name", { message: refusalText(refusal) });
-    else added(name.trim());
+    else added(name.trim(), keeper);
   });
   const bringBack = async (guest: Membership) => {
     const theirs = { ...ids, membershipId: guest.id };
-    if (!(await mayAdd()) || !act("answer", { ...theirs, going: true })) return;
     const { hostId, keeper } = form.getValues();
+    const inGoal = keeper || guest.position === "GK";
+    if (!(await mayAdd(inGoal)) || !act("answer", { ...theirs, going: true })) return;
     if (hostId && hostId !== guest.hostId)
       act("setHost", { groupId, membershipId: guest.id, hostId });
     if (keeper) act("playInGoal", { ...theirs, inGoal: true });
     if (checkedIn) act("checkIn", { ...theirs, checkedIn });
-    added(nameOf(guest));
+    added(nameOf(guest), inGoal);
   };
 
   return (
