@@ -79,8 +79,11 @@ export const borrowPlayer = nightCommand(
       const match = ctx.need("matches", matchIdOf(sessionId, number));
       const { id } = personIn(ctx, groupId, membershipId);
       const end = endOf(match, shirt);
-      // Another phone's kick-off, with other teams, reached the server first.
-      if (!end) return ctx.object("not_found");
+      if (!end) {
+        // Another phone's kick-off, with other teams, reached the server first.
+        ctx.object("not_found");
+        return;
+      }
       preloadPeople(ctx, playersOf(match));
       const lineUp = match[`${end}PlayerIds`];
       const took = liveEvents(ctx, match.id).map(({ playerId }) => playerId);

@@ -99,11 +99,11 @@ export function useReading(groupId: string, channelId: string) {
             scrolling.holdPlace();
             draw({ from: earlier, to: stretch.to });
           },
-    onSent() {
+    onSent: () => {
       shown.setSkipped(behind);
       showLatest();
     },
-    readAll() {
+    readAll: () => {
       read(Math.max(lastUnread(), unread?.first ?? 1));
       showLatest();
     },

@@ -5,6 +5,14 @@ const NEAR_THE_END = 80;
 /** Later messages are added about a screen before the reader gets to them. */
 const READ_AHEAD = 600;
 
+interface Place {
+  end: boolean;
+  /** Where the list rests until its reader moves it. */
+  line: number | "awaited" | null;
+  height: number;
+  growingAbove: boolean;
+}
+
 interface Options {
   lastId: string | undefined;
   /** It opens at a line, which calls `restAt` once it is laid out, and not at its end. */
@@ -18,10 +26,9 @@ interface Options {
 /** Keeps a conversation at its end while its reader is there, and still while they read back. */
 export function useScrolling({ lastId, opensAtLine, onMove, onLeaveEnd, showLater }: Options) {
   const list = useRef<ScrollView>(null);
-  const at = useRef({
+  const at = useRef<Place>({
     end: !opensAtLine,
-    /** Where the list rests until its reader moves it. */
-    line: (opensAtLine ? "awaited" : null) as number | "awaited" | null,
+    line: opensAtLine ? "awaited" : null,
     height: 0,
     growingAbove: false,
   });
@@ -33,7 +40,7 @@ export function useScrolling({ lastId, opensAtLine, onMove, onLeaveEnd, showLate
   // A message that arrives as another is dropped may leave the content's size as it was.
   useLayoutEffect(() => follow(), [lastId]);
 
-  function go(place: Partial<typeof at.current>) {
+  function go(place: Partial<Place>) {
     Object.assign(at.current, place);
     follow();
     onMove();
@@ -66,7 +73,7 @@ export function useScrolling({ lastId, opensAtLine, onMove, onLeaveEnd, showLate
     isAtEnd: () => at.current.end,
     toEnd: () => go({ end: true, line: null }),
     awaitLine: () => go({ end: false, line: "awaited" }),
-    restAt(y: number) {
+    restAt: (y: number) => {
       if (at.current.line !== null) go({ line: Math.max(y, 0) });
     },
     /** Everything from the line on fits the screen, so new messages are followed again. */
