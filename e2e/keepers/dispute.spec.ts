@@ -61,6 +61,7 @@ test("a cancellation that arrives late is asked about again, with its fee", asyn
   await expect(question.getByText(/devendo R\$ 22,95 a K1/)).toBeVisible();
   await button(question, "Cancelar contratação").click();
 
+  await expect(admin.getByText("O grupo cancelou · taxa de R$ 22,95")).toBeVisible();
   expect(await pixCode(admin)).toContain("540522.95");
   await expect(button(admin, "Avaliar")).toHaveCount(0);
 });

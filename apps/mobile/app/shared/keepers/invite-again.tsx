@@ -25,7 +25,7 @@ export function InviteAgain({
   }));
   const again = {
     label: t("keepers.game.again"),
-    onPress: () => void askKeepers(game, slot, same),
+    onPress: () => askKeepers(game, slot, same),
   };
   return (
     <Banner
