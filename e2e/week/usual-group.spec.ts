@@ -7,7 +7,15 @@ import { expect, test } from "../support/fixtures";
 // Everyone here is made up.
 const MONTHLY = `Abel Bento Caio Davi Edu Fábio Guga Hugo Ivo Jonas Kleber Lauro Murilo Nuno Otávio
   Pedro Quincas Rui Saulo Tadeu Ugo`.split(/\s+/);
-const NAMES = ["Mensalistas", "Beto Exemplo", ...MONTHLY, "", "Goleiros", "Paredes", "Muralha"].join("\n");
+const NAMES = [
+  "Mensalistas",
+  "Beto Exemplo",
+  ...MONTHLY,
+  "",
+  "Goleiros",
+  "Paredes",
+  "Muralha",
+].join("\n");
 
 const WEEKS = [
   ["10/05", "13/05", "15/05"],

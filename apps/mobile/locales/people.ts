@@ -162,8 +162,8 @@ export const pt = {
     },
     keeperPlaces: {
       label: "Vagas de goleiro",
-      none: "Goleiro conta como vaga comum.",
-      apart: "Além das de linha, com espera própria.",
+      none: "Goleiro usa vaga comum.",
+      apart: "Fora as de linha.",
     },
     opens: {
       label: "Escolher quando a lista abre",
@@ -413,7 +413,7 @@ export const en: typeof pt = {
     keeperPlaces: {
       label: "Keeper places",
       none: "A keeper takes an ordinary place.",
-      apart: "Besides the outfield ones, with their own waitlist.",
+      apart: "Besides the outfield ones.",
     },
     opens: {
       label: "Choose when the list opens",

@@ -14,8 +14,11 @@ async function newGroupForm() {
   await press("Sáb", "radio");
   await fill("Horário", "8h");
   await fill("Local", "Campinho");
+  const withPattern = (group) => ({ ...group, ...fc.db.get("series", group.id).pattern });
   const saved = (fields) =>
-    waitFor(() => expect(fc.db.where("groups", { name: "Racha" })).toMatchObject([fields]));
+    waitFor(() =>
+      expect(fc.db.where("groups", { name: "Racha" }).map(withPattern)).toMatchObject([fields]),
+    );
   return { saved };
 }
 
