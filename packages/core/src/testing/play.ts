@@ -46,6 +46,8 @@ export interface Play<T extends Topic = Topic> {
   moves: {
     [Name in keyof T["commands"] & CommandName]: (turn: Turn) => InputOf<Name> | null | undefined;
   };
+  /** Drops what its moves remember of the run before. */
+  forget?(): void;
   /** Runs when the topic is in focus, and gives any further people who take turns. */
   setUp?(fc: Quinta): Promise<Person[]>;
   /** Throws if the server's rows break one of the topic's rules. Runs after every turn. */

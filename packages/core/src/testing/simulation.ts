@@ -53,6 +53,7 @@ export interface Simulation {
  * In the end all sync, and are returned.
  */
 export async function simulate(backend: Backend, simulation: Simulation) {
+  for (const play of Object.values(PLAYS)) play.forget?.();
   const { focus, turns, dice, afterTurn, onTap } = simulation;
   const fc = await foundQuinta(backend, { players: 7, group: { playersPerTeam: 3, capacity: 4 } });
   await fc.at(dice.pick(["11/05 09:00", "13/05 15:00", "13/05 19:40"]));

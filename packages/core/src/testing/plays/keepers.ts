@@ -35,6 +35,9 @@ function ownGame({ db, dice }: Turn) {
 const total = (figures: number[]) => figures.reduce((sum, each) => sum + each, 0);
 
 export const keepersPlay: Play<typeof keepers> = {
+  forget() {
+    keeperIds = [];
+  },
   async setUp(fc) {
     const always = {
       slots: KEEPER_DEFAULTS.slots,

@@ -17,21 +17,22 @@ const anOffer = ({ db, dice }: Turn) => dice.pick(db.where("offers", {}));
 const aLink = ({ dice }: Turn) => dice.pick(shared.slice(-4));
 
 export const marketPlay: Play<typeof market> = {
+  forget() {
+    [shared, pageKeys] = [[], []];
+  },
   async setUp(fc) {
     const otherCities = [{ city: "Osasco", state: "SP" as const }];
     const { k1, k2, k3 } = await withKeepers(fc, { slots: KEEPER_DEFAULTS.slots, otherCities });
     const [pageKey, callId, sessionId] = [fc.backend.newId(), fc.backend.newId(), fc.weekly(2)];
     await k1.do("setKeeperPage", { key: pageKey });
-    await fc
-      .p(1)
-      .do("openCall", {
-        callId,
-        sessionId,
-        slot: 1,
-        priceCents: 6000,
-        choosing: true,
-        listed: true,
-      });
+    await fc.p(1).do("openCall", {
+      callId,
+      sessionId,
+      slot: 1,
+      priceCents: 6000,
+      choosing: true,
+      listed: true,
+    });
     const { revision = 0, endsAt = 0 } =
       (await fc.p(1).phone()).rows.get("sessions", sessionId) ?? {};
     for (const keeper of [k2, k3])
