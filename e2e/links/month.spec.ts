@@ -70,6 +70,11 @@ test("a player with no account and no scripts lives a month, and then signs in",
     await field(page, "Código").press("Enter");
     await expect(shown(page, "Zé (você)")).toBeVisible();
 
+    // The name was only picked, so its history and money wait for an admin.
+    const { memberId } = (await fc.rows()).get("takeovers", ze);
+    expect((await fc.rows()).where("charges", { membershipId: memberId })).toEqual([]);
+    await fc.owner.do("linkPerson", { membershipId: ze, memberId });
+
     const rows = await fc.rows();
     const member = rows.get("memberships", rows.get("memberships", ze).linkedTo);
     expect(member).toMatchObject({ name: "Zé", id: membershipIdOf(fc.groupId, member.userId) });

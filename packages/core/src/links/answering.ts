@@ -53,7 +53,9 @@ function bearersOf(db: ServerReader, groupId: string, typed: string): Membership
 /** A browser holds one name in a group, and a name has one browser. */
 function hold(ctx: Context, { id, groupId }: Membership, browser: string, how: HeldName["how"]) {
   const holds = ctx.where("heldNames", { groupId });
-  if (holds.some((each) => each.id === id && each.browser === browser)) return;
+  const own = holds.find((each) => each.id === id && each.browser === browser);
+  if (own?.how === "picked") ctx.update("heldNames", id, { how });
+  if (own) return;
   for (const each of holds) {
     if (each.id === id || each.browser === browser) ctx.remove("heldNames", each.id);
   }

@@ -2,18 +2,35 @@ import type { Context } from "../engine/context";
 import type { ServerReader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { linkToAccount } from "../lists/link";
+import { undoTakeover } from "../lists/takeover";
 import { notify } from "../notices/notify";
 import { adminsOf } from "../people/access";
 import { joinGroup } from "../people/invite";
 import { membershipIdOf } from "../people/rows";
 import type { Membership } from "../people/rows";
+import { takeoverBy } from "../people/takeovers";
 import { doorOf } from "./doors";
 import type { Caller } from "./doors";
 import { errand } from "./errand";
 import { linkNotices } from "./notices";
+import { claimName } from "./take-name";
 
-/** The account joins the group, and the name's places, history and debts become its own. */
-function keep({ id, groupId }: Membership, userId: string, isTheirs: (ctx: Context) => boolean) {
+/** Anyone with a game's link can pick a name, so picking proves no more than saying so in the app. */
+function claimPicked(ctx: Context, nameId: string, member: Membership): void {
+  const asked = ctx.get("takeovers", nameId);
+  if (asked) undoTakeover(ctx, asked);
+  if (takeoverBy(ctx, member)) refuse("name_not_free");
+  ctx.remove("heldNames", nameId);
+  claimName(ctx, ctx.need("memberships", nameId), member);
+}
+
+/** The account joins the group, and the name becomes its own. */
+function keep(
+  { id, groupId }: Membership,
+  userId: string,
+  vouched: boolean,
+  isTheirs: (ctx: Context) => boolean,
+) {
   const membershipId = membershipIdOf(groupId, userId);
   return errand(
     groupId,
@@ -23,7 +40,12 @@ function keep({ id, groupId }: Membership, userId: string, isTheirs: (ctx: Conte
       joinGroup.run(ctx, { code: ctx.need("groups", groupId).inviteCode });
     },
     (ctx) => {
-      linkToAccount(ctx, ctx.need("memberships", id), ctx.need("memberships", membershipId));
+      const member = ctx.need("memberships", membershipId);
+      if (!vouched && ctx.need("heldNames", id).how === "picked") {
+        claimPicked(ctx, id, member);
+        return;
+      }
+      linkToAccount(ctx, ctx.need("memberships", id), member);
       notify(ctx, adminsOf(ctx, groupId), linkNotices.name_kept, { groupId, membershipId });
     },
   );
@@ -33,7 +55,8 @@ function keep({ id, groupId }: Membership, userId: string, isTheirs: (ctx: Conte
 export function keepNameErrand(db: ServerReader, now: number, caller: Caller) {
   const held = doorOf(db, now, caller)?.held;
   if (!held || !caller.userId) return null;
-  return keep(held, caller.userId, (ctx) => doorOf(ctx, ctx.now, caller)?.held?.id === held.id);
+  const isTheirs = (ctx: Context) => doorOf(ctx, ctx.now, caller)?.held?.id === held.id;
+  return keep(held, caller.userId, caller.by === "person", isTheirs);
 }
 
 /**
@@ -47,7 +70,7 @@ export function keepNamesErrands(db: ServerReader, userId: string, browser: stri
     const held = db.get("memberships", id);
     const cameLater = (own?.joinedAt ?? user?.createdAt ?? 0) > since;
     if (!held || !cameLater || own?.active === false) return [];
-    return keep(held, userId, (ctx) => {
+    return keep(held, userId, false, (ctx) => {
       const isOn = ctx.get("listLinks", groupId)?.enabled ?? false;
       return isOn && ctx.get("heldNames", id)?.browser === browser;
     });

@@ -1,3 +1,4 @@
+import type { Context } from "../engine/context";
 import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
@@ -5,6 +6,7 @@ import { takeOver, undoTakeover } from "../lists/takeover";
 import { namesOpenTo } from "../lists/views";
 import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
+import type { Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { freeNames } from "./game-page";
 import { linkNotices } from "./notices";
@@ -13,6 +15,16 @@ declare module "../engine/refusal" {
   interface Refusals {
     name_not_free: true;
   }
+}
+
+/** The place and standing pass at once, and the money when an admin confirms. */
+export function claimName(ctx: Context, name: Membership, member: Membership): void {
+  const { groupId } = name;
+  // Whoever answers for it by link may be someone else, and keeps it until an admin says.
+  const isFree = freeNames(ctx, groupId).some(({ id }) => id === name.id);
+  takeOver(ctx, name, member, isFree);
+  const details = { groupId, membershipId: member.id, tab: "members" };
+  notify(ctx, adminsOf(ctx, groupId), linkNotices.name_taken_over, details);
 }
 
 /** "Você é um destes?" An admin confirms it with `linkPerson`. */
@@ -32,11 +44,7 @@ export const takeOverName = groupCommand(
       if (ctx.get("takeovers", membershipId)?.memberId === me.id) return;
       const name = namesOpenTo(ctx, me, ctx.now).find(({ id }) => id === membershipId);
       if (!name) refuse("name_not_free");
-      // Whoever answers for it by link may be someone else, and keeps it until an admin says.
-      const isFree = freeNames(ctx, groupId).some(({ id }) => id === name.id);
-      takeOver(ctx, name, me, isFree);
-      const details = { groupId, membershipId: me.id, tab: "members" };
-      notify(ctx, adminsOf(ctx, groupId), linkNotices.name_taken_over, details);
+      claimName(ctx, name, me);
     },
   },
 );
