@@ -1,6 +1,7 @@
 import { callBoard, CALLS_ON_BOARD, NEW_OWNER_RECORD } from "@pelada/core";
 import type { Database } from "../database/database";
 import { isFree } from "./free";
+import { walkIndexes } from "./walk";
 
 const FREE = isFree({
   group: `c."groupId"`,
@@ -30,7 +31,7 @@ const BOARD = `select c.id, c."priceCents", c.choosing, g.name as "groupName", g
 
 /** The listed calls in a keeper's cities and free hours, soonest first. */
 export async function findCalls(database: Database, keeperId: string, now: number) {
-  const [board] = await database.query(
+  const [board] = await walkIndexes(database, 
     `select coalesce(json_agg(call), '[]') as calls from (${BOARD}) call`,
     [keeperId, now, JSON.stringify(NEW_OWNER_RECORD)],
   );

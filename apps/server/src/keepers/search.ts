@@ -7,10 +7,11 @@ import type {
   KeeperSort,
   Session,
 } from "@pelada/core";
-import type { Connection, Database } from "../database/database";
+import type { Database } from "../database/database";
 import { HOME, onMap, REACH, townRange } from "../database/keeper-geometry";
 import { quoted } from "../sync/tables";
 import { isFree, runsNot } from "./free";
+import { walkIndexes } from "./walk";
 
 // No request's text goes into these statements: they are put together from the constants below.
 
@@ -104,12 +105,6 @@ function statement(sort: KeeperSort): string {
     limit ${WANTED}`;
 }
 
-/**
- * The planner cannot tell how many keepers a town's range holds, so it would read and sort them all
- * rather than walk from the nearest. The penalty on sorting would in turn set off JIT compiling.
- */
-const WALK_THE_INDEXES = `select set_config('enable_sort', 'off', true), set_config('jit', 'off', true)`;
-
 /** The first so many of those who are available. */
 export function rankKeepers(
   database: Database,
@@ -132,10 +127,7 @@ export function rankKeepers(
     game.endsAt,
     wanted,
   ];
-  const rank = (connection: Connection) => connection.query<FoundKeeper>(statement(order), values);
-  return order === "distance"
-    ? database.transaction([], (tx) => tx.query(WALK_THE_INDEXES).then(() => rank(tx)))
-    : rank(database);
+  return walkIndexes<FoundKeeper>(database, statement(order), values);
 }
 
 const ANY_HERE = `select exists (select from (
