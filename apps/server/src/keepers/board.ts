@@ -31,7 +31,8 @@ const BOARD = `select c.id, c."priceCents", c.choosing, g.name as "groupName", g
 
 /** The listed calls in a keeper's cities and free hours, soonest first. */
 export async function findCalls(database: Database, keeperId: string, now: number) {
-  const [board] = await walkIndexes(database, 
+  const [board] = await walkIndexes(
+    database,
     `select coalesce(json_agg(call), '[]') as calls from (${BOARD}) call`,
     [keeperId, now, JSON.stringify(NEW_OWNER_RECORD)],
   );

@@ -6,7 +6,11 @@ import type { Database } from "../database/database";
  */
 const SETTINGS = `select set_config('enable_sort', 'off', true), set_config('jit', 'off', true)`;
 
-export function walkIndexes<Row extends object>(database: Database, statement: string, values: unknown[]) {
+export function walkIndexes<Row extends object>(
+  database: Database,
+  statement: string,
+  values: unknown[],
+) {
   return database.transaction([], async (tx) => {
     await tx.query(SETTINGS);
     return tx.query<Row>(statement, values);
