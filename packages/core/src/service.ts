@@ -59,6 +59,15 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [(ctx) => ctx.update("keeperProfiles", userId, { pageKey: null })],
       }),
 
+    turnOffListLinks: (groupId: string) =>
+      path.perform({
+        seed: groupId,
+        userId: null,
+        scopes: [groupId],
+        reads: [byId("listLinks", groupId)],
+        phases: [(ctx) => ctx.update("listLinks", groupId, { enabled: false })],
+      }),
+
     /** For someone who gave up a contact, where any of them may have been sent. */
     endPayLinksOf: (userId: string) =>
       path.perform({

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -6,6 +7,7 @@ import { callFor, foundQuinta } from "@pelada/core/testing";
 import { expect, onTestFinished, test } from "vitest";
 import { makeMessageLink } from "../notices/message-links";
 import { Browser } from "../testing/browser";
+import { linkedGroup } from "../testing/linked-group";
 import { createTestDatabase } from "../testing/test-database";
 import { startTestServer } from "../testing/test-server";
 import { backUp } from "./backup";
@@ -48,4 +50,39 @@ test.each([
     kept: await isOpen(kept),
     message: (await open(`/p/parar/${secret}`)).status,
   }).toEqual({ ended: false, kept: true, message: 404 });
+});
+
+test.each([
+  ["its record", true],
+  ["no record", false],
+])("a restore with %s leaves answers by link off, until an admin says", async (_, recorded) => {
+  const folder = mkdtempSync(join(tmpdir(), "pelada-page-ways-"));
+  const database = await createTestDatabase();
+  let server = await startTestServer({ database });
+  onTestFinished(async () => {
+    await server.close().then(database.remove);
+    rmSync(folder, { recursive: true });
+  });
+  const { clock, settings } = server;
+  const place = { dataDir: settings.dataDir };
+  const fc = await linkedGroup(server.backend, ["Zé"]);
+  const [list, personal] = [await fc.listPath(), await fc.personalPath(fc.ids["Zé"])];
+  const file = join(folder, "backup.tar.gz");
+  await backUp(place, file, clock());
+
+  await fc.owner.do("setListLinks", { enabled: false });
+  await server.close();
+  if (!recorded) rmSync(join(place.dataDir, "revoked"));
+  await restore(place, file, async () => true, clock);
+  server = await startTestServer({ database, clock });
+  const status = async (path) => (await new Browser(server.url).open(path)).status;
+  expect([await status(list), await status(personal)]).toEqual([404, 404]);
+
+  clock.advance(1000);
+  const input = { groupId: fc.groupId, enabled: true };
+  const op = { id: randomUUID(), command: "setListLinks", input, actedAt: clock() };
+  await server.sync.push(fc.owner.userId, [op]);
+  await server.close();
+  server = await startTestServer({ database, clock });
+  expect([await status(list), await status(personal)]).toEqual([404, 200]);
 });

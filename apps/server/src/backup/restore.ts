@@ -15,7 +15,7 @@ import { createSync } from "../sync/service";
 import { REVOCATIONS_NAME } from "./backup";
 import { copyDatabase } from "./copy";
 import { deletedAccounts, readRevocations, type Revocation } from "./revocations";
-import { revokeAgain, waysIn, without } from "./revoke-again";
+import { revokeAgain, switches, waysIn, without } from "./revoke-again";
 
 /** Opens the backup in a folder of its own, migrated. */
 async function unpack(file: string, folder: string) {
@@ -45,10 +45,14 @@ async function unconfirmed(backup: Database, dataDir: string): Promise<Revocatio
   if (!existsSync(clusterIn(dataDir))) return all;
   try {
     const current = await openCluster(dataDir);
-    const [open, deleted] = await Promise.all([waysIn(current), deletedAccounts(current)]).finally(
-      () => current.close(),
-    );
-    return [...without(all, open), ...deleted];
+    const [open, deleted, off] = await Promise.all([
+      waysIn(current),
+      deletedAccounts(current),
+      switches(current, false),
+    ]).finally(() => current.close());
+    const offIds = new Set(off.map(({ id }) => id));
+    const turnedOff = (await switches(backup, true)).filter(({ id }) => offIds.has(id));
+    return [...without(all, open), ...deleted, ...turnedOff];
   } catch {
     return all;
   }

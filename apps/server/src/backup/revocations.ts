@@ -13,17 +13,18 @@ import { isPageWay, pageWayOf } from "./page-ways";
  * Something that was ended, and that no restore may bring back. `id` is the account's, the token's
  * hash, the group's or the user's, and `secret` the digest of the invite code, calendar key or page key.
  * A "way" in through a group's light pages has only an `id`, which is a digest.
+ * A "switch" is a group's answers by link, turned off, with the digest of the key that it had then.
  * A "contact" has its account's id, and a `secret` that says which, but holds nothing of the address.
  */
 export interface Revocation {
-  kind: "account" | "token" | "invite" | "calendar" | "page" | "way" | "contact";
+  kind: "account" | "token" | "invite" | "calendar" | "page" | "way" | "switch" | "contact";
   id: string;
   secret?: string;
 }
 
 /** A line for each revocation, and one that names the file, so that a backup can refer to it. */
 const LINE =
-  /^(account|token|invite|calendar|page|way|contact|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
+  /^(account|token|invite|calendar|page|way|switch|contact|name) ([\w-]{36}|[\w-]{43})(?: ([\w-]{43}))?\.$/;
 
 const fileIn = (dataDir: string) => join(dataDir, "revoked");
 
@@ -76,6 +77,11 @@ export function rememberIn({ dataDir, databaseUrl }: Place): Remember {
 export function revokedBy({ changes, userId }: Commit): Revocation[] {
   const revoked: Revocation[] = [];
   for (const { table, id, before, after } of changes) {
+    if (table === "listLinks") {
+      const [was, is] = [before, after] as (Rows["listLinks"] | undefined)[];
+      if (was?.enabled && !is?.enabled)
+        revoked.push({ kind: "switch", id, secret: digest(was.key) });
+    }
     if (table === "groups") {
       const [was, is] = [before, after].map(
         (row) => (row as Rows["groups"] | undefined)?.inviteCode,

@@ -41,6 +41,15 @@ export async function waysIn(database: Connection): Promise<Revocation[]> {
   ];
 }
 
+/** The groups whose answers by link are on, or those where they are off. */
+export async function switches(database: Connection, enabled: boolean): Promise<Revocation[]> {
+  const rows = await database.query<{ id: string; key: string }>(
+    'select id, key from "listLinks" where enabled = $1',
+    [enabled],
+  );
+  return rows.map(({ id, key }) => ({ kind: "switch", id, secret: digest(key) }));
+}
+
 /** Ends those of the revocations that the database has undone. Running it twice does no harm. */
 export async function revokeAgain({ database, sync, clock }: Restored, revocations: Revocation[]) {
   if (revocations.length === 0) return;
@@ -57,7 +66,7 @@ export async function revokeAgain({ database, sync, clock }: Restored, revocatio
   }
   await endOldContacts(database, revocations, clock());
 
-  const open = await waysIn(database);
+  const open = [...(await waysIn(database)), ...(await switches(database, true))];
   const back = without(open, without(open, revocations));
   await database.query('delete from tokens where "tokenHash" = any($1::text[])', [
     idsOf("token", back),
@@ -65,6 +74,7 @@ export async function revokeAgain({ database, sync, clock }: Restored, revocatio
   for (const groupId of idsOf("invite", back)) await sync.replaceInviteLink(groupId, randomUUID());
   for (const userId of idsOf("calendar", back)) await sync.endCalendar(userId);
   for (const userId of idsOf("page", back)) await sync.endKeeperPage(userId);
+  for (const groupId of idsOf("switch", back)) await sync.turnOffListLinks(groupId);
   const ways = new Set(idsOf("way", back));
   for (const row of ways.size > 0 ? await pageWays(database) : []) {
     if (ways.has(row.way)) await sync.endPageWay(row, randomUUID());

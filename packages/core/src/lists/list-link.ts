@@ -71,7 +71,10 @@ export const setListLinks = groupCommand(
     reads,
     run(ctx, { groupId, enabled }) {
       if (isOvertaken(ctx, { table: "listLinks", id: groupId, groupId }, "enabled")) return;
-      ctx.update("listLinks", groupId, { enabled });
+      if (ctx.need("listLinks", groupId).enabled === enabled) return;
+      // A new key tells this "on" from the one that was ended, which a restore must end again.
+      const anew = enabled && { key: ctx.freshId("listLinks"), replaced: {} };
+      ctx.update("listLinks", groupId, { enabled, ...anew });
     },
   },
 );
