@@ -14,7 +14,6 @@ import { keepersComing } from "./hired";
 import { logOf } from "./log";
 import {
   freePlaces,
-  inOrder,
   monthlyFirstUntil,
   pastCapacity,
   queueOf,

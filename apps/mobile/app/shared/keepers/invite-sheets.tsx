@@ -31,6 +31,6 @@ export function InviteSheets({ detail: { invite, actions } }: { detail: InviteDe
   const possible = useIsFocused() && action !== null && actions.includes(action);
   useEffect(() => (possible ? onClose : undefined), [possible]);
   if (!possible) return null;
-  const Sheet = SHEETS[action];
-  return <Sheet invite={invite} onClose={onClose} />;
+  const Chosen = SHEETS[action];
+  return <Chosen invite={invite} onClose={onClose} />;
 }
