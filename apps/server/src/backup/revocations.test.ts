@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { appendFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { groupIdOf, keeperPagePath } from "@pelada/core";
+import { groupIdOf, keeperPagePath, secretIdFrom } from "@pelada/core";
 import { foundQuinta, keeperFields, Person, QUINTA_FC } from "@pelada/core/testing";
 import { execa } from "execa";
 import { describe, expect, inject, onTestFinished, test, vi } from "vitest";
@@ -81,7 +81,7 @@ async function story() {
       pages: [
         await status(list),
         await status(ended),
-        await status(keeperPagePath(pageKey)),
+        await status(keeperPagePath(secretIdFrom(pageKey))),
         ...(await server.database.query('table "heldNames"')),
       ],
       message: JSON.stringify(await server.database.query("table messages")).includes("Azul"),

@@ -1,4 +1,4 @@
-import { callPath, keeperPagePath, parseSignInCode } from "@pelada/core";
+import { callPath, keeperPagePath, parseSignInCode, secretIdFrom } from "@pelada/core";
 import { callFor, foundQuinta, withKeepers } from "@pelada/core/testing";
 import { afterEach, beforeEach, expect, it } from "vitest";
 import { Browser } from "../testing/browser";
@@ -66,10 +66,10 @@ it("shows a keeper's terms and ratings, and none of their contact, position or b
   await fc.at("07/05 10:00");
   await tap(fc.p(1), "rateKeeper", played, { stars: 4, comment: "Fechou o gol" });
   const key = fc.backend.newId();
-  expect((await open(keeperPagePath(key))).status).toBe(404);
+  expect((await open(keeperPagePath(secretIdFrom(key)))).status).toBe(404);
   await k1.do("setKeeperPage", { key });
 
-  const client = await open(keeperPagePath(key));
+  const client = await open(keeperPagePath(secretIdFrom(key)));
   expect(client.text).toMatch(/K1 São Paulo ★ 4,0.*<b>Paredão<\/b>.*R\$ 45,90.*Fechou o gol/);
   expect(client.html).not.toMatch(PRIVATE);
   expect(client.html).not.toMatch(/Quinta FC|Lapa|13\/05|06\/05|<b>Paredão/);
@@ -84,7 +84,7 @@ it("shows a keeper's terms and ratings, and none of their contact, position or b
   expect(client.text).toContain("Ele não está disponível nesse horário");
   await client.press("Pedir este horário", { date: "2027-05-20" });
   expect(client.text).toMatch(/20\/05 às 20:00, Quadra do Zé.*Pedido enviado/);
-  expect((await open(keeperPagePath(key))).text).not.toContain("Quadra do Zé");
+  expect((await open(keeperPagePath(secretIdFrom(key)))).text).not.toContain("Quadra do Zé");
 
   await k1.do("setKeeperPage", { key: null });
   expect((await client.open()).status).toBe(404);

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { OP_EVENTS } from "@pelada/core";
+import { OP_EVENTS, secretIdFrom } from "@pelada/core";
 import { callFor, foundQuinta, requestOf, withKeepers } from "@pelada/core/testing";
 import { io } from "socket.io-client";
 import { afterEach, expect, it } from "vitest";
@@ -99,7 +99,7 @@ it("tells nobody a contact, an exact position, an unrevealed key or someone else
   for (const { person, text } of listeners) {
     const others = [...fc.people, k1, k2, k3, visitor].filter((each) => each !== person);
     for (const { contact } of others) expect(text()).not.toContain(`"${contact}`);
-    expect(text()).not.toContain(pageKey);
+    expect(text()).not.toContain(secretIdFrom(pageKey));
     expect(text()).not.toMatch(/23\.511|46\.724|pix\.k3/);
   }
   for (const { text } of [stranger, player, declined])

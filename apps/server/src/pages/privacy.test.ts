@@ -1,6 +1,6 @@
 // Written from the table "Links that need no account" of docs/privacy.md.
 import { randomUUID } from "node:crypto";
-import { callPath, keeperPagePath, PAGES_ROOT } from "@pelada/core";
+import { callPath, keeperPagePath, PAGES_ROOT, secretIdFrom } from "@pelada/core";
 import { callFor, OWN_CLIENT, withKeepers } from "@pelada/core/testing";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { makeMessageLink } from "../notices/message-links";
@@ -86,7 +86,7 @@ beforeAll(async () => {
     message: `/p/a/${secret}`,
     stop: `/p/parar/${secret}`,
     call: callPath(call.callId),
-    keeper: keeperPagePath(pageKey),
+    keeper: keeperPagePath(secretIdFrom(pageKey)),
   };
 });
 afterAll(() => server.close());

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { chargingView, listPathOf, personPathOf } from "@pelada/core";
+import { chargingView, listPathOf, personPathOf, secretIdFrom } from "@pelada/core";
 import { foundQuinta, type Backend, type QuintaOptions } from "@pelada/core/testing";
 
 /** Quinta FC on 11/05, with its list open, some members who have no account, and its links. */
@@ -23,16 +23,16 @@ export async function linkedGroup(backend: Backend, names: string[], options?: Q
       return group ? listPathOf(db, group, sessionId) : "";
     },
     async personalPath(membershipId: string): Promise<string> {
-      const linkId = randomUUID();
-      await owner.do("makeAnswerLink", { linkId, membershipId });
-      return personPathOf("answer", linkId);
+      const key = randomUUID();
+      await owner.do("makeAnswerLink", { key, membershipId });
+      return personPathOf("answer", secretIdFrom(key));
     },
     async payPath(membershipId: string): Promise<string> {
       const sight = { db: await rows(), userId: owner.userId, now: backend.clock.now() };
-      const linkId = randomUUID();
+      const key = randomUUID();
       const asked = chargingView(sight, membershipId)?.asked;
-      await owner.do("makePayLink", { linkId, membershipId, asked });
-      return personPathOf("pay", linkId);
+      await owner.do("makePayLink", { key, membershipId, asked });
+      return personPathOf("pay", secretIdFrom(key));
     },
   };
 }

@@ -4,7 +4,7 @@ export { PROTOCOL } from "./protocol";
 export { byId, query } from "./query";
 export type { Query, Reader, ServerReader, Sight } from "./query";
 export type { Refusal, RefusalCode } from "./refusal";
-export { idOfSecret, PAGES_ROOT, secretOf } from "./secrets";
+export { idOfSecret, PAGES_ROOT, secretIdFrom, secretOf } from "./secrets";
 export { selfViewer, tableRow } from "./table";
 export type { AnyRow, Rows, TableName, TableRow } from "./table";
 export * from "./time";

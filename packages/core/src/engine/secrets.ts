@@ -1,3 +1,5 @@
+import { idFromName } from "./ids";
+
 /** Where the server's own pages are. The app and its service worker leave these addresses alone. */
 export const PAGES_ROOT = "/p";
 
@@ -9,3 +11,9 @@ export function idOfSecret(secret = ""): string | null {
   const parts = /^([\da-f]{8})([\da-f]{4})([\da-f]{4})([\da-f]{4})([\da-f]{12})$/.exec(secret);
   return parts && parts.slice(1).join("-");
 }
+
+/**
+ * The secret that a device's random `key` stands for. The device can work it out with no signal,
+ * and nobody can choose it, so an ended link cannot be made to lead to someone else.
+ */
+export const secretIdFrom = (key: string) => idFromName(`secret/${key}`);

@@ -3,7 +3,7 @@ import type { Context } from "../engine/context";
 import { cents, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { PAGES_ROOT, secretOf } from "../engine/secrets";
+import { PAGES_ROOT, secretIdFrom, secretOf } from "../engine/secrets";
 import { DAY } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { MAX_CHARGES } from "../money/seen";
@@ -36,14 +36,15 @@ function endLinks(ctx: Context, membershipId: string, kind: PersonLink["kind"]):
 
 /** Whoever has it answers as this person, from any browser. */
 export const makeAnswerLink = groupCommand(
-  { linkId: newRowId, membershipId: rowId },
+  { key: newRowId, membershipId: rowId },
   {
     kind: "request",
     rank: "admin",
     reads,
-    run(ctx, { groupId, linkId: id, membershipId }) {
+    run(ctx, { groupId, key, membershipId }) {
       const person = onRoster(ctx, groupId, membershipId);
       if (person.kind !== "nameOnly") refuse("already_linked");
+      const id = secretIdFrom(key);
       const link = { id, groupId, membershipId: person.id, asked: [], expiresAt: null };
       ctx.insert("personLinks", { ...link, kind: "answer" });
     },
@@ -56,16 +57,16 @@ export function addPayLink(ctx: Context, link: Omit<PersonLink, "kind" | "expire
 
 /** Each is new, so that charging again changes nothing under someone who is paying the last. */
 export const makePayLink = groupCommand(
-  { linkId: newRowId, membershipId: rowId, asked: askedCharges },
+  { key: newRowId, membershipId: rowId, asked: askedCharges },
   {
     kind: "request",
     rank: "admin",
     whenArchived: true,
     reads,
-    run(ctx, { groupId, linkId: id, membershipId, asked }) {
+    run(ctx, { groupId, key, membershipId, asked }) {
       const person = personIn(ctx, groupId, membershipId);
       if (person.name === null) refuse("person_left");
-      addPayLink(ctx, { id, groupId, membershipId: person.id, asked });
+      addPayLink(ctx, { id: secretIdFrom(key), groupId, membershipId: person.id, asked });
     },
   },
 );

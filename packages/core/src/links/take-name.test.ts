@@ -114,7 +114,7 @@ describe("Você é um destes?", () => {
 
   it("only asks an admin about a name that was sent a personal link", async () => {
     const club = await withNewcomer();
-    await club.p(1).do("makeAnswerLink", { ...club.name, linkId: club.backend.newId() });
+    await club.p(1).do("makeAnswerLink", { ...club.name, key: club.backend.newId() });
     await club.tadeu.do("takeOverName", club.name);
     expect([club.names("confirmed")[0], club.billing()]).toEqual(["Tadeu", "daily"]);
   });

@@ -4,6 +4,7 @@ import type { Context } from "../engine/context";
 import { cents, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
+import { secretIdFrom } from "../engine/secrets";
 import { whenSaved } from "../engine/topic";
 import { zoneOfState } from "../input";
 import { citiesOf, isAvailable } from "../keepers/availability";
@@ -45,13 +46,14 @@ export const setKeeperPage = command({
   input: z.object({ key: newRowId.nullable() }),
   reads: ({ key }, userId) => [
     byId("keeperProfiles", userId),
-    ...(key ? [query("keeperProfiles", { pageKey: key })] : []),
+    ...(key ? [query("keeperProfiles", { pageKey: secretIdFrom(key) })] : []),
   ],
   run(ctx, { key }) {
+    const pageKey = key && secretIdFrom(key);
     const taken =
-      key && ctx.where("keeperProfiles", { pageKey: key }).some(({ id }) => id !== ctx.userId);
+      pageKey && ctx.where("keeperProfiles", { pageKey }).some(({ id }) => id !== ctx.userId);
     if (taken) refuse("already_exists");
-    ctx.update("keeperProfiles", ctx.userId, { pageKey: key });
+    ctx.update("keeperProfiles", ctx.userId, { pageKey });
   },
 });
 

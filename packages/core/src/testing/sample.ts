@@ -136,5 +136,5 @@ async function answerByLink({ p, backend, groupId, sessionId }: Quinta): Promise
     return answerErrand(db, now, caller, { going: false, revision: 0, sawPromotion: false, as });
   });
   if (errand) await service.attempt(errand);
-  await p(1).do("makeAnswerLink", { linkId: backend.newId(), membershipId: as.id });
+  await p(1).do("makeAnswerLink", { key: backend.newId(), membershipId: as.id });
 }

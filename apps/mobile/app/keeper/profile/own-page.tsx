@@ -1,4 +1,4 @@
-import { keeperPagePath } from "@pelada/core";
+import { keeperPagePath, secretIdFrom } from "@pelada/core";
 import type { KeeperProfile } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -17,9 +17,10 @@ export function SharePage({ profile: { pageKey } }: { profile: KeeperProfile }) 
   const { t } = useTranslation();
   const online = useStatus((status) => status.online);
   function share() {
-    const key = pageKey ?? newId();
+    const key = newId();
     if (!pageKey && !act("setKeeperPage", { key })) return;
-    void shareText(t("market.page.message", { link: serverAddress + keeperPagePath(key) }));
+    const link = serverAddress + keeperPagePath(pageKey ?? secretIdFrom(key));
+    void shareText(t("market.page.message", { link }));
     if (!pageKey && !online) showToast({ text: t("market.call.offline") });
   }
   return (

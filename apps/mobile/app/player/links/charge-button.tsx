@@ -1,4 +1,10 @@
-import { chargingView, formatMoney, personLinksView, personPathOf } from "@pelada/core";
+import {
+  chargingView,
+  formatMoney,
+  personLinksView,
+  personPathOf,
+  secretIdFrom,
+} from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -17,9 +23,9 @@ export function ChargeButton({ person }: { person: Membership }) {
     const due = readView(chargingView, person.id);
     if (!due) return;
     const { group, payer, asked, cents } = due;
-    const linkId = newId();
-    if (!act("makePayLink", { groupId: group.id, membershipId: payer.id, linkId, asked })) return;
-    const link = serverAddress + personPathOf("pay", linkId);
+    const key = newId();
+    if (!act("makePayLink", { groupId: group.id, membershipId: payer.id, key, asked })) return;
+    const link = serverAddress + personPathOf("pay", secretIdFrom(key));
     const amount = formatMoney(cents);
     void shareText(t("links.chargeText", { name: nameOf(payer), group: group.name, amount, link }));
   }

@@ -1,4 +1,4 @@
-import { personLinksView, personPathOf } from "@pelada/core";
+import { personLinksView, personPathOf, secretIdFrom } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
@@ -22,9 +22,9 @@ export function OwnLink({ group, person }: { group: Group; person: Membership })
   const name = nameOf(person);
 
   function send() {
-    const linkId = answerLinkId ?? newId();
-    if (!answerLinkId && !act("makeAnswerLink", { ...who, linkId })) return;
-    const link = serverAddress + personPathOf("answer", linkId);
+    const key = newId();
+    if (!answerLinkId && !act("makeAnswerLink", { ...who, key })) return;
+    const link = serverAddress + personPathOf("answer", answerLinkId ?? secretIdFrom(key));
     void shareText(t("links.personalText", { name, group: group.name, link }));
   }
 

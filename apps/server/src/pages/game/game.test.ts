@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { attendanceIdOf, membershipIdOf, NEW_NAMES_A_DAY } from "@pelada/core";
+import { attendanceIdOf, idOfSecret, membershipIdOf, NEW_NAMES_A_DAY } from "@pelada/core";
 import { PROFILE, requestOf } from "@pelada/core/testing";
 import { afterAll, beforeAll, beforeEach, expect, it } from "vitest";
 import { Browser } from "../../testing/browser";
@@ -166,6 +166,14 @@ it("answers for the person of a personal link, in any browser, until the name is
   await fc.at("14/05 09:00");
   expect((await visit(personal)).text).toContain("20/05");
   await fc.owner.do("freeName", { membershipId: fc.ids["Zé"] });
+  expect((await visit(personal)).status).toBe(404);
+});
+
+it("lets nobody make a link at the address of one that was ended", async () => {
+  const personal = await fc.personalPath(fc.ids["Zé"]);
+  await fc.owner.do("freeName", { membershipId: fc.ids["Zé"] });
+  const key = idOfSecret(personal.split("/").at(-1));
+  await fc.owner.try("makeAnswerLink", { key, membershipId: fc.ids.Tadeu });
   expect((await visit(personal)).status).toBe(404);
 });
 

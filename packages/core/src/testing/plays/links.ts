@@ -13,12 +13,12 @@ export const linksPlay: Play<typeof links> = {
     makeAnswerLink({ db, dice, place, newId }) {
       const people = place ? roster(db, place.group.id) : [];
       const person = dice.pick(people.filter(({ kind }) => kind === "nameOnly"));
-      return person && { groupId: person.groupId, membershipId: person.id, linkId: newId() };
+      return person && { groupId: person.groupId, membershipId: person.id, key: newId() };
     },
     makePayLink(turn) {
       const due = turn.place && chargingView(turn, turn.place.person.id);
-      const linkId = turn.newId();
-      return due && { groupId: due.group.id, membershipId: due.payer.id, asked: due.asked, linkId };
+      const key = turn.newId();
+      return due && { groupId: due.group.id, membershipId: due.payer.id, asked: due.asked, key };
     },
     endPayLinks: aboutSomeone,
     freeName: aboutSomeone,

@@ -1,3 +1,4 @@
+import { secretIdFrom } from "../../engine/secrets";
 import { townsOf } from "../../keepers/availability";
 import { holdsSlot } from "../../keepers/lifecycle";
 import { KEEPER_DEFAULTS } from "../../keepers/profile";
@@ -23,8 +24,8 @@ export const marketPlay: Play<typeof market> = {
   async setUp(fc) {
     const otherCities = [{ city: "Osasco", state: "SP" as const }];
     const { k1, k2, k3 } = await withKeepers(fc, { slots: KEEPER_DEFAULTS.slots, otherCities });
-    const [pageKey, callId, sessionId] = [fc.backend.newId(), fc.backend.newId(), fc.weekly(2)];
-    await k1.do("setKeeperPage", { key: pageKey });
+    const [key, callId, sessionId] = [fc.backend.newId(), fc.backend.newId(), fc.weekly(2)];
+    await k1.do("setKeeperPage", { key });
     await fc.p(1).do("openCall", {
       callId,
       sessionId,
@@ -37,7 +38,7 @@ export const marketPlay: Play<typeof market> = {
       (await fc.p(1).phone()).rows.get("sessions", sessionId) ?? {};
     for (const keeper of [k2, k3])
       await keeper.do("offerOnCall", { callId, revision, endsAt, cents: 7000 });
-    [shared, pageKeys] = [[{ callId, revision, endsAt }], [pageKey]];
+    [shared, pageKeys] = [[{ callId, revision, endsAt }], [secretIdFrom(key)]];
     return [k1, k2, k3, await fc.stranger("Newcomer")];
   },
   moves: {
@@ -87,7 +88,7 @@ export const marketPlay: Play<typeof market> = {
     setKeeperPage({ db, userId, dice, newId }) {
       if (!db.get("keeperProfiles", userId) || dice.chance(80)) return null;
       const key = dice.chance(70) ? newId() : null;
-      if (key) pageKeys.push(key);
+      if (key) pageKeys.push(secretIdFrom(key));
       return { key };
     },
     askKeeper({ dice, now }) {
