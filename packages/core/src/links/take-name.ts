@@ -40,7 +40,7 @@ export const takeOverName = groupCommand(
       query("heldNames", { groupId }),
       query("personLinks", { groupId, kind: "answer" }),
     ],
-    run(ctx, { groupId, membershipId }, { me }) {
+    run(ctx, { membershipId }, { me }) {
       if (ctx.get("takeovers", membershipId)?.memberId === me.id) return;
       const name = namesOpenTo(ctx, me, ctx.now).find(({ id }) => id === membershipId);
       if (!name) refuse("name_not_free");
