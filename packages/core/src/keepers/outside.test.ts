@@ -47,6 +47,15 @@ it("frees a week that is skipped, and those after its end", async () => {
   ]);
 });
 
+it("marks and ends games up to a year ahead, and no further", async () => {
+  const fc = await keeper();
+  await fc.add();
+  expect(await fc.mark(52, "skipped")).toBeNull();
+  expect(await fc.mark(5000, "paid")).toBe("too_far_ahead");
+  const end = { bookingId: fc.bookingId, week: 5000 };
+  expect(await fc.k1.try("endOutsideBooking", end)).toBe("too_far_ahead");
+});
+
 it("never double-books", async () => {
   const fc = await keeper();
   const waiting = await fc.invite(fc.k1, { sessionId: fc.weekly(2) });

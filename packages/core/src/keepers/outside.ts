@@ -20,6 +20,7 @@ declare module "../engine/refusal" {
 }
 
 const MAX_OPEN = 100;
+const MAX_WEEKS_AHEAD = 53;
 const week = z.int().min(0).max(5000);
 
 export const outsideFields = z.object({
@@ -40,6 +41,16 @@ const reads = ({ bookingId }: { bookingId: string }, keeperId: string) => [
   query("invites", { keeperId, booking: "sent" }),
 ];
 
+function needWithinYear({ startsAt }: OutsideBooking, week: number, now: number): void {
+  if (week > Math.max(0, (now - startsAt) / WEEK) + MAX_WEEKS_AHEAD) refuse("too_far_ahead");
+}
+
+/** Old skips pile up over the years, and say nothing of what is ahead. */
+const withoutOldSkips = (booking: OutsideBooking, now: number): OutsideBooking => ({
+  ...booking,
+  skipped: booking.skipped.filter((each) => periodOfWeek(booking, each).endsAt > now - WEEK),
+});
+
 /** Whether a game of `b` that is still ahead meets one of `a`. Past all skips, the weeks repeat. */
 function overlap(a: OutsideBooking, b: OutsideBooking, now: number): boolean {
   const first = Math.max(0, Math.floor((Math.max(now, a.startsAt) - b.startsAt) / WEEK));
@@ -58,12 +69,14 @@ function takeTheTime(ctx: Context, booking: OutsideBooking): void {
   const { gapMin } = ctx.need("keeperProfiles", keeperId);
   const others = ctx
     .where("outsideBookings", { keeperId, closed: false })
-    .filter(({ id }) => id !== booking.id);
+    .filter(({ id }) => id !== booking.id)
+    .map((other) => withoutOldSkips(other, ctx.now));
+  const ahead = withoutOldSkips(booking, ctx.now);
   const promised = ctx
     .where("invites", { keeperId, booking: "accepted" })
     .filter(({ change }) => change === null);
   if (promised.some((game) => standsInTheWay(booking, game, 0))) refuse("keeper_busy");
-  if (others.some((other) => overlap(booking, other, ctx.now))) refuse("keeper_busy");
+  if (others.some((other) => overlap(ahead, other, ctx.now))) refuse("keeper_busy");
   const waiting = ctx.where("invites", { keeperId, booking: "sent" });
   closeUnanswered(
     ctx,
@@ -106,6 +119,7 @@ export const markOutsideGame = command({
   run(ctx, input) {
     const before = own(ctx, input.bookingId);
     if (!hasWeek(before, input.week)) refuse("not_found");
+    needWithinYear(before, input.week, ctx.now);
     const marked = (mark: "paid" | "skipped") => [
       ...before[mark].filter((each) => each !== input.week),
       ...(input.mark === mark ? [input.week] : []),
@@ -128,6 +142,7 @@ export const endOutsideBooking = command({
   run(ctx, input) {
     const booking = own(ctx, input.bookingId);
     if (!hasWeek(booking, input.week)) return;
+    needWithinYear(booking, input.week, ctx.now);
     const weeks = Math.max(input.week, ...booking.paid.map((each) => each + 1));
     const skipped = Array.from({ length: weeks }, (_, each) => each).filter(
       (each) =>
