@@ -10,7 +10,6 @@ import { channelOf, Unconfirmed, type Message, type Senders } from "../senders/s
 import { MESSAGE_PAGES } from "./message-links";
 import { putBack, takeDue } from "./queue";
 import type { Delivery } from "./queue";
-import { addOneClickUnsubscribe } from "./unsubscribing";
 
 const LOOK_EVERY_MS = 10_000;
 /** Mail servers turn away a client that opens a connection for each of a group's members at once. */
@@ -89,7 +88,6 @@ export function createDeliveries(parts: DeliveryParts) {
 
 /** Keeps sending for as long as the server listens. */
 export function addDeliveries(app: App, parts: DeliveryParts): void {
-  addOneClickUnsubscribe(app, parts);
   const { sendDue, settled } = createDeliveries(parts);
   const stopping = new AbortController();
   let stop: (() => Promise<void>) | undefined;

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { onRequestHookHandler } from "fastify";
 import { z } from "zod";
 import { ApiError, PAGES_ROOT, type SyncService } from "@pelada/core";
 import type { Clock } from "../clock";
@@ -23,10 +24,14 @@ export async function setWanted(parts: UnsubscribeParts, secret: string, on: boo
 }
 
 /** RFC 8058: a mail service posts here with no cookie, in either encoding, and takes no redirect. */
-export function addOneClickUnsubscribe(app: App, parts: UnsubscribeParts): void {
+export function addOneClickUnsubscribe(
+  app: App,
+  parts: UnsubscribeParts,
+  limit: onRequestHookHandler,
+): void {
   const path = `${PAGES_ROOT}${MESSAGE_PAGES.stopAtOnce}/:secret`;
   const secretIn = (params: unknown) => z.object({ secret: z.string() }).parse(params).secret;
-  const options = { schema: { hide: true }, bodyLimit: 1024 };
+  const options = { schema: { hide: true }, bodyLimit: 1024, onRequest: limit };
   void app.register((scope, _options, done) => {
     scope.addContentTypeParser("*", { parseAs: "string" }, (_request, body, next) =>
       next(null, body),

@@ -33,3 +33,13 @@ it("says how long to wait after too many forms", async () => {
   expect(refused.status).toBe(429);
   expect(await refused.text()).toContain("Tente de novo em 1 min.");
 });
+
+it("counts one-click unsubscribing among the forms", async () => {
+  server.clock.advance(PAGE_LIMITS.posted.windowMs);
+  const post = async (path) => {
+    const reply = await fetch(server.url + path, { method: "POST", body: new URLSearchParams() });
+    return reply.text().then(() => reply.status);
+  };
+  for (let count = 0; count < PAGE_LIMITS.posted.max; count++) await post("/p/parar-ja/nada");
+  expect([await post("/p/parar-ja/nada"), await post("/p/nada")]).toEqual([429, 429]);
+});

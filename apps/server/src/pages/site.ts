@@ -1,10 +1,11 @@
 import formBody from "@fastify/formbody";
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyError, FastifyReply, FastifyRequest, onRequestHookHandler } from "fastify";
 import { html } from "hono/html";
 import { z } from "zod";
 import { ApiError, HOUR, MINUTE, PAGES_ROOT, type RateLimit } from "@pelada/core";
 import { addressOf, type App } from "../http/app";
 import { noteError } from "../http/errors";
+import { addOneClickUnsubscribe } from "../notices/unsubscribing";
 import { createTally } from "../sync/pace";
 import { documentOf, PAGE_HEADERS, type Page } from "./frame";
 import { gone, note, SEAL_FIELD } from "./parts";
@@ -59,6 +60,11 @@ export async function addPages(app: App, parts: PageParts, routes: PageRoute[]):
   const opened = createTally(parts.clock, PAGE_LIMITS.opened);
   const posted = createTally(parts.clock, PAGE_LIMITS.posted);
   const changed = createTally(parts.clock, PAGE_LIMITS.changed);
+  const limit: onRequestHookHandler = (request, _reply, next) => {
+    (request.method === "POST" ? posted : opened).spend(addressOf(request));
+    next();
+  };
+  addOneClickUnsubscribe(app, parts, limit);
 
   async function send(request: FastifyRequest, reply: FastifyReply, answer: Answer) {
     reply.headers(PAGE_HEADERS);
@@ -90,10 +96,7 @@ export async function addPages(app: App, parts: PageParts, routes: PageRoute[]):
           error instanceof Detour ? error.page : troublePage(error, request, reply),
         ),
       );
-      site.addHook("onRequest", (request, _reply, next) => {
-        (request.method === "POST" ? posted : opened).spend(addressOf(request));
-        next();
-      });
+      site.addHook("onRequest", limit);
       const unknown: PageRoute = { path: "/*", show: (visit) => Promise.resolve(gone(visit)) };
       for (const route of [...routes, unknown]) {
         site.route({
