@@ -2,6 +2,7 @@ import { foundQuinta } from "@pelada/core/testing";
 import { act, cleanupAsync, render } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { RootLayout } from "@/app/layout";
+import { dismissDialog } from "@/component/dialog";
 import { forgetDrafts } from "@/data/drafts";
 import { usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
@@ -37,6 +38,7 @@ export async function renderApp(fc, person, path = "") {
 /** As when the system ends the app: only the disk remains. */
 export async function quitApp() {
   await cleanupAsync();
+  dismissDialog();
   await useStatus.getState().device?.stop();
   useStatus.setState(useStatus.getInitialState());
   queryClient.clear();

@@ -1,14 +1,14 @@
 // Preloaded into a server process, in each of its threads: DATA_DIR is then on a disk whose size in
 // bytes is whatever the file DISK_SIZE_FILE holds. Mounting a real one takes root.
 const fs = require("node:fs");
-const { join } = require("node:path");
+const path = require("node:path");
 
 const { DATA_DIR = "", DISK_SIZE_FILE = "" } = process.env;
 
 function freeBytes() {
   const used = fs
     .readdirSync(DATA_DIR, { recursive: true, encoding: "utf8" })
-    .map((name) => fs.statSync(join(DATA_DIR, name), { throwIfNoEntry: false }))
+    .map((name) => fs.statSync(path.join(DATA_DIR, name), { throwIfNoEntry: false }))
     .reduce((sum, stats) => sum + (stats?.isFile() ? stats.size : 0), 0);
   return Math.max(0, Number(fs.readFileSync(DISK_SIZE_FILE, "utf8")) - used);
 }

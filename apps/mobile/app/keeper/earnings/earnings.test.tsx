@@ -8,7 +8,7 @@ test("says that nothing was received only once the history is in", async () => {
   const { k1 } = await withKeepers(fc);
   await renderApp(fc, k1, "/keepers");
   fireEvent.press(await screen.findByRole("button", { name: "Abrir Modo goleiro" }));
-  const tab = await screen.findByRole("tab", { name: "Ganhos" });
+  const tab = await screen.findByRole(/^(tab|button)$/, { name: /^Ganhos/ });
   await act(async () => fireEvent.press(tab));
   await screen.findByText("Nada recebido ainda");
 
