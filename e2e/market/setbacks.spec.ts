@@ -36,6 +36,9 @@ test("a longer game, a withdrawal after the start, and a replacement who says no
   await button(admin, /^K2.*1 mensagem nova/).click();
   await tab(admin, "Conversa").click();
   await expect(shown(admin, "Meu irmão pode")).toBeVisible();
+  // A message counts as read once it has rested on screen.
+  const marks = async () => (await fc.p(1).phone()).rows.where("chatMarks", { readUpTo: 1 });
+  await expect.poll(marks).toHaveLength(1);
   await button(admin, "Voltar").click();
   await expect(shown(admin, "Conversas anteriores")).toBeVisible();
   await expect(button(admin, /^K2.*Recusado/)).toBeVisible();
