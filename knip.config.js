@@ -18,7 +18,12 @@ export default {
     },
     "apps/mobile": {
       // Metro picks a .web twin in place of the file that is imported, so nothing names it.
-      entry: ["**/*.web.{ts,tsx}", "public/disk-probe.js", "testing/record-release.ts"],
+      entry: [
+        "**/*.web.{ts,tsx}",
+        "public/disk-probe.js",
+        "testing/record-release.ts",
+        "testing/floor/*",
+      ],
     },
   },
 };
