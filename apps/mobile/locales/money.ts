@@ -29,6 +29,7 @@ export const pt = {
   },
   commands: {
     markPaid: "Marcar como pago",
+    settleSecondMark: "Um pagamento ou dois",
     undoPayments: "Desfazer pagamento",
     waiveCharge: "Isenção de cobrança",
     chargeMonth: "Cobrar mensalidade",
@@ -79,6 +80,12 @@ export const pt = {
   paidPart: "Pagou {{paid}} de {{amount}}",
   chargeAgain: "Voltar a cobrar",
   claims: "Pix para confirmar",
+  doubt: {
+    title: "{{name}} pagou duas vezes?",
+    text: "{{first}} e {{second}} anotaram {{amount}} em dinheiro. Por enquanto, conta uma vez.",
+    once: "Uma vez",
+    twice: "Duas vezes",
+  },
   expected: "Previsto",
   received: "Recebido",
   expenses: "Despesas",
@@ -261,6 +268,7 @@ export const en: typeof pt = {
   },
   commands: {
     markPaid: "Mark paid",
+    settleSecondMark: "One payment or two",
     undoPayments: "Undo payment",
     waiveCharge: "Waive a charge",
     chargeMonth: "Charge the month",
@@ -311,6 +319,12 @@ export const en: typeof pt = {
   paidPart: "Paid {{paid}} of {{amount}}",
   chargeAgain: "Charge again",
   claims: "Pix to confirm",
+  doubt: {
+    title: "Did {{name}} pay twice?",
+    text: "{{first}} and {{second}} each recorded {{amount}} in cash. For now it counts once.",
+    once: "Once",
+    twice: "Twice",
+  },
   expected: "Expected",
   received: "Received",
   expenses: "Expenses",

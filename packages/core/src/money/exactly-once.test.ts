@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { quintaWithBooks } from "../testing/quinta-with-books";
 import { paymentIdOf } from "./rows";
 import { asSeen } from "./seen";
+import { doubtfulCashView } from "./views";
 
 /** Receber, as the app sends it. Gives its Desfazer. */
 function collect(fc, phone, { id }, { method = "cash", cents } = {}) {
@@ -47,6 +48,30 @@ describe.each(["A", "B"])("two admins with no signal, of whom %s syncs first", (
     undos[1]();
     await syncAll(b);
     expect([fc.month().received, fc.statesOf(edu)]).toEqual([0, ["open"]]);
+  });
+
+  it.each([
+    [true, 1250, 0],
+    [false, 2500, 1250],
+  ])("are asked if equal cash is the same, and say %s", async (same, received, credit) => {
+    const { fc, edu, a, b } = await atTheDoor();
+    for (const phone of [a, b]) collect(fc, phone, edu);
+    await inOrder(a, b);
+    expect(told(fc, "marked_twice").sort()).toEqual([a.userId, b.userId].sort());
+    const doubts = () => doubtfulCashView({ db: fc.db }, fc.groupId);
+    const [{ markId, cents, payer }] = doubts();
+    expect([cents, payer.id]).toEqual([1250, edu.id]);
+
+    await fc.p(2).do("settleSecondMark", { markId, same });
+    expect(await fc.p(1).try("settleSecondMark", { markId, same: false })).toBe("claim_answered");
+    expect([fc.month().received, fc.creditOf(edu), doubts()]).toEqual([received, credit, []]);
+  });
+
+  it("are not asked about a Pix that both marked", async () => {
+    const { fc, edu, a, b } = await atTheDoor();
+    for (const phone of [a, b]) collect(fc, phone, edu, { method: "pix" });
+    await inOrder(a, b);
+    expect([fc.month().received, told(fc, "marked_twice")]).toEqual([1250, []]);
   });
 
   it("record cash and a Pix as two, with credit, and are both told", async () => {

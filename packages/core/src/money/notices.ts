@@ -42,6 +42,13 @@ export const moneyNotices = kinds({
     en: ({ person, amount, group }) =>
       `A charge of ${person} in ${group} was paid twice, and ${amount} became credit. Check it in Finance.`,
   }),
+  marked_twice: kind<OfPerson>({
+    actorToo: true,
+    pt: ({ person, amount, group }) =>
+      `Dois organizadores anotaram ${amount} em dinheiro de ${person} em ${group}. Diga no Caixa se foi um pagamento ou dois.`,
+    en: ({ person, amount, group }) =>
+      `Two admins recorded ${amount} in cash from ${person} in ${group}. Say in Finance whether it was one payment or two.`,
+  }),
   paid_back_too_much: kind<OfPerson>({
     actorToo: true,
     pt: ({ person, amount, group }) =>

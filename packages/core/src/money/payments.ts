@@ -11,7 +11,7 @@ import { leftBehindId } from "../schedule/game-record";
 import { localDate } from "../schedule/local-time";
 import { answerClaim } from "./cards";
 import { chargeAtTheDoor } from "./daily";
-import { isReversed, receive, reverse, sameAs } from "./receipts";
+import { countApart, isReversed, markAgain, receive, reverse, sameAs } from "./receipts";
 import type { Receipt } from "./receipts";
 import { METHODS, paymentIdOf, reversalIdOf } from "./rows";
 import type { Charge, Method } from "./rows";
@@ -59,7 +59,7 @@ function markOne(
     charge &&
     (sameAs(ctx, charge, money, seen.knew) ?? takenBeforeTheMove(ctx, group, seen, method));
   if (first) {
-    ctx.insert("secondMarks", { ...mark, groupId: group.id, paymentId: first.id });
+    markAgain(ctx, first, mark);
     return;
   }
   const membershipId = charge?.membershipId ?? seen.membershipId ?? refuse("not_found");
@@ -95,6 +95,23 @@ export const markPaid = groupCommand(
         const id = paymentIdOf(markId, line);
         if (!isRecorded(ctx, id)) markOne(ctx, place, id, seen, method);
       });
+    },
+  },
+);
+
+/** An admin's word on whether two marks of cash were one payment or two. */
+export const settleSecondMark = groupCommand(
+  { markId: rowId, same: z.boolean() },
+  {
+    kind: "request",
+    rank: "admin",
+    whenArchived: true,
+    reads: ({ markId }) => [byId("secondMarks", markId)],
+    run(ctx, { groupId, markId, same }, { group }) {
+      const mark = ctx.get("secondMarks", markId);
+      if (mark?.groupId !== groupId || !mark.inDoubt) refuse("claim_answered");
+      if (same) ctx.update("secondMarks", markId, { inDoubt: false });
+      else countApart(ctx, group, ctx.need("payments", mark.paymentId), mark);
     },
   },
 );

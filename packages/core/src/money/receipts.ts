@@ -35,6 +35,26 @@ export function sameAs(
   return unknownPayments(ctx, charge, knew).find((p) => p.cents === cents && p.method === method);
 }
 
+type Mark = Pick<Payment, "id" | "recordedBy" | "createdAt">;
+
+/** A Pix reaches one account whoever marks it. Cash may be in two pockets, which only people know. */
+export function markAgain(ctx: Context, payment: Payment, mark: Mark): void {
+  const { id: paymentId, groupId, cents } = payment;
+  const inDoubt = payment.method === "cash" && payment.recordedBy !== mark.recordedBy;
+  ctx.insert("secondMarks", { ...mark, groupId, paymentId, inDoubt });
+  if (!inDoubt) return;
+  const { id: membershipId } = personIn(ctx, groupId, payment.membershipId);
+  const details = { groupId, membershipId, cents, tab: "finance" } as const;
+  notify(ctx, adminsOf(ctx, groupId), moneyNotices.marked_twice, details);
+}
+
+/** Makes a payment of its own out of a second mark. */
+export function countApart(ctx: Context, group: Group, payment: Payment, mark: Mark): void {
+  const { id, recordedBy, createdAt } = mark;
+  ctx.remove("secondMarks", id);
+  book(ctx, group, { ...payment, id, recordedBy, createdAt });
+}
+
 export type Receipt = Omit<Payment, "groupId" | "period">;
 
 /** Gives how much of it became credit. */
@@ -98,10 +118,8 @@ export function reverse(ctx: Context, group: Group, payment: Payment, by: Member
   const marks = [...ctx.where("secondMarks", { paymentId: payment.id })];
   const [heir, ...others] = marks.sort((a, b) => a.createdAt - b.createdAt);
   if (heir) {
-    ctx.remove("secondMarks", heir.id);
-    const { id, recordedBy, createdAt } = heir;
-    book(ctx, group, { ...payment, id, recordedBy, createdAt });
-    for (const other of others) ctx.update("secondMarks", other.id, { paymentId: id });
+    countApart(ctx, group, payment, heir);
+    for (const other of others) ctx.update("secondMarks", other.id, { paymentId: heir.id });
   }
   // Of two payments for one charge, the one that had become credit now pays it.
   passCreditOn(ctx, charge);

@@ -76,6 +76,8 @@ export interface SecondMark {
   paymentId: string;
   recordedBy: string;
   createdAt: number;
+  /** Two admins may each have been handed this cash, and none has said yet. */
+  inDoubt: boolean;
 }
 
 /** A change between monthly and daily, so that a game is charged by how someone paid then. */
@@ -233,6 +235,7 @@ export const payments: Table<Payment> = {
 export const secondMarks: Table<SecondMark> = {
   scopes: ["groupId"],
   lookups: [["paymentId"]],
+  current: { inDoubt: true },
   show: toAdminsAnd,
 };
 

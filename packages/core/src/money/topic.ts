@@ -8,7 +8,7 @@ import { feeFollowsHost } from "./hosts";
 import { addIncome, deleteIncome } from "./incomes";
 import { moneyFollowsLinks } from "./merge";
 import { booksFollowGroup, chargeMonth, chargeOnTheFirst } from "./monthly";
-import { markPaid, takeAdvance, undoPayments } from "./payments";
+import { markPaid, settleSecondMark, takeAdvance, undoPayments } from "./payments";
 import { grantPro } from "./pro";
 import { remindOfFees } from "./reminders";
 import {
@@ -42,6 +42,7 @@ export const money = {
   },
   commands: {
     markPaid,
+    settleSecondMark,
     takeAdvance,
     undoPayments,
     payBack,

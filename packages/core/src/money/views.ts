@@ -1,5 +1,6 @@
 import { hostOf } from "../attendance/list-views";
 import type { Reader, Sight } from "../engine/query";
+import { whoIs } from "../night/people";
 import type { Membership } from "../people/rows";
 import { byName, groupView } from "../people/views";
 import { localDate } from "../schedule/local-time";
@@ -152,6 +153,22 @@ export function claimsView({ db }: Sight, groupId: string) {
           .map((charge) => ({ charge, guest: guestOn(db, charge) })),
       };
     });
+}
+
+/** Cash that two admins marked, and that counts once until one of them says otherwise. */
+export function doubtfulCashView({ db }: Sight, groupId: string) {
+  const whose = (id: string) => whoIs(db, id) ?? null;
+  return db.where("secondMarks", { groupId, inDoubt: true }).flatMap((mark) => {
+    const payment = db.get("payments", mark.paymentId);
+    if (!payment) return [];
+    return {
+      markId: mark.id,
+      payer: whose(payment.membershipId),
+      cents: payment.cents,
+      first: whose(payment.recordedBy),
+      second: whose(mark.recordedBy),
+    };
+  });
 }
 
 /** For one row of the check-in list. It reads only that person's rows, so only it redraws. */

@@ -17,7 +17,7 @@ const WHO_MAY = {
     checkInMany nudgeSilent addNameOnlyMembers renamePerson setPosition linkPerson applyPastedList
     setHost moveUpWaitlist swapPlaces
     setListLinks replaceListLink makeAnswerLink makePayLink endPayLinks freeName
-    markPaid undoPayments confirmPixCard rejectPixCard addExpense
+    markPaid settleSecondMark undoPayments confirmPixCard rejectPixCard addExpense
     takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
     offerWeeklyBooking endWeeklyBooking settleKeeperMonth acceptCounterOffer upholdNoShow shareWhatsApp

@@ -26,6 +26,8 @@ type Accepted = { command: string; input: object; userId: string; groupId: strin
 export class Till {
   private readonly marks = new Map<string, Mark>();
   private readonly undone = new Set<string>();
+  /** Marks that an admin said were money of their own. */
+  private readonly apart = new Set<string>();
 
   /** `db` is the server's rows. */
   constructor(private readonly db: Reader) {}
@@ -41,6 +43,9 @@ export class Till {
     } else if (command === "takeAdvance") {
       const { paymentId: id, cents, method } = input as InputOf<"takeAdvance">;
       this.marks.set(id, { id, groupId, userId, cents, method, matter: id, knew: [] });
+    } else if (command === "settleSecondMark") {
+      const { markId, same } = input as InputOf<"settleSecondMark">;
+      if (!same) this.apart.add(markId);
     } else if (command === "undoPayments") {
       const { paymentIds, own } = input as InputOf<"undoPayments">;
       for (const id of paymentIds) {
@@ -74,7 +79,8 @@ export class Till {
 
   /**
    * For each matter, as many payments as the best-informed admin counted. The two sums differ only
-   * where a mark that someone had counted was undone, since another admin's may stand in for it.
+   * where a mark was set apart, or one that someone had counted was undone: another admin's may
+   * stand in for it.
    */
   private taken(marks: Mark[]) {
     const sums = { least: 0, most: 0 };
@@ -87,7 +93,8 @@ export class Till {
         Math.max(...alike.map((m) => counted(m).filter((id) => !this.undone.has(id)).length)) + 1;
       const cents = alike[0]?.cents ?? 0;
       sums.least += least * cents;
-      sums.most += Math.min(most, alike.length) * cents;
+      const apart = [...this.apart].filter((id) => this.marks.get(id)?.matter === matter).length;
+      sums.most += Math.min(most + apart, alike.length) * cents;
     }
     return sums;
   }

@@ -8,6 +8,7 @@ import { useView } from "@/data/views";
 import { AccountSheet } from "./account-sheet";
 import { Claims } from "./claims";
 import { Creditors, Debtors } from "./debtors";
+import { DoubtfulCash } from "./doubtful-cash";
 import { DuesCard } from "./dues-card";
 import { EntrySheet } from "./entry-sheet";
 import { ExportCsv } from "./export-csv";
@@ -34,6 +35,7 @@ export function AdminBooks({ dues, today }: { dues: Dues; today: string }) {
   return (
     <>
       <Kitty dues={dues} onForm={setForm} />
+      <DoubtfulCash groupId={groupId} />
       <Claims groupId={groupId} />
       <Debtors groupId={groupId} onOpen={openIn(periodOf(today))} />
       {dues.openCents > 0 && <DuesCard dues={dues} title={t("money.yourDues")} />}

@@ -1,3 +1,4 @@
+import { asSeen } from "@pelada/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp, standInQuinta } from "@/testing/app";
 
@@ -19,6 +20,20 @@ it("takes a payment and an expense into the month's balance", async () => {
 
   // In the kitty, and as the month's balance.
   expect(await screen.findAllByText("R$ 14,10")).toHaveLength(2);
+});
+
+it("asks about cash that two admins took, and counts both when told", async () => {
+  const fc = await standInQuinta({ players: 3 });
+  await fc.at("02/06 09:00");
+  const charges = fc.db.where("charges", { membershipId: fc.p(3).id }).map(asSeen);
+  for (const admin of [fc.p(1), fc.p(2)]) await admin.do("markPaid", { charges });
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}?tab=finance`);
+
+  expect(await screen.findByText("P03 pagou duas vezes?")).toBeOnTheScreen();
+  await press("Duas vezes");
+
+  await waitFor(() => expect(fc.db.where("payments", {})).toHaveLength(2));
+  expect(screen.queryByText("P03 pagou duas vezes?")).toBeNull();
 });
 
 it("lets the organizer settle their own dues with no Pix", async () => {

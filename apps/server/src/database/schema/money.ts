@@ -109,6 +109,7 @@ export const secondMarks = pgTable(
     paymentId: partOf(() => payments.id).notNull(),
     recordedBy: uuid().notNull(),
     createdAt: instant().notNull(),
+    inDoubt: boolean().notNull().default(false),
     version: version().notNull(),
   },
   (table) => [byVersion(table.groupId, table.version), index().on(table.paymentId)],

@@ -51,6 +51,10 @@ export const moneyPlay: Play<typeof money> = {
         charges: [seen],
       };
     },
+    settleSecondMark({ db, dice }) {
+      const mark = dice.pick(db.where("secondMarks", {}));
+      return mark && { groupId: mark.groupId, markId: mark.id, same: dice.chance(50) };
+    },
     takeAdvance(turn) {
       const money = ofSomeone(turn);
       return money && { ...money, paymentId: turn.newId(), method: turn.dice.pick(METHODS) };

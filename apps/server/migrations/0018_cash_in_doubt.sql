@@ -1,0 +1,1 @@
+ALTER TABLE "second_marks" ADD COLUMN "inDoubt" boolean DEFAULT false NOT NULL;
