@@ -1,3 +1,5 @@
+// With no screen, nothing else loads the texts of the notifications' buttons and channel.
+import "@/locales/signed-in";
 import { AppState } from "react-native";
 import { startApp } from "@/data/account";
 import { createDevice } from "@/data/create-device";
