@@ -18,6 +18,7 @@ export interface Attendance {
   status: AttendanceStatus;
   /** Orders the confirmed among themselves, and the waiting among themselves. */
   place: number | null;
+  /** When they joined the list. Hidden from the other players. */
   confirmedAt: number | null;
   /** When the answer that stands was given, by them or for them. Hidden from the other players. */
   answeredAt: number | null;
@@ -123,7 +124,10 @@ export const attendances: Table<Attendance> = {
   current: "with its game",
   show: (row, viewer) =>
     toOwnerAndAdmins(row, viewer) ??
-    toMembers({ ...row, byDefault: false, droppedLate: false, answeredAt: null }, viewer),
+    toMembers(
+      { ...row, byDefault: false, droppedLate: false, answeredAt: null, confirmedAt: null },
+      viewer,
+    ),
 };
 
 export const logLines: Table<LogLine> = {

@@ -64,7 +64,7 @@ const MAY_KNOW: { [T in TableName]: (row: Rows[T], who: Who) => Knows<Rows[T]> }
   rollCalls: members,
   attendances: (row, who) =>
     thatPersonAndAdmins(row, who) ||
-    (members(row, who) && { but: ["byDefault", "droppedLate", "answeredAt"] }),
+    (members(row, who) && { but: ["byDefault", "droppedLate", "answeredAt", "confirmedAt"] }),
   absences: thatPersonAndAdmins,
   logLines: thatPersonAndAdmins,
 
