@@ -130,3 +130,18 @@ it("refuses an account that has added its day's rows, and nobody else", async ()
   server.clock.advance(DAY);
   expect(await paste(owner, 1)).toBeNull();
 });
+
+it("counts an account's searches, ratings and board together", async () => {
+  const { max } = SYNC_LIMITS.requests;
+  SYNC_LIMITS.requests.max = 3;
+  onTestFinished(() => void (SYNC_LIMITS.requests.max = max));
+  const { call } = await server.signIn(fc.p(1).contact);
+  const search = `keepers?sessionId=${fc.sessionId}`;
+  const reviews = `reviews?groupId=${fc.groupId}&keeperId=${randomUUID()}`;
+  const statuses = [];
+  for (const path of [search, "calls", reviews, search, "calls", reviews])
+    statuses.push((await call("GET", `/marketplace/${path}`)).status);
+  expect(statuses).toEqual([200, 200, 404, 429, 429, 429]);
+  server.clock.advance(MINUTE);
+  expect((await call("GET", `/marketplace/${search}`)).status).toBe(200);
+});

@@ -1,10 +1,12 @@
 import { ApiError, callBoard, keeperPage, keeperReviews, keeperSearchQuery } from "@pelada/core";
 import type { Group, KeeperReviews, Session } from "@pelada/core";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
+import { createTally, SYNC_LIMITS } from "../sync/pace";
 import { findCalls } from "./board";
 import { ratingsOf } from "./ratings";
 import { findKeepers, PUBLIC_COLUMNS } from "./search";
@@ -26,10 +28,16 @@ function only<Row>([row]: Row[]): Row {
 }
 
 export function addKeeperRoutes(app: App, database: Database, clock: Clock): void {
+  const asked = createTally(clock, SYNC_LIMITS.requests);
+  async function onRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    await app.signedIn(request, reply);
+    asked.spend(request.userId);
+  }
+
   app.get(
     "/marketplace/calls",
     {
-      onRequest: app.signedIn,
+      onRequest,
       schema: {
         summary: "The listed calls in the caller's cities and free hours. For goalkeepers.",
         security: SIGNED_IN,
@@ -42,7 +50,7 @@ export function addKeeperRoutes(app: App, database: Database, clock: Clock): voi
   app.get(
     "/marketplace/keepers",
     {
-      onRequest: app.signedIn,
+      onRequest,
       schema: {
         summary: "The goalkeepers who are free for a game. For its group's admins.",
         security: SIGNED_IN,
@@ -61,7 +69,7 @@ export function addKeeperRoutes(app: App, database: Database, clock: Clock): voi
   app.get(
     "/marketplace/reviews",
     {
-      onRequest: app.signedIn,
+      onRequest,
       schema: {
         summary: "A goalkeeper's public profile and latest ratings. For a group's admins.",
         security: SIGNED_IN,
