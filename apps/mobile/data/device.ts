@@ -216,6 +216,7 @@ export class Device {
       if (this.running !== running) return false;
       if (code === "signed_out" || code === "account_deleted") this.on.turnedAway(code);
       if (error instanceof ApiError) this.setOutdated(outdatedBy(error) ?? this.outdated);
+      if (this.replica.takeAnswers()) this.on.changed();
       this.setOnline(false);
       throw error;
     }

@@ -55,6 +55,10 @@ export function nextBatch(outbox: readonly QueuedOp[]): NumberedOp[] {
   return batch;
 }
 
+/** A whole request's worth of ops, or more, is waiting. */
+export const isLong = (outbox: readonly QueuedOp[]) =>
+  outbox.at(-MAX_OPS_PER_REQUEST)?.state === "waiting";
+
 export function nextSeq({ outbox, progress }: Sending): number {
   return outbox.reduce((last, { seq }) => Math.max(last, seq), progress.device?.seq ?? 0) + 1;
 }

@@ -3,9 +3,9 @@ import type { Reader } from "../engine/query";
 import type { Refusal } from "../engine/refusal";
 import { RowSet } from "../engine/row-set";
 import type { TableRow } from "../engine/table";
-import { nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
+import { isLong, nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
 import type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
-import type { Cursor, Op, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
+import type { Cursor, Op, Page, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
 import { scopeFor } from "./scopes";
 import { asSeenBy, commandOf, runStep, stepOf } from "./step";
 
@@ -21,6 +21,7 @@ export interface SavedReplica {
 export class Replica implements Sending {
   private readonly rowSet = new RowSet();
   private readonly cursors = new Map<string, Cursor>();
+  private readonly putAside: { forgotten: string[]; pages: Page[] }[] = [];
   private queue: readonly QueuedOp[];
   kept: readonly KeptOp[];
   progress: Progress;
@@ -87,21 +88,40 @@ export class Replica implements Sending {
     };
   }
 
+  /**
+   * Taking an answer's rows means replaying every op that still waits. So while a long queue
+   * drains they are put aside, and the guesses go on standing for them.
+   */
   receive(response: SyncResponse): void {
     ({ outbox: this.queue, kept: this.kept, progress: this.progress } = settle(this, response));
+    const { pages, dropped } = response;
+    const cleared = [
+      ...dropped,
+      ...pages.flatMap((page) => (page.reload ? page.cursor.scope : [])),
+    ];
+    this.putAside.push({ forgotten: cleared.filter((scope) => this.cursors.delete(scope)), pages });
+    for (const { cursor } of pages) this.cursors.set(cursor.scope, cursor);
+    if (cleared.length > 0 || !isLong(this.queue)) this.takeAnswers();
+  }
+
+  /** Shows what was put aside, as when the line drops halfway through a queue. False if nothing was. */
+  takeAnswers(): boolean {
+    if (this.putAside.length === 0) return false;
     this.rebase(() => {
-      const reloaded = response.pages.flatMap(({ reload, cursor }) => (reload ? cursor.scope : []));
-      this.forget([...response.dropped, ...reloaded]);
-      for (const { cursor, gone, rows } of response.pages) {
-        this.cursors.set(cursor.scope, cursor);
-        for (const { table, id } of gone) this.rowSet.put(table, id, undefined);
-        this.put(rows);
+      for (const { forgotten, pages } of this.putAside.splice(0)) {
+        this.forget(forgotten);
+        for (const { gone, rows } of pages) {
+          for (const { table, id } of gone) this.rowSet.put(table, id, undefined);
+          this.put(rows);
+        }
       }
     });
+    return true;
   }
 
   /** Takes more of the rows that the device had stored. */
   restore(rows: TableRow[]): void {
+    this.takeAnswers();
     this.rebase(() => this.put(rows));
   }
 
@@ -114,10 +134,9 @@ export class Replica implements Sending {
   }
 
   private forget(scopes: string[]): void {
-    const held = scopes.filter((scope) => this.cursors.delete(scope));
-    if (held.length === 0) return;
+    if (scopes.length === 0) return;
     for (const entry of this.rowSet.all()) {
-      if (held.some((scope) => scope === scopeFor(this.userId, entry))) {
+      if (scopes.some((scope) => scope === scopeFor(this.userId, entry))) {
         this.rowSet.put(entry.table, entry.row.id, undefined);
       }
     }
