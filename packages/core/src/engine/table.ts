@@ -62,5 +62,12 @@ export const isMember = (viewer: Viewer) => viewer.access === "player" || viewer
 /** For `show`: everyone who is in the group sees the row. */
 export const toMembers = <Row>(row: Row, viewer: Viewer) => (isMember(viewer) ? row : null);
 
+/** For `show`: only the group's admins see the row. */
+export const toAdmins = <Row>(row: Row, viewer: Viewer) => (viewer.access === "admin" ? row : null);
+
+/** For `show`: the group's admins, and the keeper whose scope also carries the row. */
+export const toBothSides = <Row>(row: Row, viewer: Viewer) =>
+  toSelf(row, viewer) ?? toAdmins(row, viewer);
+
 /** For `show`: only the user whose scope carries the row sees it. */
 export const toSelf = <Row>(row: Row, viewer: Viewer) => (viewer.access === "self" ? row : null);

@@ -1,5 +1,5 @@
 import { derivedId } from "../engine/ids";
-import { toSelf } from "../engine/table";
+import { toAdmins, toSelf } from "../engine/table";
 import type { Table } from "../engine/table";
 import type { StateCode } from "../input";
 import type { GameType } from "../people/rows";
@@ -310,7 +310,7 @@ export const keeperTies: Table<KeeperTie> = {
   scopes: ["groupId"],
   lookups: [["keeperId"]],
   current: {},
-  show: (tie, viewer) => (viewer.access === "admin" ? tie : null),
+  show: toAdmins,
 };
 
 export const ownerBlocks: Table<OwnerBlock> = {

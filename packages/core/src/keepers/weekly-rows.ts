@@ -1,3 +1,4 @@
+import { toBothSides } from "../engine/table";
 import type { Table } from "../engine/table";
 import type { Engagement, KeeperSlot } from "./rows";
 
@@ -34,5 +35,5 @@ export const weeklyBookings: Table<WeeklyBooking> = {
     ["keeperId", "active"],
   ],
   current: {},
-  show: (weekly, { access }) => (access === "self" || access === "admin" ? weekly : null),
+  show: toBothSides,
 };

@@ -1,4 +1,5 @@
-import type { Table, Viewer } from "../engine/table";
+import { toAdmins } from "../engine/table";
+import type { Table } from "../engine/table";
 import type { SeenCharge } from "../money/seen";
 
 /** A name with no account that one browser answers for. It has the person's id. */
@@ -34,8 +35,6 @@ declare module "../engine/table" {
     personLinks: PersonLink;
   }
 }
-
-const toAdmins = <Row>(row: Row, viewer: Viewer) => (viewer.access === "admin" ? row : null);
 
 export const heldNames: Table<HeldName> = {
   scopes: ["groupId"],

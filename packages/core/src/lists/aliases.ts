@@ -1,5 +1,6 @@
 import type { Context } from "../engine/context";
 import { derivedId } from "../engine/ids";
+import { toAdmins } from "../engine/table";
 import type { Table } from "../engine/table";
 import { foldText } from "../input";
 import { whenErased } from "../people/erasure";
@@ -23,7 +24,7 @@ export const aliases: Table<Alias> = {
   scopes: ["groupId"],
   lookups: [["membershipId"]],
   current: {},
-  show: (alias, viewer) => (viewer.access === "admin" ? alias : null),
+  show: toAdmins,
 };
 
 export const aliasIdOf = (groupId: string, name: string) =>

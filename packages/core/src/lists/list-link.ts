@@ -4,7 +4,7 @@ import { idFromName } from "../engine/ids";
 import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { PAGES_ROOT, secretOf } from "../engine/secrets";
-import { isMember } from "../engine/table";
+import { toMembers } from "../engine/table";
 import type { Table } from "../engine/table";
 import { whenSaved } from "../engine/topic";
 import { invitePath } from "../input";
@@ -31,7 +31,7 @@ declare module "../engine/table" {
 export const listLinks: Table<ListLinks> = {
   scopes: ["id"],
   current: {},
-  show: (row, viewer) => (isMember(viewer) ? row : null),
+  show: toMembers,
 };
 
 export const LIST_PAGE = "/lista";

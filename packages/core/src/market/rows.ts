@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { derivedId } from "../engine/ids";
+import { toAdmins, toBothSides } from "../engine/table";
 import type { Table } from "../engine/table";
 import type { KeeperProfile, KeeperSlot, WeekSpan } from "../keepers/rows";
 import { publicKeeper } from "../keepers/search";
@@ -80,14 +81,14 @@ export const calls: Table<Call> = {
   scopes: ["groupId"],
   lookups: [["sessionId"], ["groupId", "state"]],
   current: { state: "open" },
-  show: (call, viewer) => (viewer.access === "admin" ? call : null),
+  show: toAdmins,
 };
 
 export const offers: Table<Offer> = {
   scopes: ["groupId", "keeperId"],
   lookups: [["callId"], ["keeperId"]],
   current: {},
-  show: (offer, { access }) => (access === "self" || access === "admin" ? offer : null),
+  show: toBothSides,
 };
 
 export const keeperTowns: Table<KeeperTown> = {

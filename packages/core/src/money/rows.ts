@@ -1,5 +1,5 @@
 import { derivedId } from "../engine/ids";
-import { isMember, toMembers } from "../engine/table";
+import { isMember, toAdmins, toMembers } from "../engine/table";
 import type { Table, Viewer } from "../engine/table";
 import type { Billing } from "../people/rows";
 
@@ -229,14 +229,14 @@ export const charges: Table<Charge> = {
 export const payments: Table<Payment> = {
   scopes: ["groupId"],
   lookups: [["groupId"]],
-  show: toAdminsAnd,
+  show: toAdmins,
 };
 
 export const secondMarks: Table<SecondMark> = {
   scopes: ["groupId"],
   lookups: [["paymentId"]],
   current: { inDoubt: true },
-  show: toAdminsAnd,
+  show: toAdmins,
 };
 
 export const billingChanges: Table<BillingChange> = {
@@ -263,19 +263,19 @@ export const pixCards: Table<PixCard> = {
 export const expenses: Table<Expense> = {
   scopes: ["groupId"],
   lookups: [["groupId"]],
-  show: toAdminsAnd,
+  show: toAdmins,
 };
 
 export const fixedExpenses: Table<FixedExpense> = {
   scopes: ["groupId"],
   current: {},
-  show: toAdminsAnd,
+  show: toAdmins,
 };
 
 export const incomes: Table<Income> = {
   scopes: ["groupId"],
   lookups: [["groupId"]],
-  show: toAdminsAnd,
+  show: toAdmins,
 };
 
 export const statements: Table<Statement> = {

@@ -1,4 +1,5 @@
 import type { Language } from "../input/language";
+import { plainText, withoutAccents } from "../input/text";
 
 export type Action = "answer" | "pay" | "see";
 
@@ -41,14 +42,12 @@ const WORDS = {
   },
 };
 
-const unaccented = (text: string) => text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
-
 /** As many of the lines as one segment holds, a count of the rest, and the link to them all. */
 export function asSms({ language, lines }: News, link: string): string {
   const saying = (count: number) => {
     const said = lines.slice(0, count).map(({ text }) => text);
     if (count < lines.length) said.push(WORDS[language].more(lines.length - count));
-    return `${unaccented(`Pelada: ${said.join(". ")}.`)} ${link}`;
+    return `${withoutAccents(plainText(`Pelada: ${said.join(". ")}.`))} ${link}`;
   };
   let count = lines.length;
   while (count > 1 && saying(count).length > SMS_SEGMENT) count--;

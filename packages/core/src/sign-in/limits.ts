@@ -1,3 +1,5 @@
+import { DAY, HOUR } from "../engine/time";
+
 /** At most `max` uses in a window that starts with the first of them. */
 export interface RateLimit {
   max: number;
@@ -9,10 +11,8 @@ export interface RateCounter {
   resetsAt: number;
 }
 
-const HOUR = 3_600_000;
-
 export function perDay(max: number): RateLimit {
-  return { max, windowMs: 24 * HOUR };
+  return { max, windowMs: DAY };
 }
 
 /** An address is a whole Wi-Fi, or a carrier's gateway, so its limits leave room for a crowd. */
