@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, within } from "@testing-library/react-native";
-import { Modal } from "react-native";
+import { useState } from "react";
+import { Modal, Platform } from "react-native";
 import { renderScreen } from "@/testing/render";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
@@ -34,4 +35,25 @@ test("the system's back closes a sheet with typed text only after asking", async
   expect(onClose).not.toHaveBeenCalled();
   await userEvent.press(screen.getByRole("button", { name: "Descartar" }));
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("on an iPhone, a sheet waits for another to close, unless it is inside that one", () => {
+  const system = jest.replaceProperty(Platform, "OS", "ios");
+  function Court() {
+    const [open, setOpen] = useState(true);
+    return (
+      <>
+        <Sheet title="Envios" visible={open} onClose={() => setOpen(false)}>
+          {guestSheet()}
+        </Sheet>
+        {guestSheet({ title: "Resultado" })}
+      </>
+    );
+  }
+  const titles = () => screen.UNSAFE_getAllByType(Modal).map(({ props }) => props["aria-label"]);
+  renderScreen(<Court />);
+  expect(titles()).toEqual(["Envios", "Convidado"]);
+  fireEvent(screen.UNSAFE_getAllByType(Modal)[0], "requestClose");
+  expect(titles()).toEqual(["Resultado"]);
+  system.restore();
 });

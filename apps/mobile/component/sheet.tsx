@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KEYBOARD_SCROLLS, KeyboardAvoidingView } from "@/services/keyboard";
 import { IconButton } from "./icon-button";
 import { Overlays } from "./overlays";
+import { SheetTurn } from "./sheet-turn";
 import { Text } from "./text";
 import { ToastHost } from "./toast";
 import { useBrowserBack } from "./use-browser-back";
@@ -54,7 +55,7 @@ function Window({
   if (!visible) return null;
 
   // Not animated: it must paint on the tap, and iOS cannot present a sheet while one slides away.
-  return (
+  const modal = (
     <Modal
       transparent
       statusBarTranslucent
@@ -102,4 +103,5 @@ function Window({
       <Overlays inSheet />
     </Modal>
   );
+  return <SheetTurn>{modal}</SheetTurn>;
 }
