@@ -99,17 +99,18 @@ export const markPaid = groupCommand(
   },
 );
 
-/** An admin's word on whether two marks of cash were one payment or two. */
+/** An admin's word on whether two marks were one payment. Of two who differ, "two" has the cash. */
 export const settleSecondMark = groupCommand(
   { markId: rowId, same: z.boolean() },
   {
-    kind: "request",
+    kind: "record",
     rank: "admin",
     whenArchived: true,
     reads: ({ markId }) => [byId("secondMarks", markId)],
     run(ctx, { groupId, markId, same }, { group }) {
       const mark = ctx.get("secondMarks", markId);
-      if (mark?.groupId !== groupId || !mark.inDoubt) refuse("claim_answered");
+      if (!mark) return;
+      ofGroup(mark, groupId);
       if (same) ctx.update("secondMarks", markId, { inDoubt: false });
       else countApart(ctx, group, ctx.need("payments", mark.paymentId), mark);
     },
