@@ -1,4 +1,4 @@
-import { buildPixCode, formatMoney, formatPixKey, pixText } from "@pelada/core";
+import { formatMoney, formatPixKey, pixCodeOf } from "@pelada/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -25,12 +25,6 @@ type Props = {
   /** Notes and actions, under the code. */
   children?: ReactNode;
 };
-
-/** A code must have a name and a city, though banks show the key's registered owner instead. */
-export function pixCodeOf({ key, name, city }: Payee, cents: number, description: string): string {
-  const payee = { key, name: pixText(name) || "Pelada", city: pixText(city) || "Brasil" };
-  return buildPixCode({ ...payee, cents, description });
-}
 
 export function PixCard({ cents, description, payee, state, folded, children }: Props) {
   const [opened, setOpened] = useState(false);
@@ -79,7 +73,7 @@ function PixCode({
   const { key, name, city } = payee;
   const [raw, setRaw] = useState(false);
   const code = useMemo(
-    () => pixCodeOf({ key, name, city }, cents, description),
+    () => pixCodeOf({ key, name, city, cents, description }),
     [key, name, city, cents, description],
   );
   return (

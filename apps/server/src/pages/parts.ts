@@ -1,6 +1,6 @@
 import { html, raw } from "hono/html";
 import { toString as drawQr } from "qrcode";
-import { buildPixCode, formatPixKey, pixText, type PixCodeInput } from "@pelada/core";
+import { formatPixKey, pixCodeOf, type PixCodeInput } from "@pelada/core";
 import type { Html, Page } from "./frame";
 import type { Visit } from "./visit";
 import { WORDS } from "./words";
@@ -50,9 +50,7 @@ export const row = (label: string, value: string, total = false) =>
 /** With no script there is no Copy button, so one touch selects the whole code. */
 export async function pixCode({ language }: Visit, pix: PixCodeInput, afterPaying?: Html) {
   const words = WORDS[language].pix;
-  // A code must have a name and a city, though banks show the key's registered owner instead.
-  const [name, city] = [pixText(pix.name) || "Pelada", pixText(pix.city) || "Brasil"];
-  const code = buildPixCode({ ...pix, name, city });
+  const code = pixCodeOf(pix);
   return html`<h2>${words.copyAndPaste}</h2>
     <p class="muted">${words.how}</p>
     <p class="code">${code}</p>

@@ -36,3 +36,8 @@ export function buildPixCode({ key, name, city, cents, description }: PixCodeInp
   if (!code) throw new Error("A Pix code needs whole cents, from R$ 0,01 to R$ 9.999.999.999,99");
   return code;
 }
+
+/** A code must have a name and a city, though banks show the key's registered owner instead. */
+export function pixCodeOf({ name, city, ...pix }: PixCodeInput): string {
+  return buildPixCode({ ...pix, name: pixText(name) || "Pelada", city: pixText(city) || "Brasil" });
+}

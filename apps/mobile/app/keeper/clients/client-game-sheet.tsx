@@ -1,9 +1,9 @@
-import { formatMoney, outsideGame, ownKeeperProfile, pixOf } from "@pelada/core";
+import { formatMoney, outsideGame, ownKeeperProfile, pixOf, pixCodeOf } from "@pelada/core";
 import type { OutsideGame } from "@pelada/core";
 import { t } from "i18next";
 import { Button } from "@/component/button";
 import { askToConfirm } from "@/component/dialog";
-import { PixCard, pixCodeOf } from "@/component/pix-card";
+import { PixCard } from "@/component/pix-card";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { act } from "@/data/ops";
@@ -61,7 +61,7 @@ export function ClientGameSheet({ opened, onClose }: { opened: OutsideGame; onCl
             <Button
               icon="share-social-outline"
               title={t("bookings.outside.request")}
-              onPress={() => request(pixCodeOf(payee, priceCents, description))}
+              onPress={() => request(pixCodeOf({ ...payee, cents: priceCents, description }))}
             />
           ) : (
             <Text variant="caption">{t("bookings.outside.needsKey")}</Text>
