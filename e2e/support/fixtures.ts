@@ -8,6 +8,7 @@ import { test as base, expect } from "@playwright/test";
 import type { BrowserContextOptions, Page } from "@playwright/test";
 import { openDatabase } from "../../apps/server/src/database/database";
 import type { Environment } from "../../apps/server/src/settings";
+import "../../apps/server/src/testing/compiled-engine";
 import { startStage } from "./stage";
 import type { Stage } from "./stage";
 
