@@ -14,6 +14,8 @@ export interface Preferences {
   invite: InviteLink | null;
   /** The latest memberships whose owner said that none of the group's names is theirs. */
   noneOfThese: string[];
+  /** Tells one admin's phones apart at a match. Made at the first kick-off. */
+  phoneId: string | null;
 }
 
 /** Choices of this device, which are needed before anyone has signed in. */
@@ -25,6 +27,7 @@ export const usePreferences = create<Preferences>()(
       mode: "player",
       invite: null,
       noneOfThese: [],
+      phoneId: null,
     }),
     {
       name: "preferences",

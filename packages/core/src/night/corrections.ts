@@ -46,6 +46,8 @@ export const correctGoal = nightCommand(
 
 export interface MatchReport {
   number: number;
+  /** In the order of play, from 1. */
+  position: number;
   ended: boolean;
   /** The clock's last known reading. */
   clockSec: number;
@@ -56,12 +58,13 @@ export interface MatchReport {
 }
 
 export function matchReportsView({ db }: Sight, sessionId: string): MatchReport[] {
-  return matchesOf(db, sessionId).map((match) => {
+  return matchesOf(db, sessionId).map((match, index) => {
     const events = standingEvents(db, match.id);
     const { home, away } = scoreOf(match, events);
     const goals = goalsOf(db, events);
     return {
       number: match.number,
+      position: index + 1,
       ended: match.state === "ended",
       clockSec: Math.max(Math.floor(match.playedMs / 1000), goals.at(-1)?.clockSec ?? 0),
       home: { shirt: match.homeShirt, people: whoAre(db, match.homePlayerIds), score: home },

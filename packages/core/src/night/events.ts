@@ -7,7 +7,8 @@ import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
 import { adminsOf, personIn } from "../people/access";
 import { MAX_CLOCK_SEC } from "./clock";
-import { matchNumber, nightCommand, shirt } from "./night";
+import { matchCommand } from "./kick-offs";
+import { nightCommand, shirt } from "./night";
 import { nightNotices } from "./notices";
 import { matchIdOf } from "./rows";
 import type { MatchEvent } from "./rows";
@@ -48,10 +49,9 @@ const reads = ({ eventId, membershipId }: { eventId: string; membershipId: strin
   byId("memberships", membershipId),
 ];
 
-export const recordGoal = nightCommand(
+export const recordGoal = matchCommand(
   {
     ...byPlayer,
-    number: matchNumber,
     own: z.boolean(),
     clockSec: z.int().min(0).max(MAX_CLOCK_SEC),
     /** The match's latest goals on this phone. Any other came from another phone, and may be this one. */
@@ -67,12 +67,12 @@ export const recordGoal = nightCommand(
     ],
     run(
       ctx,
-      { groupId, sessionId, number, eventId, membershipId, shirt, own, ...input },
-      { game, me },
+      { groupId, sessionId, eventId, membershipId, shirt, own, ...input },
+      { game, me, match },
     ) {
       if (isRepeat(ctx, sessionId, eventId)) return;
       const { clockSec, knownGoalIds } = input;
-      const match = ctx.update("matches", matchIdOf(sessionId, number), { calledOffAt: null });
+      ctx.update("matches", match.id, { calledOffAt: null });
       const goal: MatchEvent = {
         id: eventId,
         groupId,

@@ -13,6 +13,8 @@ export { liveMatchView, scorelineView, teamsView } from "./live";
 export type { Goal, Lineup, LiveMatch, Scoreline, Side } from "./live";
 export { hostView } from "./people";
 export { advanceQueue } from "./queue";
+export { rivalMatchesView } from "./rivals";
+export type { Rival } from "./rivals";
 export type { Match, MatchEvent } from "./rows";
 export { CATEGORIES, leadersOf, playerHistoryView, rankingView, seasonsView } from "./stats";
 export type { Category, Leaders, PlayerNight, Ranked, Season } from "./stats";

@@ -4,7 +4,8 @@ import { rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { personIn } from "../people/access";
-import { matchNumber, nightCommand, preloadPeople, shirt } from "./night";
+import { matchCommand } from "./kick-offs";
+import { preloadPeople, shirt } from "./night";
 import { whoAre, whoIs } from "./people";
 import { matchesOf } from "./queue";
 import { matchIdOf, MAX_TEAM_SIZE } from "./rows";
@@ -14,8 +15,11 @@ import { liveEvents } from "./score";
 export const ENDS = ["home", "away"] as const;
 export type End = (typeof ENDS)[number];
 
-export const underWay = (db: Reader, sessionId: string) =>
-  matchesOf(db, sessionId).find(({ state }) => state !== "ended");
+/** An earlier match that its phone never ended is not. */
+export function underWay(db: Reader, sessionId: string): Match | undefined {
+  const latest = matchesOf(db, sessionId).at(-1);
+  return latest?.state === "ended" ? undefined : latest;
+}
 
 const endOf = (match: Match, shirt: number) => ENDS.find((end) => match[`${end}Shirt`] === shirt);
 
@@ -30,7 +34,7 @@ export function onCourt(db: Reader, match: Match, end: End): string[] {
   return idsOf(db, match[`${end}PlayerIds`]).filter((id) => !off.includes(id));
 }
 
-const playersOf = (match: Match) => [...match.homePlayerIds, ...match.awayPlayerIds];
+export const playersOf = (match: Match) => [...match.homePlayerIds, ...match.awayPlayerIds];
 
 function takeOff(ctx: Context, match: Match, ids: string[]): void {
   ctx.update("matches", match.id, { offIds: [...new Set([...match.offIds, ...ids])] });
@@ -68,19 +72,18 @@ export function takeOffAbsent(ctx: Context, sessionId: string, present: Set<stri
 }
 
 /** After kick-off. One who is given back with no goal or assist is taken not to have played. */
-export const borrowPlayer = nightCommand(
-  { number: matchNumber, shirt, membershipId: rowId, borrowed: z.boolean() },
+export const borrowPlayer = matchCommand(
+  { shirt, membershipId: rowId, borrowed: z.boolean() },
   {
     reads: ({ sessionId, number, membershipId }) => [
       byId("memberships", membershipId),
       query("matchEvents", { matchId: matchIdOf(sessionId, number) }),
     ],
-    run(ctx, { groupId, sessionId, number, shirt, membershipId, borrowed }) {
-      const match = ctx.need("matches", matchIdOf(sessionId, number));
+    run(ctx, { groupId, shirt, membershipId, borrowed }, { match }) {
       const { id } = personIn(ctx, groupId, membershipId);
       const end = endOf(match, shirt);
       if (!end) {
-        // Another phone's kick-off, with other teams, reached the server first.
+        // Another phone called the match off, and started it again with other teams.
         ctx.object("not_found");
         return;
       }

@@ -33,6 +33,8 @@ export interface Goal {
 
 export interface LiveMatch {
   number: number;
+  /** In the order of play, from 1. */
+  position: number;
   /** Null until kick-off. */
   clock: MatchClock | null;
   /** The length of the night's latest match. */
@@ -50,8 +52,8 @@ export interface LiveMatch {
   leaving: number | null;
   /** The group plays "first to 2", and a team is there. */
   decided: boolean;
-  /** Another admin who is keeping the score, and the match in which to take over from them. */
-  keptBy: { person: Membership; number: number } | null;
+  /** Who keeps the score on another phone, and the match in which to take over from them. */
+  keptBy: { person: Membership; own: boolean; number: number } | null;
 }
 
 function lineupOf(db: Reader, sessionId: string, shirt: number, playerIds: readonly string[]) {
@@ -84,10 +86,14 @@ export function goalsOf(db: Reader, standing: readonly MatchEvent[]): Goal[] {
   });
 }
 
-function keptByAnother(db: Reader, userId: string, latest: Match | undefined): LiveMatch["keptBy"] {
+type Holder = { userId: string; phoneId: string | null };
+
+function keptByAnother(db: Reader, me: Holder, latest: Match | undefined): LiveMatch["keptBy"] {
   const person = latest?.scorerId ? db.get("memberships", latest.scorerId) : undefined;
-  if (!latest || !person || person.userId === userId || !isAdmin(person)) return null;
-  return { person, number: latest.number };
+  if (!latest || !person || !isAdmin(person)) return null;
+  const own = person.userId === me.userId;
+  const isThisPhone = own && (latest.scorerPhoneId ?? me.phoneId) === me.phoneId;
+  return isThisPhone ? null : { person, own, number: latest.number };
 }
 
 /** The match under way, or else the next one. It reads this night's rows and no others. */
@@ -95,6 +101,7 @@ export function liveMatchView(
   { db, userId }: Sight,
   groupId: string,
   sessionId: string,
+  phoneId: string | null = null,
 ): LiveMatch | null {
   const queue = queueOf(db, sessionId).map(({ shirt, playerIds }) =>
     lineupOf(db, sessionId, shirt, playerIds),
@@ -104,7 +111,7 @@ export function liveMatchView(
   const either = {
     regulationMin: latest ? latest.regulationSec / 60 : REGULATION_MIN.usual,
     keeperIds: queue.flatMap(({ keepers }) => keepers.map(({ id }) => id)),
-    keptBy: keptByAnother(db, userId, latest),
+    keptBy: keptByAnother(db, { userId, phoneId }, latest),
   };
 
   if (!latest || latest.state === "ended") {
@@ -112,7 +119,8 @@ export function liveMatchView(
     if (!home || !away) return null;
     return {
       ...either,
-      number: (latest?.number ?? 0) + 1,
+      number: Math.max(0, ...played.map(({ number }) => number)) + 1,
+      position: played.length + 1,
       clock: null,
       home: { ...home, score: 0 },
       away: { ...away, score: 0 },
@@ -139,6 +147,7 @@ export function liveMatchView(
   return {
     ...either,
     number: latest.number,
+    position: played.length,
     clock: { state, playedMs, clockAt, regulationSec, addedSec },
     home: side("home"),
     away: side("away"),

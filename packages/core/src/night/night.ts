@@ -15,7 +15,8 @@ export const shirt = z
   .int()
   .min(0)
   .max(MAX_TEAMS - 1);
-export const matchNumber = z.int().min(1).max(200);
+export const MAX_MATCHES = 200;
+export const matchNumber = z.int().min(1).max(MAX_MATCHES);
 
 /** For admins. It is taken however late it arrives, and whatever became of the game. */
 export function nightCommand<Shape extends z.ZodRawShape>(

@@ -22,4 +22,12 @@ export const nightNotices = kinds({
     actorToo: true,
     once: true,
   }),
+  matches_clash: kind<OfGame>({
+    pt: ({ when }) =>
+      `Dois celulares marcaram partidas com times diferentes no jogo de ${when}. Diga qual valeu, no placar ou no resumo da noite.`,
+    en: ({ when }) =>
+      `Two phones recorded matches with different teams in the game of ${when}. Say which was played, on the scoreboard or in the night's summary.`,
+    actorToo: true,
+    once: true,
+  }),
 });

@@ -7,12 +7,12 @@ export function queueOf(db: Reader, sessionId: string): Team[] {
   return [...db.where("teams", { sessionId })].sort((a, b) => a.queuePos - b.queuePos);
 }
 
-/** In order, without those that were called off. */
+/** In the order of play, without those that were called off. */
 export function matchesOf(db: Reader, sessionId: string): Match[] {
   return db
     .where("matches", { sessionId })
     .filter(({ calledOffAt }) => calledOffAt === null)
-    .sort((a, b) => a.number - b.number);
+    .sort((a, b) => a.startedAt - b.startedAt || a.number - b.number);
 }
 
 type Pairing = Pick<Match, "homeShirt" | "awayShirt">;

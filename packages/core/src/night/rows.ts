@@ -21,8 +21,12 @@ export interface Match {
   id: string;
   groupId: string;
   sessionId: string;
-  /** From 1, within its night. */
+  /** Names it within its night. Matches from two phones may have been played in another order. */
   number: number;
+  /** One from each phone that kicked it off. */
+  kickOffIds: string[];
+  /** The match that another phone recorded at the same time, with its players in other teams. */
+  rivalId: string | null;
   homeShirt: number;
   awayShirt: number;
   /** Who played, borrowed players included. Teams change during a night; these keep everyone. */
@@ -40,6 +44,8 @@ export interface Match {
   clockAt: number;
   /** The admin who keeps its score: whoever kicked off, until another takes over. */
   scorerId: string | null;
+  /** Which of that admin's phones. */
+  scorerPhoneId: string | null;
   /** A false start counts for nothing. Its row stays for the goals that another phone may hold. */
   calledOffAt: number | null;
 }

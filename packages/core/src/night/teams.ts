@@ -7,7 +7,6 @@ import { personIn } from "../people/access";
 import { currentGames } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { missingForDraw } from "./draw";
-import type { Draw } from "./draw";
 import { joinTeam, takeOffAbsent, underWay } from "./line-ups";
 import { nightCommand, preloadPeople } from "./night";
 import { arrivals, isThere, whoAre } from "./people";
@@ -37,14 +36,16 @@ function addTeam(ctx: Context, game: Session, shirt: number, players: string[]):
   });
 }
 
-function replaceTeams(ctx: Context, game: Session, draw: Draw): void {
-  for (const team of queueOf(ctx, game.id)) {
-    if (team.shirt >= draw.length) ctx.remove("teams", team.id);
+type Seats = Pick<Team, "shirt" | "playerIds">;
+
+function replaceTeams(ctx: Context, game: Session, teams: Seats[]): void {
+  for (const { id, shirt } of queueOf(ctx, game.id)) {
+    if (!teams.some((team) => team.shirt === shirt)) ctx.remove("teams", id);
   }
-  draw.forEach((players, shirt) => {
+  teams.forEach(({ shirt, playerIds }, queuePos) => {
     const known = queueOf(ctx, game.id).find((team) => team.shirt === shirt);
-    const { id } = known ?? addTeam(ctx, game, shirt, players);
-    ctx.update("teams", id, { playerIds: players, queuePos: shirt });
+    const { id } = known ?? addTeam(ctx, game, shirt, playerIds);
+    ctx.update("teams", id, { playerIds, queuePos });
   });
 }
 
@@ -86,6 +87,20 @@ function seatArrivals(ctx: Context, game: Session): void {
   }
 }
 
+/** Where two phones made different draws, the teams are those of the latest match. */
+export function followTeams(ctx: Context, sessionId: string, teams: Seats[]): void {
+  const game = ctx.need("sessions", sessionId);
+  const differs = queueOf(ctx, sessionId).some((ours) =>
+    teams.some(
+      ({ shirt, playerIds }) =>
+        shirt !== ours.shirt && playerIds.some((id) => ours.playerIds.includes(id)),
+    ),
+  );
+  if (!differs || teams.length < 2) return;
+  replaceTeams(ctx, game, teams);
+  seatArrivals(ctx, game);
+}
+
 export const confirmDraw = nightCommand(
   {
     teams: z
@@ -104,7 +119,11 @@ export const confirmDraw = nightCommand(
       if (missingForDraw(draw.flat().length, size) > 0) ctx.object("too_few_to_draw");
       // Another admin's teams are already playing: they stand.
       if (game.drawn && matchesOf(ctx, game.id).length > 0) return;
-      replaceTeams(ctx, game, draw);
+      replaceTeams(
+        ctx,
+        game,
+        draw.map((playerIds, shirt) => ({ shirt, playerIds })),
+      );
       seatArrivals(ctx, ctx.update("sessions", game.id, { drawn: true }));
     },
   },

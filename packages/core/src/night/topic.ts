@@ -3,17 +3,12 @@ import { correctGoal, strikeEvent } from "./corrections";
 import { judgeTwinGoal, recordAssist, recordGoal, undoEvent } from "./events";
 import { checkOutForgetsGoingHome, setWentHome } from "./going-home";
 import { borrowPlayer } from "./line-ups";
-import {
-  callOffMatch,
-  endMatch,
-  setAddedTime,
-  setMatchClock,
-  startMatch,
-  takeOverScore,
-} from "./matches";
+import { callOffMatch, endMatch, setAddedTime, setMatchClock, takeOverScore } from "./matches";
 import { endNight, finishedGameEndsMatches, gameFollowsMatches } from "./night";
 import { playedNightsStand } from "./played";
+import { judgeRivalMatch, rivalsAreTold } from "./rivals";
 import { matches, matchEvents, teams } from "./rows";
+import { startMatch } from "./start-match";
 import { confirmDraw, teamsFollowCheckIns, teamsFollowKickOff, teamsFollowLinks } from "./teams";
 
 export const night = {
@@ -32,6 +27,7 @@ export const night = {
     strikeEvent,
     correctGoal,
     judgeTwinGoal,
+    judgeRivalMatch,
     takeOverScore,
     endMatch,
     endNight,
@@ -44,6 +40,7 @@ export const night = {
     gameFollowsMatches,
     finishedGameEndsMatches,
     playedNightsStand,
+    rivalsAreTold,
   ],
   timers: [],
 } satisfies Topic;

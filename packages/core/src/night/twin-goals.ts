@@ -38,7 +38,8 @@ export function twinOf(db: Reader, goal: MatchEvent, knownIds: readonly string[]
 type Sighting = Pick<MatchEvent, "id" | "type" | "clockSec"> & { person: Membership | null };
 
 export interface TwinGoals {
-  number: number;
+  /** The match, in the order of play. */
+  position: number;
   /** The one that counts, and the one that waits for an admin. */
   first: Sighting;
   second: Sighting;
@@ -50,10 +51,10 @@ export function twinGoalsView({ db }: Sight, sessionId: string): TwinGoals[] {
     ...{ id, type, clockSec },
     person: whoIs(db, playerId) ?? null,
   });
-  return matchesOf(db, sessionId).flatMap(({ id, number }) =>
+  return matchesOf(db, sessionId).flatMap(({ id }, index) =>
     latestGoals(db, id).flatMap((goal) => {
       const first = heldBy(db, goal);
-      return first ? { number, first: sighting(first), second: sighting(goal) } : [];
+      return first ? { position: index + 1, first: sighting(first), second: sighting(goal) } : [];
     }),
   );
 }

@@ -25,7 +25,7 @@ const WHO_MAY = {
     openCall closeCall acceptOffer declineOffer
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
     setWentHome callOffMatch borrowPlayer strikeEvent correctGoal
-    judgeTwinGoal takeOverScore endMatch endNight`,
+    judgeTwinGoal judgeRivalMatch takeOverScore endMatch endNight`,
   player: `leaveGroup answerGroupOffer openGroup playInGoal answer checkIn addGuest seeGame markAway cancelAway
     takeOverName giveNameBack sendMessage deleteMessage readChat`,
   former: `postPixCard claimPixCard`,

@@ -37,9 +37,15 @@ export function atTheCourt(
       const half = Math.ceil(membershipIds.length / 2);
       tap("confirmDraw", { teams: [membershipIds.slice(0, half), membershipIds.slice(half)] });
     },
-    kickOff(): void {
+    kickOff(from: { phoneId?: string } = {}): void {
       const { number, home, away } = live();
-      tap("startMatch", { number, home: lineUp(home), away: lineUp(away), regulationMin: 10 });
+      tap("startMatch", {
+        number,
+        home: lineUp(home),
+        away: lineUp(away),
+        regulationMin: 10,
+        ...from,
+      });
     },
     goal(membershipId: string, clockSec = 60): string {
       const { number, home, away } = live();

@@ -68,7 +68,7 @@ export function CorrectionSheet({ ids, onClose }: { ids: NightIds; onClose: () =
         <ListRow
           key={each.number}
           title={scoreText(each.home, each.away)}
-          subtitle={t("night.match", { number: each.number })}
+          subtitle={t("night.match", { number: each.position })}
           onPress={() => choose(each.number)}
         />
       )),
@@ -104,7 +104,7 @@ export function CorrectionSheet({ ids, onClose }: { ids: NightIds; onClose: () =
     ));
     return {
       title: scoreText(match.home, match.away),
-      subtitle: t("night.match", { number: match.number }),
+      subtitle: t("night.match", { number: match.position }),
       onClose,
       children: (
         <>

@@ -9,6 +9,7 @@ import { Button } from "@/component/button";
 import { Header } from "@/component/header";
 import { IconButton } from "@/component/icon-button";
 import { Pane, Screen } from "@/component/screen";
+import { usePreferences } from "@/data/preferences";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
@@ -21,7 +22,7 @@ import { GoalLog, NextUp, Players } from "./on-court";
 import { BeforeKickOff, BetweenMatches, ClockButtons, RefereeSheets } from "./referee";
 import { Scoreboard } from "./scoreboard";
 import { TeamsSheet } from "./teams-sheet";
-import { SameGoal, TakeOver } from "./two-phones";
+import { SameGoal, TakeOver, WhichMatch } from "./two-phones";
 import { useFinalWhistle } from "./use-final-whistle";
 import { useMatch } from "./use-match";
 import { useNight } from "./use-night";
@@ -29,7 +30,8 @@ import { useNight } from "./use-night";
 export function LiveMatchScreen({ route }: StaticScreenProps<NightIds>) {
   const { t } = useTranslation();
   const { groupId, sessionId, night } = useNight(route.params);
-  const live = useView(liveMatchView, groupId, sessionId);
+  const phoneId = usePreferences((preferences) => preferences.phoneId);
+  const live = useView(liveMatchView, groupId, sessionId, phoneId);
   const stage = night?.stage ?? "missing";
   const playsOn = stage === "cancelled" && night?.admin && night.game.matchRunning;
 
@@ -86,7 +88,7 @@ function Court({ night, live }: { night: Night; live: LiveMatch }) {
       ground="navy"
       header={
         <>
-          <Header dark title={t("night.match", { number: match.number })} right={corner} />
+          <Header dark title={t("night.match", { number: match.position })} right={corner} />
           <Scoreboard sessionId={game.id} clock={clock} regulationMin={match.regulationMin} />
         </>
       }
@@ -107,6 +109,7 @@ function Court({ night, live }: { night: Night; live: LiveMatch }) {
           ))
         }
       >
+        {admin && <WhichMatch ids={ids} />}
         <View className="-mt-2 flex-row gap-2">
           {(["home", "away"] as const).map((end) => (
             <View key={end} className="flex-1 gap-1.5">

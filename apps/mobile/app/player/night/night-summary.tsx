@@ -16,7 +16,7 @@ import { CorrectionSheet } from "./correction-sheet";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
 import { Shirt } from "./shirt";
-import { SameGoal } from "./two-phones";
+import { SameGoal, WhichMatch } from "./two-phones";
 import { useNight } from "./use-night";
 import { playerName } from "./player-name";
 import { SharePictureButton } from "./share-picture-button";
@@ -75,6 +75,7 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
       {correcting && (
         <CorrectionSheet ids={{ groupId, sessionId }} onClose={() => setCorrecting(false)} />
       )}
+      {night.admin && <WhichMatch ids={{ groupId, sessionId }} />}
       {night.admin && <SameGoal ids={{ groupId, sessionId }} />}
       {/* The picture has square corners; only the screen rounds them. */}
       <View className="overflow-hidden rounded-2xl">

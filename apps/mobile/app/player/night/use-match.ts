@@ -3,6 +3,7 @@ import type { Goal, LiveMatch, Side } from "@pelada/core";
 import { act, serverNow } from "@/data/ops";
 import { newId } from "@/services/ids";
 import type { NightIds } from "./ids";
+import { thisPhone } from "./this-phone";
 import { useCourt } from "./use-court";
 
 const lineUp = ({ shirt, people }: Side) => ({ shirt, playerIds: people.map(({ id }) => id) });
@@ -23,7 +24,13 @@ export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number)
   const regulationMin = court.regulationMin ?? live.regulationMin;
   const playedMs = () => (clock ? playedMsAt(clock, serverNow()) : 0);
 
-  const start = { ...aim, home: lineUp(home), away: lineUp(away), regulationMin };
+  const start = () => ({
+    ...aim,
+    ...thisPhone(),
+    home: lineUp(home),
+    away: lineUp(away),
+    regulationMin,
+  });
   const addTime = (minutes: number) =>
     act("setAddedTime", { ...aim, addedMin: (clock?.addedSec ?? 0) / 60 + minutes });
 
@@ -34,7 +41,7 @@ export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number)
     away,
     regulationMin,
     court,
-    kickOff: () => act("startMatch", start),
+    kickOff: () => act("startMatch", start()),
     setRunning: (running: boolean) =>
       act("setMatchClock", { ...aim, running, playedMs: playedMs() }),
     addMinute: () => addTime(1),
@@ -56,7 +63,7 @@ export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number)
       const clockSec = Math.floor(playedMs() / 1000);
       const quickly = { showFirst: scorelineView };
       const recorded =
-        (clock ?? act("startMatch", start, quickly)) &&
+        (clock ?? act("startMatch", start(), quickly)) &&
         act("recordGoal", { ...aim, ...goal, clockSec }, quickly);
       return recorded ? goal.eventId : null;
     },

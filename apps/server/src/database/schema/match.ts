@@ -41,6 +41,8 @@ export const matches = pgTable(
   {
     ...ofANight(),
     number: integer().notNull(),
+    kickOffIds: uuid().array().notNull().default([]),
+    rivalId: uuid(),
     homeShirt: integer().notNull(),
     awayShirt: integer().notNull(),
     homePlayerIds: playerIds(),
@@ -54,6 +56,7 @@ export const matches = pgTable(
     playedMs: integer().notNull(),
     clockAt: instant().notNull(),
     scorerId: uuid(),
+    scorerPhoneId: uuid(),
     calledOffAt: instant(),
   },
   (table) => [

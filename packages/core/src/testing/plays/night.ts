@@ -7,6 +7,7 @@ import { liveMatchView } from "../../night/live";
 import type { Lineup } from "../../night/live";
 import { arrivals, whoAre } from "../../night/people";
 import { advanceQueue, matchesOf } from "../../night/queue";
+import { rivalMatchesView } from "../../night/rivals";
 import type { night } from "../../night/topic";
 import { twinGoalsView } from "../../night/twin-goals";
 import { must } from "../play";
@@ -132,6 +133,15 @@ export const nightPlay: Play<typeof night> = {
       const ids = idsOf(turn);
       const twins = ids && turn.dice.pick(twinGoalsView(turn, ids.sessionId));
       return twins && { ...ids, eventId: twins.second.id, same: turn.dice.chance(60) };
+    },
+    judgeRivalMatch(turn) {
+      const live = court(turn);
+      if (!live) return null;
+      // Rivals are rare, and a word on a match that has none must change nothing.
+      const rivals = turn.dice.pick(rivalMatchesView(turn, live.ids.sessionId));
+      const number = rivals?.second.number ?? (live.clock && live.number);
+      const played = turn.dice.pick(["first", "second", "both"] as const);
+      return number ? { ...live.ids, number, played } : null;
     },
     takeOverScore(turn) {
       const live = court(turn);
