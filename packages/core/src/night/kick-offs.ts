@@ -36,7 +36,7 @@ export function matchCommand<Shape extends z.ZodRawShape>(
       sees(sight, input, opId) {
         const { sessionId, number } = aimOf(input);
         const match = sight.db.get("matches", matchIdOf(sessionId, number));
-        const seen: object = { kickOffId: match && kickOffOf(match) };
+        const seen: object = match ? { kickOffId: kickOffOf(match) } : {};
         return { ...seen, ...definition.sees?.(sight, input, opId) } as Partial<Input>;
       },
       run(ctx, input, place) {

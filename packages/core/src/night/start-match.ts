@@ -96,8 +96,8 @@ export const startMatch = nightCommand(
       return {
         kickOff: {
           id,
-          afterId: latest?.number === number ? undefined : latest && kickOffOf(latest),
-          replacesId: falseStart && kickOffOf(falseStart),
+          ...(latest && latest.number !== number && { afterId: kickOffOf(latest) }),
+          ...(falseStart && { replacesId: kickOffOf(falseStart) }),
           teams: queueOf(db, sessionId).map(({ shirt, playerIds }) => ({ shirt, playerIds })),
         },
       };
