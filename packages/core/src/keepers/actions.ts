@@ -110,12 +110,18 @@ export function allows(invite: Invite, action: InviteAction, side: InviteSide, n
   return isTheirs(action, side) && RULES[action].when(invite, now, side);
 }
 
-/** "I paid" may arrive after the debt has gone. It is no longer offered, but the money has left. */
-export const isTakenLate = (invite: Invite, action: InviteAction) =>
-  action === "claimKeeperPayment" &&
-  invite.acceptedAt !== null &&
-  invite.keeperName !== null &&
-  invite.paidCents + invite.claimedCents + invite.refundedCents === 0;
+const MONEY_MOVED: InviteAction[] = [
+  "claimKeeperPayment",
+  "confirmKeeperPayment",
+  "confirmKeeperRefund",
+];
+
+/** It says that money has moved, which stays true whatever has become of the debt. */
+export const isRecord = (action: InviteAction) => MONEY_MOVED.includes(action);
+
+/** A keeper who was checked in came, so paying them completes the booking with no tap of its own. */
+export const paysOffTheGame = (invite: Invite, now: number) =>
+  isBooked(invite) && invite.checkedIn && now >= invite.startsAt && isUnpaid(invite);
 
 /** What moves an invite on, most pressing first. The others are ways out. A month of a weekly
  * booking is paid as a whole, and only its first game asks for a rating. */
@@ -125,17 +131,21 @@ const NEXT_STEPS = [
   ["acceptChange"],
   ["contestNoShow"],
   ["confirmKeeperPayment", ({ payment, monthly }: Invite) => payment === "claimed" && !monthly],
-  ["completeBooking"],
+  [
+    "completeBooking",
+    (invite: Invite, _: number, side: InviteSide) =>
+      side === "group" && !(invite.checkedIn && (invite.monthly || isUnpaid(invite))),
+  ],
   [
     "claimKeeperPayment",
     (invite: Invite, now: number) =>
-      !invite.monthly && (!isLive(invite) || isPayableAhead(invite, now)),
+      !invite.monthly && (!isLive(invite) || isPayableAhead(invite, now) || paysOffTheGame(invite, now)),
   ],
   ["confirmKeeperRefund"],
   ["concedeDispute"],
   ["rateKeeper", ({ id, weeklyId }: Invite) => weeklyId === null || weeklyId === id],
   ["replyToRating"],
-] as const satisfies [InviteAction, ((invite: Invite, now: number) => boolean)?][];
+] as const satisfies [InviteAction, Rule["when"]?][];
 
 export type NextStep = (typeof NEXT_STEPS)[number][0];
 
@@ -147,7 +157,7 @@ export const isDuty = (step: NextStep | null): step is Duty =>
 
 export function nextStep(invite: Invite, side: InviteSide, now: number): NextStep | null {
   const step = NEXT_STEPS.find(
-    ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite, now) ?? true),
+    ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite, now, side) ?? true),
   );
   return step?.[0] ?? null;
 }

@@ -9,6 +9,12 @@ import { MAX_PRICE_CENTS } from "./profile";
 import type { Invite } from "./rows";
 import { acceptForAllWeeks, refuseForAllWeeks } from "./weekly-changes";
 
+declare module "../engine/refusal" {
+  interface Refusals {
+    keeper_amount_changed: true;
+  }
+}
+
 // Whatever the other side must not be wrong about, or that a clock decides, waits for the server.
 const SERVER_ONLY = { serverOnly: true };
 

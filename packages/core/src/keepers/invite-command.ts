@@ -5,7 +5,7 @@ import { rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { RefusalCode } from "../engine/refusal";
-import { allows, isTakenLate, isTheirs } from "./actions";
+import { allows, isRecord, isTheirs } from "./actions";
 import type { InviteAction } from "./actions";
 import { asOf } from "./lifecycle";
 import type { Invite, InviteSide } from "./rows";
@@ -50,7 +50,7 @@ export function inviteCommand<Shape extends z.ZodRawShape>(
   const command = {
     news: ["slot_filled", "invite_expired"],
     ...delivery,
-    kind: "request",
+    kind: isRecord(action) ? "record" : "request",
     input: z.object({ ...shape, inviteId: rowId }),
     reads: ({ inviteId }: Input) => [byId("invites", inviteId)],
     run(ctx: Context<string>, input: Input) {
@@ -58,8 +58,7 @@ export function inviteCommand<Shape extends z.ZodRawShape>(
       const side = sideOf(ctx, stored, ctx.userId) ?? refuse("not_found");
       if (!isTheirs(action, side)) refuse("not_allowed");
       const invite = saveInvite(ctx, asOf(stored, ctx.now));
-      if (!allows(invite, action, side, ctx.now) && !isTakenLate(invite, action))
-        refuse(whyNot(invite, action));
+      if (!allows(invite, action, side, ctx.now)) ctx.object(whyNot(invite, action));
       saveInvite(ctx, run(ctx, invite, input, side));
     },
   };

@@ -16,6 +16,7 @@ import {
   refundCents,
   withdrawsLate,
 } from "./lifecycle";
+import { receivedCents } from "./paying";
 import { isBlocked } from "./rows";
 import type { Booking, Invite, InviteSide } from "./rows";
 import { sideOf } from "./side";
@@ -91,6 +92,7 @@ function amountOf(invite: Invite): number {
 function inputsOf(invite: Invite, now: number) {
   const plain = { inviteId: invite.id };
   const seen = { ...plain, revision: invite.revision };
+  const paying = { ...plain, knewCents: receivedCents(invite) };
   const lastClaim = invite.history.filter(({ event }) => event === "claimed").at(-1)?.cents ?? 0;
   return {
     ...(Object.fromEntries(INVITE_ACTIONS.map((action) => [action, plain])) as Record<
@@ -102,9 +104,9 @@ function inputsOf(invite: Invite, now: number) {
     counterOffer: seen,
     acceptCounterOffer: { ...plain, cents: invite.counterCents ?? 0 },
     cancelInvite: { ...plain, feeSeenCents: cancellationFee(invite, now) },
-    claimKeeperPayment: { ...plain, cents: dueCents(invite) },
-    confirmKeeperPayment: { ...plain, cents: invite.claimedCents || dueCents(invite) || lastClaim },
-    confirmKeeperRefund: { ...plain, cents: refundCents(invite) },
+    claimKeeperPayment: { ...paying, cents: dueCents(invite) },
+    confirmKeeperPayment: { ...paying, cents: invite.claimedCents || dueCents(invite) || lastClaim },
+    confirmKeeperRefund: { ...plain, cents: refundCents(invite), knewCents: invite.refundedCents },
   };
 }
 

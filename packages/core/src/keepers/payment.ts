@@ -1,13 +1,15 @@
-import { cents } from "../engine/fields";
-import { refuse } from "../engine/refusal";
+import { paysOffTheGame } from "./actions";
 import { inviteCommand } from "./invite-command";
-import { happen, refundCents } from "./lifecycle";
-import { PAYING } from "./paying";
+import { end, happen } from "./lifecycle";
+import { PAYING, refunded, transferFields } from "./paying";
 
 export const claimKeeperPayment = inviteCommand(
   "claimKeeperPayment",
-  { cents },
-  (ctx, invite, input) => PAYING.claimKeeperPayment(invite, ctx.now, input.cents),
+  transferFields,
+  (ctx, invite, transfer) => {
+    const played = paysOffTheGame(invite, ctx.actedAt) ? end(invite, "completed", ctx.now) : invite;
+    return PAYING.claimKeeperPayment(played, ctx.now, transfer);
+  },
   { event: "pixcard:claim" },
 );
 
@@ -17,8 +19,8 @@ export const takeBackKeeperClaim = inviteCommand("takeBackKeeperClaim", {}, (ctx
 
 export const confirmKeeperPayment = inviteCommand(
   "confirmKeeperPayment",
-  { cents },
-  (ctx, invite, input) => PAYING.confirmKeeperPayment(invite, ctx.now, input.cents),
+  transferFields,
+  (ctx, invite, transfer) => PAYING.confirmKeeperPayment(invite, ctx.now, transfer),
   { event: "pixcard:confirm" },
 );
 
@@ -42,13 +44,6 @@ export const waiveKeeperPayment = inviteCommand("waiveKeeperPayment", {}, (ctx, 
 
 export const confirmKeeperRefund = inviteCommand(
   "confirmKeeperRefund",
-  { cents },
-  (ctx, invite, input) => {
-    if (input.cents !== refundCents(invite)) refuse("keeper_amount_changed");
-    const patch = {
-      paidCents: invite.owedCents,
-      refundedCents: invite.refundedCents + input.cents,
-    };
-    return happen(invite, "refunded", ctx.now, patch, input.cents);
-  },
+  transferFields,
+  (ctx, invite, transfer) => refunded(invite, ctx.now, transfer),
 );

@@ -7,10 +7,10 @@ import { refuse } from "../engine/refusal";
 import { ofGroup } from "../people/access";
 import { gamesAhead } from "../schedule/cancel";
 import { gameCommand } from "../schedule/game";
-import { allows, isTakenLate, isTheirs } from "./actions";
+import { allows, isRecord, isTheirs } from "./actions";
 import { isAvailable } from "./availability";
 import { asOf } from "./lifecycle";
-import { PAYING, PAYING_STEPS } from "./paying";
+import { PAYING, PAYING_STEPS, transferFields } from "./paying";
 import { MAX_PRICE_CENTS } from "./profile";
 import { saveInvite, tell } from "./save";
 import { invitesOf, MAX_OPEN_INVITES, newInvite } from "./sending";
@@ -94,11 +94,11 @@ export const endWeeklyBooking = command({
 
 /** One step of one Pix, for the games that its sender saw. The other side gets one notice, of the total. */
 export const settleKeeperMonth = command({
-  kind: "request",
+  kind: "record",
   input: ofWeekly.extend({
     step: z.enum(PAYING_STEPS),
     games: z
-      .array(z.object({ inviteId: rowId, cents }))
+      .array(z.object({ inviteId: rowId, ...transferFields }))
       .min(1)
       .max(31),
   }),
@@ -110,16 +110,19 @@ export const settleKeeperMonth = command({
     const { step, games } = input;
     const { weekly, side } = enter(ctx, input);
     if (!isTheirs(step, side)) refuse("not_allowed");
-    const [first] = games.map((game) => {
+    const taken = games.flatMap((game) => {
       const stored = ctx.need("invites", game.inviteId);
       if (stored.weeklyId !== weekly.id) refuse("not_found");
       const invite = saveInvite(ctx, asOf(stored, ctx.now));
-      if (!allows(invite, step, side, ctx.now) && !isTakenLate(invite, step))
-        refuse("keeper_amount_changed");
-      return ctx.update("invites", invite.id, PAYING[step](invite, ctx.now, game.cents));
+      if (!allows(invite, step, side, ctx.now)) {
+        ctx.object("keeper_amount_changed");
+        if (!isRecord(step)) return [];
+      }
+      const after = PAYING[step](invite, ctx.now, game);
+      return after === invite ? [] : ctx.update("invites", invite.id, after);
     });
-    const last = first?.history.at(-1);
-    const total = games.reduce((sum, game) => sum + game.cents, 0);
-    if (first && last) tell(ctx, first, { ...last, cents: total });
+    const steps = taken.flatMap(({ history }) => history.slice(-1));
+    const total = steps.reduce((sum, each) => sum + (each.cents ?? 0), 0);
+    if (taken[0] && steps[0]) tell(ctx, taken[0], { ...steps[0], cents: total });
   },
 });

@@ -3,7 +3,7 @@ import { weeklyOf } from "../schedule/pattern";
 import { allows } from "./actions";
 import { detailOf } from "./invite-views";
 import { asOf, dueCents, isOverdue, monthEndsAt } from "./lifecycle";
-import { PAYING_STEPS } from "./paying";
+import { PAYING_STEPS, receivedCents } from "./paying";
 import type { PayingStep } from "./paying";
 import type { Invite, InviteSide } from "./rows";
 import { sideOf } from "./side";
@@ -24,7 +24,7 @@ function monthOf(
   const gamesFor = (step: PayingStep) =>
     invites
       .filter((invite) => allows(invite, step, side, now))
-      .map((invite) => ({ inviteId: invite.id, cents: invite.claimedCents || dueCents(invite) }));
+      .map((invite) => ({ inviteId: invite.id, cents: invite.claimedCents || dueCents(invite), knewCents: receivedCents(invite) }));
   const steps = PAYING_STEPS.map((step) => ({ groupId, weeklyId, step, games: gamesFor(step) }));
   const isOver = (invite: Invite) => invite.endsAt <= now || monthEndsAt(invite) <= now;
   const state =

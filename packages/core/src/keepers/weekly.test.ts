@@ -203,3 +203,13 @@ it("can be paid by the game", async () => {
     dueCents: 4000,
   });
 });
+
+it("keeps a month's Pix that was marked with no signal, whatever became of its games", async () => {
+  const fc = await regular();
+  const phone = await fc.owner.phone();
+  phone.tap("settleKeeperMonth", fc.may(fc.owner).steps[0]);
+  await fc.tap(fc.k1, "confirmKeeperPayment", fc.weeks()[0].id);
+  await fc.tap(fc.k1, "withdrawBooking", fc.weeks()[1].id);
+  expect((await phone.sync()).failed).toEqual([]);
+  expect(fc.may(fc.k1)).toMatchObject({ state: "claimed", cents: 8000 });
+});

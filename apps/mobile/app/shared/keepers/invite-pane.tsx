@@ -23,6 +23,7 @@ import { Rating } from "./rating";
 
 /** Open besides the next step, and no way out: they are offered in plain sight, not in red. */
 const FRIENDLY: InviteAction[] = [
+  "completeBooking",
   "rateKeeper",
   "replyToRating",
   "counterOffer",
