@@ -139,7 +139,11 @@ it.each(TABLE)(
       const input = { ...inputs[command], ...TEXTS, cents: inputs[command].cents || 4590 };
       const op = { id: fc.backend.newId(), command, input, actedAt: now };
       const mark = fc.db.mark;
-      const refusal = runStep(stepOf(op, userId), fc.db, () => true, { now, guessing: false, atTap: true });
+      const refusal = runStep(stepOf(op, userId), fc.db, () => true, {
+        now,
+        guessing: false,
+        atTap: true,
+      });
       expect(refusal?.code).not.toBe("invalid");
       expect(fc.db.changes(mark).length === 0).toBe(refusal !== null);
       fc.db.undo(mark);

@@ -139,7 +139,8 @@ const NEXT_STEPS = [
   [
     "claimKeeperPayment",
     (invite: Invite, now: number) =>
-      !invite.monthly && (!isLive(invite) || isPayableAhead(invite, now) || paysOffTheGame(invite, now)),
+      !invite.monthly &&
+      (!isLive(invite) || isPayableAhead(invite, now) || paysOffTheGame(invite, now)),
   ],
   ["confirmKeeperRefund"],
   ["concedeDispute"],
@@ -157,7 +158,8 @@ export const isDuty = (step: NextStep | null): step is Duty =>
 
 export function nextStep(invite: Invite, side: InviteSide, now: number): NextStep | null {
   const step = NEXT_STEPS.find(
-    ([action, pressing]) => allows(invite, action, side, now) && (pressing?.(invite, now, side) ?? true),
+    ([action, pressing]) =>
+      allows(invite, action, side, now) && (pressing?.(invite, now, side) ?? true),
   );
   return step?.[0] ?? null;
 }

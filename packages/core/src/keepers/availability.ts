@@ -9,8 +9,9 @@ import { isAdmin } from "../people/viewer";
 import { weekdayOf } from "../schedule/local-time";
 import type { Session } from "../schedule/rows";
 import { standsInTheWay } from "./outside-rows";
-import { keeperTieIdOf } from "./rows";
-import type { City, Invite, KeeperProfile, WeeklySlot, WeekSpan } from "./rows";
+import { keeperTieIdOf } from "./tie-rows";
+import type { City, KeeperProfile, WeeklySlot, WeekSpan } from "./profile-rows";
+import type { Invite } from "./rows";
 
 const DAY_MIN = 24 * 60;
 const WEEK_MIN = 7 * DAY_MIN;

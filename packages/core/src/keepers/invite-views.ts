@@ -105,7 +105,10 @@ function inputsOf(invite: Invite, now: number) {
     acceptCounterOffer: { ...plain, cents: invite.counterCents ?? 0 },
     cancelInvite: { ...plain, feeSeenCents: cancellationFee(invite, now) },
     claimKeeperPayment: { ...paying, cents: dueCents(invite) },
-    confirmKeeperPayment: { ...paying, cents: invite.claimedCents || dueCents(invite) || lastClaim },
+    confirmKeeperPayment: {
+      ...paying,
+      cents: invite.claimedCents || dueCents(invite) || lastClaim,
+    },
     confirmKeeperRefund: { ...plain, cents: refundCents(invite), knewCents: invite.refundedCents },
   };
 }

@@ -7,7 +7,8 @@ import type { InviteDetail } from "./invite-views";
 import { holdsSlot } from "./lifecycle";
 import { outsidePaid, outsideUnpaid } from "./outside-views";
 import type { OutsideGame } from "./outside-views";
-import type { Invite, KeeperProfile } from "./rows";
+import type { KeeperProfile } from "./profile-rows";
+import type { Invite } from "./rows";
 import { changedAlike } from "./weeks";
 
 const PAST_SHOWN = 30;

@@ -12,7 +12,8 @@ import { GAME_TYPES } from "../people/rows";
 import type { GameType, User } from "../people/rows";
 import { hoursOf, townOf } from "./availability";
 import { NEW_KEEPER_RECORD, scoreOf } from "./records";
-import type { City, Invite, KeeperProfile } from "./rows";
+import type { City, KeeperProfile } from "./profile-rows";
+import type { Invite } from "./rows";
 
 export const LATE_CANCEL_PERCENTS = [0, 50, 100] as const;
 

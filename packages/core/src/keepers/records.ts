@@ -3,7 +3,8 @@ import type { Reader } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import { setKeeperExpense } from "../money/expenses";
 import { dueCents, isOverdue } from "./lifecycle";
-import type { Invite, KeeperRecord, OwnerRecord } from "./rows";
+import type { KeeperRecord, OwnerRecord } from "./profile-rows";
+import type { Invite } from "./rows";
 
 // Both records are running totals: each change to an invite adds what it now counts for, less what
 // it counted for before. No history is read, however long it grows.

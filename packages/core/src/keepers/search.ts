@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { rowId } from "../engine/fields";
 import { GAME_TYPES } from "../people/rows";
-import type { KeeperProfile } from "./rows";
+import type { KeeperProfile } from "./profile-rows";
 
 export const KEEPER_SORTS = ["best", "price", "distance"] as const;
 export type KeeperSort = (typeof KEEPER_SORTS)[number];

@@ -11,8 +11,10 @@ import type { Session } from "../schedule/rows";
 import { isAvailable } from "./availability";
 import { asOf, holdsSlot, leftTheSlot } from "./lifecycle";
 import { ownerRecordOf } from "./records";
-import { KEEPER_SLOTS, keeperTieIdOf } from "./rows";
-import type { Invite, KeeperProfile, KeeperSlot } from "./rows";
+import { KEEPER_SLOTS } from "./rows";
+import { keeperTieIdOf } from "./tie-rows";
+import type { KeeperProfile } from "./profile-rows";
+import type { Invite, KeeperSlot } from "./rows";
 import { tell } from "./save";
 
 declare module "../engine/refusal" {

@@ -7,8 +7,9 @@ import { groupCommand } from "../people/access";
 import { isOvertaken } from "../people/edits";
 import { inviteCommand } from "./invite-command";
 import { cancel, end } from "./lifecycle";
-import { keeperTieIdOf } from "./rows";
-import type { Invite, InviteSide, KeeperTie } from "./rows";
+import { keeperTieIdOf } from "./tie-rows";
+import type { Invite, InviteSide } from "./rows";
+import type { KeeperTie } from "./tie-rows";
 import { saveInvite } from "./save";
 
 export function tie(ctx: Context, groupId: string, keeperId: string, patch: Partial<KeeperTie>) {

@@ -19,7 +19,9 @@ import {
 } from "./profile";
 import { rateKeeper, replyToRating } from "./rating";
 import { booksFollowPayments, recordsFollowInvites } from "./records";
-import { invites, keeperProfiles, keeperTies, ownerBlocks, ownerRecords } from "./rows";
+import { keeperProfiles, ownerRecords } from "./profile-rows";
+import { invites } from "./rows";
+import { keeperTies, ownerBlocks } from "./tie-rows";
 import { inviteDeadlines } from "./save";
 import { inviteKeepers } from "./sending";
 import { blockOtherSide, favourKeeper, unblockOtherSide } from "./ties";

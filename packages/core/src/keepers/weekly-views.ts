@@ -24,7 +24,11 @@ function monthOf(
   const gamesFor = (step: PayingStep) =>
     invites
       .filter((invite) => allows(invite, step, side, now))
-      .map((invite) => ({ inviteId: invite.id, cents: invite.claimedCents || dueCents(invite), knewCents: receivedCents(invite) }));
+      .map((invite) => ({
+        inviteId: invite.id,
+        cents: invite.claimedCents || dueCents(invite),
+        knewCents: receivedCents(invite),
+      }));
   const steps = PAYING_STEPS.map((step) => ({ groupId, weeklyId, step, games: gamesFor(step) }));
   const isOver = (invite: Invite) => invite.endsAt <= now || monthEndsAt(invite) <= now;
   const state =

@@ -10,7 +10,7 @@ import { zoneOfState } from "../input";
 import { citiesOf, isAvailable } from "../keepers/availability";
 import { asOf, holdsSlot } from "../keepers/lifecycle";
 import { BOOKINGS } from "../keepers/rows";
-import type { City } from "../keepers/rows";
+import type { City } from "../keepers/profile-rows";
 import { send } from "../keepers/sending";
 import { whenErased } from "../people/erasure";
 import { newInviteCode } from "../people/invite";

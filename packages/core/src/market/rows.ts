@@ -2,7 +2,8 @@ import type { z } from "zod";
 import { derivedId } from "../engine/ids";
 import { toAdmins, toBothSides } from "../engine/table";
 import type { Table } from "../engine/table";
-import type { KeeperProfile, KeeperSlot, WeekSpan } from "../keepers/rows";
+import type { KeeperProfile, WeekSpan } from "../keepers/profile-rows";
+import type { KeeperSlot } from "../keepers/rows";
 import { publicKeeper } from "../keepers/search";
 
 export const CALL_STATES = ["open", "filled", "closed"] as const;

@@ -1,7 +1,7 @@
 import type { Reader } from "../engine/query";
 import { distanceKm, isAvailable, isFree, pinOf, reaches, townsOf } from "../keepers/availability";
-import { keeperTieIdOf } from "../keepers/rows";
-import type { KeeperProfile } from "../keepers/rows";
+import { keeperTieIdOf } from "../keepers/tie-rows";
+import type { KeeperProfile } from "../keepers/profile-rows";
 import {
   FAR_KM,
   keeperReviews,
