@@ -34,7 +34,7 @@ test("on a server with no groups, the first keeper brings a client by his page",
   await client.reload();
   await expect(client.getByText("Confirmado!")).toBeVisible();
 
-  await client.getByRole("link", { name: "Abrir conversa" }).click();
+  await client.getByRole("link", { name: "Detalhes e conversa" }).click();
   await expect(shown(client, "Confirmado")).toBeVisible();
   await client.goto("/");
   await button(client, "Criar grupo").click();

@@ -89,3 +89,28 @@ it("shows a keeper's terms and ratings, and none of their contact, position or b
   await k1.do("setKeeperPage", { key: null });
   expect((await client.open()).status).toBe(404);
 });
+
+it("lets a client take a counter-offer, pay and ask again, all on the keeper's page", async () => {
+  const { k1, tap } = hiring;
+  const key = fc.backend.newId();
+  await k1.do("setKeeperPage", { key });
+  const client = await open(keeperPagePath(secretIdFrom(key)));
+  const game = { date: "2027-05-06", startTime: "20:00", venueName: "Quadra do Zé", ...DIDA };
+  await typeCode(await client.press("Pedir este horário", game));
+  const [{ id }] = (await k1.phone()).rows.where("invites", {});
+  await tap(k1, "counterOffer", id, { cents: 7000 });
+  await (await client.open()).press("Aceitar R$ 70,00");
+  expect(client.text).toContain("Confirmado!");
+  expect(client.html).not.toMatch(PRIVATE);
+
+  await fc.at("06/05 21:10");
+  expect((await client.open()).text).toMatch(/pix\.k1@example\.com.*540570\.00/);
+  expect((await open(client.path)).html).not.toMatch(PRIVATE);
+  const paid = client.formOf("Já paguei");
+  await client.open(client.path, paid);
+  expect((await client.open(client.path, paid)).text).toContain("Você avisou que pagou");
+  expect((await hiring.seenBy(k1, id)).invite.claimedCents).toBe(7000);
+
+  await client.press("Pedir este horário");
+  expect(client.text).toMatch(/13\/05 às 20:00, Quadra do Zé.*Pedido enviado/);
+});

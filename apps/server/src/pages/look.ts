@@ -14,6 +14,8 @@ header p{color:#CBD5E1;margin-top:4px}
 .band{display:flex;justify-content:space-between;gap:12px;margin-bottom:8px;color:#93C5FD;font-weight:700}
 .band b{color:#FF4D4D;flex:none}
 .card{display:flex;flex-direction:column;gap:10px;background:#FFF;border:1px solid #D1D5DB;border-radius:16px;padding:14px}
+.card.tight{gap:4px;padding:4px 14px}
+.tight>.note,.tight .stack{margin:10px 0}
 .card.main{border:1.5px solid #3B82F6}
 .muted{color:#5B6270;font-size:14px;font-weight:400}
 .note{border-radius:12px;padding:12px;font-weight:600;background:#E8F0FE;color:#114F99}
@@ -26,6 +28,9 @@ button.going{background:#0E7A12;border-color:#0E7A12}
 button.outline,.button.outline{background:#FFF;color:#2563EB}
 button.danger{background:#FFF;border-color:#C21010;color:#C21010}
 button.text,.button.text{background:none;border-color:transparent;color:#2563EB}
+button[aria-pressed=true]:before{content:"✓" / "";margin-right:8px}
+button.going[aria-pressed=false]{background:#FFF;color:#0E7A12}
+button.danger[aria-pressed=true]{background:#C21010;color:#FFF}
 button.slim{min-height:44px;margin:-12px 0 -8px}
 .pair{display:flex;gap:8px}
 .pair>*{flex:1;min-width:0}
@@ -45,6 +50,7 @@ ol li{padding:4px 0}
 li::marker{color:#5B6270}
 .row{display:flex;justify-content:space-between;gap:12px}
 .row>:last-child{flex:none;max-width:75%;text-align:right}
+.row.middle{align-items:center}
 .row.total{border-top:1px solid #D1D5DB;padding-top:10px;font-size:20px;font-weight:700}
 .code{padding:10px;border:1px dashed #8391A7;border-radius:12px;font:13px monospace;word-break:break-all;-webkit-user-select:all;user-select:all}
 .qr svg{display:block;width:200px;margin:auto}

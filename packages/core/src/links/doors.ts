@@ -2,10 +2,10 @@ import { byId, query } from "../engine/query";
 import type { ServerReader } from "../engine/query";
 import { idOfSecret } from "../engine/secrets";
 import { DAY } from "../engine/time";
-import { listSecretOf } from "../lists/list-link";
+import { listPathOf, listSecretOf } from "../lists/list-link";
 import { actorWithNoAccount, membershipIdOf } from "../people/rows";
 import type { Group, Membership } from "../people/rows";
-import { nextGame } from "../schedule/game";
+import { currentGames, nextGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import type { PersonLink } from "./rows";
 
@@ -50,13 +50,12 @@ interface Door {
   vouched: Membership | null;
 }
 
-function shownGame(db: ServerReader, now: number, sessionId: string | null): Session | null {
-  const game = sessionId === null ? undefined : db.get("sessions", sessionId);
-  return game && now < game.startsAt + NAMES_SHOW_FOR ? game : null;
-}
+const isShown = (game: Session, now: number) => now < game.startsAt + NAMES_SHOW_FOR;
 
-function listDoor(db: ServerReader, now: number, { secret, userId }: Caller): Door | null {
-  const game = shownGame(db, now, idOfSecret(secret.split(".")[0]));
+/** Whatever the game's age. */
+function listDoor(db: ServerReader, { secret, userId }: Caller): Door | null {
+  const sessionId = idOfSecret(secret.split(".")[0]);
+  const game = sessionId === null ? undefined : db.get("sessions", sessionId);
   if (!game) return null;
   const group = groupBehind(db, game.groupId, userId);
   return group && listSecretOf(db, group, game.id) === secret
@@ -70,15 +69,12 @@ function personDoor(db: ServerReader, now: number, caller: Caller): Door | null 
   const vouched = group && db.get("memberships", link.membershipId);
   if (!link || !group || !vouched?.active) return null;
   if (!caller.sessionId) return { group, game: nextGame(db, group.id, now), vouched };
-  const meant = shownGame(db, now, caller.sessionId);
-  return { group, game: meant?.groupId === group.id ? meant : null, vouched };
+  const meant = db.get("sessions", caller.sessionId);
+  const isTheirs = meant?.groupId === group.id && isShown(meant, now);
+  return { group, game: isTheirs ? meant : null, vouched };
 }
 
-/** Null for a link that is wrong, revoked or expired, or while the group has these links off. */
-export function doorOf(db: ServerReader, now: number, caller: Caller) {
-  const door = (caller.by === "list" ? listDoor : personDoor)(db, now, caller);
-  if (!door) return null;
-  const { userId, browser } = caller;
+function whoComes(db: ServerReader, door: Door, { userId, browser }: Caller) {
   const groupId = door.group.id;
   const hold = db.where("heldNames", { groupId }).find((each) => each.browser === browser);
   const held = door.vouched ?? (hold && db.get("memberships", hold.id)) ?? null;
@@ -93,6 +89,26 @@ export function doorOf(db: ServerReader, now: number, caller: Caller) {
     /** Who the commands and views take them for. Null if they have yet to say. */
     actor: held && !asMember ? actorWithNoAccount(held.id) : userId,
   };
+}
+
+/** Null for a link that is wrong, revoked or expired, or while the group has these links off. */
+export function doorOf(db: ServerReader, now: number, caller: Caller) {
+  const door = caller.by === "list" ? listDoor(db, caller) : personDoor(db, now, caller);
+  const hasExpired = caller.by === "list" && door?.game && !isShown(door.game, now);
+  return door && !hasExpired ? whoComes(db, door, caller) : null;
+}
+
+/**
+ * Where an old game's link leads someone whom the group knows. A link that an admin replaced is
+ * meant to reach only those who are sent it.
+ */
+export function onwardView(db: ServerReader, now: number, caller: Caller) {
+  const door = caller.by === "list" ? listDoor(db, caller) : null;
+  if (!door || takesAnswers(door, now) || !whoComes(db, door, caller).me?.active) return null;
+  const { group } = door;
+  const next = currentGames(db, group.id).find((game) => takesAnswers({ group, game }, now));
+  if (!next || db.get("listLinks", group.id)?.replaced[next.id]) return null;
+  return { path: listPathOf(db, group, next.id), date: next.date, startTime: next.startTime };
 }
 
 export type Entrance = NonNullable<ReturnType<typeof doorOf>>;

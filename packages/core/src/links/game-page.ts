@@ -11,8 +11,9 @@ import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { byName, displayName } from "../people/views";
 import type { Session } from "../schedule/rows";
-import { doorOf, takesAnswers } from "./doors";
+import { doorOf, onwardView, takesAnswers } from "./doors";
 import type { Caller, Entrance } from "./doors";
+import { ownGuestsOf } from "./guests";
 
 /** Those with no account whom no browser holds, and no admin has sent a link of their own. */
 export function freeNames(db: ServerReader, groupId: string): Membership[] {
@@ -84,6 +85,8 @@ export function gamePageView(db: ServerReader, now: number, caller: Caller, lang
     heldName: held?.active ? displayName(held) : null,
     heldPosition: held?.position ?? null,
     removed: !!me && !me.active,
+    onward: open ? null : onwardView(db, now, caller),
+    guests: ownGuestsOf(db, now, door),
     asksName,
     choices: choices.map((person) => ({ id: person.id, name: displayName(person) })),
     game: game && {

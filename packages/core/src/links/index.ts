@@ -1,7 +1,9 @@
 export { answerErrand, NEW_NAMES_A_DAY } from "./answering";
 export type { Caller as LinkCaller } from "./doors";
+export { onwardView } from "./doors";
 export { gamePageView } from "./game-page";
 export type { GamePage } from "./game-page";
+export { guestErrand } from "./guests";
 export { keepNameErrand, keepNamesErrands } from "./keeping";
 export { claimErrand, payPageView } from "./pay-page";
 export type { PayPage } from "./pay-page";

@@ -1,16 +1,19 @@
 import { z } from "zod";
 import { byId, query } from "../engine/query";
 import type { Reader, ServerReader } from "../engine/query";
+import { WEEK } from "../engine/time";
 import { zoneOfState } from "../input";
 import { citiesOf } from "../keepers/availability";
 
-import { asOf, holdsSlot } from "../keepers/lifecycle";
+import { detailOf } from "../keepers/invite-views";
+import { engagementOf, holdsSlot } from "../keepers/lifecycle";
+import type { Invite } from "../keepers/rows";
 import { ownerRecordOf } from "../keepers/records";
 import { publicKeeper } from "../keepers/search";
 import { invitesOf } from "../keepers/sending";
 import { clientGroupIdOf, GAME_TYPES, membershipIdOf } from "../people/rows";
 import { isAdmin } from "../people/viewer";
-import { localDate } from "../schedule/local-time";
+import { addDays, localDate } from "../schedule/local-time";
 import { offerIdOf, stateOf } from "./rows";
 import type { Call } from "./rows";
 
@@ -91,6 +94,25 @@ export type CallPage = NonNullable<ReturnType<typeof callPageView>>;
 
 const REQUESTS_SHOWN = 5;
 
+function requestOf(stored: Invite, now: number) {
+  const { invite, actions, inputs, payNow, pix, dueCents } = detailOf(stored, "group", now);
+  const { id, date, startTime, venueName, booking, priceCents, payment, closed } = invite;
+  const owes = payNow && actions.includes("claimKeeperPayment");
+  return {
+    ...{ id, date, startTime, venueName, booking, priceCents, payment, closed },
+    counterCents: actions.includes("acceptCounterOffer") ? invite.counterCents : null,
+    toPay:
+      owes && pix ? { pix, cents: dueCents, knewCents: inputs.claimKeeperPayment.knewCents } : null,
+  };
+}
+
+/** Most clients play every week, so their form starts as their last game, on its next weekday. */
+function sameNextWeek(last: Invite, today: string) {
+  const weeksAgo = Math.ceil((Date.parse(today) - Date.parse(last.date)) / WEEK);
+  const date = addDays(last.date, 7 * Math.max(weeksAgo, 1));
+  return { ...engagementOf(last), date, gameType: last.gameType, city: last.city };
+}
+
 /** A keeper's own page, with what this visitor has asked of them. */
 export function keeperPageView(
   db: ServerReader,
@@ -103,18 +125,18 @@ export function keeperPageView(
   const asked = userId
     ? db.where("invites", { keeperId: keeper.id, groupId: clientGroupIdOf(userId) })
     : [];
+  const latestFirst = [...asked].sort((a, b) => b.sentAt - a.sentAt);
+  const today = localDate(now, zoneOfState(keeper.state));
   return {
     keeper: publicKeeper.omit({ lat: true, lng: true }).parse(keeper),
     cities: citiesOf(keeper).map(({ city }) => city),
     paused: keeper.paused,
-    today: localDate(now, zoneOfState(keeper.state)),
-    requests: [...asked]
-      .sort((a, b) => b.sentAt - a.sentAt)
-      .slice(0, REQUESTS_SHOWN)
-      .map((stored) => {
-        const { id, date, startTime, venueName, booking, priceCents } = asOf(stored, now);
-        return { id, date, startTime, venueName, booking, priceCents };
-      }),
+    today,
+    requests: latestFirst
+      .map((stored) => requestOf(stored, now))
+      .filter(({ closed }, index) => index === 0 || !closed)
+      .slice(0, REQUESTS_SHOWN),
+    again: latestFirst[0] ? sameNextWeek(latestFirst[0], today) : null,
   };
 }
 

@@ -126,16 +126,17 @@ it("shows the waitlist, asks before giving up a place, and tells of a promotion"
   expect((await tadeu.press("Vou")).text).toContain("Você está na lista.");
 });
 
-it("stops taking answers at the start, and showing anything a week later", async () => {
+it("stops taking answers at the start, and showing the game a week later", async () => {
   const ze = await asZe();
   const stale = ze.formOf("Não vou");
   await fc.at("13/05 20:00");
-  expect((await ze.open(path, stale)).text).toContain("A lista fechou");
+  expect((await ze.open(path, stale)).text).toContain("já fechou");
   expect(await statusOf(fc.ids["Zé"])).toBe("confirmed");
   await fc.at("20/05 19:59");
   expect((await ze.open()).text).toContain("Zé (você)");
   await fc.at("20/05 20:00");
-  expect((await ze.open()).status).toBe(404);
+  expect((await visit()).status).toBe(404);
+  expect((await ze.open()).text).not.toContain("13/05");
 });
 
 it("ends with its own replacement, the invite link's, or the group's switch", async () => {
@@ -275,4 +276,41 @@ it("keeps them too for someone who signs up in the app, but not for an earlier m
   const friend = await (await visit()).press("Vou", { person: fc.ids.Tadeu });
   await inApp(friend, account, "joinGroup", { code: fc.inviteCode });
   expect(await namesOnRoster()).toContain("Tadeu");
+});
+
+it("leads whoever holds a name from an old game's link to the next, and nobody else", async () => {
+  const [ze, stranger] = [await asZe(), await visit()];
+  await fc.at("18/05 09:00");
+  expect((await stranger.open()).text).not.toContain("20/05");
+  await (await ze.open(path)).follow("Próximo jogo: qui., 20/05 às 20:00");
+  expect((await ze.press("Vou")).text).toMatch(/20\/05.*Você está na lista/);
+
+  await fc.at("25/05 09:00");
+  expect((await ze.open(path)).text).toMatch(/27\/05.*Zé, você vai\?/);
+  expect((await stranger.open()).status).toBe(404);
+  await fc.owner.do("replaceListLink", { sessionId: fc.weekly(3), key: randomUUID() });
+  expect((await ze.open(path)).status).toBe(404);
+});
+
+it("lets someone with no account bring a guest, within the group's rules", async () => {
+  const ze = await asZe();
+  expect(ze.text).not.toContain("convidado");
+  await fc.owner.do("editGroup", { changes: { guestsAllowed: true } });
+  const form = (await ze.open()).formOf("Pôr na lista");
+  const bring = (guest) => ze.open(path, { ...form, guest });
+  await Promise.all([bring("Primo"), bring(" primo ")]);
+  expect((await bring("Outro")).text).toMatch(/só um convidado.*Confirmados \(2\/4\)/);
+  const nobody = await visit();
+  await nobody.open(path, { ...nobody.formOf("Vou"), want: "guest", guest: "De ninguém" });
+
+  await ze.press("Não vou");
+  expect(ze.text).toContain("seu convidado continua na lista");
+  expect((await ze.press("Tirar")).text).toContain("Confirmados (0/4)");
+
+  await fc.at("18/05 09:00");
+  await (await ze.open(await fc.listPath(fc.weekly(2)))).press("Vou");
+  await ze.press(/Levar .rimo de novo/.exec(ze.text)[0]);
+  expect(ze.text).toContain("Confirmados (2/4)");
+  const guests = (await fc.rows()).where("memberships", { groupId: fc.groupId, kind: "guest" });
+  expect(guests).toMatchObject([{ hostId: fc.ids["Zé"] }]);
 });

@@ -3,6 +3,7 @@ import { DATE_WORDS, localDate, localTime, type GamePage } from "@pelada/core";
 import type { Html, Page } from "../frame";
 import { field, form, note } from "../parts";
 import type { Visit } from "../visit";
+import { guestCard } from "./guests";
 import { GAME_WORDS } from "./words";
 
 type Game = NonNullable<GamePage["game"]>;
@@ -14,6 +15,7 @@ type Group = Pick<GamePage, "groupName">;
 export interface Trouble {
   error?: string;
   typed?: string;
+  guest?: string;
 }
 
 const moment = ({ language }: Visit, instant: number, zone: string) =>
@@ -66,11 +68,17 @@ export function answerCard(visit: Visit, game: Answerable, question: Html) {
   if (game.cancelled) return note("bad", words.cancelled);
   if (!game.takesAnswers) return note("plain", words.started);
   const canConfirm = game.standing?.canConfirm ?? game.opensAt === null;
+  // Both buttons keep their places, so that the tail of a double tap repeats the same answer.
+  const { status = "none", unseen = null } = game.standing ?? {};
+  const chosen = (going: boolean) =>
+    status !== "none" &&
+    !unseen &&
+    html`aria-pressed="${String((status !== "declined") === going)}"`;
   const content = html`${question} ${standingNotes(visit, game)}
     ${game.opensAt !== null && note("plain", words.opens(moment(visit, game.opensAt, game.zone)))}
     <div class="pair held">
-      ${canConfirm && html`<button class="going" name="going" value="1">${words.going}</button>`}
-      <button class="danger" name="going" value="0">${words.notGoing}</button>
+      ${canConfirm && html`<button class="going" name="going" value="1" ${chosen(true)}>${words.going}</button>`}
+      <button class="danger" name="going" value="0" ${chosen(false)}>${words.notGoing}</button>
     </div>`;
   return html`<section class="card main">${form(visit, content, shown(game))}</section>`;
 }
@@ -85,6 +93,12 @@ function askCaller(visit: Visit, view: GamePage, game: Game, typed?: string) {
     : html`<h2>${view.myName ? words.ask(view.myName) : words.askAnyone}</h2>
         ${!view.myName && html`<p class="muted">${words.joins}</p>`}`;
   return answerCard(visit, game, question);
+}
+
+function nextGame({ language }: Visit, { onward }: GamePage) {
+  if (!onward) return null;
+  const when = DATE_WORDS[language].dateAndTime(onward.date, onward.startTime);
+  return html`<a class="button" href="${onward.path}">${GAME_WORDS[language].next(when)}</a>`;
 }
 
 function lists({ language }: Visit, { list, capacity }: Game) {
@@ -135,7 +149,11 @@ export function headOf({ language }: Visit, { groupName }: Group, game: Answerab
   };
 }
 
-export function gamePage(visit: Visit, view: GamePage, { error, typed }: Trouble = {}): Page {
+export function gamePage(
+  visit: Visit,
+  view: GamePage,
+  { error, typed, guest }: Trouble = {},
+): Page {
   const words = GAME_WORDS[visit.language];
   const { game } = view;
   const trouble = error && note("bad", error);
@@ -148,7 +166,8 @@ export function gamePage(visit: Visit, view: GamePage, { error, typed }: Trouble
     ...headOf(visit, view, game),
     status: error ? 409 : 200,
     body: html`${trouble} ${view.asksName && form(visit, signIn, { want: "signIn" })}
-    ${askCaller(visit, view, game, typed)} ${lists(visit, game)} ${accountOffer(visit, view)}`,
+    ${askCaller(visit, view, game, typed)} ${nextGame(visit, view)} ${guestCard(visit, view, guest)}
+    ${lists(visit, game)} ${accountOffer(visit, view)}`,
   };
 }
 

@@ -4,9 +4,11 @@ import {
   answerErrand,
   ApiError,
   gamePageView,
+  guestErrand,
   keepNameErrand,
   LIST_PAGE,
   MAX_NAME_LENGTH,
+  onwardView,
   PERSON_PAGES,
   personName,
 } from "@pelada/core";
@@ -31,7 +33,9 @@ const read = (visit: Visit, caller: LinkCaller) =>
 
 async function show(visit: Visit, caller: LinkCaller, trouble?: Trouble): Promise<Answer> {
   const view = await read(visit, caller);
-  return view ? gamePage(visit, view, trouble) : gone(visit);
+  if (view) return gamePage(visit, view, trouble);
+  const onward = await visit.sync.look((db, now) => onwardView(db, now, caller));
+  return onward ? { redirect: onward.path } : gone(visit);
 }
 
 async function outcome(visit: Visit, caller: LinkCaller, refusal: Refusal | null, typed?: string) {
@@ -76,6 +80,20 @@ async function answer(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   return errand ? outcome(visit, caller, await visit.attempt(errand), typed) : gone(visit);
 }
 
+async function answerForGuest(visit: Visit, entered: LinkCaller, form: Form): Promise<Answer> {
+  const fields = answerForm.pick({ game: true, going: true }).safeParse(form).data;
+  if (!fields) throw new ApiError({ error: "invalid_request" });
+  const caller = { ...entered, sessionId: fields.game };
+  const name = personName.safeParse(form.guest).data;
+  if (!name) {
+    const error = GAME_WORDS[visit.language].badName(MAX_NAME_LENGTH);
+    return show(visit, caller, { error, guest: form.guest ?? "" });
+  }
+  const given = { name, going: fields.going === "1", newId: randomUUID() };
+  const errand = await visit.sync.look((db, now) => guestErrand(db, now, caller, given));
+  return outcome(visit, caller, errand && (await visit.attempt(errand)));
+}
+
 async function signIn(visit: Visit, entered: LinkCaller, form: Form): Promise<Answer> {
   const view = await read(visit, entered);
   if (!view) return gone(visit);
@@ -98,7 +116,10 @@ function routeOf(by: LinkCaller["by"], path: string): PageRoute {
   return {
     path: `${path}/:secret`,
     show: (visit) => show(visit, callerOf(visit)),
-    submit: (visit, form) => (form.want ? signIn : answer)(visit, callerOf(visit), form),
+    submit(visit, form) {
+      const step = form.want === "guest" ? answerForGuest : form.want ? signIn : answer;
+      return step(visit, callerOf(visit), form);
+    },
   };
 }
 

@@ -7,6 +7,7 @@ import { field, form, note, row } from "../parts";
 import { contactField, nameField } from "../sign-in";
 import type { Form } from "../site";
 import type { Visit } from "../visit";
+import { requestCard } from "./request";
 import { KEEPER_WORDS } from "./words";
 
 export type Shown = OwnKeeperPage & Pick<KeeperReviews, "ratings">;
@@ -42,9 +43,10 @@ function chips(
 
 function askForm(
   visit: Visit,
-  { keeper, cities, today }: Shown,
-  { typed = {}, bad = [] }: Trouble,
+  { keeper, cities, today, again }: Shown,
+  { typed: sent, bad = [] }: Trouble,
 ) {
+  const typed: Form = sent ?? (again ? { ...again, durationMin: `${again.durationMin}` } : {});
   const words = KEEPER_WORDS[visit.language];
   const { gameTypes } = CALL_WORDS[visit.language];
   const input = (
@@ -86,27 +88,8 @@ function askForm(
     <button class="going">${words.send}</button>
     <p class="muted">${words.how}</p>`;
   return html`<section class="card main">
-    <h2>${words.ask}</h2>
+    <h2>${again ? words.askAgain : words.ask}</h2>
     ${form(visit, content, { seen: `${keeper.priceCents}` })}
-  </section>`;
-}
-
-function ownRequests({ language }: Visit, { requests }: Shown) {
-  const words = KEEPER_WORDS[language];
-  const request = ({
-    id,
-    date,
-    startTime,
-    venueName,
-    booking,
-    priceCents,
-  }: Shown["requests"][number]) =>
-    html`${row(`${DATE_WORDS[language].dateAndTime(date, startTime)}, ${venueName}`, formatMoney(priceCents))}
-      ${note(booking === "accepted" ? "good" : "plain", words.bookings[booking])}
-      <a class="button outline" href="/invite/${id}">${words.open}</a>`;
-  return html`<section class="card">
-    <h2>${words.requests}</h2>
-    ${requests.map(request)}
   </section>`;
 }
 
@@ -163,7 +146,7 @@ export function keeperPage(visit: Visit, shown: Shown, trouble: Trouble = {}): P
     status: trouble.typed ? 409 : 200,
     body: html`${(trouble.error ?? trouble.bad) && note("bad", trouble.error ?? words.refused)}
     ${visit.userId === keeper.id && note("plain", words.own)}
-    ${requests.length > 0 && ownRequests(visit, shown)} ${terms(visit, shown)}
+    ${requests.map((request) => requestCard(visit, request))} ${terms(visit, shown)}
     ${paused ? note("warn", words.paused) : askForm(visit, shown, trouble)}
     ${ratings.length > 0 && reviews(visit, shown)}`,
   };

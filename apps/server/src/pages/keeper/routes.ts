@@ -9,7 +9,7 @@ import {
 import { ratingsOf } from "../../keepers/ratings";
 import { gone } from "../parts";
 import { needAccount } from "../sign-in";
-import type { Form, PageRoute } from "../site";
+import type { Answer, Form, PageRoute } from "../site";
 import type { Visit } from "../visit";
 import { keeperPage, TYPED_FIELDS } from "./page";
 import type { Shown } from "./page";
@@ -38,6 +38,20 @@ const requestIn = (typed: Form, { cities, today }: Shown) =>
       city: typed.city ?? cities[0],
     });
 
+async function answerRequest(visit: Visit, shown: Shown, form: Form): Promise<Answer> {
+  const { userId } = visit;
+  const inviteId = shown.requests.find(({ id }) => id === form.invite)?.id;
+  if (!userId || !inviteId) return { redirect: visit.path };
+  const input = { inviteId, cents: Number(form.cents) };
+  const refusal = await (form.act === "paid"
+    ? visit.act(userId, "claimKeeperPayment", { ...input, knewCents: Number(form.knew) })
+    : visit.act(userId, "acceptCounterOffer", input));
+  // The page itself says what became of a request that has moved on.
+  if (!refusal || refusal.code === "invite_moved_on") return { redirect: visit.path };
+  const { refusals, refused } = KEEPER_WORDS[visit.language];
+  return keeperPage(visit, shown, { error: refusals[refusal.code] ?? refused });
+}
+
 export const keeperRoute: PageRoute = {
   path: `${KEEPER_PATH}/:secret`,
 
@@ -49,6 +63,7 @@ export const keeperRoute: PageRoute = {
   async submit(visit, typed) {
     const shown = await read(visit);
     if (!shown) return gone(visit);
+    if (typed.act) return answerRequest(visit, shown, typed);
     if (shown.paused) return { redirect: visit.path };
     const { data: request, error } = requestIn(typed, shown);
     if (!request) {

@@ -1,4 +1,4 @@
-import type { Booking, RefusalCode } from "@pelada/core";
+import type { Booking, Payment, RefusalCode } from "@pelada/core";
 
 const plural = (count: number, one: string, many: string) => `${count} ${count === 1 ? one : many}`;
 
@@ -42,8 +42,18 @@ const pt = {
     startTime: "Digite a hora, como 20:00.",
     venueName: "Diga onde é o jogo, em até 80 letras.",
   },
-  requests: "Seus pedidos",
-  open: "Abrir conversa",
+  askAgain: "Peça outra data",
+  open: "Detalhes e conversa",
+  countered: (amount: string) => `Ele topa, mas por ${amount}.`,
+  accept: (amount: string) => `Aceitar ${amount}`,
+  pixOf: (date: string) => `Goleiro ${date}`,
+  paid: "Já paguei",
+  keyChanged: "Ele trocou a chave Pix depois de aceitar. Confira o nome no banco.",
+  payments: {
+    claimed: "Você avisou que pagou. Ele vai conferir.",
+    paid: "Pagamento recebido.",
+    disputed: "Ele diz que o Pix não chegou.",
+  } as Partial<Record<Payment, string>>,
   bookings: {
     sent: "Pedido enviado. A gente avisa quando ele responder.",
     accepted: "Confirmado!",
@@ -103,8 +113,18 @@ const en: typeof pt = {
     startTime: "Type the time, such as 20:00.",
     venueName: "Say where the game is, in up to 80 letters.",
   },
-  requests: "Your requests",
-  open: "Open the chat",
+  askAgain: "Ask for another date",
+  open: "Details and chat",
+  countered: (amount) => `They can play, but for ${amount}.`,
+  accept: (amount) => `Accept ${amount}`,
+  pixOf: (date) => `Keeper ${date}`,
+  paid: "I paid",
+  keyChanged: "They changed their Pix key after accepting. Check the name at your bank.",
+  payments: {
+    claimed: "You said that you paid. They will check.",
+    paid: "Payment received.",
+    disputed: "They say that the Pix did not arrive.",
+  },
   bookings: {
     sent: "Request sent. We will tell you when they answer.",
     accepted: "Confirmed!",
