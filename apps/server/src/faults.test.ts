@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as pause } from "node:timers/promises";
 import { DAY, Replica } from "@pelada/core";
-import { foundQuinta } from "@pelada/core/testing";
+import { foundQuinta, requestOf } from "@pelada/core/testing";
 import { expect, inject, it, onTestFinished, vi } from "vitest";
 import { startPostgresCluster } from "./testing/postgres-cluster";
 import { startServerProcess } from "./testing/server-process";
@@ -97,6 +97,36 @@ it("takes 2,000 ops from a device that was offline for a month", async () => {
   await phone.drain(server.call);
   await phone.expectEachOnce(server.database);
 }, 120_000);
+
+it("finishes the ops of a device that has hung up before it shuts down", async () => {
+  const logged = vi.spyOn(console, "error").mockClear();
+  onTestFinished(() => logged.mockRestore());
+  const database = await createTestDatabase();
+  const first = await startTestServer({ database });
+  const { token, userId } = await first.signIn("ze@example.com");
+  const input = { name: "Zé", position: "MID" };
+  const op = { id: randomUUID(), command: "saveProfile", input, actedAt: first.clock() };
+  const hangUp = new AbortController();
+  const sync = first.sync.sync;
+  first.sync.sync = async (...request) => {
+    hangUp.abort();
+    void first.close();
+    for (let turn = 0; turn < 20; turn++) await first.database.query("select pg_sleep(0.01)");
+    return sync(...request);
+  };
+  await fetch(`${first.url}/sync`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
+    body: JSON.stringify(requestOf(userId, [op])),
+    signal: hangUp.signal,
+  }).catch(() => null);
+  await first.close();
+
+  const last = await startTestServer({ database, clock: first.clock });
+  onTestFinished(() => last.close().then(database.remove));
+  expect(await last.database.query("select seq from devices")).toHaveLength(1);
+  expect(logged).not.toHaveBeenCalled();
+});
 
 // The embedded database has no life apart from its server's, which the kills above cover.
 if (inject("template").driver !== "pglite") {

@@ -121,7 +121,8 @@ async function serve(database: Database, options: ServerOptions) {
       stopRevoking(),
       stopForgetting(),
     ]);
-    await stopListening(app).finally(() => database.close());
+    // A request whose caller has hung up, or that came by socket, outlasts the listener.
+    await stopListening(app).finally(() => database.whenIdle().then(() => database.close()));
   }
   let closing: Promise<void> | undefined;
   return { url, database, sync, authenticate, close: () => (closing ??= shutDown()) };

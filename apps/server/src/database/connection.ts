@@ -37,5 +37,7 @@ export interface Database extends Session {
   sweepBatch: number;
   /** Throws if the embedded database's disk is too full to write to. */
   checkRoom?: () => Promise<void>;
+  /** Resolves once nothing is using it, or about to use it again. */
+  whenIdle(): Promise<void>;
   close(): Promise<void>;
 }

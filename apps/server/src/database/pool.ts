@@ -74,8 +74,9 @@ type Use<T> = (client: pg.PoolClient, send: Send) => Promise<T>;
 export function databaseOver(
   pool: pg.Pool,
   { begin, lanes, around = (use) => use() }: Driving,
-): Pick<Database, "orm" | "query" | "transaction" | "unhurried" | "lanes"> {
+): Pick<Database, "orm" | "query" | "transaction" | "unhurried" | "lanes" | "whenIdle"> {
   const { first, giveWay, anyUnderWay } = createRightOfWay();
+  const background = createRightOfWay();
 
   const statementNames = new Map<string, string>();
   function nameOf(text: string): string | undefined {
@@ -154,7 +155,11 @@ export function databaseOver(
   });
   return {
     ...sessionOver((use) => first(() => withClient(use))),
-    unhurried: (work) => inLane(work, givingWay),
+    unhurried: (work) => background.first(() => inLane(work, givingWay)),
     lanes,
+    async whenIdle() {
+      do await background.giveWay(DEADLINE_MS).then(() => giveWay(DEADLINE_MS));
+      while (background.anyUnderWay());
+    },
   };
 }
