@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { openDatabase } from "../database/database";
@@ -54,7 +54,7 @@ test("a backup that a vacuum and a checkpoint overtake begins again", async () =
   const file = join(dataDir, "backup.tar.gz");
 
   const saving = backUp({ dataDir }, file, 0);
-  await vi.waitUntil(() => existsSync(`${file}.partial`), { interval: 1, timeout: 30_000 });
+  await vi.waitUntil(() => existsSync(`${file}.pelada-partial`), { interval: 1, timeout: 30_000 });
   await database.query("delete from goals where minute > 90");
   await database.query("vacuum goals");
   await database.query("checkpoint");
@@ -73,6 +73,24 @@ test("a backup that is interrupted leaves no file", async () => {
   child.kill("SIGINT");
   expect((await child).exitCode).toBe(1);
   expect(readdirSync(folder)).toEqual([]);
+});
+
+test("what a killed backup had written goes with the next, unlike a running one's", async () => {
+  const { dataDir, env } = await freshPlace();
+  const folder = join(dataDir, "backups");
+  mkdirSync(folder);
+  const child = (await peladaCommand()).run(["backup", join(folder, "monday.tar.gz")], env);
+  const written = () => readdirSync(folder).some((name) => statSync(join(folder, name)).size > 0);
+  await vi.waitUntil(written, { interval: 1, timeout: 60_000 });
+  child.kill("SIGSTOP");
+  writeFileSync(join(folder, "film.partial"), "");
+  await backUp({ dataDir }, join(folder, "tuesday.tar.gz"), 0);
+  expect(readdirSync(folder)).toContain("monday.tar.gz.pelada-partial");
+
+  child.kill("SIGKILL");
+  await child;
+  await backUp({ dataDir }, join(folder, "wednesday.tar.gz"), 0);
+  expect(readdirSync(folder)).toEqual(["film.partial", "tuesday.tar.gz", "wednesday.tar.gz"]);
 });
 
 test("what a killed snapshot had written is gone once the server is back", async () => {

@@ -1,8 +1,7 @@
 import { mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { DRAFT_SUFFIX } from "../database/archive";
 import type { Place } from "../database/database";
-import { unlessMissing } from "../database/disk";
+import { discardDrafts } from "../database/drafts";
 import { backUp } from "./backup";
 
 const KEPT = 7;
@@ -28,9 +27,5 @@ export async function keepDailySnapshot(
 
 /** What a server that was killed in mid-snapshot had written. */
 export async function discardSnapshotDrafts({ dataDir, databaseUrl }: Place): Promise<void> {
-  if (databaseUrl) return;
-  const folder = snapshotsIn(dataDir);
-  for (const name of (await readdir(folder).catch(unlessMissing)) ?? []) {
-    if (name.endsWith(DRAFT_SUFFIX)) await rm(join(folder, name));
-  }
+  if (!databaseUrl) await discardDrafts(snapshotsIn(dataDir));
 }

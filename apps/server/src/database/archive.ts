@@ -1,10 +1,4 @@
-import {
-  appendFileSync,
-  createReadStream,
-  createWriteStream,
-  mkdirSync,
-  writeFileSync,
-} from "node:fs";
+import { appendFileSync, createReadStream, mkdirSync, writeFileSync } from "node:fs";
 import { open, readdir, readFile, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, posix } from "node:path";
 import { pipeline } from "node:stream/promises";
@@ -12,6 +6,7 @@ import { createGunzip, createGzip } from "node:zlib";
 import pLimit from "p-limit";
 import { extract, pack, type Pack } from "tar-stream";
 import { syncFile, syncFolder, unlessMissing } from "./disk";
+import { writeWhole } from "./drafts";
 
 // The embedded database's folder as a .tar.gz, streamed both ways so that its size costs no memory.
 
@@ -21,7 +16,6 @@ const ATTEMPTS = 5;
 /** Most of the thousand files are a few pages, and waiting for each in turn is what takes time. */
 const FILES_AT_ONCE = 32;
 const SMALL_BYTES = 256 * 1024;
-export const DRAFT_SUFFIX = ".partial";
 
 export interface Packing {
   takenAt: number;
@@ -95,22 +89,17 @@ async function addCluster(archive: Pack, cluster: string, packing: Packing): Pro
   archive.finalize();
 }
 
-/** The file appears only when whole, and only its owner can read it. */
 export async function packCluster(cluster: string, file: string, packing: Packing): Promise<void> {
-  const draft = file + DRAFT_SUFFIX;
   for (let attempt = 1; ; attempt++) {
-    const archive = pack();
-    const written = createWriteStream(draft, { mode: 0o600, flush: true });
-    addCluster(archive, cluster, packing).catch((error: unknown) =>
-      archive.destroy(error as Error),
-    );
     try {
-      await pipeline(archive, createGzip(), written, { signal: packing.signal });
-      await rename(draft, file);
-      await syncFolder(dirname(file));
-      return;
+      return await writeWhole(file, (written) => {
+        const archive = pack();
+        addCluster(archive, cluster, packing).catch((error: unknown) =>
+          archive.destroy(error as Error),
+        );
+        return pipeline(archive, createGzip(), written, { signal: packing.signal });
+      });
     } catch (error) {
-      await rm(draft, { force: true });
       if (!(error instanceof Overtaken) || attempt === ATTEMPTS) throw error;
     }
   }
