@@ -58,6 +58,18 @@ describe("when the list opens and closes", () => {
 describe("monthly members are in unless they say no", () => {
   const fixed = (group) => withRules({ placeRule: "monthlyIn", ...group });
 
+  test("they keep their turn if the server was down from the opening until past the deadline", async () => {
+    const fc = await fixed({ capacity: 12 });
+    fc.backend.clock.set(when("12/05 13:00"));
+    await fc.confirm(fc.p(13));
+    expect(fc.names("confirmed").sort()).toEqual(fc.span(1, 12));
+    expect(fc.names("waitlist")).toEqual(["P13"]);
+
+    await fc.at("12/05 14:00");
+    await fc.p(1).do("setBilling", { membershipId: fc.p(14).id, billing: "monthly" });
+    expect(fc.names("waitlist")).toEqual(["P13", "P14"]);
+  });
+
   test("they are on the list as it opens, but for an early no and away dates", async () => {
     const fc = await fixed();
     await fc.at("08/05 10:00");

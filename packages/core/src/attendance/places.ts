@@ -74,10 +74,10 @@ function demote(ctx: Context, game: Session, attendance: Attendance): void {
 }
 
 /** To the end of the waitlist or, for a regular before the deadline, ahead of the daily players. */
-function enqueue(ctx: Context, game: Session, attendance: Attendance): void {
+function enqueue(ctx: Context, game: Session, attendance: Attendance, asOf = ctx.now): void {
   const status = ctx.guessing ? "sending" : "waitlist";
   let place = endOf(ctx, game.id, status);
-  if (!ctx.guessing && regularsGoAhead(game, ctx.now) && isRegularAt(ctx, game, attendance)) {
+  if (!ctx.guessing && regularsGoAhead(game, asOf) && isRegularAt(ctx, game, attendance)) {
     const waiting = inOrder(ctx, game.id, "waitlist");
     preloadPeople(ctx, waiting);
     const overtaken = waiting.slice(
@@ -101,6 +101,12 @@ export function strike(ctx: Context, attendance: Attendance, how: WayOut): void 
     promotionUnseen: false,
   });
   if (status !== attendance.status) log(ctx, attendance, how);
+}
+
+/** A server that was down opens the list late, and the regulars still have the turn that was theirs. */
+function seatedAsOf(ctx: Context, game: Session): number {
+  if (regularsGoAhead(game, ctx.now)) return ctx.now;
+  return ctx.get("rollCalls", game.id)?.releaseAt === game.opensAt ? game.opensAt : ctx.now;
 }
 
 /**
@@ -134,7 +140,7 @@ function seatRegulars(ctx: Context, game: Session): string[] {
     .filter((person) => !isHired(ctx, game, person))
     .map(({ id }) => {
       const attendance = attendanceOf(ctx, game, id);
-      enqueue(ctx, game, attendance);
+      enqueue(ctx, game, attendance, seatedAsOf(ctx, game));
       ctx.update("attendances", attendance.id, { byDefault: true, seenRevision: game.revision });
       log(ctx, attendance, "seated");
       return attendance.id;
