@@ -1,8 +1,11 @@
-import { meAnswerSchema } from "@pelada/core";
+import { contactChangeView, meAnswerSchema } from "@pelada/core";
 import type { Contact, MeAnswer } from "@pelada/core";
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { callAsUser, keepContact } from "./account";
 import { queryClient } from "./query-client";
+import { useStatus } from "./status";
+import { useView } from "./views";
 
 const KEY = ["contacts"];
 
@@ -21,6 +24,15 @@ export const useContacts = () =>
     retry: false,
     gcTime: 0,
   });
+
+/** Learns of a change that another device made, so that no later code goes to the old contact. */
+export function useContactKeptCurrent(): void {
+  const change = useView(contactChangeView);
+  const online = useStatus((status) => status.online);
+  useEffect(() => {
+    if (change && online) kept(callAsUser("GET", "/me", meAnswerSchema)).catch(() => null);
+  }, [change, online]);
+}
 
 /** Takes the place of the account's contact of the same kind, if it has one. */
 export async function setContact(contact: string, code: string): Promise<void> {

@@ -1,9 +1,11 @@
 import { byId, query } from "./engine/query";
 import { RowSet } from "./engine/row-set";
 import { endPayLinksOf } from "./links/person-links";
+import { notify } from "./notices/notify";
 import { deleteAbandonedGroups, eraseAccount } from "./overview/erasure";
 import { invitePreview } from "./overview/invite-preview";
 import { newInviteCode } from "./people/invite";
+import { peopleNotices } from "./people/notices";
 import { scheduleReads } from "./schedule/game";
 import { createWritePath } from "./sync/service";
 import type { SyncServiceOptions } from "./sync/service";
@@ -68,14 +70,19 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [(ctx) => ctx.update("listLinks", groupId, { enabled: false })],
       }),
 
-    /** For someone who gave up a contact, where any of them may have been sent. */
-    endPayLinksOf: (userId: string) =>
+    /** Their payment links may have been sent to it, and their other devices still hold it. */
+    gaveUpContact: (userId: string) =>
       path.perform({
         seed: userId,
         userId,
         scopes: [userId],
-        reads: [query("memberships", { userId })],
-        phases: [(ctx) => endPayLinksOf(ctx, userId)],
+        reads: [byId("users", userId), query("memberships", { userId })],
+        phases: [
+          (ctx) => endPayLinksOf(ctx, userId),
+          (ctx) => {
+            if (ctx.get("users", userId)) notify(ctx, [{ userId }], peopleNotices.contact_changed, {});
+          },
+        ],
       }),
 
     /** Ends a held name, a personal link or a call, or gives a group's games new links from `key`. */
@@ -94,7 +101,7 @@ export function createSyncService(options: SyncServiceOptions) {
         reads: [byId(row.table, row.id)],
         phases: [
           (ctx) => {
-            if (row.table === "listLinks") ctx.update(row.table, row.id, { key, replaced: {} });
+            if (row.table === "listLinks") ctx.update(row.table, row.id, { replaced: { [row.id]: key } });
             else if (row.table === "calls") ctx.update(row.table, row.id, { closesAt: ctx.now });
             else ctx.remove(row.table, row.id);
           },

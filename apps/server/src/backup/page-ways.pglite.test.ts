@@ -86,3 +86,32 @@ test.each([
   server = await startTestServer({ database, clock });
   expect([await status(list), await status(personal)]).toEqual([404, 200]);
 });
+
+test("a second restore of one backup leaves off what was turned off after the first", async () => {
+  const folder = mkdtempSync(join(tmpdir(), "pelada-page-ways-"));
+  const database = await createTestDatabase();
+  let server = await startTestServer({ database });
+  onTestFinished(async () => {
+    await server.close().then(database.remove);
+    rmSync(folder, { recursive: true });
+  });
+  const { clock, settings, backend } = server;
+  const place = { dataDir: settings.dataDir };
+  const fc = await linkedGroup(backend, ["Zé"]);
+  const [list, personal] = [await fc.listPath(), await fc.personalPath(fc.ids["Zé"])];
+  const file = join(folder, "backup.tar.gz");
+  await backUp(place, file, clock());
+  async function statusesOnceRestored() {
+    await server.close();
+    await restore(place, file, async () => true, clock);
+    server = await startTestServer({ database, clock });
+    backend.service = server.sync;
+    const status = async (path) => (await new Browser(server.url).open(path)).status;
+    return [await status(list), await status(personal)];
+  }
+
+  await fc.owner.do("replaceListLink", { key: randomUUID() });
+  expect(await statusesOnceRestored()).toEqual([404, 200]);
+  await fc.owner.do("setListLinks", { enabled: false });
+  expect(await statusesOnceRestored()).toEqual([404, 404]);
+});

@@ -8,11 +8,12 @@ import { execa } from "execa";
 import { describe, expect, inject, onTestFinished, test, vi } from "vitest";
 import { Browser } from "../testing/browser";
 import { linkedGroup } from "../testing/linked-group";
-import { postgresTool } from "../testing/postgres-cluster";
+import { postgresTool, startPostgresCluster } from "../testing/postgres-cluster";
 import { createTestDatabase } from "../testing/test-database";
 import { startTestServer } from "../testing/test-server";
 import { backUp } from "./backup";
 import { restore } from "./restore";
+import { revokingInEachEpoch } from "./revoke-again";
 
 const ENDED = {
   account: 410,
@@ -165,6 +166,23 @@ describe.runIf(inject("template").driver === "postgres")("a dump that psql loads
     await noticing.close();
     await told.start();
     expect(await told.revoked()).toEqual({ ...ENDED, account: 401 });
+  });
+
+  test("ends a sign-in again when PostgreSQL restarts on older files, in the same epoch", async () => {
+    vi.spyOn(console, "error").mockImplementation(() => {});
+    const cluster = await startPostgresCluster();
+    const server = await startTestServer({ database: { env: { DATABASE_URL: cluster.url } } });
+    onTestFinished(() => server.close().then(cluster.stop));
+    const check = revokingInEachEpoch(server, server.settings.dataDir);
+    const { call } = await server.signIn("ze@example.com");
+    await server.database.query("create table older as table tokens");
+    await call("POST", "/auth/sign-out");
+    await check();
+
+    await server.database.query("insert into tokens table older");
+    await cluster.restart();
+    await vi.waitFor(check);
+    expect((await call("GET", "/me")).status).toBe(401);
   });
 
   test("ends the replaced link of a group that it lost, and that a phone founds again", async () => {

@@ -105,8 +105,9 @@ export function revokingInEachEpoch(restored: Restored, dataDir: string): () => 
   };
   let done: { epoch?: string; lost: string[] } | undefined;
   return async () => {
-    const [{ value: epoch } = {}] = await database.query<{ value?: string }>(
-      "select value from epoch",
+    // Files that were put back keep their epoch until a device shows the loss, but need a restart.
+    const [{ epoch } = {}] = await database.query<{ epoch?: string }>(
+      "select value || ' ' || pg_postmaster_start_time() as epoch from epoch",
     );
     if (done && done.epoch === epoch && (await lostAmong(done.lost)).length === done.lost.length)
       return;

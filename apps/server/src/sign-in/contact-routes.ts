@@ -14,7 +14,7 @@ import { asMe, markOf, putContact, readAccount } from "./contacts";
 
 export function addContactRoutes(
   app: App,
-  parts: CodeParts & { remember: Remember; game: Pick<SyncService, "endPayLinksOf"> },
+  parts: CodeParts & { remember: Remember; game: Pick<SyncService, "gaveUpContact"> },
   askerOf: (request: FastifyRequest) => Asker,
 ): void {
   const { database, clock, senders, remember, game } = parts;
@@ -35,7 +35,7 @@ export function addContactRoutes(
   /** After the commit: the record of a change that failed would end a contact that is still theirs. */
   async function recorded({ me, ended }: Awaited<ReturnType<typeof change>>) {
     await remember(ended);
-    if (ended.length > 0) await game.endPayLinksOf(me.id);
+    if (ended.length > 0) await game.gaveUpContact(me.id);
     return me;
   }
 

@@ -23,7 +23,7 @@ import { rememberDevice } from "./known-devices";
 export interface SignInParts extends CodeParts {
   credentials: Credentials;
   remember: Remember;
-  game: Pick<SyncService, "hasProfile" | "eraseAccount" | "endPayLinksOf">;
+  game: Pick<SyncService, "hasProfile" | "eraseAccount" | "gaveUpContact">;
   /** Told the `sessionId` of a token that was revoked, to close its sockets. */
   onSignedOut?: (sessionId: string) => void;
 }

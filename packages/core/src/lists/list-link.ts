@@ -17,8 +17,9 @@ export interface ListLinks {
   id: string;
   /** Whether people may answer by them. */
   enabled: boolean;
+  /** Changes only when they are turned on, so a restore knows which "on" was ended. */
   key: string;
-  /** By game: what stands in for `key` since an admin replaced that game's link. */
+  /** What stands in for `key` in a game whose link was replaced or, under the group's id, in all. */
   replaced: Record<string, string>;
 }
 
@@ -45,7 +46,7 @@ const SECRET_DIGITS = 20;
 export function listSecretOf(db: Reader, group: Group, sessionId: string): string | null {
   const links = db.get("listLinks", group.id);
   if (!links?.enabled) return null;
-  const key = links.replaced[sessionId] ?? links.key;
+  const key = links.replaced[sessionId] ?? links.replaced[group.id] ?? links.key;
   const hash = secretOf(idFromName(`${key}/${group.inviteCode}/${sessionId}`));
   return `${secretOf(sessionId)}.${hash.slice(-SECRET_DIGITS)}`;
 }

@@ -4,6 +4,7 @@ import type { Subject } from "../notices/facts";
 import { settingsOf } from "../notices/rows";
 import type { Notice, NoticeSettings } from "../notices/rows";
 import { termsOf } from "../notices/terms";
+import { peopleNotices } from "../people/notices";
 import { isAdmin } from "../people/viewer";
 import { displayName, groupView } from "../people/views";
 import { nextGame } from "../schedule/game";
@@ -28,6 +29,11 @@ export function unseenNoticesView(sight: Sight): Notice[] {
 
 export function unseenCountView(sight: Sight): number {
   return unseenNoticesView(sight).length;
+}
+
+/** The id of the latest notice that a contact was given up. */
+export function contactChangeView(sight: Sight): string | null {
+  return inboxView(sight).find(({ kind }) => kind === peopleNotices.contact_changed.name)?.id ?? null;
 }
 
 export const opensGame = (notice: Notice) => kindOf(notice)?.opensGame ?? false;

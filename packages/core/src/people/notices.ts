@@ -1,4 +1,4 @@
-import type { OfGroup } from "../notices/facts";
+import type { Facts, OfGroup } from "../notices/facts";
 import { kind, kinds } from "../notices/kind";
 
 type OfMember = OfGroup & { membershipId: string };
@@ -32,6 +32,11 @@ export const peopleNotices = kinds({
   removed_from_group: kind<OfGroup>({
     pt: ({ group }) => `Um admin removeu você de ${group}.`,
     en: ({ group }) => `An admin removed you from ${group}.`,
+  }),
+  contact_changed: kind<Facts>({
+    pt: () => "Um contato da sua conta foi trocado ou removido. Confira em Ajustes.",
+    en: () => "A contact of your account was replaced or removed. Check it in Settings.",
+    actorToo: true,
   }),
   payee_gone: kind<OfGroup>({
     pt: ({ group }) =>

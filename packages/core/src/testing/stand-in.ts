@@ -92,10 +92,10 @@ export function createStandIn() {
 
   const removing =
     (channel: "sms" | "email") =>
-    ({ token }: Request) => {
-      const { contacts } = callerOf(token);
+    async ({ token }: Request) => {
+      const { id, contacts } = callerOf(token);
       if (!contacts[channel === "sms" ? "email" : "sms"]) fail("only_contact");
-      accounts.delete(contacts[channel] ?? "");
+      if (accounts.delete(contacts[channel] ?? "")) await service.gaveUpContact(id);
       return callerOf(token);
     };
 
@@ -122,11 +122,13 @@ export function createStandIn() {
       return { ok: true };
     },
     "GET /me": ({ token }) => callerOf(token),
-    "POST /me/contacts": ({ token, body }) => {
+    "POST /me/contacts": async ({ token, body }) => {
       const [{ id, contacts }, contact] = [callerOf(token), spendCode(body)];
       if ((accounts.get(contact) ?? id) !== id) fail("contact_taken");
-      accounts.delete(contacts[contact.includes("@") ? "email" : "sms"] ?? "");
+      const old = contacts[contact.includes("@") ? "email" : "sms"];
+      accounts.delete(old ?? "");
       accounts.set(contact, id);
+      if (old && old !== contact) await service.gaveUpContact(id);
       return callerOf(token);
     },
     "DELETE /me/contacts/sms": removing("sms"),

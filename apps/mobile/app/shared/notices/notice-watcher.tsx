@@ -6,6 +6,7 @@ import { t } from "i18next";
 import { use, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { showToast } from "@/component/toast";
+import { useContactKeptCurrent } from "@/data/contacts";
 import { push } from "@/data/push";
 import { readView, useView } from "@/data/views";
 import { currentLanguage } from "@/locales";
@@ -68,6 +69,7 @@ export function NoticeWatcher({ answer }: { answer: Answer }) {
   const [opened, setOpened] = useState<Subject>({});
   const read = useView(noticesAboutView, opened);
   useEffect(() => markSeen(read), [read]);
+  useContactKeptCurrent();
 
   useEffect(() => {
     if (!navigation) return;
