@@ -1,3 +1,4 @@
+import { MINUTE } from "@pelada/core";
 import { keeperFields } from "@pelada/core/testing";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { signOut } from "@/data/account";
@@ -163,6 +164,39 @@ test("a sign-in that has expired is not called a lack of signal", async () => {
   await press("Acesso vencido");
   await sees(/Toque em Entrar de novo/);
   expect(screen.queryByText("Sem conexão")).toBeNull();
+});
+
+test("a contact that another device replaced is replaced here too", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  await renderApp(fc, fc.p(1), "/settings");
+  await sees(fc.p(1).contact);
+  const { token } = fc.server.openSession(fc.p(1).contact);
+  const contact = "novo@example.com";
+  await fc.server.call("POST", "/auth/code", { body: { contact } });
+  const body = { contact, code: fc.server.lastCode(contact) };
+  await fc.server.call("POST", "/me/contacts", { token, body });
+  await act(syncNow);
+  await sees(contact);
+});
+
+test("a join that the limit on wrong links held back goes again by itself", async () => {
+  const fc = await standInQuinta({ players: 1 });
+  const late = await fc.stranger("Rui");
+  const { service } = fc.server.backend;
+  const { sync } = service;
+  const refusal = { code: "too_many_links", figures: { minutes: 30 } };
+  const refusalOf = ({ command }) => (command === "joinGroup" ? refusal : undefined);
+  service.sync = (request) => sync(request, { refusalOf, added() {} });
+  const timers = jest.spyOn(globalThis, "setTimeout");
+  await renderApp(fc, late, `/j/${fc.inviteCode}`);
+  await sees(/tenta de novo sozinho em 30 min/);
+  const [inHalfAnHour] = timers.mock.calls.findLast(([, ms]) => ms === 30 * MINUTE);
+  timers.mockRestore();
+  await press("Grupos");
+
+  service.sync = sync;
+  await act(async () => inHalfAnHour());
+  expect(await screen.findAllByText(/Quinta FC/)).not.toHaveLength(0);
 });
 
 describe("before sign-in", () => {

@@ -41,7 +41,7 @@ export const pt = {
     already_exists: "Isso já foi criado.",
     not_allowed: "Você não tem permissão para isso.",
     too_many_links:
-      "Esta conta tentou muitos links errados. Abra o convite de novo em {{minutes}} min.",
+      "Esta conta tentou muitos links errados. O app tenta de novo sozinho em {{minutes}} min.",
     too_much_today:
       "Esta conta chegou ao limite de {{limit}} registros novos por dia. Tente de novo em {{hours}} h.",
     failed: "O servidor não conseguiu fazer isso.",
@@ -91,7 +91,7 @@ export const en: typeof pt = {
     already_exists: "That was already created.",
     not_allowed: "You are not allowed to do that.",
     too_many_links:
-      "This account has tried too many wrong links. Open the invite again in {{minutes}} min.",
+      "This account has tried too many wrong links. The app tries again by itself in {{minutes}} min.",
     too_much_today:
       "This account has reached the limit of {{limit}} new records a day. Try again in {{hours}} h.",
     failed: "The server could not do that.",

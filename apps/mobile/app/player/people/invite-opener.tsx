@@ -1,4 +1,4 @@
-import { groupView, invitedGroupIdView } from "@pelada/core";
+import { groupView, invitedGroupIdView, MINUTE } from "@pelada/core";
 import type { InviteLink } from "@pelada/core";
 import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
 import { use, useEffect, useRef, useSyncExternalStore } from "react";
@@ -9,12 +9,29 @@ import { Loading } from "@/component/loading";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
 import { discardOps, dispatch, refusalText, retryOps, syncNow, useOps } from "@/data/ops";
+import type { OpOf } from "@/data/ops";
 import { prefer, usePreferences } from "@/data/preferences";
 import { useHeldUp, useStatus } from "@/data/status";
 import { readView, useView } from "@/data/views";
 import { useOpenGroups } from "@/app/shared/people/use-open-groups";
 
 const dropInvite = () => prefer({ invite: null });
+
+const isHeldBack = ({ refusal }: OpOf<"joinGroup">) => refusal?.code === "too_many_links";
+
+/** Sends a join again once the server's limit on wrong links is over, with its sheet open or not. */
+function useJoinsRetried(): void {
+  const held = useOps("joinGroup").find(isHeldBack);
+  const waitMs = Number(held?.refusal?.figures?.minutes) * MINUTE;
+  const id = held?.id;
+  // How long one from an earlier start has waited is not known, so the server is asked at once.
+  const fromBefore = useRef(id);
+  useEffect(() => {
+    if (!id) return;
+    const timer = setTimeout(() => retryOps([id]), id === fromBefore.current ? 0 : waitMs);
+    return () => clearTimeout(timer);
+  }, [id, waitMs]);
+}
 
 /**
  * A member's link opens at once, from what the device knows. If the server then says that they
@@ -33,6 +50,7 @@ async function checkWithServer(invite: InviteLink, groupId: string): Promise<voi
 /** Follows the link that was opened or pasted, joining its group first if need be. */
 export function InviteOpener() {
   const invite = usePreferences((preferences) => preferences.invite);
+  useJoinsRetried();
   const root = use(NavigationContainerRefContext);
   const ready = useSyncExternalStore(
     (changed) => root?.addListener("ready", changed) ?? changed,
@@ -87,7 +105,7 @@ function Following({ code, gameId }: InviteLink) {
 
   const leave = () => {
     dropInvite();
-    discardOps([join.id]);
+    if (!isHeldBack(join)) discardOps([join.id]);
     openGroups();
   };
   return (
