@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button } from "../support/controls";
+import { button, confirm } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 /** Playwright keeps every tab visible. */
@@ -14,6 +14,13 @@ const holdLock = (page: Page) =>
   page.evaluate(
     `new Promise((held) => navigator.locks.request("pelada.db", () => new Promise(() => held())))`,
   );
+
+const diskHolds = (page: Page, text: string) =>
+  page.evaluate<boolean>(`navigator.storage.getDirectory().then(async function holds(entry) {
+    if (entry.kind === "file") return (await (await entry.getFile()).text()).includes("${text}");
+    for await (const each of entry.values()) if (await holds(each)) return true;
+    return false;
+  })`);
 
 const ONLINE_ONLY = "Esta aba não guarda nada offline";
 
@@ -114,4 +121,22 @@ test("a link still opens, online, when another tab never lets go", async ({ open
   await page.reload();
   await expect(button(page, /Quinta FC/)).toBeVisible();
   await expect(page.getByText(ONLINE_ONLY)).toHaveCount(0);
+});
+
+test("signing out in a tab with no disk clears the disk once it is free", async ({ open, quinta }) => {
+  const fc = await quinta({ players: 1 });
+  const stuck = await open(fc.p(1));
+  await expect(button(stuck, /Quinta FC/)).toBeVisible();
+  await stuck.goto("/health");
+  await holdLock(stuck);
+  const page = await stuck.context().newPage();
+  await page.goto("/settings");
+  await button(page, "Sair da conta").click();
+  await confirm(page, "Sair da conta?", "Sair");
+  await expect(button(page, "Sair da conta")).toBeHidden();
+  expect(await diskHolds(page, "Quinta FC")).toBe(true);
+
+  await stuck.close();
+  await page.reload();
+  await expect.poll(() => diskHolds(page, "Quinta FC")).toBe(false);
 });

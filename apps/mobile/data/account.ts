@@ -17,6 +17,9 @@ const ACCOUNT = "account";
 /** A token whose sign-out has yet to reach the server. */
 const TO_REVOKE = "to-revoke";
 
+/** Who signed out in a tab that could not get at the disk. */
+const TO_WIPE = "to-wipe";
+
 const unsavedKey = ({ userId }: Device) => `unsaved-${userId}`;
 
 const status = useStatus.getState;
@@ -49,6 +52,7 @@ async function openAccount(): Promise<void> {
   if (account?.userId !== status().account?.userId) await closeAccount();
   if (!account) {
     setStatus({ phase: "signedOut" });
+    wipeLeftovers().catch(reportCrash);
     return (await recall(TO_REVOKE)) === null ? resumeByCookie() : revoke();
   }
   const create = await loadDevice().catch(reportCrash);
@@ -65,6 +69,12 @@ async function openAccount(): Promise<void> {
   await device.start(account.token, JSON.parse(rescued ?? "null") as Unsaved | null);
   if (rescued && !device.onlineOnly) await forget(unsavedKey(device));
   if (turn === mine) setStatus({ phase: "ready" });
+}
+
+/** At each start until someone signs in, since the tab that held the disk may hold it still. */
+async function wipeLeftovers(): Promise<void> {
+  const userId = await recall(TO_WIPE);
+  if (userId !== null) await (await loadDevice())(userId, turnedAway).stop({ wipe: true });
 }
 
 /** Safari clears the storage of a site that is not visited for a week, and keeps its cookie. */
@@ -111,6 +121,8 @@ async function clearDevice(): Promise<void> {
   // A request under way may yet get a 401, which must find no account to store as expired.
   setStatus({ phase: "starting", account: null });
   await forget(ACCOUNT);
+  const { device } = status();
+  if (device?.onlineOnly) await remember(TO_WIPE, device.userId);
   await closeAccount({ wipe: true });
   prefer({ mode: "player" });
   forgetDrafts();
@@ -125,6 +137,7 @@ export async function signIn(contact: string, code: string): Promise<void> {
   });
   const account: Account = { userId, contact, token: keepsToken ? token : null, expired: false };
   await forget(TO_REVOKE);
+  await forget(TO_WIPE);
   await remember(ACCOUNT, JSON.stringify(account));
   await status().device?.stop().catch(reportCrash);
   await resume();
