@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist } from "expo/config-plugins";
+import manifest from "./package.json";
 import palette from "./palette.json";
 
 const server = process.env.EXPO_PUBLIC_API_URL;
@@ -37,7 +38,7 @@ const config: ExpoConfig = {
   name: "Pelada",
   slug: "pelada",
   scheme: "pelada",
-  version: "0.1.0",
+  version: manifest.version,
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
@@ -81,6 +82,7 @@ const config: ExpoConfig = {
     // Built with the iOS 27 SDK, an app without the scene life cycle dies at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "./plugins/release-key",
+    "./plugins/links-once",
     "expo-font",
     "expo-asset",
     [
