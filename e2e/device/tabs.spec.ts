@@ -123,7 +123,10 @@ test("a link still opens, online, when another tab never lets go", async ({ open
   await expect(page.getByText(ONLINE_ONLY)).toHaveCount(0);
 });
 
-test("signing out in a tab with no disk clears the disk once it is free", async ({ open, quinta }) => {
+test("signing out in a tab with no disk clears the disk once it is free", async ({
+  open,
+  quinta,
+}) => {
   const fc = await quinta({ players: 1 });
   const stuck = await open(fc.p(1));
   await expect(button(stuck, /Quinta FC/)).toBeVisible();

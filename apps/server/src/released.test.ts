@@ -5,10 +5,12 @@ import { DAY, HOUR, Replica, upgradeOutbox, upgradeRows } from "@pelada/core";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import manifest from "../package.json" with { type: "json" };
 import { openDatabase } from "./database/database";
 import { clusterIn } from "./database/embedded";
 import { MIGRATIONS_DIR } from "./paths";
 import { readSettings } from "./settings";
+import { NEW_SEAL } from "./sync/epoch";
 import { LAYOUTS } from "./sync/tables";
 import { createTestClock } from "./testing/test-clock";
 import { createTestDatabase } from "./testing/test-database";
@@ -84,6 +86,8 @@ describe.each(versions)("a database left by %s", (version) => {
     database = await createTestDatabase({ migrated: false });
     const raw = await connect(database.env);
     await raw.exec(`${read("server.sql")}; reset search_path`);
+    // It stands for the database itself, which the server must not take for a restored dump.
+    if (protocol > 1) await raw.exec(`update seal set "writtenBy" = ${NEW_SEAL}`);
     const query = async (sql) => (await raw.query(sql)).rows;
     released = await contentsOf(query);
     applied = await query(
@@ -132,7 +136,9 @@ describe.each(versions)("a database left by %s", (version) => {
       const held = JSON.parse(read("phone-rows.json"));
       const rows = upgradeRows(protocol, held);
       const cursors = phone.request.since ?? phone.request.cursors;
-      const reloaded = await synced({ rows: [], cursors, outbox: [] });
+      // A later version takes none of its cursors, and this version takes them all.
+      const stale = version === manifest.version ? [] : cursors;
+      const reloaded = await synced({ rows: [], cursors: stale, outbox: [] });
       for (const { table, row } of rows) {
         const sent = reloaded.rows.get(table, row.id);
         const old = held.find((each) => each.table === table && each.row.id === row.id)?.row ?? row;

@@ -80,7 +80,8 @@ export function createSyncService(options: SyncServiceOptions) {
         phases: [
           (ctx) => endPayLinksOf(ctx, userId),
           (ctx) => {
-            if (ctx.get("users", userId)) notify(ctx, [{ userId }], peopleNotices.contact_changed, {});
+            if (ctx.get("users", userId))
+              notify(ctx, [{ userId }], peopleNotices.contact_changed, {});
           },
         ],
       }),
@@ -101,7 +102,8 @@ export function createSyncService(options: SyncServiceOptions) {
         reads: [byId(row.table, row.id)],
         phases: [
           (ctx) => {
-            if (row.table === "listLinks") ctx.update(row.table, row.id, { replaced: { [row.id]: key } });
+            if (row.table === "listLinks")
+              ctx.update(row.table, row.id, { replaced: { [row.id]: key } });
             else if (row.table === "calls") ctx.update(row.table, row.id, { closesAt: ctx.now });
             else ctx.remove(row.table, row.id);
           },

@@ -7,7 +7,7 @@ import type { Connection, Database } from "../database/database";
  * The seal names its own table and the transaction that wrote it. Loading a dump writes the row
  * anew, which breaks it. Restarts, vacuums, replicas and pg_upgrade keep both.
  */
-const NEW_SEAL = `'seal'::regclass::oid || '/' || pg_current_xact_id()::xid`;
+export const NEW_SEAL = `'seal'::regclass::oid || '/' || pg_current_xact_id()::xid`;
 const IS_SEALED = `seal."writtenBy" = seal.tableoid || '/' || seal.xmin`;
 const START_SERVING = `update seal set since = $1, "writtenBy" = ${NEW_SEAL} where since is null`;
 

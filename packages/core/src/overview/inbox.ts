@@ -33,7 +33,9 @@ export function unseenCountView(sight: Sight): number {
 
 /** The id of the latest notice that a contact was given up. */
 export function contactChangeView(sight: Sight): string | null {
-  return inboxView(sight).find(({ kind }) => kind === peopleNotices.contact_changed.name)?.id ?? null;
+  return (
+    inboxView(sight).find(({ kind }) => kind === peopleNotices.contact_changed.name)?.id ?? null
+  );
 }
 
 export const opensGame = (notice: Notice) => kindOf(notice)?.opensGame ?? false;
