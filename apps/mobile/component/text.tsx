@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 import { colors, type Color } from "./colors";
 
 const VARIANTS = {
@@ -13,6 +13,11 @@ const VARIANTS = {
   tiny: "text-xs font-semibold",
 };
 
+/** A browser would otherwise work out each text's colour again at every render. */
+const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 type Props = TextProps & { variant?: keyof typeof VARIANTS; color?: Color };
 
 export function Text({ variant = "body", color, className = "", style, ...rest }: Props) {
@@ -20,7 +25,7 @@ export function Text({ variant = "body", color, className = "", style, ...rest }
     <NativeText
       maxFontSizeMultiplier={2}
       className={`${VARIANTS[variant]} ${className}`}
-      style={[{ color: colors[color ?? (variant === "caption" ? "muted" : "ink")] }, style]}
+      style={[INKS[color ?? (variant === "caption" ? "muted" : "ink")], style]}
       {...rest}
     />
   );

@@ -1,6 +1,7 @@
 import { guestsView, wouldLoseTurnView } from "@pelada/core";
 import { t } from "i18next";
 import { askToConfirm } from "@/component/dialog";
+import { afterPaint } from "@/data/looks";
 import { act } from "@/data/ops";
 import { readView } from "@/data/views";
 import { nameOf } from "@/locales/names";
@@ -28,7 +29,7 @@ async function askAboutGuests({ groupId, sessionId, membershipId }: Who): Promis
  */
 export function dropOut(who: Who, drop: () => boolean, name?: string): void {
   const leave = () => {
-    if (drop()) void askAboutGuests(who);
+    if (drop()) afterPaint(() => void askAboutGuests(who));
   };
   const loses = readView(wouldLoseTurnView, who.sessionId, who.membershipId);
   if (!loses) {

@@ -1,6 +1,6 @@
 import { moderatesView } from "@pelada/core";
-import { Fragment } from "react";
-import type { ReactNode } from "react";
+import { Fragment, useImperativeHandle, useRef } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Button } from "@/component/button";
@@ -16,6 +16,8 @@ import { Bubble, FailedBubble, NewDay, UnreadLine } from "./bubble";
 import { Composer } from "./composer";
 import type { ChannelProps } from "./composer";
 import { useReading } from "./use-reading";
+
+type Reading = ReturnType<typeof useReading>;
 
 interface Entry {
   id: string;
@@ -34,9 +36,32 @@ interface Props extends ChannelProps {
 
 /** A group's chat and an invite's alike. */
 export function Conversation({ zone, cards, closed, empty, ...channel }: Props) {
+  const messages = useRef<Pick<Reading, "onSent">>(null);
+  return (
+    <Pane
+      scroll={false}
+      footer={
+        closed ? (
+          <Text color="muted" className="text-center">
+            {closed}
+          </Text>
+        ) : (
+          <Composer {...channel} onSent={() => messages.current?.onSent()} />
+        )
+      }
+    >
+      <Messages ref={messages} {...channel} {...{ zone, cards, empty }} />
+    </Pane>
+  );
+}
+
+type MessagesProps = Props & { ref: Ref<Pick<Reading, "onSent">> };
+
+/** Apart from the pane around it, so that a new message redraws only the list. */
+function Messages({ groupId, channelId, zone, cards, empty, ref }: MessagesProps) {
   const { t } = useTranslation();
-  const { groupId, channelId } = channel;
   const reading = useReading(groupId, channelId);
+  useImperativeHandle(ref, () => reading);
   const { lines, line, shown, showEarlier, showLater } = reading;
   const { list, props, restAt } = reading.scrolling;
   const moderates = useView(moderatesView, channelId);
@@ -60,18 +85,7 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
   }
 
   return (
-    <Pane
-      scroll={false}
-      footer={
-        closed ? (
-          <Text color="muted" className="text-center">
-            {closed}
-          </Text>
-        ) : (
-          <Composer {...channel} onSent={reading.onSent} />
-        )
-      }
-    >
+    <>
       <View ref={shown.holdFrame} collapsable={false} className="flex-1">
         <ScrollView
           ref={list}
@@ -112,6 +126,6 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
           />
         </View>
       )}
-    </Pane>
+    </>
   );
 }
