@@ -33,6 +33,7 @@ test("a group with fixed places, keeper places and two days", async ({ quinta, o
   await look("overview/playing-day", shown(page, "A mensalidade cobre este dia"));
   await button(page, /^Como a lista funciona/).click();
   await radio(page, "Se confirmar").click();
+  await button(page, /^Abertura e prazo/).click();
   await toggle(page, "Prazo para responder").click();
   await look("people/form/list-rules", shown(page, "Vagas de goleiro"));
   await button(page, "Adicionar e avisar").click();

@@ -47,6 +47,7 @@ async function setUp(page, stage) {
   await fill("Local", "Arena Lapa");
   await tap(radio(page, "Sempre"));
   await raise("Vagas de goleiro", 2);
+  await tap(button(page, /^Abertura e prazo/));
   await tap(toggle(page, "Escolher quando a lista abre"));
   await tap(toggle(page, "Prazo para responder"));
   await tap(button(page, /^Formato/));

@@ -91,6 +91,7 @@ export const pt = {
     },
   },
   list: {
+    short: "Lista",
     filter: "Mostrar",
     confirmed: "Confirmados",
     waitlist: "Espera",
@@ -197,6 +198,9 @@ export const pt = {
     },
   },
   door: {
+    hasPlayed: "Já jogou hoje",
+    neverCame: "Não veio",
+    neverCameText: "Desfaz o check-in e a diária",
     title: "Check-in",
     adminsOnly: "Só quem organiza faz o check-in deste jogo.",
     cancelled: "Este jogo foi cancelado. Desfaça o cancelamento para fazer check-in.",
@@ -354,6 +358,7 @@ export const en: typeof pt = {
     },
   },
   list: {
+    short: "List",
     filter: "Show",
     confirmed: "Confirmed",
     waitlist: "Waitlist",
@@ -460,6 +465,9 @@ export const en: typeof pt = {
     },
   },
   door: {
+    hasPlayed: "Has played today",
+    neverCame: "Never came",
+    neverCameText: "Undoes the check-in and the fee",
     title: "Check-in",
     adminsOnly: "Only admins check people in to this game.",
     cancelled: "This game was cancelled. Undo the cancellation to check people in.",

@@ -134,6 +134,7 @@ export const pt = {
     endNightText: "Depois disso não dá para começar outra partida neste jogo.",
   },
   result: {
+    lastOne: "Foi a última: encerrar a noite",
     title: "Encerrar a partida?",
     timeUp: "Fim do tempo",
     won: "Vitória do {{team}}.",
@@ -156,6 +157,8 @@ export const pt = {
     left: "{{name}} saiu do time.",
     gone: "Foram embora",
     cameBack: "Voltou",
+    rejoins: "Entra no time que estiver incompleto",
+    latecomer: "Chegou mais alguém",
   },
   correct: {
     open: "Corrigir gols",
@@ -172,6 +175,8 @@ export const pt = {
     callOffText: "Ela sai do resumo e dos números.",
   },
   summary: {
+    toCollect: "Diárias a receber",
+    addExpense: "Lançar quadra ou outra despesa",
     title: "Resumo da noite",
     goals: "Artilheiro",
     assists: "Garçom",
@@ -401,6 +406,7 @@ export const en: typeof pt = {
     endNightText: "After this, no other match can be started in this game.",
   },
   result: {
+    lastOne: "That was the last: end the night",
     title: "End the match?",
     timeUp: "Time is up",
     won: "{{team}} wins.",
@@ -423,6 +429,8 @@ export const en: typeof pt = {
     left: "{{name}} left the team.",
     gone: "Gone home",
     cameBack: "Is back",
+    rejoins: "Joins the team that is short",
+    latecomer: "Someone else has arrived",
   },
   correct: {
     open: "Correct goals",
@@ -439,6 +447,8 @@ export const en: typeof pt = {
     callOffText: "It leaves the summary and the stats.",
   },
   summary: {
+    toCollect: "Fees to collect",
+    addExpense: "Add the court or another expense",
     title: "Night summary",
     goals: "Top scorer",
     assists: "Top assister",

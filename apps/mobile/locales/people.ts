@@ -120,7 +120,8 @@ export const pt = {
     venueExample: "Ex.: Arena do bairro",
     optional: "Se quiser, ajuste",
     folds: {
-      list: { title: "Como a lista funciona", text: "Mensalistas, goleiros e prazo" },
+      list: { title: "Como a lista funciona", text: "Mensalistas e goleiros" },
+      times: { title: "Abertura e prazo", text: "Quando a lista abre e fecha" },
       format: {
         dayText: "Duração, vagas e frequência",
         title: "Formato do jogo",
@@ -370,7 +371,8 @@ export const en: typeof pt = {
     venueExample: "E.g. Neighbourhood arena",
     optional: "Adjust if you like",
     folds: {
-      list: { title: "How the list works", text: "Monthly members, keepers and deadline" },
+      list: { title: "How the list works", text: "Monthly members and keepers" },
+      times: { title: "Opening and deadline", text: "When the list opens and closes" },
       format: {
         dayText: "Duration, places and how often",
         title: "Game format",

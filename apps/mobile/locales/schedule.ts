@@ -52,6 +52,7 @@ export const pt = {
   },
   extra: {
     title: "Jogo extra",
+    like: "Diária e regras de",
     confirm: "Marcar e avisar",
   },
   days: {
@@ -134,6 +135,8 @@ export const pt = {
     today: "Hoje, {{date}}",
     tomorrow: "Amanhã, {{date}}",
     until: "Até {{time}}",
+    lastNight: "Resumo de {{date}}",
+    alsoOpen: "Lista aberta: {{date}}",
     zone: "Horário de {{place}} ({{offset}})",
     openMap: "Abrir {{venue}} no mapa",
     mapFailed: "Não deu para abrir o mapa.",
@@ -258,6 +261,7 @@ export const en: typeof pt = {
   },
   extra: {
     title: "Extra game",
+    like: "Fee and rules of",
     confirm: "Add and notify",
   },
   days: {
@@ -341,6 +345,8 @@ export const en: typeof pt = {
     today: "Today, {{date}}",
     tomorrow: "Tomorrow, {{date}}",
     until: "Until {{time}}",
+    lastNight: "Summary of {{date}}",
+    alsoOpen: "List open: {{date}}",
     zone: "{{place}} time ({{offset}})",
     openMap: "Open {{venue}} in maps",
     mapFailed: "Could not open the map.",

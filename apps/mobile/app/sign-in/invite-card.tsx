@@ -40,7 +40,7 @@ export function InviteCard({ code }: { code: string }) {
           </View>
           {group && (
             <Text variant="caption" color="ink">
-              {t(`people.gameTypes.${group.gameType}`)} · {weeklySlots([group])}
+              {t(`people.gameTypes.${group.gameType}`)} · {weeklySlots(group.days)}
             </Text>
           )}
         </View>

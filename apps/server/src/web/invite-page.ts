@@ -1,15 +1,21 @@
 import escapeHtml from "escape-html";
 import type { InvitePreview } from "@pelada/core";
 
-const EVERY_WEEKDAY = [
-  "Todo domingo",
-  "Toda segunda-feira",
-  "Toda terça-feira",
-  "Toda quarta-feira",
-  "Toda quinta-feira",
-  "Toda sexta-feira",
-  "Todo sábado",
-];
+const WEEKDAYS = [
+  ["Todo", "Domingo"],
+  ["Toda", "Segunda-feira"],
+  ["Toda", "Terça-feira"],
+  ["Toda", "Quarta-feira"],
+  ["Toda", "Quinta-feira"],
+  ["Toda", "Sexta-feira"],
+  ["Todo", "Sábado"],
+] as const;
+
+function dayText({ weekday, startTime, everyWeeks }: InvitePreview["days"][number]): string {
+  const [every, name] = WEEKDAYS[weekday] ?? WEEKDAYS[0];
+  const day = everyWeeks === 1 ? `${every} ${name.toLowerCase()}` : `${name}, a cada duas semanas`;
+  return `${day}, às ${startTime}`;
+}
 
 const GAME_TYPES: Record<InvitePreview["gameType"], string> = {
   five: "Society",
@@ -28,14 +34,14 @@ const SCREEN_STYLE =
  * that the app takes to arrive. React replaces what is inside #root when it starts.
  */
 export function invitePage(indexPage: string, group: InvitePreview, link: URL): string {
-  const when = `${EVERY_WEEKDAY[group.weekday] ?? "Toda semana"}, às ${group.startTime}`;
+  const days = group.days.map(dayText);
   const gameType = GAME_TYPES[group.gameType];
   const card = Object.entries({
     type: "website",
     site_name: "Pelada",
     locale: "pt_BR",
     title: group.name,
-    description: `${gameType} · ${when}. Toque para entrar e confirmar presença.`,
+    description: `${gameType} · ${days.join(" · ")}. Toque para entrar e confirmar presença.`,
     url: link.href,
     image: new URL("/og.png", link).href,
   }).map(([name, value]) => `<meta property="og:${name}" content="${escapeHtml(value)}">`);
@@ -44,7 +50,7 @@ export function invitePage(indexPage: string, group: InvitePreview, link: URL): 
   const body = `<main lang="pt-BR" style="${SCREEN_STYLE}">
 <div style="color:#93C5FD">Chamaram você para a pelada</div>
 <h1 style="margin:0;font-size:32px">${escapeHtml(group.name)}</h1>
-<div>${escapeHtml(when)}<br>${gameType}</div>
+<div>${days.map(escapeHtml).join("<br>")}<br>${gameType}</div>
 <div role="status" style="margin-top:24px;color:#D1D5DB;font-size:15px">Abrindo o Pelada…</div>
 </main>`;
 

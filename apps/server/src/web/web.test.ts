@@ -147,6 +147,7 @@ describe("an invite link", () => {
       gameType: "futsal",
       weekday: 4,
       startTime: "20:00",
+      days: [{ weekday: 4, startTime: "20:00", everyWeeks: 1 }],
     });
   });
 

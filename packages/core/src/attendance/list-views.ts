@@ -171,7 +171,7 @@ export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) 
     canDecline,
     canCheckIn: !off && !attendance?.checkedIn && isSelfCheckInOpen(group, game, now),
     dropIsLate: !!attendance && isLateToDrop(db, game, attendance, now),
-    byDefault: attendance?.byDefault ?? false,
+    byDefault: canDecline && !!attendance?.byDefault,
     deadlineAt: game.deadlineAt !== null && now < game.deadlineAt ? game.deadlineAt : null,
   };
 }

@@ -64,3 +64,14 @@ export function monthOfferView({ db, now }: Sight, groupId: string, membershipId
   const uncharged = unchargedAmong(db, groupId, period, [person]).length > 0;
   return uncharged ? { period, cents: group.monthlyFeeCents } : null;
 }
+
+/** Whoever pays for this game, and whether they still have to. */
+export function nightFeesView({ db }: Sight, sessionId: string) {
+  return db
+    .where("charges", { sessionId })
+    .flatMap(({ membershipId, owed, state }) => {
+      const person = db.get("memberships", membershipId);
+      return person && (owed || state === "paid") ? { ...described(db, person), owed } : [];
+    })
+    .sort((a, b) => byName(a.person, b.person));
+}

@@ -7,10 +7,11 @@ import { whenSaved } from "../engine/topic";
 import { personIn } from "../people/access";
 import { isOvertaken } from "../people/edits";
 import type { Membership } from "../people/rows";
-import { joinTeam } from "./line-ups";
+import { gameState } from "../schedule/game";
+import { joinTeam, playersOf } from "./line-ups";
 import { nightCommand, shirt } from "./night";
 import { whoAre } from "./people";
-import { queueOf } from "./queue";
+import { matchesOf, queueOf } from "./queue";
 
 /** They leave the teams, and keep their check-in and so their fee. The later act wins. */
 export const setWentHome = nightCommand(
@@ -52,5 +53,18 @@ export function wentHomeView({ db }: Sight, sessionId: string): Membership[] {
   return whoAre(
     db,
     gone.map(({ membershipId }) => membershipId),
+  );
+}
+
+/** In any match of a night that is not over. */
+export function hasPlayedView(
+  { db, now }: Sight,
+  sessionId: string,
+  membershipId: string,
+): boolean {
+  const game = db.get("sessions", sessionId);
+  if (!game || gameState(game, now) !== "playing") return false;
+  return whoAre(db, matchesOf(db, sessionId).flatMap(playersOf)).some(
+    ({ id }) => id === membershipId,
   );
 }

@@ -8,7 +8,7 @@ export type { Draw } from "./draw";
 export { evenTeams } from "./even";
 export { averageRating, entrantsView } from "./form";
 export type { RatedEntrant } from "./form";
-export { wentHomeView } from "./going-home";
+export { hasPlayedView, wentHomeView } from "./going-home";
 export { liveMatchView, scorelineView, teamsView } from "./live";
 export type { Goal, Lineup, LiveMatch, Scoreline, Side } from "./live";
 export { hostView } from "./people";

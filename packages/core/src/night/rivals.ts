@@ -25,29 +25,37 @@ function rivalOf(db: Reader, match: Match): Match | undefined {
   return bothStand && atOneTime(rival, match) ? rival : undefined;
 }
 
-export const rivalsAreTold = whenSaved("matches", (ctx, match, before) => {
+/** If this is the latest match, its two teams stand, and the others share whoever is left. */
+function followLineUps(ctx: Context, match: Match): void {
+  const { sessionId, homeShirt, awayShirt } = match;
+  if (matchesOf(ctx, sessionId).at(-1)?.id !== match.id) return;
+  const waiting = queueOf(ctx, sessionId)
+    .filter(({ shirt }) => shirt !== homeShirt && shirt !== awayShirt)
+    .map(({ shirt, playerIds }) => ({
+      shirt,
+      playerIds: playerIds.filter((id) => !playersOf(match).includes(id)),
+    }));
+  followTeams(ctx, sessionId, [
+    { shirt: homeShirt, playerIds: match.homePlayerIds },
+    { shirt: awayShirt, playerIds: match.awayPlayerIds },
+    ...waiting,
+  ]);
+}
+
+/** What was taken for a false start turns out to have been played too. */
+export const rivalsStand = whenSaved("matches", (ctx, match, before) => {
   if (match.calledOffAt !== null || !before || before.calledOffAt === null) return;
-  if (!matchesOf(ctx, match.sessionId).some((each) => rivalOf(ctx, each))) return;
+  const isRival = (each: Match) => rivalOf(ctx, each) && [each.id, each.rivalId].includes(match.id);
+  if (!matchesOf(ctx, match.sessionId).some(isRival)) return;
+  followLineUps(ctx, match);
   const game = ctx.need("sessions", match.sessionId);
   notify(ctx, adminsOf(ctx, game.groupId), nightNotices.matches_clash, aboutGame(game));
 });
 
 function discard(ctx: Context, match: Match, kept: Match): void {
-  const { sessionId, homeShirt, awayShirt } = kept;
   for (const { id } of liveEvents(ctx, match.id)) ctx.update("matchEvents", id, { deleted: true });
   ctx.update("matches", match.id, { calledOffAt: ctx.actedAt });
-  if (matchesOf(ctx, sessionId).at(-1)?.id !== kept.id) return;
-  const waiting = queueOf(ctx, sessionId)
-    .filter(({ shirt }) => shirt !== homeShirt && shirt !== awayShirt)
-    .map(({ shirt, playerIds }) => ({
-      shirt,
-      playerIds: playerIds.filter((id) => !playersOf(kept).includes(id)),
-    }));
-  followTeams(ctx, sessionId, [
-    { shirt: homeShirt, playerIds: kept.homePlayerIds },
-    { shirt: awayShirt, playerIds: kept.awayPlayerIds },
-    ...waiting,
-  ]);
+  followLineUps(ctx, kept);
 }
 
 /** An admin's word on which of two rivals was played. It names the second. The first word stands. */

@@ -6,7 +6,7 @@ import { borrowPlayer } from "./line-ups";
 import { callOffMatch, endMatch, setAddedTime, setMatchClock, takeOverScore } from "./matches";
 import { endNight, finishedGameEndsMatches, gameFollowsMatches } from "./night";
 import { playedNightsStand } from "./played";
-import { judgeRivalMatch, rivalsAreTold } from "./rivals";
+import { judgeRivalMatch, rivalsStand } from "./rivals";
 import { matches, matchEvents, teams } from "./rows";
 import { startMatch } from "./start-match";
 import { confirmDraw, teamsFollowCheckIns, teamsFollowKickOff, teamsFollowLinks } from "./teams";
@@ -40,7 +40,7 @@ export const night = {
     gameFollowsMatches,
     finishedGameEndsMatches,
     playedNightsStand,
-    rivalsAreTold,
+    rivalsStand,
   ],
   timers: [],
 } satisfies Topic;

@@ -93,6 +93,7 @@ describe.each([[[0, 1]], [[1, 0]]])("two phones with no signal, which sync as %j
     for (const court of [fc.a, fc.b]) court.goal(fc.p(2).id);
     await fc.sync(order);
     expect(fc.results()).toEqual(["123 1-0 456", "135 0-1 246"]);
+    expect(fc.teams()).toEqual(["135", "246"]);
     expect(fc.told("matches_clash")).toEqual(["P01", "P02"]);
 
     const [{ first, second }] = fc.rivals();

@@ -1,5 +1,8 @@
+import { isEarlyToCheckIn } from "../attendance/check-in";
+import { gameInSight } from "../attendance/list-views";
 import { inOrder } from "../attendance/queues";
 import type { Sight } from "../engine/query";
+import { isAdmin } from "../people/viewer";
 import { currentGames, gameState, isDropped, isLive, nextGame } from "../schedule/game";
 import { holidayOn } from "../schedule/holidays";
 import { localDate, localTime } from "../schedule/local-time";
@@ -30,3 +33,26 @@ export function glanceView({ db, now }: Sight, sessionId: string) {
 }
 
 export type Glance = NonNullable<ReturnType<typeof glanceView>>;
+
+/** Beside the group's next game: a night that has just been played, and a later list that is open. */
+export function nearbyGamesView({ db, now }: Sight, groupId: string, sessionId: string) {
+  const games = nextGame(db, groupId, now)?.id === sessionId ? currentGames(db, groupId) : [];
+  const others = games.filter(({ id }) => id !== sessionId);
+  return {
+    played: others.findLast((game) => game.hasResult && gameState(game, now) === "finished"),
+    open: others.find((game) => now < game.startsAt && gameState(game, now) === "open"),
+  };
+}
+
+export type NextStep = "share" | "checkIn" | "live";
+
+/** What the user is most likely to open the app for, besides answering. */
+export function nextStepView(sight: Sight, groupId: string, sessionId: string): NextStep | null {
+  const place = gameInSight(sight, groupId, sessionId);
+  if (!place || place.group.archived) return null;
+  const { game, me } = place;
+  const state = gameState(game, sight.now);
+  if (game.drawn && (state === "drawn" || state === "playing")) return "live";
+  if (state !== "open" || !isAdmin(me)) return null;
+  return isEarlyToCheckIn(game, sight.now) ? "share" : "checkIn";
+}

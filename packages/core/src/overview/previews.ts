@@ -73,8 +73,9 @@ export function extraPreview(
   groupId: string,
   id: string,
   fields: GameChanges & { date: string },
+  seriesId?: string,
 ) {
-  const weekly = weeklyOf(db, groupId);
+  const weekly = weeklyOf(db, groupId, seriesId);
   return weekly ? planExtra(db, weekly, id, fields, now) : null;
 }
 

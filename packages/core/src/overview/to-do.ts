@@ -1,6 +1,6 @@
 import { keepersComing, whoIsComing } from "../attendance/hired";
 import { gameInSight } from "../attendance/list-views";
-import { heldForDeadline, inOrder, queueOf } from "../attendance/queues";
+import { freePlaces, heldForDeadline, inOrder, queueOf } from "../attendance/queues";
 import {
   keepersNeeded,
   nudgeRestsUntil,
@@ -51,7 +51,9 @@ function ofAdmin(db: Reader, place: InGame, now: number): ToDo[] {
     .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []);
   if (unseen[0]) items.push({ kind: "unseen", count: unseen.length, person: unseen[0] });
   const silent = whoAnswered(db, game, "none").filter(({ id }) => id !== place.me.id).length;
-  const isFull = queueOf(db, game, "waitlist", "line").length > held;
+  const isFull =
+    queueOf(db, game, "waitlist", "line").length > held ||
+    freePlaces(db, game, "line") + freePlaces(db, game, "goal") === 0;
   if (silent > 0 && !isFull && !nudgeRestsUntil(db, game.id, now))
     items.push({ kind: "silent", count: silent });
   return items;

@@ -6,9 +6,9 @@ import { whyNotCancel, whyNotRestore } from "./cancel";
 import { lastDate } from "./details";
 import { currentGames, gameState, hasStarted, isDropped, isLive, nextGame } from "./game";
 import { holidayOn } from "./holidays";
-import { datesOfMonth, localDate } from "./local-time";
+import { datesOfMonth, localDate, weekdayOf } from "./local-time";
 import { whyNotChange } from "./one-game";
-import { weeklyOf } from "./pattern";
+import { weekliesOf } from "./pattern";
 import type { Session } from "./rows";
 import { foreseenGames } from "./series";
 
@@ -16,24 +16,39 @@ import { foreseenGames } from "./series";
 export function scheduleView(sight: Sight, groupId: string, sessionId?: string) {
   const { db, now } = sight;
   const place = groupView(sight, groupId);
-  const weekly = weeklyOf(db, groupId);
-  if (!place?.me.active || !weekly) return null;
+  const [first, ...others] = weekliesOf(db, groupId).map(({ series, usual }) => ({
+    ...usual,
+    seriesId: series.id,
+  }));
+  if (!place?.me.active || !first) return null;
   const { group, me } = place;
   const today = localDate(now, group.zone);
   const named = sessionId ? db.get("sessions", sessionId) : undefined;
-  const first = named?.groupId === groupId ? named : nextGame(db, groupId, now);
+  const shown = named?.groupId === groupId ? named : nextGame(db, groupId, now);
   const ahead = currentGames(db, groupId).find(({ date }) => date >= today);
   return {
     group,
-    usual: weekly.usual,
+    days: [first, ...others] as const,
     mayChange: isAdmin(me) && !group.archived,
     today,
     lastDate: lastDate(now, group.zone),
-    opensOn: (first ?? ahead)?.date ?? today,
+    opensOn: (shown ?? ahead)?.date ?? today,
   };
 }
 
 export type ScheduleFrame = NonNullable<ReturnType<typeof scheduleView>>;
+
+const isWeekend = (weekday: number) => weekday === 0 || weekday === 6;
+
+/** The day that an extra game starts as a copy of: on the same weekday, or else that part of the week. */
+export function likeliestDay({ days }: ScheduleFrame, date: string) {
+  const weekday = weekdayOf(date);
+  return (
+    days.find((day) => day.weekday === weekday) ??
+    days.find((day) => isWeekend(day.weekday) === isWeekend(weekday)) ??
+    days[0]
+  );
+}
 
 export type DayKind =
   "game" | "changed" | "moved" | "cancelled" | "played" | "foreseen" | "break" | "holiday";

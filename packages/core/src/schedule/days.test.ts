@@ -1,11 +1,11 @@
 import { describe, expect, test } from "vitest";
 import { paysFor } from "../money/billing";
-import { changePreview } from "../overview";
+import { changePreview, nearbyGamesView } from "../overview";
 import { quinta, QUINTA_FC } from "../testing";
 import { diaryOf } from "../testing/diary";
 import { keepOpening } from "../testing/keep-opening";
 import { quintaWithLists } from "../testing/lists";
-import { dayView, monthView } from "./calendar";
+import { dayView, likeliestDay, monthView, scheduleView } from "./calendar";
 import { forGood } from "./details";
 import { patternFields } from "./pattern";
 import { weeklyGameId } from "./series";
@@ -45,6 +45,39 @@ describe("several days", () => {
     await fc.at("15/10 09:00");
     await fc.p(1).do("wakeGroup");
     expect(saturdays().slice(0, 2)).toEqual(["23/10 09:00", "06/11 09:00"]);
+  });
+
+  test("an invite names them all", async () => {
+    const fc = await withSaturdays({ pattern: { everyWeeks: 2 } });
+    expect((await fc.backend.service.previewInvite(fc.inviteCode))?.days).toEqual([
+      { weekday: 4, startTime: "20:00", everyWeeks: 1 },
+      { weekday: 6, startTime: "09:00", everyWeeks: 2 },
+    ]);
+  });
+
+  test("an extra game copies the day that it is most like, with its fee", async () => {
+    const fc = await withSaturdays();
+    const frame = scheduleView({ db: fc.db, userId: fc.p(1).userId, now: 0 }, fc.groupId);
+    expect(likeliestDay(frame, "2027-05-18").weekday).toBe(4);
+    const { seriesId } = likeliestDay(frame, "2027-05-16");
+    const id = fc.backend.newId();
+    await fc.p(1).do("addGame", { id, date: "2027-05-16", seriesId });
+    const game = fc.db.get("sessions", id);
+    expect(game).toMatchObject({ startTime: "09:00", venueName: "Campinho", dailyFeeCents: 2000 });
+    expect(paysFor(fc.db, game, fc.db.get("memberships", fc.p(3).id))).toBe(true);
+  });
+
+  test("the next game leads to a later one whose list is open too", async () => {
+    const fc = await withSaturdays();
+    const alsoOpen = async (time: string) => {
+      await fc.at(time);
+      const sight = { db: fc.db, userId: fc.p(3).userId, now: fc.backend.clock.now() };
+      return nearbyGamesView(sight, fc.groupId, fc.sessionId).open?.id;
+    };
+    expect([await alsoOpen("12/05 08:59"), await alsoOpen("12/05 09:00")]).toEqual([
+      undefined,
+      fc.saturday,
+    ]);
   });
 
   test("a break holds for all of them, and two cannot share an hour", async () => {

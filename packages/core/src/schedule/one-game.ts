@@ -1,4 +1,4 @@
-import { newRowId } from "../engine/fields";
+import { newRowId, rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
@@ -126,19 +126,21 @@ export function planExtra(
   return { game, problem };
 }
 
-/** Whatever is left out is as in the weekly games. It may arrive with its night already played. */
+/** Whatever is left out is as on the named day, or else the first. It may arrive with its night already played. */
 export const addGame = groupCommand(
-  { ...gameChanges.shape, id: newRowId, date: gameFields.shape.date },
+  { ...gameChanges.shape, id: newRowId, date: gameFields.shape.date, seriesId: rowId.optional() },
   {
     kind: "record",
     rank: "admin",
-    sees({ db }, { groupId }) {
-      const usual = weeklyOf(db, groupId)?.usual;
+    sees({ db }, { groupId, seriesId }) {
+      const usual = weeklyOf(db, groupId, seriesId)?.usual;
       return usual ? { startTime: usual.startTime, durationMin: usual.durationMin } : {};
     },
     reads: (input) => [byId("sessions", input.id), ...scheduleReads(input)],
-    run(ctx, { groupId, id, ...fields }, { group }) {
-      const weekly = weeklyOf(ctx, groupId) ?? refuse("not_found");
+    run(ctx, { groupId, id, seriesId, ...fields }, { group }) {
+      // The day may be one that this phone added with no signal, and that was refused.
+      const weekly =
+        weeklyOf(ctx, groupId, seriesId) ?? weeklyOf(ctx, groupId) ?? refuse("not_found");
       const { game, problem } = planExtra(ctx, weekly, id, fields, ctx.now);
       if (problem) ctx.object(problem);
       if (game.date > lastDate(ctx.now, game.zone)) refuse("too_far_ahead");

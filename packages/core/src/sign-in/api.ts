@@ -87,11 +87,14 @@ export const meAnswerSchema = z.object({
 });
 
 /** All that someone who is signed out may learn from an invite link. Weekday 0 is Sunday. */
+const weeklyTime = { weekday: z.int().min(0).max(6), startTime: z.string() };
+
 export const invitePreviewSchema = z.object({
   name: z.string(),
   gameType: z.enum(GAME_TYPES),
-  weekday: z.int().min(0).max(6),
-  startTime: z.string(),
+  /** Of the first of `days`. */
+  ...weeklyTime,
+  days: z.array(z.object({ ...weeklyTime, everyWeeks: z.int() })),
 });
 
 export type ChannelsAnswer = z.infer<typeof channelsAnswerSchema>;

@@ -1,15 +1,16 @@
-import { arrivalView, attendanceIdOf, localTime } from "@pelada/core";
+import { arrivalView, attendanceIdOf, hasPlayedView, localTime } from "@pelada/core";
 import type { AtTheDoor } from "@pelada/core";
-import { memo, useMemo } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
-import { useView } from "@/data/views";
+import { readView, useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { DebtAction } from "../money/debt-action";
+import { LeavingSheet } from "./leaving-sheet";
 import { mayCheckIn } from "./may-check-in";
 import { traitsOf } from "./words";
 
@@ -24,6 +25,7 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
   const { person, status } = row;
   const attendanceId = useMemo(() => attendanceIdOf(sessionId, person.id), [sessionId, person.id]);
   const arrivedAt = useView(arrivalView, attendanceId);
+  const [leaving, setLeaving] = useState(false);
   const here = arrivedAt !== null;
   const ids = { groupId: person.groupId, sessionId, membershipId: person.id };
   const name = nameOf(person);
@@ -34,13 +36,16 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
 
   const set = (checkedIn: boolean) =>
     act("checkIn", { ...ids, checkedIn }, { showFirst: arrivalView });
+  const checkOut = () => {
+    if (!set(false)) return;
+    const action = { label: t("common.undo"), onPress: () => set(true) };
+    showToast({ text: t("attendance.door.undone", { name }), action });
+  };
   const toggle = async () => {
     if (!here) {
       if (await mayCheckIn(sessionId, [person.id])) set(true);
-    } else if (set(false)) {
-      const action = { label: t("common.undo"), onPress: () => set(true) };
-      showToast({ text: t("attendance.door.undone", { name }), action });
-    }
+    } else if (readView(hasPlayedView, sessionId, person.id)) setLeaving(true);
+    else checkOut();
   };
 
   // One line of detail in either state keeps the height, so the rows below never move.
@@ -72,6 +77,13 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
       </Pressable>
       <View className="pr-3">
         <DebtAction {...ids} />
+        {leaving && (
+          <LeavingSheet
+            {...{ person, sessionId }}
+            onCheckOut={checkOut}
+            onClose={() => setLeaving(false)}
+          />
+        )}
       </View>
     </View>
   );

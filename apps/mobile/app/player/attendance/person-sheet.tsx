@@ -5,13 +5,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
+import { Card } from "@/component/card";
 import { askToConfirm } from "@/component/dialog";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { readView } from "@/data/views";
 import { nameOf } from "@/locales/names";
+import { CallButtons } from "../links/call-buttons";
 import { LinkPerson } from "../lists/link-person";
+import { WentHomeRow } from "../night/went-home";
 import { AttendanceRecord } from "./attendance-record";
 import { AwaySheet } from "./away-sheet";
 import { dropOut } from "./drop-out";
@@ -30,6 +33,7 @@ export function PersonSheet({ list, listed, onClose }: Props) {
   const { person, status, unseen } = listed;
   const name = nameOf(person);
   const ids = { groupId: group.id, membershipId: person.id };
+  const night = { groupId: group.id, sessionId: game.id };
   if (markingAway) return <AwaySheet group={group} person={person} onClose={onClose} />;
 
   const answer = (going: boolean) => {
@@ -85,6 +89,12 @@ export function PersonSheet({ list, listed, onClose }: Props) {
       onClose={onClose}
     >
       {unseen && <Banner tone="warn" text={t(`attendance.person.unseen.${unseen}`)} />}
+      {unseen === "promotion" && <CallButtons {...night} only="promoted" />}
+      {can.checkIn && !list.over && listed.checkedIn && (
+        <Card flush>
+          <WentHomeRow ids={night} person={person} onDone={onClose} />
+        </Card>
+      )}
       {can.answerForAll && !list.over && <Reorder list={list} listed={listed} onDone={onClose} />}
       {hosts && (
         <HostChips

@@ -3,26 +3,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 import { useView } from "@/data/views";
-import { dateAndTime } from "@/locales/dates";
-import { nameOf } from "@/locales/names";
-import { serverAddress } from "@/services/server-address";
-import { shareText } from "@/services/sharing";
+import { callOnWhatsApp } from "./call";
+import type { Whom } from "./call";
 
-/** For an admin: texts for WhatsApp that name who came off the waitlist, and who has not answered. */
-export function CallButtons({ groupId, sessionId }: { groupId: string; sessionId: string }) {
+type Props = { groupId: string; sessionId: string; only?: Whom };
+
+/** For an admin, whose players may have no app to be told in. */
+export function CallButtons({ groupId, sessionId, only }: Props) {
   const { t } = useTranslation();
   const toCall = useView(toCallView, groupId, sessionId);
-  const calls = (["promoted", "silent"] as const).filter((whom) => toCall?.[whom].length);
+  const wanted: Whom[] = only ? [only] : ["promoted", "silent"];
+  const calls = wanted.filter((whom) => toCall?.[whom].length);
   if (!toCall || calls.length === 0) return null;
-
-  const call = (whom: (typeof calls)[number]) =>
-    shareText(
-      t(`links.call.${whom}Text`, {
-        when: dateAndTime(toCall.game.date, toCall.game.startTime),
-        names: toCall[whom].map((person) => nameOf(person)).join(", "),
-        link: serverAddress + toCall.path,
-      }),
-    );
   return (
     <View className="flex-row flex-wrap gap-2">
       {calls.map((whom) => (
@@ -34,7 +26,7 @@ export function CallButtons({ groupId, sessionId }: { groupId: string; sessionId
           color="going"
           icon="logo-whatsapp"
           title={t(`links.call.${whom}`)}
-          onPress={() => void call(whom)}
+          onPress={() => callOnWhatsApp(toCall.game, whom)}
         />
       ))}
     </View>

@@ -10,7 +10,11 @@ import { dateAndTime } from "@/locales/dates";
 import { serverAddress } from "@/services/server-address";
 import { shareText } from "@/services/sharing";
 
-export function shareList({ id, date, startTime }: Session): void {
+export function shareList({
+  id,
+  date,
+  startTime,
+}: Pick<Session, "id" | "date" | "startTime">): void {
   const when = dateAndTime(date, startTime);
   const text = readView(sharedListView, id, {
     language: currentLanguage(),

@@ -21,7 +21,7 @@ type Props = {
   today: string;
   /** The day that the form starts with. */
   date: string;
-  onSaved: (date: string) => void;
+  onSaved?: (date: string) => void;
   onClose: () => void;
 };
 
@@ -42,7 +42,7 @@ export function EntrySheet({ kind, groupId, today, date, onSaved, onClose }: Pro
         : act("addIncome", { groupId, incomeId: id, ...entry });
     if (!saved) return;
     showToast({ text: t(`money.${kind}.added`), tone: "success" });
-    onSaved(entry.date);
+    onSaved?.(entry.date);
     onClose();
   });
 

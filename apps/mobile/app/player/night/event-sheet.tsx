@@ -7,11 +7,11 @@ import { showToast } from "@/component/toast";
 import { afterPaint } from "@/data/looks";
 import { scoreText } from "./scoreboard";
 import { teamName } from "./shirt";
-import { sendHome } from "./teams-sheet";
 import { clockText } from "./use-clock";
 import type { CourtSheet } from "./use-court";
 import type { MatchInHand } from "./use-match";
 import { playerName } from "./player-name";
+import { sendHome } from "./went-home";
 
 type Props = {
   match: MatchInHand;

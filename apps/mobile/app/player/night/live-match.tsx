@@ -109,7 +109,6 @@ function Court({ night, live }: { night: Night; live: LiveMatch }) {
           ))
         }
       >
-        {admin && <WhichMatch ids={ids} />}
         <View className="-mt-2 flex-row gap-2">
           {(["home", "away"] as const).map((end) => (
             <View key={end} className="flex-1 gap-1.5">
@@ -147,6 +146,7 @@ function Court({ night, live }: { night: Night; live: LiveMatch }) {
             text={t(game.movedToId ? "night.live.movedMeanwhile" : "night.live.cancelledMeanwhile")}
           />
         )}
+        {admin && <WhichMatch ids={ids} />}
         {admin && <SameGoal ids={ids} />}
         <NextUp waiting={match.waiting} playersPerTeam={playersPerTeam} />
         <GoalLog goals={match.goals} />
@@ -163,7 +163,7 @@ function Court({ night, live }: { night: Night; live: LiveMatch }) {
       </Pane>
       {court.sheet?.kind === "teams" && <TeamsSheet night={night} onClose={closeSheet} />}
       {court.sheet?.kind === "correction" && <CorrectionSheet ids={ids} onClose={closeSheet} />}
-      {scoring && <RefereeSheets match={match} timeUp={timeUp} playersPerTeam={playersPerTeam} />}
+      {scoring && <RefereeSheets match={match} timeUp={timeUp} night={night} />}
     </Screen>
   );
 }

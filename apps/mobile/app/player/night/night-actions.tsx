@@ -20,7 +20,7 @@ export function NightActions({ groupId, sessionId }: NightIds) {
         variant="going"
         icon="football"
         title={t("night.live.open")}
-        onPress={() => navigation.navigate("LiveMatch", ids)}
+        onPress={() => navigation.navigate("LiveMatch", ids, { pop: true })}
       />
     );
   }

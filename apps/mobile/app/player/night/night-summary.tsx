@@ -12,6 +12,7 @@ import { Wordmark } from "@/component/wordmark";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
+import { NightTill } from "../money/night-till";
 import { CorrectionSheet } from "./correction-sheet";
 import type { NightIds } from "./ids";
 import { NoNight } from "./no-night";
@@ -111,6 +112,7 @@ export function NightSummaryScreen({ route }: StaticScreenProps<NightIds>) {
           </View>
         </View>
       </View>
+      {night.admin && <NightTill game={game} />}
     </Screen>
   );
 }

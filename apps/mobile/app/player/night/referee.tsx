@@ -6,13 +6,12 @@ import { View } from "react-native";
 import { PermissionOffer } from "@/app/shared/notices/permission-offer";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
-import { askToConfirm } from "@/component/dialog";
 import { Stepper } from "@/component/stepper";
-import { act } from "@/data/ops";
 import { BorrowSheet } from "./borrow-sheet";
 import { EventSheet } from "./event-sheet";
 import { canAddTime, ResultSheet } from "./result-sheet";
 import { shareTeams } from "./teams-sheet";
+import { useEndNight } from "./use-end-night";
 import type { MatchInHand } from "./use-match";
 
 export function ClockButtons({ match }: { match: MatchInHand }) {
@@ -62,16 +61,7 @@ export function BetweenMatches({
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  async function endNight() {
-    const sure = await askToConfirm({
-      title: t("night.live.endNightTitle"),
-      text: t("night.live.endNightText"),
-      confirm: t("night.live.endNight"),
-    });
-    if (sure && act("endNight", ids))
-      navigation.dispatch(StackActions.replace("NightSummary", ids));
-  }
-
+  const endNight = useEndNight(ids);
   const pill = { small: true, variant: "outline", color: "white", className: "grow" } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -108,10 +98,11 @@ export function BeforeKickOff({ match }: { match: MatchInHand }) {
   );
 }
 
-type SheetsProps = { match: MatchInHand; timeUp: boolean; playersPerTeam: number };
+type SheetsProps = { match: MatchInHand; timeUp: boolean; night: Night };
 
 /** The result is asked for by itself, once for each reason, when no other sheet is in the way. */
-export function RefereeSheets({ match, timeUp, playersPerTeam }: SheetsProps) {
+export function RefereeSheets({ match, timeUp, night }: SheetsProps) {
+  const { playersPerTeam } = night.group;
   const { sheet, playedOn, change } = match.court;
   const reasons = [
     ...(timeUp ? [`time ${match.clock?.addedSec ?? 0}`] : []),
@@ -125,5 +116,5 @@ export function RefereeSheets({ match, timeUp, playersPerTeam }: SheetsProps) {
   if (sheet && sheet.kind !== "result") return <EventSheet match={match} sheet={sheet} />;
   if (!sheet && reasons.length === 0) return null;
   const playOn = () => change({ sheet: null, playedOn: [...playedOn, ...reasons] });
-  return <ResultSheet match={match} timeUp={timeUp} onPlayOn={playOn} />;
+  return <ResultSheet match={match} timeUp={timeUp} endsAt={night.game.endsAt} onPlayOn={playOn} />;
 }

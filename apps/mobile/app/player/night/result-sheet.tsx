@@ -6,18 +6,22 @@ import { Button } from "@/component/button";
 import { ChoiceChips } from "@/component/chip";
 import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
+import { serverNow } from "@/data/ops";
 import { scoreText } from "./scoreboard";
 import { teamName } from "./shirt";
+import { useEndNight } from "./use-end-night";
 import type { MatchInHand } from "./use-match";
 
 export const canAddTime = ({ clock }: MatchInHand) => (clock?.addedSec ?? 0) < MAX_ADDED_MIN * 60;
 
-type Props = { match: MatchInHand; timeUp: boolean; onPlayOn: () => void };
+type Props = { match: MatchInHand; timeUp: boolean; endsAt: number; onPlayOn: () => void };
 
-export function ResultSheet({ match, timeUp, onPlayOn }: Props) {
+export function ResultSheet({ match, timeUp, endsAt, onPlayOn }: Props) {
   const { t } = useTranslation();
   const { home, away, waiting } = match;
   const [chosen, setChosen] = useState<number | null>(null);
+  const endNight = useEndNight(match.ids);
+  const noTimeForAnother = serverNow() + match.regulationMin * 60_000 > endsAt;
   const mustChoose = match.leaving === null && waiting.length > 0;
   const leaving = mustChoose ? chosen : (match.leaving ?? away.shirt);
   const queue = leaving === null ? null : match.queueAfter(leaving);
@@ -86,6 +90,15 @@ export function ResultSheet({ match, timeUp, onPlayOn }: Props) {
         <Text variant="strong" color="done" className="text-center">
           {t("night.result.next", { home: nextHome, away: nextAway })}
         </Text>
+      )}
+      {noTimeForAnother && (
+        <Button
+          small
+          variant="outline"
+          icon="flag-outline"
+          title={t("night.result.lastOne")}
+          onPress={() => void endNight()}
+        />
       )}
       {match.goals.length === 0 && (
         <View className="flex-row items-center gap-2 border-t border-line pt-3">

@@ -1,28 +1,18 @@
 import { teamsView, wentHomeView } from "@pelada/core";
 import type { Membership, Night } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
 import { t } from "i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 import { ListRow } from "@/component/list-row";
 import { SectionTitle } from "@/component/section-title";
 import { Sheet } from "@/component/sheet";
-import { showToast } from "@/component/toast";
-import { act } from "@/data/ops";
 import { readView, useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 import { shareText } from "@/services/sharing";
-import type { NightIds } from "./ids";
 import { playerName } from "./player-name";
 import { Shirt, teamName } from "./shirt";
-
-export function sendHome(ids: NightIds, person: Membership, shirt: number): boolean {
-  const set = (wentHome: boolean) =>
-    act("setWentHome", { ...ids, membershipId: person.id, wentHome, shirt });
-  if (!set(true)) return false;
-  const action = { label: t("common.undo"), onPress: () => set(false) };
-  showToast({ text: t("night.teams.left", { name: playerName(person) }), action });
-  return true;
-}
+import { comeBack, sendHome } from "./went-home";
 
 export function shareTeams({ group, game }: Night): void {
   const teams = readView(teamsView, game.id).map(({ shirt, people, keepers }) => [
@@ -36,6 +26,7 @@ export function shareTeams({ group, game }: Night): void {
 /** Every team, on court or waiting. */
 export function TeamsSheet({ night, onClose }: { night: Night; onClose: () => void }) {
   const ids = { groupId: night.group.id, sessionId: night.game.id };
+  const navigation = useNavigation();
   const teams = useView(teamsView, ids.sessionId);
   const gone = useView(wentHomeView, ids.sessionId);
 
@@ -46,8 +37,10 @@ export function TeamsSheet({ night, onClose }: { night: Night; onClose: () => vo
     );
     return <ListRow key={person.id} title={name} action={action} />;
   }
-  const comeBack = ({ id }: Membership) =>
-    act("setWentHome", { ...ids, membershipId: id, wentHome: false });
+  function checkIn() {
+    onClose();
+    navigation.navigate("CheckIn", ids, { pop: true });
+  }
 
   return (
     <Sheet
@@ -64,6 +57,9 @@ export function TeamsSheet({ night, onClose }: { night: Night; onClose: () => vo
         />
       }
     >
+      {night.admin && (
+        <ListRow icon="person-add-outline" title={t("night.teams.latecomer")} onPress={checkIn} />
+      )}
       {teams.map(({ shirt, people }) => (
         <View key={shirt}>
           <Shirt shirt={shirt} className="mx-4 my-2" />
@@ -75,7 +71,7 @@ export function TeamsSheet({ night, onClose }: { night: Night; onClose: () => vo
           <SectionTitle title={t("night.teams.gone")} />
         </View>
       )}
-      {gone.map((person) => row(person, "cameBack", () => comeBack(person)))}
+      {gone.map((person) => row(person, "cameBack", () => comeBack(ids, person)))}
     </Sheet>
   );
 }

@@ -139,7 +139,7 @@ export function WhichMatch({ ids }: { ids: NightIds }) {
     if (sure) act("judgeRivalMatch", { ...ids, number, played });
   }
   return (
-    <Card key={number} outline="blue" className="mb-2">
+    <Card key={number} outline="blue">
       <View>
         <Text role="heading" variant="heading">
           {t("night.twoPhones.whichMatch")}

@@ -14,6 +14,7 @@ import { CallButtons } from "../links/call-buttons";
 import { ListActions } from "../lists/list-actions";
 import { NightActions } from "../night/night-actions";
 import { GameGlance } from "../schedule/game-glance";
+import { NearbyGames } from "../schedule/nearby-games";
 import { AwaySheet } from "../attendance/away-sheet";
 import { GameFooter } from "../attendance/game-footer";
 import { GuestSheet } from "../attendance/guest-sheet";
@@ -61,6 +62,7 @@ function Game({ list }: { list: GameList }) {
       {list.underWay && night}
       <ToDoCard game={game} onChoose={setChosenId} />
       {!list.over && <Tools list={list} hiring={hiring} />}
+      {!list.underWay && <NearbyGames {...ids} />}
       {hiring && <GameKeepers {...ids} />}
       <TheList list={list} onChoose={setChosenId} />
       {list.can.nudge && <CallButtons {...ids} />}

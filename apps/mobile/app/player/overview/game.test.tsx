@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Share } from "react-native";
 import { renderApp, standInQuinta } from "@/testing/app";
 import { setOnline } from "@/testing/device";
 
@@ -27,4 +28,53 @@ test("with no signal, an admin is asked about an early check-in, and can undo it
   await row(false);
   fireEvent.press(screen.getByRole("button", { name: "Desfazer" }));
   expect(await row(true)).toHaveTextContent(/Chegou às 16:00/);
+});
+
+test("a reminder goes to WhatsApp too when one of the silent has no account", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const fc = await standInQuinta({ players: 3 });
+  await fc
+    .p(1)
+    .do("addNameOnlyMembers", {
+      people: [{ id: fc.backend.newId(), name: "Zeca", keeper: false }],
+    });
+  await fc.at("11/05 09:00");
+  await renderApp(fc, fc.p(1), pathOf(fc));
+  fireEvent.press(await screen.findByRole("button", { name: "Lembrar" }));
+  await screen.findByText("Lembrete a caminho de quem tem conta.");
+  expect(share.mock.calls[0][0].message).toMatch(/Falta responder: .*Zeca/);
+});
+
+test("unticking someone who has played keeps their fee, which the summary collects", async () => {
+  const fc = await standInQuinta({
+    players: 6,
+    group: { playersPerTeam: 3, monthlyFeeCents: null },
+  });
+  await fc.p(1).do("setBilling", { membershipId: fc.p(6).id, billing: "daily" });
+  await fc.at("13/05 20:00");
+  const ids = fc.people.map(({ id }) => id);
+  await fc.p(1).do("checkInMany", { membershipIds: ids, checkedIn: true });
+  const teams = [ids.slice(0, 3), ids.slice(3)];
+  const [home, away] = teams.map((playerIds, shirt) => ({ shirt, playerIds }));
+  await fc.p(1).do("confirmDraw", { teams });
+  await fc.at("13/05 21:25");
+  await fc.p(1).do("startMatch", { number: 1, home, away, regulationMin: 45 });
+  await renderApp(fc, fc.p(1), `${pathOf(fc)}/check-in`);
+  async function press(name) {
+    const button = await screen.findByRole("button", { name });
+    await act(async () => fireEvent.press(button));
+  }
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "P06" }));
+  await press(/Foi embora/);
+  await screen.findByText("P06 saiu do time.");
+  expect(screen.getByRole("checkbox", { name: "P06" })).toBeChecked();
+
+  await press(/ao vivo/i);
+  await press("Encerrar");
+  await press("Foi a última: encerrar a noite");
+  await press("Encerrar a noite");
+  await screen.findByText("Diárias a receber");
+  await press(/^P06 pagou/);
+  expect(await screen.findByRole("button", { name: "P06, Pago" })).toBeOnTheScreen();
 });

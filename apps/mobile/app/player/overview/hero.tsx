@@ -1,3 +1,4 @@
+import { nextStepView } from "@pelada/core";
 import type { OwnGroup } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -8,9 +9,12 @@ import { Illustration } from "@/component/illustration";
 import { StatusBar } from "@/component/status-bar";
 import { Text } from "@/component/text";
 import { Wordmark } from "@/component/wordmark";
+import { useView } from "@/data/views";
 import { AnswerButtons } from "../attendance/answer-buttons";
 import { GameGlance } from "../schedule/game-glance";
+import { NearbyGames } from "../schedule/nearby-games";
 import { NoGame } from "../schedule/no-game";
+import { NextStepButton } from "./next-step-button";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 
 export function HeroBar() {
@@ -31,6 +35,7 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const game = soonest?.next && { groupId: soonest.group.id, sessionId: soonest.next.id };
+  const step = useView(nextStepView, game?.groupId ?? "", game?.sessionId ?? "");
   return (
     <View className="gap-3 rounded-b-3xl bg-navy px-4 pb-5">
       {game ? (
@@ -49,7 +54,12 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
             />
           </View>
           <GameGlance dark {...game} />
-          <AnswerButtons dark {...game} />
+          <AnswerButtons dark {...game}>
+            {step && soonest.next && (
+              <NextStepButton step={step} groupId={game.groupId} game={soonest.next} />
+            )}
+          </AnswerButtons>
+          <NearbyGames dark {...game} />
         </>
       ) : soonest ? (
         <>

@@ -25,14 +25,16 @@ const gameForm = z.object({
 type Filled = z.output<typeof gameForm>;
 export type Shown = Required<Session["was"]>;
 
-export function useGameForm({ date, startTime, durationMin, venueName, capacity }: Shown) {
+export const typedAs = ({ date, startTime, durationMin, venueName, capacity }: Shown) => ({
+  ...{ date, startTime, venueName, capacity },
+  durationMin: duration(durationMin),
+  pin: "",
+});
+
+export function useGameForm(shown: Shown) {
   return useForm<z.input<typeof gameForm>, unknown, Filled>({
     resolver: zodResolver(gameForm),
-    defaultValues: {
-      ...{ date, startTime, venueName, capacity },
-      durationMin: duration(durationMin),
-      pin: "",
-    },
+    defaultValues: typedAs(shown),
   });
 }
 

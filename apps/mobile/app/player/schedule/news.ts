@@ -137,11 +137,12 @@ export function changeFollowing(group: Group, from: Session, moves: Move[], chan
 }
 
 export function addGame(group: Group, game: Session) {
-  const { id, groupId, date, startTime, durationMin, venueName, lat, lng, capacity } = game;
+  const { id, groupId, seriesId, date, startTime, durationMin, venueName, lat, lng, capacity } =
+    game;
   return send(
     group,
     "addGame",
-    { id, groupId, date, startTime, durationMin, venueName, lat, lng, capacity },
+    { id, groupId, seriesId, date, startTime, durationMin, venueName, lat, lng, capacity },
     {
       title: t("schedule.news.added"),
       lines: [t("schedule.message.added", { details: whenAndWhere(game) })],

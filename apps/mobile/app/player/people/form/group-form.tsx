@@ -21,21 +21,22 @@ import { Essentials } from "./essentials";
 import { Fees } from "./fees";
 import { Format } from "./format";
 import { HouseRules } from "./house-rules";
-import { ListRules } from "./list-rules";
+import { ListRules, ListTimes } from "./list-rules";
 import { useGroupForm } from "./values";
 import type { Draft, Part } from "./values";
 import { Whereabouts } from "./whereabouts";
 
 /** `typed` names the fields that can be wrong, so that an error is never left folded away. */
 const FOLDS = [
-  { name: "list", icon: "people-outline", Fields: ListRules, typed: ["opensTime", "deadlineTime"] },
-  { name: "format", icon: "football-outline", Fields: Format, typed: [] },
+  { name: "list", icon: "people-outline", Fields: ListRules, typed: [] },
   {
     name: "fees",
     icon: "cash-outline",
     Fields: Fees,
     typed: ["monthlyFeeCents", "dailyFeeCents", "pixKey", "payeeName"],
   },
+  { name: "format", icon: "football-outline", Fields: Format, typed: [] },
+  { name: "times", icon: "time-outline", Fields: ListTimes, typed: ["opensTime", "deadlineTime"] },
   { name: "rules", icon: "list-outline", Fields: HouseRules, typed: [] },
   { name: "whereabouts", icon: "map-outline", Fields: Whereabouts, typed: ["pin"] },
 ] as const;
@@ -125,7 +126,7 @@ export function GroupForm({
               <Text variant="strong">{t(`people.form.folds.${name}.title`)}</Text>
               <Text variant="caption">
                 {t(
-                  name === "list" || name === "rules"
+                  name === "list" || name === "times" || name === "rules"
                     ? `people.form.folds.${name}.text`
                     : `people.form.folds.${name}.${texts}`,
                 )}

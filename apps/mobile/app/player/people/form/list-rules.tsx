@@ -52,14 +52,11 @@ function Moment({ control, name, usual }: Part & { name: "opens" | "deadline"; u
   );
 }
 
-/** Who has a place, and from when to when. */
+/** Who has a place. */
 export function ListRules({ control }: Part) {
   const { t } = useTranslation();
   const { field: rule } = useController({ control, name: "placeRule" });
   const { field: keepers } = useController({ control, name: "keeperPlaces" });
-  const { field: deadline } = useController({ control, name: "deadlineDay" });
-  const { field: firm } = useController({ control, name: "firmDeadline" });
-  const needsDeadline = rule.value === "monthlyFirst";
   return (
     <>
       <ChoiceChips
@@ -81,6 +78,18 @@ export function ListRules({ control }: Part) {
         min={0}
         max={groupFields.shape.keeperPlaces.maxValue ?? 0}
       />
+    </>
+  );
+}
+
+/** From when to when people answer. */
+export function ListTimes({ control }: Part) {
+  const { t } = useTranslation();
+  const { field: deadline } = useController({ control, name: "deadlineDay" });
+  const { field: firm } = useController({ control, name: "firmDeadline" });
+  const needsDeadline = useWatch({ control, name: "placeRule" }) === "monthlyFirst";
+  return (
+    <>
       <Moment control={control} name="opens" usual={t("people.form.opens.usual")} />
       <Moment
         control={control}
