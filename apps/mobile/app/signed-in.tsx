@@ -1,6 +1,7 @@
 import { createStaticNavigation, useNavigationContainerRef } from "@react-navigation/native";
 import type { ParamListBase, StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense } from "react";
 import { MarkedInFront } from "@/component/marked-in-front";
 import { refreshViews } from "@/data/looks";
 import { openingLink } from "@/services/links";
@@ -45,7 +46,9 @@ const Stack = createNativeStackNavigator({
     <>
       {children}
       <InviteOpener />
-      <NoticeWatcher answer={answerReminder} />
+      <Suspense>
+        <NoticeWatcher answer={answerReminder} />
+      </Suspense>
       <DownloadSheet />
     </>
   ),

@@ -21,10 +21,19 @@ function showChange(): void {
   const { device } = useStatus.getState();
   if (!device) return;
   refreshViews();
-  const { online, onlineOnly, outdated, loadingHistory, replica } = device;
+  const { online, onlineOnly, outdated, loadingHistory, loadingAdminHistory, replica } = device;
   const { hasPulled, outbox } = replica;
   const { wentBack } = replica.progress;
-  useStatus.setState({ online, onlineOnly, outdated, wentBack, loadingHistory, hasPulled, outbox });
+  useStatus.setState({
+    online,
+    onlineOnly,
+    outdated,
+    wentBack,
+    loadingHistory,
+    loadingAdminHistory,
+    hasPulled,
+    outbox,
+  });
   if (!online && !onlineOnly && outbox.some(isUnsent)) askNotToEvict();
 }
 

@@ -1,5 +1,15 @@
-import { ApiError, commandOf, PROTOCOL, Replica, settle, upgradeOutbox } from "@pelada/core";
-import type { Op, QueuedOp, Refusal, ScopeChanged, Sending, SyncResponse } from "@pelada/core";
+import { ApiError, commandOf, isSendable, pack, Replica, settle } from "@pelada/core";
+import type {
+  Box,
+  Packed,
+  TableRow,
+  Op,
+  QueuedOp,
+  Refusal,
+  ScopeChanged,
+  Sending,
+  SyncResponse,
+} from "@pelada/core";
 import { reportCrash } from "@/services/crash-reports";
 import { newId } from "@/services/ids";
 import { openLine, outdatedBy, sendNarrowing } from "./line";
@@ -7,8 +17,11 @@ import type { Line } from "./line";
 import type { Answer } from "./local-store";
 import type { AnyView } from "./looks";
 import { Sender } from "./sender";
+import { ServerClock } from "./server-clock";
 import { openStore, TabStore } from "./tab-store";
 import type { Store } from "./tab-store";
+import { outboxWith, unsavedOf } from "./unsaved";
+import type { Unsaved } from "./unsaved";
 
 export interface Sent {
   id: string;
@@ -23,14 +36,6 @@ export interface DeviceEvents {
   refused(op: QueuedOp): void;
   saveFailed(): void;
   turnedAway(why: "signed_out" | "account_deleted"): void;
-}
-
-/** How the outbox on screen differs from the one on disk. */
-export interface Unsaved {
-  /** Missing if 0.1.0 left them. */
-  protocol?: number;
-  added: QueuedOp[];
-  removed: string[];
 }
 
 interface Running {
@@ -48,11 +53,14 @@ export class Device {
   onlineOnly = false;
   /** Which side must be updated before they can sync, by the last answer. */
   outdated: "app" | "server" | null = null;
-  private historyOn = { disk: true, server: false };
-  private clockOffset = 0;
-  private timeLost = 0;
+  /** Why history could not be read, until the disk next works. */
+  unreadable: { error: unknown } | null = null;
+  private caughtUp = true;
+  private readonly clock = new ServerClock();
   private running: Running | null = null;
-  private savedOps = new Set<string>();
+  /** Reads of the history that wait for this tab's next turn with the disk. */
+  private readonly awaitingStart: (() => void)[] = [];
+  private savedOps: readonly QueuedOp[] = [];
   private tasks: Promise<unknown> = Promise.resolve();
   private readonly verdicts = new Map<string, (refusal: Refusal | null) => void>();
 
@@ -63,26 +71,22 @@ export class Device {
     this.replica = new Replica(userId, { rows: [], cursors: [], outbox: [] }, reportCrash);
   }
 
-  /** The phone's clock, corrected by its last known distance from the server's. */
   now(): number {
-    const time = Date.now() + this.clockOffset;
-    const behind = (this.replica.progress.heardAt ?? 0) - time;
-    // A clock that was reset, as by a flat battery, runs on from the server's last answer.
-    this.timeLost = behind > 0 ? Math.max(this.timeLost, behind) : 0;
-    return time + this.timeLost;
+    return this.clock.now(this.replica.progress.heardAt);
   }
 
   get loadingHistory(): boolean {
-    return this.historyOn.disk || this.historyOn.server;
+    return !this.caughtUp || this.replica.lacksSharedHistory;
+  }
+
+  /** Also true for someone just made an admin, who has all but the money and the others' records. */
+  get loadingAdminHistory(): boolean {
+    return !this.caughtUp || this.replica.lacksHistory;
   }
 
   /** Null except for some milliseconds after a tap. */
   get unsaved(): Unsaved | null {
-    const { outbox } = this.replica;
-    const shown = new Set(outbox.map(({ id }) => id));
-    const added = outbox.filter(({ id }) => !this.savedOps.has(id));
-    const removed = [...this.savedOps].filter((id) => !shown.has(id));
-    return added.length + removed.length > 0 ? { protocol: PROTOCOL, added, removed } : null;
+    return unsavedOf(this.replica.outbox, this.savedOps);
   }
 
   /** Reads the disk afresh, as another tab may have used it. `rescued` is a closed tab's `unsaved`. */
@@ -90,22 +94,10 @@ export class Device {
     return this.inTurn(async () => {
       if (this.running) return;
       const store = await openStore(this.userId);
-      const saved = await store.loadCurrent().catch(async (error: unknown) => {
+      const { rows } = await this.load(store, rescued).catch(async (error: unknown) => {
         await store.close();
         throw error;
       });
-      const ops = new Map(saved.outbox.map((op) => [op.id, op]));
-      this.onlineOnly = store instanceof TabStore;
-      for (const unsaved of [this.onlineOnly ? null : rescued, this.unsaved]) {
-        if (!unsaved) continue;
-        const held = { userId: this.userId, rows: saved.rows, outbox: unsaved.added };
-        const added = upgradeOutbox(unsaved.protocol ?? 1, held, reportCrash);
-        for (const op of added) if (!ops.has(op.id)) ops.set(op.id, op);
-        for (const id of unsaved.removed) ops.delete(id);
-      }
-      this.savedOps = new Set(saved.outbox.map(({ id }) => id));
-      this.replica = new Replica(this.userId, { ...saved, outbox: [...ops.values()] }, reportCrash);
-      this.clockOffset = saved.clockOffset;
       const line = openLine(token, {
         up: () => void sender.reconnected(),
         down: () => this.setOnline(false),
@@ -113,10 +105,24 @@ export class Device {
       });
       const sender: Sender = new Sender(() => this.exchange(running));
       const running = (this.running = { store, line, sender });
-      this.historyOn.disk = true;
-      this.readHistory(running, 0).catch(reportCrash);
+      for (const resume of this.awaitingStart.splice(0)) resume();
       this.outboxChanged();
+      this.inTurn(async () => this.running === running && store.putAway(this.pack(rows))).catch(
+        reportCrash,
+      );
     });
+  }
+
+  private async load(store: Store, rescued: Unsaved | null) {
+    const saved = await store.loadCurrent();
+    this.onlineOnly = store instanceof TabStore;
+    const outbox = outboxWith(this.userId, saved, [this.onlineOnly ? null : rescued, this.unsaved]);
+    this.savedOps = saved.outbox;
+    this.replica = new Replica(this.userId, { ...saved, outbox }, reportCrash);
+    this.clock.offset = saved.clockOffset;
+    this.unreadable = null;
+    await this.openBoxes(store);
+    return saved;
   }
 
   stop({ wipe = false } = {}): Promise<void> {
@@ -151,6 +157,18 @@ export class Device {
     return { id: op.id, refusal, verdict };
   }
 
+  /** Brings history from the disk. After a failure it throws, so that no screen asks for ever. */
+  open(boxes: readonly Box[]): Promise<void> {
+    if (this.unreadable) throw this.unreadable.error;
+    if (!this.running) return new Promise((resume) => this.awaitingStart.push(resume));
+    return this.inTurn(async () => {
+      if (this.running && (await this.openBoxes(this.running.store, boxes))) this.on.changed();
+    }).catch((error: unknown) => {
+      this.unreadable = { error };
+      this.on.changed();
+    });
+  }
+
   retry(opIds: string[]): void {
     for (const id of opIds) this.replica.retry(id, newId());
     this.outboxChanged();
@@ -181,11 +199,12 @@ export class Device {
   private async save(store: Store, sending: Sending = this.replica, answer?: Answer) {
     const { outbox } = sending;
     await store.save(sending, answer);
-    this.savedOps = new Set(outbox.map(({ id }) => id));
+    this.savedOps = outbox;
   }
 
   private outboxChanged(showFirst?: AnyView): void {
     this.on.changed(showFirst);
+    if (this.replica.awaitsDisk && !this.unreadable) void this.open([]);
     this.inTurn(async () => this.running && this.save(this.running.store)).catch((error: unknown) =>
       this.saveFailed(error),
     );
@@ -220,56 +239,58 @@ export class Device {
       this.setOnline(false);
       throw error;
     }
-    const clockOffset = this.offsetAfter(askedAt, response);
+    const clockOffset = this.clock.offsetAfter(askedAt, response.now);
     await this.inTurn(async () => {
-      if (this.running === running) await this.take(running.store, { response, clockOffset });
+      if (this.running !== running) return;
+      const history = this.replica.lacksHistory ? response.pages.flatMap(({ rows }) => rows) : [];
+      await this.take(running.store, { response, clockOffset, packed: this.pack(history) });
     });
-    return response.more || this.replica.outbox.some(({ state }) => state === "waiting");
-  }
-
-  /**
-   * The server read its clock between the asking and now, which may be days later if the phone was
-   * locked meanwhile. The offset moves only as far as that proves it wrong.
-   */
-  private offsetAfter(askedAt: number, { now }: SyncResponse): number {
-    return Math.max(now - Date.now(), Math.min(this.clockOffset, now - askedAt));
+    const next = this.replica.outbox.find(({ state }) => state === "waiting");
+    return response.more || (!!next && isSendable(next));
   }
 
   /** Disk first: were memory ahead of it, a later cursor would be saved over missing rows. */
   private async take(store: Store, answer: Answer): Promise<void> {
     const { response, clockOffset } = answer;
     try {
+      await this.openBoxes(store, this.replica.boxesChangedBy(response));
       await this.save(store, settle(this.replica, response), answer);
     } catch (error) {
       this.saveFailed(error);
       throw error;
     }
-    this.clockOffset = clockOffset;
+    this.clock.offset = clockOffset;
     const sent = this.replica.outbox;
     this.replica.receive(response);
-    this.historyOn.server = response.more;
+    if (this.replica.awaitsDisk) await this.openBoxes(store).catch(reportCrash);
+    this.caughtUp = response.caughtUp;
+    this.unreadable = null;
     this.online = true;
     this.outdated = null;
     this.on.changed();
     for (const { id, refusal } of response.results) {
       const op = refusal && sent.find((each) => each.id === id);
-      if (op && !commandOf(op)?.quiet) this.on.refused({ ...op, state: "refused", refusal });
-      this.verdicts.get(id)?.(refusal);
-      this.verdicts.delete(id);
+      this.tell(id, op && { ...op, state: "refused", refusal });
     }
   }
 
-  private async readHistory(running: Running, after: number): Promise<void> {
-    const next = await this.inTurn(async () => {
-      if (this.running !== running) return null;
-      const chunk = await running.store.loadHistory(after);
-      this.replica.restore(chunk.rows);
-      // Screens hear of the history once, not once a chunk.
-      this.historyOn.disk = chunk.next !== null;
-      if (!this.historyOn.disk) this.on.changed();
-      return chunk.next;
-    });
-    if (next !== null) await this.readHistory(running, next);
+  private tell(opId: string, refused: QueuedOp | null | undefined): void {
+    if (refused && !commandOf(refused)?.quiet) this.on.refused(refused);
+    this.verdicts.get(opId)?.(refused?.refusal ?? null);
+    this.verdicts.delete(opId);
+  }
+
+  /** False if there was nothing to open. */
+  private async openBoxes(store: Store, asked: readonly Box[] = []): Promise<boolean> {
+    const refused = await this.replica.open(asked, (boxes) => store.rowsIn(boxes));
+    for (const op of refused ?? []) this.tell(op.id, op);
+    return refused !== null;
+  }
+
+  /** They stay in memory until the next start. */
+  private pack(rows: readonly TableRow[]): Packed[] {
+    const { userId, replica } = this;
+    return rows.length > 0 ? pack(rows, { db: replica.rows, userId, now: this.now() }, newId) : [];
   }
 
   private setOutdated(outdated: Device["outdated"]): void {

@@ -1,14 +1,9 @@
-import {
-  currency,
-  NO_PROGRESS,
-  PROTOCOL,
-  scopeFor,
-  upgradeOutbox,
-  upgradeRows,
-} from "@pelada/core";
+import { NO_PROGRESS, PROTOCOL, scopeFor, upgradeOutbox, upgradeRows } from "@pelada/core";
 import type {
+  Box,
   Cursor,
   KeptOp,
+  Packed,
   Progress,
   QueuedOp,
   SavedReplica,
@@ -20,10 +15,6 @@ import type { SQLiteDatabase } from "expo-sqlite";
 import { reportCrash } from "@/services/crash-reports";
 import { openDatabase } from "@/services/database";
 import type { OpenDatabase } from "@/services/database";
-
-const HISTORY_CHUNK = 400;
-/** Each chunk has the outbox replayed on top, so a long outbox gets fewer, larger chunks. */
-const ROWS_PER_QUEUED_OP = 40;
 
 /** Entry n takes the store from format n to n + 1. Released entries are never edited. */
 const MIGRATIONS = [
@@ -41,6 +32,16 @@ const MIGRATIONS = [
   "ALTER TABLE owner ADD protocol INTEGER NOT NULL DEFAULT 1",
   `ALTER TABLE owner ADD progress TEXT;
    CREATE TABLE kept (id TEXT PRIMARY KEY, json TEXT NOT NULL)`,
+  // From here on, `loads` is 'current' or the id of the row's box.
+  `UPDATE rows SET loads = 'current';
+   CREATE TABLE boxes (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+   -- A label is never out of date: a box is emptied when one of its rows changes or goes.
+   CREATE TRIGGER boxed_row_changed AFTER UPDATE OF json ON rows WHEN old.loads <> 'current'
+     BEGIN DELETE FROM boxes WHERE id = old.loads; END;
+   CREATE TRIGGER boxed_row_gone AFTER DELETE ON rows WHEN old.loads <> 'current'
+     BEGIN DELETE FROM boxes WHERE id = old.loads; END;
+   CREATE TRIGGER box_emptied AFTER DELETE ON boxes
+     BEGIN UPDATE rows SET loads = 'current' WHERE loads = old.id; END`,
 ];
 
 const WIPE = ["rows", "cursors", "outbox", "kept", "owner"]
@@ -51,14 +52,13 @@ const WIPE = ["rows", "cursors", "outbox", "kept", "owner"]
 const asList = (from: string) =>
   `SELECT '[' || coalesce(group_concat(json), '') || ']' AS list FROM (${from})`;
 
-const CURRENT_ROWS = asList(`SELECT json FROM rows WHERE loads IN (
-  SELECT 'current' UNION ALL SELECT id FROM rows WHERE loads = 'current' AND kind = 'sessions')`);
-
 type OpTable = "outbox" | "kept";
 
 export interface Answer {
   response: SyncResponse;
   clockOffset: number;
+  /** Those of its rows that go straight into boxes. */
+  packed: readonly Packed[];
 }
 
 /** The device's disk. Its caller makes one call at a time: overlapping transactions are unsafe. */
@@ -89,7 +89,7 @@ export class LocalStore {
   private async prepare(): Promise<void> {
     const { sql, userId } = this;
     // Erased names and messages must not linger in the file's free pages.
-    await sql.execAsync("PRAGMA secure_delete = ON");
+    await sql.execAsync("PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY");
     const format = await sql.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
     for (const [index, migration] of MIGRATIONS.entries()) {
       if (index < (format?.user_version ?? 0)) continue;
@@ -122,7 +122,7 @@ export class LocalStore {
       upgradeOutbox(from, { userId, rows, outbox: await this.ops(table) }, reportCrash);
     const [outbox, kept] = [await upgraded("outbox"), await upgraded("kept")];
     await sql.execAsync("DELETE FROM rows; DELETE FROM outbox; DELETE FROM kept");
-    await this.putRows(rows.map((entry) => this.stored(entry, scopeFor(userId, entry) ?? "")));
+    await this.putRows(rows.map((entry) => ({ entry, scope: scopeFor(userId, entry) ?? "" })));
     await this.saveOps("outbox", [], outbox);
     await this.saveOps("kept", [], kept);
     await sql.runAsync("UPDATE owner SET protocol = ?", PROTOCOL);
@@ -136,9 +136,10 @@ export class LocalStore {
     return found.map(({ json }) => JSON.parse(json) as Op);
   }
 
-  /** Enough to show the next game, whatever the size of the history. */
+  /** The rows that are in no box, and the boxes' labels. */
   async loadCurrent(): Promise<SavedReplica & { clockOffset: number }> {
-    const rows = await this.list<TableRow>(CURRENT_ROWS);
+    const rows = await this.list<TableRow>(asList("SELECT json FROM rows WHERE loads = 'current'"));
+    const boxes = await this.list<Box>(asList("SELECT json FROM boxes"));
     const cursors = await this.list<Cursor>(asList("SELECT json FROM cursors"));
     const outbox = await this.ops("outbox");
     const kept = await this.ops<KeptOp>("kept");
@@ -147,18 +148,34 @@ export class LocalStore {
     );
     const progress = owner?.progress ? (JSON.parse(owner.progress) as Progress) : NO_PROGRESS;
     this.saved = { outbox, kept, progress };
-    return { rows, cursors, outbox, kept, progress, clockOffset: owner?.clockOffset ?? 0 };
+    return { rows, boxes, cursors, outbox, kept, progress, clockOffset: owner?.clockOffset ?? 0 };
   }
 
-  /** The rest, in chunks. `next` is null after the last. */
-  async loadHistory(after: number): Promise<{ rows: TableRow[]; next: number | null }> {
-    const chunk = await this.sql.getFirstAsync<{ list: string | null; last: number | null }>(
-      `SELECT group_concat(json) AS list, max(at) AS last FROM (
-         SELECT rowid AS at, json FROM rows WHERE rowid > ? AND loads <> 'current' ORDER BY rowid LIMIT ?)`,
-      after,
-      HISTORY_CHUNK + ROWS_PER_QUEUED_OP * this.saved.outbox.length,
+  rowsIn(boxes: readonly Box[]): Promise<TableRow[]> {
+    return this.list(
+      asList("SELECT json FROM rows WHERE loads IN (SELECT value FROM json_each(?))"),
+      JSON.stringify(boxes.map(({ id }) => id)),
     );
-    return { rows: JSON.parse(`[${chunk?.list ?? ""}]`) as TableRow[], next: chunk?.last ?? null };
+  }
+
+  /** The next start leaves these rows on the disk. */
+  async putAway(packed: readonly Packed[]): Promise<void> {
+    if (packed.length === 0) return;
+    await this.sql.withTransactionAsync(async () => {
+      await this.putLabels(packed);
+      await this.each(
+        packed.flatMap(({ box, rowIds }) => rowIds.map((id) => [box.id, box.table, id])),
+        `UPDATE rows SET loads = value ->> 0 FROM json_each(?)
+         WHERE (rows.kind, rows.id) = (value ->> 1, value ->> 2)`,
+      );
+    });
+  }
+
+  private putLabels(packed: readonly Packed[]): Promise<void> {
+    return this.each(
+      packed.map(({ box }) => box),
+      "INSERT INTO boxes SELECT value ->> 'id', value FROM json_each(?)",
+    );
   }
 
   /** Makes the disk match, together with the server's answer if there is one. */
@@ -169,7 +186,7 @@ export class LocalStore {
       await this.saveOps("outbox", saved.outbox, outbox);
       await this.saveOps("kept", saved.kept, kept);
       if (!answer && progress === saved.progress) return;
-      if (answer) await this.savePages(answer.response);
+      if (answer) await this.savePages(answer);
       await sql.runAsync(
         "UPDATE owner SET progress = ?, clockOffset = coalesce(?, clockOffset)",
         JSON.stringify(progress),
@@ -193,7 +210,7 @@ export class LocalStore {
     );
   }
 
-  private async savePages({ pages, dropped }: SyncResponse): Promise<void> {
+  private async savePages({ response: { pages, dropped }, packed }: Answer): Promise<void> {
     const cleared = [
       ...dropped,
       ...pages.flatMap(({ reload, cursor }) => (reload ? cursor.scope : [])),
@@ -205,7 +222,8 @@ export class LocalStore {
       "DELETE FROM rows WHERE (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))",
     );
     await this.putRows(
-      pages.flatMap(({ rows, cursor }) => rows.map((entry) => this.stored(entry, cursor.scope))),
+      pages.flatMap(({ rows, cursor }) => rows.map((entry) => ({ entry, scope: cursor.scope }))),
+      packed,
     );
     await this.each(
       pages.map(({ cursor }) => cursor),
@@ -213,18 +231,24 @@ export class LocalStore {
     );
   }
 
-  private putRows(stored: unknown[][]): Promise<void> {
-    return this.each(
-      stored,
-      `INSERT OR REPLACE INTO rows
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?)`,
+  private async putRows(
+    rows: { entry: TableRow; scope: string }[],
+    packed: readonly Packed[] = [],
+  ) {
+    const boxOf = new Map(
+      packed.flatMap(({ box, rowIds }) => rowIds.map((id) => [box.table + id, box.id])),
     );
-  }
-
-  private stored(entry: TableRow, scope: string): unknown[] {
-    const current = currency(entry);
-    const loads = typeof current === "object" ? current.sessionId : current ? "current" : "history";
-    return [entry.table, entry.row.id, scope, loads, entry];
+    await this.each(
+      rows.map(({ entry, scope }) => {
+        const { table, row } = entry;
+        return [table, row.id, scope, boxOf.get(table + row.id) ?? "current", entry];
+      }),
+      `INSERT INTO rows
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?) WHERE true
+       ON CONFLICT (kind, id) DO UPDATE
+       SET scope = excluded.scope, loads = excluded.loads, json = excluded.json`,
+    );
+    await this.putLabels(packed);
   }
 
   wipe(): Promise<void> {
@@ -240,8 +264,8 @@ export class LocalStore {
     if (items.length > 0) await this.sql.runAsync(statement, JSON.stringify(items));
   }
 
-  private async list<T>(query: string): Promise<T[]> {
-    const found = await this.sql.getFirstAsync<{ list: string }>(query);
+  private async list<T>(query: string, ...parameters: string[]): Promise<T[]> {
+    const found = await this.sql.getFirstAsync<{ list: string }>(query, parameters);
     return JSON.parse(found?.list ?? "[]") as T[];
   }
 }

@@ -1,3 +1,4 @@
+import { Boxed } from "@pelada/core";
 import type { Reader, Sight } from "@pelada/core";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Device } from "./device";
@@ -20,7 +21,8 @@ export function look<Args extends Argument[], Value>(
   view: View<Args, Value>,
   args: Args,
 ): Look<Value> {
-  const checks: (() => boolean)[] = [];
+  const { replica } = device;
+  const checks = [() => device.replica === replica];
   function watched<T>(read: (db: Reader) => T): T {
     const seen = read(device.replica.rows);
     checks.push(() => read(device.replica.rows) === seen);
@@ -39,10 +41,19 @@ export function look<Args extends Argument[], Value>(
     },
   };
   return {
-    value: view(sight, ...args),
+    value: replica.see(sight, (whole) => view(whole, ...args)),
     again: () => (checks.every((holds) => holds()) ? null : look(device, view, args)),
   };
 }
+
+/** A screen that asks for history waits, in its `Suspense`, for the disk. */
+const lookOrSuspend: typeof look = (device, view, args) => {
+  try {
+    return look(device, view, args);
+  } catch (error) {
+    throw error instanceof Boxed ? device.open(error.boxes) : error;
+  }
+};
 
 interface Subject<Args extends Argument[], Value> {
   device: Device;
@@ -69,7 +80,7 @@ function startWatch<Args extends Argument[], Value>(
   { device, view, args, screen }: Subject<Args, Value>,
 ): Watch<Value> {
   const listeners = new Set<() => void>();
-  let latest = look(device, view, args);
+  let latest = lookOrSuspend(device, view, args);
   let { value } = latest;
   let failure: { error: unknown } | null = null;
 
@@ -80,8 +91,10 @@ function startWatch<Args extends Argument[], Value>(
       if (fresh) [latest, value] = [fresh, replaceEqualDeep(value, fresh.value)];
       failure = null;
     } catch (error) {
+      // What is on show stays until the disk has answered, which refreshes every view.
+      if (error instanceof Boxed && !device.unreadable) void device.open(error.boxes);
       // It fails its screen, and not the tap or the answer that changed the rows.
-      failure = { error };
+      else failure = { error };
     }
     if (value === valueBefore && failure === failureBefore) return;
     for (const listener of listeners) listener();

@@ -24,6 +24,7 @@ export interface Status {
   /** Whether the server has ever answered, so that no rows means that there are none. */
   hasPulled: boolean;
   loadingHistory: boolean;
+  loadingAdminHistory: Device["loadingAdminHistory"];
   outbox: readonly QueuedOp[];
 }
 
@@ -36,6 +37,7 @@ export const NOBODY = {
   wentBack: false,
   hasPulled: false,
   loadingHistory: true,
+  loadingAdminHistory: true,
   outbox: [],
 } satisfies Partial<Status>;
 

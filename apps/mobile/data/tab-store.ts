@@ -7,7 +7,10 @@ import type { Answer } from "./local-store";
 
 const KEY = "outbox";
 
-export type Store = Pick<LocalStore, "loadCurrent" | "loadHistory" | "save" | "wipe" | "close">;
+export type Store = Pick<
+  LocalStore,
+  "loadCurrent" | "rowsIn" | "putAway" | "save" | "wipe" | "close"
+>;
 
 interface Held {
   userId: string;
@@ -38,9 +41,11 @@ export class TabStore implements Store {
     return Promise.resolve({ rows: [], cursors: [], outbox, progress, clockOffset });
   }
 
-  loadHistory() {
-    return Promise.resolve({ rows: [], next: null });
+  rowsIn() {
+    return Promise.resolve([]);
   }
+
+  async putAway(): Promise<void> {}
 
   async save({ outbox, progress }: Sending, answer?: Answer): Promise<void> {
     const { clockOffset } = answer ?? this.held;

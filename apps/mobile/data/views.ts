@@ -1,3 +1,4 @@
+import { Boxed } from "@pelada/core";
 import { NavigationContext } from "@react-navigation/native";
 import { hashKey } from "@tanstack/react-query";
 import { use, useMemo, useSyncExternalStore } from "react";
@@ -33,10 +34,25 @@ export function useView<Args extends Argument[], Value>(
   return useSyncExternalStore(subscribe, read);
 }
 
-/** A view's value at this moment, for a handler that needs it once. */
+/** A view's value at this moment, for a handler that needs it once. If it may read history, use `loadView`. */
 export function readView<Args extends Argument[], Value>(
   view: View<Args, Value>,
   ...args: Args
 ): Value {
   return look(currentDevice(), view, args).value;
+}
+
+/** Like `readView`, once the history that it reads has come from the disk. */
+export async function loadView<Args extends Argument[], Value>(
+  view: View<Args, Value>,
+  ...args: Args
+): Promise<Value> {
+  for (;;) {
+    try {
+      return readView(view, ...args);
+    } catch (error) {
+      if (!(error instanceof Boxed)) throw error;
+      await currentDevice().open(error.boxes);
+    }
+  }
 }

@@ -94,7 +94,7 @@ export const pt = {
     "Nenhuma cobrança neste mês. A mensalidade sai no dia 1º e a diária, no check-in, pelos valores definidos no grupo.",
   nothingThisMonth: "Nenhuma cobrança neste mês",
   howCharged: "A mensalidade sai no dia 1º. A diária, quando você faz check-in.",
-  stillLoading: "O histórico ainda está chegando. Os totais podem estar incompletos.",
+  stillLoading: "O histórico ainda está chegando. Os totais aparecem quando ele terminar.",
   door: {
     collect: "Receber {{amount}}",
     paidInCash: "{{name}} pagou {{amount}} em dinheiro",
@@ -333,7 +333,7 @@ export const en: typeof pt = {
     "No charges this month. Monthly fees are charged on the 1st and daily fees at check-in, at the amounts set for the group.",
   nothingThisMonth: "No charges this month",
   howCharged: "The monthly fee is charged on the 1st, and the daily fee when you are checked in.",
-  stillLoading: "History is still loading. Totals may be incomplete.",
+  stillLoading: "History is still loading. Totals show once it has all arrived.",
   door: {
     collect: "Collect {{amount}}",
     paidInCash: "{{name}} paid {{amount}} in cash",

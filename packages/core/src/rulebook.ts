@@ -62,5 +62,8 @@ export const timers = topics.flatMap((topic) => topic.timers);
 /** What a membership lets its user see of its group. */
 export { viewerOf } from "./people/viewer";
 
+/** Which rows a device leaves on its disk. */
+export { filings } from "./overview/filing";
+
 export type CommandName = keyof typeof commands;
 export type InputOf<Name extends CommandName> = z.input<(typeof commands)[Name]["input"]>;

@@ -1,3 +1,4 @@
+import type { Box } from "./filing";
 import type { Match, Rows, TableName } from "./table";
 
 export interface Query {
@@ -29,7 +30,12 @@ export interface Sight {
   db: Reader;
   userId: string;
   now: number;
+  /** Missing where no rows are in closed boxes. See `fromMonth`. */
+  from?: (month: string) => { db: Reader; boxes: readonly Box[] };
 }
+
+/** For a view that can do without old rows: a reader that skips the closed boxes of earlier months, and their labels. */
+export const fromMonth = ({ db, from }: Sight, month: string) => from?.(month) ?? { db, boxes: [] };
 
 /** Thrown by a read of rows that the server has not fetched: it fetches them and starts again. */
 export class Unloaded extends Error {

@@ -1,4 +1,5 @@
 import { hostOf } from "../attendance/list-views";
+import { fromMonth } from "../engine/query";
 import type { Reader, Sight } from "../engine/query";
 import { personIn } from "../people/access";
 import type { Membership } from "../people/rows";
@@ -8,21 +9,30 @@ import { centsOf, dueOn, statusOf, sumOf, worstOf } from "./ledger";
 import type { ChargeStatus } from "./ledger";
 import type { Charge, ExpenseLine, Figures, Payment } from "./rows";
 
+const END_OF_TIME = "9999-13";
+
 const openingOf = (db: Reader, groupId: string) => db.get("books", groupId)?.openingCents ?? 0;
 
+/** What the kitty held as a month began, or holds now. A closed box counts by its label. */
+function cashOf(sight: Sight, groupId: string, before = END_OF_TIME): number {
+  const { db, boxes } = fromMonth(sight, END_OF_TIME);
+  const counted = <Row extends { period: string }>(rows: readonly Row[]) =>
+    rows.filter(({ period }) => period < before);
+  const figures = figuresOf({
+    charges: counted(db.where("charges", { groupId, kind: "refund" })),
+    payments: counted(db.where("payments", { groupId })),
+    incomes: counted(db.where("incomes", { groupId })),
+    expenses: counted(db.where("expenses", { groupId })),
+  });
+  const boxed = boxes.filter(({ scope, folder }) => scope === groupId && folder < before);
+  return openingOf(db, groupId) + balanceOf(figures) + sumOf(boxed, ({ worth }) => worth);
+}
+
 /** What the kitty holds, and what is still owed to it. */
-export function kittyView({ db }: Sight, groupId: string) {
-  const cash = balanceOf(
-    figuresOf({
-      charges: db.where("charges", { groupId, kind: "refund" }),
-      payments: db.where("payments", { groupId }),
-      incomes: db.where("incomes", { groupId }),
-      expenses: db.where("expenses", { groupId }),
-    }),
-  );
+export function kittyView(sight: Sight, groupId: string) {
   return {
-    cents: openingOf(db, groupId) + cash,
-    owedCents: sumOf(db.where("charges", { groupId, owed: true }), dueOn),
+    cents: cashOf(sight, groupId),
+    owedCents: sumOf(sight.db.where("charges", { groupId, owed: true }), dueOn),
   };
 }
 
@@ -88,18 +98,8 @@ export interface MonthStatement extends Figures {
 
 /** A month as it is told to the group. It names nobody. */
 export function statementView(sight: Sight, groupId: string, period: string): MonthStatement {
-  const { db } = sight;
-  const earlier = <Row extends { period: string }>(rows: readonly Row[]) =>
-    rows.filter((row) => row.period < period);
-  const all = entriesOf(db, { groupId });
-  const past = figuresOf({
-    charges: earlier(all.charges),
-    payments: earlier(all.payments),
-    incomes: earlier(all.incomes),
-    expenses: earlier(all.expenses),
-  });
   const month = monthSummaryView(sight, groupId, period);
-  const before = openingOf(db, groupId) + balanceOf(past);
+  const before = cashOf(sight, groupId, period);
   return { ...month, before, after: before + month.balance };
 }
 

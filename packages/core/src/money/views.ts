@@ -1,4 +1,5 @@
 import { hostOf } from "../attendance/list-views";
+import { fromMonth } from "../engine/query";
 import type { Reader, Sight } from "../engine/query";
 import { whoIs } from "../night/people";
 import type { Membership } from "../people/rows";
@@ -113,8 +114,8 @@ export function accountView(sight: Sight, groupId: string, membershipId: string,
   // An older debt stays in sight once it is paid, so that the payment can be found and undone.
   const paidSince = ({ paidAt }: Charge) =>
     paidAt !== null && periodAt(paidAt, group.zone) >= period;
-  const charges = db
-    .where("charges", { membershipId })
+  const charges = fromMonth(sight, period)
+    .db.where("charges", { membershipId })
     .filter((c) => c.owed || c.period === period || (c.period < period && paidSince(c)))
     .filter((charge) => charge.state !== "void" || charge.createdBy === null);
   const credit = creditOf(db, membershipId);

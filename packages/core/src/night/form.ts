@@ -13,19 +13,24 @@ export interface RatedEntrant extends Entrant {
   rating: number;
 }
 
-function lastNights(db: Reader, membershipId: string, before: Session): Session[] {
-  return db
-    .where("attendances", { membershipId })
-    .flatMap(({ checkedIn, sessionId }) => (checkedIn && db.get("sessions", sessionId)) || [])
-    .filter((game) => game.cancelledAt === null && game.startsAt < before.startsAt)
-    .sort((a, b) => b.startsAt - a.startsAt)
-    .slice(0, FORM_NIGHTS);
+/** From the newest back, so that a regular's form reads no old game. */
+function lastNights(db: Reader, membershipId: string, games: readonly Session[]): Session[] {
+  const nights: Session[] = [];
+  for (const game of games) {
+    const [attendance] = db.where("attendances", { sessionId: game.id, membershipId });
+    if (attendance?.checkedIn && nights.push(game) === FORM_NIGHTS) break;
+  }
+  return nights;
 }
 
 /** Those who are there, in order of arrival, scored 0.6 by rating and 0.4 by form. */
 export function entrantsView({ db }: Sight, sessionId: string): RatedEntrant[] {
   const game = db.get("sessions", sessionId);
   if (!game) return [];
+  const earlier = db
+    .where("sessions", { groupId: game.groupId })
+    .filter(({ cancelledAt, startsAt }) => cancelledAt === null && startsAt < game.startsAt)
+    .sort((a, b) => b.startsAt - a.startsAt);
   const tallies = new Map<string, ReturnType<typeof tallyNight>>();
   function contributions(person: Membership, { id }: Session): number {
     if (!tallies.has(id)) tallies.set(id, tallyNight(db, id));
@@ -34,7 +39,7 @@ export function entrantsView({ db }: Sight, sessionId: string): RatedEntrant[] {
   }
   return whoAre(db, arrivals(db, sessionId)).map((person) => {
     const rating = person.rating ?? DEFAULT_RATING;
-    const nights = lastNights(db, person.id, game);
+    const nights = lastNights(db, person.id, earlier);
     const total = nights.reduce((sum, night) => sum + contributions(person, night), 0);
     const form = nights.length === 0 ? rating : Math.min(1 + total / nights.length, 5);
     // Rounded, so that equal scores are ties whatever the floating point makes of them.

@@ -5,7 +5,7 @@ import { byId } from "../engine/query";
 import { DAY } from "../engine/time";
 import { timer } from "../engine/topic";
 
-const KEPT_FOR = 90 * DAY;
+export const NOTICES_KEPT_FOR = 90 * DAY;
 export const MAX_SEEN_AT_ONCE = 200;
 
 export const seeNotices = command({
@@ -24,6 +24,6 @@ export const seeNotices = command({
 
 export const expireNotices = timer("notices", {
   housekeeping: true,
-  dueAt: (notice) => notice.createdAt + KEPT_FOR,
+  dueAt: (notice) => notice.createdAt + NOTICES_KEPT_FOR,
   run: (ctx, notice) => ctx.remove("notices", notice.id),
 });

@@ -1,13 +1,15 @@
 export type { Rooms } from "./announce";
+export { Boxed, pack } from "./boxes";
+export type { Packed } from "./boxes";
 export type { DeviceRecord } from "./devices";
 export type { Gate } from "./gate";
-export { NO_PROGRESS, settle } from "./outbox";
+export { isSendable, NO_PROGRESS, settle } from "./outbox";
 export type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 export * from "./protocol";
 export { Replica } from "./replica";
 export type { SavedReplica } from "./replica";
 export { mismatchOf, readSyncRequest } from "./request";
-export { currency, definitionOf, scopeColumns, scopeFor, TABLE_NAMES, visibleRow } from "./scopes";
+export { definitionOf, scopeColumns, scopeFor, TABLE_NAMES, visibleRow } from "./scopes";
 export { commandOf } from "./step";
 export type * from "./store";
 export { SetAside } from "./sweep";

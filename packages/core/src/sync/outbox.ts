@@ -15,6 +15,8 @@ export interface QueuedOp extends NumberedOp {
   /** An accepted op is still replayed until the rows that it changed have arrived. */
   state: "waiting" | "accepted" | "refused";
   refusal: Refusal | null;
+  /** Its rule reads rows that were on the disk at the tap. It is not sent until it has been run. */
+  unjudged?: true;
 }
 
 /** A record that the server has, held in case a restore loses it. */
@@ -42,12 +44,15 @@ export interface Sending {
   progress: Progress;
 }
 
+export const isSendable = ({ state, unjudged }: QueuedOp) => state === "waiting" && !unjudged;
+
 /** The ops for the next request, from the head of the queue. */
 export function nextBatch(outbox: readonly QueuedOp[]): NumberedOp[] {
   const batch: NumberedOp[] = [];
   let characters = 0;
-  for (const { id, seq, command, input, actedAt, state } of outbox) {
+  for (const { id, seq, command, input, actedAt, state, unjudged } of outbox) {
     if (state !== "waiting") continue;
+    if (unjudged) break;
     characters += JSON.stringify(input).length;
     if (batch.length > 0 && characters > MAX_REQUEST_CHARACTERS) break;
     if (batch.push({ id, seq, command, input, actedAt }) === MAX_OPS_PER_REQUEST) break;

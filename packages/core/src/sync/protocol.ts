@@ -35,6 +35,8 @@ const cursorSchema = z.object({
   version: z.int().min(0),
   /** ...except rows last written at or before this one, which are still to come. */
   history: z.int().min(0),
+  /** Of those, the device has what a player sees: its user has just been made an admin. */
+  promoted: z.literal(true).optional(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 

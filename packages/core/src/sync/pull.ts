@@ -1,3 +1,4 @@
+import { dequal } from "dequal/lite";
 import { PROTOCOL } from "../engine/protocol";
 import type { Query } from "../engine/query";
 import { selfViewer } from "../engine/table";
@@ -17,6 +18,8 @@ interface Scope {
   view: string;
   /** Missing when the device must reload the scope. */
   cursor: Cursor | undefined;
+  /** The device's cursor from before its user was made an admin. */
+  asPlayer?: Cursor;
 }
 
 /** What changed for this user since the cursors. History follows once every scope is current. */
@@ -62,11 +65,16 @@ function scopesFor(
     viewers.set(membership.groupId, viewerOf(userId, membership));
   return [...viewers].map(([id, viewer]) => {
     const head: Head = heads.find((each) => each.id === id) ?? { id, version: 0, tables: {} };
-    const view = `${epoch}/${PROTOCOL}.${edition}/${viewer.access}/${viewer.joinedAt}/${viewer.owes}`;
-    const cursor = cursors
-      .filter(({ version }) => (head.forgotten ?? 0) <= version && version <= head.version)
-      .find((each) => each.scope === id && each.view === view);
-    return { head, viewer, view, cursor };
+    const viewAs = (access: Viewer["access"]) =>
+      `${epoch}/${PROTOCOL}.${edition}/${access}/${viewer.joinedAt}/${viewer.owes}`;
+    const cursorOf = (view: string) =>
+      cursors
+        .filter(({ version }) => (head.forgotten ?? 0) <= version && version <= head.version)
+        .find((each) => each.scope === id && each.view === view);
+    const view = viewAs(viewer.access);
+    const cursor = cursorOf(view);
+    const asPlayer = !cursor && viewer.access === "admin" ? cursorOf(viewAs("player")) : undefined;
+    return { head, viewer, view, cursor, asPlayer };
   });
 }
 
@@ -74,6 +82,7 @@ async function nextPage(store: Store, scope: Scope, limit: number, own?: Commit)
   const { head, viewer, view, cursor } = scope;
   const shown = (entries: TableRow[]) =>
     entries.map((entry) => visibleRow(entry, head.id, viewer)).filter((entry) => entry !== null);
+  if (scope.asPlayer) return promotion(store, scope, scope.asPlayer, limit);
   if (!cursor) {
     return {
       cursor: { scope: head.id, view, version: head.version, history: head.version },
@@ -88,6 +97,9 @@ async function nextPage(store: Store, scope: Scope, limit: number, own?: Commit)
   const range = { scope: head.id, tables, after, upTo, limit, history };
   const found = (own && rangeWrittenBy(own, range)) ?? (await store.range(range));
   const cutAt = found.length === limit ? found.at(-1)?.version : undefined;
+  const rows = found.filter(isPresent);
+  const isNew = (entry: TableRow) =>
+    !dequal(shown([entry])[0], visibleRow(entry, head.id, { ...viewer, access: "player" }));
   return {
     cursor: history
       ? { ...cursor, history: (cutAt ?? 1) - 1 }
@@ -96,8 +108,28 @@ async function nextPage(store: Store, scope: Scope, limit: number, own?: Commit)
     gone: found
       .filter(({ row, audience }) => !row && (!audience || isAmong(viewer, audience)))
       .map(({ table, id }) => ({ table, id })),
-    rows: shown(found.filter(isPresent)),
+    rows: shown(history && cursor.promoted ? rows.filter(isNew) : rows),
   };
+}
+
+/**
+ * An admin sees all that a player does, so the device keeps its rows. It gets at once what has
+ * changed, the current rows and the newest history; and then the rest of what a player lacked.
+ */
+async function promotion(store: Store, scope: Scope, had: Cursor, limit: number): Promise<Page> {
+  const { head, viewer, view } = scope;
+  const from = (cursor: Cursor) => nextPage(store, { head, viewer, view, cursor }, limit);
+  const changes = await from({
+    scope: head.id,
+    view,
+    version: had.version,
+    history: had.version,
+    ...(had.history === 0 && { promoted: true }),
+  });
+  const newest = changes.cursor.version === head.version ? [await from(changes.cursor)] : [];
+  const current = await nextPage(store, { head, viewer, view, cursor: undefined }, limit);
+  const rows = [changes, ...newest, current].flatMap((page) => page.rows);
+  return { ...changes, cursor: (newest[0] ?? changes).cursor, rows };
 }
 
 const isPresent = (found: VersionedRow): found is VersionedRow & TableRow => found.row !== null;

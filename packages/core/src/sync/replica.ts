@@ -1,27 +1,38 @@
+import type { Box } from "../engine/filing";
 import { PROTOCOL } from "../engine/protocol";
-import type { Reader } from "../engine/query";
+import { byId, Unloaded } from "../engine/query";
+import type { Query, Reader, Sight } from "../engine/query";
 import type { Refusal } from "../engine/refusal";
 import { RowSet } from "../engine/row-set";
 import type { TableRow } from "../engine/table";
+import { Boxed, ClosedBoxes } from "./boxes";
 import { isLong, nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
 import type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 import type { Cursor, Op, Page, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
+import { staysFailed } from "./refusals";
 import { scopeFor } from "./scopes";
 import { asSeenBy, commandOf, runStep, stepOf } from "./step";
 
 export interface SavedReplica {
   rows: TableRow[];
+  /** The rest of its rows. */
+  boxes?: Box[];
   cursors: Cursor[];
   outbox: QueuedOp[];
   kept?: KeptOp[];
   progress?: Progress;
 }
 
+const isUnjudged = ({ state, unjudged }: QueuedOp) => state === "waiting" && !!unjudged;
+
 /** What a device knows: the server's rows, with its unconfirmed ops replayed on top. */
 export class Replica implements Sending {
   private readonly rowSet = new RowSet();
   private readonly cursors = new Map<string, Cursor>();
   private readonly putAside: { forgotten: string[]; pages: Page[] }[] = [];
+  private readonly closed: ClosedBoxes;
+  /** What the first op that has no guess yet waits for. */
+  private lacking: readonly Box[] = [];
   private queue: readonly QueuedOp[];
   kept: readonly KeptOp[];
   progress: Progress;
@@ -36,9 +47,11 @@ export class Replica implements Sending {
     this.queue = saved.outbox;
     this.kept = saved.kept ?? [];
     this.progress = saved.progress ?? NO_PROGRESS;
-    this.restore(saved.rows);
+    this.closed = new ClosedBoxes(saved.boxes ?? []);
+    this.rebase(() => this.put(saved.rows));
   }
 
+  /** Those in memory. A view reads them through `see`. */
   get rows(): Reader {
     return this.rowSet;
   }
@@ -56,13 +69,27 @@ export class Replica implements Sending {
     return (this.cursors.get(scope)?.version ?? -1) < version;
   }
 
+  /** Whether the server has yet to send some of the older rows. */
+  get lacksHistory(): boolean {
+    return [...this.cursors.values()].some(({ history }) => history > 0);
+  }
+
+  /** The same, apart from what only an admin sees. */
+  get lacksSharedHistory(): boolean {
+    return [...this.cursors.values()].some(({ history, promoted }) => history > 0 && !promoted);
+  }
+
+  /** Runs a view, or throws `Boxed` if it reads rows that are on the disk. */
+  see<Value>(sight: Sight, view: (sight: Sight) => Value): Value {
+    return this.closed.see(sight, view);
+  }
+
   /** Queues an op and shows its effect, unless the rules refuse it already. */
   dispatch(tapped: Op): Refusal | null {
     const actedAt = Math.max(tapped.actedAt, this.progress.heardAt ?? 0);
-    const op = asSeenBy({ db: this.rowSet, userId: this.userId }, { ...tapped, actedAt });
-    const refusal = this.guess(op, true);
-    if (!refusal) this.queue = [...this.queue, this.waiting(op)];
-    return refusal;
+    const op = this.atTap(this.waiting({ ...tapped, actedAt }), this.awaitsDisk);
+    if (!op.refusal) this.queue = [...this.queue, op];
+    return op.refusal;
   }
 
   /** Sends a refused op again, as made when it first was, under a new id. */
@@ -70,8 +97,9 @@ export class Replica implements Sending {
     const op = this.queue.find(({ id, state }) => id === opId && state === "refused");
     if (!op) return;
     const again = this.waiting({ ...op, id: newId });
+    const guessable = !again.unjudged && !this.awaitsDisk;
     this.queue = [...this.queue.filter((each) => each !== op), again];
-    this.guess(again);
+    if (guessable) this.guess(again);
   }
 
   discard(opId: string): void {
@@ -119,10 +147,75 @@ export class Replica implements Sending {
     return true;
   }
 
-  /** Takes more of the rows that the device had stored. */
-  restore(rows: TableRow[]): void {
-    this.takeAnswers();
-    this.rebase(() => this.put(rows));
+  /** Some op has no guess until boxes are opened. */
+  get awaitsDisk(): boolean {
+    return this.lacking.length > 0 || this.queue.some(isUnjudged);
+  }
+
+  /** They are opened before the answer is taken, so that no row is both in memory and in a closed box. */
+  boxesChangedBy({ pages }: SyncResponse): Box[] {
+    return pages
+      .filter(({ reload }) => !reload)
+      .flatMap(({ gone, rows }) => [
+        ...gone.map(({ table, id }) => byId(table, id)),
+        ...rows.map(({ table, row }) => byId(table, row.id)),
+      ])
+      .flatMap((query) => this.closed.holding(query));
+  }
+
+  /**
+   * Opens these boxes, and all that the queued ops turn out to read. Gives the ops whose rules
+   * refused them once they could be run, or null if nothing changed.
+   */
+  async open(
+    asked: readonly Box[],
+    read: (boxes: Box[]) => Promise<TableRow[]>,
+  ): Promise<QueuedOp[] | null> {
+    let refused: QueuedOp[] | null = null;
+    let boxes = this.closed.among(asked);
+    for (; boxes.length > 0 || this.awaitsDisk; boxes = []) {
+      const opening = this.closed.among([...boxes, ...this.lacking]);
+      const rows = await read(opening);
+      this.takeAnswers();
+      this.closed.open(opening);
+      this.rebase(() => this.put(rows));
+      (refused ??= []).push(...this.judge());
+    }
+    return refused;
+  }
+
+  private judge(): QueuedOp[] {
+    const judged = new Map<QueuedOp, QueuedOp>();
+    const first = this.queue.findIndex(isUnjudged);
+    if (first < 0) return [];
+    for (const op of this.queue.slice(first)) {
+      if (this.lacking.length > 0) break;
+      if (isUnjudged(op)) judged.set(op, this.atTap(op, false));
+      else if (op.state !== "refused") this.guess(op);
+    }
+    this.queue = this.queue
+      .map((op) => judged.get(op) ?? op)
+      .filter((op) => !op.unjudged || op.state !== "refused" || staysFailed(op, []));
+    return [...judged.values()].filter(({ refusal }) => refusal);
+  }
+
+  /** The op with what its user saw, and its guess made. Or else refused, or left for later. */
+  private atTap(tapped: QueuedOp, later: boolean): QueuedOp {
+    const unjudged: QueuedOp = { ...tapped, unjudged: true };
+    if (later) return unjudged;
+    const op = { ...tapped };
+    delete op.unjudged;
+    try {
+      const sight = { db: this.rowSet, userId: this.userId, now: op.actedAt };
+      op.input = this.see(sight, (whole) => asSeenBy(whole, op)).input;
+    } catch (error) {
+      if (!(error instanceof Boxed)) throw error;
+      this.lacking = error.boxes;
+      return unjudged;
+    }
+    const refusal = this.guess(op, true);
+    if (refusal) return { ...unjudged, state: "refused", refusal };
+    return this.lacking.length > 0 ? unjudged : op;
   }
 
   private waiting(op: Op): QueuedOp {
@@ -135,6 +228,7 @@ export class Replica implements Sending {
 
   private forget(scopes: string[]): void {
     if (scopes.length === 0) return;
+    this.closed.forget(scopes);
     for (const entry of this.rowSet.all()) {
       if (scopes.some((scope) => scope === scopeFor(this.userId, entry))) {
         this.rowSet.put(entry.table, entry.row.id, undefined);
@@ -145,7 +239,11 @@ export class Replica implements Sending {
   private rebase(learn: () => void): void {
     this.rowSet.undo();
     learn();
-    for (const op of this.queue) if (op.state !== "refused") this.guess(op);
+    this.lacking = [];
+    for (const op of this.queue) {
+      if (this.lacking.length > 0 || isUnjudged(op)) break;
+      if (op.state !== "refused") this.guess(op);
+    }
   }
 
   private guess(op: Op, atTap = false): Refusal | null {
@@ -155,9 +253,12 @@ export class Replica implements Sending {
     }
     try {
       const step = stepOf(op, this.userId);
-      return runStep(step, this.rowSet, () => true, { now: op.actedAt, guessing: true, atTap });
+      const isLoaded = (query: Query) => this.closed.holding(query).length === 0;
+      return runStep(step, this.rowSet, isLoaded, { now: op.actedAt, guessing: true, atTap });
     } catch (error) {
-      this.report(error);
+      if (error instanceof Unloaded) {
+        this.lacking = error.queries.flatMap((query) => this.closed.holding(query));
+      } else this.report(error);
       return null;
     }
   }

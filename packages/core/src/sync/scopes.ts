@@ -1,4 +1,4 @@
-import { column, matches, tableRow } from "../engine/table";
+import { column, tableRow } from "../engine/table";
 import type { AnyRow, Table, TableName, TableRow, Viewer } from "../engine/table";
 import { tables } from "../rulebook";
 
@@ -28,11 +28,4 @@ export function visibleRow(entry: TableRow, scope: string, viewer: Viewer): Tabl
   if (scopeFor(viewer.userId, entry) !== scope) return null;
   const shown = definitionOf(entry.table).show(entry.row as AnyRow, viewer);
   return shown && tableRow(entry.table, shown as AnyRow);
-}
-
-/** Whether a row loads before the history: always, never, or while this game is current. */
-export function currency({ table, row }: TableRow): boolean | { sessionId: string } {
-  const { current } = definitionOf(table);
-  if (current === "with its game") return { sessionId: column(row, "sessionId") as string };
-  return current !== undefined && matches(row, current);
 }

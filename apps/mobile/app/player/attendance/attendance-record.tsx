@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
 import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
+import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { fullDate } from "@/locales/dates";
 
@@ -12,6 +13,8 @@ const RECENT_MISSES = 3;
 export function AttendanceRecord(props: { groupId: string; membershipId: string }) {
   const { t } = useTranslation();
   const record = useView(recordView, props.groupId, props.membershipId);
+  // Someone just made an admin has yet to get who dropped out late.
+  const incomplete = useStatus((status) => status.loadingAdminHistory);
   if (!record) return null;
   return (
     <Card>
@@ -22,7 +25,7 @@ export function AttendanceRecord(props: { groupId: string; membershipId: string 
         <ValueRow
           key={figure}
           label={t(`attendance.record.${figure}`)}
-          value={String(record[figure])}
+          value={incomplete ? "…" : String(record[figure])}
         />
       ))}
       {record.misses.slice(0, RECENT_MISSES).map(({ sessionId, mark, date }) => (

@@ -1,9 +1,10 @@
 import { booksView, formatMoney, hasRank, kittyView, periodOf, type Dues } from "@pelada/core";
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 import { IconButton } from "@/component/icon-button";
+import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { AccountSheet } from "./account-sheet";
 import { Claims } from "./claims";
@@ -29,23 +30,33 @@ export function AdminBooks({ dues, today }: { dues: Dues; today: string }) {
   const [form, setForm] = useState<Form | null>(null);
   const [account, setAccount] = useState<{ membershipId: string; period: string } | null>(null);
   const openIn = (month: string) => (membershipId: string) =>
-    setAccount({ membershipId, period: month });
+    startTransition(() => setAccount({ membershipId, period: month }));
+  // A total made from part of the history would look complete and be wrong.
+  const incomplete = useStatus((status) => status.loadingAdminHistory);
   const onClose = () => setForm(null);
 
   return (
     <>
-      <Kitty dues={dues} onForm={setForm} />
+      <Kitty
+        dues={dues}
+        incomplete={incomplete}
+        onForm={(opened) => startTransition(() => setForm(opened))}
+      />
       <DoubtfulCash groupId={groupId} />
       <Claims groupId={groupId} />
       <Debtors groupId={groupId} onOpen={openIn(periodOf(today))} />
       {dues.openCents > 0 && <DuesCard dues={dues} title={t("money.yourDues")} />}
       <Creditors groupId={groupId} onOpen={openIn(periodOf(today))} />
-      <MonthPicker period={period} onChange={setPeriod} />
-      <MonthBooks
-        {...{ group, me, period }}
-        onOpen={openIn(period)}
-        onAddIncome={() => setForm("income")}
-      />
+      {!incomplete && (
+        <>
+          <MonthPicker period={period} onChange={setPeriod} />
+          <MonthBooks
+            {...{ group, me, period }}
+            onOpen={openIn(period)}
+            onAddIncome={() => setForm("income")}
+          />
+        </>
+      )}
       <ExportCsv group={group} />
       {account && <AccountSheet groupId={groupId} {...account} onClose={() => setAccount(null)} />}
       {form === "charge" && <NewChargeSheet {...{ groupId, today, onClose }} />}
@@ -55,14 +66,16 @@ export function AdminBooks({ dues, today }: { dues: Dues; today: string }) {
           {...{ groupId, today, onClose }}
           kind={form}
           date={today.startsWith(period) ? today : `${period}-01`}
-          onSaved={(date) => setPeriod(periodOf(date))}
+          onSaved={(date) => startTransition(() => setPeriod(periodOf(date)))}
         />
       )}
     </>
   );
 }
 
-function Kitty({ dues: { group, me }, onForm }: { dues: Dues; onForm: (form: Form) => void }) {
+type KittyProps = { dues: Dues; incomplete: boolean; onForm: (form: Form) => void };
+
+function Kitty({ dues: { group, me }, incomplete, onForm }: KittyProps) {
   const { t } = useTranslation();
   const { cents, owedCents } = useView(kittyView, group.id);
   const settings = hasRank(me, "owner") && !group.archived && (
@@ -76,7 +89,7 @@ function Kitty({ dues: { group, me }, onForm }: { dues: Dues; onForm: (form: For
   );
   return (
     <KittyCard
-      cents={cents}
+      cents={incomplete ? null : cents}
       note={t("money.toReceive", { amount: formatMoney(owedCents) })}
       corner={settings}
     >

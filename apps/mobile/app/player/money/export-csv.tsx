@@ -9,7 +9,7 @@ import { Pill } from "@/component/pill";
 import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
 import { useStatus } from "@/data/status";
-import { readView, useView } from "@/data/views";
+import { loadView, useView } from "@/data/views";
 import { shareCsv } from "@/services/files";
 
 const ICONS = { finance: "cash", attendance: "checkmark-done", statistics: "podium" } as const;
@@ -24,12 +24,12 @@ export function ExportCsv({ group }: { group: Group }) {
   const navigation = useNavigation();
   const pro = useView(proUntilView) !== null;
   // A file made from part of the history would look complete and be wrong.
-  const incomplete = useStatus((status) => status.loadingHistory);
+  const incomplete = useStatus((status) => status.loadingAdminHistory);
   const [open, setOpen] = useState(false);
 
   async function save(name: SheetName) {
     try {
-      const sheet = readView(sheetView, group.id, name, {
+      const sheet = await loadView(sheetView, group.id, name, {
         ...t("plans.words", { returnObjects: true }),
         ...t("money.status", { returnObjects: true }),
       });

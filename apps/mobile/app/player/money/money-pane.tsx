@@ -24,7 +24,7 @@ export function MoneyPane({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const dues = useView(duesView, groupId);
   const today = useView(groupTodayView, groupId);
-  const incomplete = useStatus((status) => status.loadingHistory);
+  const incomplete = useStatus((status) => status.loadingAdminHistory);
   if (!dues) return null;
   const Books = isAdmin(dues.me) ? AdminBooks : PlayerBooks;
   return (

@@ -3,7 +3,6 @@ import type { Group, Membership } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { SectionTitle } from "@/component/section-title";
-import { useStatus } from "@/data/status";
 import { readView, useView } from "@/data/views";
 import { shareText } from "@/services/sharing";
 import { Entries, FixedExpenses } from "./entries";
@@ -25,8 +24,6 @@ export function MonthBooks({ group, me, period, onOpen, onAddIncome }: Props) {
   const { t } = useTranslation();
   const groupId = group.id;
   const month = useView(monthSummaryView, groupId, period);
-  // A statement made from part of the history would look complete and be wrong.
-  const incomplete = useStatus((status) => status.loadingHistory);
   const mayDelete = hasRank(me, "owner") && !group.archived;
   const share = () =>
     void shareText(statementText(group.name, period, readView(statementView, groupId, period)));
@@ -40,7 +37,6 @@ export function MonthBooks({ group, me, period, onOpen, onAddIncome }: Props) {
           color="going"
           icon="logo-whatsapp"
           title={t("money.statement.share")}
-          disabled={incomplete}
           onPress={share}
         />
       </MonthCard>

@@ -6,7 +6,8 @@ import { Card } from "@/component/card";
 import { Text } from "@/component/text";
 import { ValueRow } from "@/component/value-row";
 
-type KittyProps = { cents: number; note?: string; corner?: ReactNode; children?: ReactNode };
+/** `cents` is null until all that it adds up has arrived. */
+type KittyProps = { cents: number | null; note?: string; corner?: ReactNode; children?: ReactNode };
 
 export function KittyCard({ cents, note, corner, children }: KittyProps) {
   const { t } = useTranslation();
@@ -17,8 +18,8 @@ export function KittyCard({ cents, note, corner, children }: KittyProps) {
           <Text variant="label" color="muted">
             {t("money.kitty")}
           </Text>
-          <Text variant="display" color={cents < 0 ? "danger" : "ink"}>
-            {formatMoney(cents)}
+          <Text variant="display" color={cents === null ? "muted" : cents < 0 ? "danger" : "ink"}>
+            {cents === null ? "…" : formatMoney(cents)}
           </Text>
           {!!note && <Text variant="caption">{note}</Text>}
         </View>

@@ -15,6 +15,7 @@ import { Header } from "@/component/header";
 import { IconButton } from "@/component/icon-button";
 import { Pane, Screen } from "@/component/screen";
 import { Tabs } from "@/component/tabs";
+import { UntilRead } from "@/component/until-read";
 import { useView } from "@/data/views";
 import { weeklySlots } from "@/locales/dates";
 import { GroupChatPane } from "./group-chat-pane";
@@ -82,11 +83,13 @@ export function GroupHomeScreen({ route: { params } }: Props) {
           badge: value === "chat" ? unread : value === "members" ? takeovers.length : 0,
         }))}
       />
-      {tab === "game" && <GameTab group={group} me={me} />}
-      {tab === "stats" && <StatsPane groupId={groupId} />}
-      {tab === "finance" && <MoneyPane groupId={groupId} />}
-      {tab === "chat" && <GroupChatPane groupId={groupId} />}
-      {tab === "members" && <MembersPane group={group} me={me} />}
+      <UntilRead key={tab}>
+        {tab === "game" && <GameTab group={group} me={me} />}
+        {tab === "stats" && <StatsPane groupId={groupId} />}
+        {tab === "finance" && <MoneyPane groupId={groupId} />}
+        {tab === "chat" && <GroupChatPane groupId={groupId} />}
+        {tab === "members" && <MembersPane group={group} me={me} />}
+      </UntilRead>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Header } from "@/component/header";
 import { Loading } from "@/component/loading";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
+import { UntilRead } from "@/component/until-read";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { AttendanceRecord } from "../attendance/attendance-record";
@@ -81,7 +82,9 @@ export function PlayerProfileScreen({ route }: Props) {
           {t("night.profile.noNights")}
         </Text>
       )}
-      <AttendanceRecord groupId={groupId} membershipId={person.id} />
+      <UntilRead>
+        <AttendanceRecord groupId={groupId} membershipId={person.id} />
+      </UntilRead>
     </Screen>
   );
 }

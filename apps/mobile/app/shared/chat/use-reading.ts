@@ -1,6 +1,13 @@
 import { conversationView, openingView, unreadView } from "@pelada/core";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { AppState } from "react-native";
 import { dispatch } from "@/data/ops";
 import { useStatus } from "@/data/status";
@@ -27,7 +34,7 @@ export function useReading(groupId: string, channelId: string) {
 
   const view = useView(conversationView, channelId, stretch.from, stretch.to);
   const { from, earlier, later } = view;
-  const showLater = later ? () => draw(later) : undefined;
+  const showLater = later ? () => startTransition(() => draw(later)) : undefined;
   const scrolling = useScrolling({
     lastId: view.lines.at(-1)?.id,
     opensAtLine: line !== null,
@@ -97,7 +104,7 @@ export function useReading(groupId: string, channelId: string) {
         ? undefined
         : () => {
             scrolling.holdPlace();
-            draw({ from: earlier, to: stretch.to });
+            startTransition(() => draw({ from: earlier, to: stretch.to }));
           },
     onSent: () => {
       shown.setSkipped(behind);

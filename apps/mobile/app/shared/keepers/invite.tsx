@@ -25,7 +25,7 @@ export function InviteScreen({ route }: StaticScreenProps<{ inviteId: string; ta
   const { t } = useTranslation();
   const { inviteId } = route.params;
   const detail = useView(inviteDetail, inviteId);
-  const loading = useStatus((status) => status.loadingHistory && status.online);
+  const loading = useStatus((status) => status.loadingAdminHistory && status.online);
   const unread = useUnreadMessages(inviteId);
   const [tab, setTab] = useState<"invite" | "chat">(
     route.params.tab === "chat" ? "chat" : "invite",

@@ -24,7 +24,7 @@ export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: str
   const { t } = useTranslation();
   const navigation = useNavigation();
   const detail = useView(weeklyDetail, route.params.weeklyId);
-  const loading = useStatus((status) => status.loadingHistory && status.online);
+  const loading = useStatus((status) => status.loadingAdminHistory && status.online);
   const header = <Header title={t("bookings.weekly.title")} right={<SyncBadge />} />;
   if (!detail) {
     return (

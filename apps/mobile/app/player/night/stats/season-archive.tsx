@@ -1,7 +1,7 @@
 import { archiveView, CATEGORIES, leadersOf, rankingView } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
@@ -30,7 +30,12 @@ export function SeasonArchiveScreen({ route }: StaticScreenProps<{ groupId: stri
   if (open && season !== undefined) {
     return (
       <Screen header={header} scroll={false}>
-        <FinalTable groupId={groupId} seasons={seasons} season={season} onChange={setChosen} />
+        <FinalTable
+          groupId={groupId}
+          seasons={seasons}
+          season={season}
+          onChange={(year) => startTransition(() => setChosen(year))}
+        />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import { archiveView, CATEGORIES, rankingView, seasonsView } from "@pelada/core";
 import type { Category, Season } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
@@ -51,8 +51,10 @@ function Stats({ groupId, seasons, latest }: Props) {
   const lines = useView(rankingView, groupId, { season, sessionId, category });
 
   function chooseSeason(year: number) {
-    setChosen(year);
-    setSessionId(null);
+    startTransition(() => {
+      setChosen(year);
+      setSessionId(null);
+    });
   }
 
   function openArchive() {

@@ -1,0 +1,22 @@
+/** The phone's clock, corrected by its last known distance from the server's. */
+export class ServerClock {
+  offset = 0;
+  private timeLost = 0;
+
+  /** `heardAt` is the time of the server's last answer. */
+  now(heardAt = 0): number {
+    const time = Date.now() + this.offset;
+    const behind = heardAt - time;
+    // A clock that was reset, as by a flat battery, runs on from the server's last answer.
+    this.timeLost = behind > 0 ? Math.max(this.timeLost, behind) : 0;
+    return time + this.timeLost;
+  }
+
+  /**
+   * The server read its clock between the asking and now, which may be days later if the phone was
+   * locked meanwhile. The offset moves only as far as that proves it wrong.
+   */
+  offsetAfter(askedAt: number, serverSaid: number): number {
+    return Math.max(serverSaid - Date.now(), Math.min(this.offset, serverSaid - askedAt));
+  }
+}
