@@ -96,10 +96,17 @@ export const pt = {
   howCharged: "A mensalidade sai no dia 1º. A diária, quando você faz check-in.",
   stillLoading: "O histórico ainda está chegando. Os totais aparecem quando ele terminar.",
   door: {
+    earlier: "+ {{amount}} de antes",
     collect: "Receber {{amount}}",
     paidInCash: "{{name}} pagou {{amount}} em dinheiro",
   },
   offer: {
+    all_one: "{{count}} mensalista está sem a mensalidade deste mês.",
+    all_other: "{{count}} mensalistas estão sem a mensalidade deste mês.",
+    chargeAll: "Lançar agora",
+    sure: "Cobrar {{month}}?",
+    each: "{{amount}} de cada: {{names}}.",
+    confirm: "Cobrar",
     text: "{{month}} ainda não foi cobrado. A próxima mensalidade sai no dia 1º.",
     charge: "Cobrar este mês: {{amount}}",
     done: "Mensalidade cobrada",
@@ -155,6 +162,8 @@ export const pt = {
     paidBack: "Devolvido {{amount}}",
   },
   statement: {
+    closed: "{{month}} fechou com saldo de {{amount}}.",
+    sendClosed: "Enviar as contas ao grupo",
     share: "Enviar prestação de contas",
     title: "Prestação de contas: {{month}}",
     before: "Caixa no início do mês",
@@ -171,6 +180,7 @@ export const pt = {
     delete: "Excluir {{title}}",
   },
   expense: {
+    again: "Repetir uma recente",
     add: "Adicionar despesa",
     short: "Despesa",
     added: "Despesa adicionada",
@@ -335,10 +345,17 @@ export const en: typeof pt = {
   howCharged: "The monthly fee is charged on the 1st, and the daily fee when you are checked in.",
   stillLoading: "History is still loading. Totals show once it has all arrived.",
   door: {
+    earlier: "+ {{amount}} from before",
     collect: "Collect {{amount}}",
     paidInCash: "{{name}} paid {{amount}} in cash",
   },
   offer: {
+    all_one: "{{count}} monthly member has not been charged this month.",
+    all_other: "{{count}} monthly members have not been charged this month.",
+    chargeAll: "Charge now",
+    sure: "Charge {{month}}?",
+    each: "{{amount}} each: {{names}}.",
+    confirm: "Charge",
     text: "{{month}} has not been charged. The next monthly fee comes on the 1st.",
     charge: "Charge this month: {{amount}}",
     done: "Month charged",
@@ -394,6 +411,8 @@ export const en: typeof pt = {
     paidBack: "Paid back {{amount}}",
   },
   statement: {
+    closed: "{{month}} closed with a balance of {{amount}}.",
+    sendClosed: "Send it to the group",
     share: "Send the statement",
     title: "Statement: {{month}}",
     before: "Kitty as the month began",
@@ -410,6 +429,7 @@ export const en: typeof pt = {
     delete: "Delete {{title}}",
   },
   expense: {
+    again: "Repeat a recent one",
     add: "Add expense",
     short: "Expense",
     added: "Expense added",

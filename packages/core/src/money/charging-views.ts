@@ -1,14 +1,18 @@
 import { hostOf } from "../attendance/list-views";
 import { markOf } from "../attendance/record";
 import type { Reader, Sight } from "../engine/query";
+import { foldText } from "../input";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { byName } from "../people/views";
+import { isDormant } from "../schedule/game";
 import { fineOf } from "./extras";
+import { newestFirst } from "./figures";
 import { periodAt } from "./ledger";
-import { unchargedAmong } from "./monthly";
+import { addMonths, unchargedAmong } from "./monthly";
 
 const RECENT_GAMES = 3;
+const USUAL_EXPENSES = 3;
 
 export const described = (db: Reader, person: Membership) => ({
   person,
@@ -65,6 +69,15 @@ export function monthOfferView({ db, now }: Sight, groupId: string, membershipId
   return uncharged ? { period, cents: group.monthlyFeeCents } : null;
 }
 
+/** The same, for the whole roster. */
+export function unchargedMonthView({ db, now }: Sight, groupId: string) {
+  const group = db.get("groups", groupId);
+  if (!group?.monthlyFeeCents || isDormant(db, groupId)) return null;
+  const period = periodAt(now, group.zone);
+  const people = unchargedAmong(db, groupId, period, roster(db, groupId)).sort(byName);
+  return people.length > 0 ? { period, cents: group.monthlyFeeCents, people } : null;
+}
+
 /** Whoever pays for this game, and whether they still have to. */
 export function nightFeesView({ db }: Sight, sessionId: string) {
   return db
@@ -74,4 +87,23 @@ export function nightFeesView({ db }: Sight, sessionId: string) {
       return person && (owed || state === "paid") ? { ...described(db, person), owed } : [];
     })
     .sort((a, b) => byName(a.person, b.person));
+}
+
+/** The latest of this month and the last, each once, without those that repeat by themselves. */
+export function usualExpensesView({ db, now }: Sight, groupId: string) {
+  const group = db.get("groups", groupId);
+  if (!group) return [];
+  const month = periodAt(now, group.zone);
+  const seen = new Set(
+    db.where("fixedExpenses", { groupId }).map((each) => foldText(each.description)),
+  );
+  const isNew = (name: string) => !seen.has(name) && !!seen.add(name);
+  return [month, addMonths(month, -1)]
+    .flatMap((period) => db.where("expenses", { groupId, period }))
+    .sort(newestFirst)
+    .filter(
+      ({ kind, deleted, description }) =>
+        kind === "typed" && !deleted && isNew(foldText(description)),
+    )
+    .slice(0, USUAL_EXPENSES);
 }

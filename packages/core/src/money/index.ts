@@ -1,5 +1,12 @@
 export * from "./card-views";
-export { chargeableView, missesView, monthOfferView, nightFeesView } from "./charging-views";
+export {
+  chargeableView,
+  missesView,
+  monthOfferView,
+  nightFeesView,
+  unchargedMonthView,
+  usualExpensesView,
+} from "./charging-views";
 export { DESCRIPTION_MAX, entryFields } from "./expenses";
 export { extraChargeIdOf, splitCents } from "./extras";
 export { centsOf, periodOf } from "./ledger";

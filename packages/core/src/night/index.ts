@@ -11,6 +11,7 @@ export type { RatedEntrant } from "./form";
 export { hasPlayedView, wentHomeView } from "./going-home";
 export { liveMatchView, scorelineView, teamsView } from "./live";
 export type { Goal, Lineup, LiveMatch, Scoreline, Side } from "./live";
+export { drawLoans } from "./loans";
 export { hostView } from "./people";
 export { advanceQueue } from "./queue";
 export { rivalMatchesView } from "./rivals";

@@ -68,11 +68,15 @@ export function GuestSheet({ groupId, sessionId, walkIn, onAdded, onClose }: Pro
     const theirs = { ...ids, membershipId: guest.id };
     const { hostId, keeper } = form.getValues();
     const inGoal = keeper || guest.position === "GK";
-    if (!(await mayAdd(inGoal)) || !act("answer", { ...theirs, going: true })) return;
+    if (!(await mayAdd(inGoal))) return;
+    // At the court they ask for no place, which could be refused by the time that there is a signal.
+    const taken = checkedIn
+      ? act("checkIn", { ...theirs, checkedIn })
+      : act("answer", { ...theirs, going: true });
+    if (!taken) return;
     if (hostId && hostId !== guest.hostId)
       act("setHost", { groupId, membershipId: guest.id, hostId });
     if (keeper) act("playInGoal", { ...theirs, inGoal: true });
-    if (checkedIn) act("checkIn", { ...theirs, checkedIn });
     added(nameOf(guest), inGoal);
   };
 

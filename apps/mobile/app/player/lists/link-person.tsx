@@ -5,7 +5,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { askToConfirm } from "@/component/dialog";
-import { SwitchRow } from "@/component/switch-row";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
@@ -49,15 +48,6 @@ export function LinkPerson({ groupId, membershipId }: { groupId: string; members
 
   return (
     <>
-      {person.kind === "nameOnly" && (
-        <SwitchRow
-          label={t("lists.add.keeper")}
-          value={person.position === "GK"}
-          onChange={(on) =>
-            act("setPosition", { groupId, membershipId, position: on ? "GK" : null })
-          }
-        />
-      )}
       <Button
         variant="outline"
         icon="link"

@@ -8,12 +8,14 @@ import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { AccountSheet } from "./account-sheet";
 import { Claims } from "./claims";
+import { ClosedMonth } from "./closed-month";
 import { Creditors, Debtors } from "./debtors";
 import { DoubtfulCash } from "./doubtful-cash";
 import { DuesCard } from "./dues-card";
 import { EntrySheet } from "./entry-sheet";
 import { ExportCsv } from "./export-csv";
 import { MonthBooks } from "./month-books";
+import { UnchargedMonth } from "./month-charge-offer";
 import { MonthPicker } from "./month-picker";
 import { NewChargeSheet } from "./new-charge-sheet";
 import { SettingsSheet } from "./settings-sheet";
@@ -44,7 +46,9 @@ export function AdminBooks({ dues, today }: { dues: Dues; today: string }) {
       />
       <DoubtfulCash groupId={groupId} />
       <Claims groupId={groupId} />
+      {!incomplete && <ClosedMonth group={group} today={today} />}
       <Debtors groupId={groupId} onOpen={openIn(periodOf(today))} />
+      {!incomplete && hasRank(me, "owner") && <UnchargedMonth groupId={groupId} />}
       {dues.openCents > 0 && <DuesCard dues={dues} title={t("money.yourDues")} />}
       <Creditors groupId={groupId} onOpen={openIn(periodOf(today))} />
       {!incomplete && (

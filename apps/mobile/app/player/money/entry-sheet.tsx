@@ -1,5 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { moneyText } from "@pelada/core";
+import type { Expense } from "@pelada/core";
+import { Suspense, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -12,6 +14,7 @@ import { act } from "@/data/ops";
 import { newId } from "@/services/ids";
 import { AmountField, DayField, DescriptionField } from "./entry-fields";
 import { entryForm } from "./forms";
+import { UsualExpenses } from "./usual-expenses";
 
 const fields = entryForm.extend({ monthly: z.boolean() });
 
@@ -46,6 +49,12 @@ export function EntrySheet({ kind, groupId, today, date, onSaved, onClose }: Pro
     onClose();
   });
 
+  function repeat({ description, amountCents }: Expense) {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue("description", description, options);
+    form.setValue("amountCents", moneyText(amountCents), options);
+  }
+
   return (
     <Sheet
       title={t(`money.${kind}.add`)}
@@ -53,6 +62,11 @@ export function EntrySheet({ kind, groupId, today, date, onSaved, onClose }: Pro
       onClose={onClose}
       footer={<Button title={t("common.save")} onPress={() => void save()} />}
     >
+      {kind === "expense" && (
+        <Suspense>
+          <UsualExpenses groupId={groupId} onPick={repeat} />
+        </Suspense>
+      )}
       <DescriptionField
         control={control}
         name="description"

@@ -1,5 +1,6 @@
 import { asSeen } from "@pelada/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
 import { renderApp, standInQuinta } from "@/testing/app";
 
 async function press(name) {
@@ -72,4 +73,26 @@ it("leaves the free plan when a purchase is cancelled", async () => {
 
   expect(await screen.findByText("Não há compra para restaurar.")).toBeOnTheScreen();
   expect(fc.db.get("users", fc.p(1).userId).proUntil).toBeNull();
+});
+
+it("charges a first month for everyone at once, repeats an expense, and offers its statement", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const fc = await standInQuinta({ players: 3 });
+  const rent = { description: "Quadra", amountCents: 15_050, date: "2027-04-29" };
+  await fc.p(1).do("addExpense", { expenseId: fc.backend.newId(), ...rent });
+  await renderApp(fc, fc.p(1), `/g/${fc.groupId}?tab=finance`);
+
+  await press("Lançar agora");
+  await press("Cobrar");
+  expect(await screen.findByText("A receber: R$ 180,00")).toBeOnTheScreen();
+
+  await press("Adicionar despesa");
+  await press(/^Quadra/);
+  await press("Salvar");
+  await waitFor(() =>
+    expect(fc.db.where("expenses", { period: "2027-05" })).toMatchObject([{ amountCents: 15_050 }]),
+  );
+
+  await press("Enviar as contas ao grupo");
+  expect(share.mock.calls[0][0].message).toMatch(/Abril de 2027.*29\/04 Quadra/s);
 });

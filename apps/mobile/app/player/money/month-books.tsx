@@ -1,14 +1,13 @@
-import { hasRank, monthSummaryView, statementView } from "@pelada/core";
+import { hasRank, monthSummaryView } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { SectionTitle } from "@/component/section-title";
-import { readView, useView } from "@/data/views";
-import { shareText } from "@/services/sharing";
+import { useView } from "@/data/views";
 import { Entries, FixedExpenses } from "./entries";
 import { Fines } from "./fines";
 import { Standings } from "./standings";
-import { statementText } from "./statement-text";
+import { shareStatement } from "./statement-text";
 import { MonthCard } from "./totals";
 
 type Props = {
@@ -25,8 +24,6 @@ export function MonthBooks({ group, me, period, onOpen, onAddIncome }: Props) {
   const groupId = group.id;
   const month = useView(monthSummaryView, groupId, period);
   const mayDelete = hasRank(me, "owner") && !group.archived;
-  const share = () =>
-    void shareText(statementText(group.name, period, readView(statementView, groupId, period)));
 
   return (
     <>
@@ -37,7 +34,7 @@ export function MonthBooks({ group, me, period, onOpen, onAddIncome }: Props) {
           color="going"
           icon="logo-whatsapp"
           title={t("money.statement.share")}
-          onPress={share}
+          onPress={() => shareStatement(group, period)}
         />
       </MonthCard>
       <Standings {...{ groupId, period, onOpen }} />

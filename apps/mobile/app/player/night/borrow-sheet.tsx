@@ -1,4 +1,6 @@
+import { drawLoans } from "@pelada/core";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/component/button";
 import { ListRow } from "@/component/list-row";
 import { Sheet } from "@/component/sheet";
@@ -14,6 +16,11 @@ export function BorrowSheet({ match, shirt, playersPerTeam }: Props) {
   const [side, other] = home.shirt === shirt ? [home, away] : [away, home];
   const close = () => match.court.change({ sheet: null });
   const playsFor = ({ people }: typeof side, id: string) => people.some((each) => each.id === id);
+  const full = side.people.length >= playersPerTeam;
+  function byLot() {
+    match.borrow(drawLoans(match, side, playersPerTeam, Math.random), shirt, true);
+    close();
+  }
 
   return (
     <Sheet
@@ -21,13 +28,24 @@ export function BorrowSheet({ match, shirt, playersPerTeam }: Props) {
       title={t("night.live.borrowFor", { team: teamName(shirt) })}
       subtitle={t("night.live.borrowHint")}
       onClose={close}
-      footer={<Button title={t("common.done")} onPress={close} />}
+      footer={
+        <View className="flex-row gap-2">
+          <Button
+            className="grow"
+            variant="outline"
+            icon="shuffle"
+            title={t("night.live.borrowByLot")}
+            disabled={full}
+            onPress={byLot}
+          />
+          <Button className="grow" title={t("common.done")} onPress={close} />
+        </View>
+      }
     >
       {/* The team that just left comes first: it has the longest wait. */}
       {[...match.waiting].reverse().flatMap((team) =>
         team.people.map((person) => {
           const borrowed = playsFor(side, person.id);
-          const full = side.people.length >= playersPerTeam;
           return (
             <ListRow
               key={person.id}
@@ -35,7 +53,7 @@ export function BorrowSheet({ match, shirt, playersPerTeam }: Props) {
               subtitle={teamName(team.shirt)}
               checked={borrowed}
               disabled={!borrowed && (full || playsFor(other, person.id))}
-              onPress={() => match.borrow(person.id, shirt, !borrowed)}
+              onPress={() => match.borrow([person.id], shirt, !borrowed)}
             />
           );
         }),

@@ -52,10 +52,13 @@ export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number)
     /** It is short of players, or has borrowed one, and somebody is waiting. */
     mayBorrow: ({ people }: Side) =>
       lenders.some(({ id }) => people.length < playersPerTeam || people.some((on) => on.id === id)),
-    borrow: (membershipId: string, shirt: number, borrowed: boolean) => {
-      const { [membershipId]: _, ...others } = court.loans;
-      if (clock) act("borrowPlayer", { ...aim, membershipId, shirt, borrowed });
-      else court.change({ loans: borrowed ? { ...others, [membershipId]: shirt } : others });
+    borrow: (membershipIds: string[], shirt: number, borrowed: boolean) => {
+      const others = Object.entries(court.loans).filter(([id]) => !membershipIds.includes(id));
+      const lent = borrowed ? membershipIds.map((id) => [id, shirt] as const) : [];
+      if (!clock) court.change({ loans: Object.fromEntries([...others, ...lent]) });
+      else
+        for (const membershipId of membershipIds)
+          act("borrowPlayer", { ...aim, membershipId, shirt, borrowed });
     },
     /** Kicks off, if nobody had. Gives the goal's id, or null if it was refused. */
     score: (membershipId: string, shirt: number, own: boolean) => {

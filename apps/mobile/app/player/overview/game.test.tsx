@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
+import { syncNow } from "@/data/ops";
 import { renderApp, standInQuinta } from "@/testing/app";
 import { setOnline } from "@/testing/device";
 
@@ -33,11 +34,9 @@ test("with no signal, an admin is asked about an early check-in, and can undo it
 test("a reminder goes to WhatsApp too when one of the silent has no account", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   const fc = await standInQuinta({ players: 3 });
-  await fc
-    .p(1)
-    .do("addNameOnlyMembers", {
-      people: [{ id: fc.backend.newId(), name: "Zeca", keeper: false }],
-    });
+  await fc.p(1).do("addNameOnlyMembers", {
+    people: [{ id: fc.backend.newId(), name: "Zeca", keeper: false }],
+  });
   await fc.at("11/05 09:00");
   await renderApp(fc, fc.p(1), pathOf(fc));
   fireEvent.press(await screen.findByRole("button", { name: "Lembrar" }));
@@ -77,4 +76,27 @@ test("unticking someone who has played keeps their fee, which the summary collec
   await screen.findByText("Diárias a receber");
   await press(/^P06 pagou/);
   expect(await screen.findByRole("button", { name: "P06, Pago" })).toBeOnTheScreen();
+});
+
+test("a returning guest, let in with no signal, is not refused because the game was called off", async () => {
+  const fc = await standInQuinta({ players: 3 });
+  const guestId = fc.backend.newId();
+  await fc.at("06/05 20:00");
+  const [{ id: sessionId }] = fc.db.where("sessions", { date: "2027-05-06" });
+  await fc.p(1).do("addGuest", { sessionId, guestId, name: "Zeca", checkedIn: true });
+  await fc.at("13/05 19:55");
+  await renderApp(fc, fc.p(1), `${pathOf(fc)}/check-in`);
+  fireEvent.press(await screen.findByRole("button", { name: "Adicionar convidado" }));
+  const zeca = await screen.findByRole("button", { name: /Zeca/ });
+  await act(async () => setOnline(false));
+  await act(async () => fireEvent.press(zeca));
+  await fc.p(2).do("cancelGame");
+  await act(async () => setOnline(true));
+
+  const theirs = { sessionId: fc.sessionId, membershipId: guestId };
+  await waitFor(() =>
+    expect(fc.db.where("attendances", theirs)).toMatchObject([{ checkedIn: true }]),
+  );
+  await act(syncNow);
+  expect(screen.queryByRole("button", { name: /não aceito/ })).toBeNull();
 });

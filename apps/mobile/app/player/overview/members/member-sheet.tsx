@@ -94,6 +94,13 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
           onChange={(on) => act("setRole", { ...who, role: on ? "coadmin" : "player" })}
         />
       )}
+      {admin && person.kind === "nameOnly" && (
+        <SwitchRow
+          label={t("lists.add.keeper")}
+          value={person.position === "GK"}
+          onChange={(on) => act("setPosition", { ...who, position: on ? "GK" : null })}
+        />
+      )}
       {(isAdmin(me) || person.id === me.id) && <AttendanceRecord {...who} />}
       <Button
         variant="outline"
