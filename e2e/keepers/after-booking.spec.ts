@@ -47,8 +47,11 @@ test("a keeper blocks a date, and sets typed hours and a term", async ({ quinta,
 
   await tab(page, "Perfil").click();
   await button(page, "Editar preço e horários").click();
+  await button(page, /^Quando você joga/).click();
   await checkbox(page, "Sex").click();
   await field(page, "Até").fill("25h");
+  await button(page, /^Quando você joga/).click();
+  await button(page, /^Suas condições/).click();
   await radio(page, "50%").click();
   await button(page, "Salvar").click();
   await expect(page.getByText("Use 18h ou 18:30.")).toBeVisible();

@@ -30,6 +30,11 @@ test("a keeper bargains, becomes a regular, and keeps a client of their own", as
   await tap(fc.p(1), "acceptCounterOffer", weeklyId);
   await button(page, /R\$ 55,50 por jogo/).click();
   await look("keepers/weekly", shown(page, "Abra um jogo para pular"));
+  await button(page, "Mudar o preço").click();
+  await field(page, "Novo preço por jogo").fill("60");
+  await look("keepers/weekly-price", button(page, "Enviar proposta"));
+  await button(page, "Enviar proposta").click();
+  await shown(page, /Você propôs R\$ 60,00/).waitFor();
   await button(page, "Voltar").click();
 
   await tab(page, "Agenda").click();
@@ -38,12 +43,14 @@ test("a keeper bargains, becomes a regular, and keeps a client of their own", as
   await field(page, "Cliente").fill("Veteranos da Vila Leopoldina Futebol e Resenha");
   await field(page, "Início").fill("21h");
   await toggle(page, "Toda semana").click();
-  await look("clients/new-client-sheet", button(page, "Salvar"));
+  await look("clients/client-sheet", button(page, "Salvar"));
   await button(page, "Salvar").click();
+  await tab(page, "Convites").click();
+  await look("invites/invitations with a client who owes", button(page, /^Cobrar Veteranos/));
   await tab(page, "Ganhos").click();
   await button(page, /^Veteranos.*A receber/).click();
-  await look("clients/client-game-sheet", button(page, "Enviar cobrança Pix"));
-  await button(page, "Recebi").click();
+  await look("clients/client-game-sheet", button(page, "Editar"));
+  await button(page, /^Recebi de/).click();
   await look("earnings/earnings with a client", shown(page, "Total do mês"));
   await tab(page, "Perfil").click();
   await look("profile/profile of a newcomer", shown(page, "Novo no Pelada"));

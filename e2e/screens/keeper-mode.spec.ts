@@ -11,6 +11,9 @@ test("a keeper who is just starting", async ({ quinta, open }) => {
   await button(page, "Criar perfil de goleiro").click();
   await button(page, "Salvar").click();
   await look("profile/edit-profile with errors", shown(page, "Digite um valor como 45,90"));
+  for (const fold of [/^Sobre você/, /^Suas condições/, /^Quando você joga/])
+    await button(page, fold).click();
+  await look("profile/edit-profile unfolded", button(page, "Outro horário"));
   await page.getByRole("textbox", { name: "Preço por jogo" }).fill("50");
   await page.getByRole("textbox", { name: "Chave Pix" }).fill("dida@example.com");
   await button(page, "Salvar").click();
@@ -29,7 +32,7 @@ test("a busy keeper, whose phone is in another zone", async ({ quinta, open }) =
   await button(page, "Abrir Modo goleiro").click();
   await look("invites/invitations", shown(page, "Horário de Brasília"));
 
-  await button(page, /Confirmar o Pix/).click();
+  await button(page, /Pagamento informado/).click();
   await look("keepers/invite for its keeper", button(page, "Não recebi"));
   await button(page, "Recebi").click();
   await button(page, "Responder").click();

@@ -1,4 +1,4 @@
-import { keeperDuties } from "@pelada/core";
+import { keeperDuties, weeklyDuties } from "@pelada/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
@@ -15,13 +15,18 @@ const Tab = createBottomTabNavigator();
 export function KeeperTabs() {
   const { t } = useTranslation();
   const { waiting, toDo } = useView(keeperDuties);
+  const weekly = useView(weeklyDuties, "keeper");
   const unread = useUnreadInInvites("keeper");
   return (
     <Tab.Navigator {...TAB_BAR}>
       <Tab.Screen
         name="invitations"
         component={InvitationsScreen}
-        options={tab(t("keeperMode.invites.title"), "mail", waiting.length + toDo.length + unread)}
+        options={tab(
+          t("keeperMode.invites.title"),
+          "mail",
+          waiting.length + toDo.length + weekly + unread,
+        )}
       />
       <Tab.Screen
         name="board"

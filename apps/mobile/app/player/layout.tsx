@@ -1,4 +1,4 @@
-import { keeperDuties } from "@pelada/core";
+import { keeperDuties, weeklyDuties } from "@pelada/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { tab, TAB_BAR } from "@/component/tab-bar";
@@ -16,6 +16,7 @@ export function PlayerTabs() {
   const { t } = useTranslation();
   const unread = useUnreadNotices();
   const inInvites = useUnreadInInvites("group") + useUnreadInInvites("keeper");
+  const weekly = useView(weeklyDuties, "group");
   const { waiting } = useView(keeperDuties);
   return (
     <Tab.Navigator {...TAB_BAR}>
@@ -27,7 +28,7 @@ export function PlayerTabs() {
       <Tab.Screen
         name="keepers"
         component={KeepersScreen}
-        options={tab(t("common.tabs.keepers"), "hand-left", inInvites + waiting.length)}
+        options={tab(t("common.tabs.keepers"), "hand-left", inInvites + waiting.length + weekly)}
       />
       <Tab.Screen
         name="notices"

@@ -20,6 +20,10 @@ const details = (invites: readonly Invite[], now: number) =>
 const unsettled = ({ db, userId, now }: Sight) =>
   details(db.where("invites", { keeperId: userId, closed: false }), now);
 
+/** A month is chased as a whole, from its weekly booking. */
+export const canChase = ({ actions, invite }: InviteDetail) =>
+  actions.includes("chaseKeeperPayment") && !invite.monthly;
+
 const isWaiting = ({ next }: InviteDetail) => next === "acceptInvite" || next === "acceptChange";
 
 export function ownKeeperProfile({ db, userId }: Sight): KeeperProfile | null {
@@ -33,7 +37,7 @@ export function keeperToday(sight: Sight): string {
 /** Soonest first: the invites that wait for an answer, and those that need something else. */
 export function keeperDuties(sight: Sight) {
   const duties = unsettled(sight)
-    .filter(({ next }) => isDuty(next))
+    .filter((each) => isDuty(each.next) || canChase(each))
     // A change to every week is asked about once, at the first.
     .filter(
       ({ invite }) =>
@@ -51,7 +55,9 @@ export function answeredInvites({ db, userId, now }: Sight): InviteDetail[] {
     .filter(({ id, weeklyId, startsAt }) => weeklyId === null || weeklyId === id || startsAt < now)
     .sort((a, b) => b.sentAt - a.sentAt)
     .slice(0, PAST_SHOWN);
-  return details(latest, now).filter((each) => !isDuty(each.next) && !isRoutine(each));
+  return details(latest, now).filter(
+    (each) => !isDuty(each.next) && !canChase(each) && !isRoutine(each),
+  );
 }
 
 export function groupsBlocked({ db, userId, now }: Sight): InviteDetail[] {

@@ -42,6 +42,10 @@ export const lastTimeOf = ({ history }: Invite, event: InviteEvent) =>
 
 export const contestableUntil = (invite: Invite) => (invite.endedAt ?? 0) + CONTESTABLE_FOR;
 
+/** A weekly booking's price can fall while a Pix of the old one is on its way. */
+export const highestPrice = ({ priceCents, history }: Invite) =>
+  Math.max(priceCents, ...history.map(({ event, cents }) => (event === "repriced" && cents) || 0));
+
 export const dueCents = (invite: Invite) => Math.max(invite.owedCents - invite.paidCents, 0);
 
 export const refundCents = (invite: Invite) => Math.max(invite.paidCents - invite.owedCents, 0);

@@ -1,5 +1,6 @@
 import type { Sight } from "../engine/query";
 import { WEEK } from "../engine/time";
+import { foldText } from "../input";
 import { addDays } from "../schedule/local-time";
 import type { OutsideMark } from "./outside";
 import { hasWeek, periodOfWeek } from "./outside-rows";
@@ -85,3 +86,30 @@ export const outsideUnpaid = (sight: Sight) =>
   );
 
 export const outsidePaid = (sight: Sight) => gamesOf(sight, ({ paid }) => paid);
+
+/** What each client owes for games that are over, so that one Pix asks for all of it. */
+export function outsideDebts(sight: Sight) {
+  const debts = new Map<string, { client: string; games: OutsideGame[]; cents: number }>();
+  for (const game of outsideUnpaid(sight)) {
+    const { client, priceCents } = game.booking;
+    const { games = [], cents = 0 } = debts.get(foldText(client)) ?? {};
+    debts.set(foldText(client), { client, games: [...games, game], cents: cents + priceCents });
+  }
+  return [...debts.values()];
+}
+
+export type OutsideDebt = ReturnType<typeof outsideDebts>[number];
+
+const CLIENTS_OFFERED = 6;
+
+/** Each client's latest game, latest first, for those who are not on every week already. */
+export function recentClients({ db, userId }: Sight): OutsideBooking[] {
+  const oldestFirst = [...db.where("outsideBookings", { keeperId: userId })].sort(
+    (a, b) => a.startsAt - b.startsAt,
+  );
+  const latest = new Map(oldestFirst.map((each) => [foldText(each.client), each]));
+  return [...latest.values()]
+    .filter(({ weeks }) => weeks !== null)
+    .sort((a, b) => b.startsAt - a.startsAt)
+    .slice(0, CLIENTS_OFFERED);
+}

@@ -3,7 +3,7 @@ import { quinta } from "../testing";
 import { OWN_CLIENT, withKeepers } from "../testing/hiring";
 import { searchKeepers } from "../testing/search-in-memory";
 import { keeperEarnings, keeperToReceive } from "./keeper-views";
-import { outsideAgenda } from "./outside-views";
+import { outsideAgenda, outsideDebts } from "./outside-views";
 
 async function keeper() {
   const fc = await quinta({ players: 1 });
@@ -88,4 +88,25 @@ it("is the keeper's alone, and goes with their account", async () => {
   );
   await fc.backend.service.eraseAccount(fc.k1.userId);
   expect(fc.db.where("outsideBookings", {})).toEqual([]);
+});
+
+it("changes a client's time and price from one week on, or for that week alone", async () => {
+  const fc = await keeper();
+  await fc.add();
+  await fc.mark(3, "skipped");
+  const edit = (week, date, own) =>
+    fc.k1.try("editOutsideBooking", {
+      ...{ ...OWN_CLIENT, bookingId: fc.bookingId, newId: fc.backend.newId(), week, date },
+      ...own,
+    });
+  const later = { startTime: "22:00", priceCents: 8000 };
+  expect(await edit(1, "2027-05-14", { weekly: false })).toBeNull();
+  expect(await edit(2, "2027-05-20", later)).toBeNull();
+  expect(await edit(2, "2027-05-20", later)).toBe("client_game_changed");
+  expect([0, 1, 2].map(fc.isFound)).toEqual([false, true, true]);
+
+  await fc.at("04/06 09:00");
+  const [debt, another] = outsideDebts(fc.sight());
+  expect([debt.cents, another]).toEqual([30_000, undefined]);
+  expect(debt.games.map(({ date }) => date.slice(5))).toEqual(["05-06", "05-14", "05-20", "06-03"]);
 });

@@ -16,6 +16,7 @@ import { MAX_PRICE_CENTS } from "./profile";
 declare module "../engine/refusal" {
   interface Refusals {
     too_many_clients: true;
+    client_game_changed: true;
   }
 }
 
@@ -85,23 +86,25 @@ function takeTheTime(ctx: Context, booking: OutsideBooking): void {
   );
 }
 
+type Fields = Omit<z.output<typeof outsideFields>, "weekly"> &
+  Pick<OutsideBooking, "id" | "weeks" | "skipped">;
+
+function enter(ctx: Context<string>, fields: Fields): void {
+  const { id: keeperId, state } = ctx.need("keeperProfiles", ctx.userId);
+  if (ctx.where("outsideBookings", { keeperId, closed: false }).length >= MAX_OPEN)
+    refuse("too_many_clients");
+  const startsAt = instantOf(fields.date, fields.startTime, zoneOfState(state));
+  const endsAt = startsAt + fields.durationMin * MINUTE;
+  const booking = { ...fields, keeperId, startsAt, endsAt, paid: [], closed: false };
+  takeTheTime(ctx, ctx.insert("outsideBookings", booking));
+}
+
 export const addOutsideBooking = command({
   kind: "request",
   input: outsideFields.extend({ bookingId: newRowId }),
   reads,
-  run(ctx, { bookingId: id, weekly, ...fields }) {
-    const { id: keeperId, state } = ctx.need("keeperProfiles", ctx.userId);
-    if (ctx.where("outsideBookings", { keeperId, closed: false }).length >= MAX_OPEN)
-      refuse("too_many_clients");
-    const startsAt = instantOf(fields.date, fields.startTime, zoneOfState(state));
-    const times = {
-      startsAt,
-      endsAt: startsAt + fields.durationMin * MINUTE,
-      weeks: weekly ? null : 1,
-    };
-    const booking = { id, keeperId, ...fields, ...times, skipped: [], paid: [], closed: false };
-    takeTheTime(ctx, ctx.insert("outsideBookings", booking));
-  },
+  run: (ctx, { bookingId: id, weekly, ...fields }) =>
+    enter(ctx, { ...fields, id, weeks: weekly ? null : 1, skipped: [] }),
 });
 
 function own(ctx: Context<string>, bookingId: string): OutsideBooking {
@@ -135,21 +138,45 @@ export const markOutsideGame = command({
 });
 
 /** Takes away this game and those after it, but for any that were paid. */
+function endFrom(ctx: Context, booking: OutsideBooking, from: number): void {
+  needWithinYear(booking, from, ctx.now);
+  const weeks = Math.max(from, ...booking.paid.map((each) => each + 1));
+  const skipped = Array.from({ length: weeks }, (_, each) => each).filter(
+    (each) => booking.skipped.includes(each) || (each >= from && !booking.paid.includes(each)),
+  );
+  if (weeks === 0) ctx.remove("outsideBookings", booking.id);
+  else ctx.update("outsideBookings", booking.id, { weeks, skipped });
+}
+
 export const endOutsideBooking = command({
   kind: "request",
   input: z.object({ bookingId: rowId, week }),
   reads,
   run(ctx, input) {
     const booking = own(ctx, input.bookingId);
-    if (!hasWeek(booking, input.week)) return;
-    needWithinYear(booking, input.week, ctx.now);
-    const weeks = Math.max(input.week, ...booking.paid.map((each) => each + 1));
-    const skipped = Array.from({ length: weeks }, (_, each) => each).filter(
-      (each) =>
-        booking.skipped.includes(each) || (each >= input.week && !booking.paid.includes(each)),
-    );
-    if (weeks === 0) ctx.remove("outsideBookings", booking.id);
-    else ctx.update("outsideBookings", booking.id, { weeks, skipped });
+    if (hasWeek(booking, input.week)) endFrom(ctx, booking, input.week);
+  },
+});
+
+/**
+ * Changes one game or, if `weekly`, that one and those after it. They become a booking of their
+ * own, so that what was played or paid keeps its time and price.
+ */
+export const editOutsideBooking = command({
+  kind: "request",
+  input: outsideFields.extend({ bookingId: rowId, week, newId: newRowId }),
+  reads,
+  run(ctx, { bookingId, week: from, newId: id, weekly, ...fields }) {
+    const before = own(ctx, bookingId);
+    const marked = [...before.paid, ...before.skipped];
+    if (!hasWeek(before, from) || marked.includes(from)) refuse("client_game_changed");
+    needWithinYear(before, from, ctx.now);
+    const isSingle = before.weeks === 1;
+    if (weekly || isSingle) endFrom(ctx, before, from);
+    else ctx.update("outsideBookings", bookingId, { skipped: [...before.skipped, from] });
+    const left = before.weeks === null || isSingle ? null : before.weeks - from;
+    const skipped = marked.filter((each) => weekly && each > from).map((each) => each - from);
+    enter(ctx, { ...fields, id, weeks: weekly ? left : 1, skipped });
   },
 });
 

@@ -218,3 +218,12 @@ it("asks only for the Pix once a keeper has been checked in, which completes the
   await fc.tap(fc.p(1), "claimKeeperPayment", fc.id);
   expect(await fc.seenBy(fc.p(1), fc.id)).toMatchObject({ state: "claimed", next: "rateKeeper" });
 });
+
+it("puts an overdue payment before the keeper until it is chased", async () => {
+  const fc = await booked();
+  await fc.at("15/05 10:00");
+  expect(keeperDuties(fc.k1Sight()).toDo).toMatchObject([{ state: "overdue" }]);
+  await fc.tap(fc.k1, "chaseKeeperPayment", fc.id);
+  expect(keeperDuties(fc.k1Sight()).toDo).toEqual([]);
+  expect(answeredInvites(fc.k1Sight())).toMatchObject([{ state: "overdue" }]);
+});

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { cents } from "../engine/fields";
-import { dueCents, happen } from "./lifecycle";
+import { dueCents, happen, highestPrice } from "./lifecycle";
 import type { Invite } from "./rows";
 
 /** Money that changed hands, and how much its sender knew to have gone that way before. */
@@ -18,7 +18,7 @@ function unrecorded(invite: Invite, transfer: Transfer, recorded: number, most: 
 
 /** What is owed can fall between the transfer and its record. The excess becomes a refund due. */
 function toKeeper(invite: Invite, transfer: Transfer): number {
-  const most = invite.keeperName === null ? 0 : invite.priceCents - invite.paidCents;
+  const most = invite.keeperName === null ? 0 : highestPrice(invite) - invite.paidCents;
   return unrecorded(invite, transfer, receivedCents(invite), most);
 }
 

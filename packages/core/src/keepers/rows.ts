@@ -48,6 +48,7 @@ export type InviteEvent =
   | "countered"
   | "counterAccepted"
   | "bookedWeekly"
+  | "repriced"
   | "changed"
   | "acceptedChange"
   | "contested"

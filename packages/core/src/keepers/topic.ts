@@ -6,6 +6,7 @@ import { cancellingCostsFees } from "./game-fees";
 import {
   addOutsideBooking,
   closeOutsideBookings,
+  editOutsideBooking,
   endOutsideBooking,
   markOutsideGame,
 } from "./outside";
@@ -32,6 +33,7 @@ import {
   weekliesFollowOffers,
 } from "./weekly";
 import * as weekly from "./weekly-commands";
+import { answerWeeklyPrice, proposeWeeklyPrice } from "./weekly-price";
 import { weeklyBookings } from "./weekly-rows";
 import { hideWhatsApp, shareWhatsApp } from "./whatsapp";
 
@@ -53,7 +55,10 @@ export const keepers = {
     ...booking,
     ...payment,
     ...weekly,
+    proposeWeeklyPrice,
+    answerWeeklyPrice,
     addOutsideBooking,
+    editOutsideBooking,
     markOutsideGame,
     endOutsideBooking,
     shareWhatsApp,

@@ -1,10 +1,8 @@
 import { z } from "zod";
 import { command } from "../engine/command";
-import type { Context } from "../engine/context";
 import { cents, rowId } from "../engine/fields";
 import { byId } from "../engine/query";
 import { refuse } from "../engine/refusal";
-import { ofGroup } from "../people/access";
 import { gamesAhead } from "../schedule/cancel";
 import { gameCommand } from "../schedule/game";
 import { allows, isRecord, isTheirs } from "./actions";
@@ -14,8 +12,8 @@ import { PAYING, PAYING_STEPS, transferFields } from "./paying";
 import { MAX_PRICE_CENTS } from "./profile";
 import { saveInvite, tell } from "./save";
 import { invitesOf, MAX_OPEN_INVITES, newInvite } from "./sending";
-import { sideOf } from "./side";
 import { endWeekly, freeSlot } from "./weekly";
+import { enterWeekly, ofWeekly, weeklyReads } from "./weekly-access";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -71,23 +69,13 @@ export const offerWeeklyBooking = gameCommand(
   },
 );
 
-const ofWeekly = z.object({ groupId: rowId, weeklyId: rowId });
-type OfWeekly = z.output<typeof ofWeekly>;
-
-const reads = ({ weeklyId }: OfWeekly) => [byId("weeklyBookings", weeklyId)];
-
-function enter(ctx: Context<string>, { groupId, weeklyId }: OfWeekly) {
-  const weekly = ofGroup(ctx.get("weeklyBookings", weeklyId), groupId);
-  return { weekly, side: sideOf(ctx, weekly, ctx.userId) ?? refuse("not_found") };
-}
-
 export const endWeeklyBooking = command({
   kind: "request",
   input: ofWeekly,
   serverOnly: true,
-  reads,
+  reads: weeklyReads,
   run(ctx, input) {
-    const { weekly } = enter(ctx, input);
+    const { weekly } = enterWeekly(ctx, input);
     if (weekly.active) endWeekly(ctx, weekly);
   },
 });
@@ -103,12 +91,12 @@ export const settleKeeperMonth = command({
       .max(31),
   }),
   reads: (input) => [
-    ...reads(input),
+    ...weeklyReads(input),
     ...input.games.map(({ inviteId }) => byId("invites", inviteId)),
   ],
   run(ctx, input) {
     const { step, games } = input;
-    const { weekly, side } = enter(ctx, input);
+    const { weekly, side } = enterWeekly(ctx, input);
     if (!isTheirs(step, side)) refuse("not_allowed");
     const taken = games.flatMap((game) => {
       const stored = ctx.need("invites", game.inviteId);

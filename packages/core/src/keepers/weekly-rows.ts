@@ -1,6 +1,6 @@
 import { toBothSides } from "../engine/table";
 import type { Table } from "../engine/table";
-import type { Engagement, KeeperSlot } from "./rows";
+import type { Engagement, InviteSide, KeeperSlot } from "./rows";
 
 /** What all the games of a weekly booking are like. 0 is Sunday. */
 export type WeeklyEngagement = Omit<Engagement, "date"> & { weekday: number };
@@ -16,6 +16,8 @@ export interface WeeklyBooking {
   fromOrdinal: number;
   agreed: WeeklyEngagement;
   priceCents: number;
+  /** Another price, which waits for the other side. */
+  proposal: { cents: number; by: InviteSide } | null;
   lateCancelPercent: number;
   payBefore: boolean;
   monthly: boolean;

@@ -73,14 +73,18 @@ export function weeklyDetail({ db, userId, now }: Sight, weeklyId: string) {
       ),
     }),
   );
-  const waitsForMe = ({ state, due }: KeeperMonth) =>
-    side === "keeper" ? state === "claimed" : due && state !== "claimed";
+  const waitsForMe = ({ state, due, steps }: KeeperMonth) =>
+    side === "keeper"
+      ? state === "claimed" || steps.some(({ step }) => step === "chaseKeeperPayment")
+      : due && state !== "claimed";
   return {
     weekly,
     offer: detailOf(offer, side, now),
     games: weeks.map((invite) => detailOf(invite, side, now)),
     months,
     toDo: months.find(waitsForMe) ?? null,
+    /** The price that the other side proposes. */
+    askedCents: weekly.proposal && weekly.proposal.by !== side ? weekly.proposal.cents : null,
   };
 }
 
@@ -95,6 +99,10 @@ export function weeklyBookingsOf(sight: Sight, side: InviteSide): WeeklyDetail[]
       ({ weekly, offer, games }) => offer.side === side && (weekly.active || games.length > 0),
     );
 }
+
+/** How many of the user's weekly bookings wait for them, over a payment or a price. */
+export const weeklyDuties = (sight: Sight, side: InviteSide) =>
+  weeklyBookingsOf(sight, side).filter(({ toDo, askedCents }) => toDo ?? askedCents).length;
 
 /** Whether this game has a weekly day behind it, for which the keeper is not yet the regular one. */
 export function canOfferWeekly({ db }: Sight, sessionId: string, keeperId: string): boolean {

@@ -213,3 +213,34 @@ it("keeps a month's Pix that was marked with no signal, whatever became of its g
   expect((await phone.sync()).failed).toEqual([]);
   expect(fc.may(fc.k1)).toMatchObject({ state: "claimed", cents: 8000 });
 });
+
+it("changes the price once the other side agrees, for the games not played or paid", async () => {
+  const fc = await regular();
+  const { weeklyId } = fc;
+  await fc.tap(fc.k1, "confirmKeeperPayment", fc.weeks()[1].id);
+  await fc.at("14/05 09:00");
+  const answer = (who, cents) => who.try("answerWeeklyPrice", { weeklyId, cents, accept: true });
+  await fc.k1.do("proposeWeeklyPrice", { weeklyId, cents: 5000 });
+  expect(await answer(fc.k1, 5000)).toBe("not_allowed");
+  await fc.k1.do("proposeWeeklyPrice", { weeklyId, cents: 5500 });
+  expect(await answer(fc.owner, 5000)).toBe("keeper_amount_changed");
+  expect(fc.weeks().at(-1).priceCents).toBe(4000);
+
+  expect([await answer(fc.owner, 5500), await answer(fc.p(2), 5500)]).toEqual([null, null]);
+  await fc.at("21/05 09:00");
+  const owed = fc.weeks().map(({ owedCents }) => owedCents);
+  expect(owed).toEqual([4000, 4000, ...Array(8).fill(5500)]);
+  expect(fc.notices("keeper_price_agreed")).toMatchObject([{ userId: fc.k1.userId }]);
+});
+
+it("keeps the whole of a Pix that was sent at the old price", async () => {
+  const fc = await regular();
+  const phone = await fc.owner.phone();
+  phone.tap("settleKeeperMonth", fc.may(fc.owner).steps[0]);
+  const lower = { weeklyId: fc.weeklyId, cents: 3000 };
+  await fc.p(2).do("proposeWeeklyPrice", lower);
+  await fc.k1.do("answerWeeklyPrice", { ...lower, accept: true });
+  await phone.sync();
+  await fc.settle(fc.k1, "confirmKeeperPayment");
+  expect(fc.weeks()[0]).toMatchObject({ paidCents: 4000, payment: "refundDue" });
+});

@@ -98,7 +98,7 @@ export function endWeekly(
   weekly: WeeklyBooking,
   { keepingGames = false } = {},
 ): void {
-  ctx.update("weeklyBookings", weekly.id, { active: false });
+  ctx.update("weeklyBookings", weekly.id, { active: false, proposal: null });
   const calledOff = (keepingGames ? [] : openWeeks(ctx, weekly.id))
     .map((stored) => asOf(stored, ctx.now))
     .filter(
@@ -118,6 +118,7 @@ function begin(ctx: Context, offer: Invite): void {
     ...{ id, groupId, keeperId, seriesId, slot, priceCents, lateCancelPercent, payBefore, monthly },
     fromOrdinal: ordinal ?? 0,
     agreed: weeklyEngagementOf(offer),
+    proposal: null,
     active: true,
   });
   for (const game of gamesAhead(ctx, groupId, ctx.now)) bookWeek(ctx, weekly, game);

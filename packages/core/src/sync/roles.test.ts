@@ -21,6 +21,7 @@ const WHO_MAY = {
     takeAdvance payBack addCharges chargeFine cancelCharges stopRepeating addIncome
     favourKeeper inviteKeepers cancelInvite completeBooking reportNoShow claimKeeperPayment
     offerWeeklyBooking endWeeklyBooking settleKeeperMonth acceptCounterOffer upholdNoShow shareWhatsApp
+    proposeWeeklyPrice answerWeeklyPrice
     hideWhatsApp takeBackKeeperClaim concedeDispute confirmKeeperRefund rateKeeper blockOtherSide unblockOtherSide
     openCall closeCall acceptOffer declineOffer
     confirmDraw startMatch setMatchClock setAddedTime recordGoal recordAssist undoEvent
@@ -36,7 +37,7 @@ const WHO_MAY = {
   bearer: `takeCall offerOnCall askKeeper`,
   /** These act on the sender's own account, and on nobody else's rows. */
   anyone: `saveProfile editProfile createGroup joinGroup grantPro saveKeeperProfile editKeeperProfile
-    setKeeperPage withdrawOffer addOutsideBooking markOutsideGame endOutsideBooking
+    setKeeperPage withdrawOffer addOutsideBooking editOutsideBooking markOutsideGame endOutsideBooking
     seeNotices muteReminder setUrgentByContact setRemindersByMail setCalendarKey`,
 };
 

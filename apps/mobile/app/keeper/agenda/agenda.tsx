@@ -1,8 +1,7 @@
 import { keeperAgenda, keeperToday, outsideAgenda, ownKeeperProfile } from "@pelada/core";
-import type { KeeperProfile, OutsideGame } from "@pelada/core";
+import type { KeeperProfile } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { CalendarLegend, MonthCalendar } from "@/component/month-calendar";
 import type { DayMark } from "@/component/month-calendar";
@@ -10,10 +9,8 @@ import { SectionTitle } from "@/component/section-title";
 import { SwitchRow } from "@/component/switch-row";
 import { useView } from "@/data/views";
 import { longDate } from "@/locales/dates";
-import { BookingList } from "@/app/shared/keepers/booking-list";
-import { ClientGameSheet } from "../clients/client-game-sheet";
-import { ClientGames } from "../clients/client-games";
-import { NewClientSheet } from "../clients/new-client-sheet";
+import { AddClient } from "../clients/add-client";
+import { byStart, GameList } from "../clients/game-list";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
@@ -28,19 +25,20 @@ export function AgendaScreen() {
   );
 }
 
-function Agenda({ profile: { blockedDates, priceCents } }: { profile: KeeperProfile }) {
+function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
   const { t } = useTranslation();
   const today = useView(keeperToday);
-  const [day, setDay] = useState(today);
-  const [month, setMonth] = useState(today.slice(0, 7));
+  // The app may stay open for days, so until another is chosen the day is whichever today is.
+  const [chosen, setDay] = useState<string | null>(null);
+  const day = chosen ?? today;
+  const [turnedTo, setMonth] = useState<string | null>(null);
+  const month = turnedTo ?? day.slice(0, 7);
   const inMonth = useView(keeperAgenda, month);
   const onDay = useView(keeperAgenda, day.slice(0, 7)).filter(({ invite }) => invite.date === day);
   const ahead = useView(keeperAgenda).filter(({ invite }) => invite.date !== day);
   const ownInMonth = useView(outsideAgenda, month).filter(({ mark }) => mark !== "skipped");
   const ownOnDay = useView(outsideAgenda, day.slice(0, 7)).filter(({ date }) => date === day);
   const ownAhead = useView(outsideAgenda).filter(({ date }) => date !== day);
-  const [adding, setAdding] = useState(false);
-  const [opened, open] = useState<OutsideGame | null>(null);
 
   const booked: DayMark = { tone: "going", icon: "football", label: t("keeperMode.agenda.booked") };
   const blocked: DayMark = {
@@ -71,14 +69,8 @@ function Agenda({ profile: { blockedDates, priceCents } }: { profile: KeeperProf
       </Card>
       <CalendarLegend marks={[booked, blocked]} />
       <SectionTitle title={longDate(day)} />
-      <BookingList details={onDay} />
-      <ClientGames games={ownOnDay} onOpen={open} />
-      <Button
-        variant="outline"
-        icon="add"
-        title={t("bookings.outside.add")}
-        onPress={() => setAdding(true)}
-      />
+      <GameList games={byStart(onDay, ownOnDay)} />
+      <AddClient date={day} />
       {day >= today && (
         <Card>
           <SwitchRow
@@ -89,12 +81,7 @@ function Agenda({ profile: { blockedDates, priceCents } }: { profile: KeeperProf
           />
         </Card>
       )}
-      <BookingList title={t("keeperMode.agenda.ahead")} details={ahead} />
-      <ClientGames title={t("bookings.outside.list")} games={ownAhead} onOpen={open} />
-      {adding && (
-        <NewClientSheet date={day} usualCents={priceCents} onClose={() => setAdding(false)} />
-      )}
-      {opened && <ClientGameSheet opened={opened} onClose={() => open(null)} />}
+      <GameList title={t("keeperMode.agenda.ahead")} games={byStart(ahead, ownAhead)} />
     </>
   );
 }

@@ -1,15 +1,17 @@
-import { formatMoney, outsideGame, ownKeeperProfile, pixOf, pixCodeOf } from "@pelada/core";
+import { outsideGame, ownKeeperProfile, pixOf } from "@pelada/core";
 import type { OutsideGame } from "@pelada/core";
 import { t } from "i18next";
+import { useState } from "react";
+import { View } from "react-native";
 import { Button } from "@/component/button";
 import { askToConfirm } from "@/component/dialog";
 import { PixCard } from "@/component/pix-card";
 import { Sheet } from "@/component/sheet";
-import { Text } from "@/component/text";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { dateAndTime, dayAndMonth, duration } from "@/locales/dates";
-import { shareText } from "@/services/sharing";
+import { ClientSheet } from "./client-sheet";
+import { Collect, markGame } from "./collect";
 
 const TONES = { booked: "going", open: "warn", paid: "done", skipped: "pending" } as const;
 
@@ -22,18 +24,12 @@ export function ClientGameSheet({ opened, onClose }: { opened: OutsideGame; onCl
   const { week, date } = opened;
   const game = useView(outsideGame, opened.booking.id, week);
   const profile = useView(ownKeeperProfile);
+  const [editing, setEditing] = useState(false);
   if (!game) return null;
-  const { id: bookingId, client, priceCents, startTime, durationMin, weeks } = game.booking;
-  const payee = game.mark === "open" && profile ? pixOf(profile) : null;
-  const description = t("invite.paymentOf", { date: dayAndMonth(date) });
-  const markAs = (mark: OutsideGame["mark"]) => () =>
-    act("markOutsideGame", { bookingId, week, mark }) && onClose();
+  if (editing) return <ClientSheet date={date} game={game} onClose={onClose} />;
+  const { id: bookingId, client, priceCents: cents, startTime, durationMin, weeks } = game.booking;
+  const markAs = (mark: OutsideGame["mark"]) => () => markGame(game, mark) && onClose();
   const ending = t(weeks === 1 ? "bookings.outside.remove" : "bookings.outside.end");
-
-  function request(code: string) {
-    const figures = { date: dayAndMonth(date), amount: formatMoney(priceCents), code };
-    void shareText(t("bookings.outside.requestText", figures));
-  }
 
   async function end() {
     onClose();
@@ -50,34 +46,30 @@ export function ClientGameSheet({ opened, onClose }: { opened: OutsideGame; onCl
     >
       <PixCard
         folded
-        cents={priceCents}
-        description={description}
-        payee={payee}
+        cents={cents}
+        description={t("invite.paymentOf", { date: dayAndMonth(date) })}
+        payee={game.mark === "open" && profile ? pixOf(profile) : null}
         state={stateOf(game)}
       />
       {game.mark === "open" ? (
         <>
-          {payee ? (
+          <Collect debt={{ client, cents, games: [game] }} onReceived={onClose} />
+          <View className="flex-row gap-2">
             <Button
-              icon="share-social-outline"
-              title={t("bookings.outside.request")}
-              onPress={() => request(pixCodeOf({ ...payee, cents: priceCents, description }))}
+              className="flex-1"
+              variant="text"
+              title={t("bookings.outside.edit")}
+              onPress={() => setEditing(true)}
             />
-          ) : (
-            <Text variant="caption">{t("bookings.outside.needsKey")}</Text>
-          )}
-          <Button
-            variant="going"
-            title={t("keepers.action.confirmKeeperPayment")}
-            onPress={markAs("paid")}
-          />
-          {weeks !== 1 && (
-            <Button
-              variant="outline"
-              title={t("keepers.action.skipWeek")}
-              onPress={markAs("skipped")}
-            />
-          )}
+            {weeks !== 1 && (
+              <Button
+                className="flex-1"
+                variant="text"
+                title={t("bookings.outside.skip")}
+                onPress={markAs("skipped")}
+              />
+            )}
+          </View>
         </>
       ) : (
         <Button

@@ -1,5 +1,4 @@
 import { formatMoney, keeperEarnings, keeperToReceive } from "@pelada/core";
-import type { OutsideGame } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/component/card";
@@ -13,8 +12,7 @@ import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { monthTitle } from "@/locales/dates";
 import { BookingList } from "@/app/shared/keepers/booking-list";
-import { ClientGameSheet } from "../clients/client-game-sheet";
-import { ClientGames } from "../clients/client-games";
+import { byStart, GameList } from "../clients/game-list";
 import { KeeperScreen } from "../frame/keeper-screen";
 
 export function EarningsScreen() {
@@ -22,7 +20,6 @@ export function EarningsScreen() {
   const toReceive = useView(keeperToReceive);
   const months = useView(keeperEarnings);
   const [chosen, choose] = useState<string | null>(null);
-  const [opened, open] = useState<OutsideGame | null>(null);
   // What was paid is history, which arrives last.
   const loading = useStatus(
     (status) => status.loadingHistory || (status.online && !status.hasPulled),
@@ -37,10 +34,8 @@ export function EarningsScreen() {
         </Text>
         <Text variant="headline">{formatMoney(toReceive.totalCents)}</Text>
       </Card>
-      <BookingList details={toReceive.invites} />
-      <ClientGames games={toReceive.outside} onOpen={open} />
+      <GameList games={byStart(toReceive.invites, toReceive.outside)} />
       <BookingList title={t("bookings.pix.refunds")} details={toReceive.refunds} />
-      {opened && <ClientGameSheet opened={opened} onClose={() => open(null)} />}
       {shown ? (
         <>
           <SectionTitle title={t("keeperMode.earnings.received")} />
@@ -62,8 +57,7 @@ export function EarningsScreen() {
               value={formatMoney(shown.cents)}
             />
           </Card>
-          <BookingList details={shown.invites} />
-          <ClientGames games={shown.outside} onOpen={open} />
+          <GameList games={byStart(shown.invites, shown.outside).reverse()} />
         </>
       ) : loading ? (
         <Loading />

@@ -1,23 +1,35 @@
 import {
   answeredInvites,
   citiesOf,
+  keeperAgenda,
   keeperDuties,
+  keeperToday,
+  outsideAgenda,
+  outsideDebts,
   ownKeeperProfile,
   pastChatsView,
+  weeklyDuties,
 } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
 import { EmptyState } from "@/component/empty-state";
+import { SectionTitle } from "@/component/section-title";
 import { useView } from "@/data/views";
 import { useClosedWithUnread } from "@/app/shared/chat/use-unread";
 import { BookingList, without } from "@/app/shared/keepers/booking-list";
 import { WeeklyList } from "@/app/shared/keepers/weekly-list";
+import { AddClient } from "../clients/add-client";
+import { ClientDebt } from "../clients/client-debt";
+import { byStart, GameList } from "../clients/game-list";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
 import { SharePage } from "../profile/own-page";
+import { DutyCard } from "./duty-card";
 import { InvitationCard } from "./invitation-card";
+
+const NEXT_GAMES_SHOWN = 3;
 
 export function InvitationsScreen() {
   const { t } = useTranslation();
@@ -28,6 +40,14 @@ export function InvitationsScreen() {
   const underWay = past.filter(({ invite }) => !invite.closed);
   const unread = useClosedWithUnread("keeper");
   const chats = useView(pastChatsView, "keeper");
+  const today = useView(keeperToday);
+  const debts = useView(outsideDebts);
+  const weeklyWaits = useView(weeklyDuties, "keeper") > 0;
+  const booked = without(useView(keeperAgenda), [...waiting, ...toDo]);
+  const next = byStart(booked, useView(outsideAgenda)).slice(0, NEXT_GAMES_SHOWN);
+  const nextBooked = next.filter((game) => "invite" in game);
+  const isIdle =
+    !weeklyWaits && [waiting, toDo, debts, next, underWay].every(({ length }) => length === 0);
   const cities = profile ? citiesOf(profile).map(({ city }) => city) : [];
   const resume = {
     label: t("keeperMode.invites.resume"),
@@ -58,19 +78,27 @@ export function InvitationsScreen() {
       {waiting.map((detail) => (
         <InvitationCard key={detail.invite.id} detail={detail} />
       ))}
-      <BookingList title={t("keepers.tab.toDo")} details={toDo} />
+      {toDo.length + debts.length > 0 && <SectionTitle title={t("keepers.tab.toDo")} />}
+      {toDo.map((detail) => (
+        <DutyCard key={detail.invite.id} detail={detail} />
+      ))}
+      {debts.map((debt) => (
+        <ClientDebt key={debt.client} debt={debt} />
+      ))}
+      {weeklyWaits && <WeeklyList side="keeper" />}
       <BookingList title={t("keepers.tab.unread")} details={unread} />
-      {profile &&
-        waiting.length + toDo.length === 0 &&
-        (past.length === 0 ? (
-          <EmptyState picture="keeper" {...none}>
-            {!profile.paused && <SharePage profile={profile} />}
-          </EmptyState>
-        ) : (
-          !profile.paused && <Banner {...none} />
-        ))}
-      <WeeklyList side="keeper" />
-      <BookingList title={t("keeperMode.invites.underWay")} details={underWay} />
+      {profile && isIdle && (
+        <EmptyState picture="keeper" {...none}>
+          {!profile.paused && <SharePage profile={profile} />}
+        </EmptyState>
+      )}
+      <GameList title={t("keeperMode.agenda.ahead")} games={next} />
+      {profile && <AddClient date={today} />}
+      {!weeklyWaits && <WeeklyList side="keeper" />}
+      <BookingList
+        title={t("keeperMode.invites.underWay")}
+        details={without(underWay, nextBooked)}
+      />
       <BookingList
         title={t("keeperMode.invites.past")}
         details={without(past, [...underWay, ...unread])}

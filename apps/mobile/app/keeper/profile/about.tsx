@@ -2,7 +2,6 @@ import { GAME_TYPES } from "@pelada/core";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card } from "@/component/card";
 import { Chip, ChipRow } from "@/component/chip";
 import { FieldFrame } from "@/component/field-frame";
 import { FormField } from "@/component/form-field";
@@ -14,7 +13,7 @@ export function About({ control }: { control: KeeperControl }) {
   const { field: pitches } = useController({ control, name: "pitches" });
   const chosen = pitches.value ?? [];
   return (
-    <Card className="gap-4">
+    <>
       <View className="flex-row gap-3">
         <View className="flex-1">
           <FormField
@@ -60,6 +59,6 @@ export function About({ control }: { control: KeeperControl }) {
         multiline
         maxLength={280}
       />
-    </Card>
+    </>
   );
 }

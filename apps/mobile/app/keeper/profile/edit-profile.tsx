@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { cleanText, ownKeeperProfile, profileView } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
+import { Fold } from "@/component/fold";
 import { FormField } from "@/component/form-field";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
-import { SectionTitle } from "@/component/section-title";
+import { showToast } from "@/component/toast";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { useView } from "@/data/views";
 import { CityField } from "@/app/shared/input/city-field";
@@ -21,6 +23,31 @@ import { Hours } from "./hours";
 import { OtherCities } from "./other-cities";
 import { Terms } from "./terms";
 import { keeperForm, typedFrom } from "./values";
+
+/** `typed` names the fields that can be wrong, so that an error is never left folded away. */
+const FOLDS = [
+  {
+    name: "when",
+    title: "keeperMode.form.when",
+    icon: "time-outline",
+    Fields: Hours,
+    typed: ["stretches"],
+  },
+  {
+    name: "terms",
+    title: "keeperMode.form.terms",
+    icon: "options-outline",
+    Fields: Terms,
+    typed: [],
+  },
+  {
+    name: "about",
+    title: "bookings.profile.about",
+    icon: "person-outline",
+    Fields: About,
+    typed: ["yearsInGoal", "heightCm", "bio"],
+  },
+] as const;
 
 export function EditKeeperProfileScreen() {
   const { t } = useTranslation();
@@ -37,17 +64,30 @@ export function EditKeeperProfileScreen() {
   useFormDraft("keeper-profile", form);
   const { field: place, fieldState } = useController({ control, name: "place" });
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const save = handleSubmit(async (typed) => {
-    if (!(await isPayeeRight(isDraft ? null : keeper, typed))) {
-      form.setValue("payeeName", "", { shouldDirty: true });
-      form.setError("payeeName", { message: "keeperMode.form.needsPayee" }, { shouldFocus: true });
-      return;
-    }
-    const fields = await withPinChecked(keeper ?? user, typed);
-    if (!changeKeeperProfile({ ...fields, ...(isDraft && { paused: false }) })) return;
-    allowLeaving();
-    navigation.goBack();
-  });
+  const [unfolded, setUnfolded] = useState<Partial<Record<string, boolean>>>({});
+  const save = handleSubmit(
+    async (typed) => {
+      if (!(await isPayeeRight(isDraft ? null : keeper, typed))) {
+        form.setValue("payeeName", "", { shouldDirty: true });
+        form.setError(
+          "payeeName",
+          { message: "keeperMode.form.needsPayee" },
+          { shouldFocus: true },
+        );
+        return;
+      }
+      const fields = await withPinChecked(keeper ?? user, typed);
+      if (!changeKeeperProfile({ ...fields, ...(isDraft && { paused: false }) })) return;
+      allowLeaving();
+      navigation.goBack();
+    },
+    (errors) => {
+      const wrong = FOLDS.filter(({ typed }) => typed.some((field) => field in errors));
+      if (wrong.length === 0) return;
+      setUnfolded({ ...unfolded, ...Object.fromEntries(wrong.map(({ name }) => [name, true])) });
+      showToast({ text: t("people.form.errors.some"), tone: "error" });
+    },
+  );
   const cityError =
     fieldState.error &&
     t(cleanText(place.value.city) ? "people.city.needsState" : "people.city.required");
@@ -82,12 +122,18 @@ export function EditKeeperProfileScreen() {
           maxLength={60}
         />
       </Card>
-      <SectionTitle title={t("keeperMode.form.when")} />
-      <Hours control={control} />
-      <SectionTitle title={t("keeperMode.form.terms")} />
-      <Terms control={control} />
-      <SectionTitle title={t("bookings.profile.about")} />
-      <About control={control} />
+      {FOLDS.map(({ name, title, icon, Fields }) => (
+        <Fold
+          key={name}
+          icon={icon}
+          title={t(title)}
+          text={t(`keeperMode.form.${name}Text`)}
+          open={!!unfolded[name]}
+          onToggle={() => setUnfolded({ ...unfolded, [name]: !unfolded[name] })}
+        >
+          <Fields control={control} />
+        </Fold>
+      ))}
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useController, useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
-import { Card } from "@/component/card";
 import { Chip, ChipRow, ChoiceChips } from "@/component/chip";
 import { FormField } from "@/component/form-field";
 import { FieldFrame } from "@/component/field-frame";
@@ -24,7 +23,7 @@ export function Hours({ control }: { control: KeeperControl }) {
   return (
     <>
       {fields.map(({ id }, index) => (
-        <Card key={id}>
+        <View key={id} className={`gap-3 ${index > 0 ? "border-t border-line pt-3" : ""}`}>
           <Stretch control={control} index={index} />
           {fields.length > 1 && (
             <Button
@@ -34,7 +33,7 @@ export function Hours({ control }: { control: KeeperControl }) {
               onPress={() => remove(index)}
             />
           )}
-        </Card>
+        </View>
       ))}
       {fields.length < MAX_STRETCHES && (
         <Button
@@ -87,6 +86,7 @@ function Stretch({ control, index }: { control: KeeperControl; index: number }) 
         </ChipRow>
       </FieldFrame>
       <ChoiceChips
+        wrap
         label={t("keeperMode.form.hours")}
         hint={t("keeperMode.form.hoursHint")}
         options={options}

@@ -1,7 +1,6 @@
 import { LATE_CANCEL_PERCENTS, roundCoordinate } from "@pelada/core";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
 import { Stepper } from "@/component/stepper";
 import { SwitchRow } from "@/component/switch-row";
@@ -26,7 +25,7 @@ export function Terms({ control }: { control: KeeperControl }) {
   }
 
   return (
-    <Card className="gap-4">
+    <>
       <ChoiceChips
         label={t("keepers.profile.term")}
         hint={t("keeperMode.form.termHint")}
@@ -69,6 +68,6 @@ export function Terms({ control }: { control: KeeperControl }) {
           format={(km) => `${km} km`}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { gameKeepers, KEEPER_SORTS, openCalls } from "@pelada/core";
 import type { FoundKeeper, GameKeepers, KeeperSlot } from "@pelada/core";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useState } from "react";
@@ -72,7 +72,8 @@ function Search({ keepers, open }: SearchProps) {
   }
 
   function leave() {
-    if (navigation.canGoBack()) navigation.goBack();
+    // In a browser, a sheet that is still closing would take "back" for itself.
+    if (navigation.canGoBack()) navigation.dispatch(StackActions.pop());
     else navigation.navigate("Game", { groupId: group.id, sessionId: game.id });
   }
 

@@ -1,4 +1,4 @@
-import { formatMoney, inviteDetail } from "@pelada/core";
+import { formatMoney, inviteDetail, noticesAboutView } from "@pelada/core";
 import type { InviteAction, InviteDetail } from "@pelada/core";
 import { t } from "i18next";
 import { Button } from "@/component/button";
@@ -7,6 +7,7 @@ import { showToast } from "@/component/toast";
 import { discardOps, dispatch, refusalText } from "@/data/ops";
 import { readView } from "@/data/views";
 import { longDate, withTime } from "@/locales/dates";
+import { markSeen } from "../notices/open-notice";
 import { isWritten, openInviteSheet } from "./invite-sheets";
 import type { WrittenAction } from "./invite-sheets";
 
@@ -92,6 +93,8 @@ async function takeAction(action: PlainAction, detail: InviteDetail): Promise<vo
     showToast({ text: refusalText(refusal), tone: "error" });
     return;
   }
+  // Whoever answers from a list has read its notice without opening it.
+  markSeen(readView(noticesAboutView, { inviteId: detail.invite.id }));
   const refused = await verdict;
   if (refused?.code === "fee_has_risen") {
     discardOps([id]);
@@ -109,7 +112,10 @@ async function takeAction(action: PlainAction, detail: InviteDetail): Promise<vo
   }
 }
 
-interface Props extends Pick<Parameters<typeof Button>[0], "variant" | "color" | "className"> {
+interface Props extends Pick<
+  Parameters<typeof Button>[0],
+  "variant" | "color" | "className" | "small" | "label"
+> {
   action: InviteAction;
   detail: InviteDetail;
 }

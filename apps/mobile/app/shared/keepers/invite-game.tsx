@@ -45,9 +45,11 @@ export function InviteGame({ detail }: { detail: InviteDetail }) {
           )}
         </Text>
         {side === "keeper" && !!where && <Text color="muted">{where}</Text>}
-        {side === "keeper" && !!invite.organizerName && (
-          <Text color="muted">{t("invite.organizer", { name: invite.organizerName })}</Text>
-        )}
+        {side === "keeper" &&
+          !!invite.organizerName &&
+          invite.organizerName !== invite.groupName && (
+            <Text color="muted">{t("invite.organizer", { name: invite.organizerName })}</Text>
+          )}
         {was && (
           <Text variant="label" color="warn">
             {t("invite.was", {
@@ -74,7 +76,7 @@ export function InviteGame({ detail }: { detail: InviteDetail }) {
         )}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <StatePill state={state} />
+        {detail.next !== "acceptInvite" && <StatePill state={state} />}
         {!!weeklyId && <Pill tone="done" icon="repeat" text={t("bookings.weekly.title")} />}
         {live && invite.payBefore && <Pill tone="action" text={t("bookings.profile.payBefore")} />}
         {!!left && (

@@ -54,7 +54,7 @@ export function InvitePane({ detail }: { detail: InviteDetail }) {
     <Pane footer={(next || sending) && <NextStep detail={detail} />}>
       <Card outline="blue">
         <InviteGame detail={detail} />
-        {live && percent > 0 && (
+        {live && !invite.checkedIn && percent > 0 && (
           <Text variant="caption">{t("keepers.profile.termShort", { percent })}</Text>
         )}
         {live && side === "keeper" && (

@@ -12,7 +12,7 @@ import { dayAndMonth, weeklySlots } from "@/locales/dates";
 import { useUnreadMessages } from "../chat/use-unread";
 import { otherSideOf } from "./other-side";
 
-export function WeeklyTerms({ detail: { weekly, offer, toDo } }: { detail: WeeklyDetail }) {
+export function WeeklyTerms({ detail: { weekly, offer } }: { detail: WeeklyDetail }) {
   const { t } = useTranslation();
   const price = t("bookings.weekly.perGame", { amount: formatMoney(weekly.priceCents) });
   const billing = t(weekly.monthly ? "bookings.weekly.byMonth" : "bookings.weekly.byGame");
@@ -26,14 +26,30 @@ export function WeeklyTerms({ detail: { weekly, offer, toDo } }: { detail: Weekl
         <Text color="muted">{`${price} · ${billing}`}</Text>
       </View>
       {!weekly.active && <Pill text={t("bookings.weekly.ended")} />}
+    </>
+  );
+}
+
+function Duties({ detail: { offer, toDo, askedCents } }: { detail: WeeklyDetail }) {
+  const { t } = useTranslation();
+  const forKeeper =
+    toDo?.state === "claimed" ? "invite.toDo.confirmKeeperPayment" : "bookings.weekly.chase";
+  return (
+    <>
       {toDo && (
         <Pill
           tone="warn"
           text={
             offer.side === "keeper"
-              ? t("invite.toDo.confirmKeeperPayment")
+              ? t(forKeeper)
               : t("bookings.weekly.pay", { amount: formatMoney(toDo.cents) })
           }
+        />
+      )}
+      {askedCents !== null && (
+        <Pill
+          tone="warn"
+          text={t("bookings.weekly.price.asked", { amount: formatMoney(askedCents) })}
         />
       )}
     </>
@@ -62,6 +78,7 @@ export function WeeklyList({ side }: { side: InviteSide }) {
           onPress={() => navigation.navigate("WeeklyBooking", { weeklyId: detail.weekly.id })}
         >
           <WeeklyTerms detail={detail} />
+          <Duties detail={detail} />
           {detail.games.map(({ invite }) => (
             <Unread key={invite.id} invite={invite} />
           ))}

@@ -19,6 +19,7 @@ import { SyncBadge } from "../sync/sync-badge";
 import { BookingList } from "./booking-list";
 import { MonthPayment } from "./month-payment";
 import { WeeklyTerms } from "./weekly-list";
+import { ChangePrice, PriceProposal } from "./weekly-price";
 
 export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: string }>) {
   const { t } = useTranslation();
@@ -48,7 +49,9 @@ export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: str
           title={t("invite.chat")}
           onPress={() => navigation.navigate("Invite", { inviteId: weekly.id, tab: "chat" })}
         />
+        {weekly.active && <ChangePrice weekly={weekly} />}
       </Card>
+      <PriceProposal detail={detail} />
       {payable.map((month) => (
         <MonthPayment key={month.month} month={month} />
       ))}

@@ -17,6 +17,8 @@ export function destinationOf(notice: Notice): Action | null {
   const { tab, callId, groupId } = notice.details;
   if (callId && !groupId) return CommonActions.navigate("Calls");
   const { invite, game, group, isMember } = readView(subjectView, notice.details);
+  if (invite && tab === "weekly")
+    return CommonActions.navigate("WeeklyBooking", { weeklyId: invite.id });
   if (invite && !opensGame(notice))
     return CommonActions.navigate("Invite", { inviteId: invite.id, tab });
   if (!group || !isMember) return null;

@@ -15,6 +15,7 @@ export const weeklyBookings = pgTable(
     fromOrdinal: integer().notNull(),
     agreed: jsonb().$type<WeeklyBooking["agreed"]>().notNull(),
     priceCents: integer().notNull(),
+    proposal: jsonb().$type<WeeklyBooking["proposal"]>(),
     lateCancelPercent: integer().notNull(),
     payBefore: boolean().notNull(),
     monthly: boolean().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "weekly_bookings" ADD COLUMN "proposal" jsonb;
