@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { availableParallelism } from "node:os";
-import { CHROMIUM, SMALL_PHONE } from "../scripts/lib/chromium";
+import { SMALL_PHONE, TEST_CHROMIUM } from "../scripts/lib/chromium";
 
 export default defineConfig({
   outputDir: "../test-results",
@@ -13,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     ...SMALL_PHONE,
-    launchOptions: CHROMIUM,
+    launchOptions: TEST_CHROMIUM,
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
   },

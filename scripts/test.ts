@@ -3,7 +3,7 @@ import { stripVTControlCharacters } from "node:util";
 import { ESLINT, SHORT_CHECKS } from "./lib/checks";
 import { type Part, printSummary, runParts } from "./lib/parts";
 import { exportPhoneBundles } from "./lib/phone-bundles";
-import { requireBrowsers, requireProgram } from "./lib/programs";
+import { BROWSERS, requireProgram } from "./lib/programs";
 import { buildWebApp } from "./lib/web-build";
 import { MOBILE, tool } from "./lib/workspace";
 
@@ -27,6 +27,10 @@ function coreTests(TZ: string, options: string[]) {
   return counted(tool({ env: { TZ } })`vitest run --root packages/core ${workers} ${options}`);
 }
 
+// Installing mostly waits on the network, which the other parts' work hides.
+const installed = requireProgram("PostgreSQL", "Caddy", ...BROWSERS);
+installed.catch(() => null); // The parts that wait for it report it.
+
 // The longest parts come first, so that the lanes end together.
 const SIDE_BY_SIDE: Part[] = [
   {
@@ -34,13 +38,11 @@ const SIDE_BY_SIDE: Part[] = [
     // One after the other, because NativeWind writes both builds' styles to one folder.
     run: () => buildWebApp({ quick: true }).then(exportPhoneBundles),
   },
-  // Installing mostly waits on the network, which the other lanes' work hides.
-  { name: "Browsers: installed", run: requireBrowsers },
-  { name: "Server: PGlite", run: () => requireProgram("Caddy").then(() => serverTests("pglite")) },
   {
     name: "Server: PostgreSQL",
-    run: () => requireProgram("PostgreSQL").then(() => serverTests("postgres")),
+    run: () => installed.then(() => serverTests("postgres")),
   },
+  { name: "Server: PGlite", run: () => installed.then(() => serverTests("pglite")) },
   {
     name: "Screens: iOS, Android",
     run: () => counted(tool({ cwd: MOBILE })`jest --ci ${workers}`),
@@ -60,7 +62,7 @@ const SIDE_BY_SIDE: Part[] = [
 const BROWSER: Part = {
   name: "Browser",
   async run() {
-    await requireBrowsers();
+    await installed;
     await buildWebApp({ quick: true });
     return counted(tool`playwright test --config e2e --forbid-only`);
   },

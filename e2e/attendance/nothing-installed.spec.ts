@@ -9,7 +9,7 @@ test("Nothing installed: sign in and answer; next week it takes one tap and no c
 }) => {
   const fc = await quinta({ players: 2 });
   await fc.at("11/05 09:00");
-  const page = await open(null, "about:blank");
+  const page = await open(null, "about:blank", { serviceWorkers: "allow" });
   await page
     .context()
     .addInitScript(

@@ -5,6 +5,8 @@ import { MOBILE } from "../../scripts/lib/workspace";
 import { button, field } from "../support/controls";
 import { expect, goOffline, goOnline, test as base } from "../support/fixtures";
 
+const WITH_WORKER = { serviceWorkers: "allow" } as const;
+
 const test = base.extend<{ webDir: string }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads its fixtures from this pattern.
   async webDir({}, provide) {
@@ -23,7 +25,7 @@ test("a new release replaces the old one in every tab, since it removes the old 
   open,
   webDir,
 }) => {
-  const older = await open(null);
+  const older = await open(null, "/", WITH_WORKER);
   await expect.poll(() => older.evaluate("!!navigator.serviceWorker.controller")).toBe(true);
   await appendFile(join(webDir, "sw.js"), "\n// The next release");
   await older.evaluate(
@@ -46,7 +48,7 @@ test("a browser that is too old for the server updates itself, and loses nothing
   webDir,
 }) => {
   const fc = await quinta({ players: 1 });
-  const page = await open(fc.p(1), `/g/${fc.groupId}?tab=chat`);
+  const page = await open(fc.p(1), `/g/${fc.groupId}?tab=chat`, WITH_WORKER);
   await expect.poll(() => page.evaluate("!!navigator.serviceWorker.controller")).toBe(true);
   await goOffline(page);
   await field(page, "Mensagem").fill("Sem sinal aqui");

@@ -30,7 +30,7 @@ test("a hidden tab lets go, and shows what another did when it comes back", asyn
 }) => {
   const fc = await quinta({ players: 2 });
   await fc.at("11/05 09:00");
-  const older = await open(fc.p(2));
+  const older = await open(fc.p(2), "/", { serviceWorkers: "allow" });
   await expect(button(older, "Vou")).toBeVisible();
   await older.evaluate(hiding(true));
   await expect.poll(() => locks(older, "held")).toBe(0);

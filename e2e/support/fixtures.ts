@@ -9,6 +9,7 @@ import type { BrowserContextOptions, Page } from "@playwright/test";
 import { openDatabase } from "../../apps/server/src/database/database";
 import type { Environment } from "../../apps/server/src/settings";
 import "../../apps/server/src/testing/compiled-engine";
+import { holdServiceWorker } from "./service-worker";
 import { startStage } from "./stage";
 import type { Stage } from "./stage";
 
@@ -24,7 +25,8 @@ interface Fixtures {
   quinta: (options?: QuintaOptions) => Promise<Quinta>;
   /**
    * Opens the app on a phone of its own, signed in as this person, or signed out for null. An
-   * uncaught error in any page fails the test.
+   * uncaught error in any page fails the test. The service worker installs at `goOffline`, or at
+   * once with `serviceWorkers: "allow"`.
    */
   open: (
     who: { contact: string } | null,
@@ -65,6 +67,7 @@ export const test = base.extend<Fixtures, { emptyDatabase: string }>({
     await provide(async (who, path = "/", options) => {
       const page = await stage.newPhone(browser, who, options);
       pages.push(page);
+      if (!options?.serviceWorkers) await page.context().addInitScript(holdServiceWorker);
       page.context().on("weberror", (thrown) => errors.push(String(thrown.error().stack)));
       await page.goto(path);
       return page;

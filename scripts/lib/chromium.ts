@@ -8,10 +8,15 @@ const USUAL_NAMES = [
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
 ];
 
-export function findChromium(): string | undefined {
-  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;
+function find(usual: string[]): string | undefined {
+  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : usual;
   return names.map((name) => which.sync(name, { nothrow: true })).find((path) => path !== null);
 }
+
+export const findChromium = () => find(USUAL_NAMES);
+
+/** The headless shell is the same engine with no browser around it, for a quarter less CPU. */
+export const findTestChromium = () => find(["chromium-headless-shell", ...USUAL_NAMES]);
 
 const UNWANTED_FEATURES = [
   // Every new context would start pages for an address bar that nobody sees, at a second of CPU.
@@ -49,6 +54,12 @@ export const CHROMIUM = {
     "--disable-sync",
     `--disable-features=${UNWANTED_FEATURES.join()}`,
   ],
+};
+
+/** A test's page is gone in seconds, so optimizing and caching its code would never pay back. */
+export const TEST_CHROMIUM = {
+  executablePath: findTestChromium(),
+  args: [...CHROMIUM.args, "--js-flags=--no-turbofan --liftoff-only", "--v8-cache-options=none"],
 };
 
 /** For Playwright's `newContext`: a small phone in São Paulo. */
