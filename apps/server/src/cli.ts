@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// First, since it compiles only the schemas that are made after it.
+import "zod/compile";
 import { createInterface } from "node:readline/promises";
 import { backUp } from "./backup/backup";
 import { restore } from "./backup/restore";

@@ -1,4 +1,4 @@
-import { TABLE_NAMES, tableRow } from "@pelada/core";
+import { QuerySet, TABLE_NAMES, tableRow } from "@pelada/core";
 import type {
   AnyRow,
   DeviceRecord,
@@ -39,7 +39,7 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
   const { queries, heads, device, results, standingOf } = fetch;
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
-  const parts = [...alike(queries)].map(({ table, columns, matches }) => {
+  const parts = alike(queries).map(({ table, columns, matches }) => {
     const { name, fields } = LAYOUTS[table];
     const same = columns.map(quoted).map((column) => `t.${column} = wanted.${column}`);
     // OFFSET 0 keeps this one index probe for each match, whatever the planner thinks of the sizes.
@@ -85,15 +85,9 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
 
 /** Queries of one table by the same columns, in a fixed order so that statements repeat. */
 function alike(queries: Query[]) {
-  const shapes = new Map<string, { table: TableName; columns: string[]; matches: object[] }>();
-  for (const { table, match } of queries) {
-    const columns = Object.keys(match).sort();
-    const key = `${table} ${columns.join()}`;
-    const shape = shapes.get(key) ?? { table, columns, matches: [] };
-    shape.matches.push(match);
-    shapes.set(key, shape);
-  }
-  return [...shapes].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, shape]) => shape);
+  const shapes = new QuerySet().add(queries).alike();
+  const keyed = shapes.map((shape) => ({ shape, key: `${shape.table} ${shape.columns.join()}` }));
+  return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ shape }) => shape);
 }
 
 const selectStanding = (userId: string) => `

@@ -1,4 +1,4 @@
-import { createSyncService, SetAside } from "@pelada/core";
+import { createSyncService, hashNamesWith, SetAside } from "@pelada/core";
 import type { Commit, Gate, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
 import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import manifest from "../../package.json" with { type: "json" };
@@ -8,11 +8,14 @@ import { isUnavailable } from "../database/unavailable";
 import { logFailure } from "../log";
 import type { Settings } from "../settings";
 import { watchEpoch } from "./epoch";
+import { nativeV5In } from "./native-ids";
 import { Outage, Restored } from "./outage";
 import { openStore, storeOver } from "./store";
 
 /** Any release may change a `show` rule, and any migration may fill rows in without a version. */
 const EDITION = `${manifest.version}+${journal.entries.length}`;
+
+hashNamesWith(nativeV5In);
 
 function report(error: unknown): void {
   if (error instanceof SetAside) {

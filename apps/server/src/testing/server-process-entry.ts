@@ -1,3 +1,4 @@
+import "zod/compile";
 import { keepDailySnapshot } from "../backup/snapshots";
 import { startServer } from "../server";
 import { readSettings } from "../settings";

@@ -5,7 +5,7 @@ import { byId, Unloaded } from "./query";
 import type { Query, Reader } from "./query";
 import { refuse } from "./refusal";
 import type { RefusalCode } from "./refusal";
-import { sameColumns } from "./row-index";
+import { isBy } from "./row-index";
 import type { RowSet } from "./row-set";
 import { column } from "./table";
 import type { AnyRow, Match, Rows, TableName, Tables } from "./table";
@@ -69,10 +69,9 @@ export class Context<UserId extends string | null = string | null> implements Re
   }
 
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][] {
-    const columns = Object.keys(match);
     const lookups: readonly (readonly string[])[] = this.tables[table].lookups ?? [];
-    const declared = lookups.some((lookup) => sameColumns(lookup, columns));
-    if (!declared) throw new Error(`${table} declares no lookup by ${columns.join(", ")}`);
+    if (!lookups.some((lookup) => isBy(match, lookup)))
+      throw new Error(`${table} declares no lookup by ${Object.keys(match).join(", ")}`);
     this.preload([{ table, match }]);
     return this.rows.where(table, match);
   }

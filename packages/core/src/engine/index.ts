@@ -1,9 +1,11 @@
 export type { Box } from "./filing";
 export { OP_EVENTS } from "./command";
 export type { OpEvent } from "./command";
+export { hashNamesWith } from "./ids";
 export { PROTOCOL } from "./protocol";
 export { byId, query } from "./query";
 export type { Query, Reader, ServerReader, Sight } from "./query";
+export { QuerySet } from "./query-set";
 export type { Refusal, RefusalCode } from "./refusal";
 export { idOfSecret, PAGES_ROOT, secretIdFrom, secretOf } from "./secrets";
 export { selfViewer, tableRow } from "./table";

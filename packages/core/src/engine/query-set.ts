@@ -1,35 +1,65 @@
 import type { Query } from "./query";
-import { keyOf, sameColumns } from "./row-index";
+import { isBy } from "./row-index";
+import { column } from "./table";
 import type { TableName } from "./table";
 
-interface Shape {
+/** By one column's value, then by the next one's. */
+type Values = Map<unknown, Values>;
+
+/** The queries of one table by the same columns. */
+export interface Alike {
+  table: TableName;
   columns: string[];
-  keys: Set<unknown>;
+  matches: object[];
 }
+
+type Shape = Alike & { values: Values };
+
+const END: Values = new Map();
 
 /** Queries without repeats. Every read on the server asks it, so it builds no text to compare. */
 export class QuerySet {
   readonly all: Query[] = [];
   private readonly shapes = new Map<TableName, Shape[]>();
 
-  add(queries: readonly Query[]): void {
+  add(queries: readonly Query[]): this {
     for (const query of queries) {
-      const { columns, keys } = this.shapeOf(query);
-      if (keys.size < keys.add(keyOf(query.match, columns)).size) this.all.push(query);
+      if (this.has(query)) continue;
+      const { table, match } = query;
+      const shape = this.shapeOf(table, match) ?? this.newShape(table, match);
+      let { values } = shape;
+      let left = shape.columns.length;
+      for (const name of shape.columns) {
+        const value = column(match, name);
+        const next = --left === 0 ? END : (values.get(value) ?? new Map());
+        values.set(value, next);
+        values = next;
+      }
+      shape.matches.push(match);
+      this.all.push(query);
     }
+    return this;
   }
 
-  has(query: Query): boolean {
-    const { columns, keys } = this.shapeOf(query);
-    return keys.has(keyOf(query.match, columns));
+  has({ table, match }: Query): boolean {
+    const shape = this.shapeOf(table, match);
+    if (!shape) return false;
+    let values: Values | undefined = shape.values;
+    for (const name of shape.columns) values = values?.get(column(match, name));
+    return values !== undefined;
   }
 
-  private shapeOf({ table, match }: Query): Shape {
-    let shapes = this.shapes.get(table);
-    if (!shapes) this.shapes.set(table, (shapes = []));
-    const columns = Object.keys(match);
-    let shape = shapes.find((each) => sameColumns(each.columns, columns));
-    if (!shape) shapes.push((shape = { columns, keys: new Set() }));
+  alike(): Alike[] {
+    return [...this.shapes.values()].flat();
+  }
+
+  private shapeOf(table: TableName, match: object): Shape | undefined {
+    return this.shapes.get(table)?.find(({ columns }) => isBy(match, columns));
+  }
+
+  private newShape(table: TableName, match: object): Shape {
+    const shape = { table, columns: Object.keys(match).sort(), matches: [], values: new Map() };
+    this.shapes.set(table, [...(this.shapes.get(table) ?? []), shape]);
     return shape;
   }
 }

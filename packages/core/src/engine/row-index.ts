@@ -10,12 +10,17 @@ interface Bucket {
 
 const NONE: readonly AnyRow[] = Object.freeze([]);
 
-export function sameColumns(a: readonly string[], b: readonly string[]): boolean {
-  return a.length === b.length && a.every((name) => b.includes(name));
+/** Whether the match names these columns and no others. Every read asks, so it makes no list. */
+export function isBy(match: object, columns: readonly string[]): boolean {
+  let count = 0;
+  for (const name in match) {
+    if (name !== columns[count++] && !columns.includes(name)) return false;
+  }
+  return count === columns.length;
 }
 
 /** Equal for rows, and matches, that have the same values in these columns. */
-export function keyOf(row: object, columns: readonly string[]): unknown {
+function keyOf(row: object, columns: readonly string[]): unknown {
   if (columns.length === 1) return column(row, columns[0] as string);
   return columns.map((name) => column(row, name)).join("\n");
 }

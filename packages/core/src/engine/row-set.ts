@@ -1,5 +1,5 @@
 import type { Reader } from "./query";
-import { RowIndex, sameColumns } from "./row-index";
+import { isBy, RowIndex } from "./row-index";
 import { tableRow } from "./table";
 import type { AnyRow, Match, Rows, TableName, TableRow } from "./table";
 
@@ -10,9 +10,16 @@ export interface Change<Row = AnyRow> {
   after: Row | undefined;
 }
 
+interface Write extends Change {
+  /** Where the journal has this row's write before, or -1. */
+  previous: number;
+}
+
 interface Shelf {
   rows: Map<string, AnyRow>;
   indexes: RowIndex[];
+  /** Where the journal has each row's latest write. */
+  written: Map<string, number>;
 }
 
 /**
@@ -21,7 +28,7 @@ interface Shelf {
  */
 export class RowSet implements Reader {
   private readonly shelves = new Map<TableName, Shelf>();
-  private readonly journal: Change[] = [];
+  private readonly journal: Write[] = [];
 
   get<T extends TableName>(table: T, id: string): Rows[T] | undefined {
     return this.shelf(table).rows.get(id) as Rows[T] | undefined;
@@ -30,9 +37,8 @@ export class RowSet implements Reader {
   /** Gives the very same array until one of its rows changes. */
   where<T extends TableName>(table: T, match: Match<Rows[T]>): readonly Rows[T][] {
     const { rows, indexes } = this.shelf(table);
-    const columns = Object.keys(match);
-    let index = indexes.find((each) => sameColumns(each.columns, columns));
-    if (!index) indexes.push((index = new RowIndex(columns, rows.values())));
+    let index = indexes.find(({ columns }) => isBy(match, columns));
+    if (!index) indexes.push((index = new RowIndex(Object.keys(match), rows.values())));
     return index.find(match) as readonly Rows[T][];
   }
 
@@ -50,7 +56,10 @@ export class RowSet implements Reader {
   }
 
   write(table: TableName, id: string, after: AnyRow | undefined): void {
-    this.journal.push({ table, id, before: this.get(table, id), after });
+    const { rows, written } = this.shelf(table);
+    const previous = written.get(id) ?? -1;
+    written.set(id, this.journal.length);
+    this.journal.push({ table, id, before: rows.get(id), after, previous });
     this.put(table, id, after);
   }
 
@@ -60,33 +69,32 @@ export class RowSet implements Reader {
   }
 
   undo(mark = 0): void {
-    for (const { table, id, before } of this.journal.splice(mark).reverse()) {
+    for (const { table, id, before, previous } of this.journal.splice(mark).reverse()) {
       this.put(table, id, before);
+      const { written } = this.shelf(table);
+      if (previous < 0) written.delete(id);
+      else written.set(id, previous);
     }
   }
 
   /** The net change to each row written since the mark. */
   changes(mark = 0): Change[] {
     const net: Change[] = [];
-    const byId = new Map<string, Change[]>();
-    for (const { table, id, before, after } of this.journal.slice(mark)) {
-      // Rows of different tables may share an id.
-      let namesakes = byId.get(id);
-      if (!namesakes) byId.set(id, (namesakes = []));
-      const first = namesakes.find((each) => each.table === table);
-      if (first) first.after = after;
-      else {
-        const change = { table, id, before, after };
-        namesakes.push(change);
-        net.push(change);
-      }
+    // For each write since the mark, where its row is in `net`.
+    const places: number[] = [];
+    for (let at = mark; at < this.journal.length; at++) {
+      const { table, id, before, after, previous } = this.journal[at] as Write;
+      const place = previous < mark ? net.length : (places[previous - mark] as number);
+      if (place === net.length) net.push({ table, id, before, after });
+      else (net[place] as Change).after = after;
+      places.push(place);
     }
     return net.filter(({ before, after }) => before !== after);
   }
 
   private shelf(table: TableName): Shelf {
     let shelf = this.shelves.get(table);
-    if (!shelf) this.shelves.set(table, (shelf = { rows: new Map(), indexes: [] }));
+    if (!shelf) this.shelves.set(table, (shelf = { rows: new Map(), indexes: [], written: new Map() }));
     return shelf;
   }
 }

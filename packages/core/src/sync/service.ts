@@ -98,10 +98,9 @@ export function createWritePath(options: SyncServiceOptions) {
     const ops = inOrder(request.ops);
     if (!ops[0]) return listen(request);
     const mark = request.device ?? { id: ops[0].id, seq: 0 };
-    const steps = ops.map((op) => ({
-      ...stepFor(op, userId, gate),
-      sent: { mark, id: op.id, seq: op.seq },
-    }));
+    const steps = ops.map((op) =>
+      Object.assign(stepFor(op, userId, gate), { sent: { mark, id: op.id, seq: op.seq } }),
+    );
     const { results, correction, last } = await apply(ops, steps, gate);
     return {
       results,

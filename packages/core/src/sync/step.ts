@@ -5,7 +5,8 @@ import { Unloaded } from "../engine/query";
 import type { Query, Sight } from "../engine/query";
 import { refuse, Refused } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
-import type { RowSet } from "../engine/row-set";
+import type { Change, RowSet } from "../engine/row-set";
+import type { Reaction } from "../engine/topic";
 import { commands, furtherReads, reactions, tables } from "../rulebook";
 import type { Op } from "./protocol";
 
@@ -33,8 +34,11 @@ export function commandOf(op: Pick<Op, "command">): Command | undefined {
 }
 
 function readsOf(command: Command, input: unknown, userId: string): Query[] {
-  const further = furtherReads.filter((each) => each.command === command);
-  return [command, ...further].flatMap((each) => each.reads?.(input, userId) ?? []);
+  let reads = command.reads?.(input, userId) ?? [];
+  for (const further of furtherReads) {
+    if (further.command === command) reads = reads.concat(further.reads(input, userId));
+  }
+  return reads;
 }
 
 /** The op as it is queued: its input also holds what its user saw. */
@@ -93,6 +97,21 @@ export function runStep(
   }
 }
 
+const reactionsByTable = new Map(
+  reactions.map(({ table }) => [table, reactions.filter((each) => each.table === table)]),
+);
+
+/** In the rulebook's order. Most rounds change only one table that has any. */
+function reactionsTo(changes: Change[]): Reaction[] {
+  let found: Reaction[] | undefined;
+  for (const { table } of changes) {
+    const own = reactionsByTable.get(table);
+    if (own && found && own !== found) return reactions;
+    found ??= own;
+  }
+  return found ?? [];
+}
+
 function react(ctx: Context, rows: RowSet, mark: number, round = 0): void {
   if (rows.mark === mark) return;
   const changes = rows.changes(mark);
@@ -101,7 +120,7 @@ function react(ctx: Context, rows: RowSet, mark: number, round = 0): void {
   const next = rows.mark;
   // Goes on past a reaction that lacks rows, so that one fetch serves the whole round.
   const missing: Query[] = [];
-  for (const reaction of reactions) {
+  for (const reaction of reactionsTo(changes)) {
     for (const { table, before, after } of changes) {
       try {
         if (table === reaction.table && after) reaction.run(ctx, after, before);

@@ -59,7 +59,7 @@ async function attempt(
   clock: () => number,
 ): Promise<Outcome | null> {
   const userId = steps[0]?.userId ?? null;
-  const sent = steps.flatMap((step) => step.sent ?? []);
+  const sent = steps.map((step) => step.sent).filter((each) => each !== undefined);
   const mark = sent[0]?.mark;
   // The head of a queue that 0.1.0 left may have been run, and its answer lost.
   const opIds = sent.filter(({ seq }) => seq <= MAX_OPS_PER_REQUEST).map(({ id }) => id);
