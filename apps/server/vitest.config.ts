@@ -4,6 +4,8 @@ const shared = {
   include: ["src/**/*.test.ts"],
   // Files share their worker's modules, so the server and PGlite are loaded and compiled once.
   isolate: false,
+  // As cli.ts does.
+  setupFiles: ["zod/compile"],
   restoreMocks: true,
   // Every wait is for a state, so these only end a test that has already failed.
   testTimeout: 120_000,

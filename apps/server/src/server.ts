@@ -55,8 +55,8 @@ async function serve(database: Database, options: ServerOptions) {
   if (!settings.databaseUrl) await beginRevocations(dataDir, database);
   const remember = rememberIn(settings);
   const credentials = createCredentials(settings);
-  const { signedIn, authenticate } = createAuthentication(database, clock, credentials);
-  const app = await createApp(settings, { signedIn, cookieName: credentials.cookieName });
+  const { authenticate, ...hooks } = createAuthentication(database, clock, credentials);
+  const app = await createApp(settings, { ...hooks, cookieName: credentials.cookieName });
   const sync = await createSync({
     ...{ database, clock, settings },
     beforeCommit: (commit) => remember(revokedBy(commit)),

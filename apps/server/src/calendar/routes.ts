@@ -18,7 +18,8 @@ export interface CalendarParts {
   origin: () => string;
 }
 
-const isId = (text: string) => z.uuid().safeParse(text).success;
+const idSchema = z.uuid();
+const isId = (text: string) => idSchema.safeParse(text).success;
 
 const asCalendar = (reply: FastifyReply) =>
   reply.type("text/calendar; charset=utf-8").header("cache-control", "private, no-cache");

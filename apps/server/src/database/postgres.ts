@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type pg from "pg";
@@ -25,14 +25,18 @@ export function createPool(connectionString: string, max: number, patient = fals
 }
 
 function lockKey(name: string): bigint {
-  return createHash("sha256").update(name).digest().readBigInt64BE();
+  return BigInt.asIntN(64, BigInt(`0x${hash("sha256", name).slice(0, 16)}`));
 }
 
 /** One round trip has no parameters, so the keys, which are only digits, go in the text. */
 function beginWith(locks: readonly string[]): string {
   const keys = [...new Set(locks.map(lockKey))].sort((a, b) => (a < b ? -1 : 1));
-  return `begin isolation level read committed;
-    select count(pg_advisory_xact_lock(key)) from unnest('{${keys.join()}}'::bigint[]) key`;
+  // The text is planned each time, and most transactions take one lock.
+  const lock =
+    keys.length === 1
+      ? `pg_advisory_xact_lock('${keys[0]}'::bigint)`
+      : `count(pg_advisory_xact_lock(key)) from unnest('{${keys.join()}}'::bigint[]) key`;
+  return `begin isolation level read committed; select ${lock}`;
 }
 
 async function migrateAlone(url: string): Promise<void> {

@@ -27,7 +27,7 @@ export function addressOf(request: FastifyRequest): string {
 /** Fastify with what every route shares, and no route but /openapi.json. */
 export async function createApp(
   settings: Settings,
-  { signedIn, cookieName }: Pick<Authentication, "signedIn"> & { cookieName: string },
+  { signedIn, signedInLately, cookieName }: Omit<Authentication, "authenticate"> & { cookieName: string },
 ) {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
@@ -41,7 +41,9 @@ export async function createApp(
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.decorate("signedIn", signedIn);
+  app.decorate("signedInLately", signedInLately);
   app.decorateRequest("userId", "");
+  app.decorateRequest("bearer", null);
 
   // JSON only: another site's page can post text without the browser asking first. Many clients
   // name JSON on every request, so an empty body is no body rather than bad JSON.

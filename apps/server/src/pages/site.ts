@@ -12,6 +12,8 @@ import { gone, note, SEAL_FIELD } from "./parts";
 import { Detour, languageOf, visitOf, type PageParts, type Visit } from "./visit";
 import { errorText, WORDS } from "./words";
 
+const formSchema = z.record(z.string(), z.string());
+
 /** For one address on one process, which may be a whole team on one Wi-Fi. */
 export const PAGE_LIMITS = {
   opened: { max: 600, windowMs: MINUTE },
@@ -79,7 +81,7 @@ export async function addPages(app: App, parts: PageParts, routes: PageRoute[]):
   }
 
   async function submit(route: PageRoute, visit: Visit) {
-    const form = z.record(z.string(), z.string()).safeParse(visit.request.body).data;
+    const form = formSchema.safeParse(visit.request.body).data;
     if (!form || !route.submit) throw new ApiError({ error: "invalid_request" });
     if (!isOwnForm(visit, form)) throw new ApiError({ error: "cross_site" });
     return route.submit(visit, form);

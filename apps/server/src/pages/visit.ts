@@ -34,8 +34,8 @@ async function signedInUser(parts: PageParts, request: FastifyRequest, reply: Fa
   const token = request.cookies[credentials.cookieName];
   if (!token) return null;
   try {
-    const { userId, dueForRenewal } = await findBearer(database, token, clock());
-    if (dueForRenewal && request.method === "POST") {
+    const { userId, renewsAt } = await findBearer(database, token, clock());
+    if (clock() >= renewsAt && request.method === "POST") {
       await renewToken(database, token, clock());
       credentials.setCookie(reply, token);
     }

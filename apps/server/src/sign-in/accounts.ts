@@ -56,8 +56,13 @@ export async function findBearer(database: Connection, token: string, now: numbe
   if (!row || now >= row.lastUsedAt + TOKEN_DIES_AFTER_MS) {
     throw new ApiError({ error: "signed_out" });
   }
-  return { userId: row.id, dueForRenewal: now >= row.lastUsedAt + RECORD_USE_EVERY_MS };
+  return { userId: row.id, renewsAt: row.lastUsedAt + RECORD_USE_EVERY_MS };
 }
+
+/** For a statement that checks, among other things, a token that is not yet due for renewal. */
+export const tokenStands = (tokenHash: string, userId: string) =>
+  `exists (select from tokens t join accounts a on a.id = t."accountId"
+    where t."tokenHash" = ${tokenHash} and a.id = ${userId}::uuid and a."deletedAt" is null)`;
 
 export async function renewToken(database: Connection, token: string, now: number): Promise<void> {
   await database.orm

@@ -9,6 +9,8 @@ import type { Settings } from "../settings";
 /** The longest that browsers allow. The token's own lifetime is what counts. */
 const COOKIE_SECONDS = 400 * 24 * 3600;
 
+const keySchema = z.uuid().optional();
+
 export type Credentials = ReturnType<typeof createCredentials>;
 
 /** How a token travels: as a Bearer header from a phone, and in a cookie from a browser. */
@@ -46,14 +48,14 @@ export function createCredentials({ publicUrl, port }: Settings) {
     deviceKey(headers: IncomingHttpHeaders): string {
       const key =
         headers[DEVICE_KEY_HEADER] ?? fastifyCookie.parse(headers.cookie ?? "")[deviceCookie];
-      return z.uuid().safeParse(key).data ?? randomUUID();
+      return keySchema.safeParse(key).data ?? randomUUID();
     },
     keepDeviceKey(reply: FastifyReply, key: string): void {
       reply.setCookie(deviceCookie, key, { ...attributes, maxAge: COOKIE_SECONDS });
     },
     /** What the light pages know a browser by, with or without an account. */
     browserKey(headers: IncomingHttpHeaders): string | undefined {
-      return z.uuid().safeParse(fastifyCookie.parse(headers.cookie ?? "")[browserCookie]).data;
+      return keySchema.safeParse(fastifyCookie.parse(headers.cookie ?? "")[browserCookie]).data;
     },
     keepBrowserKey(reply: FastifyReply, key: string): void {
       reply.setCookie(browserCookie, key, { ...attributes, maxAge: COOKIE_SECONDS });

@@ -1,4 +1,5 @@
-import { foundQuinta, when } from "@pelada/core/testing";
+import { randomUUID } from "node:crypto";
+import { foundQuinta, requestOf, when } from "@pelada/core/testing";
 import { io } from "socket.io-client";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 import { startTestServer } from "../testing/test-server";
@@ -48,4 +49,25 @@ it("runs each timer once when two servers sweep at the same moment", async () =>
   await Promise.all([first, second, first, second].map(({ sync }) => sync.sweep()));
   const { rows } = await fc.p(2).phone();
   expect(rows.where("notices", { kind: "reminder_list_open" })).toHaveLength(1);
+});
+
+it("decides from the list as it is, whichever server wrote to it last", async () => {
+  const { call, token } = await first.signIn(fc.p(1).contact);
+  async function answer(on, n, going) {
+    const input = { ...fc.p(n).defaults, going };
+    const op = { id: randomUUID(), command: "answer", input, actedAt: first.clock() };
+    await on("POST", "/sync", { token, body: requestOf(fc.p(1).userId, [op]) });
+  }
+  await answer(call, 1, true);
+  await answer(call, 2, true);
+  await answer(second.call, 1, false);
+  await answer(second.call, 1, true);
+  await answer(call, 3, true);
+  await answer(call, 2, false);
+  await answer(call, 2, true);
+
+  const { rows } = await fc.p(1).phone();
+  const placeOf = (n) => rows.where("attendances", { membershipId: fc.p(n).id })[0].place;
+  expect([1, 3, 2].map(placeOf)).toEqual([3, 4, 5]);
+  expect(rows.where("logLines", {}).map(({ turn }) => turn).sort()).toEqual([0, 1, 2, 3, 4, 5, 6]);
 });

@@ -1,4 +1,4 @@
-import { QuerySet, TABLE_NAMES, tableRow } from "@pelada/core";
+import { EncodedRow, QuerySet, TABLE_NAMES, tableRow } from "@pelada/core";
 import type {
   AnyRow,
   DeviceRecord,
@@ -14,39 +14,46 @@ import type {
   VersionRange,
 } from "@pelada/core";
 import type { Connection } from "../database/database";
+import { tokenStands } from "../sign-in/accounts";
 import { SEALED_EPOCH } from "./epoch";
-import { Restored } from "./outage";
+import { Restored, TokenEnded } from "./outage";
 import { LAYOUTS, quoted } from "./tables";
 
 // Only names from the schema go into these statements' text. Every value is a parameter.
 
 type Sql = Pick<Connection, "query">;
 
-/** An array for each row, all in one JSON value: far less work for the driver than a message each. */
-async function inOnePiece<Row extends unknown[]>(
-  sql: Sql,
-  columns: string,
-  select: string,
-  values: unknown[],
-): Promise<Row[]> {
-  const text = `select json_agg(json_build_array(${columns})) as rows from (${select}) piece`;
-  const [answer] = await sql.query<{ rows: Row[] | null }>(text, values);
-  return answer?.rows ?? [];
+/** Queries whose answers the caller has, as they were at this version of their scope. */
+export interface Held {
+  scope: string;
+  version: number;
+  queries: Query[];
 }
 
-/** Rows, heads, a device and a standing, in one round trip. */
-export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
-  const { queries, heads, device, results, standingOf } = fetch;
+/** Rows, heads, a device and a standing, in one round trip. What is held comes only if outdated. */
+export async function fetchRows(sql: Sql, fetch: Fetch, held?: Held): Promise<Fetched> {
+  const { queries, heads, device, results, standingOf, token } = fetch;
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
-  const parts = alike(queries).map(({ table, columns, matches }) => {
-    const { name, fields } = LAYOUTS[table];
-    const same = columns.map(quoted).map((column) => `t.${column} = wanted.${column}`);
-    // OFFSET 0 keeps this one index probe for each match, whatever the planner thinks of the sizes.
-    return `select '${table}' as source, to_json(found) as row
+  const rowsOf = (wanted: Query[]) =>
+    alike(wanted).map(({ table, columns, matches }) => {
+      const { name, fields } = LAYOUTS[table];
+      const same = columns.map(quoted).map((column) => `t.${column} = wanted.${column}`);
+      // OFFSET 0 keeps this one index probe for each match, whatever the planner thinks of the sizes.
+      return `select '${table}' as source, to_json(found) as row
       from json_populate_recordset(null::${name}, ${bind(JSON.stringify(matches))}::text::json) wanted,
       lateral (select ${fields} from ${name} t where ${same.join(" and ")} offset 0) found`;
-  });
+    });
+  const parts = rowsOf(queries);
+  if (held) {
+    parts.push(`select * from (${rowsOf(held.queries).join(" union all ")} offset 0) held where not exists (
+      select from scopes where id = ${bind(held.scope)}::uuid and version = ${bind(held.version)}::bigint)`);
+  }
+  if (standingOf && token) {
+    parts.push(
+      `select '#ended' as source, null::json as row where not ${tokenStands(bind(token), bind(standingOf))}`,
+    );
+  }
   if (heads) {
     parts.push(`select '#head' as source, to_json(found) as row from unnest(${bind(heads)}::uuid[]) wanted,
       lateral (select * from scopes where id = wanted offset 0) found`);
@@ -66,14 +73,14 @@ export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
   }
   const fetched: Fetched = { rows: [], heads: [], results: [] };
   if (parts.length === 0) return fetched;
-  type Found = [source: TableName | "#head" | "#device" | "#result" | "#standing", row: unknown];
-  const found = await inOnePiece<Found>(
-    sql,
-    "source, piece.row",
-    parts.join(" union all "),
+  type Found = [source: TableName | `#${"ended" | "head" | "device" | "result" | "standing"}`, row: unknown];
+  // All in one JSON value: far less work for the driver than a message a row.
+  const [answer] = await sql.query<{ rows: Found[] | null }>(
+    `select json_agg(json_build_array(source, piece.row)) as rows from (${parts.join(" union all ")}) piece`,
     values,
   );
-  for (const [source, row] of found) {
+  for (const [source, row] of answer?.rows ?? []) {
+    if (source === "#ended") throw new TokenEnded();
     if (source === "#head") fetched.heads.push(row as Head);
     else if (source === "#device") fetched.device = row as DeviceRecord;
     else if (source === "#result") fetched.results.push(row as OpResult);
@@ -126,23 +133,24 @@ export async function readRange(sql: Sql, range: VersionRange): Promise<Versione
     parts.push(`(select "table", version, json_build_array(id, audience) as row
       from deletions ${within("scope", "version")} ${order})`);
   }
-  const found = await inOnePiece<
-    [
-      table: TableName,
-      version: number,
-      row: AnyRow | [deletedId: string, audience: string[] | null],
-    ]
-  >(
-    sql,
-    '"table", version, piece.row',
-    `select * from (${parts.join(" union all ")}) found ${order}`,
+  // No JSON holds this separator.
+  const [answer] = await sql.query<{ text: string | null }>(
+    `select string_agg("table" || E'\\x1e' || version || E'\\x1e' || piece.row, E'\\x1e') as text
+     from (select * from (${parts.join(" union all ")}) found ${order}) piece`,
     [scope, after, upTo, limit],
   );
-  return found.map(([table, version, row]) =>
-    Array.isArray(row)
-      ? { table, id: row[0], version, row: null, audience: row[1] ?? undefined }
-      : { table, id: row.id, version, row },
-  );
+  const pieces = answer?.text?.split("\x1e") ?? [];
+  const found: VersionedRow[] = [];
+  for (let at = 0; at < pieces.length; at += 3) {
+    const [table, version, json] = [pieces[at] as TableName, Number(pieces[at + 1]), pieces[at + 2] as string];
+    found.push(json.startsWith("[") ? deletionOf(table, version, json) : new EncodedRow(table, version, json));
+  }
+  return found;
+}
+
+function deletionOf(table: TableName, version: number, json: string): VersionedRow {
+  const [id, audience] = JSON.parse(json) as [string, string[] | null];
+  return { table, id, version, row: null, audience: audience ?? undefined };
 }
 
 const DUE = `select * from (${TABLE_NAMES.filter((table) => LAYOUTS[table].timed)

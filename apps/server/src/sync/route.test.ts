@@ -80,6 +80,17 @@ it("answers 503 while the database is at fault, and takes the same op afterwards
   logged.mockRestore();
 });
 
+it("turns a token away on its first use after it ended, and runs none of its ops", async () => {
+  for (const ops of [[], [rate(2, 1)]]) {
+    const { call } = await server.signIn(fc.p(1).contact);
+    const send = (...sent) => call("POST", "/sync", { body: requestOf(fc.p(1).userId, sent) });
+    expect((await send()).status).toBe(200);
+    await call("POST", "/auth/sign-out");
+    expect((await send(...ops)).body).toEqual({ error: "signed_out" });
+  }
+  expect(await ratingOf(2)).toBe(3);
+});
+
 it("has every device reconnect and reload when another process begins an epoch", async () => {
   const phone = await fc.p(3).phone();
   const { token } = await server.signIn(fc.p(3).contact);

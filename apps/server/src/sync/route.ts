@@ -1,6 +1,7 @@
 import type { IncomingHttpHeaders } from "node:http";
 import {
   ApiError,
+  encodeAnswer,
   mismatchOf,
   PROTOCOL,
   syncRequestSchema,
@@ -10,7 +11,7 @@ import type { SyncRequest, SyncResponse } from "@pelada/core";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { logFailure } from "../log";
-import { Outage } from "./outage";
+import { Outage, TokenEnded } from "./outage";
 import { syncWithinLimits, type SyncParts } from "./within-limits";
 
 /** The one handler of ops, whether they come by HTTP or by the chat's socket events. */
@@ -18,12 +19,13 @@ export async function answerSync(
   parts: SyncParts,
   userId: string,
   request: SyncRequest,
+  token?: string,
 ): Promise<SyncResponse> {
   // A browser's cookie may have changed hands: one person's ops are never run as another's.
   if (request.userId !== userId) throw new ApiError({ error: "signed_out" });
   parts.pace.ops.spend(userId, request.ops.length);
-  return syncWithinLimits(parts, request).catch((error: unknown) => {
-    if (!(error instanceof Outage)) throw error;
+  return syncWithinLimits(parts, request, token).catch((error: unknown) => {
+    if (!(error instanceof Outage) || error instanceof TokenEnded) throw error;
     logFailure("Syncing", error);
     throw new ApiError({ error: "unavailable" });
   });
@@ -38,7 +40,7 @@ export function addSyncRoute(
     "/sync",
     {
       onRequest: async (request, reply) => {
-        await app.signedIn(request, reply);
+        await app.signedInLately(request, reply);
         parts.pace.requests.spend(request.userId);
       },
       // Before the schema, or an app of another version would take a 400 for a fault of its ops.
@@ -53,10 +55,18 @@ export function addSyncRoute(
         response: answers(syncResponseSchema),
       },
       // The schema documents the answer; checking every row again would only slow the hot path.
-      serializerCompiler: () => (answer) => JSON.stringify(answer),
+      serializerCompiler: ({ httpStatus }) => (httpStatus === "200" ? encodeAnswer : JSON.stringify),
     },
-    async (request) => {
-      const answer = await answerSync(parts, request.userId, request.body);
+    async (request, reply) => {
+      const { userId, body, bearer } = request;
+      const answer = await answerSync(parts, userId, body, bearer?.tokenHash).catch(
+        async (error: unknown) => {
+          // It says whether the person signed out or deleted the account.
+          if (error instanceof TokenEnded) await app.signedIn(request, reply);
+          throw error;
+        },
+      );
+      bearer?.stillGood();
       await afterSync(request.body, request.headers);
       return answer;
     },

@@ -1,6 +1,7 @@
 import type { Commit, Store } from "@pelada/core";
 import type { Connection, Database, Session, Transaction } from "../database/database";
 import { beginFirstEpoch } from "./epoch";
+import { GameLists } from "./game-lists";
 import { Outage } from "./outage";
 import { fetchRows, readDue, readRange, readStanding } from "./reading";
 import { writeCommit } from "./writing";
@@ -30,29 +31,35 @@ export async function openStore(database: Database, beforeCommit?: BeforeCommit)
 
 export function storeOver(database: Session, beforeCommit?: BeforeCommit): Store {
   const sql = blaming(database);
+  const gameLists = new GameLists();
   return {
     fetch: (fetch) => fetchRows(sql, fetch),
     standing: (userId) => readStanding(sql, userId),
     range: (range) => readRange(sql, range),
     due: (...due) => readDue(sql, ...due),
-    transaction(scopes, work) {
+    async transaction(scopes, work) {
       let thrownByWork: unknown;
       async function locked(tx: Transaction) {
         let written: Commit | undefined;
+        const lists = gameLists.under(scopes[0] ?? "", (...read) => fetchRows(blaming(tx), ...read));
         const result = await work({
-          fetch: (fetch) => fetchRows(blaming(tx), fetch),
+          fetch: lists.fetch,
           inTheWay: database.inTheWay,
           write: (commit) => writeCommit(tx, (written = commit)),
         }).catch((error: unknown) => {
           throw (thrownByWork = error);
         });
         if (written) await beforeCommit?.(written);
-        return result;
+        return { result, written, lists };
       }
-      return database.transaction(scopes, locked, { eager: true }).catch((cause: unknown) => {
-        if (cause === thrownByWork) throw cause;
-        return blame(cause);
-      });
+      const { result, written, lists } = await database
+        .transaction(scopes, locked, { eager: true })
+        .catch((cause: unknown) => {
+          if (cause === thrownByWork) throw cause;
+          return blame(cause);
+        });
+      if (written) lists.committed(written);
+      return result;
     },
   };
 }

@@ -39,6 +39,7 @@ function tooMuchToday({ pace }: SyncParts, userId: string): Refusal | undefined 
 export async function syncWithinLimits(
   parts: SyncParts,
   request: SyncRequest,
+  token?: string,
 ): Promise<SyncResponse> {
   const { userId, ops } = request;
   const limit = SIGN_IN_LIMITS.unknownInvitesPerAddress;
@@ -48,6 +49,7 @@ export async function syncWithinLimits(
   const full = tooMuchToday(parts, userId);
 
   const response = await parts.sync.sync(request, {
+    token,
     refusalOf: (op) =>
       full ?? (isJoin(op) && !guessing?.counted.includes(op) ? guessing?.refusal : undefined),
     added: (rows) => parts.pace.newRows.add(userId, rows),

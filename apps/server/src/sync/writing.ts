@@ -8,15 +8,16 @@ class Statement {
   private readonly parts: string[] = [];
   private readonly values: unknown[] = [];
 
-  insert(table: string, columns: string[], rows: object[], onConflict = ""): void {
+  /** Each row is JSON. */
+  insert(table: string, columns: string[], rows: string[], onConflict = ""): void {
     if (rows.length === 0) return;
-    const json = `$${this.values.push(JSON.stringify(rows))}::text::json`;
+    const json = `$${this.values.push(`[${rows.join()}]`)}::text::json`;
     this.parts.push(`insert into ${table} (${columns.join()})
       select ${columns.join()} from json_populate_recordset(null::${table}, ${json}) ${onConflict}`);
   }
 
   /** By upsert, which always goes through the primary key. */
-  replace(table: string, columns: string[], rows: object[]): void {
+  replace(table: string, columns: string[], rows: string[]): void {
     const set = columns
       .filter((name) => name !== '"id"')
       .map((name) => `${name} = excluded.${name}`);
@@ -35,8 +36,15 @@ class Statement {
   }
 }
 
-function stored({ after, versions: [version, secondVersion], dueAt }: VersionedChange): object {
-  return { version, secondVersion, dueAt, ...after };
+const encoded = (row: object) => JSON.stringify(row);
+
+/** The change keeps its row's JSON, for the answer to the request. */
+function stored(change: VersionedChange): string {
+  const [version, second = null] = change.versions;
+  change.json = JSON.stringify(change.after);
+  const more = second === null ? "" : `"secondVersion":${second},`;
+  const due = change.dueAt === null ? "" : `"dueAt":${change.dueAt},`;
+  return `{"version":${version},${more}${due}${change.json.slice(1)}`;
 }
 
 export function writeCommit(tx: Transaction, commit: Commit): void {
@@ -58,19 +66,19 @@ export function writeCommit(tx: Transaction, commit: Commit): void {
   saving.insert(
     "deletions",
     ["scope", "version", '"table"', "id", "audience", "at"],
-    changes.filter(({ after }) => !after).flatMap((change) => tombstones(change, now)),
+    changes.filter(({ after }) => !after).flatMap((change) => tombstones(change, now)).map(encoded),
   );
   saving.insert(
     "deliveries",
     ['"noticeId"', '"userId"', "source", "urgent", '"dueAt"'],
-    deliveriesOf(changes),
+    deliveriesOf(changes).map(encoded),
   );
-  saving.replace("scopes", ['"id"', "version", "tables"], heads);
+  saving.replace("scopes", ['"id"', "version", "tables"], heads.map(encoded));
   // Never backwards: a number that falls is taken for a restore.
   saving.insert(
     "devices",
     ['"userId"', "id", "seq", "recent"],
-    device ? [{ userId, ...device }] : [],
+    device ? [encoded({ userId, ...device })] : [],
     `on conflict ("userId", id) do update set seq = excluded.seq, recent = excluded.recent
      where devices.seq < excluded.seq`,
   );

@@ -114,8 +114,8 @@ declare module "../engine/table" {
 }
 
 function toOwnerAndAdmins<Row extends { membershipId: string }>(row: Row, viewer: Viewer) {
-  const theirs = isMember(viewer) && row.membershipId === viewer.membershipId;
-  return theirs || viewer.access === "admin" ? row : null;
+  if (viewer.access === "admin") return row;
+  return isMember(viewer) && row.membershipId === viewer.membershipId ? row : null;
 }
 
 export const attendances: Table<Attendance> = {

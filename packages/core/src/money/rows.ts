@@ -205,10 +205,13 @@ export const paymentIdOf = (markId: string, line: number) => derivedId("marked",
 
 export const reversalIdOf = (paymentId: string) => derivedId("reversal", paymentId);
 
-function toAdminsAnd<Row>(row: Row, viewer: Viewer, ...people: (string | null)[]): Row | null {
-  const theirs = viewer.membershipId !== null && people.includes(viewer.membershipId);
-  return viewer.access === "admin" || theirs ? row : null;
-}
+/** For `show`: the admins, and the members that these columns name. */
+const toAdminsAnd =
+  <Row>(...columns: (keyof Row)[]) =>
+  (row: Row, { access, membershipId }: Viewer) =>
+    access === "admin" || (membershipId && columns.some((name) => row[name] === membershipId))
+      ? row
+      : null;
 
 export const charges: Table<Charge> = {
   scopes: ["groupId"],
@@ -223,7 +226,7 @@ export const charges: Table<Charge> = {
     ["groupId", "period"],
   ],
   current: { owed: true },
-  show: (charge, viewer) => toAdminsAnd(charge, viewer, charge.membershipId, charge.hostId),
+  show: toAdminsAnd("membershipId", "hostId"),
 };
 
 export const payments: Table<Payment> = {
@@ -243,21 +246,21 @@ export const billingChanges: Table<BillingChange> = {
   scopes: ["groupId"],
   lookups: [["membershipId"]],
   current: {},
-  show: (change, viewer) => toAdminsAnd(change, viewer, change.membershipId),
+  show: toAdminsAnd("membershipId"),
 };
 
 export const shares: Table<Share> = {
   scopes: ["groupId"],
   lookups: [["paymentId"], ["chargeId"], ["membershipId"], ["membershipId", "spare"]],
   current: { spare: true },
-  show: (share, viewer) => toAdminsAnd(share, viewer, share.membershipId, share.hostId),
+  show: toAdminsAnd("membershipId", "hostId"),
 };
 
 export const pixCards: Table<PixCard> = {
   scopes: ["groupId"],
   lookups: [["payerId"], ["payerId", "state"]],
   current: { state: "claimed" },
-  show: (card, viewer) => toAdminsAnd(card, viewer, card.payerId),
+  show: toAdminsAnd("payerId"),
 };
 
 export const expenses: Table<Expense> = {

@@ -10,6 +10,8 @@ declare module "../engine/refusal" {
 
 /** A server's limits on one request. They refuse single ops, so the rest of the queue goes on. */
 export interface Gate {
+  /** Names the sender's sign-in, if the store must check it with the request's first read. */
+  token?: string;
   refusalOf(op: Op): Refusal | undefined;
   /** Hears how many rows the ops added. */
   added(rows: number): void;

@@ -2,6 +2,7 @@ export type { Rooms } from "./announce";
 export { Boxed, pack } from "./boxes";
 export type { Packed } from "./boxes";
 export type { DeviceRecord } from "./devices";
+export { encodeAnswer, EncodedRow } from "./encoded";
 export type { Gate } from "./gate";
 export { isSendable, NO_PROGRESS, settle } from "./outbox";
 export type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";

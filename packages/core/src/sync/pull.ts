@@ -4,6 +4,7 @@ import type { Query } from "../engine/query";
 import { selfViewer } from "../engine/table";
 import type { TableName, TableRow, Viewer } from "../engine/table";
 import { viewerOf } from "../rulebook";
+import { EncodedRow } from "./encoded";
 import type { Cursor, Page, SyncRequest, SyncResponse } from "./protocol";
 import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
 import type { Commit, Head, UserStanding, Store, VersionedRow } from "./store";
@@ -98,15 +99,16 @@ async function nextPage(store: Store, scope: Scope, limit: number, own?: Commit)
   const found = (own && rangeWrittenBy(own, range)) ?? (await store.range(range));
   const cutAt = found.length === limit ? found.at(-1)?.version : undefined;
   const rows = found.filter(isPresent);
+  const player: Viewer = { ...viewer, access: "player" };
   const isNew = (entry: TableRow) =>
-    !dequal(shown([entry])[0], visibleRow(entry, head.id, { ...viewer, access: "player" }));
+    !dequal(shown([entry])[0]?.row, visibleRow(entry, head.id, player)?.row);
   return {
     cursor: history
       ? { ...cursor, history: (cutAt ?? 1) - 1 }
       : { ...cursor, version: cutAt ?? head.version },
     reload: false,
     gone: found
-      .filter(({ row, audience }) => !row && (!audience || isAmong(viewer, audience)))
+      .filter((each) => !isPresent(each) && (!each.audience || isAmong(viewer, each.audience)))
       .map(({ table, id }) => ({ table, id })),
     rows: shown(history && cursor.promoted ? rows.filter(isNew) : rows),
   };
@@ -132,7 +134,8 @@ async function promotion(store: Store, scope: Scope, had: Cursor, limit: number)
   return { ...changes, cursor: (newest[0] ?? changes).cursor, rows };
 }
 
-const isPresent = (found: VersionedRow): found is VersionedRow & TableRow => found.row !== null;
+const isPresent = (found: VersionedRow): found is VersionedRow & TableRow =>
+  found instanceof EncodedRow || found.row !== null;
 
 function touchedAfter(head: Head, version: number): TableName[] {
   return TABLE_NAMES.filter((table) => (head.tables[table] ?? 0) > version);

@@ -86,9 +86,9 @@ export function createWritePath(options: SyncServiceOptions) {
   }
 
   /** A request with no ops also learns whether the server still has those sent before. */
-  async function listen({ userId, device: mark }: SyncRequest) {
+  async function listen({ userId, device: mark }: SyncRequest, token?: string) {
     const asked = mark ? { userId, id: mark.id } : undefined;
-    const found = await store.fetch({ queries: [], standingOf: userId, device: asked });
+    const found = await store.fetch({ queries: [], standingOf: userId, device: asked, token });
     const device = (mark && markAfterLoss(mark, found.device)) ?? mark;
     return { results: [], device, standing: found.standing as UserStanding, own: undefined };
   }
@@ -96,10 +96,10 @@ export function createWritePath(options: SyncServiceOptions) {
   async function answer(request: SyncRequest, gate?: Gate) {
     const { userId } = request;
     const ops = inOrder(request.ops);
-    if (!ops[0]) return listen(request);
+    if (!ops[0]) return listen(request, gate?.token);
     const mark = request.device ?? { id: ops[0].id, seq: 0 };
     const steps = ops.map((op) =>
-      Object.assign(stepFor(op, userId, gate), { sent: { mark, id: op.id, seq: op.seq } }),
+      Object.assign(stepFor(op, userId, gate), { sent: { mark, id: op.id, seq: op.seq, token: gate?.token } }),
     );
     const { results, correction, last } = await apply(ops, steps, gate);
     return {

@@ -19,6 +19,8 @@ export interface VersionedChange extends Change {
   dueAt: number | null;
   /** Of a deletion: who could see the row. */
   audience?: string[];
+  /** `after` as JSON, left by a store that had to encode it. */
+  json?: string;
 }
 
 export interface Commit {
@@ -43,6 +45,8 @@ export interface Fetch {
   /** Of ops that 0.1.0 ran, which kept a result for each. */
   results?: { userId: string; opIds: string[] };
   standingOf?: string;
+  /** The fetch fails, as in an outage, unless this still signs in the user of `standingOf`. */
+  token?: string;
 }
 
 export interface Fetched {

@@ -13,7 +13,7 @@ import { scopesOfChange, standingAfter, versioned } from "./versions";
 
 /** A step that a device sent, which runs once however often it comes. */
 export interface SentStep extends Step {
-  sent?: { mark: DeviceMark; id: string; seq: number };
+  sent?: { mark: DeviceMark; id: string; seq: number; token?: string };
 }
 
 export interface Outcome {
@@ -60,13 +60,13 @@ async function attempt(
 ): Promise<Outcome | null> {
   const userId = steps[0]?.userId ?? null;
   const sent = steps.map((step) => step.sent).filter((each) => each !== undefined);
-  const mark = sent[0]?.mark;
+  const { mark, token } = sent[0] ?? {};
   // The head of a queue that 0.1.0 left may have been run, and its answer lost.
   const opIds = sent.filter(({ seq }) => seq <= MAX_OPS_PER_REQUEST).map(({ id }) => id);
   const first = await store.fetch({
     queries: reads.all,
     heads: [...locks],
-    ...(userId && mark && { device: { userId, id: mark.id }, standingOf: userId }),
+    ...(userId && mark && { device: { userId, id: mark.id }, standingOf: userId, token }),
     ...(userId && opIds.length > 0 && { results: { userId, opIds } }),
   });
   if (mark) checkStep(mark, sent, first.device);

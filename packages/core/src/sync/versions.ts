@@ -1,6 +1,7 @@
 import type { Change } from "../engine/row-set";
 import type { AnyRow, TableName } from "../engine/table";
 import { timers } from "../rulebook";
+import { EncodedRow } from "./encoded";
 import { scopesOf } from "./scopes";
 import type { Commit, Head, UserStanding, VersionedRow, VersionRange } from "./store";
 import { audienceOf } from "./tombstones";
@@ -29,7 +30,7 @@ export function versioned(changes: Change[], stored: Head[]): Pick<Commit, "chan
       );
       const dueAt = after ? nextDue(table, after) : null;
       const audience = before && !after ? audienceOf(table, before) : undefined;
-      return { table, id, before, after, versions, dueAt, audience };
+      return { table, id, before, after, versions, dueAt, audience, json: undefined };
     }),
     heads: [...heads.values()],
   };
@@ -62,8 +63,11 @@ export function rangeWrittenBy(commit: Commit, range: VersionRange): VersionedRo
   const written: VersionedRow[] = [];
   for (const change of commit.changes) {
     const version = change.versions[scopesOfChange(change).indexOf(scope)];
-    const { table, id, audience } = change;
-    if (version) written.push({ table, id, version, row: change.after ?? null, audience });
+    const { table, id, audience, json, after: row } = change;
+    if (!version) continue;
+    written.push(
+      json ? new EncodedRow(table, version, json, row) : { table, id, version, row: row ?? null, audience },
+    );
   }
   return written.length === upTo - after ? written.slice(0, limit) : undefined;
 }
