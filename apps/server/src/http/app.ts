@@ -27,7 +27,11 @@ export function addressOf(request: FastifyRequest): string {
 /** Fastify with what every route shares, and no route but /openapi.json. */
 export async function createApp(
   settings: Settings,
-  { signedIn, signedInLately, cookieName }: Omit<Authentication, "authenticate"> & { cookieName: string },
+  {
+    signedIn,
+    signedInLately,
+    cookieName,
+  }: Omit<Authentication, "authenticate"> & { cookieName: string },
 ) {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,

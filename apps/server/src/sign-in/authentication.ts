@@ -67,7 +67,8 @@ export function createAuthentication(database: Database, clock: Clock, credentia
       const tokenHash = digest(presentedIn(request.headers).token);
       const known = recent.get(tokenHash);
       recent.delete(tokenHash);
-      const bearer = known && clock() < known.renewsAt ? known : await checkAndRenew(request, reply);
+      const bearer =
+        known && clock() < known.renewsAt ? known : await checkAndRenew(request, reply);
       function stillGood(): void {
         if (recent.size === MAX_RECENT_TOKENS) recent.clear();
         recent.set(tokenHash, bearer);

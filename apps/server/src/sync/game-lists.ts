@@ -35,7 +35,9 @@ const answers = (list: List, { table, match }: Query) =>
 function listsIn(scope: string, queries: Query[], { rows: found }: Fetched): List[] {
   return queries.flatMap(({ table, match }) => {
     const sessionId = field(match, "sessionId");
-    const rows = found.filter((each) => each.table === table && field(each.row, "sessionId") === sessionId);
+    const rows = found.filter(
+      (each) => each.table === table && field(each.row, "sessionId") === sessionId,
+    );
     const isOurs = rows[0] && field(rows[0].row, scopeColumns(table)[0]) === scope;
     // Another query may have found some of the same rows.
     const once = new Map(rows.map((each) => [each.row.id, each]));
@@ -88,7 +90,11 @@ export class GameLists {
         this.byScope.clear();
         return fetch(wanted);
       }
-      const fresh = listsIn(scope, listed.filter((each) => !held.includes(each)), fetched);
+      const fresh = listsIn(
+        scope,
+        listed.filter((each) => !held.includes(each)),
+        fetched,
+      );
       current = { epoch, version, lists: [...kept.lists, ...fresh] };
       fetched.rows = fetched.rows.concat(...usable.map(({ rows }) => rows));
       return fetched;

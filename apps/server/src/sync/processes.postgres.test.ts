@@ -69,5 +69,10 @@ it("decides from the list as it is, whichever server wrote to it last", async ()
   const { rows } = await fc.p(1).phone();
   const placeOf = (n) => rows.where("attendances", { membershipId: fc.p(n).id })[0].place;
   expect([1, 3, 2].map(placeOf)).toEqual([3, 4, 5]);
-  expect(rows.where("logLines", {}).map(({ turn }) => turn).sort()).toEqual([0, 1, 2, 3, 4, 5, 6]);
+  expect(
+    rows
+      .where("logLines", {})
+      .map(({ turn }) => turn)
+      .sort(),
+  ).toEqual([0, 1, 2, 3, 4, 5, 6]);
 });

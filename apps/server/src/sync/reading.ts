@@ -1,4 +1,4 @@
-import { EncodedRow, QuerySet, TABLE_NAMES, tableRow } from "@pelada/core";
+import { EncodedRow, isBy, TABLE_NAMES, tableRow } from "@pelada/core";
 import type {
   AnyRow,
   DeviceRecord,
@@ -73,7 +73,10 @@ export async function fetchRows(sql: Sql, fetch: Fetch, held?: Held): Promise<Fe
   }
   const fetched: Fetched = { rows: [], heads: [], results: [] };
   if (parts.length === 0) return fetched;
-  type Found = [source: TableName | `#${"ended" | "head" | "device" | "result" | "standing"}`, row: unknown];
+  type Found = [
+    source: TableName | `#${"ended" | "head" | "device" | "result" | "standing"}`,
+    row: unknown,
+  ];
   // All in one JSON value: far less work for the driver than a message a row.
   const [answer] = await sql.query<{ rows: Found[] | null }>(
     `select json_agg(json_build_array(source, piece.row)) as rows from (${parts.join(" union all ")}) piece`,
@@ -92,9 +95,16 @@ export async function fetchRows(sql: Sql, fetch: Fetch, held?: Held): Promise<Fe
 
 /** Queries of one table by the same columns, in a fixed order so that statements repeat. */
 function alike(queries: Query[]) {
-  const shapes = new QuerySet().add(queries).alike();
-  const keyed = shapes.map((shape) => ({ shape, key: `${shape.table} ${shape.columns.join()}` }));
-  return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ shape }) => shape);
+  const shapes: { key: string; table: TableName; columns: string[]; matches: object[] }[] = [];
+  for (const { table, match } of queries) {
+    let shape = shapes.find((each) => each.table === table && isBy(match, each.columns));
+    if (!shape) {
+      const columns = Object.keys(match).sort();
+      shapes.push((shape = { key: `${table} ${columns.join()}`, table, columns, matches: [] }));
+    }
+    shape.matches.push(match);
+  }
+  return shapes.sort((a, b) => (a.key < b.key ? -1 : 1));
 }
 
 const selectStanding = (userId: string) => `
@@ -142,8 +152,16 @@ export async function readRange(sql: Sql, range: VersionRange): Promise<Versione
   const pieces = answer?.text?.split("\x1e") ?? [];
   const found: VersionedRow[] = [];
   for (let at = 0; at < pieces.length; at += 3) {
-    const [table, version, json] = [pieces[at] as TableName, Number(pieces[at + 1]), pieces[at + 2] as string];
-    found.push(json.startsWith("[") ? deletionOf(table, version, json) : new EncodedRow(table, version, json));
+    const [table, version, json] = [
+      pieces[at] as TableName,
+      Number(pieces[at + 1]),
+      pieces[at + 2] as string,
+    ];
+    found.push(
+      json.startsWith("[")
+        ? deletionOf(table, version, json)
+        : new EncodedRow(table, version, json),
+    );
   }
   return found;
 }

@@ -55,7 +55,8 @@ export function addSyncRoute(
         response: answers(syncResponseSchema),
       },
       // The schema documents the answer; checking every row again would only slow the hot path.
-      serializerCompiler: ({ httpStatus }) => (httpStatus === "200" ? encodeAnswer : JSON.stringify),
+      serializerCompiler: ({ httpStatus }) =>
+        httpStatus === "200" ? encodeAnswer : JSON.stringify,
     },
     async (request, reply) => {
       const { userId, body, bearer } = request;

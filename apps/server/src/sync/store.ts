@@ -41,7 +41,9 @@ export function storeOver(database: Session, beforeCommit?: BeforeCommit): Store
       let thrownByWork: unknown;
       async function locked(tx: Transaction) {
         let written: Commit | undefined;
-        const lists = gameLists.under(scopes[0] ?? "", (...read) => fetchRows(blaming(tx), ...read));
+        const lists = gameLists.under(scopes[0] ?? "", (...read) =>
+          fetchRows(blaming(tx), ...read),
+        );
         const result = await work({
           fetch: lists.fetch,
           inTheWay: database.inTheWay,

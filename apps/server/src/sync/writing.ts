@@ -66,7 +66,10 @@ export function writeCommit(tx: Transaction, commit: Commit): void {
   saving.insert(
     "deletions",
     ["scope", "version", '"table"', "id", "audience", "at"],
-    changes.filter(({ after }) => !after).flatMap((change) => tombstones(change, now)).map(encoded),
+    changes
+      .filter(({ after }) => !after)
+      .flatMap((change) => tombstones(change, now))
+      .map(encoded),
   );
   saving.insert(
     "deliveries",

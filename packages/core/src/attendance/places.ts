@@ -19,6 +19,7 @@ import {
   pastCapacity,
   regularsGoAhead,
   sidesOf,
+  withStatus,
 } from "./queues";
 import { attendanceIdOf, attendanceOf, isOnList } from "./rows";
 import type { Attendance, AttendanceStatus } from "./rows";
@@ -34,7 +35,8 @@ export function preloadPeople(ctx: Context, listed: readonly Attendance[]): void
 }
 
 function endOf(db: Reader, sessionId: string, status: AttendanceStatus): number {
-  return (inOrder(db, sessionId, status).at(-1)?.place ?? 0) + 1;
+  const places = withStatus(db, sessionId, status).map(({ place }) => place ?? 0);
+  return (places.length > 0 ? Math.max(...places) : 0) + 1;
 }
 
 /** A guest's news goes to their host. Nobody is told about a game that is off or over. */

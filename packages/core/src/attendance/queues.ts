@@ -15,28 +15,34 @@ export const sideOnList = (game: Session, { inGoal }: Pick<Attendance, "inGoal">
 export const placesOn = (game: Session, side: Side) =>
   side === "goal" ? game.keeperPlaces : game.capacity;
 
+/** In no order, which spares a sort where only their number or the last place matters. */
+export const withStatus = (db: Reader, sessionId: string, status: AttendanceStatus) =>
+  db.where("attendances", { sessionId }).filter((attendance) => attendance.status === status);
+
 export function inOrder(db: Reader, sessionId: string, status: AttendanceStatus): Attendance[] {
-  return db
-    .where("attendances", { sessionId })
-    .filter((attendance) => attendance.status === status)
-    .sort((a, b) => (a.place ?? 0) - (b.place ?? 0));
+  return withStatus(db, sessionId, status).sort((a, b) => (a.place ?? 0) - (b.place ?? 0));
 }
 
 export function queueOf(db: Reader, game: Session, status: AttendanceStatus, side: Side) {
   return inOrder(db, game.id, status).filter((each) => sideOnList(game, each) === side);
 }
 
+/** Negative when more are confirmed than there are places. */
+const placesLeft = (db: Reader, game: Session, side: Side) =>
+  placesOn(game, side) -
+  withStatus(db, game.id, "confirmed").filter((each) => sideOnList(game, each) === side).length;
+
 /** A hired keeper fills a keeper's place that is free, and takes nobody's. */
 export function freePlaces(db: Reader, game: Session, side: Side): number {
-  const hired = side === "goal" ? inOrder(db, game.id, "hired").length : 0;
-  return Math.max(0, placesOn(game, side) - queueOf(db, game, "confirmed", side).length - hired);
+  const hired = side === "goal" ? withStatus(db, game.id, "hired").length : 0;
+  return Math.max(0, placesLeft(db, game, side) - hired);
 }
 
 /** The last confirmed, for whom the game has no places. */
 export function pastCapacity(db: Reader, game: Session): Attendance[] {
-  return sidesOf(game).flatMap((side) =>
-    queueOf(db, game, "confirmed", side).slice(placesOn(game, side)),
-  );
+  return sidesOf(game)
+    .filter((side) => placesLeft(db, game, side) < 0)
+    .flatMap((side) => queueOf(db, game, "confirmed", side).slice(placesOn(game, side)));
 }
 
 /** Until when free places on the line are kept for the regulars; null once they are not. */

@@ -6,14 +6,10 @@ import type { TableName } from "./table";
 /** By one column's value, then by the next one's. */
 type Values = Map<unknown, Values>;
 
-/** The queries of one table by the same columns. */
-export interface Alike {
-  table: TableName;
+interface Shape {
   columns: string[];
-  matches: object[];
+  values: Values;
 }
-
-type Shape = Alike & { values: Values };
 
 const END: Values = new Map();
 
@@ -22,7 +18,7 @@ export class QuerySet {
   readonly all: Query[] = [];
   private readonly shapes = new Map<TableName, Shape[]>();
 
-  add(queries: readonly Query[]): this {
+  add(queries: readonly Query[]): void {
     for (const query of queries) {
       if (this.has(query)) continue;
       const { table, match } = query;
@@ -35,10 +31,8 @@ export class QuerySet {
         values.set(value, next);
         values = next;
       }
-      shape.matches.push(match);
       this.all.push(query);
     }
-    return this;
   }
 
   has({ table, match }: Query): boolean {
@@ -49,16 +43,12 @@ export class QuerySet {
     return values !== undefined;
   }
 
-  alike(): Alike[] {
-    return [...this.shapes.values()].flat();
-  }
-
   private shapeOf(table: TableName, match: object): Shape | undefined {
     return this.shapes.get(table)?.find(({ columns }) => isBy(match, columns));
   }
 
   private newShape(table: TableName, match: object): Shape {
-    const shape = { table, columns: Object.keys(match).sort(), matches: [], values: new Map() };
+    const shape = { columns: Object.keys(match), values: new Map() };
     this.shapes.set(table, [...(this.shapes.get(table) ?? []), shape]);
     return shape;
   }

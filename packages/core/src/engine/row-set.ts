@@ -94,7 +94,8 @@ export class RowSet implements Reader {
 
   private shelf(table: TableName): Shelf {
     let shelf = this.shelves.get(table);
-    if (!shelf) this.shelves.set(table, (shelf = { rows: new Map(), indexes: [], written: new Map() }));
+    if (!shelf)
+      this.shelves.set(table, (shelf = { rows: new Map(), indexes: [], written: new Map() }));
     return shelf;
   }
 }

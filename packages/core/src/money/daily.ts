@@ -11,6 +11,7 @@ import { HOUR, WEEK } from "../engine/time";
 import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
 import { isAdmin } from "../people/viewer";
+import { currentGames, FINISHES_AFTER } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { billingChangesOf, dateBillingChange, paysFor } from "./billing";
 import { expectedFrom } from "./figures";
@@ -141,14 +142,22 @@ export const chargeCheckIns = whenSaved("attendances", (ctx, attendance, before)
   else if (charge) release(ctx, game, charge);
 });
 
+/** Their attendances, or for a recent moment only those at current games, however old the group. */
+function attendancesSince(ctx: Context, { id, groupId }: Membership, since: number) {
+  if (since <= ctx.now - FINISHES_AFTER) return ctx.where("attendances", { membershipId: id });
+  const lists = currentGames(ctx, groupId).map((game) => ({ sessionId: game.id }));
+  ctx.preload(lists.map((list) => query("attendances", list)));
+  return lists.flatMap((list) =>
+    ctx.where("attendances", list).filter(({ membershipId }) => membershipId === id),
+  );
+}
+
 /** A check-in may reach the server before or after the change that decides its fee. */
 function billAgain(ctx: Context, person: Membership, since: number, period?: string): void {
   if (!person.active || isMerging(ctx)) return;
-  const present = ctx
-    .where("attendances", { membershipId: person.id })
-    .filter(
-      ({ checkedIn, checkInAt }) => checkedIn && (checkInAt ?? since) > since - CHECKED_IN_AHEAD,
-    );
+  const present = attendancesSince(ctx, person, since).filter(
+    ({ checkedIn, checkInAt }) => checkedIn && (checkInAt ?? since) > since - CHECKED_IN_AHEAD,
+  );
   ctx.preload(present.map(({ sessionId }) => byId("sessions", sessionId)));
   for (const game of present.flatMap(({ sessionId }) => ctx.get("sessions", sessionId) ?? [])) {
     if (game.endsAt >= since && (!period || game.date.startsWith(period))) bill(ctx, game, person);

@@ -111,7 +111,7 @@ export function spendCredit(ctx: Context, chargeId: string): void {
     ctx.update("shares", share.id, { chargeId, spare: false, cents });
     due -= cents;
   }
-  saveCharge(ctx, chargeId, { paidCents: charge.amountCents - due });
+  if (due < dueOn(charge)) saveCharge(ctx, chargeId, { paidCents: charge.amountCents - due });
 }
 
 /** Money that is not needed goes to the person's charges from that date on, which may exist already. */

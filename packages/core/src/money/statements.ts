@@ -48,7 +48,8 @@ const weightOf = (table: keyof Entries, entry: Entry | undefined) =>
 /** Keeps what members see in step with an entry that was made, changed or removed. */
 export function restate(ctx: Context, table: keyof Entries, after?: Entry, before?: Entry): void {
   const groupId = (after ?? before)?.groupId;
-  if (ctx.guessing || !groupId || weightOf(table, after) === weightOf(table, before)) return;
+  if (ctx.guessing || !groupId) return;
+  if (before && weightOf(table, after) === weightOf(table, before)) return;
   if (!ctx.get("books", groupId)?.open) return;
   if (before) count(ctx, table, before, -1);
   if (after) count(ctx, table, after, 1);

@@ -15,7 +15,7 @@ declare module "../engine/refusal" {
   }
 }
 
-const FINISHES_AFTER = 12 * HOUR;
+export const FINISHES_AFTER = 12 * HOUR;
 
 export type GameState = "scheduled" | "open" | "drawn" | "playing" | "finished" | "cancelled";
 

@@ -24,17 +24,24 @@ export class EncodedRow implements VersionedRow {
   }
 }
 
-const encodeRow = (entry: object) =>
-  entry instanceof EncodedRow
-    ? `{"table":"${entry.table}","row":${entry.json}}`
-    : JSON.stringify(entry);
-
-/** The JSON of an object that has fields, with one more: a list whose items are JSON already. */
-const withList = (fields: object, name: string, items: string[]) =>
-  `${JSON.stringify(fields).slice(0, -1)},"${name}":[${items.join()}]}`;
+/** The JSON of an object that has fields, up to the opening of one more, which is a list. */
+const upToList = (fields: object, name: string) =>
+  `${JSON.stringify(fields).slice(0, -1)},"${name}":[`;
 
 /** What `JSON.stringify` gives, without decoding rows only to encode them again. */
 export function encodeAnswer({ pages, ...answer }: SyncResponse): string {
-  const encoded = pages.map(({ rows, ...page }) => withList(page, "rows", rows.map(encodeRow)));
-  return withList(answer, "pages", encoded);
+  // Joined once, since each join copies every row.
+  const pieces = [upToList(answer, "pages")];
+  pages.forEach(({ rows, ...page }, at) => {
+    pieces.push(at > 0 ? "," : "", upToList(page, "rows"));
+    rows.forEach((entry, place) => {
+      if (place > 0) pieces.push(",");
+      if (entry instanceof EncodedRow)
+        pieces.push('{"table":"', entry.table, '","row":', entry.json, "}");
+      else pieces.push(JSON.stringify(entry));
+    });
+    pieces.push("]}");
+  });
+  pieces.push("]}");
+  return pieces.join("");
 }

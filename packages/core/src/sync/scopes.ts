@@ -38,7 +38,9 @@ const verdicts = new WeakMap<Viewer, Partial<Record<TableName, boolean>>>();
 
 function showsAll(table: TableName, viewer: Viewer): boolean {
   try {
-    return scopeColumns(table).length === 1 && definitionOf(table).show(ANY_ROW, viewer) === ANY_ROW;
+    return (
+      scopeColumns(table).length === 1 && definitionOf(table).show(ANY_ROW, viewer) === ANY_ROW
+    );
   } catch {
     return false;
   }

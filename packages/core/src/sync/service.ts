@@ -99,7 +99,9 @@ export function createWritePath(options: SyncServiceOptions) {
     if (!ops[0]) return listen(request, gate?.token);
     const mark = request.device ?? { id: ops[0].id, seq: 0 };
     const steps = ops.map((op) =>
-      Object.assign(stepFor(op, userId, gate), { sent: { mark, id: op.id, seq: op.seq, token: gate?.token } }),
+      Object.assign(stepFor(op, userId, gate), {
+        sent: { mark, id: op.id, seq: op.seq, token: gate?.token },
+      }),
     );
     const { results, correction, last } = await apply(ops, steps, gate);
     return {

@@ -66,7 +66,9 @@ export function rangeWrittenBy(commit: Commit, range: VersionRange): VersionedRo
     const { table, id, audience, json, after: row } = change;
     if (!version) continue;
     written.push(
-      json ? new EncodedRow(table, version, json, row) : { table, id, version, row: row ?? null, audience },
+      json
+        ? new EncodedRow(table, version, json, row)
+        : { table, id, version, row: row ?? null, audience },
     );
   }
   return written.length === upTo - after ? written.slice(0, limit) : undefined;
