@@ -70,7 +70,7 @@ export async function startStage(env: Environment, start: number) {
     },
     /** A blank tab on a phone of its own, signed in as this person if there is one. */
     async newPhone(
-      browser: Browser,
+      browser: Pick<Browser, "newContext">,
       who: { contact: string } | null,
       options: BrowserContextOptions = {},
     ): Promise<Page> {
