@@ -72,7 +72,10 @@ export class Device {
   }
 
   now(): number {
-    return this.clock.now(this.replica.progress.heardAt);
+    const { outbox, progress } = this.replica;
+    // Neither a fault of the clock nor its correction may put an act before the one that it follows.
+    const lastAct = outbox.findLast(({ state }) => state === "waiting");
+    return this.clock.now(Math.max(progress.heardAt ?? 0, lastAct?.actedAt ?? 0));
   }
 
   get loadingHistory(): boolean {
@@ -142,14 +145,7 @@ export class Device {
   }
 
   dispatch(command: string, input: unknown, showFirst?: AnyView): Sent {
-    // A correction of the clock must not put an act before the one that it follows.
-    const waiting = this.replica.outbox.findLast(({ state }) => state === "waiting");
-    const op: Op = {
-      id: newId(),
-      command,
-      input,
-      actedAt: Math.max(this.now(), waiting?.actedAt ?? 0),
-    };
+    const op: Op = { id: newId(), command, input, actedAt: this.now() };
     const refusal = this.replica.dispatch(op);
     if (refusal) return { id: op.id, refusal, verdict: Promise.resolve(refusal) };
     const verdict = new Promise<Refusal | null>((resolve) => this.verdicts.set(op.id, resolve));

@@ -3,11 +3,11 @@ export class ServerClock {
   offset = 0;
   private timeLost = 0;
 
-  /** `heardAt` is the time of the server's last answer. */
-  now(heardAt = 0): number {
+  /** `passed` is the latest time that is known to have come. */
+  now(passed: number): number {
     const time = Date.now() + this.offset;
-    const behind = heardAt - time;
-    // A clock that was reset, as by a flat battery, runs on from the server's last answer.
+    const behind = passed - time;
+    // A clock that was reset, as by a flat battery, runs on from there.
     this.timeLost = behind > 0 ? Math.max(this.timeLost, behind) : 0;
     return time + this.timeLost;
   }
