@@ -92,6 +92,15 @@ export class Replica implements Sending {
     return op.refusal;
   }
 
+  /** Does the work of `dispatch`, and leaves no trace of it. */
+  rehearse(op: Op): void {
+    if (this.awaitsDisk) return;
+    const { mark } = this.rowSet;
+    this.atTap(this.waiting(op), false);
+    this.rowSet.undo(mark);
+    this.lacking = [];
+  }
+
   /** Sends a refused op again, as made when it first was, under a new id. */
   retry(opId: string, newId: string): void {
     const op = this.queue.find(({ id, state }) => id === opId && state === "refused");

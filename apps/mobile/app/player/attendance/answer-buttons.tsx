@@ -12,6 +12,7 @@ import { showToast } from "@/component/toast";
 import { useAnnouncement } from "@/component/use-announcement";
 import { act, isUnsent } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
+import { useRehearsal } from "@/data/rehearsal";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { dropOut } from "./drop-out";
@@ -87,10 +88,11 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
   );
   const standing = own && !own.off ? standingOf(own, unsent) : null;
   useAnnouncement(own?.status === "none" ? undefined : standing?.text);
-  if (!own || !standing) return null;
+  const mine = own && { groupId, sessionId, membershipId: own.membershipId };
+  useRehearsal("answer", mine && (() => ({ ...mine, going: own.status !== "confirmed" })));
+  if (!mine || !standing) return null;
 
-  const { membershipId, revision, status } = own;
-  const mine = { groupId, sessionId, membershipId };
+  const { revision, status } = own;
   const answer = (going: boolean) =>
     act("answer", { ...mine, going, revision }, { showFirst: ownAnswerView });
   const arrive = () => {

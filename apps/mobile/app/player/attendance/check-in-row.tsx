@@ -19,6 +19,14 @@ type Props = { row: AtTheDoor; sessionId: string; zone: string };
 /** A browser then lays out one row for a tap, not the page, and paints only those in sight. */
 const LAID_OUT_ALONE = "web:h-[4.0625rem] web:[contain:strict] web:[content-visibility:auto]";
 
+const Name = memo(function Name({ children }: { children: string }) {
+  return (
+    <Text variant="heading" numberOfLines={1}>
+      {children}
+    </Text>
+  );
+});
+
 /** Watches its own arrival, so that a tap redraws this row and no other. */
 export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Props) {
   const { t } = useTranslation();
@@ -67,24 +75,21 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
           color={here ? "going" : "steel"}
         />
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={1}>
-            {name}
-          </Text>
+          <Name>{name}</Name>
           <Text variant="caption" color={here ? "going" : "muted"} numberOfLines={1}>
             {(here ? [state, ...traits] : traits.length > 0 ? traits : [state]).join(" · ")}
           </Text>
         </View>
       </Pressable>
-      <View className="pr-3">
-        <DebtAction {...ids} />
-        {leaving && (
-          <LeavingSheet
-            {...{ person, sessionId }}
-            onCheckOut={checkOut}
-            onClose={() => setLeaving(false)}
-          />
-        )}
-      </View>
+
+      <DebtAction {...ids} />
+      {leaving && (
+        <LeavingSheet
+          {...{ person, sessionId }}
+          onCheckOut={checkOut}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </View>
   );
 });

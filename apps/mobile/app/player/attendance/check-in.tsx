@@ -11,6 +11,7 @@ import { IconButton } from "@/component/icon-button";
 import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { useScreenfulFirst } from "@/component/use-screenful";
+import { useRehearsal } from "@/data/rehearsal";
 import { useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
@@ -30,6 +31,11 @@ export function CheckInScreen({ route: { params } }: Props) {
   const typed = search.trim();
   const found = useScreenfulFirst(
     door?.rows.filter(({ person }) => answersTo(person, typed)) ?? [],
+  );
+  const first = door?.rows[0]?.person;
+  useRehearsal(
+    "checkIn",
+    first ? () => ({ ...ids, membershipId: first.id, checkedIn: true }) : null,
   );
   const header = (
     <Header

@@ -37,7 +37,7 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
           role="button"
           aria-label={label.filter(Boolean).join(", ")}
           onPress={() => (toCollect ? mark(name, [toCollect], "cash") : show(period))}
-          className={`min-h-11 min-w-16 max-w-36 items-center justify-center rounded-xl border-[1.5px] px-2 active:opacity-70 ${
+          className={`mr-3 min-h-11 min-w-16 max-w-36 items-center justify-center rounded-xl border-[1.5px] px-2 active:opacity-70 ${
             toCollect ? "border-action bg-card" : "border-transparent"
           }`}
         >

@@ -1,6 +1,7 @@
 import { advanceQueue, playedMsAt, scorelineView } from "@pelada/core";
 import type { Goal, LiveMatch, Side } from "@pelada/core";
 import { act, serverNow } from "@/data/ops";
+import { useRehearsal } from "@/data/rehearsal";
 import { newId } from "@/services/ids";
 import type { NightIds } from "./ids";
 import { thisPhone } from "./this-phone";
@@ -33,6 +34,16 @@ export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number)
   });
   const addTime = (minutes: number) =>
     act("setAddedTime", { ...aim, addedMin: (clock?.addedSec ?? 0) / 60 + minutes });
+  const goalBy = (membershipId: string, shirt: number, own: boolean) => ({
+    ...aim,
+    eventId: newId(),
+    membershipId,
+    shirt,
+    own,
+    clockSec: Math.floor(playedMs() / 1000),
+  });
+  const anyone = clock && home.people[0];
+  useRehearsal("recordGoal", anyone ? () => goalBy(anyone.id, home.shirt, false) : null);
 
   return {
     ...live,
@@ -62,12 +73,10 @@ export function useMatch(ids: NightIds, live: LiveMatch, playersPerTeam: number)
     },
     /** Kicks off, if nobody had. Gives the goal's id, or null if it was refused. */
     score: (membershipId: string, shirt: number, own: boolean) => {
-      const goal = { eventId: newId(), membershipId, shirt, own };
-      const clockSec = Math.floor(playedMs() / 1000);
+      const goal = goalBy(membershipId, shirt, own);
       const quickly = { showFirst: scorelineView };
       const recorded =
-        (clock ?? act("startMatch", start(), quickly)) &&
-        act("recordGoal", { ...aim, ...goal, clockSec }, quickly);
+        (clock ?? act("startMatch", start(), quickly)) && act("recordGoal", goal, quickly);
       return recorded ? goal.eventId : null;
     },
     assist: ({ id, shirt }: Goal, membershipId: string) =>

@@ -7,6 +7,7 @@ import { IconButton } from "@/component/icon-button";
 import { Text } from "@/component/text";
 import { useLastingDraft } from "@/data/drafts";
 import { act } from "@/data/ops";
+import { useRehearsal } from "@/data/rehearsal";
 import { newId } from "@/services/ids";
 
 export interface ChannelProps {
@@ -23,9 +24,12 @@ export function Composer({ groupId, channelId, quickReplies = [], onSent }: Prop
   const text = cleanMultilineText(draft);
   const excess = text.length - MAX_MESSAGE_LENGTH;
 
+  const inputFor = (message: string) => ({ id: newId(), groupId, channelId, text: message });
+  useRehearsal("sendMessage", text ? () => inputFor(text) : null);
+
   function send(message: string): boolean {
     onSent();
-    return act("sendMessage", { id: newId(), groupId, channelId, text: message });
+    return act("sendMessage", inputFor(message));
   }
 
   return (
