@@ -67,6 +67,8 @@ export async function seedDemo(backend: Backend, now: number) {
   for (const person of [...group.people, ...hiring.keepers]) {
     const ids = (await person.phone()).rows.where("notices", {}).map(({ id }) => id);
     if (ids.length > 0) await person.do("seeNotices", { ids });
+    // E-mails are printed, and would bury the sign-in codes.
+    await person.do("setRemindersByMail", { on: false });
   }
 
   await group.at(now - HOUR);
