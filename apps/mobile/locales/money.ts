@@ -96,7 +96,7 @@ export const pt = {
   howCharged: "A mensalidade sai no dia 1º. A diária, quando você faz check-in.",
   stillLoading: "O histórico ainda está chegando. Os totais aparecem quando ele terminar.",
   door: {
-    earlier: "+ {{amount}} de antes",
+    earlier: "Já devia {{amount}}",
     collect: "Receber {{amount}}",
     paidInCash: "{{name}} pagou {{amount}} em dinheiro",
   },
@@ -345,7 +345,7 @@ export const en: typeof pt = {
   howCharged: "The monthly fee is charged on the 1st, and the daily fee when you are checked in.",
   stillLoading: "History is still loading. Totals show once it has all arrived.",
   door: {
-    earlier: "+ {{amount}} from before",
+    earlier: "Owed {{amount}} before",
     collect: "Collect {{amount}}",
     paidInCash: "{{name}} paid {{amount}} in cash",
   },

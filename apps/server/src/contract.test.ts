@@ -175,6 +175,7 @@ describe.each([
       gameType: "five",
       weekday: 4,
       startTime: "20:00",
+      days: [{ weekday: 4, startTime: "20:00", everyWeeks: 1 }],
     });
     expect((await server.call("GET", "/invites/22222222")).status).toBe(404);
 

@@ -29,6 +29,8 @@ export interface ReadEntry extends ListEntry {
   guest: boolean;
   /** Who brought a guest, as written and folded. */
   host: string | null;
+  /** A note that says nothing else, folded. */
+  aside: string | null;
   billing: Billing | null;
   /** The line is, letter for letter, how the app's own list writes someone. */
   verbatim: boolean;
@@ -142,6 +144,7 @@ export function readList(text: string, reading: Reading): ReadList {
     keeper: person.keeper || (person.section.keeper && !overran),
     guest: person.guest || !!person.section.guest,
     host: person.host ?? (person.section.guest ? person.aside : null),
+    aside: person.aside,
     billing: person.billing ?? person.section.billing ?? null,
     verbatim: person.verbatim,
   }));

@@ -68,6 +68,16 @@ describe("a pasted list", () => {
     expect(line).toMatchObject({ standing: "unsure", choice: null });
   });
 
+  it("knows a returning guest by the host in brackets, even with a member's name", async () => {
+    const club = await group();
+    const [earlier] = club.db.where("sessions", { date: "2027-05-06" });
+    const guestId = club.backend.newId();
+    const guest = { guestId, name: "Leonardo", hostId: club.p(2).id, checkedIn: true };
+    await club.p(1).do("addGuest", { ...guest, sessionId: earlier.id });
+    const { entries } = club.preview("1. Leonardo (Caio)\n2. Beto (Alves)");
+    expect(entries.map(({ choice }) => choice.person.id)).toEqual([guestId, club.p(1).id]);
+  });
+
   it("takes someone who is listed only as a member's friend for a guest", async () => {
     const club = await group();
     const text = "1. Amigo do Beto\n2. Convidado do Caio\n3. Conv. Leonardo";

@@ -131,6 +131,15 @@ function peopleKnown(db: Reader, groupId: string, sessionId?: string) {
   return { current, pastGuests, labelled, gloved, byAlias };
 }
 
+/** "Ivo (Caio)" may be a surname or a remark, unless Caio has brought an Ivo before. */
+function asKnownGuest(entry: ReadEntry, { current, pastGuests }: ReturnType<typeof peopleKnown>) {
+  if (entry.host !== null || entry.aside === null) return null;
+  const host = onlyOf(bearers(current, entry.aside))?.person;
+  const guests = named([...current, ...pastGuests], entry.name, isSameName);
+  const isTheirs = !!host && guests.some(({ person }) => person.hostId === host.id);
+  return isTheirs ? { guest: true, host: entry.aside } : null;
+}
+
 function linesOf(entries: ReadEntry[], people: ReturnType<typeof peopleKnown>, forGame: boolean) {
   const { current, pastGuests, labelled, byAlias } = people;
   const isGuest = ({ person }: Known) => person.kind === "guest";
@@ -209,6 +218,7 @@ export function pastePreview(
   });
   const entries = list.entries.map((entry) => ({
     ...entry,
+    ...asKnownGuest(entry, people),
     keeper: entry.keeper || (entry.verbatim && people.gloved.has(entry.name)),
   }));
   const game = sessionId ? db.get("sessions", sessionId) : undefined;

@@ -69,6 +69,16 @@ describe("monthly charges", () => {
     expect(offer()).toBeNull();
   });
 
+  it("give some days to pay when the month is charged late", async () => {
+    const fc = await quintaWithBooks({ players: 1 });
+    await fc.at("24/05 09:00");
+    await fc.p(1).do("chargeMonth", { period: "2027-05" });
+    const status = () => standingsView(fc.sight(), fc.groupId, "2027-05")[0].status;
+    expect(status()).toBe("open");
+    await fc.at("29/05 09:00");
+    expect(status()).toBe("late");
+  });
+
   it("cover a name-only member's nights, also once they are linked to a daily account", async () => {
     const fc = await quintaWithBooks();
     const tiao = { id: fc.backend.newId() };

@@ -6,6 +6,7 @@ import { derivedId } from "../engine/ids";
 import { byId } from "../engine/query";
 import type { Reader } from "../engine/query";
 import { refuse } from "../engine/refusal";
+import { DAY } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { groupCommand, roster } from "../people/access";
 import { onRoster } from "../people/members";
@@ -17,6 +18,9 @@ import { creditRead, makeCharge, periodAt } from "./ledger";
 export const addMonths = (period: string, months: number) =>
   DateTime.fromISO(`${period}-01`, { zone: "utc" }).plus({ months }).toISODate()?.slice(0, 7) ??
   period;
+
+/** For a month that is charged long after its 1st. */
+const LEAST_TO_PAY = 5 * DAY;
 
 const monthlyChargeId = (period: string, membershipId: string) =>
   derivedId("monthly charge", period, membershipId);
@@ -33,7 +37,13 @@ export function unchargedAmong(
   return people.filter(({ id, billing }) => billing === "monthly" && !charged.has(id));
 }
 
-function chargeFor(ctx: Context, group: Group, period: string, people: readonly Membership[]) {
+function chargeFor(
+  ctx: Context,
+  group: Group,
+  period: string,
+  people: readonly Membership[],
+  onTimeUntil = 0,
+) {
   if (group.monthlyFeeCents === null) return;
   const uncharged = unchargedAmong(ctx, group.id, period, people);
   ctx.preload(
@@ -45,7 +55,7 @@ function chargeFor(ctx: Context, group: Group, period: string, people: readonly 
       kind: "monthly",
       date: `${period}-01`,
       amountCents: group.monthlyFeeCents,
-      lateAt: instantOf(`${period}-11`, "00:00", group.zone),
+      lateAt: Math.max(instantOf(`${period}-11`, "00:00", group.zone), onTimeUntil),
     });
   }
 }
@@ -92,7 +102,13 @@ export const chargeMonth = groupCommand(
     rank: "owner",
     run(ctx, { membershipId, period }, { group }) {
       if (period > periodAt(ctx.now, group.zone)) refuse("not_allowed");
-      chargeFor(ctx, group, period, [onRoster(ctx, group.id, membershipId)]);
+      chargeFor(
+        ctx,
+        group,
+        period,
+        [onRoster(ctx, group.id, membershipId)],
+        ctx.now + LEAST_TO_PAY,
+      );
     },
   },
 );

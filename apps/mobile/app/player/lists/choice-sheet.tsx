@@ -1,5 +1,5 @@
 import { byName, canBeGuest } from "@pelada/core";
-import type { Choice, Preview, PreviewLine } from "@pelada/core";
+import type { Choice, Membership, Preview, PreviewLine } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "@/component/avatar";
 import { ListRow } from "@/component/list-row";
@@ -29,6 +29,8 @@ export function ChoiceSheet({ line, preview, forGame, onChoose, onClose }: Props
   );
   const likely = line.candidates.filter((each) => !taken.has(each));
   const others = preview.everyone.filter((each) => !taken.has(each) && !likely.includes(each));
+  const hostOf = ({ person }: { person: Membership }) =>
+    preview.everyone.find((each) => each.person.id === person.hostId)?.person;
   const ways = (["nameOnly", "guest", "skip"] as const).filter(
     (way) => way !== "guest" || (forGame && canBeGuest(line)),
   );
@@ -38,7 +40,7 @@ export function ChoiceSheet({ line, preview, forGame, onChoose, onClose }: Props
       options={others.sort(
         (a, b) => Number(b.person.active) - Number(a.person.active) || byName(a.person, b.person),
       )}
-      describe={({ person }) => whoIs(person)}
+      describe={(each) => whoIs(each.person, hostOf(each))}
       onPick={onChoose}
       onClose={onClose}
     >
@@ -47,7 +49,7 @@ export function ChoiceSheet({ line, preview, forGame, onChoose, onClose }: Props
           key={each.person.id}
           left={<Avatar name={nameOf(each.person)} />}
           title={nameOf(each.person)}
-          subtitle={whoIs(each.person)}
+          subtitle={whoIs(each.person, hostOf(each))}
           onPress={() => onChoose(each)}
         />
       ))}

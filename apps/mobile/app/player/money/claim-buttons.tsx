@@ -1,9 +1,11 @@
-import { formatMoney } from "@pelada/core";
+import { claimsView, formatMoney } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/button";
 import { askToConfirm, showGoodNews } from "@/component/dialog";
+import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
+import { readView } from "@/data/views";
 
 type Props = { groupId: string; cardId: string; name: string; cents: number };
 
@@ -12,7 +14,10 @@ export function ClaimButtons({ groupId, cardId, name, cents }: Props) {
   function confirm() {
     if (!act("confirmPixCard", { groupId, cardId })) return;
     const text = t("money.confirmedText", { name, amount: formatMoney(cents) });
-    showGoodNews({ title: t("money.confirmed"), text });
+    // At a month's turn there is a row of these, and a dialog for each would double the taps.
+    if (readView(claimsView, groupId).some((claim) => claim.cardId !== cardId))
+      showToast({ text, tone: "success" });
+    else showGoodNews({ title: t("money.confirmed"), text });
   }
   async function reject() {
     const sure = await askToConfirm({

@@ -2,7 +2,7 @@ import { chargeableView, creditorsView, debtorsView, formatMoney } from "@pelada
 import type { Debtor, Method } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { Icon } from "@/component/icon";
@@ -82,37 +82,39 @@ function DebtorRow({ debtor, tick, onOpen, onToggle }: RowProps) {
   const { t } = useTranslation();
   const { person, dueCents } = debtor;
   const paid = dueCents === 0;
-  // Its word keeps its room once paid, or a long name would wrap anew and move the rows below.
   const { status } = (paid && tick) || debtor;
   const cents = paid ? (tick?.cents ?? 0) : dueCents;
   const figure = t(paid ? "money.paidAmount" : "money.owes", { amount: formatMoney(cents) });
+  const [name, lines] = [nameOf(person), linesUnder(debtor, figure)];
   const notable = (status === "late" || status === "claimed") && t(`money.status.${status}`);
   return (
     <ListRow
-      title={nameOf(person)}
-      subtitle={linesUnder(debtor, figure)}
+      title={name}
+      subtitle={lines}
+      label={[name, lines, !paid && notable].filter(Boolean).join(" ")}
       onPress={onOpen}
-      right={
-        notable && (
-          <Text
-            variant="tiny"
-            aria-hidden={paid}
-            className={paid ? "opacity-0" : ""}
-            color={status === "late" ? "danger" : "action"}
-          >
-            {notable}
-          </Text>
-        )
-      }
       action={
         <>
-          {!paid && status !== "claimed" && person.name !== null && (
-            <ChargeButton person={person} />
-          )}
+          {/* It keeps its room once paid, or a long name would wrap anew and move the rows below. */}
+          <View className="min-w-[72px] max-w-24 items-center">
+            {notable && (
+              <Text
+                aria-hidden
+                variant="tiny"
+                className={`text-center ${status === "late" ? "-mb-3" : ""} ${paid ? "opacity-0" : ""}`}
+                color={status === "late" ? "danger" : "action"}
+              >
+                {notable}
+              </Text>
+            )}
+            {!paid && status !== "claimed" && person.name !== null && (
+              <ChargeButton person={person} />
+            )}
+          </View>
           <Pressable
             role="checkbox"
             aria-checked={paid}
-            aria-label={t("money.debtors.tick", { name: nameOf(person) })}
+            aria-label={t("money.debtors.tick", { name })}
             onPress={onToggle}
             className="h-12 w-12 items-center justify-center active:opacity-60"
           >
