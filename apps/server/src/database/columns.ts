@@ -9,6 +9,12 @@ export const instant = () => bigint({ mode: "number" });
 export const partOf = (parent: () => AnyPgColumn) =>
   uuid().references(parent, { onDelete: "cascade" });
 
+/**
+ * The group of a row that nearly every op writes, and that is part of a game or a member. It goes
+ * with that one, so a key of its own would only be one more to check for each row.
+ */
+export const byWayOfParent = () => uuid().notNull();
+
 /** The row's version in the scope of its first scope column. */
 export const version = () => bigint({ mode: "number" });
 

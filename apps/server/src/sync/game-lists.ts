@@ -49,8 +49,8 @@ function listAfter({ changes }: Commit, list: List): List {
   const { table, sessionId } = list;
   const own = changes.filter((change) => change.table === table);
   if (own.length === 0) return list;
-  const changed = new Set(own.map(({ id }) => id));
-  const rows = list.rows.filter(({ row }) => !changed.has(row.id));
+  const outdated = new Set(own.filter(({ before }) => before).map(({ id }) => id));
+  const rows = list.rows.filter((each) => outdated.size === 0 || !outdated.has(each.row.id));
   for (const { after } of own) {
     if (after && field(after, "sessionId") === sessionId) rows.push(tableRow(table, after));
   }

@@ -16,6 +16,8 @@ export function nativeV5In(namespace: Uint8Array): (name: string) => string {
     const length = namespace.length + bytes.write(name, namespace.length);
     const hex = hash("sha1", new Uint8Array(bytes.buffer, bytes.byteOffset, length), "hex");
     const variant = "89ab".charAt(parseInt(hex.charAt(16), 16) & 3);
-    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-5${hex.slice(13, 16)}-${variant}${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+    const [third, fourth] = [`5${hex.slice(13, 16)}`, variant + hex.slice(17, 20)];
+    // Joining makes one flat string, which is quicker to look up than a chain of pieces.
+    return [hex.slice(0, 8), hex.slice(8, 12), third, fourth, hex.slice(20, 32)].join("-");
   };
 }

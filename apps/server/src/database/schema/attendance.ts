@@ -10,7 +10,16 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
+import {
+  byDueAt,
+  byVersion,
+  byWayOfParent,
+  dueAt,
+  instant,
+  oneOf,
+  partOf,
+  version,
+} from "../columns";
 import { groups, memberships } from "./people";
 import { sessions } from "./schedule";
 
@@ -18,7 +27,7 @@ export const attendances = pgTable(
   "attendances",
   {
     id: uuid().primaryKey(),
-    groupId: partOf(() => groups.id).notNull(),
+    groupId: byWayOfParent(),
     sessionId: partOf(() => sessions.id).notNull(),
     membershipId: partOf(() => memberships.id).notNull(),
     status: text().$type<Attendance["status"]>().notNull(),
@@ -56,7 +65,7 @@ export const logLines = pgTable(
   "log_lines",
   {
     id: uuid().primaryKey(),
-    groupId: partOf(() => groups.id).notNull(),
+    groupId: byWayOfParent(),
     sessionId: partOf(() => sessions.id).notNull(),
     membershipId: uuid().notNull(),
     act: text({ enum: LOG_ACTS }).notNull(),

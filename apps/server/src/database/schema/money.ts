@@ -21,7 +21,16 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { byDueAt, byVersion, dueAt, instant, oneOf, partOf, version } from "../columns";
+import {
+  byDueAt,
+  byVersion,
+  byWayOfParent,
+  dueAt,
+  instant,
+  oneOf,
+  partOf,
+  version,
+} from "../columns";
 import { groups, memberships } from "./people";
 
 export const books = pgTable(
@@ -44,7 +53,7 @@ export const charges = pgTable(
   "charges",
   {
     id: uuid().primaryKey(),
-    groupId: partOf(() => groups.id).notNull(),
+    groupId: byWayOfParent(),
     membershipId: partOf(() => memberships.id).notNull(),
     payerId: uuid().notNull(),
     hostId: uuid(),

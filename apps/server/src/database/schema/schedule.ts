@@ -60,6 +60,8 @@ export const sessions = pgTable(
     byVersion(table.groupId, table.version),
     byDueAt(table.dueAt),
     index().on(table.groupId, table.closed),
+    // For the calendar feed.
+    index().on(table.groupId, table.endsAt),
     uniqueIndex().on(table.seriesId, table.ordinal),
     oneOf("sessions_cancel_cause", table.cancelCause, CANCEL_CAUSES),
   ],
