@@ -32,6 +32,8 @@ export interface Sight {
   now: number;
   /** Missing where no rows are in closed boxes. See `fromMonth`. */
   from?: (month: string) => { db: Reader; boxes: readonly Box[] };
+  /** Likewise. Has several reads opened together, before a loop that would make them singly. */
+  preload?: (queries: readonly Query[]) => void;
 }
 
 /** For a view that can do without old rows: a reader that skips the closed boxes of earlier months, and their labels. */

@@ -17,7 +17,7 @@ export interface RatedEntrant extends Entrant {
 function lastNights(db: Reader, membershipId: string, games: readonly Session[]): Session[] {
   const nights: Session[] = [];
   for (const game of games) {
-    const [attendance] = db.where("attendances", { sessionId: game.id, membershipId });
+    const [attendance] = db.where("attendances", { membershipId, sessionId: game.id });
     if (attendance?.checkedIn && nights.push(game) === FORM_NIGHTS) break;
   }
   return nights;

@@ -1,3 +1,4 @@
+import { query } from "../engine/query";
 import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { byName } from "../people/views";
@@ -74,6 +75,11 @@ function nightsPlayed(db: Reader, groupId: string): Session[] {
     .sort((a, b) => b.startsAt - a.startsAt);
 }
 
+const playIn = (match: { sessionId: string } | { groupId: string }) => [
+  query("matches", match),
+  query("matchEvents", match),
+];
+
 const seasonOf = (game: Session) => Number(game.date.slice(0, 4));
 
 export function rank(db: Reader, nights: readonly Session[], category: Category): Ranked[] {
@@ -117,10 +123,15 @@ export interface RankingFilter {
   category: Category;
 }
 
-export function rankingView({ db }: Sight, groupId: string, filter: RankingFilter): Ranked[] {
+export function rankingView(
+  { db, preload }: Sight,
+  groupId: string,
+  filter: RankingFilter,
+): Ranked[] {
   const nights = nightsPlayed(db, groupId).filter(
     (game) => seasonOf(game) === filter.season && (filter.sessionId ?? game.id) === game.id,
   );
+  preload?.(nights.flatMap(({ id }) => playIn({ sessionId: id })));
   return rank(db, nights, filter.category);
 }
 
@@ -151,13 +162,14 @@ export interface PlayerHistory {
 }
 
 export function playerHistoryView(
-  { db }: Sight,
+  { db, preload }: Sight,
   groupId: string,
   membershipId: string,
 ): PlayerHistory | null {
   const people = remembering(db);
   const person = whoIs(people, membershipId);
   if (person?.groupId !== groupId) return null;
+  preload?.(playIn({ groupId }));
   const nights = nightsPlayed(db, groupId).flatMap(({ id, date }) => {
     const tally = tallyNight(people, id).get(person);
     return tally ? [{ sessionId: id, date, ...tally }] : [];

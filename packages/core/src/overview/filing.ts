@@ -25,6 +25,10 @@ function ofGame({ sessionId }: { sessionId: string }, sight: Sight, since: strin
 const ofSeason: typeof ofGame = (row, sight, since) =>
   ofGame(row, sight, `${since.slice(0, 4)}-01`);
 
+/** A notice reads them, to tell whether it still holds. */
+const pastItsNotices: typeof ofGame = (row, sight) =>
+  ofGame(row, sight, monthOf(sight.now - NOTICES_KEPT_FOR));
+
 /** In the month that it was paid, by any zone's calendar. A refund is among the kitty's sums. */
 function ofCharge({ owed, kind, period, paidAt }: Charge, sight: Sight, since: string) {
   if (owed || kind === "refund") return null;
@@ -36,15 +40,11 @@ const worth = (entries: Partial<Entries>) => balanceOf(figuresOf(entries));
 
 /** The tables that grow by several rows a week. The others are always at hand. */
 export const filings: Filings = {
-  attendances: {
-    // A notice reads them, to tell whether it still holds.
-    folder: (row, sight) => ofGame(row, sight, monthOf(sight.now - NOTICES_KEPT_FOR)),
-    by: ["groupId", "sessionId", "membershipId"],
-  },
+  attendances: { folder: pastItsNotices, by: ["groupId", "sessionId", "membershipId"] },
   logLines: { folder: ofGame, by: ["sessionId"] },
   teams: { folder: ofGame, by: ["sessionId"] },
-  matches: { folder: ofSeason, by: ["sessionId"] },
-  matchEvents: { folder: ofSeason, by: ["sessionId", "matchId"] },
+  matches: { folder: ofSeason, by: ["groupId", "sessionId"] },
+  matchEvents: { folder: ofSeason, by: ["groupId", "sessionId", "matchId"] },
   charges: {
     folder: ofCharge,
     by: ["groupId", "sessionId", "membershipId", "payerId", "period", "owed", "kind"],

@@ -11,6 +11,7 @@ import { scopeFor } from "./scopes";
 
 /** A view that lacks rows goes on, to ask for this many boxes at once, or as many as are open. */
 const FIRST_ASK = 4;
+const MAX_REMEMBERED = 2000;
 
 export interface Packed {
   box: Box;
@@ -28,8 +29,9 @@ const filingOf = (table: TableName) =>
   filings[table] as Filing<Record<string, unknown>> | undefined;
 
 /** 30 bits, which an engine holds without allocating. A collision only opens a box for nothing. */
-const keyOf = (name: string, row: object) =>
-  CRC32.str(`${name}=${String(column(row, name))}`) >>> 2;
+const keyOf = (fact: string) => CRC32.str(fact) >>> 2;
+
+const factOf = (name: string, row: object) => `${name}=${String(column(row, name))}`;
 
 function lists({ keys }: Box, key: number): boolean {
   let [low, high] = [0, keys.length];
@@ -66,7 +68,7 @@ export function pack(
   return [...piles.values()].map(({ rows, ...place }) => {
     const filing = filingOf(place.table);
     const by = ["id", ...(filing?.by ?? [])];
-    const keys = new Set(rows.flatMap((row) => by.map((name) => keyOf(name, row))));
+    const keys = new Set(rows.flatMap((row) => by.map((name) => keyOf(factOf(name, row)))));
     const box: Box = {
       id: newId(),
       ...place,
@@ -80,7 +82,8 @@ export function pack(
 
 /** The boxes whose rows a device has not read since it started. */
 export class ClosedBoxes {
-  private readonly byTable = new Map<TableName, Box[]>();
+  /** `listing` spares searching the labels again, as views ask for the same few things at every tap. */
+  private readonly byTable = new Map<TableName, { boxes: Box[]; listing: Map<string, Box[]> }>();
   private all: readonly Box[] = [];
   private opened = 0;
 
@@ -90,11 +93,20 @@ export class ClosedBoxes {
 
   /** Those that may hold a row that matches. Without one, the rows in memory are the whole answer. */
   holding({ table, match }: Query): readonly Box[] {
-    let boxes = this.byTable.get(table) ?? [];
+    const shelf = this.byTable.get(table);
+    if (!shelf) return [];
+    let { boxes } = shelf;
     for (const name of Object.keys(match)) {
-      if (boxes.length === 0) break;
-      const key = keyOf(name, match);
-      boxes = boxes.filter((box) => lists(box, key) || !box.by.includes(name));
+      const fact = factOf(name, match);
+      let listing = shelf.listing.get(fact);
+      if (!listing) {
+        const key = keyOf(fact);
+        listing = shelf.boxes.filter((box) => lists(box, key) || !box.by.includes(name));
+        if (shelf.listing.size === MAX_REMEMBERED) shelf.listing.clear();
+        shelf.listing.set(fact, listing);
+      }
+      if (listing.length === 0) return listing;
+      boxes = boxes === shelf.boxes ? listing : listing.filter((box) => boxes.includes(box));
     }
     return boxes;
   }
@@ -143,6 +155,10 @@ export class ClosedBoxes {
           db: reader(month),
           boxes: this.all.filter(({ folder }) => folder < month),
         }),
+        preload: (queries) => {
+          for (const box of queries.flatMap((query) => this.holding(query))) wanted.add(box);
+          if (wanted.size > 0) throw new Boxed([...wanted]);
+        },
         get now() {
           return inMemory.now;
         },
@@ -158,9 +174,9 @@ export class ClosedBoxes {
     this.all = boxes;
     this.byTable.clear();
     for (const box of boxes) {
-      const ofTable = this.byTable.get(box.table) ?? [];
-      this.byTable.set(box.table, ofTable);
-      ofTable.push(box);
+      const shelf = this.byTable.get(box.table) ?? { boxes: [], listing: new Map<string, Box[]>() };
+      this.byTable.set(box.table, shelf);
+      shelf.boxes.push(box);
     }
   }
 }

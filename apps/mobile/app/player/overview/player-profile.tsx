@@ -20,26 +20,28 @@ type Props = StaticScreenProps<{ groupId: string; membershipId: string }>;
 
 export function PlayerProfileScreen({ route }: Props) {
   const { t } = useTranslation();
-  const { groupId, membershipId } = route.params;
+  return (
+    <Screen header={<Header title={t("night.profile.title")} />}>
+      <UntilRead>
+        <Profile {...route.params} />
+      </UntilRead>
+    </Screen>
+  );
+}
+
+function Profile({ groupId, membershipId }: Props["route"]["params"]) {
+  const { t } = useTranslation();
   const history = useView(playerHistoryView, groupId, membershipId);
   const partial = useStatus((status) => status.loadingHistory);
   const online = useStatus((status) => status.online);
-  const header = <Header title={t("night.profile.title")} />;
 
   if (!history) {
-    return (
-      <Screen header={header}>
-        {partial && online ? (
-          <Loading />
-        ) : (
-          <EmptyState title={t("night.profile.missing")} text={t("night.profile.missingText")} />
-        )}
-      </Screen>
-    );
+    if (partial && online) return <Loading />;
+    return <EmptyState title={t("night.profile.missing")} text={t("night.profile.missingText")} />;
   }
   const { person, totals, nights } = history;
   return (
-    <Screen header={header}>
+    <>
       {partial && <Banner text={t("night.stats.partial")} />}
       <View className="gap-3 rounded-2xl bg-navy p-4">
         <View className="flex-row items-center gap-3">
@@ -85,6 +87,6 @@ export function PlayerProfileScreen({ route }: Props) {
       <UntilRead>
         <AttendanceRecord groupId={groupId} membershipId={person.id} />
       </UntilRead>
-    </Screen>
+    </>
   );
 }

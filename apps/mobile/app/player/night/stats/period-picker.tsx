@@ -5,15 +5,16 @@ import { Sheet } from "@/component/sheet";
 
 type Props<Value> = {
   label: string;
-  options: { value: Value; label: string }[];
+  options: Value[];
+  nameOf: (option: Value) => string;
   value: Value;
   onChange: (value: Value) => void;
 };
 
 /** A filter with too many choices for a row of chips, such as a season's fifty nights. */
-export function PeriodPicker<Value>({ label, options, value, onChange }: Props<Value>) {
+export function PeriodPicker<Value>({ label, options, nameOf, value, onChange }: Props<Value>) {
   const [open, setOpen] = useState(false);
-  const current = options.find((option) => option.value === value)?.label ?? label;
+  const current = nameOf(value);
   return (
     <>
       <Button
@@ -29,12 +30,12 @@ export function PeriodPicker<Value>({ label, options, value, onChange }: Props<V
           <ChipRow wrap>
             {options.map((option) => (
               <Chip
-                key={String(option.value)}
+                key={String(option)}
                 role="radio"
-                label={option.label}
-                selected={option.value === value}
+                label={nameOf(option)}
+                selected={option === value}
                 onPress={() => {
-                  onChange(option.value);
+                  onChange(option);
                   setOpen(false);
                 }}
               />

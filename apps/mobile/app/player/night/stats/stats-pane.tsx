@@ -57,6 +57,11 @@ function Stats({ groupId, seasons, latest }: Props) {
     });
   }
 
+  function nightName(id: string | null) {
+    const night = nights.find((each) => each.id === id);
+    return night ? dayAndMonth(night.date) : t("night.stats.allNights");
+  }
+
   function openArchive() {
     if (readView(archiveView, groupId).open) navigation.navigate("SeasonArchive", { groupId });
     else navigation.navigate("Paywall");
@@ -68,16 +73,15 @@ function Stats({ groupId, seasons, latest }: Props) {
       <View className="flex-row flex-wrap gap-2">
         <PeriodPicker
           label={t("night.stats.season")}
-          options={seasons.map((each) => ({ value: each.season, label: String(each.season) }))}
+          options={seasons.map((each) => each.season)}
+          nameOf={String}
           value={season}
           onChange={chooseSeason}
         />
         <PeriodPicker
           label={t("night.stats.night")}
-          options={[
-            { value: null, label: t("night.stats.allNights") },
-            ...nights.map(({ id, date }) => ({ value: id, label: dayAndMonth(date) })),
-          ]}
+          options={[null, ...nights.map(({ id }) => id)]}
+          nameOf={nightName}
           value={sessionId}
           onChange={setSessionId}
         />
