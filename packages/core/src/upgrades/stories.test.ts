@@ -12,6 +12,8 @@ const versions = readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
 const MAY_FIND_NOTHING = ["seeNotices"];
 
 interface Stories {
+  /** Commands that changed nothing in their story when it was recorded. */
+  idle?: string[];
   acts: (Op & { userId: string })[];
   stories: number[][];
 }
@@ -33,7 +35,7 @@ describe.each(versions)("unsent ops of %s", (version) => {
   const read = (name: string): unknown =>
     JSON.parse(readFileSync(new URL(`${version}/${name}`, FIXTURES), "utf8"));
   const { protocol = 1 } = read("release.json") as { protocol?: number };
-  const { acts, stories } = read("stories.json") as Stories;
+  const { acts, stories, idle = [] } = read("stories.json") as Stories;
   const told = stories.map((places) => places.flatMap((place) => acts[place] ?? []));
 
   it.each(told.map((story, index) => [story.at(-1)?.command, index, story] as const))(
@@ -53,7 +55,8 @@ describe.each(versions)("unsent ops of %s", (version) => {
         const hint = `${made.command} needs an upgrade: ${JSON.stringify(op.input)}`;
         expect(result?.refusal, hint).toBeNull();
         expect(unheard(op), hint).toEqual([]);
-        if (made.id !== story.at(-1)?.id || MAY_FIND_NOTHING.includes(made.command)) continue;
+        if (made.id !== story.at(-1)?.id || [...MAY_FIND_NOTHING, ...idle].includes(made.command))
+          continue;
         expect(store.rows.all(), hint).not.toEqual(before);
       }
     },
