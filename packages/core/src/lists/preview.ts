@@ -10,7 +10,7 @@ import { hasRank, personIn } from "../people/access";
 import type { Membership } from "../people/rows";
 import { bearerOf, takeoverBy } from "../people/takeovers";
 import { groupView } from "../people/views";
-import { weekliesOf } from "../schedule/pattern";
+import { coveredDays, weekliesOf } from "../schedule/pattern";
 import { aliasIdOf } from "./aliases";
 import { GLOVE, labelsOf, peopleOfGame } from "./labels";
 import { isPartOf, isSameName, resembles, wordsOf } from "./likeness";
@@ -51,6 +51,7 @@ export interface Preview extends ReadList<PreviewLine> {
   /** Only the owner says how people pay. */
   setsBilling: boolean;
   hasSeveralDays: boolean;
+  coveredDays: string[] | null;
 }
 
 export const ANSWER_GIVEN = {
@@ -233,5 +234,6 @@ export function pastePreview(
     isShared: isSharedList(text),
     setsBilling: !!me && hasRank(me, "owner"),
     hasSeveralDays: weekliesOf(db, groupId).length > 1,
+    coveredDays: coveredDays(db, groupId),
   };
 }

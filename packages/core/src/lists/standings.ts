@@ -5,8 +5,12 @@ import type { Preview, PreviewLine } from "./preview";
 export type Standing = Pick<Membership, "billing" | "days">;
 
 /** A game's "Mensalistas" are the regulars of its own day, and may be daily on another. */
-function daysOf({ seating, hasSeveralDays }: Preview, billing: Billing): string[] | null {
-  return seating && hasSeveralDays && billing !== "daily" ? [seating.game.seriesId] : null;
+function daysOf(
+  { seating, hasSeveralDays, coveredDays }: Preview,
+  billing: Billing,
+): string[] | null {
+  if (billing === "daily") return null;
+  return seating && hasSeveralDays ? [seating.game.seriesId] : coveredDays;
 }
 
 /** How a new member pays, by the heading that they are under. */

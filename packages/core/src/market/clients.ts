@@ -95,7 +95,7 @@ function clientGroup(
   ctx.insert("schedules", { id, breaks: [], openedAt: ctx.now, sleepsAt: null, asleep: true });
   ctx.insert("series", {
     ...{ id, groupId: id, pattern: patternFields.parse(fields), ended: true },
-    ...{ nextOrdinal: 0, nextDate: request.date, makeAt: null },
+    ...{ monthlyToo: true, nextOrdinal: 0, nextDate: request.date, makeAt: null },
   });
   return group;
 }

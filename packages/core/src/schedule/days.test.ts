@@ -1,4 +1,6 @@
 import { describe, expect, test } from "vitest";
+import { pastePreview } from "../lists/preview";
+import { standingOfNewcomer } from "../lists/standings";
 import { paysFor } from "../money/billing";
 import { changePreview, nearbyGamesView } from "../overview";
 import { quinta, QUINTA_FC } from "../testing";
@@ -10,7 +12,7 @@ import { forGood } from "./details";
 import { patternFields } from "./pattern";
 import { weeklyGameId } from "./series";
 import { headlineOf } from "./series-plan";
-import { playingDays } from "./views";
+import { daysAsView, playingDays } from "./views";
 
 const SATURDAY = patternFields.parse({
   ...QUINTA_FC,
@@ -46,6 +48,18 @@ describe("several days", () => {
     await fc.p(1).do("wakeGroup");
     expect(saturdays().slice(0, 2)).toEqual(["23/10 09:00", "06/11 09:00"]);
   });
+
+  test.each([false, true])(
+    "whoever becomes monthly later has the days that the fee covers: %s",
+    async (monthlyToo) => {
+      const fc = await withSaturdays({ monthlyToo });
+      const sight = { db: fc.db, userId: fc.p(1).userId, now: 0 };
+      const days = monthlyToo ? null : [fc.groupId];
+      expect(daysAsView(sight, fc.db.get("memberships", fc.p(14).id), "monthly")).toEqual(days);
+      const pasted = pastePreview(sight, "Mensalistas\nTadeu\nBento", fc.groupId);
+      expect(standingOfNewcomer(pasted, pasted.entries[0])).toEqual({ billing: "monthly", days });
+    },
+  );
 
   test("an invite names them all", async () => {
     const fc = await withSaturdays({ pattern: { everyWeeks: 2 } });

@@ -57,7 +57,7 @@ export const addDay = groupCommand(
       const soonest = firstDate(usualOf(group, pattern), ctx.now);
       startSeries(
         ctx,
-        { id, groupId, pattern },
+        { id, groupId, pattern, monthlyToo },
         startsOn === addDays(soonest, 7) ? startsOn : soonest,
       );
       const games = currentGames(ctx, groupId).filter(({ seriesId }) => seriesId === id);

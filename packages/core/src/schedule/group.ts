@@ -69,7 +69,7 @@ export const createGroup = command({
     saveSchedule(ctx, group, {});
     startSeries(
       ctx,
-      { id, groupId: id, pattern },
+      { id, groupId: id, monthlyToo: true, pattern },
       firstDate(usualOf(group, pattern), group.createdAt),
     );
   },

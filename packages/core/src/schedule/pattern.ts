@@ -80,3 +80,10 @@ export function weeklyOf(db: Reader, groupId: string, seriesId?: string): Weekly
     seriesId ? series.id === seriesId : !series.ended,
   );
 }
+
+/** The days of someone who becomes monthly or exempt: those that the fee covers, or null for all. */
+export function coveredDays(db: Reader, groupId: string): string[] | null {
+  const all = weekliesOf(db, groupId).map(({ series }) => series);
+  const covered = all.filter(({ monthlyToo }) => monthlyToo).map(({ id }) => id);
+  return covered.length > 0 && covered.length < all.length ? covered : null;
+}

@@ -93,6 +93,8 @@ export interface Series {
   id: string;
   groupId: string;
   pattern: Pattern;
+  /** Whether someone who becomes monthly is so on this day too. */
+  monthlyToo: boolean;
   nextOrdinal: number;
   nextDate: string;
   /** When that game comes within eight weeks; null while no games are being made. */

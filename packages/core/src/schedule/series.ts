@@ -112,7 +112,7 @@ export function makeGames(ctx: Context, groupId: string): void {
 
 export function startSeries(
   ctx: Context,
-  series: Pick<Series, "id" | "groupId" | "pattern">,
+  series: Pick<Series, "id" | "groupId" | "pattern" | "monthlyToo">,
   nextDate: string,
 ): void {
   ctx.insert("series", { ...series, nextOrdinal: 0, nextDate, makeAt: null, ended: false });

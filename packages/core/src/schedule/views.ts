@@ -1,11 +1,12 @@
 import type { Reader, Sight } from "../engine/query";
+import type { Billing, Membership } from "../people/rows";
 import { isAdmin } from "../people/viewer";
 import { groupView } from "../people/views";
 import { breakOn } from "./break-days";
 import { awaitsOpening } from "./dormancy";
 import { currentGames, isAtUsualTime } from "./game";
 import { addDays, localDate, weekdayOf } from "./local-time";
-import { weekliesOf, weeklyOf } from "./pattern";
+import { coveredDays, weekliesOf, weeklyOf } from "./pattern";
 import type { Pattern } from "./rows";
 import { firstDate } from "./series";
 
@@ -67,3 +68,9 @@ export function playingDays(db: Reader, groupId: string, now: number) {
 
 export const playingDaysView = ({ db, now }: Sight, groupId: string) =>
   playingDays(db, groupId, now);
+
+/** On which days this person would be a regular, once they pay this way. */
+export function daysAsView({ db }: Sight, person: Membership, billing: Billing): string[] | null {
+  if (billing === "daily") return null;
+  return person.billing === "daily" ? coveredDays(db, person.groupId) : person.days;
+}

@@ -1,4 +1,5 @@
 import { answersTo, DOOR_SECTIONS, doorView } from "@pelada/core";
+import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +25,7 @@ type Props = StaticScreenProps<{ groupId: string; sessionId: string }>;
 
 export function CheckInScreen({ route: { params } }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const ids = { groupId: params.groupId, sessionId: params.sessionId };
   const door = useView(doorView, ids.groupId, ids.sessionId);
   const [search, setSearch] = useState("");
@@ -48,7 +50,14 @@ export function CheckInScreen({ route: { params } }: Props) {
     return (
       <Screen header={header}>
         {door ? (
-          <Banner tone="warn" text={t("attendance.door.cancelled")} />
+          <Banner
+            tone="warn"
+            text={t("attendance.door.cancelled")}
+            action={{
+              label: t("schedule.glance.openSchedule"),
+              onPress: () => navigation.navigate("Schedule", ids, { pop: true }),
+            }}
+          />
         ) : (
           <MissingGame text={t("attendance.door.adminsOnly")} />
         )}

@@ -48,7 +48,7 @@ export const DebtAction = memo(function DebtAction({ groupId, sessionId, members
           )}
           {!!debt && (
             <Text variant="tiny" color="warn" numberOfLines={1}>
-              {debt}
+              {tonight ? t("money.door.earlier", { amount: moneyText(earlierCents) }) : debt}
             </Text>
           )}
         </Pressable>

@@ -73,6 +73,7 @@ export const series = pgTable(
     id: uuid().primaryKey(),
     groupId: partOf(() => groups.id).notNull(),
     pattern: json().$type<Series["pattern"]>().notNull(),
+    monthlyToo: boolean().notNull().default(true),
     nextOrdinal: integer().notNull(),
     nextDate: date().notNull(),
     makeAt: instant(),

@@ -48,7 +48,16 @@ export const schedule: Upgrade = {
         everyWeeks: 1,
         ...listRules(group.monthlyFirstHours, was.startTime),
       };
-      return { id, groupId: id, pattern, nextOrdinal, nextDate, makeAt, ended: false };
+      return {
+        id,
+        groupId: id,
+        pattern,
+        monthlyToo: true,
+        nextOrdinal,
+        nextDate,
+        makeAt,
+        ended: false,
+      };
     },
   },
   inputs: {

@@ -1,4 +1,4 @@
-import { BILLINGS } from "@pelada/core";
+import { BILLINGS, daysAsView } from "@pelada/core";
 import type { Membership } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,18 +6,22 @@ import { Button } from "@/component/button";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
+import { readView } from "@/data/views";
 
 type Standing = Pick<Membership, "billing" | "days">;
 
 const give = ({ id, groupId }: Membership, { billing, days }: Standing) =>
   act("setBilling", { groupId, membershipId: id, billing, days });
 
+export const payAs = (person: Membership, billing: Standing["billing"]) =>
+  give(person, { billing, days: readView(daysAsView, person, billing) });
+
 /** Sets how all these people pay, in one tap. */
 export function ManyActions({ people, onDone }: { people: Membership[]; onDone: () => void }) {
   const { t } = useTranslation();
   function setAll(billing: Standing["billing"]) {
     const changing = people.filter((person) => person.billing !== billing);
-    if (!changing.every((person) => give(person, { billing, days: person.days }))) return;
+    if (!changing.every((person) => payAs(person, billing))) return;
     showToast({
       text: t(`members.many.${billing}`, { count: people.length }),
       tone: "success",

@@ -16,6 +16,7 @@ import { AttendanceRecord } from "../../attendance/attendance-record";
 import { OwnLink } from "../../links/own-link";
 import { LinkPerson } from "../../lists/link-person";
 import { ratingText, standingOf } from "./member-row";
+import { payAs } from "./many-actions";
 import { RegularDays } from "./regular-days";
 
 interface Props {
@@ -69,7 +70,7 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
           label={t("members.pays")}
           options={BILLINGS.map((value) => ({ value, label: t(`members.billing.${value}`) }))}
           value={person.billing}
-          onChange={(billing) => act("setBilling", { ...who, billing })}
+          onChange={(billing) => payAs(person, billing)}
         />
       )}
       {owner && person.billing !== "daily" && <RegularDays person={person} />}

@@ -1,0 +1,1 @@
+ALTER TABLE "series" ADD COLUMN "monthlyToo" boolean DEFAULT true NOT NULL;
