@@ -1,6 +1,7 @@
 export const pt = {
   call: {
     start: "Chamar no WhatsApp",
+    another: "Chamar outro goleiro",
     title: "Chamada aberta",
     text: "Mande um link a quem quiser. Ninguém precisa instalar nada.",
     price: "Quanto vocês pagam",
@@ -127,6 +128,7 @@ export const pt = {
 export const en: typeof pt = {
   call: {
     start: "Call on WhatsApp",
+    another: "Call another keeper",
     title: "Open call",
     text: "Send a link to anyone. Nobody has to install anything.",
     price: "What you pay",

@@ -50,7 +50,7 @@ ol li{padding:4px 0}
 li::marker{color:#5B6270}
 .row{display:flex;justify-content:space-between;gap:12px}
 .row>:last-child{flex:none;max-width:75%;text-align:right}
-.row.middle{align-items:center}
+.row.middle{align-items:center;margin:4px -14px 4px 0}
 .row.total{border-top:1px solid #D1D5DB;padding-top:10px;font-size:20px;font-weight:700}
 .code{padding:10px;border:1px dashed #8391A7;border-radius:12px;font:13px monospace;word-break:break-all;-webkit-user-select:all;user-select:all}
 .qr svg{display:block;width:200px;margin:auto}

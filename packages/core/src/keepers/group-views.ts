@@ -150,7 +150,10 @@ export function hiringOverview(sight: Sight) {
     runsAGroup: groupIds.length > 0,
     games,
     toDo,
-    debtCents: toDo.reduce((sum, each) => sum + (each.state === "claimed" ? 0 : each.dueCents), 0),
+    debtCents: toDo
+      // A month is asked for as a whole, on its weekly booking.
+      .filter(({ state, invite }) => state !== "claimed" && !invite.monthly)
+      .reduce((sum, { dueCents }) => sum + dueCents, 0),
     underWay: rest
       .filter((each) => !each.invite.closed && !isInItsSlot(each) && !isRoutine(each))
       .sort(soonestFirst),

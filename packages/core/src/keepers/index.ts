@@ -27,3 +27,4 @@ export { outsideAgenda, outsideDebts, outsideGame, recentClients } from "./outsi
 export type { OutsideDebt, OutsideGame } from "./outside-views";
 export type { WeeklyBooking } from "./weekly-rows";
 export * from "./weekly-views";
+export { nextOnWeekday } from "./weeks";

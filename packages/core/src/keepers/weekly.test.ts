@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { quinta } from "../testing";
 import { offerWeekly, OWN_CLIENT, withKeepers } from "../testing/hiring";
+import { hiringOverview } from "./group-views";
 import { keeperDuties } from "./keeper-views";
 import { weeklyDetail } from "./weekly-views";
 
@@ -243,4 +244,13 @@ it("keeps the whole of a Pix that was sent at the old price", async () => {
   await phone.sync();
   await fc.settle(fc.k1, "confirmKeeperPayment");
   expect(fc.weeks()[0]).toMatchObject({ paidCents: 4000, payment: "refundDue" });
+});
+
+it("leaves a month's games out of the group's debt by the game", async () => {
+  const fc = await regular();
+  await fc.at("21/05 09:00");
+  expect(hiringOverview(fc.sight(fc.owner))).toMatchObject({
+    toDo: expect.arrayContaining([expect.objectContaining({ next: "rateKeeper" })]),
+    debtCents: 0,
+  });
 });

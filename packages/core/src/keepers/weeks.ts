@@ -1,6 +1,7 @@
 import { dequal } from "dequal/lite";
 import type { Reader } from "../engine/query";
-import { weekdayOf } from "../schedule/local-time";
+import { WEEK } from "../engine/time";
+import { addDays, weekdayOf } from "../schedule/local-time";
 import { dueCents, engagementOf, isUnpaid } from "./lifecycle";
 import type { Invite } from "./rows";
 import type { WeeklyEngagement } from "./weekly-rows";
@@ -8,6 +9,12 @@ import type { WeeklyEngagement } from "./weekly-rows";
 export function weeklyEngagementOf(game: Parameters<typeof engagementOf>[0]): WeeklyEngagement {
   const { date, ...rest } = engagementOf(game);
   return { ...rest, weekday: weekdayOf(date) };
+}
+
+/** The first date after a client's last game that is on its weekday and not yet past. */
+export function nextOnWeekday(last: string, today: string): string {
+  const weeksAgo = Math.ceil((Date.parse(today) - Date.parse(last)) / WEEK);
+  return addDays(last, 7 * Math.max(weeksAgo, 1));
 }
 
 /** Whether a game is what the keeper agreed to. A shorter one asks nothing more of them. */

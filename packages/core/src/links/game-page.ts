@@ -61,6 +61,8 @@ export function standingOf(
   return {
     ...{ status, position, heldUntil, canConfirm },
     unseen: attendance ? unseenBy(attendance, game) : null,
+    /** A promotion must not hide it, since one answer says that both were seen. */
+    changed: !!attendance && unseenBy({ ...attendance, promotionUnseen: false }, game) !== null,
     wouldLose,
   };
 }

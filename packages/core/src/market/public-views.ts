@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { byId, query } from "../engine/query";
 import type { Reader, ServerReader } from "../engine/query";
-import { WEEK } from "../engine/time";
 import { zoneOfState } from "../input";
 import { citiesOf } from "../keepers/availability";
 
@@ -11,9 +10,10 @@ import type { Invite } from "../keepers/rows";
 import { ownerRecordOf } from "../keepers/records";
 import { publicKeeper } from "../keepers/search";
 import { invitesOf } from "../keepers/sending";
+import { nextOnWeekday } from "../keepers/weeks";
 import { clientGroupIdOf, GAME_TYPES, membershipIdOf } from "../people/rows";
 import { isAdmin } from "../people/viewer";
-import { addDays, localDate } from "../schedule/local-time";
+import { localDate } from "../schedule/local-time";
 import { offerIdOf, stateOf } from "./rows";
 import type { Call } from "./rows";
 
@@ -108,8 +108,7 @@ function requestOf(stored: Invite, now: number) {
 
 /** Most clients play every week, so their form starts as their last game, on its next weekday. */
 function sameNextWeek(last: Invite, today: string) {
-  const weeksAgo = Math.ceil((Date.parse(today) - Date.parse(last.date)) / WEEK);
-  const date = addDays(last.date, 7 * Math.max(weeksAgo, 1));
+  const date = nextOnWeekday(last.date, today);
   return { ...engagementOf(last), date, gameType: last.gameType, city: last.city };
 }
 

@@ -4,6 +4,7 @@ export interface Subject {
   sessionId?: string;
   membershipId?: string;
   inviteId?: string;
+  weeklyId?: string;
   callId?: string;
   tab?: string;
 }

@@ -47,6 +47,11 @@ export function noticesAboutView(sight: Sight, opened: Subject): string[] {
   const sessionId = showsNextGame ? nextGame(sight.db, groupId, sight.now)?.id : opened.sessionId;
   const isAbout = (notice: Notice) => {
     const subject = notice.details;
+    if (subject.inviteId && opened.weeklyId) {
+      const week = sight.db.get("invites", subject.inviteId);
+      const isOfMonth = !!week?.monthly && notice.kind.startsWith("keeper_payment_");
+      return week?.weeklyId === opened.weeklyId && (isOfMonth || subject.tab === "weekly");
+    }
     if (subject.inviteId) {
       const invite = opensGame(notice) && sight.db.get("invites", subject.inviteId);
       return subject.inviteId === inviteId || (!!invite && invite.sessionId === sessionId);

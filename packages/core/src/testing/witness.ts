@@ -110,8 +110,11 @@ export class Witness {
   tapped({ userId, rows }: Phone, op: Op): void {
     if (commandOf(op)?.kind !== "record") return;
     const input = op.input as Record<string, unknown> &
-      Partial<Record<"groupId" | "sessionId" | "key", string>>;
-    const groupId = input.groupId ?? groupIdOf(userId, input.key ?? "");
+      Partial<Record<"groupId" | "sessionId" | "inviteId" | "key", string>>;
+    const groupId =
+      input.groupId ??
+      rows.get("invites", input.inviteId ?? "")?.groupId ??
+      groupIdOf(userId, input.key ?? "");
     const date = rows.get("sessions", input.sessionId ?? "")?.date;
     this.made.set(op.id, { command: op.command, input, userId, groupId, date });
   }
@@ -139,10 +142,14 @@ export class Witness {
     }
   }
 
-  private judge({ command, userId, groupId }: Made, code: RefusalCode): void {
+  private judge({ command, input, userId, groupId }: Made, code: RefusalCode): void {
     const me = this.db.get("memberships", membershipIdOf(groupId, userId));
+    // A booking is hidden from all but its keeper and the admins.
+    const booking = this.db.get("invites", (input.inviteId ?? input.weeklyId ?? "") as string);
+    const isHidden = code === "not_found" && !!booking && booking.keeperId !== userId;
     const rightly =
-      code === "pro_required" || (!(me && isAdmin(me)) && LACKS_THE_RIGHT.includes(code));
+      code === "pro_required" ||
+      (!(me && isAdmin(me)) && (isHidden || LACKS_THE_RIGHT.includes(code)));
     if (rightly) this.lostTheRight.add(userId + groupId);
     must(
       this.lostTheRight.has(userId + groupId) || code === "chat_blocked",

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { ClientSheet } from "./client-sheet";
 
-export function AddClient({ date }: { date: string }) {
+export function AddClient({ date }: { date?: string }) {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   return (

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import {
   keeperToday,
   moneyText,
+  nextOnWeekday,
   outsideFields,
   ownKeeperProfile,
   parseDuration,
@@ -47,8 +48,8 @@ const typedFrom = (booking: OutsideGame["booking"]) => ({
   priceCents: moneyText(booking.priceCents),
 });
 
-/** A new game, on this date unless another is picked, or else a change to `game`. */
-type Props = { date: string; game?: OutsideGame; onClose: () => void };
+/** A new game, or else a change to `game`. With no `date`, a past client brings their weekday. */
+type Props = { date?: string; game?: OutsideGame; onClose: () => void };
 
 export function ClientSheet({ date, game, onClose }: Props) {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function ClientSheet({ date, game, onClose }: Props) {
   const blank = { client: "", venueName: "", startTime: "", durationMin: "1h" };
   const defaultValues: Typed = {
     ...(game ? typedFrom(game.booking) : { ...blank, priceCents: moneyText(usualCents) }),
-    date,
+    date: date ?? today,
     weekly: isSeries,
   };
   const form = useForm({ resolver: zodResolver(clientForm), defaultValues });
@@ -81,6 +82,7 @@ export function ClientSheet({ date, game, onClose }: Props) {
   });
 
   function repeat(booking: OutsideGame["booking"]) {
+    if (!date && day.value === today) day.onChange(nextOnWeekday(booking.date, today));
     for (const [name, text] of Object.entries(typedFrom(booking))) {
       setValue(name as keyof Typed, text, { shouldDirty: true, shouldValidate: true });
     }

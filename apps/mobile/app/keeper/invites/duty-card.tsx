@@ -3,6 +3,7 @@ import type { InviteDetail } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/component/card";
+import { Text } from "@/component/text";
 import { BookingRow } from "@/app/shared/keepers/booking-list";
 import { ActionButton } from "@/app/shared/keepers/invite-actions";
 import { otherSideOf } from "@/app/shared/keepers/other-side";
@@ -16,6 +17,11 @@ export function DutyCard({ detail }: { detail: InviteDetail }) {
   return (
     <Card>
       <BookingRow withGame detail={isAboutMoney ? { ...detail, next: null } : detail} />
+      {detail.live && canChase(detail) && (
+        <Text variant="label" color="warn">
+          {t("keeperMode.invites.notPaidAhead")}
+        </Text>
+      )}
       {isAboutMoney && (
         <View className="flex-row gap-2">
           {canChase(detail) && (

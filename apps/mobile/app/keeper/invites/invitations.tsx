@@ -3,7 +3,6 @@ import {
   citiesOf,
   keeperAgenda,
   keeperDuties,
-  keeperToday,
   outsideAgenda,
   outsideDebts,
   ownKeeperProfile,
@@ -40,7 +39,6 @@ export function InvitationsScreen() {
   const underWay = past.filter(({ invite }) => !invite.closed);
   const unread = useClosedWithUnread("keeper");
   const chats = useView(pastChatsView, "keeper");
-  const today = useView(keeperToday);
   const debts = useView(outsideDebts);
   const weeklyWaits = useView(weeklyDuties, "keeper") > 0;
   const booked = without(useView(keeperAgenda), [...waiting, ...toDo]);
@@ -93,7 +91,7 @@ export function InvitationsScreen() {
         </EmptyState>
       )}
       <GameList title={t("keeperMode.agenda.ahead")} games={next} />
-      {profile && <AddClient date={today} />}
+      {profile && <AddClient />}
       {!weeklyWaits && <WeeklyList side="keeper" />}
       <BookingList
         title={t("keeperMode.invites.underWay")}

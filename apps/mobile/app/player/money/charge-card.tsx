@@ -40,7 +40,7 @@ export const ChargeCard = memo(function ChargeCard({ groupId, cardId }: Props) {
   return (
     <PixCard
       cents={cents}
-      description={[titles.join(", "), nameOf(payer)].filter(Boolean).join(" - ")}
+      description={[nameOf(payer), titles.join(", ")].filter(Boolean).join(" - ")}
       payee={paying ? payee : null}
       folded={!paying && state !== "claimed"}
       state={{ text: t(`money.cardStates.${state}`), tone: TONES[state] }}

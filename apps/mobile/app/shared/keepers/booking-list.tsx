@@ -14,29 +14,36 @@ import { useUnreadMessages } from "../chat/use-unread";
 import { otherSideOf } from "./other-side";
 import { StatePill } from "./state-pill";
 
+/** `byDate` is for a list in which the other side is always the same. */
+type RowProps = { detail: InviteDetail; withGame?: boolean; byDate?: boolean };
+
 /** One invite, for either side. It opens the invite. */
-export function BookingRow({ detail, withGame }: { detail: InviteDetail; withGame?: boolean }) {
+export function BookingRow({ detail, withGame, byDate }: RowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { invite, side, state, next, amountCents } = detail;
   const count = useUnreadMessages(invite.id);
+  const onlyChat = count > 0 && (next === null || next === "replyToRating");
+  const when = `${shortDate(invite.date)} · ${invite.startTime}`;
   const place = side === "keeper" ? invite.venueName : invite.groupName;
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate("Invite", { inviteId: invite.id })}
+      onPress={() =>
+        navigation.navigate("Invite", { inviteId: invite.id, ...(onlyChat && { tab: "chat" }) })
+      }
       className="min-h-14 flex-row items-center gap-2 py-1 active:opacity-60"
     >
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">
           <Text variant="strong" numberOfLines={1} className="flex-1">
-            {otherSideOf(detail)}
+            {byDate ? when : otherSideOf(detail)}
           </Text>
           {amountCents > 0 && <Text variant="label">{formatMoney(amountCents)}</Text>}
         </View>
         {withGame && (
           <Text variant="caption" numberOfLines={1}>
-            {`${shortDate(invite.date)} · ${invite.startTime} · ${place}`}
+            {`${when} · ${place}`}
           </Text>
         )}
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -6,6 +6,7 @@ import { Button } from "@/component/button";
 import { askToConfirm } from "@/component/dialog";
 import { PixCard } from "@/component/pix-card";
 import { Text } from "@/component/text";
+import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { dayAndMonth, monthTitle } from "@/locales/dates";
@@ -42,8 +43,9 @@ export function MonthPayment({ month, children }: { month: KeeperMonth; children
   async function take(input: Step) {
     const question = questionFor(input);
     const answers = { confirm: t(`keepers.action.${input.step}`), cancel: t("common.back") };
-    if (!question || (await askToConfirm({ ...question, ...answers })))
-      act("settleKeeperMonth", input);
+    if (question && !(await askToConfirm({ ...question, ...answers }))) return;
+    if (act("settleKeeperMonth", input) && input.step === "chaseKeeperPayment")
+      showToast({ text: t("bookings.weekly.chased"), tone: "success" });
   }
 
   const leads = ({ step }: Step) =>

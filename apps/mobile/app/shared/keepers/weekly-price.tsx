@@ -71,7 +71,7 @@ export function ChangePrice({ weekly }: { weekly: WeeklyBooking }) {
       <Button
         small
         variant="outline"
-        icon="pricetag-outline"
+        className="grow"
         title={t("bookings.weekly.price.change")}
         onPress={() => setOpen(true)}
       />

@@ -3,6 +3,7 @@ import type { WeeklyBooking } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { askToConfirm } from "@/component/dialog";
@@ -11,12 +12,13 @@ import { Header } from "@/component/header";
 import { Loading } from "@/component/loading";
 import { Pill } from "@/component/pill";
 import { Screen } from "@/component/screen";
+import { SectionTitle } from "@/component/section-title";
 import { Text } from "@/component/text";
 import { act, useOps } from "@/data/ops";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { SyncBadge } from "../sync/sync-badge";
-import { BookingList } from "./booking-list";
+import { BookingRow } from "./booking-list";
 import { MonthPayment } from "./month-payment";
 import { WeeklyTerms } from "./weekly-list";
 import { ChangePrice, PriceProposal } from "./weekly-price";
@@ -41,21 +43,35 @@ export function WeeklyBookingScreen({ route }: StaticScreenProps<{ weeklyId: str
     <Screen header={header}>
       <Card outline="blue">
         <WeeklyTerms detail={detail} />
-        {weekly.active && <Text variant="caption">{t("bookings.weekly.skipHint")}</Text>}
+      </Card>
+      <PriceProposal detail={detail} />
+      {payable.map((month) => (
+        <MonthPayment key={month.month} month={month} />
+      ))}
+      <View className="flex-row flex-wrap gap-2">
         <Button
           small
+          className="grow"
           variant="outline"
           icon="chatbubble-outline"
           title={t("invite.chat")}
           onPress={() => navigation.navigate("Invite", { inviteId: weekly.id, tab: "chat" })}
         />
         {weekly.active && <ChangePrice weekly={weekly} />}
-      </Card>
-      <PriceProposal detail={detail} />
-      {payable.map((month) => (
-        <MonthPayment key={month.month} month={month} />
-      ))}
-      <BookingList title={t("bookings.weekly.games")} details={games} />
+      </View>
+      {games.length > 0 && (
+        <>
+          <SectionTitle title={t("bookings.weekly.games")} />
+          {weekly.active && <Text variant="caption">{t("bookings.weekly.skipHint")}</Text>}
+          <Card>
+            {games.map((game, index) => (
+              <View key={game.invite.id} className={index > 0 ? "border-t border-line pt-2" : ""}>
+                <BookingRow detail={game} byDate />
+              </View>
+            ))}
+          </Card>
+        </>
+      )}
       {weekly.active && <End weekly={weekly} />}
     </Screen>
   );

@@ -68,6 +68,8 @@ export function GameCalls({ keepers }: { keepers: GameKeepers }) {
   const free = slots.find(({ room }) => room > 0);
   // A slot that lost its keeper has a button of its own.
   const offered = calls.length === 0 && !sending && coming < 2 && !slots.some(({ lost }) => lost);
+  // Under a keeper's name, "call on WhatsApp" would read as a way to reach them.
+  const isUnderAName = slots.some(({ booked, waiting }) => booked ?? waiting.length);
   const isFilled = slots.some(({ slot, booked }) => slot === sheet?.slot && booked);
   if (sheet && isFilled) setSheet(null);
   return (
@@ -91,7 +93,7 @@ export function GameCalls({ keepers }: { keepers: GameKeepers }) {
           variant="outline"
           color="going"
           icon="logo-whatsapp"
-          title={t("market.call.start")}
+          title={t(isUnderAName ? "market.call.another" : "market.call.start")}
           onPress={() => setSheet({ slot: free.slot })}
         />
       )}

@@ -21,8 +21,14 @@ type Navigation = NavigationContainerRef<ParamListBase>;
 /** What the screen on top is about, while someone is there to see it. */
 function onShow(navigation: Navigation): Subject {
   const route = AppState.currentState === "background" ? undefined : navigation.getCurrentRoute();
-  const { groupId, sessionId, inviteId, tab } = (route?.params ?? {}) as Subject;
-  return { groupId, sessionId, inviteId, tab: route?.name === "GroupHome" ? (tab ?? "game") : tab };
+  const { groupId, sessionId, inviteId, weeklyId, tab } = (route?.params ?? {}) as Subject;
+  return {
+    groupId,
+    sessionId,
+    inviteId,
+    weeklyId,
+    tab: route?.name === "GroupHome" ? (tab ?? "game") : tab,
+  };
 }
 
 /** "Vou" or "Não vou" on a notification, once its game is on screen. */

@@ -282,7 +282,7 @@ it("leads whoever holds a name from an old game's link to the next, and nobody e
   const [ze, stranger] = [await asZe(), await visit()];
   await fc.at("18/05 09:00");
   expect((await stranger.open()).text).not.toContain("20/05");
-  await (await ze.open(path)).follow("Próximo jogo: qui., 20/05 às 20:00");
+  await (await ze.open(path)).follow("Próximo: qui., 20/05 às 20:00");
   expect((await ze.press("Vou")).text).toMatch(/20\/05.*Você está na lista/);
 
   await fc.at("25/05 09:00");
@@ -313,4 +313,13 @@ it("lets someone with no account bring a guest, within the group's rules", async
   expect(ze.text).toContain("Confirmados (2/4)");
   const guests = (await fc.rows()).where("memberships", { groupId: fc.groupId, kind: "guest" });
   expect(guests).toMatchObject([{ hostId: fc.ids["Zé"] }]);
+});
+
+it("tells of a new time as well as of a promotion", async () => {
+  await fc.confirm(...fc.people);
+  await fc.owner.do("answer", { membershipId: fc.ids.Tadeu, going: true });
+  const ze = await asZe();
+  await fc.p(3).do("answer", { going: false });
+  await fc.owner.do("changeGame", { changes: { startTime: "21:00" } });
+  expect((await ze.open()).text).toMatch(/Abriu uma vaga.*a hora ou o local mudou/);
 });

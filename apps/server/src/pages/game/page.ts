@@ -40,7 +40,7 @@ function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Answerabl
     status === "waitlist" && note("warn", `${words.waiting(position)} ${priority}`),
     status === "declined" && note("plain", words.declined),
     status === "hired" && note("good", words.hired),
-    unseen === "change" && note("warn", words.changed),
+    takesAnswers && standing.changed && note("warn", words.changed),
   ];
 }
 

@@ -39,7 +39,8 @@ function changed(visit: Visit, view: PayPage) {
 function toPay(visit: Visit, view: PayPage) {
   const words = PAY_WORDS[visit.language];
   const { asked, askedCents: cents, dueCents, payee, payerName } = view;
-  const description = [asked.map((line) => titleOf(visit, line)).join(", "), payerName].join(" - ");
+  // The name comes first, since a code has room for only the start of this.
+  const description = [payerName, asked.map((line) => titleOf(visit, line)).join(", ")].join(" - ");
   const more =
     dueCents > cents &&
     html`${note("warn", words.more(formatMoney(dueCents - cents)))}

@@ -3,15 +3,12 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
-import { Card } from "@/component/card";
+import { Fold } from "@/component/fold";
 import { Header } from "@/component/header";
-import { Icon } from "@/component/icon";
 import { Screen } from "@/component/screen";
 import { SectionTitle } from "@/component/section-title";
-import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { useDiscardGuard } from "@/component/use-discard-guard";
 import { isPayeeRight, withPinChecked } from "@/app/shared/input/left-behind";
@@ -114,32 +111,20 @@ export function GroupForm({
       )}
       <SectionTitle title={t("people.form.optional")} />
       {folds.map(({ name, icon, Fields }) => (
-        <Card flush key={name}>
-          <Pressable
-            role="button"
-            aria-expanded={!!unfolded[name]}
-            onPress={() => setUnfolded({ ...unfolded, [name]: !unfolded[name] })}
-            className="min-h-14 flex-row items-center gap-3 px-4 py-2 active:bg-page"
-          >
-            <Icon name={icon} size={22} color="primary" />
-            <View className="flex-1">
-              <Text variant="strong">{t(`people.form.folds.${name}.title`)}</Text>
-              <Text variant="caption">
-                {t(
-                  name === "list" || name === "times" || name === "rules"
-                    ? `people.form.folds.${name}.text`
-                    : `people.form.folds.${name}.${texts}`,
-                )}
-              </Text>
-            </View>
-            <Icon name={unfolded[name] ? "chevron-up" : "chevron-down"} size={18} color="steel" />
-          </Pressable>
-          {unfolded[name] && (
-            <View className="gap-3 px-4 pb-4 pt-2">
-              <Fields {...part} />
-            </View>
+        <Fold
+          key={name}
+          icon={icon}
+          title={t(`people.form.folds.${name}.title`)}
+          text={t(
+            name === "list" || name === "times" || name === "rules"
+              ? `people.form.folds.${name}.text`
+              : `people.form.folds.${name}.${texts}`,
           )}
-        </Card>
+          open={!!unfolded[name]}
+          onToggle={() => setUnfolded({ ...unfolded, [name]: !unfolded[name] })}
+        >
+          <Fields {...part} />
+        </Fold>
       ))}
       {last}
     </Screen>
