@@ -14,6 +14,8 @@ const FILLS = {
 type Props = {
   title: string;
   onPress: () => void;
+  /** A finger has landed, which may yet move away. */
+  onTouchStart?: () => void;
   variant?: keyof typeof FILLS | "outline" | "text";
   /** The colour of an outline or text button; "white" or "sky" on dark grounds. */
   color?: Color;
@@ -32,6 +34,7 @@ type Props = {
 export function Button({
   title,
   onPress,
+  onTouchStart,
   variant = "primary",
   color = "primary",
   small = false,
@@ -54,6 +57,7 @@ export function Button({
       disabled={disabled || loading}
       // A phone must see both taps land on the same view, and not one on the icon.
       pointerEvents={repeats ? "box-only" : undefined}
+      onTouchStart={onTouchStart}
       onPress={() => {
         if (repeats) takeNextTap();
         onPress();

@@ -3,7 +3,6 @@ import type {
   Box,
   Packed,
   TableRow,
-  Op,
   QueuedOp,
   Refusal,
   ScopeChanged,
@@ -145,7 +144,7 @@ export class Device {
   }
 
   dispatch(command: string, input: unknown, showFirst?: AnyView): Sent {
-    const op: Op = { id: newId(), command, input, actedAt: this.now() };
+    const op = this.replica.opFor({ id: newId(), command, input, actedAt: this.now() });
     const refusal = this.replica.dispatch(op);
     if (refusal) return { id: op.id, refusal, verdict: Promise.resolve(refusal) };
     const verdict = new Promise<Refusal | null>((resolve) => this.verdicts.set(op.id, resolve));

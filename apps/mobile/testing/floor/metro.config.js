@@ -4,7 +4,7 @@ const path = require("node:path");
 const config = require("../../metro.config");
 
 const twins = new Map(
-  ["ops.ts", "views.ts"].map((name) => [
+  ["ops.ts", "rehearsal.ts", "views.ts"].map((name) => [
     path.join(__dirname, "../../data", name),
     path.join(__dirname, name),
   ]),

@@ -10,6 +10,8 @@ import { isLong, nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
 import type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 import type { Cursor, Op, Page, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
 import { staysFailed } from "./refusals";
+import { standsFor } from "./rehearsal";
+import type { Rehearsal } from "./rehearsal";
 import { scopeFor } from "./scopes";
 import { asSeenBy, commandOf, runStep, stepOf } from "./step";
 
@@ -33,6 +35,7 @@ export class Replica implements Sending {
   private readonly closed: ClosedBoxes;
   /** What the first op that has no guess yet waits for. */
   private lacking: readonly Box[] = [];
+  private rehearsal: Rehearsal | null = null;
   private queue: readonly QueuedOp[];
   kept: readonly KeptOp[];
   progress: Progress;
@@ -86,19 +89,38 @@ export class Replica implements Sending {
 
   /** Queues an op and shows its effect, unless the rules refuse it already. */
   dispatch(tapped: Op): Refusal | null {
-    const actedAt = Math.max(tapped.actedAt, this.progress.heardAt ?? 0);
-    const op = this.atTap(this.waiting({ ...tapped, actedAt }), this.awaitsDisk);
+    const { rehearsal } = this;
+    const isRehearsed = rehearsal?.tapped === tapped && rehearsal.queue === this.queue;
+    const op = isRehearsed ? this.perform(rehearsal) : this.onTap(tapped);
     if (!op.refusal) this.queue = [...this.queue, op];
     return op.refusal;
   }
 
-  /** Does the work of `dispatch`, and leaves no trace of it. */
-  rehearse(op: Op): void {
+  /** Does the work of `dispatch`, and takes it back. */
+  rehearse(tapped: Op): void {
     if (this.awaitsDisk) return;
     const { mark } = this.rowSet;
-    this.atTap(this.waiting(op), false);
+    const judged = this.onTap(tapped);
+    const changes = this.rowSet.changes(mark);
+    this.rehearsal = judged.unjudged ? null : { tapped, judged, changes, queue: this.queue };
     this.rowSet.undo(mark);
     this.lacking = [];
+  }
+
+  /** The op to dispatch for this tap: the one just rehearsed if it is the same, so that its work counts. */
+  opFor(tap: Op): Op {
+    const { rehearsal } = this;
+    return rehearsal && standsFor(rehearsal, tap, this.queue) ? rehearsal.tapped : tap;
+  }
+
+  private perform({ judged, changes }: Rehearsal): QueuedOp {
+    for (const { table, id, after } of changes) this.rowSet.write(table, id, after);
+    return judged;
+  }
+
+  private onTap(tapped: Op): QueuedOp {
+    const actedAt = Math.max(tapped.actedAt, this.progress.heardAt ?? 0);
+    return this.atTap(this.waiting({ ...tapped, actedAt }), this.awaitsDisk);
   }
 
   /** Sends a refused op again, as made when it first was, under a new id. */
@@ -246,6 +268,7 @@ export class Replica implements Sending {
   }
 
   private rebase(learn: () => void): void {
+    this.rehearsal = null;
     this.rowSet.undo();
     learn();
     this.lacking = [];

@@ -12,7 +12,7 @@ import { showToast } from "@/component/toast";
 import { useAnnouncement } from "@/component/use-announcement";
 import { act, isUnsent } from "@/data/ops";
 import type { OpOf } from "@/data/ops";
-import { useRehearsal } from "@/data/rehearsal";
+import { rehearse, useRehearsal } from "@/data/rehearsal";
 import { useStatus } from "@/data/status";
 import { useView } from "@/data/views";
 import { dropOut } from "./drop-out";
@@ -93,8 +93,8 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
   if (!mine || !standing) return null;
 
   const { revision, status } = own;
-  const answer = (going: boolean) =>
-    act("answer", { ...mine, going, revision }, { showFirst: ownAnswerView });
+  const saying = (going: boolean) => ({ ...mine, going, revision });
+  const answer = (going: boolean) => act("answer", saying(going), { showFirst: ownAnswerView });
   const arrive = () => {
     if (!act("checkIn", { ...mine, checkedIn: true })) return;
     const onPress = () => act("checkIn", { ...mine, checkedIn: false });
@@ -137,6 +137,7 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
               // With a third button, the tick would push it onto a row of its own.
               icon={status === "confirmed" && !children ? "checkmark" : undefined}
               disabled={!own.canConfirm}
+              onTouchStart={() => rehearse("answer", saying(true))}
               onPress={() => answer(true)}
             />
           )}
@@ -146,6 +147,7 @@ export function AnswerButtons({ groupId, sessionId, dark = false, children }: Pr
               variant={declined ? "danger" : "outline"}
               color={dark ? "white" : "danger"}
               title={t("attendance.notGoing")}
+              onTouchStart={() => rehearse("answer", saying(false))}
               onPress={() => dropOut(mine, () => answer(false))}
             />
           )}

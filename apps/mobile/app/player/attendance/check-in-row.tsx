@@ -7,6 +7,7 @@ import { Icon } from "@/component/icon";
 import { Text } from "@/component/text";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
+import { rehearse } from "@/data/rehearsal";
 import { readView, useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { DebtAction } from "../money/debt-action";
@@ -66,6 +67,7 @@ export const CheckInRow = memo(function CheckInRow({ row, sessionId, zone }: Pro
         aria-checked={here}
         aria-label={[name, ...traits].join(", ")}
         accessibilityHint={state || undefined}
+        onTouchStart={() => rehearse("checkIn", { ...ids, checkedIn: !here })}
         onPress={() => void toggle()}
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-4 pr-2 active:opacity-60"
       >

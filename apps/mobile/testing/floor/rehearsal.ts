@@ -1,0 +1,3 @@
+export function rehearse(): void {}
+
+export { rehearse as useRehearsal };
