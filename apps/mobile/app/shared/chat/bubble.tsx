@@ -84,7 +84,7 @@ export const Bubble = memo(function Bubble({
     <View
       ref={mine ? undefined : (view) => shown.hold(number, view)}
       collapsable={false}
-      className={`items-center web:[contain:layout] ${mine ? "flex-row-reverse" : "flex-row"}`}
+      className={`items-center ${mine ? "flex-row-reverse" : "flex-row"}`}
     >
       <Frame
         {...(deletable && {
