@@ -68,13 +68,12 @@ test("an Android release gets a key of its own, once, after the template's debug
 
 test("Android drops the link of an earlier start before Expo's template reads it", async () => {
   expect((await usual).plugins).toContain("./plugins/links-once");
-  const require = createRequire(`${MOBILE}/`);
-  const { mods } = require("./plugins/links-once")({});
+  const { mods } = createRequire(import.meta.url)(`${MOBILE}/plugins/links-once`)({});
   const prebuild = async (contents) =>
     (await mods.android.mainActivity({ modRequest: {}, modResults: { contents } })).modResults
       .contents;
   const file = "package/android/app/src/main/java/com/helloworld/MainActivity.kt";
-  const template = await tool`tar xzOf ${require.resolve("expo/template.tgz")} ${file}`;
+  const template = await tool`tar xzOf node_modules/expo/template.tgz ${file}`;
 
   const activity = await prebuild(template.stdout);
   expect(activity).toMatch(/savedInstanceState: Bundle.*intent\.data = null\s+super\.onCreate/s);

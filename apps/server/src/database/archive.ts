@@ -92,13 +92,14 @@ async function addCluster(archive: Pack, cluster: string, packing: Packing): Pro
 export async function packCluster(cluster: string, file: string, packing: Packing): Promise<void> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await writeWhole(file, (written) => {
+      await writeWhole(file, (written) => {
         const archive = pack();
         addCluster(archive, cluster, packing).catch((error: unknown) =>
           archive.destroy(error as Error),
         );
         return pipeline(archive, createGzip(), written, { signal: packing.signal });
       });
+      return;
     } catch (error) {
       if (!(error instanceof Overtaken) || attempt === ATTEMPTS) throw error;
     }
