@@ -6,8 +6,8 @@ export default {
     ".": {
       entry: ["bench/*.bench.ts"],
       // The root's scripts run these inside the workspaces that depend on them.
-      // The packed server loads it from here.
-      ignoreDependencies: ["fs-native-extensions"],
+      // The packed server loads the first from here, and the checks run the second by its path.
+      ignoreDependencies: ["fs-native-extensions", "@typescript/native"],
       ignoreBinaries: ["drizzle-kit", "jest"],
       playwright: { config: "e2e/playwright.config.ts" },
     },

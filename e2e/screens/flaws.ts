@@ -1,5 +1,11 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
+import axe from "axe-core";
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
 
 /** Runs in the page. Scroll views clip what is too wide, so the page's own width shows nothing. */
 function findVisibleFlaws(): string[] {
@@ -26,10 +32,13 @@ export const visibleFlaws = (page: Page) => page.evaluate(findVisibleFlaws);
 
 /** Serious and critical axe findings, in the topmost sheet or question if one is open. */
 export async function accessFlaws(page: Page): Promise<string[]> {
-  // Legacy mode saves opening a second tab for every audit. It only matters to pages with frames.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
-  if (await page.getByRole("dialog").count()) axe.include("[role=dialog]");
-  const { violations } = await axe.analyze();
+  // Loading axe costs more than most audits, so a page does it once.
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const scope = (await page.getByRole("dialog").count()) ? "[role=dialog]" : null;
+  const violations = await page.evaluate(
+    async (within) => (await window.axe.run(within ?? document, { resultTypes: ["violations"] })).violations,
+    scope,
+  );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>

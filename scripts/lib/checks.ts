@@ -4,6 +4,8 @@ import { ROOT, tool } from "./workspace";
 
 const WORKSPACES = ["apps/mobile", "apps/server", "packages/core"];
 const SCRIPTS = ".";
+/** The native compiler, which is several times faster. ESLint still needs the JavaScript one. */
+const TSC = "node_modules/@typescript/native/bin/tsc";
 
 function eslint(paths: string[]): Part {
   const options = ["--max-warnings=0", "--no-warn-ignored", "--no-error-on-unmatched-pattern"];
@@ -17,7 +19,7 @@ function prettier(paths: string[]): Part {
 function types(project: string): Part {
   return {
     name: `Types: ${project === SCRIPTS ? "scripts, e2e, bench" : project}`,
-    run: () => tool`tsc --project ${project}`,
+    run: () => tool`node ${TSC} --project ${project}`,
   };
 }
 
