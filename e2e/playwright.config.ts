@@ -4,9 +4,10 @@ import { SMALL_PHONE, TEST_CHROMIUM } from "../scripts/lib/chromium";
 
 export default defineConfig({
   outputDir: "../test-results",
+  globalSetup: "./support/databases.ts",
   reporter: "list",
   fullyParallel: true,
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(2, availableParallelism()),
   // A test that passes only the second time has found a bug.
   retries: 0,
   timeout: 120_000,

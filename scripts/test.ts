@@ -31,24 +31,24 @@ function coreTests(TZ: string, options: string[]) {
 const installed = requireProgram("PostgreSQL", "Caddy", ...BROWSERS);
 installed.catch(() => null); // The parts that wait for it report it.
 
+let building: Promise<void> | undefined;
+const webApp = () => (building ??= buildWebApp({ quick: true }));
+
 // The longest parts come first, so that the lanes end together.
-const SIDE_BY_SIDE: Part[] = [
+const PARTS: Part[] = [
   {
     name: "Bundles: web, iOS, Android",
     // One after the other, because NativeWind writes both builds' styles to one folder.
-    run: () => buildWebApp({ quick: true }).then(exportPhoneBundles),
+    run: () => webApp().then(exportPhoneBundles),
   },
-  {
-    name: "Server: PostgreSQL",
-    run: () => installed.then(() => serverTests("postgres")),
-  },
-  { name: "Server: PGlite", run: () => installed.then(() => serverTests("pglite")) },
   {
     name: "Screens: iOS, Android",
     run: () => counted(tool({ cwd: MOBILE })`jest --ci ${workers}`),
   },
   { name: "Core: UTC", run: () => coreTests("UTC", []) },
   ESLINT,
+  { name: "Server: PGlite", run: () => installed.then(() => serverTests("pglite")) },
+  { name: "Server: PostgreSQL", run: () => installed.then(() => serverTests("postgres")) },
   // The rules go by the group's zone, so the machine's must make no difference.
   ...["America/Manaus", "Asia/Tokyo"].map((zone) => ({
     name: `Core's rules: ${zone}`,
@@ -56,17 +56,15 @@ const SIDE_BY_SIDE: Part[] = [
   })),
   ...SHORT_CHECKS,
   { name: "Scripts", run: () => counted(tool`vitest run --dir scripts ${workers}`) },
+  // Last, with workers of its own that take over the cores as the other lanes end.
+  {
+    name: "Browser",
+    async run() {
+      await Promise.all([installed, webApp()]);
+      return counted(tool`playwright test --config e2e --forbid-only`);
+    },
+  },
 ];
 
-// These wait on real timers and paints, so they get the machine to themselves.
-const BROWSER: Part = {
-  name: "Browser",
-  async run() {
-    await installed;
-    await buildWebApp({ quick: true });
-    return counted(tool`playwright test --config e2e --forbid-only`);
-  },
-};
-
 console.log("Running every check and test. Each part reports when it ends.");
-printSummary([...(await runParts(SIDE_BY_SIDE, lanes)), ...(await runParts([BROWSER], 1))]);
+printSummary(await runParts(PARTS, lanes));

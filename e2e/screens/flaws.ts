@@ -36,7 +36,8 @@ export async function accessFlaws(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   const scope = (await page.getByRole("dialog").count()) ? "[role=dialog]" : null;
   const violations = await page.evaluate(
-    async (within) => (await window.axe.run(within ?? document, { resultTypes: ["violations"] })).violations,
+    async (within) =>
+      (await window.axe.run(within ?? document, { resultTypes: ["violations"] })).violations,
     scope,
   );
   return violations

@@ -1,15 +1,10 @@
-import { cpSync } from "node:fs";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { foundQuinta, when } from "@pelada/core/testing";
 import type { Quinta, QuintaOptions } from "@pelada/core/testing";
 import { test as base, expect } from "@playwright/test";
 import type { BrowserContextOptions, Page } from "@playwright/test";
-import { openDatabase } from "../../apps/server/src/database/database";
 import type { Environment } from "../../apps/server/src/settings";
-import "../../apps/server/src/testing/compiled-engine";
-import { holdServiceWorker } from "./service-worker";
+import { databaseFor } from "./databases";
+import { holdServiceWorker, reportSignalAsChromeDoes } from "./in-page";
 import { startStage } from "./stage";
 import type { Stage } from "./stage";
 
@@ -35,28 +30,15 @@ interface Fixtures {
   ) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { emptyDatabase: string }>({
-  emptyDatabase: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads its fixtures from this pattern.
-    async ({}, provide) => {
-      const folder = await mkdtemp(join(tmpdir(), "pelada-e2e-"));
-      const dataDir = join(folder, "empty");
-      await (await openDatabase({ dataDir })).close();
-      await provide(dataDir);
-      await rm(folder, { recursive: true, force: true });
-    },
-    { scope: "worker", timeout: 120_000 },
-  ],
-
+export const test = base.extend<Fixtures>({
   settings: [{}, { option: true }],
 
-  async stage({ emptyDatabase, settings }, provide, { testId }) {
-    const dataDir = `${emptyDatabase}-${testId}`;
-    cpSync(emptyDatabase, dataDir, { recursive: true });
-    const stage = await startStage({ DATA_DIR: dataDir, ...settings }, when("03/05 09:00"));
+  async stage({ settings }, provide, { file }) {
+    const database = await databaseFor(file);
+    const stage = await startStage({ ...database.env, ...settings }, when("03/05 09:00"));
     await provide(stage);
     await stage.close();
-    await rm(dataDir, { recursive: true, force: true });
+    await database.remove();
   },
 
   quinta: ({ stage }, provide) => provide((options) => foundQuinta(stage.backend, options)),
@@ -67,6 +49,7 @@ export const test = base.extend<Fixtures, { emptyDatabase: string }>({
     await provide(async (who, path = "/", options) => {
       const page = await stage.newPhone(browser, who, options);
       pages.push(page);
+      await page.context().addInitScript(reportSignalAsChromeDoes);
       if (!options?.serviceWorkers) await page.context().addInitScript(holdServiceWorker);
       page.context().on("weberror", (thrown) => errors.push(String(thrown.error().stack)));
       await page.goto(path);

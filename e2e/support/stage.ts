@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { subscribe } from "node:diagnostics_channel";
+import type { IncomingMessage } from "node:http";
 import { parseSignInCode } from "@pelada/core";
 import type { Backend } from "@pelada/core/testing";
 import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
@@ -86,10 +88,25 @@ export async function startStage(env: Environment, start: number) {
   };
 }
 
+const NO_SIGNAL = "no-signal";
+
+// Chromium lets a request slip out as an offline page unloads, so the server drops those too.
+subscribe("http.server.request.start", (message) => {
+  const { request } = message as { request: IncomingMessage };
+  if (!request.headers.cookie?.includes(NO_SIGNAL)) return;
+  delete request.headers.cookie;
+  request.socket.destroy();
+});
+
 /** Cuts the signal, once the app has stored what an offline reload needs. */
 export async function goOffline(page: Page): Promise<void> {
   await page.evaluate("navigator.serviceWorker.ready.then(() => true)");
   await page.context().setOffline(true);
+  const url = new URL(page.url()).origin;
+  await page.context().addCookies([{ name: NO_SIGNAL, value: "1", url }]);
 }
 
-export const goOnline = (page: Page) => page.context().setOffline(false);
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().clearCookies({ name: NO_SIGNAL });
+  await page.context().setOffline(false);
+}

@@ -76,7 +76,7 @@ it(`loses and doubles no op over ${KILLS} kills under writes, and restarts unaid
   await first.close();
 
   for (let kill = 0; kill < KILLS; kill++) {
-    const server = await startServerProcess({ database, now: first.clock() });
+    const server = await startServerProcess({ database, now: first.clock(), shortLived: true });
     await phone.writeThrough(server.call, () => pause(20 + 7 * kill).then(server.kill));
   }
 

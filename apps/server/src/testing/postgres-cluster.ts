@@ -6,6 +6,7 @@ import { tmpdir } from "node:os";
 import { delimiter, dirname, join } from "node:path";
 import { promisify } from "node:util";
 import getPort from "get-port";
+import { scratchFolder } from "./scratch";
 
 const run = promisify(execFile);
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
@@ -39,7 +40,9 @@ export async function startPostgresCluster(
 ) {
   const { durable = false, tls } = options;
   const user = await unprivilegedUser();
-  const folder = await mkdtemp(join(tmpdir(), "pelada-postgres-"));
+  const folder = await (durable
+    ? mkdtemp(join(tmpdir(), "pelada-postgres-"))
+    : scratchFolder("postgres"));
   if (user) await chown(folder, user.uid, user.gid);
   const tool = (name: string, ...parameters: string[]) =>
     run(postgresTool(name), ["--pgdata=data", ...parameters], { cwd: folder, ...user });

@@ -16,11 +16,13 @@ export async function startServerProcess(options: {
   database: TestDatabase;
   now: number;
   env?: Environment;
+  /** It will not live to gain from optimizing the embedded database, which is most of a start. */
+  shortLived?: boolean;
 }) {
   bundle ??= bundleServer("src/testing/server-process-entry.ts", ".cache/server-process.js");
   const child = fork(await bundle, [String(options.now)], {
     cwd: import.meta.dirname,
-    execArgv: [],
+    execArgv: options.shortLived ? ["--liftoff-only"] : [],
     env: { PORT: "0", ...withDataDir(options.database.env), ...options.env },
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });

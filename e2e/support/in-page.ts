@@ -18,3 +18,11 @@ export function holdServiceWorker(): void {
   });
   serviceWorker.register = (...parameters) => wanted.then(() => register(...parameters));
 }
+
+/** Runs in the page. Chrome tells `navigator.connection` of a lost signal, but its shell does not. */
+export function reportSignalAsChromeDoes(): void {
+  const { connection } = navigator as { connection?: EventTarget };
+  for (const event of ["online", "offline"]) {
+    addEventListener(event, () => connection?.dispatchEvent(new Event("change")));
+  }
+}
