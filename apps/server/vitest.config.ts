@@ -23,7 +23,7 @@ export default defineConfig({
           name: "pglite",
           exclude: ["**/*.postgres.test.ts"],
           globalSetup: "src/testing/pglite-setup.ts",
-          setupFiles: "src/testing/compiled-engine.ts",
+          setupFiles: [...shared.setupFiles, "src/testing/compiled-engine.ts"],
         },
       },
       {
