@@ -4,7 +4,7 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     ".": {
-      entry: ["bench/*.bench.ts"],
+      entry: ["scripts/fixtures/shorten.ts", "bench/*.bench.ts"],
       // The root's scripts run these inside the workspaces that depend on them.
       // The packed server loads the first from here, and the checks run the second by its path.
       ignoreDependencies: ["fs-native-extensions", "@typescript/native"],
