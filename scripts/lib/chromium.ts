@@ -13,7 +13,7 @@ function find(usual: string[]): string | undefined {
   return names.map((name) => which.sync(name, { nothrow: true })).find((path) => path !== null);
 }
 
-export const findChromium = () => find(USUAL_NAMES);
+const findChromium = () => find(USUAL_NAMES);
 
 /** The headless shell is the same engine with no browser around it, for a quarter less CPU. */
 export const findTestChromium = () => find(["chromium-headless-shell", ...USUAL_NAMES]);

@@ -45,10 +45,6 @@ export function column(row: object, name: string): unknown {
   return (row as Record<string, unknown>)[name];
 }
 
-export function matches(row: object, match: object): boolean {
-  return Object.entries(match).every(([name, value]) => column(row, name) === value);
-}
-
 export function tableRow(table: TableName, row: AnyRow): TableRow {
   return { table, row } as TableRow;
 }
