@@ -22,7 +22,7 @@ export default {
         "**/*.web.{ts,tsx}",
         "public/disk-probe.js",
         "testing/record-release.ts",
-        "testing/floor/*",
+        "testing/{bundles,floor}/*",
       ],
     },
   },

@@ -29,6 +29,9 @@ function changeOf(turn: Turn) {
   return game && { ...game, changes };
 }
 
+/** A change makes a new row, so the slow arithmetic of zones is done once for each. */
+const onTime = new WeakSet<object>();
+
 export const schedulePlay: Play<typeof schedule> = {
   moves: {
     createGroup: ({ dice, newId }) =>
@@ -131,10 +134,12 @@ export const schedulePlay: Play<typeof schedule> = {
           "the games that are yet to be played never overlap",
         );
         must(isLive(game) === (game.cancelCause === null), "a cancelled game has a cause");
+        if (onTime.has(game)) continue;
         must(
           game.startsAt === instantOf(game.date, game.startTime, game.zone),
           "a game starts when it says",
         );
+        onTime.add(game);
       }
     }
   },
