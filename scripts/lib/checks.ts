@@ -19,7 +19,7 @@ function prettier(paths: string[]): Part {
 function types(project: string): Part {
   return {
     name: `Types: ${project === SCRIPTS ? "scripts, e2e, bench" : project}`,
-    run: () => tool`node ${TSC} --project ${project}`,
+    run: () => tool`node ${TSC} --project ${project} --checkers 1`,
   };
 }
 
