@@ -27,7 +27,7 @@ test("a second browser cannot take a name, and a forwarded link shows no money",
   await expect(heading(forwarded, "Confirmados (2/15)")).toBeVisible();
 });
 
-test("a link stops taking answers at the start, and expires a week later", async ({
+test("a link stops taking answers at the start, and a week later only leads a member on", async ({
   group,
   tapLink,
 }) => {
@@ -37,11 +37,12 @@ test("a link stops taking answers at the start, and expires a week later", async
   await expect(shown(page, "P03 (você)")).toBeVisible();
   await fc.at("13/05 20:00");
   await button(page, "Não vou").tap();
-  await expect(shown(page, /A lista fechou/)).toBeVisible();
+  await expect(shown(page, /já fechou/)).toBeVisible();
   await expect(shown(page, "P03 (você)")).toBeVisible();
   await fc.at("20/05 20:00");
+  await expect(heading(await tapLink(page.url()), GONE)).toBeVisible();
   await page.goto(page.url());
-  await expect(heading(page, GONE)).toBeVisible();
+  await expect(heading(page, "Qui., 27/05 às 20:00")).toBeVisible();
 });
 
 test("a revoked link does nothing, even from a page that was open", async ({ group, tapLink }) => {

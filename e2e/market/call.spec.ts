@@ -99,6 +99,7 @@ test("a keeper from the next town joins an open search, and his counter-offer fr
   await button(organizer, "Chamar no WhatsApp").click();
   await toggle(organizer, "Pôr no mural de São Paulo").click();
   await button(organizer, "Compartilhar chamada").click();
+  await expect(shown(organizer, "Chamada aberta: R$ 50,00")).toBeVisible();
 
   await expect(button(dida, "Pegar a vaga")).toBeVisible();
   await button(dida, "Avisos").click();

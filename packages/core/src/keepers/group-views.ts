@@ -142,8 +142,11 @@ export function hiringOverview(sight: Sight) {
     .sort((a, b) => b.startsAt - a.startsAt)
     .slice(0, PAST_SHOWN);
   const invites = [...unsettled, ...latest].map((each) => detailOf(each, "group", now));
-  const toDo = invites.filter(({ next }) => next !== null).sort(soonestFirst);
-  const rest = invites.filter(({ next }) => next === null);
+  // A contested no-show needs an answer even if its month is not yet to be paid.
+  const waits = ({ next, actions }: InviteDetail) =>
+    next !== null || actions.includes("upholdNoShow");
+  const toDo = invites.filter(waits).sort(soonestFirst);
+  const rest = invites.filter((each) => !waits(each));
   const isInItsSlot = ({ invite, live }: InviteDetail) =>
     live && games.some(({ game }) => game.id === invite.sessionId);
   return {

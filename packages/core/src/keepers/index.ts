@@ -23,7 +23,13 @@ export type * from "./tie-rows";
 export * from "./search";
 export { sideOf } from "./side";
 export { outsideFields } from "./outside";
-export { outsideAgenda, outsideDebts, outsideGame, recentClients } from "./outside-views";
+export {
+  outsideAgenda,
+  outsideAhead,
+  outsideDebts,
+  outsideGame,
+  recentClients,
+} from "./outside-views";
 export type { OutsideDebt, OutsideGame } from "./outside-views";
 export type { WeeklyBooking } from "./weekly-rows";
 export * from "./weekly-views";

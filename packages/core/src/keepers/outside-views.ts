@@ -62,20 +62,22 @@ export function outsideGame(
   return booking && hasWeek(booking, week) ? gameOf(booking, week, now) : null;
 }
 
-/** Those of one month ("2027-05"), skipped ones too, or else each client's next. */
-export function outsideAgenda(sight: Sight, month?: string): OutsideGame[] {
-  if (month) {
-    const first = ({ date }: OutsideBooking) =>
-      Math.ceil((Date.parse(`${month}-01`) - Date.parse(date)) / WEEK);
-    return gamesOf(sight, (booking) => weeksFrom(first(booking), 5)).filter(({ date }) =>
-      date.startsWith(month),
-    );
-  }
-  return gamesOf(sight, (booking) =>
-    weeksFrom(weeksOver(booking, sight.now), booking.skipped.length + 1)
-      .filter((week) => !booking.skipped.includes(week))
-      .slice(0, 1),
+/** Those of one month ("2027-05"), skipped ones too. */
+export function outsideAgenda(sight: Sight, month: string): OutsideGame[] {
+  const first = ({ date }: OutsideBooking) =>
+    Math.ceil((Date.parse(`${month}-01`) - Date.parse(date)) / WEEK);
+  return gamesOf(sight, (booking) => weeksFrom(first(booking), 5)).filter(({ date }) =>
+    date.startsWith(month),
   );
+}
+
+/** The soonest that are not over, whoever the client. */
+export function outsideAhead(sight: Sight, count: number): OutsideGame[] {
+  return gamesOf(sight, (booking) =>
+    weeksFrom(weeksOver(booking, sight.now), booking.skipped.length + count)
+      .filter((week) => !booking.skipped.includes(week))
+      .slice(0, count),
+  ).slice(0, count);
 }
 
 export const outsideUnpaid = (sight: Sight) =>

@@ -3,7 +3,7 @@ import { quinta } from "../testing";
 import { OWN_CLIENT, withKeepers } from "../testing/hiring";
 import { searchKeepers } from "../testing/search-in-memory";
 import { keeperEarnings, keeperToReceive } from "./keeper-views";
-import { outsideAgenda, outsideDebts } from "./outside-views";
+import { outsideAgenda, outsideAhead, outsideDebts } from "./outside-views";
 
 async function keeper() {
   const fc = await quinta({ players: 1 });
@@ -45,6 +45,14 @@ it("frees a week that is skipped, and those after its end", async () => {
     "skipped",
     "open",
   ]);
+});
+
+it("lists a weekly client's games ahead with none missing", async () => {
+  const fc = await keeper();
+  await fc.add();
+  await fc.mark(2, "skipped");
+  await fc.at("07/05 09:00");
+  expect(outsideAhead(fc.sight(), 3).map(({ week }) => week)).toEqual([1, 3, 4]);
 });
 
 it("marks and ends games up to a year ahead, and no further", async () => {

@@ -254,3 +254,12 @@ it("leaves a month's games out of the group's debt by the game", async () => {
     debtCents: 0,
   });
 });
+
+it("puts a week's contested no-show before the group, though its month is not due", async () => {
+  const fc = await regular();
+  const { id } = fc.weeks()[0];
+  await fc.at("13/05 20:20");
+  await fc.tap(fc.owner, "reportNoShow", id);
+  await fc.tap(fc.k1, "contestNoShow", id);
+  expect(hiringOverview(fc.sight(fc.owner)).toDo).toMatchObject([{ state: "disputed" }]);
+});

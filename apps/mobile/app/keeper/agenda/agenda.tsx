@@ -1,4 +1,10 @@
-import { keeperAgenda, keeperToday, outsideAgenda, ownKeeperProfile } from "@pelada/core";
+import {
+  keeperAgenda,
+  keeperToday,
+  outsideAgenda,
+  outsideAhead,
+  ownKeeperProfile,
+} from "@pelada/core";
 import type { KeeperProfile } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +20,8 @@ import { byStart, GameList } from "../clients/game-list";
 import { KeeperScreen } from "../frame/keeper-screen";
 import { changeKeeperProfile } from "../profile/change-profile";
 import { NoProfile } from "../profile/no-profile";
+
+const AHEAD_SHOWN = 10;
 
 export function AgendaScreen() {
   const { t } = useTranslation();
@@ -38,7 +46,7 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
   const ahead = useView(keeperAgenda).filter(({ invite }) => invite.date !== day);
   const ownInMonth = useView(outsideAgenda, month).filter(({ mark }) => mark !== "skipped");
   const ownOnDay = useView(outsideAgenda, day.slice(0, 7)).filter(({ date }) => date === day);
-  const ownAhead = useView(outsideAgenda).filter(({ date }) => date !== day);
+  const ownAhead = useView(outsideAhead, 2 * AHEAD_SHOWN).filter(({ date }) => date !== day);
 
   const booked: DayMark = { tone: "going", icon: "football", label: t("keeperMode.agenda.booked") };
   const blocked: DayMark = {
@@ -81,7 +89,10 @@ function Agenda({ profile: { blockedDates } }: { profile: KeeperProfile }) {
           />
         </Card>
       )}
-      <GameList title={t("keeperMode.agenda.ahead")} games={byStart(ahead, ownAhead)} />
+      <GameList
+        title={t("keeperMode.agenda.ahead")}
+        games={byStart(ahead, ownAhead).slice(0, AHEAD_SHOWN)}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import {
   citiesOf,
   keeperAgenda,
   keeperDuties,
-  outsideAgenda,
+  outsideAhead,
   outsideDebts,
   ownKeeperProfile,
   pastChatsView,
@@ -42,7 +42,7 @@ export function InvitationsScreen() {
   const debts = useView(outsideDebts);
   const weeklyWaits = useView(weeklyDuties, "keeper") > 0;
   const booked = without(useView(keeperAgenda), [...waiting, ...toDo]);
-  const next = byStart(booked, useView(outsideAgenda)).slice(0, NEXT_GAMES_SHOWN);
+  const next = byStart(booked, useView(outsideAhead, NEXT_GAMES_SHOWN)).slice(0, NEXT_GAMES_SHOWN);
   const nextBooked = next.filter((game) => "invite" in game);
   const isIdle =
     !weeklyWaits && [waiting, toDo, debts, next, underWay].every(({ length }) => length === 0);
