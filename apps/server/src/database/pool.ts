@@ -80,10 +80,11 @@ export function databaseOver(
 
   const statementNames = new Map<string, string>();
   function nameOf(text: string): string | undefined {
-    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-      statementNames.set(text, `s${statementNames.size}`);
+    let name = statementNames.get(text);
+    if (!name && statementNames.size < MAX_PREPARED_STATEMENTS) {
+      statementNames.set(text, (name = `s${statementNames.size}`));
     }
-    return statementNames.get(text);
+    return name;
   }
 
   function connectionOver(send: Send): Connection {
