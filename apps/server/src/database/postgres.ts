@@ -34,7 +34,7 @@ function beginWith(locks: readonly string[]): string {
   // The text is planned each time, and most transactions take one lock.
   const lock =
     keys.length === 1
-      ? `pg_advisory_xact_lock('${keys[0]}'::bigint)`
+      ? `pg_advisory_xact_lock('${keys.join()}'::bigint)`
       : `count(pg_advisory_xact_lock(key)) from unnest('{${keys.join()}}'::bigint[]) key`;
   return `begin isolation level read committed; select ${lock}`;
 }

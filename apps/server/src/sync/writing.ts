@@ -40,11 +40,11 @@ const encoded = (row: object) => JSON.stringify(row);
 
 /** The change keeps its row's JSON, for the answer to the request. */
 function stored(change: VersionedChange): string {
-  const [version, second = null] = change.versions;
+  const [version = null, second = null] = change.versions;
   change.json = JSON.stringify(change.after);
   const more = second === null ? "" : `"secondVersion":${second},`;
   const due = change.dueAt === null ? "" : `"dueAt":${change.dueAt},`;
-  return `{"version":${version},${more}${due}${change.json.slice(1)}`;
+  return `{"version":${String(version)},${more}${due}${change.json.slice(1)}`;
 }
 
 export function writeCommit(tx: Transaction, commit: Commit): void {

@@ -27,7 +27,7 @@ export class QuerySet {
       let left = shape.columns.length;
       for (const name of shape.columns) {
         const value = column(match, name);
-        const next = --left === 0 ? END : (values.get(value) ?? new Map());
+        const next = --left === 0 ? END : (values.get(value) ?? new Map<unknown, Values>());
         values.set(value, next);
         values = next;
       }
