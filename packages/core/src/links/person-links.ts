@@ -10,6 +10,7 @@ import { MAX_CHARGES } from "../money/seen";
 import { groupCommand, ofGroup, personIn } from "../people/access";
 import { whenErased } from "../people/erasure";
 import { onRoster } from "../people/members";
+import { isAdmin } from "../people/viewer";
 import type { PersonLink } from "./rows";
 
 export const PERSON_PAGES = { answer: "/eu", pay: "/pix" };
@@ -112,6 +113,14 @@ export const linksFollowAccount = whenSaved("memberships", (ctx, { id, linkedTo 
   free(ctx, id);
   for (const link of ctx.where("personLinks", { membershipId: id })) {
     ctx.update("personLinks", link.id, { membershipId: linkedTo });
+  }
+});
+
+/** Their phone held every personal link, and these never expire. */
+export const linksEndWithRemovedAdmin = whenSaved("memberships", (ctx, person, before) => {
+  if (!person.barred || !before || !isAdmin(before)) return;
+  for (const { id } of ctx.where("personLinks", { groupId: person.groupId, kind: "answer" })) {
+    ctx.remove("personLinks", id);
   }
 });
 

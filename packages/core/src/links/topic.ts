@@ -4,6 +4,7 @@ import {
   erasePayLinks,
   expirePayLinks,
   freeName,
+  linksEndWithRemovedAdmin,
   linksFollowAccount,
   makeAnswerLink,
   makePayLink,
@@ -14,6 +15,6 @@ import { giveNameBack, takeOverName } from "./take-name";
 export const links = {
   tables: { heldNames, personLinks },
   commands: { makeAnswerLink, makePayLink, endPayLinks, freeName, takeOverName, giveNameBack },
-  reactions: [linksFollowAccount, erasePayLinks],
+  reactions: [linksFollowAccount, linksEndWithRemovedAdmin, erasePayLinks],
   timers: [expirePayLinks],
 } satisfies Topic;
