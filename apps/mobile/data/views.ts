@@ -39,7 +39,14 @@ export function readView<Args extends Argument[], Value>(
   view: View<Args, Value>,
   ...args: Args
 ): Value {
-  return look(currentDevice(), view, args).value;
+  const device = currentDevice();
+  try {
+    return look(device, view, args).value;
+  } catch (error) {
+    // So that the next tap works.
+    if (error instanceof Boxed) void device.open(error.boxes);
+    throw error;
+  }
 }
 
 /** Like `readView`, once the history that it reads has come from the disk. */
@@ -49,7 +56,7 @@ export async function loadView<Args extends Argument[], Value>(
 ): Promise<Value> {
   for (;;) {
     try {
-      return readView(view, ...args);
+      return look(currentDevice(), view, args).value;
     } catch (error) {
       if (!(error instanceof Boxed)) throw error;
       await currentDevice().open(error.boxes);
