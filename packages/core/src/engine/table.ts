@@ -28,7 +28,7 @@ export interface Table<Row> {
   /** The column sets that commands may search by. Each has an index in the database. */
   lookups?: readonly (readonly (keyof Row & string)[])[];
   /**
-   * What a device loads before the history: the scope's rows that match, or those whose
+   * What a reload sends before the history: the scope's rows that match, or those whose
    * `sessionId` is a current game. Without it, the whole table is history.
    */
   current?: Match<Row> | "with its game";
