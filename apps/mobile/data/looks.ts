@@ -1,4 +1,4 @@
-import { Boxed } from "@pelada/core";
+import { Boxed } from "@pelada/core/signed-out";
 import type { Reader, Sight } from "@pelada/core";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Device } from "./device";

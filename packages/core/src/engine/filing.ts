@@ -25,3 +25,10 @@ export interface Box {
   /** A hash of each value that its rows have in those columns, in rising order. */
   keys: number[];
 }
+
+/** Thrown in place of an answer that would have come from part of the history. */
+export class Boxed extends Error {
+  constructor(readonly boxes: readonly Box[]) {
+    super("Rows are still on the disk");
+  }
+}

@@ -1,3 +1,4 @@
+export { Boxed } from "./filing";
 export type { Box } from "./filing";
 export { OP_EVENTS } from "./command";
 export type { OpEvent } from "./command";

@@ -1,5 +1,6 @@
 import CRC32 from "crc-32";
 import { DateTime } from "luxon";
+import { Boxed } from "../engine/filing";
 import type { Box, Filing } from "../engine/filing";
 import { byId } from "../engine/query";
 import type { Query, Reader, Sight } from "../engine/query";
@@ -16,13 +17,6 @@ const MAX_REMEMBERED = 2000;
 export interface Packed {
   box: Box;
   rowIds: string[];
-}
-
-/** Thrown in place of an answer that would have come from part of the history. */
-export class Boxed extends Error {
-  constructor(readonly boxes: readonly Box[]) {
-    super("Rows are still on the disk");
-  }
 }
 
 const filingOf = (table: TableName) =>

@@ -1,5 +1,5 @@
 export type { Rooms } from "./announce";
-export { Boxed, pack } from "./boxes";
+export { pack } from "./boxes";
 export type { Packed } from "./boxes";
 export type { DeviceRecord } from "./devices";
 export { encodeAnswer, EncodedRow } from "./encoded";

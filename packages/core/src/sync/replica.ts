@@ -1,3 +1,4 @@
+import { Boxed } from "../engine/filing";
 import type { Box } from "../engine/filing";
 import { PROTOCOL } from "../engine/protocol";
 import { byId, Unloaded } from "../engine/query";
@@ -5,7 +6,7 @@ import type { Query, Reader, Sight } from "../engine/query";
 import type { Refusal } from "../engine/refusal";
 import { RowSet } from "../engine/row-set";
 import type { TableRow } from "../engine/table";
-import { Boxed, ClosedBoxes } from "./boxes";
+import { ClosedBoxes } from "./boxes";
 import { isLong, nextBatch, nextSeq, NO_PROGRESS, settle } from "./outbox";
 import type { KeptOp, Progress, QueuedOp, Sending } from "./outbox";
 import type { Cursor, Op, Page, ScopeChanged, SyncRequest, SyncResponse } from "./protocol";
