@@ -1,6 +1,7 @@
 import { DAY } from "@pelada/core";
 import { atTheCourt, when } from "@pelada/core/testing";
 import { expect } from "@playwright/test";
+import { checkInPath } from "../attendance/paths";
 import { nightPath, statsPath, team } from "../night/court";
 import { button, closeSheet, confirm, dialog, radio, shown } from "../support/controls";
 import { longNames, look, test, visit } from "./tour";
@@ -96,6 +97,10 @@ test("a match that two phones score", async ({ quinta, open }) => {
   for (const phone of phones) await phone.sync();
   const page = await open(fc.p(2), nightPath(fc, "live"));
   await look("night/live-match kept by another", button(page, "Assumir"));
+  await visit(page, checkInPath(fc));
+  await page.getByRole("checkbox", { checked: true }).first().click();
+  await look("attendance/leaving-sheet", button(page, /^Foi embora/));
+  await closeSheet(page);
   await fc.p(1).do("endNight");
   await visit(page, nightPath(fc, "summary"));
   await look("night/night-summary with a goal in doubt", shown(page, "É o mesmo gol?"));
