@@ -7,6 +7,7 @@ import { Device } from "./device";
 import type { DeviceEvents } from "./device";
 import { subjectText } from "./op-subject";
 import { isUnsent, refusalText } from "./ops";
+import { reopenDisk } from "./reopen";
 import { useStatus } from "./status";
 import { afterPaint, refreshViews } from "./looks";
 
@@ -54,7 +55,9 @@ export function createDevice(userId: string, turnedAway: DeviceEvents["turnedAwa
       const text = [refusalText(op.refusal), subject].filter(Boolean).join("\n");
       showToast(isNews(op) ? { text } : { text, tone: "error" });
     },
-    saveFailed: () => showToast({ text: t("sync.saveFailed"), tone: "error" }),
+    saveFailed() {
+      if (!reopenDisk(device)) showToast({ text: t("sync.saveFailed"), tone: "error" });
+    },
     turnedAway,
   });
   return device;

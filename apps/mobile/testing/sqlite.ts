@@ -4,12 +4,12 @@ import initSqlJs from "sql.js";
 const databases = new Map();
 let engine;
 
-/** While it is `full`, no transaction commits. */
-export const disk = { full: false };
+/** No transaction commits while it is `full`, nor once it is `dropped` until it is opened again. */
+export const disk = { full: false, dropped: false };
 
 export function resetDatabases() {
   databases.clear();
-  disk.full = false;
+  disk.full = disk.dropped = false;
 }
 
 /** The database's file. */
@@ -36,6 +36,7 @@ export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new Database());
   const database = databases.get(name);
   let closed = false;
+  disk.dropped = false;
 
   function open() {
     if (closed) throw new Error("Access to closed resource");
@@ -74,6 +75,7 @@ export async function openDatabaseAsync(name) {
         await execAsync("BEGIN");
         await task();
         if (disk.full) throw new Error("database or disk is full");
+        if (disk.dropped) throw new Error("disk I/O error");
         await execAsync("COMMIT");
       } catch (error) {
         await execAsync("ROLLBACK");
