@@ -150,6 +150,22 @@ describe("cash", () => {
     expect(fc.month().received).toBe(1250);
   });
 
+  it("is one payment too if the game was brought forward to the day on which they took it", async () => {
+    const fc = await quintaWithBooks();
+    await fc.at("18/05 10:00");
+    const edu = fc.p(13);
+    const sessionId = fc.db.where("sessions", {}).find(({ date }) => date === "2027-05-20").id;
+    await fc.p(1).do("checkIn", { sessionId, membershipId: edu.id, checkedIn: true });
+    const [a, b] = [await fc.p(1).phone(), await fc.p(2).phone()];
+    const charges = fc.db.where("charges", { sessionId }).map(asSeen);
+    b.tap("checkIn", { sessionId, membershipId: edu.id, checkedIn: true });
+    for (const phone of [a, b]) phone.tap("markPaid", { charges });
+    await syncAll(a);
+    await fc.p(1).do("changeGame", { sessionId, changes: { date: "2027-05-18" } });
+    await syncAll(b);
+    expect(fc.db.where("payments", { method: "cash" })).toHaveLength(1);
+  });
+
   it("still pays for Henrique when another admin taps Marcar todos, then Desfazer", async () => {
     const fc = await quintaWithBooks();
     const [henrique, a, b] = [fc.p(13), await fc.p(1).phone(), await fc.p(2).phone()];

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isEarlyToCheckIn } from "../attendance/check-in";
 import type { Context } from "../engine/context";
 import { cents, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
@@ -8,7 +9,6 @@ import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
 import type { InGroup } from "../people/access";
 import type { Group, Membership } from "../people/rows";
 import { leftBehindId } from "../schedule/game-record";
-import { localDate } from "../schedule/local-time";
 import { answerClaim } from "./cards";
 import { chargeAtTheDoor } from "./daily";
 import { countApart, isReversed, markAgain, receive, reverse, sameAs } from "./receipts";
@@ -39,7 +39,9 @@ function takenBeforeTheMove(ctx: Context, group: Group, seen: SeenCharge, method
   const moved = ctx.get("charges", seen.chargeId);
   if (moved?.groupId !== group.id || !seen.date || moved.date === seen.date) return undefined;
   const payment = sameAs(ctx, moved, { cents: seen.cents, method }, seen.knew);
-  return payment && localDate(payment.createdAt, group.zone) < moved.date ? payment : undefined;
+  const game = payment && moved.sessionId !== null && ctx.get("sessions", moved.sessionId);
+  // From when people could be checked in, it was taken for the new date.
+  return game && isEarlyToCheckIn(game, payment.createdAt) ? payment : undefined;
 }
 
 const isRecorded = (ctx: Context, id: string) =>
