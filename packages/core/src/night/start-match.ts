@@ -109,7 +109,11 @@ export const startMatch = nightCommand(
       const matches = ctx.where("matches", { sessionId });
       if (matches.some((each) => beganWith(each, kickOff?.id))) return;
       preloadPeople(ctx, everyone);
-      const resolved = (ids: string[]) => ids.map((each) => personIn(ctx, groupId, each).id);
+      // Two ids may since have turned out to be one person, who keeps the first place.
+      const resolved = (ids: string[]) => [
+        ...new Set(ids.map((each) => personIn(ctx, groupId, each).id)),
+      ];
+      const homePlayerIds = resolved(home.playerIds);
       const previous = matches.find((each) => beganWith(each, kickOff?.afterId));
       const match: Match = {
         id: matchIdOf(sessionId, number),
@@ -120,8 +124,8 @@ export const startMatch = nightCommand(
         rivalId: null,
         homeShirt: home.shirt,
         awayShirt: away.shirt,
-        homePlayerIds: resolved(home.playerIds),
-        awayPlayerIds: resolved(away.playerIds),
+        homePlayerIds,
+        awayPlayerIds: resolved(everyone).slice(homePlayerIds.length),
         offIds: [],
         regulationSec: input.regulationMin * 60,
         addedSec: 0,

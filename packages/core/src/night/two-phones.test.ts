@@ -137,3 +137,17 @@ describe("a goal that both phones record", () => {
     expect([fc.score(), fc.twins()]).toEqual([[3, 0], []]);
   });
 });
+
+it("puts someone on one side only, when two names at a kick-off were since linked", async () => {
+  const fc = await quintaWithLists({ players: 3 });
+  await fc.at("13/05 20:00");
+  const [admin, id] = [fc.p(1), fc.backend.newId()];
+  await admin.do("addNameOnlyMembers", { people: [{ id, name: "Zé", keeper: false }] });
+  await admin.do("linkPerson", { membershipId: id, memberId: fc.p(3).id });
+  const home = { shirt: 0, playerIds: [admin.id, id] };
+  const away = { shirt: 1, playerIds: [fc.p(3).id, fc.p(2).id] };
+  await admin.do("startMatch", { number: 1, home, away, regulationMin: 10 });
+  expect(fc.db.where("matches", {})).toMatchObject([
+    { homePlayerIds: [admin.id, fc.p(3).id], awayPlayerIds: [fc.p(2).id] },
+  ]);
+});
