@@ -192,7 +192,8 @@ test("a join that the limit on wrong links held back goes again by itself", asyn
   await sees(/tenta de novo sozinho em 30 min/);
   const [inHalfAnHour] = timers.mock.calls.findLast(([, ms]) => ms === 30 * MINUTE);
   timers.mockRestore();
-  await press("Grupos");
+  // On iOS the tab of that name, under the sheet, is a button too.
+  await userEvent.press(screen.getAllByRole("button", { name: "Grupos" }).at(-1));
 
   service.sync = sync;
   await act(async () => inHalfAnHour());

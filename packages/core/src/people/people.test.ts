@@ -37,7 +37,7 @@ describe("the link", () => {
     expect(fc.db.get("memberships", fc.p(2).id)).toEqual(coadmin);
   });
 
-  test("it previews four things, and expires when replaced", async () => {
+  test("it previews only the name, kind and days, and expires when replaced", async () => {
     const fc = await small();
     const { service } = fc.backend;
     expect(await service.previewInvite(fc.inviteCode)).toEqual({
@@ -45,6 +45,7 @@ describe("the link", () => {
       gameType: "five",
       weekday: 4,
       startTime: "20:00",
+      days: [{ weekday: 4, startTime: "20:00", everyWeeks: 1 }],
     });
     await fc.p(2).do("replaceInviteLink");
     const ana = await fc.stranger("Ana");

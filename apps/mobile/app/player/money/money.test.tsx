@@ -94,5 +94,6 @@ it("charges a first month for everyone at once, repeats an expense, and offers i
   );
 
   await press("Enviar as contas ao grupo");
+  await waitFor(() => expect(share).toHaveBeenCalled());
   expect(share.mock.calls[0][0].message).toMatch(/Abril de 2027.*29\/04 Quadra/s);
 });
