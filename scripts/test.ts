@@ -45,10 +45,10 @@ const PARTS: Part[] = [
     name: "Screens: iOS, Android",
     run: () => counted(tool({ cwd: MOBILE })`jest --ci ${workers}`),
   },
-  { name: "Core: UTC", run: () => coreTests("UTC", []) },
-  ESLINT,
   { name: "Server: PGlite", run: () => installed.then(() => serverTests("pglite")) },
   { name: "Server: PostgreSQL", run: () => installed.then(() => serverTests("postgres")) },
+  { name: "Core: UTC", run: () => coreTests("UTC", []) },
+  ESLINT,
   // The rules go by the group's zone, so the machine's must make no difference.
   ...["America/Manaus", "Asia/Tokyo"].map((zone) => ({
     name: `Core's rules: ${zone}`,
