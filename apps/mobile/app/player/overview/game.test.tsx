@@ -41,6 +41,7 @@ test("a reminder goes to WhatsApp too when one of the silent has no account", as
   await renderApp(fc, fc.p(1), pathOf(fc));
   fireEvent.press(await screen.findByRole("button", { name: "Lembrar" }));
   await screen.findByText("Lembrete a caminho de quem tem conta.");
+  await waitFor(() => expect(share).toHaveBeenCalled());
   expect(share.mock.calls[0][0].message).toMatch(/Falta responder: .*Zeca/);
 });
 
