@@ -34,6 +34,8 @@ export const pt = {
   chargeLabel: "Cobrar {{name}} pelo WhatsApp",
   chargeText:
     "{{name}}, ficou {{amount}} de {{group}}. O Pix está neste link, que é só seu: {{link}}",
+  chargeAll: "Cobrar os {{count}} numa mensagem",
+  chargeAllText: "💰 *{{group}}*\nFalta acertar:",
   endPayLinks: "Cancelar os links de cobrança",
   payLinksEnded: "Os links de cobrança de {{name}} pararam de funcionar.",
   call: {
@@ -93,6 +95,8 @@ export const en: typeof pt = {
   chargeLabel: "Ask {{name}} to pay, on WhatsApp",
   chargeText:
     "{{name}}, you owe {{group}} {{amount}}. The Pix is at this link, which is yours alone: {{link}}",
+  chargeAll: "Ask all {{count}} in one message",
+  chargeAllText: "💰 *{{group}}*\nStill to pay:",
   endPayLinks: "End the payment links",
   payLinksEnded: "The payment links of {{name}} no longer work.",
   call: {

@@ -51,6 +51,9 @@ li::marker{color:#5B6270}
 .row{display:flex;justify-content:space-between;gap:12px}
 .row>:last-child{flex:none;max-width:75%;text-align:right}
 .row.middle{align-items:center;margin:4px -14px 4px 0}
+.row.leads{align-items:center;min-height:48px;color:inherit;text-decoration:none}
+.row.leads>span{color:#2563EB;font-weight:700}
+.row.leads>span:after{content:" ›" / ""}
 .row.total{border-top:1px solid #D1D5DB;padding-top:10px;font-size:20px;font-weight:700}
 .code{padding:10px;border:1px dashed #8391A7;border-radius:12px;font:13px monospace;word-break:break-all;-webkit-user-select:all;user-select:all}
 .qr svg{display:block;width:200px;margin:auto}

@@ -33,7 +33,7 @@ const LIST = ["group", "when", "venue", "answered", "ownName"];
 /** For each link: what its holder sees, and what a chat's preview of it does. */
 const SHOWN = {
   list: [[...LIST, "freeName"], ["when"]],
-  personal: [LIST, ["when"]],
+  personal: [[...LIST, "ownDebt"], ["when"]],
   pay: [["group", "ownName", "ownDebt", "pixKey"], []],
   message: [["group", "when", "venue", "notice"], ["when"]],
   stop: [[], []],

@@ -68,6 +68,7 @@ export class Browser {
   follow(link: string): Promise<this> {
     const tag = this.html.match(/<a .*?<\/a\s*>/gs)?.find((each) => textOf(each) === link);
     if (!tag) throw new Error(`No link "${link}" in: ${this.text}`);
-    return this.open(attribute(tag, "href") || this.path);
+    const { pathname, search } = new URL(attribute(tag, "href"), this.origin + this.path);
+    return this.open(pathname + search);
   }
 }

@@ -17,7 +17,7 @@ export interface Caller {
   secret: string;
   userId: string | null;
   browser: string | null;
-  /** The game that their form was about. A personal link otherwise leads to the next. */
+  /** The game that their form or address is about. A personal link otherwise leads to the next. */
   sessionId?: string;
 }
 
@@ -86,6 +86,8 @@ function whoComes(db: ServerReader, door: Door, { userId, browser }: Caller) {
     /** The name with no account that this caller may answer for. */
     held,
     me: asMember ? own : held,
+    /** Anyone with a game's link can pick a name, so that alone shows no money. */
+    isProven: !!asMember || !!door.vouched || (!!hold && hold.how !== "picked"),
     /** Who the commands and views take them for. Null if they have yet to say. */
     actor: held && !asMember ? actorWithNoAccount(held.id) : userId,
   };

@@ -14,6 +14,8 @@ import type { Session } from "../schedule/rows";
 import { doorOf, onwardView, takesAnswers } from "./doors";
 import type { Caller, Entrance } from "./doors";
 import { ownGuestsOf } from "./guests";
+import { otherGamesOf } from "./other-games";
+import { duesAt } from "./pay-page";
 
 /** Those with no account whom no browser holds, and no admin has sent a link of their own. */
 export function freeNames(db: ServerReader, groupId: string): Membership[] {
@@ -56,10 +58,10 @@ export function standingOf(
   const own = ownAnswerView(sight, game.groupId, game.id);
   if (!own) return null;
   const attendance = db.get("attendances", attendanceIdOf(game.id, me.id));
-  const { status, position, heldUntil, canConfirm } = own;
+  const { status, position, heldUntil, canConfirm, dropIsLate, byDefault, deadlineAt } = own;
   const wouldLose: "place" | "turn" | null = wouldLoseTurnView(sight, game.id, me.id);
   return {
-    ...{ status, position, heldUntil, canConfirm },
+    ...{ status, position, heldUntil, canConfirm, dropIsLate, byDefault, deadlineAt },
     unseen: attendance ? unseenBy(attendance, game) : null,
     /** A promotion must not hide it, since one answer says that both were seen. */
     changed: !!attendance && unseenBy({ ...attendance, promotionUnseen: false }, game) !== null,
@@ -67,7 +69,7 @@ export function standingOf(
   };
 }
 
-/** All that a game's link, or a personal one, shows. It holds no money and no other member's id. */
+/** All that a game's link, or a personal one, shows. It holds no other member's id or money. */
 export function gamePageView(db: ServerReader, now: number, caller: Caller, language: Language) {
   const door = doorOf(db, now, caller);
   if (!door) return null;
@@ -88,6 +90,8 @@ export function gamePageView(db: ServerReader, now: number, caller: Caller, lang
     heldPosition: held?.position ?? null,
     removed: !!me && !me.active,
     onward: open ? null : onwardView(db, now, caller),
+    ...otherGamesOf(db, now, door),
+    dues: duesAt(db, door),
     guests: ownGuestsOf(db, now, door),
     asksName,
     choices: choices.map((person) => ({ id: person.id, name: displayName(person) })),
@@ -101,8 +105,10 @@ export function gamePageView(db: ServerReader, now: number, caller: Caller, lang
       capacity: game.capacity,
       hasKeeperPlaces: game.keeperPlaces > 0,
       cancelled: game.cancelledAt !== null || group.archived,
+      cancelReason: me?.active ? game.cancelReason : null,
       opensAt: now < game.opensAt ? game.opensAt : null,
       takesAnswers: open,
+      isPast: now >= game.startsAt,
       list: listOf(db, game, door, language),
       standing: standingOf(db, now, game, door),
     },

@@ -1,3 +1,4 @@
+export { allDueView } from "./all-due";
 export { answerErrand, NEW_NAMES_A_DAY } from "./answering";
 export type { Caller as LinkCaller } from "./doors";
 export { onwardView } from "./doors";
@@ -5,8 +6,9 @@ export { gamePageView } from "./game-page";
 export type { GamePage } from "./game-page";
 export { guestErrand } from "./guests";
 export { keepNameErrand, keepNamesErrands } from "./keeping";
+export { GAME_PARAMETER } from "./other-games";
 export { claimErrand, payPageView } from "./pay-page";
-export type { PayPage } from "./pay-page";
+export type { PayCaller, PayPage } from "./pay-page";
 export { askedCharges, PERSON_PAGES, personPathOf } from "./person-links";
 export type { AskedCharge, HeldName, PersonLink } from "./rows";
 export * from "./views";

@@ -55,6 +55,7 @@ export function noticePageView(db: ServerReader, now: number, sent: Sent, langua
     zone: game.zone,
     venueName: game.venueName,
     cancelled: game.cancelledAt !== null || group.archived,
+    cancelReason: game.cancelReason,
     opensAt: now < game.opensAt ? game.opensAt : null,
     takesAnswers: takesAnswers({ group, game }, now),
     standing: standingOf(db, now, game, { me, actor: userId }),

@@ -12,6 +12,7 @@ import { Text } from "@/component/text";
 import { useScreenfulFirst } from "@/component/use-screenful";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
+import { ChargeAll } from "../links/charge-all";
 import { ChargeButton } from "../links/charge-button";
 import { PersonPicker } from "../lists/person-picker";
 import { linesUnder } from "./charge-text";
@@ -56,6 +57,7 @@ export function Debtors({ groupId, onOpen }: Props) {
         <Text variant="caption">{t("money.debtors.none")}</Text>
       ) : (
         <>
+          <ChargeAll groupId={groupId} />
           <MethodChips label={t("money.debtors.how")} value={method} onChange={setMethod} />
           <Card flush>
             {debtors.map((debtor) => (

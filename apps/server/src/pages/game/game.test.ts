@@ -323,3 +323,21 @@ it("tells of a new time as well as of a promotion", async () => {
   await fc.owner.do("changeGame", { changes: { startTime: "21:00" } });
   expect((await ze.open()).text).toMatch(/Abriu uma vaga.*a hora ou o local mudou/);
 });
+
+it("leads to the week's other game from either kind of link, and tells of one that is off", async () => {
+  await fc.owner.do("addGame", { id: randomUUID(), date: "2027-05-15", startTime: "09:00" });
+  await fc.at("13/05 09:00");
+  const personal = await fc.personalPath(fc.ids.Tadeu);
+  const tadeu = await visit(personal);
+  for (const browser of [await asZe(), tadeu]) {
+    await (await browser.follow("sáb., 15/05 às 09:00 Responder")).press("Vou");
+    expect(browser.text).toMatch(/Sáb., 15\/05.*Você está na lista.*qui., 13\/05/);
+  }
+  const saved = tadeu.path;
+  expect((await visit()).text).not.toContain("15/05");
+
+  await fc.owner.do("cancelGame", { reason: "Chuva" });
+  expect((await visit(personal)).text).toContain("Não tem jogo qui., 13/05. Chuva");
+  await fc.at("16/05 09:00");
+  expect((await tadeu.open(saved)).path).toBe(personal);
+});

@@ -2,13 +2,14 @@ import { html } from "hono/html";
 import { DATE_WORDS, localDate, localTime, type GamePage } from "@pelada/core";
 import type { Html, Page } from "../frame";
 import { field, form, note } from "../parts";
+import { duesCard } from "../pay/page";
 import type { Visit } from "../visit";
 import { guestCard } from "./guests";
 import { GAME_WORDS } from "./words";
 
 type Game = NonNullable<GamePage["game"]>;
 /** All that answering needs to know of a game. */
-type Answerable = Omit<Game, "list" | "capacity" | "hasKeeperPlaces">;
+type Answerable = Omit<Game, "list" | "capacity" | "hasKeeperPlaces" | "isPast">;
 type Group = Pick<GamePage, "groupName">;
 
 /** Why the last form did nothing, and what was typed in it. */
@@ -21,6 +22,8 @@ export interface Trouble {
 const moment = ({ language }: Visit, instant: number, zone: string) =>
   DATE_WORDS[language].dateAndTime(localDate(instant, zone), localTime(instant, zone));
 
+const because = (news: string, reason: string | null) => (reason ? `${news} ${reason}` : news);
+
 /** What the page showed, which the answer is about. */
 const shown = (game: Answerable) => ({
   game: game.id,
@@ -31,12 +34,14 @@ const shown = (game: Answerable) => ({
 function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Answerable) {
   if (!standing) return [];
   const words = GAME_WORDS[visit.language];
-  const { status, position, heldUntil } = standing;
+  const { status, position, heldUntil, byDefault, deadlineAt } = standing;
+  const placed = byDefault
+    ? words.fixedPlace(deadlineAt === null ? null : moment(visit, deadlineAt, zone))
+    : words.confirmed;
   const unseen = takesAnswers && standing.unseen;
   const priority = heldUntil === null ? "" : words.heldUntil(moment(visit, heldUntil, zone));
   return [
-    status === "confirmed" &&
-      note("good", unseen === "promotion" ? words.promoted : words.confirmed),
+    status === "confirmed" && note("good", unseen === "promotion" ? words.promoted : placed),
     status === "waitlist" && note("warn", `${words.waiting(position)} ${priority}`),
     status === "declined" && note("plain", words.declined),
     status === "hired" && note("good", words.hired),
@@ -65,7 +70,7 @@ function nameChooser({ language }: Visit, { choices, game }: GamePage, typed?: s
 /** "Vou" and "Não vou" under a question, or why the game takes no answer. */
 export function answerCard(visit: Visit, game: Answerable, question: Html) {
   const words = GAME_WORDS[visit.language];
-  if (game.cancelled) return note("bad", words.cancelled);
+  if (game.cancelled) return note("bad", because(words.cancelled, game.cancelReason));
   if (!game.takesAnswers) return note("plain", words.started);
   const canConfirm = game.standing?.canConfirm ?? game.opensAt === null;
   // Both buttons keep their places, so that the tail of a double tap repeats the same answer.
@@ -79,7 +84,8 @@ export function answerCard(visit: Visit, game: Answerable, question: Html) {
     <div class="pair held">
       ${canConfirm && html`<button class="going" name="going" value="1" ${chosen(true)}>${words.going}</button>`}
       <button class="danger" name="going" value="0" ${chosen(false)}>${words.notGoing}</button>
-    </div>`;
+    </div>
+    ${game.standing?.dropIsLate && html`<p class="muted">${words.late}</p>`}`;
   return html`<section class="card main">${form(visit, content, shown(game))}</section>`;
 }
 
@@ -99,6 +105,24 @@ function nextGame({ language }: Visit, { onward }: GamePage) {
   if (!onward) return null;
   const when = DATE_WORDS[language].dateAndTime(onward.date, onward.startTime);
   return html`<a class="button" href="${onward.path}">${GAME_WORDS[language].next(when)}</a>`;
+}
+
+function skippedGame({ language }: Visit, { skipped }: GamePage) {
+  if (!skipped) return null;
+  const news = GAME_WORDS[language].skipped(DATE_WORDS[language].shortDate(skipped.date));
+  return note("bad", because(news, skipped.reason));
+}
+
+function otherGames({ language }: Visit, { others, onward }: GamePage) {
+  const games = others.filter(({ path }) => path !== onward?.path);
+  const links = games.map(
+    ({ path, date, startTime, standing }) =>
+      html`<a class="row leads" href="${path}">
+        <b>${DATE_WORDS[language].dateAndTime(date, startTime)}</b>
+        <span>${GAME_WORDS[language].inOther[standing]}</span>
+      </a>`,
+  );
+  return games.length > 0 && html`<section class="card tight">${links}</section>`;
 }
 
 function lists({ language }: Visit, { list, capacity }: Game) {
@@ -158,7 +182,8 @@ export function gamePage(
   const { game } = view;
   const trouble = error && note("bad", error);
   if (!game) {
-    const body = html`${trouble} ${note("plain", words.noGameText)} ${accountOffer(visit, view)}`;
+    const body = html`${trouble} ${note("plain", words.noGameText)} ${duesCard(visit, view.dues)}
+    ${accountOffer(visit, view)}`;
     return { over: view.groupName, heading: words.noGame, body };
   }
   const signIn = html`<button class="text slim">${words.signIn}</button>`;
@@ -166,23 +191,21 @@ export function gamePage(
     ...headOf(visit, view, game),
     status: error ? 409 : 200,
     body: html`${trouble} ${view.asksName && form(visit, signIn, { want: "signIn" })}
-    ${askCaller(visit, view, game, typed)} ${nextGame(visit, view)} ${guestCard(visit, view, guest)}
+    ${skippedGame(visit, view)} ${askCaller(visit, view, game, typed)} ${nextGame(visit, view)}
+    ${duesCard(visit, view.dues)} ${otherGames(visit, view)} ${guestCard(visit, view, guest)}
     ${lists(visit, game)} ${accountOffer(visit, view)}`,
   };
 }
 
 /** Giving up a place that someone is waiting for cannot be undone, so it is asked first. */
-export function giveUpPage(
-  visit: Visit,
-  view: Group,
-  game: Answerable,
-  what: "place" | "turn",
-): Page {
+export function giveUpPage(visit: Visit, view: Group, game: Answerable): Page | null {
+  const what = game.standing?.wouldLose;
+  if (!what) return null;
   const words = GAME_WORDS[visit.language];
   const [question, why, confirm] = words.giveUp[what];
   // Staying comes first, where the tail of a double tap on "Não vou" lands.
   const content = html`<h2>${question}</h2>
-    <p>${why}</p>
+    <p>${why} ${game.standing?.dropIsLate && words.late}</p>
     <a class="button" href="">${words.stay}</a> <button class="danger">${confirm}</button>`;
   const sure = form(visit, content, { ...shown(game), going: "0", sure: "1" });
   return { ...headOf(visit, view, game), body: html`<section class="card main">${sure}</section>` };

@@ -3,17 +3,21 @@ import { z } from "zod";
 import {
   answerErrand,
   ApiError,
+  GAME_PARAMETER,
   gamePageView,
   guestErrand,
+  idOfSecret,
   keepNameErrand,
   LIST_PAGE,
   MAX_NAME_LENGTH,
   onwardView,
   PERSON_PAGES,
   personName,
+  secretOf,
 } from "@pelada/core";
 import type { LinkCaller, Refusal } from "@pelada/core";
 import { gone } from "../parts";
+import { claim, showDebts } from "../pay/routes";
 import { needAccount } from "../sign-in";
 import type { Answer, Form, PageRoute } from "../site";
 import type { Visit } from "../visit";
@@ -31,16 +35,29 @@ export const answerForm = z.object({
 const read = (visit: Visit, caller: LinkCaller) =>
   visit.sync.look((db, now) => gamePageView(db, now, caller, visit.language));
 
+/** A personal link's address may name a game other than the next. */
+function namedGame({ query }: Visit): string | undefined {
+  const secret = query[GAME_PARAMETER];
+  return (typeof secret === "string" && idOfSecret(secret)) || undefined;
+}
+
 async function show(visit: Visit, caller: LinkCaller, trouble?: Trouble): Promise<Answer> {
   const view = await read(visit, caller);
-  if (view) return gamePage(visit, view, trouble);
+  if (view) {
+    // An address that was saved must not stay on a game that is past.
+    const isPast = !view.game || view.game.isPast;
+    return namedGame(visit) && isPast ? { redirect: visit.path } : gamePage(visit, view, trouble);
+  }
   const onward = await visit.sync.look((db, now) => onwardView(db, now, caller));
   return onward ? { redirect: onward.path } : gone(visit);
 }
 
 async function outcome(visit: Visit, caller: LinkCaller, refusal: Refusal | null, typed?: string) {
   // The second tap of a double tap finds its name taken, by itself.
-  if (!refusal || refusal.code === "already_exists") return { redirect: visit.path };
+  if (!refusal || refusal.code === "already_exists") {
+    const named = namedGame(visit);
+    return { redirect: visit.path + (named ? `?${GAME_PARAMETER}=${secretOf(named)}` : "") };
+  }
   const words = GAME_WORDS[visit.language];
   return show(visit, caller, { error: words.refusals[refusal.code] ?? words.refused, typed });
 }
@@ -65,11 +82,9 @@ async function answer(visit: Visit, entered: LinkCaller, form: Form): Promise<An
   // A personal link outlives the game that an old tab still shows.
   if (!view.game) return { redirect: visit.path };
   const going = fields.going === "1";
-  const { takesAnswers, standing } = view.game;
-  if (!takesAnswers) return { ...gamePage(visit, view), status: 409 };
-  if (!going && standing?.wouldLose && !form.sure) {
-    return giveUpPage(visit, view, view.game, standing.wouldLose);
-  }
+  if (!view.game.takesAnswers) return { ...gamePage(visit, view), status: 409 };
+  const question = !going && !form.sure && giveUpPage(visit, view, view.game);
+  if (question) return question;
 
   const { typed = "" } = form;
   const { as, error } = view.asksName ? whoIsIt(visit, form, fields.person) : {};
@@ -109,14 +124,21 @@ async function signIn(visit: Visit, entered: LinkCaller, form: Form): Promise<An
 }
 
 function routeOf(by: LinkCaller["by"], path: string): PageRoute {
-  const callerOf = ({ params, userId, browser }: Visit): LinkCaller => ({
-    ...{ by, userId, browser },
-    secret: params.secret ?? "",
+  const callerOf = (visit: Visit): LinkCaller => ({
+    by,
+    secret: visit.params.secret ?? "",
+    userId: visit.userId,
+    browser: visit.browser,
+    sessionId: namedGame(visit),
   });
   return {
     path: `${path}/:secret`,
-    show: (visit) => show(visit, callerOf(visit)),
+    async show(visit) {
+      const debts = visit.query.de !== undefined && (await showDebts(visit, callerOf(visit)));
+      return debts || show(visit, callerOf(visit));
+    },
     submit(visit, form) {
+      if (form.asked) return claim(visit, callerOf(visit), form);
       const step = form.want === "guest" ? answerForGuest : form.want ? signIn : answer;
       return step(visit, callerOf(visit), form);
     },

@@ -59,10 +59,9 @@ export const readRoute: PageRoute = {
     const game = view?.games.find(({ id }) => id === fields.game);
     if (!sent || !view || !game) return gone(visit);
     const going = fields.going === "1";
-    const wouldLose = game.takesAnswers && !going && !form.sure && game.standing?.wouldLose;
-    if (wouldLose) {
-      return giveUpPage(visit, { groupName: view.notices[0]?.title ?? "" }, game, wouldLose);
-    }
+    const group = { groupName: view.notices[0]?.title ?? "" };
+    const question = game.takesAnswers && !going && !form.sure && giveUpPage(visit, group, game);
+    if (question) return question;
     const { revision } = fields;
     const given = { sessionId: game.id, going, revision, sawPromotion: !!form.promoted };
     const errand = await visit.sync.look((db, now) => noticeAnswerErrand(db, now, sent, given));

@@ -1,13 +1,13 @@
 import { html } from "hono/html";
-import { DATE_WORDS, formatMoney, type PayPage } from "@pelada/core";
+import { DATE_WORDS, formatMoney, type GamePage, type PayPage } from "@pelada/core";
 import type { Page } from "../frame";
 import { form, note, pixCode, row } from "../parts";
 import type { Visit } from "../visit";
 import { writeAsked } from "./asked";
 import { PAY_WORDS } from "./words";
 
-/** The page's address for what is due now. */
-export const addressOfDue = ({ path }: Visit, { due }: PayPage) => `${path}?de=${writeAsked(due)}`;
+/** The page's query for what is due now. */
+export const queryOfDue = ({ due }: Pick<PayPage, "due">) => `?de=${writeAsked(due)}`;
 
 function titleOf({ language }: Visit, line: PayPage["asked"][number]): string {
   const { kind, date, period, description, guest } = line;
@@ -28,10 +28,7 @@ function changed(visit: Visit, view: PayPage) {
   const was = formatMoney(view.askedCents);
   return html`<section class="card main">
     ${note("warn", words.changed(was, formatMoney(view.dueCents)))}
-    ${
-      view.due.length > 0 &&
-      html`<a class="button" href="${addressOfDue(visit, view)}">${words.seeNew}</a>`
-    }
+    ${view.due.length > 0 && html`<a class="button" href="${queryOfDue(view)}">${words.seeNew}</a>`}
     ${view.hasKey && claimForm(visit, view, words.paidEarlier(was))}
   </section>`;
 }
@@ -44,7 +41,7 @@ function toPay(visit: Visit, view: PayPage) {
   const more =
     dueCents > cents &&
     html`${note("warn", words.more(formatMoney(dueCents - cents)))}
-      <a class="button outline" href="${addressOfDue(visit, view)}">
+      <a class="button outline" href="${queryOfDue(view)}">
         ${words.payAll(formatMoney(dueCents))}
       </a>`;
   const claim = html`<p class="muted">${words.afterPaying}</p>
@@ -62,7 +59,29 @@ function toPay(visit: Visit, view: PayPage) {
     ${pix ?? note("warn", words.noKey)}`;
 }
 
-export function payPage(visit: Visit, view: PayPage, error?: string): Page {
+/** On a game's page: what is owed, with the way to pay it. Nothing if all is settled. */
+export function duesCard(visit: Visit, dues: GamePage["dues"]) {
+  if (!dues) return null;
+  const words = PAY_WORDS[visit.language];
+  const { dueCents, claimedCents, wasDenied } = dues;
+  return html`${wasDenied && note("bad", words.denied)}
+  ${claimedCents > 0 && note("good", words.claimed(formatMoney(claimedCents)))}
+  ${
+    dueCents > 0 &&
+    html`<section class="card tight">
+      <p class="row middle">
+        <b>${words.owes(formatMoney(dueCents))}</b>
+        <a class="button text" href="${queryOfDue(dues)}">${words.pay}</a>
+      </p>
+    </section>`
+  }`;
+}
+
+export function payPage(
+  visit: Visit,
+  view: PayPage,
+  { error, fromGame }: { error?: string; fromGame: boolean },
+): Page {
   const words = PAY_WORDS[visit.language];
   const { asked, claimedCents } = view;
   return {
@@ -73,6 +92,7 @@ export function payPage(visit: Visit, view: PayPage, error?: string): Page {
     body: html`${error && note("bad", error)}
     ${claimedCents > 0 && note("good", words.claimed(formatMoney(claimedCents)))}
     ${asked.length > 0 && (view.holds ? toPay : changed)(visit, view)}
-    ${asked.length === 0 && claimedCents === 0 && note("good", words.nothing)}`,
+    ${asked.length === 0 && claimedCents === 0 && note("good", words.nothing)}
+    ${fromGame && html`<a class="button text" href="${visit.path}">${words.backToGame}</a>`}`,
   };
 }

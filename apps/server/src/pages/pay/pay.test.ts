@@ -104,3 +104,29 @@ it("ends when an admin says, or after 60 days", async () => {
   expect((await visit(second)).status).toBe(404);
   expect((await fc.rows()).where("personLinks", { membershipId: ze })).toEqual([]);
 });
+
+it("shows a debt on the game's page of a personal link, and takes its Pix from there", async () => {
+  const page = await visit(await fc.personalPath(ze));
+  expect(page.text).toContain("Você deve R$ 30,00");
+  expect((await page.follow("Pagar")).text).toContain(codeFor("30.00"));
+  await page.press("Já paguei");
+  expect(page.text).toMatch(/Zé, você vai\?.*Você avisou que pagou R\$ 30,00/);
+  expect(await cards()).toMatchObject([{ payerId: ze, state: "claimed" }]);
+});
+
+it("keeps a debt from a picked name, until that browser pays by the person's own link", async () => {
+  const list = await fc.listPath();
+  const [picker, payer] = [await (await visit(list)).press("Vou", { person: ze }), await visit()];
+  const { asked } = payer.formOf("Já paguei");
+  const { seal } = picker.formOf("Vou");
+  expect((await picker.open(`${list}?de=${asked}`)).text).not.toContain("30,00");
+  await picker.open(list, { asked, seal });
+  expect(await cards()).toEqual([]);
+  await payer.press("Já paguei");
+  expect((await picker.open(list)).text).not.toContain("30,00");
+
+  await charge(ze, "Colete", 1000);
+  await (await picker.open(path)).press("Já paguei");
+  await charge(ze, "Bola", 500);
+  expect((await picker.open(list)).text).toContain("Você deve R$ 5,00");
+});
