@@ -12,7 +12,7 @@ import { holdsSlot, leftTheSlot } from "./lifecycle";
 import { KEEPER_SLOTS } from "./rows";
 import type { Invite, KeeperSlot } from "./rows";
 import type { FoundKeeper } from "./search";
-import { invitesOf, MAX_OPEN_INVITES, soughtUntil } from "./sending";
+import { invitesOf, isReplaceable, MAX_OPEN_INVITES, soughtUntil } from "./sending";
 
 const LOOKS_AHEAD = 2 * WEEK;
 const PAST_SHOWN = 10;
@@ -61,8 +61,9 @@ function standingOf(game: Session, all: Invite[], slot: KeeperSlot, now: number)
   const detail = (invite?: Invite) => (invite ? detailOf(invite, "group", now) : null);
   const booked = invites.find(holdsSlot);
   const waiting = invites.filter(({ booking }) => booking === "sent");
-  const fillable = !booked && game.cancelledAt === null && now < soughtUntil(game, all);
-  const ended = fillable && waiting.length === 0 ? invites : [];
+  const isFree = !booked || isReplaceable(booked, all);
+  const fillable = isFree && game.cancelledAt === null && now < soughtUntil(game, all);
+  const ended = fillable && !booked && waiting.length === 0 ? invites : [];
   const lastEnd = Math.max(...ended.map(({ endedAt }) => endedAt ?? 0));
   const last = isMadeUpFor(all, lastEnd) ? [] : ended.filter(({ endedAt }) => endedAt === lastEnd);
   return {
@@ -95,9 +96,11 @@ export function gameKeepers({ db, userId, now }: Sight, sessionId: string): Game
       .where("attendances", { sessionId })
       .filter(({ status }) => status === "hired")
       .flatMap(({ membershipId }) => db.get("memberships", membershipId) ?? []),
-    coming: keepersComing(db, sessionId),
+    coming: keepersComing(db, sessionId) - keepersOf(({ booking }) => booking === "noShow").length,
     askedIds: keepersOf((each) => each.booking === "sent" || holdsSlot(each)),
-    refusedIds: keepersOf((each) => each.booking === "declined" || leftTheSlot(each)),
+    refusedIds: keepersOf(
+      (each) => each.booking === "declined" || each.reason === "replaced" || leftTheSlot(each),
+    ),
   };
 }
 

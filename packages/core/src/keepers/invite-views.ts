@@ -74,7 +74,7 @@ function stateOf(invite: Invite): InviteState {
   if (isOverdue(invite)) return "overdue";
   if (payment === "paid" && (booking === "accepted" || booking === "completed")) return "paid";
   if (payment === "waived" && booking === "completed") return "waived";
-  if (reason === "postponed") return "noShow";
+  if (reason === "postponed" || reason === "replaced") return "noShow";
   return reason === "filled" || reason === "unavailable" ? reason : booking;
 }
 

@@ -40,6 +40,7 @@ export type CancelReason =
   | "changeRefused"
   | "changeUnanswered"
   | "postponed"
+  | "replaced"
   | "weeklyEnded";
 
 export type InviteEvent =

@@ -9,13 +9,13 @@ import type { Group } from "../people/rows";
 import { gameCommand } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { isAvailable } from "./availability";
-import { asOf, holdsSlot, leftTheSlot } from "./lifecycle";
+import { asOf, happen, holdsSlot, leftTheSlot } from "./lifecycle";
 import { ownerRecordOf } from "./records";
 import { KEEPER_SLOTS } from "./rows";
 import { keeperTieIdOf } from "./tie-rows";
 import type { KeeperProfile } from "./profile-rows";
 import type { Invite, KeeperSlot } from "./rows";
-import { tell } from "./save";
+import { saveInvite, tell } from "./save";
 
 declare module "../engine/refusal" {
   interface Refusals {
@@ -112,17 +112,33 @@ export function send(
 
 /** Until the kick-off or, for a game that a keeper has let down, until its end. */
 export function soughtUntil(game: Session, invites: readonly Invite[]): number {
-  const letDown = invites.some((each) => leftTheSlot(each) || each.booking === "noShow");
+  const letDown = invites.some(
+    (each) => leftTheSlot(each) || each.booking === "noShow" || each.reason === "replaced",
+  );
   return letDown ? game.endsAt : game.startsAt;
 }
 
-/** Refuses unless a keeper can still be sought for this slot. Gives all of the game's invites. */
+/** A no-show may yet turn up, so their slot is given to another only when the game has no other. */
+export const isReplaceable = (invite: Invite, invites: readonly Invite[]) =>
+  invite.booking === "noShow" &&
+  invites.some((each) => each.slot !== invite.slot && holdsSlot(each));
+
+/**
+ * Refuses unless a keeper can still be sought for this slot, and takes it from a no-show, whose
+ * report stands. Gives all of the game's invites.
+ */
 export function needOpenSlot(ctx: Context, game: Session, slot: KeeperSlot): Invite[] {
   if (game.cancelledAt !== null) refuse("game_cancelled");
   const invites = invitesOf(ctx, game.id, ctx.now);
   if (ctx.now >= soughtUntil(game, invites)) refuse("too_late_to_invite");
-  if (invites.some((each) => each.slot === slot && holdsSlot(each))) refuse("slot_filled");
-  return invites;
+  const holder = invites.find((each) => each.slot === slot && holdsSlot(each));
+  if (!holder) return invites;
+  if (!isReplaceable(holder, invites)) refuse("slot_filled");
+  saveInvite(
+    ctx,
+    happen(holder, "replaced", ctx.now, { booking: "cancelled", reason: "replaced" }),
+  );
+  return invitesOf(ctx, game.id, ctx.now);
 }
 
 const choice = z.object({ keeperId: rowId, priceSeenCents: cents });

@@ -173,6 +173,17 @@ it("frees a no-show's slot when the game is postponed, and keeps the report", as
   expect(await fc.seenBy(fc.k1, fc.id)).toMatchObject({ state: "noShow", next: "contestNoShow" });
 });
 
+it("gives a no-show's slot to a replacement when the other is booked, and keeps the report", async () => {
+  const fc = await booked();
+  await fc.book(fc.k2, { slot: 2 });
+  await fc.at("13/05 20:20");
+  await fc.tap(fc.owner, "reportNoShow", fc.id);
+  expect(fc.slots().map(({ room }) => room)).toEqual([5, 0]);
+  await fc.book(fc.k3);
+  expect(fc.slots()[0].booked.invite.keeperId).toBe(fc.k3.userId);
+  expect(await fc.seenBy(fc.k1, fc.id)).toMatchObject({ state: "noShow", next: "contestNoShow" });
+});
+
 it("lets a replacement be called, and come, after a withdrawal during the game", async () => {
   const fc = await booked();
   await fc.at("13/05 20:05");
