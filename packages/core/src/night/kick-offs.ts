@@ -6,6 +6,7 @@ import type { InGame } from "../schedule/game";
 import type { GameRecordInput } from "../schedule/game-record";
 import { matchNumber, nightCommand } from "./night";
 import { whoAre } from "./people";
+import { matchesOf } from "./queue";
 import { matchIdOf } from "./rows";
 import type { Match } from "./rows";
 
@@ -57,6 +58,23 @@ export function atOneTime(one: Match, other: Match): boolean {
   const whistled = first.playedMs > 0 ? first.endedAt : null;
   const end = whistled ?? first.clockAt + (first.regulationSec + first.addedSec) * 1000;
   return second.startedAt < end;
+}
+
+/** The match that had some of this one's players, in other teams, at the same time. */
+export function rivalOf(db: Reader, match: Match): Match | undefined {
+  const rival = match.rivalId ? db.get("matches", match.rivalId) : undefined;
+  const bothStand = rival?.calledOffAt === null && match.calledOffAt === null;
+  return bothStand && atOneTime(rival, match) ? rival : undefined;
+}
+
+/** Those that have ended. Of two rivals, only the later counts until an admin says otherwise. */
+export function countedMatches(db: Reader, sessionId: string): Match[] {
+  const ended = matchesOf(db, sessionId).filter(({ state }) => state === "ended");
+  const areRivals = (one: Match, other: Match) =>
+    rivalOf(db, one)?.id === other.id || rivalOf(db, other)?.id === one.id;
+  return ended.filter(
+    (match, turn) => !ended.some((later, next) => next > turn && areRivals(match, later)),
+  );
 }
 
 function shirtsIn(db: Reader, match: Match): Map<string, number> {

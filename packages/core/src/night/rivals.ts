@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Context } from "../engine/context";
 import { query } from "../engine/query";
-import type { Reader, Sight } from "../engine/query";
+import type { Sight } from "../engine/query";
 import { whenSaved } from "../engine/topic";
 import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
@@ -9,7 +9,7 @@ import { adminsOf } from "../people/access";
 import type { Membership } from "../people/rows";
 import { matchReportsView } from "./corrections";
 import type { MatchReport } from "./corrections";
-import { atOneTime, matchCommand } from "./kick-offs";
+import { matchCommand, rivalOf } from "./kick-offs";
 import { playersOf } from "./line-ups";
 import { nightNotices } from "./notices";
 import { whoIs } from "./people";
@@ -17,13 +17,6 @@ import { matchesOf, queueOf } from "./queue";
 import type { Match } from "./rows";
 import { liveEvents } from "./score";
 import { followTeams } from "./teams";
-
-/** The match that had some of this one's players, in other teams, at the same time. */
-function rivalOf(db: Reader, match: Match): Match | undefined {
-  const rival = match.rivalId ? db.get("matches", match.rivalId) : undefined;
-  const bothStand = rival?.calledOffAt === null && match.calledOffAt === null;
-  return bothStand && atOneTime(rival, match) ? rival : undefined;
-}
 
 /** If this is the latest match, its two teams stand, and the others share whoever is left. */
 function followLineUps(ctx: Context, match: Match): void {

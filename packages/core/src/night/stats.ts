@@ -3,8 +3,8 @@ import type { Reader, Sight } from "../engine/query";
 import type { Membership } from "../people/rows";
 import { byName } from "../people/views";
 import type { Session } from "../schedule/rows";
+import { countedMatches } from "./kick-offs";
 import { whoAre, whoIs } from "./people";
-import { matchesOf } from "./queue";
 import { scoreOf, standingEvents } from "./score";
 
 export const CATEGORIES = ["goals", "assists", "wins"] as const;
@@ -39,8 +39,7 @@ export function tallyNight(db: Reader, sessionId: string): Map<Membership, Tally
     tally[what] += 1;
     tallies.set(person, tally);
   };
-  for (const match of matchesOf(db, sessionId)) {
-    if (match.state !== "ended") continue;
+  for (const match of countedMatches(db, sessionId)) {
     const { homePlayerIds, awayPlayerIds } = match;
     const events = standingEvents(db, match.id);
     const { home, away } = scoreOf(match, events);

@@ -5,8 +5,8 @@ import { groupView } from "../people/views";
 import { gameState } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { missingForDraw } from "./draw";
+import { countedMatches } from "./kick-offs";
 import { arrivals } from "./people";
-import { matchesOf } from "./queue";
 import { scoreOf, standingEvents } from "./score";
 import type { Score } from "./score";
 import { leadersOf, rank } from "./stats";
@@ -54,8 +54,7 @@ export interface NightSummary {
 export function nightSummaryView({ db }: Sight, sessionId: string): NightSummary {
   const game = db.get("sessions", sessionId);
   const lines = rank(db, game ? [game] : [], "goals");
-  const results = matchesOf(db, sessionId)
-    .filter(({ state }) => state === "ended")
+  const results = countedMatches(db, sessionId)
     .map((match) => ({
       number: match.number,
       homeShirt: match.homeShirt,

@@ -6,6 +6,8 @@ import { matchReportsView } from "./corrections";
 import { liveMatchView, teamsView } from "./live";
 import type { Lineup } from "./live";
 import { rivalMatchesView } from "./rivals";
+import { tallyNight } from "./stats";
+import { nightSummaryView } from "./summary";
 
 const names = ({ people }: Lineup) => people.map(({ name }) => name.at(-1)).join("");
 
@@ -80,6 +82,24 @@ describe.each([[[0, 1]], [[1, 0]]])("two phones with no signal, which sync as %j
     await fc.sync(order);
     expect([fc.results(), fc.teams()]).toEqual([["135 0-1 246"], ["135", "246"]]);
     expect(fc.told("matches_clash")).toEqual([]);
+  });
+
+  it("count only the later of two at one time, until an admin says that both were played", async () => {
+    const fc = await twoDraws();
+    fc.a.kickOff();
+    await fc.wait(1);
+    fc.b.kickOff();
+    await fc.wait(5);
+    for (const court of [fc.a, fc.b]) court.goal(fc.p(2).id);
+    for (const court of [fc.a, fc.b]) court.end();
+    await fc.sync(order);
+    const counted = () => [
+      tallyNight(fc.db, fc.sessionId).get(fc.db.get("memberships", fc.p(2).id))?.goals,
+      nightSummaryView({ db: fc.db }, fc.sessionId).results.map(({ score }) => score.home),
+    ];
+    expect(counted()).toEqual([1, [0]]);
+    await fc.p(1).do("judgeRivalMatch", { number: fc.rivals()[0].second.number, played: "both" });
+    expect(counted()).toEqual([2, [1, 0]]);
   });
 
   it.each([
