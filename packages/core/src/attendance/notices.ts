@@ -99,6 +99,7 @@ export const attendanceNotices = kinds({
     }),
   }),
   late_drop_out: kind<OfSomeone>({
+    repeats: 3,
     pt: ({ person, group, when }) =>
       `${person} desistiu e não tem ninguém na espera: ${group}, ${when}.`,
     en: ({ person, group, when }) =>

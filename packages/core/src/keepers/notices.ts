@@ -54,6 +54,7 @@ const keeperOut = {
 
 export const keeperNotices = kinds({
   keeper_invited: kind<OfInvite>({
+    repeats: 3,
     pt: ({ group, when, venue, amount }, { weekly }) =>
       `${group} quer você no gol${weekly ? " toda semana, a partir de" : ":"} ${when}, ${venue}, por ${amount}.`,
     en: ({ group, when, venue, amount }, { weekly }) =>
@@ -115,6 +116,7 @@ export const keeperNotices = kinds({
     en: ({ group, when }) => `Another keeper took the slot at ${group} on ${when}.`,
   }),
   keeper_cancelled: kind<OfInvite>({
+    repeats: 3,
     pt: ({ group, when }) => `${group} cancelou seu convite para ${when}.`,
     en: ({ group, when }) => `${group} cancelled your invite for ${when}.`,
     urgent: bookingOff,
@@ -186,6 +188,7 @@ export const keeperNotices = kinds({
     },
   }),
   keeper_payment_claimed: kind<OfInvite>({
+    repeats: 3,
     pt: ({ group, amount }) => `${group} diz que pagou ${amount}. Confira no seu banco.`,
     en: ({ group, amount }) => `${group} says it paid ${amount}. Check with your bank.`,
   }),

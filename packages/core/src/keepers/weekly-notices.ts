@@ -24,6 +24,7 @@ export const weeklyNotices = kinds({
     },
   }),
   keeper_price_proposed: kind<OfPrice>({
+    repeats: 1,
     pt: ({ keeper, group, amount }) =>
       `Proposta de novo preço para ${keeper}, fixo de ${group}: ${amount} por jogo.`,
     en: ({ keeper, group, amount }) =>

@@ -9,6 +9,7 @@ export const linkNotices = kinds({
       `${person} signed in to ${group}, and kept the history of the name that they used by link.`,
   }),
   name_taken_over: kind<OfGroup & { membershipId: string }>({
+    repeats: 1,
     pt: ({ person, group }) =>
       `${person} entrou em ${group} e diz ser um dos nomes sem conta. Confirme em Membros.`,
     en: ({ person, group }) =>

@@ -164,3 +164,31 @@ it.each([
   const call = { date, startTime, priceCents, venueName: "Arena Pompeia" };
   expect(callHeadline(call, "2027-05-13", "pt").replace(/\s/g, " ")).toBe(text);
 });
+
+it("keeps one notice of a keeper's offers, with the latest price, however often he changes it", async () => {
+  const { fc, k1, k2 } = await atTwentyToSeven();
+  const call = await callFor(fc);
+  for (const cents of [7000, 7100, 7200]) await call.offer(k1, cents);
+  await k1.do("withdrawOffer", call.seen);
+  await call.offer(k1, 6500);
+  await call.offer(k2, 8000);
+  const notices = fc.db.where("notices", { userId: fc.p(1).userId, kind: "call_offered" });
+  expect(notices.map(({ details }) => details.cents).sort()).toEqual([6500, 8000]);
+});
+
+it("tells three times a day of what one person does and takes back again and again", async () => {
+  const { fc, k1, invite, tap, told } = await atTwentyToSeven();
+  await fc.confirm(fc.p(3));
+  for (let time = 0; time < 5; time++) {
+    await tap(fc.p(1), "cancelInvite", await invite(k1));
+    for (const membershipId of [fc.p(3).id, null]) await fc.p(1).do("offerGroup", { membershipId });
+    for (const going of [false, true]) await fc.p(3).do("answer", { membershipId: fc.p(3).id, going });
+  }
+  const count = (who, kind) => told(who).filter((each) => each === kind).length;
+  expect([
+    count(k1, "keeper_invited"),
+    count(k1, "keeper_cancelled"),
+    count(fc.p(3), "group_offered"),
+    count(fc.p(1), "late_drop_out"),
+  ]).toEqual([3, 3, 3, 3]);
+});

@@ -17,6 +17,7 @@ export const marketNotices = kinds({
     en: ({ when, venue, amount }) => `A keeper is wanted: ${when}, ${venue}, for ${amount}.`,
   }),
   call_offered: kind<OfCall & OfGame>({
+    repeats: 1,
     pt: ({ when, amount }) => `Um goleiro se ofereceu para ${when}, por ${amount}.`,
     en: ({ when, amount }) => `A keeper has offered to play on ${when}, for ${amount}.`,
     urgent: {

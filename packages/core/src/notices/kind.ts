@@ -38,6 +38,11 @@ interface Declaration<F> {
   reminder?: Record<Language, string> & { adminsOnly?: true };
   /** Nobody is told the same facts twice. */
   once?: true;
+  /**
+   * For a kind that one person can cause at will: how many of theirs about one game someone gets
+   * in a day. Further ones rewrite the last, and send no message.
+   */
+  repeats?: number;
   /** Also reaches whoever is acting, who would not otherwise learn of it. */
   actorToo?: true;
   /** About an invite, but a tap leads to its game. */

@@ -9,6 +9,7 @@ interface KeyCleared {
 
 export const peopleNotices = kinds({
   group_offered: kind<OfGroup>({
+    repeats: 3,
     pt: ({ group }) => `Querem passar ${group} para você organizar.`,
     en: ({ group }) => `You have been offered ${group} to run.`,
   }),
