@@ -24,6 +24,7 @@ export const pt = {
   confirmFrom: "Confirmar o Pix de {{name}}",
   refusals: {
     charge_settled: "Essa cobrança já foi paga ou cancelada.",
+    slip_too_old: "Isso chegou depois de 12 horas. Agora só o organizador pode apagar.",
     no_pix_key: "O grupo está sem chave Pix. Combine o pagamento com o organizador.",
     claim_answered: "Outro organizador já respondeu a esse pagamento.",
   },
@@ -273,6 +274,7 @@ export const en: typeof pt = {
   confirmFrom: "Confirm the Pix from {{name}}",
   refusals: {
     charge_settled: "That charge has been paid or voided.",
+    slip_too_old: "That arrived after 12 hours. Now only the group's owner can delete it.",
     no_pix_key: "The group has no Pix key. Arrange the payment with the organizer.",
     claim_answered: "Another admin has already answered that payment.",
   },

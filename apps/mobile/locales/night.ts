@@ -244,7 +244,8 @@ export const pt = {
     two: "São dois",
     ownOther: "Seu outro celular",
     whichMatch: "Qual partida valeu?",
-    whichMatchText: "Dois celulares marcaram ao mesmo tempo, com times diferentes. Por ora, só conta a que começou depois.",
+    whichMatchText:
+      "Dois celulares marcaram ao mesmo tempo, com times diferentes. Por ora, só conta a que começou depois.",
     keep: "Vale a de {{name}}",
     bothPlayed: "As duas foram jogadas",
     discardTitle: "Anular {{score}}?",
@@ -515,7 +516,8 @@ export const en: typeof pt = {
     two: "Two goals",
     ownOther: "Your other phone",
     whichMatch: "Which match was played?",
-    whichMatchText: "Two phones kept score at the same time, with different teams. For now, only the one that began later counts.",
+    whichMatchText:
+      "Two phones kept score at the same time, with different teams. For now, only the one that began later counts.",
     keep: "Keep {{name}}'s",
     bothPlayed: "Both were played",
     discardTitle: "Call off {{score}}?",

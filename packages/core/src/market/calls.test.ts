@@ -182,7 +182,8 @@ it("tells three times a day of what one person does and takes back again and aga
   for (let time = 0; time < 5; time++) {
     await tap(fc.p(1), "cancelInvite", await invite(k1));
     for (const membershipId of [fc.p(3).id, null]) await fc.p(1).do("offerGroup", { membershipId });
-    for (const going of [false, true]) await fc.p(3).do("answer", { membershipId: fc.p(3).id, going });
+    for (const going of [false, true])
+      await fc.p(3).do("answer", { membershipId: fc.p(3).id, going });
   }
   const count = (who, kind) => told(who).filter((each) => each === kind).length;
   expect([

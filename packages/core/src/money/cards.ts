@@ -8,7 +8,7 @@ import { notify } from "../notices/notify";
 import { adminsOf, groupCommand, ofGroup } from "../people/access";
 import { centsOf, saveCharge } from "./ledger";
 import { moneyNotices } from "./notices";
-import { receive, sameAs } from "./receipts";
+import { markBy, receive, sameAs } from "./receipts";
 import type { CardLine, PixCard } from "./rows";
 import { MAX_CHARGES, seenCharges } from "./seen";
 
@@ -142,7 +142,7 @@ export const confirmPixCard = groupCommand(
         const charge = ctx.need("charges", chargeId);
         const money = { cents, method: "pix" } as const;
         if (rejected && sameAs(ctx, charge, money, [])) continue;
-        const mark = { id: ctx.freshId("payments"), recordedBy: me.id, createdAt: ctx.actedAt };
+        const mark = markBy(ctx, me, ctx.freshId("payments"));
         receive(ctx, group, { ...mark, ...money, chargeId, membershipId: charge.membershipId });
         answerClaim(ctx, chargeId, cents);
       }

@@ -103,22 +103,19 @@ function bill(ctx: Context, game: Session, person: Membership): void {
 /** Until then, undoing a check-in is mending a slip of that night. */
 export const DEBT_IS_OLD_AFTER = 12 * HOUR;
 
-/** Only the owner voids an old debt, and hears of anyone else's undoing that reaches one. */
+/**
+ * Only the owner voids an old debt, and hears of anyone else's undoing that reaches one. Old is by
+ * the server's time, since a phone's clock can be set back.
+ */
 function release(ctx: Context, game: Session, charge: Charge): void {
   const { id, groupId, membershipId, amountCents: cents } = charge;
   const oldFrom = Math.max(game.endsAt, charge.chargedAt) + DEBT_IS_OLD_AFTER;
   if (stands(charge) && ctx.now >= oldFrom) {
     const { ownerId } = ctx.need("groups", groupId);
     if (ctx.userId !== null && ctx.userId !== ownerId) {
-      const kept = ctx.actedAt >= oldFrom;
       const details = { ...aboutGame(game), membershipId, cents, tab: "finance" } as const;
-      notify(
-        ctx,
-        [{ userId: ownerId }],
-        kept ? moneyNotices.old_debt_kept : moneyNotices.old_debt_voided,
-        details,
-      );
-      if (kept) return;
+      notify(ctx, [{ userId: ownerId }], moneyNotices.old_debt_kept, details);
+      return;
     }
   }
   voidUnlessWaived(ctx, id);

@@ -274,15 +274,43 @@ describe("a debt of five weeks ago", () => {
     expect(fc.statesOf(fc.p(2))).toEqual(["void"]);
   });
 
-  it("is voided by an undoing made that night, and the owner is told if it comes late", async () => {
+  it("outlasts one that is dated that night and arrives now, and the owner is told", async () => {
     const { fc, who, b } = await owing();
     await fc.at("13/05 19:40");
     b.tap("checkIn", { ...who, checkedIn: false });
     await fc.at("17/06 19:00");
     await syncAll(b);
-    expect([fc.statesOf(fc.p(2)), told(fc, "old_debt_voided")]).toEqual([
-      ["void"],
-      [fc.p(1).userId],
-    ]);
+    expect([fc.statesOf(fc.p(2)), told(fc, "old_debt_kept")]).toEqual([["open"], [fc.p(1).userId]]);
+  });
+});
+
+describe("an undoing that is dated in time, and reaches the server too late", () => {
+  it("leaves a co-admin's payment standing, and tells him and the owner", async () => {
+    const { fc, edu, b } = await atTheDoor();
+    const undo = collect(fc, b, edu);
+    await syncAll(b);
+    expect(undo()).toBeNull();
+    await fc.at("15/05 09:00");
+    await syncAll(b);
+    expect(fc.statesOf(edu)).toEqual(["paid"]);
+    expect(told(fc, "undo_came_late").sort()).toEqual([fc.p(1).userId, fc.p(2).userId].sort());
+  });
+
+  it("still takes back a payment that waited for a signal with it", async () => {
+    const { fc, edu, b } = await atTheDoor();
+    collect(fc, b, edu)();
+    await fc.at("15/05 09:00");
+    await syncAll(b);
+    expect([fc.statesOf(edu), told(fc, "undo_came_late")]).toEqual([["open"], []]);
+  });
+
+  it("leaves a co-admin's refund standing, and is refused with the reason", async () => {
+    const { fc, edu, b } = await atTheDoor();
+    const refundId = fc.backend.newId();
+    b.tap("payBack", { refundId, membershipId: edu.id, cents: 500 });
+    await syncAll(b);
+    expect(b.tap("cancelCharges", { chargeIds: [refundId] })).toBeNull();
+    await fc.at("15/05 09:00");
+    expect((await b.sync()).failed).toMatchObject([{ refusal: { code: "slip_too_old" } }]);
   });
 });

@@ -126,3 +126,8 @@ export function setKeeperExpense(
   } else if (made) ctx.update("expenses", id, { ...entry, period: periodOf(date) });
   else spend(ctx, { ...entry, id, groupId, kind: "keeper", createdBy: null });
 }
+
+export const expenseTitle = (
+  { kind, description }: { kind?: Expense["kind"]; description: string },
+  keeper: string,
+) => [kind === "keeper" && keeper, description].filter(Boolean).join(" · ");

@@ -30,6 +30,7 @@ import type { Charge } from "./rows";
 declare module "../engine/refusal" {
   interface Refusals {
     charge_settled: true;
+    slip_too_old: true;
   }
 }
 
@@ -143,9 +144,9 @@ export const cancelCharges = groupCommand(
     reads: ({ chargeIds }) => chargeIds.map((id) => byId("charges", id)),
     run(ctx, { groupId, chargeIds }, { me }) {
       for (const id of chargeIds) {
-        if (!canCancel(me, ofGroup(ctx.get("charges", id), groupId), ctx.actedAt)) {
-          refuse("not_allowed");
-        }
+        const charge = ofGroup(ctx.get("charges", id), groupId);
+        if (!canCancel(me, charge, ctx.actedAt)) refuse("not_allowed");
+        if (!canCancel(me, charge, ctx.now)) refuse("slip_too_old");
         dropCharge(ctx, id, "void");
       }
     },

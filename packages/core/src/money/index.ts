@@ -7,7 +7,7 @@ export {
   unchargedMonthView,
   usualExpensesView,
 } from "./charging-views";
-export { DESCRIPTION_MAX, entryFields } from "./expenses";
+export { DESCRIPTION_MAX, entryFields, expenseTitle } from "./expenses";
 export { extraChargeIdOf, splitCents } from "./extras";
 export { centsOf, periodOf } from "./ledger";
 export type { ChargeStatus } from "./ledger";
@@ -15,7 +15,7 @@ export * from "./month-views";
 export { addMonths } from "./monthly";
 export * from "./own-views";
 export { proUntilView } from "./pro";
-export { expenseTitle, METHODS, paymentIdOf } from "./rows";
+export { METHODS, paymentIdOf } from "./rows";
 export type {
   BillingChange,
   Books,

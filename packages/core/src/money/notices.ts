@@ -73,10 +73,11 @@ export const moneyNotices = kinds({
     en: ({ person, amount, group, when }) =>
       `The check-in of ${person} in ${group} (${when}) was undone. The fee of ${amount} stands: only you can waive it.`,
   }),
-  old_debt_voided: kind<OfPerson & OfGame>({
-    pt: ({ person, amount, group, when }) =>
-      `O check-in de ${person} em ${group} (${when}) foi desfeito sem sinal e só chegou agora. A diária de ${amount} foi cancelada.`,
-    en: ({ person, amount, group, when }) =>
-      `The check-in of ${person} in ${group} (${when}) was undone with no signal and has only now arrived. The fee of ${amount} is void.`,
+  undo_came_late: kind<OfPerson & { markId: string }>({
+    actorToo: true,
+    pt: ({ person, amount, group }) =>
+      `Um admin desfez o pagamento de ${amount} de ${person} em ${group}, mas isso só chegou depois de 12 horas. O pagamento continua valendo: só o organizador pode desfazer, no Caixa.`,
+    en: ({ person, amount, group }) =>
+      `A co-admin undid the payment of ${amount} from ${person} in ${group}, but that arrived after 12 hours. The payment stands: only the owner can undo it, in Finance.`,
   }),
 });

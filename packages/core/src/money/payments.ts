@@ -5,16 +5,18 @@ import { cents, newRowId, rowId } from "../engine/fields";
 import { byId, query } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import { HOUR } from "../engine/time";
+import { notify } from "../notices/notify";
 import { groupCommand, hasRank, ofGroup, personIn } from "../people/access";
 import type { InGroup } from "../people/access";
 import type { Group, Membership } from "../people/rows";
 import { leftBehindId } from "../schedule/game-record";
 import { answerClaim } from "./cards";
 import { chargeAtTheDoor } from "./daily";
-import { countApart, isReversed, markAgain, receive, reverse, sameAs } from "./receipts";
+import { moneyNotices } from "./notices";
+import { countApart, isReversed, markAgain, markBy, receive, reverse, sameAs } from "./receipts";
 import type { Receipt } from "./receipts";
 import { METHODS, paymentIdOf, reversalIdOf } from "./rows";
-import type { Charge, Method } from "./rows";
+import type { Charge, Method, Payment, SecondMark } from "./rows";
 import { MAX_CHARGES, seenCharges } from "./seen";
 import type { SeenCharge } from "./seen";
 
@@ -55,7 +57,7 @@ function markOne(
   method: Method,
 ) {
   const charge = chargeMeant(ctx, group.id, seen);
-  const mark = { id, recordedBy: me.id, createdAt: ctx.actedAt };
+  const mark = markBy(ctx, me, id);
   const money = { cents: seen.cents, method };
   const first =
     charge &&
@@ -128,7 +130,7 @@ export const takeAdvance = groupCommand(
     whenArchived: true,
     run(ctx, { paymentId: id, membershipId, cents, method }, { group, me }) {
       if (isRecorded(ctx, id)) return;
-      const mark = { id, recordedBy: me.id, createdAt: ctx.actedAt };
+      const mark = markBy(ctx, me, id);
       receive(ctx, group, { ...mark, membershipId, cents, method, chargeId: null });
     },
   },
@@ -143,6 +145,18 @@ export function canUndo(
   at: number,
 ): boolean {
   return hasRank(me, "owner") || (recordedBy === me.id && at < createdAt + OWN_SLIP_WINDOW);
+}
+
+/** Nobody can tell a phone that had no signal from one whose clock was set back, so the owner decides. */
+function leaveToOwner(ctx: Context, { group, me }: InGroup, mark: Payment | SecondMark): void {
+  const payment = "cents" in mark ? mark : ctx.need("payments", mark.paymentId);
+  notify(ctx, [{ userId: group.ownerId }, me], moneyNotices.undo_came_late, {
+    groupId: group.id,
+    membershipId: personIn(ctx, group.id, payment.membershipId).id,
+    cents: payment.cents,
+    markId: mark.id,
+    tab: "finance",
+  });
 }
 
 /** Takes back the marks that it names. A payment that another admin marked too then stands on theirs. */
@@ -173,9 +187,12 @@ export const undoPayments = groupCommand(
           const mark = ctx.get(table, id);
           if (!mark || (own && mark.recordedBy !== me.id)) continue;
           if (!canUndo(me, ofGroup(mark, groupId), ctx.actedAt)) refuse("not_allowed");
-          if (!("cents" in mark)) ctx.remove("secondMarks", id);
-          else if (mark.cents < 0) refuse("not_allowed");
-          else if (!isReversed(ctx, id)) reverse(ctx, group, mark, me);
+          if ("cents" in mark && mark.cents < 0) refuse("not_allowed");
+          if (isReversed(ctx, id)) continue;
+          const inTime = canUndo(me, { ...mark, createdAt: mark.arrivedAt }, ctx.now);
+          if (!inTime) leaveToOwner(ctx, { group, me }, mark);
+          else if ("cents" in mark) reverse(ctx, group, mark, me);
+          else ctx.remove("secondMarks", id);
         }
       }
     },

@@ -35,7 +35,14 @@ export function sameAs(
   return unknownPayments(ctx, charge, knew).find((p) => p.cents === cents && p.method === method);
 }
 
-type Mark = Pick<Payment, "id" | "recordedBy" | "createdAt">;
+type Mark = Pick<Payment, "id" | "recordedBy" | "createdAt" | "arrivedAt">;
+
+export const markBy = (ctx: Context, admin: Membership, id: string): Mark => ({
+  id,
+  recordedBy: admin.id,
+  createdAt: ctx.actedAt,
+  arrivedAt: ctx.now,
+});
 
 /** A Pix reaches one account whoever marks it. Cash may be in two pockets, which only people know. */
 export function markAgain(ctx: Context, payment: Payment, mark: Mark): void {
@@ -50,9 +57,9 @@ export function markAgain(ctx: Context, payment: Payment, mark: Mark): void {
 
 /** Makes a payment of its own out of a second mark. */
 export function countApart(ctx: Context, group: Group, payment: Payment, mark: Mark): void {
-  const { id, recordedBy, createdAt } = mark;
+  const { id, recordedBy, createdAt, arrivedAt } = mark;
   ctx.remove("secondMarks", id);
-  book(ctx, group, { ...payment, id, recordedBy, createdAt });
+  book(ctx, group, { ...payment, id, recordedBy, createdAt, arrivedAt });
 }
 
 export type Receipt = Omit<Payment, "groupId" | "period">;
@@ -100,10 +107,8 @@ export function receive(ctx: Context, group: Group, receipt: Receipt, knew: stri
 export function reverse(ctx: Context, group: Group, payment: Payment, by: Membership): void {
   ctx.insert("payments", {
     ...payment,
-    id: reversalIdOf(payment.id),
+    ...markBy(ctx, by, reversalIdOf(payment.id)),
     cents: -payment.cents,
-    recordedBy: by.id,
-    createdAt: ctx.actedAt,
   });
   const taken = ctx.where("shares", { paymentId: payment.id });
   for (const { id } of taken) ctx.remove("shares", id);

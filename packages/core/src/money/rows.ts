@@ -64,6 +64,8 @@ export interface Payment {
   recordedBy: string;
   /** When the admin took it, which may be long before the server heard. */
   createdAt: number;
+  /** When the server heard. No phone's clock can move it. */
+  arrivedAt: number;
 }
 
 /**
@@ -76,6 +78,7 @@ export interface SecondMark {
   paymentId: string;
   recordedBy: string;
   createdAt: number;
+  arrivedAt: number;
   /** Two admins may each have been handed this cash, and none has said yet. */
   inDoubt: boolean;
 }
@@ -296,8 +299,3 @@ export const books: Table<Books> = {
     return row.open || viewer.access === "admin" ? row : { ...row, openingCents: 0 };
   },
 };
-
-export const expenseTitle = (
-  { kind, description }: { kind?: Expense["kind"]; description: string },
-  keeper: string,
-) => [kind === "keeper" && keeper, description].filter(Boolean).join(" · ");

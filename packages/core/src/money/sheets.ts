@@ -8,7 +8,7 @@ import { localDate, localTime } from "../schedule/local-time";
 import { expectedFrom, paidBackBy } from "./figures";
 import { statusOf } from "./ledger";
 import type { ChargeStatus } from "./ledger";
-import { expenseTitle } from "./rows";
+import { expenseTitle } from "./expenses";
 
 export const SHEETS = ["finance", "attendance", "statistics"] as const;
 export type SheetName = (typeof SHEETS)[number];

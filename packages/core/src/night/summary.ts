@@ -54,12 +54,11 @@ export interface NightSummary {
 export function nightSummaryView({ db }: Sight, sessionId: string): NightSummary {
   const game = db.get("sessions", sessionId);
   const lines = rank(db, game ? [game] : [], "goals");
-  const results = countedMatches(db, sessionId)
-    .map((match) => ({
-      number: match.number,
-      homeShirt: match.homeShirt,
-      awayShirt: match.awayShirt,
-      score: scoreOf(match, standingEvents(db, match.id)),
-    }));
+  const results = countedMatches(db, sessionId).map((match) => ({
+    number: match.number,
+    homeShirt: match.homeShirt,
+    awayShirt: match.awayShirt,
+    score: scoreOf(match, standingEvents(db, match.id)),
+  }));
   return { results, scorers: leadersOf(lines, "goals"), assisters: leadersOf(lines, "assists") };
 }

@@ -10,7 +10,14 @@ import type { Notice } from "./rows";
 function addRepeat(ctx: Context, notice: Omit<Notice, "id">, most: number): void {
   const { kind, userId, urgent, details } = notice;
   const { groupId, date, membershipId } = details;
-  const matter = [ctx.userId, groupId, date, membershipId, urgent, Math.floor(ctx.now / DAY)].join();
+  const matter = [
+    ctx.userId,
+    groupId,
+    date,
+    membershipId,
+    urgent,
+    Math.floor(ctx.now / DAY),
+  ].join();
   const idOf = (turn: number) => derivedId("notice", kind, userId, matter, turn);
   const ids = Array.from({ length: most }, (_, turn) => idOf(turn));
   ctx.preload(ids.map((id) => byId("notices", id)));

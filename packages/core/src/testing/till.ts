@@ -1,4 +1,5 @@
 import type { Reader } from "../engine/query";
+import { column } from "../engine/table";
 import { centsOf } from "../money/ledger";
 import { isReversed } from "../money/receipts";
 import { paymentIdOf } from "../money/rows";
@@ -48,7 +49,11 @@ export class Till {
       if (!same) this.apart.add(markId);
     } else if (command === "undoPayments") {
       const { paymentIds, own } = input as InputOf<"undoPayments">;
+      const leftToOwner = this.db
+        .where("notices", { kind: "undo_came_late", userId })
+        .map(({ details }) => column(details, "markId"));
       for (const id of paymentIds) {
+        if (leftToOwner.includes(id)) continue;
         if (!own || this.marks.get(id)?.userId === userId) this.undone.add(id);
       }
     }

@@ -101,6 +101,7 @@ export const payments = pgTable(
     period: text().notNull(),
     recordedBy: uuid().notNull(),
     createdAt: instant().notNull(),
+    arrivedAt: instant().notNull(),
     version: version().notNull(),
   },
   (table) => [
@@ -118,6 +119,7 @@ export const secondMarks = pgTable(
     paymentId: partOf(() => payments.id).notNull(),
     recordedBy: uuid().notNull(),
     createdAt: instant().notNull(),
+    arrivedAt: instant().notNull(),
     inDoubt: boolean().notNull().default(false),
     version: version().notNull(),
   },

@@ -38,7 +38,11 @@ function checkCharge(db: Reader, charge: Charge): void {
   const game = db.get("sessions", sessionId);
   must(game?.cancelledAt === null, "a cancelled game charges nothing");
   const [attendance] = db.where("attendances", { sessionId, membershipId });
-  const undoneLate = (attendance?.checkInAt ?? 0) >= (game?.endsAt ?? 0) + DEBT_IS_OLD_AFTER;
+  const undoneLate =
+    (attendance?.checkInAt ?? 0) >= (game?.endsAt ?? 0) + DEBT_IS_OLD_AFTER ||
+    db
+      .where("notices", { kind: "old_debt_kept" })
+      .some(({ details }) => details.sessionId === sessionId);
   must(attendance?.checkedIn === true || undoneLate, "only a check-in or an old debt is charged");
 }
 

@@ -47,6 +47,7 @@ export const money: Upgrade = {
         (id) => !old.get("payments", reversalIdOf(id)),
       ),
     }),
+    payments: (row) => ({ ...row, arrivedAt: row.createdAt }),
   },
   inputs: {
     markPaid: (input: { charges: OldSeen[] }, { db, op }) => ({
