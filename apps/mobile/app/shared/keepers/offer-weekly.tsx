@@ -11,7 +11,7 @@ import { showToast } from "@/component/toast";
 import { useDraft } from "@/data/drafts";
 import { dispatch, useOps } from "@/data/ops";
 import { useView } from "@/data/views";
-import { priceIn } from "./typing-sheets";
+import { priceIn } from "./price-sheet";
 
 type Props = {
   groupId: string;

@@ -1,10 +1,4 @@
-import {
-  formatMoney,
-  formatPhone,
-  keeperProfileFields,
-  parseMoney,
-  parsePhone,
-} from "@pelada/core";
+import { formatMoney, formatPhone, parsePhone } from "@pelada/core";
 import type { Invite } from "@pelada/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,39 +8,21 @@ import { Sheet } from "@/component/sheet";
 import { useDraft } from "@/data/drafts";
 import { act } from "@/data/ops";
 import { useStatus } from "@/data/status";
+import { PriceSheet } from "./price-sheet";
 
 type Props = { invite: Invite; onClose: () => void };
 
-export const priceIn = (text: string) =>
-  keeperProfileFields.shape.priceCents.safeParse(parseMoney(text)).data;
-
-export function CounterOfferSheet({ invite, onClose }: Props) {
+export function CounterOfferSheet({ invite: { id, revision, priceCents }, onClose }: Props) {
   const { t } = useTranslation();
-  const [text, setText] = useDraft(`counter/${invite.id}`, "");
-  const [tried, setTried] = useState(false);
-  const cents = priceIn(text);
-  function send() {
-    setTried(true);
-    if (cents && act("counterOffer", { inviteId: invite.id, revision: invite.revision, cents }))
-      onClose();
-  }
   return (
-    <Sheet
+    <PriceSheet
       title={t("keepers.action.counterOffer")}
+      label={t("invite.counter.price")}
+      hint={t("invite.counter.hint", { amount: formatMoney(priceCents) })}
+      draft={`counter/${id}`}
+      onSend={(cents) => act("counterOffer", { inviteId: id, revision, cents })}
       onClose={onClose}
-      footer={<Button title={t("invite.counter.send")} onPress={send} />}
-    >
-      <Field
-        label={t("invite.counter.price")}
-        hint={t("invite.counter.hint", { amount: formatMoney(invite.priceCents) })}
-        error={tried && !cents ? t("keeperMode.form.badPrice") : undefined}
-        prefix="R$"
-        inputMode="decimal"
-        maxLength={20}
-        value={text}
-        onChangeText={setText}
-      />
-    </Sheet>
+    />
   );
 }
 

@@ -6,13 +6,10 @@ import { View } from "react-native";
 import { Banner } from "@/component/banner";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
-import { Field } from "@/component/field";
 import { Pill } from "@/component/pill";
-import { Sheet } from "@/component/sheet";
 import { Text } from "@/component/text";
-import { useDraft } from "@/data/drafts";
 import { act, useOps } from "@/data/ops";
-import { priceIn } from "./typing-sheets";
+import { PriceSheet } from "./price-sheet";
 
 const propose = ({ groupId, id: weeklyId }: WeeklyBooking, cents: number) =>
   act("proposeWeeklyPrice", { groupId, weeklyId, cents });
@@ -75,36 +72,16 @@ export function ChangePrice({ weekly }: { weekly: WeeklyBooking }) {
         title={t("bookings.weekly.price.change")}
         onPress={() => setOpen(true)}
       />
-      {open && <PriceSheet weekly={weekly} onClose={() => setOpen(false)} />}
+      {open && (
+        <PriceSheet
+          title={t("bookings.weekly.price.change")}
+          label={t("bookings.weekly.price.field")}
+          hint={t("bookings.weekly.price.hint", { amount: formatMoney(weekly.priceCents) })}
+          draft={`weekly-price/${weekly.id}`}
+          onSend={(cents) => propose(weekly, cents)}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
-  );
-}
-
-function PriceSheet({ weekly, onClose }: { weekly: WeeklyBooking; onClose: () => void }) {
-  const { t } = useTranslation();
-  const [text, setText] = useDraft(`weekly-price/${weekly.id}`, "");
-  const [tried, setTried] = useState(false);
-  const cents = priceIn(text);
-  function send() {
-    setTried(true);
-    if (cents && propose(weekly, cents)) onClose();
-  }
-  return (
-    <Sheet
-      title={t("bookings.weekly.price.change")}
-      onClose={onClose}
-      footer={<Button title={t("invite.counter.send")} onPress={send} />}
-    >
-      <Field
-        label={t("bookings.weekly.price.field")}
-        hint={t("bookings.weekly.price.hint", { amount: formatMoney(weekly.priceCents) })}
-        error={tried && !cents ? t("keeperMode.form.badPrice") : undefined}
-        prefix="R$"
-        inputMode="decimal"
-        maxLength={20}
-        value={text}
-        onChangeText={setText}
-      />
-    </Sheet>
   );
 }
