@@ -3,6 +3,7 @@ import { z } from "zod";
 import { reportCrash } from "@/services/crash-reports";
 import { canStore, isHidden, watchTurns } from "@/services/database";
 import { forget, keepsToken, recall, remember } from "@/services/secrets";
+import { forgetSharedFiles } from "@/services/shared-files";
 import { callApi } from "./api";
 import type { Call } from "./api";
 import type { createDevice } from "./create-device";
@@ -127,6 +128,11 @@ async function clearDevice(): Promise<void> {
   await closeAccount({ wipe: true });
   prefer({ mode: "player" });
   forgetDrafts();
+  try {
+    forgetSharedFiles();
+  } catch (error) {
+    reportCrash(error);
+  }
   setStatus({ phase: "signedOut" });
 }
 

@@ -2,6 +2,7 @@ import { shareAsync } from "expo-sharing";
 import type { RefObject } from "react";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
+import { writeSharedFile } from "./shared-files";
 
 /** Opens the share sheet with a PNG of the view, which must not be collapsable. Null until it can. */
 export function usePictureSharing(
@@ -9,7 +10,8 @@ export function usePictureSharing(
   name: string,
 ): (() => Promise<void>) | null {
   return async () => {
-    const uri = await captureRef(view, { format: "png", result: "tmpfile", fileName: name });
+    const picture = await captureRef(view, { format: "png", result: "base64" });
+    const uri = writeSharedFile(`${name}.png`, picture, "base64");
     await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
   };
 }
