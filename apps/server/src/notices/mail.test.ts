@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DAY, HOUR, MINUTE } from "@pelada/core";
-import { foundQuinta } from "@pelada/core/testing";
+import { foundQuinta, withKeepers } from "@pelada/core/testing";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { closeAccount } from "../sign-in/accounts";
 import { Browser } from "../testing/browser";
@@ -119,6 +119,29 @@ describe("a message's link", () => {
     expect(preview.html).not.toMatch(/Quinta FC|Arena/);
     await fc.follow(mail, "e-mails");
     expect(await versions()).toEqual(before);
+  });
+
+  it("has the Pix of a keeper who asks to be paid, while its person is an admin", async () => {
+    const fc = await tuesday();
+    const { k1, invite, tap, seenBy } = await withKeepers(fc);
+    const id = await invite(k1);
+    await tap(k1, "acceptInvite", id);
+    await fc.at("15/05 12:00");
+    await fc.after();
+    await tap(k1, "chaseKeeperPayment", id);
+    const [path] = /\/p\/a\/\w+/.exec((await fc.after())[0].text);
+    const page = await new Browser(fc.server.url).open(path);
+    expect(page.text).toMatch(/000201.*pix\.k1@example\.com/);
+    const paid = page.formOf("Já paguei");
+    const setRole = (role) => fc.p(1).do("setRole", { membershipId: fc.p(2).id, role });
+    await setRole("player");
+    expect((await page.open(path)).text).not.toContain("pix.k1");
+    expect((await page.open(path, paid)).status).toBe(404);
+    await setRole("coadmin");
+    expect((await page.open(path, { ...paid, cents: "1" })).text).toContain("O valor mudou");
+    await page.open(path, paid);
+    expect((await page.open(path, paid)).text).toContain("Você avisou que pagou");
+    expect((await seenBy(k1, id)).invite.claimedCents).toBe(Number(paid.cents));
   });
 
   it("answers only for its own game, before the start, while they are in the group", async () => {

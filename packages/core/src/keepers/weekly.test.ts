@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { quinta } from "../testing";
 import { offerWeekly, OWN_CLIENT, withKeepers } from "../testing/hiring";
+import { keeperDebtView } from "./debt";
 import { hiringOverview } from "./group-views";
 import { keeperDuties } from "./keeper-views";
 import { weeklyDetail } from "./weekly-views";
@@ -172,7 +173,10 @@ it("is paid in one Pix for the games of a month, which are not overdue meanwhile
     8000, 8000, 8000,
   ]);
   await fc.settle(fc.k1, "chaseKeeperPayment");
-  await fc.settle(fc.owner, "claimKeeperPayment");
+  const [{ details }] = fc.notices("keeper_payment_chased");
+  const { cents, claim } = keeperDebtView(fc.sight(fc.owner), details.inviteId).toPay;
+  expect(cents).toBe(8000);
+  await fc.owner.do(claim.command, claim.input);
   await fc.settle(fc.k1, "confirmKeeperPayment");
 
   expect(fc.notices("keeper_payment_claimed")).toMatchObject([{ details: { cents: 8000 } }]);

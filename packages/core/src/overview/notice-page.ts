@@ -4,6 +4,8 @@ import { byId, query } from "../engine/query";
 import type { ServerReader } from "../engine/query";
 import { refuse } from "../engine/refusal";
 import type { Language } from "../input/language";
+import { keeperDebtView } from "../keepers/debt";
+import { keeperNotices } from "../keepers/notices";
 import type { GivenAnswer } from "../links/answering";
 import { takesAnswers } from "../links/doors";
 import { errand } from "../links/errand";
@@ -40,7 +42,15 @@ function gamesOf(db: ServerReader, now: number, sent: Sent) {
   });
 }
 
-/** All that a message's link shows: its notices in full, and how their games stand now. */
+/** What keepers asked for, for as long as its person is an admin. */
+function debtsOf(db: ServerReader, now: number, sent: Sent) {
+  const ids = noticesOf(db, sent).flatMap(({ kind, details }) =>
+    kind === keeperNotices.keeper_payment_chased.name ? (details.inviteId ?? []) : [],
+  );
+  return ids.flatMap((id) => keeperDebtView({ db, userId: sent.userId, now }, id) ?? []);
+}
+
+/** All that a message's link shows: its notices in full, and how their games and debts stand now. */
 export function noticePageView(db: ServerReader, now: number, sent: Sent, language: Language) {
   const { userId } = sent;
   const notices = noticesOf(db, sent).map((notice) => ({
@@ -60,7 +70,7 @@ export function noticePageView(db: ServerReader, now: number, sent: Sent, langua
     takesAnswers: takesAnswers({ group, game }, now),
     standing: standingOf(db, now, game, { me, actor: userId }),
   }));
-  return { notices, games };
+  return { notices, games, debts: debtsOf(db, now, sent) };
 }
 
 export type NoticePage = ReturnType<typeof noticePageView>;

@@ -7,8 +7,9 @@ import { answerCard, giveUpPage, headOf } from "../game/page";
 import { answerForm } from "../game/routes";
 import { GAME_WORDS } from "../game/words";
 import { gone, note } from "../parts";
-import type { PageRoute } from "../site";
+import type { Answer, Form, PageRoute } from "../site";
 import type { Visit } from "../visit";
+import { debtCard } from "./debt";
 import { MESSAGE_WORDS } from "./words";
 
 const linkOf = ({ database, params, clock }: Visit) =>
@@ -17,7 +18,7 @@ const linkOf = ({ database, params, clock }: Visit) =>
 const read = (visit: Visit, sent: Sent) =>
   visit.sync.look((db, now) => noticePageView(db, now, sent, visit.language));
 
-function noticePage(visit: Visit, { notices, games }: NoticePage, error?: string): Page {
+function noticePage(visit: Visit, { notices, games, debts }: NoticePage, error?: string): Page {
   const [first] = notices;
   if (!first) return gone(visit);
   const words = MESSAGE_WORDS[visit.language];
@@ -37,9 +38,23 @@ function noticePage(visit: Visit, { notices, games }: NoticePage, error?: string
     status: error ? 409 : 200,
     body: html`${error && note("bad", error)}
       <section class="card">${notices.map(({ text }) => html`<p>${text}</p>`)}</section>
-      ${games.map(ask)}
+      ${games.map(ask)} ${debts.map((debt) => debtCard(visit, debt))}
       <a class="button outline" href="${noticePath(first.id)}">${words.openApp}</a>`,
   };
+}
+
+async function sayPaid(visit: Visit, form: Form): Promise<Answer> {
+  const sent = await linkOf(visit);
+  const view = sent && (await read(visit, sent));
+  const debt = view?.debts.find(({ inviteId }) => inviteId === form.invite);
+  if (!sent || !view || !debt) return gone(visit);
+  // A second tap finds nothing left to pay.
+  if (!debt.toPay) return { redirect: visit.path };
+  const { cents, claim } = debt.toPay;
+  const isRefused =
+    cents !== Number(form.cents) || (await visit.act(sent.userId, claim.command, claim.input));
+  if (!isRefused) return { redirect: visit.path };
+  return noticePage(visit, view, MESSAGE_WORDS[visit.language].amountChanged);
 }
 
 /** What an SMS or an e-mail was about. It answers as the message's person, whoever is signed in. */
@@ -52,6 +67,7 @@ export const readRoute: PageRoute = {
   },
 
   async submit(visit, form) {
+    if (form.invite) return sayPaid(visit, form);
     const fields = answerForm.safeParse(form).data;
     if (!fields) throw new ApiError({ error: "invalid_request" });
     const sent = await linkOf(visit);

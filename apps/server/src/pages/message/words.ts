@@ -1,6 +1,7 @@
 const pt = {
   heading: (count: number): string => (count > 1 ? "Seus avisos" : "Seu aviso"),
   ask: (when: string) => `Você vai ${when}?`,
+  amountChanged: "O valor mudou. Confira antes de avisar que pagou.",
   openApp: "Abrir no app",
   stop: {
     heading: "Parar de receber",
@@ -18,6 +19,7 @@ const pt = {
 const en: typeof pt = {
   heading: (count) => (count > 1 ? "Your notices" : "Your notice"),
   ask: (when) => `Are you in for ${when}?`,
+  amountChanged: "The amount has changed. Check it before saying that you paid.",
   openApp: "Open in the app",
   stop: {
     heading: "Stop these messages",
