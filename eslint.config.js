@@ -80,6 +80,15 @@ export default defineConfig(
           selector: "MemberExpression[object.name='Math'][property.name='random']",
           message: "Core has no randomness: take the random values as an argument.",
         },
+        {
+          selector: [
+            "MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]",
+            "MemberExpression[property.name=/^(toLocale(Date|Time)?String|to(Date|Time)String|toLocal|DateTimeFormat)$/]",
+            "NewExpression[callee.name='Date'][arguments.length>1]",
+            "CallExpression[callee.object.name='DateTime'][callee.property.name=/^(from|local)/]:not(:has(Property[key.name='zone']))",
+          ].join(),
+          message: "The rules go by the group's zone, never the machine's: name the zone.",
+        },
       ],
     },
   },

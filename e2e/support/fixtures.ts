@@ -1,3 +1,5 @@
+import { subscribe } from "node:diagnostics_channel";
+import type { ServerResponse } from "node:http";
 import { foundQuinta, when } from "@pelada/core/testing";
 import type { Quinta, QuintaOptions } from "@pelada/core/testing";
 import { test as base, expect } from "@playwright/test";
@@ -10,6 +12,12 @@ import type { Stage } from "./stage";
 
 export { expect };
 export { goOffline, goOnline } from "./stage";
+
+// Otherwise Chromium compiles every function of every script that a service worker stores.
+subscribe("http.server.request.start", (message) => {
+  const { response } = message as { response: ServerResponse };
+  response.setHeader("x-CacheStorageCodeCacheHint", "none");
+});
 
 interface Fixtures {
   /** Settings for the server, given with `test.use`. */

@@ -26,3 +26,27 @@ export function reportSignalAsChromeDoes(): void {
     addEventListener(event, () => connection?.dispatchEvent(new Event("change")));
   }
 }
+
+declare global {
+  interface Window {
+    closeSockets?(): Promise<unknown>;
+  }
+}
+
+/** Runs in the page. Chromium keeps a core spinning for as long as an offline socket has a frame to send. */
+export function trackSockets(): void {
+  const open = new Set<WebSocket>();
+  window.WebSocket = class extends WebSocket {
+    constructor(...parameters: ConstructorParameters<typeof WebSocket>) {
+      super(...parameters);
+      open.add(this);
+      this.addEventListener("close", () => open.delete(this));
+    }
+  };
+  const close = (socket: WebSocket) =>
+    new Promise((closed) => {
+      socket.addEventListener("close", closed);
+      socket.close();
+    });
+  window.closeSockets = () => Promise.all([...open].map(close));
+}

@@ -12,6 +12,7 @@ import { openSession } from "../../apps/server/src/sign-in/accounts";
 import { createCredentials } from "../../apps/server/src/sign-in/credentials";
 import { lastCodeMessage } from "../../apps/server/src/testing/code-message";
 import { SMALL_PHONE } from "../../scripts/lib/chromium";
+import { trackSockets } from "./in-page";
 
 export type Stage = Awaited<ReturnType<typeof startStage>>;
 
@@ -83,6 +84,7 @@ export async function startStage(env: Environment, start: number) {
         storageState: who ? await signedInState(who.contact) : undefined,
         ...options,
       });
+      await context.addInitScript(trackSockets);
       return context.newPage();
     },
   };
@@ -98,10 +100,15 @@ subscribe("http.server.request.start", (message) => {
   request.socket.destroy();
 });
 
+export async function cutSignal(page: Page): Promise<void> {
+  await page.evaluate(() => window.closeSockets?.());
+  await page.context().setOffline(true);
+}
+
 /** Cuts the signal, once the app has stored what an offline reload needs. */
 export async function goOffline(page: Page): Promise<void> {
   await page.evaluate("navigator.serviceWorker.ready.then(() => true)");
-  await page.context().setOffline(true);
+  await cutSignal(page);
   const url = new URL(page.url()).origin;
   await page.context().addCookies([{ name: NO_SIGNAL, value: "1", url }]);
 }

@@ -59,7 +59,12 @@ export const CHROMIUM = {
 /** A test's page is gone in seconds, so optimizing and caching its code would never pay back. */
 export const TEST_CHROMIUM = {
   executablePath: findTestChromium(),
-  args: [...CHROMIUM.args, "--js-flags=--no-turbofan --liftoff-only", "--v8-cache-options=none"],
+  args: [
+    ...CHROMIUM.args,
+    "--js-flags=--no-turbofan --liftoff-only",
+    "--v8-cache-options=none",
+    "--enable-blink-features=CacheStorageCodeCacheHint",
+  ],
 };
 
 /** For Playwright's `newContext`: a small phone in São Paulo. */

@@ -9,7 +9,7 @@ function holidaysOf(year: number, stateCode: StateCode): Map<string, string> {
   const names = new Map<string, string>();
   for (const { name, date } of getHolidays({ year, stateCode })) {
     // The library's dates are midnights on this machine's clock.
-    const day = DateTime.fromJSDate(date).toISODate() as string;
+    const day = DateTime.fromJSDate(date, { zone: "system" }).toISODate() as string;
     // It lists only the Tuesday of Carnaval, though the Monday is as much a day off.
     if (name.startsWith("Carnaval")) names.set(addDays(day, -1), "Carnaval").set(day, "Carnaval");
     else if (!names.has(day)) names.set(day, name);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { glanceView } from "../overview";
 import { quinta, when } from "../testing";
 import { diaryOf } from "../testing/diary";
@@ -79,6 +79,19 @@ describe("the calendar", () => {
     ["2028-01-01", "AM", "Ano novo"],
   ])("flags %s in %s as %s", (date, state, name) => {
     expect(holidayOn(date, state)).toBe(name);
+  });
+
+  // A year is worked out once, so each zone has its own.
+  it.each([
+    ["UTC", "2031-04-21", "2031-02-24"],
+    ["America/Manaus", "2032-04-21", "2032-02-09"],
+    ["Asia/Tokyo", "2033-04-21", "2033-02-28"],
+  ])("flags the same holidays on a machine in %s", (zone, tiradentes, monday) => {
+    vi.stubEnv("TZ", zone);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone);
+    expect(holidayOn(tiradentes, "SP")).toBe("Tiradentes");
+    expect(holidayOn(monday, "SP")).toBe("Carnaval");
   });
 
   it("marks what each day holds", async () => {
