@@ -2,7 +2,16 @@ import { randomUUID } from "node:crypto";
 import { join } from "node:path";
 import { Browser } from "../../apps/server/src/testing/browser";
 import { linkedGroup } from "../../apps/server/src/testing/linked-group";
-import { button, closeSheet, dialog, field, heading, radio, shown } from "../support/controls";
+import {
+  button,
+  closeSheet,
+  dialog,
+  field,
+  heading,
+  radio,
+  shown,
+  toggle,
+} from "../support/controls";
 import { test as plain } from "../support/fixtures";
 import { accessFlaws } from "./flaws";
 import { expect, longNames, look, test, visit } from "./tour";
@@ -39,6 +48,17 @@ test("answers by link, for an admin", async ({ stage, open }) => {
   await visit(page, `/g/${fc.groupId}?tab=finance`);
   await button(page, /^Cobrar Wanderleysson/).scrollIntoViewIfNeeded();
   await look("money/debtors to charge", button(page, /^Cobrar Wanderleysson/));
+
+  for (const name of [LONG, "Zé"])
+    await fc.p(2).do("makeAnswerLink", { key: randomUUID(), membershipId: fc.ids[name] });
+  await visit(page, `/g/${fc.groupId}?tab=members`);
+  await button(page, /Admin · /).click();
+  await toggle(page, /Admin do grupo/).click();
+  await look("links/ending with an admin", shown(page, /enviou para 2 pessoas/));
+  await button(page, "Tirar de admin").click();
+  await closeSheet(page);
+  await button(page, "Enviar link pessoal para Zé").scrollIntoViewIfNeeded();
+  await look("links/lapsed-links", button(page, "Enviar link pessoal para Zé"));
 });
 
 /** A light page is drawn by the server, so it is checked as it came: at 360 wide, in Portuguese. */
@@ -53,7 +73,9 @@ async function check(name, sign) {
 
 plain("the light pages", async ({ stage, open }) => {
   const fc = await groupWithADebtor(stage);
-  const page = await open(null, await fc.listPath());
+  const page = await open(null, "/p/eu/ended");
+  await check("personal-link-ended", shown(page, /Era o seu link pessoal/));
+  await page.goto(await fc.listPath());
   await radio(page, "Zé").click();
   await check("game-newcomer", shown(page, "Quem é você?"));
   await button(page, "Vou").click();

@@ -14,6 +14,22 @@ export const pt = {
     sent: "Usa o link pessoal",
   },
   sentOnly: "Tem um link pessoal",
+  ending: {
+    title: "Tirar {{name}} de admin?",
+    action: "Tirar de admin",
+    personal_one:
+      "O link pessoal que enviou para {{names}} para de funcionar. Um admin envia outro em Membros.",
+    personal_other:
+      "Os links pessoais que enviou para {{count}} pessoas ({{names}}) param de funcionar. Um admin envia outros em Membros.",
+    pay: "Os links de cobrança que enviou param de funcionar.",
+  },
+  lapsed: {
+    own: "O link pessoal parou de funcionar",
+    title: "Precisam de outro link pessoal",
+    text: "Quem enviou o anterior não é mais admin.",
+    send: "Enviar",
+    sendLabel: "Enviar link pessoal para {{name}}",
+  },
   replace: {
     open: "Trocar o link de {{when}}",
     title: "Trocar o link da lista?",
@@ -75,6 +91,22 @@ export const en: typeof pt = {
     sent: "Uses a personal link",
   },
   sentOnly: "Has a personal link",
+  ending: {
+    title: "Make {{name}} a player again?",
+    action: "Make a player",
+    personal_one:
+      "The personal link sent to {{names}} will stop working. An admin can send another from Members.",
+    personal_other:
+      "The personal links sent to {{count}} people ({{names}}) will stop working. An admin can send others from Members.",
+    pay: "Payment links that this admin sent will stop working.",
+  },
+  lapsed: {
+    own: "Their personal link has ended",
+    title: "They need another personal link",
+    text: "Whoever sent the last is no longer an admin.",
+    send: "Send",
+    sendLabel: "Send {{name}} a personal link",
+  },
   replace: {
     open: "Replace the link of {{when}}",
     title: "Replace the list's link?",

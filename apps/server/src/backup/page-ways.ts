@@ -14,7 +14,7 @@ type WayTable = keyof typeof WAYS;
 
 export const isPageWay = (table: string): table is WayTable => table in WAYS;
 
-/** A digest, since a personal link's id is its secret. */
+/** A digest, since a call's id is its secret. */
 export function pageWayOf(table: WayTable, row: object): string {
   const parts = (WAYS[table] as (row: object) => unknown[])(row);
   return digest([table, ...parts].join(" "));

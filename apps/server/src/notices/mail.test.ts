@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY, HOUR, MINUTE } from "@pelada/core";
 import { foundQuinta, withKeepers } from "@pelada/core/testing";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { closeAccount } from "../sign-in/accounts";
 import { Browser } from "../testing/browser";
 import { startTestServer } from "../testing/test-server";
@@ -14,13 +14,13 @@ async function tuesday(options = {}) {
   await fc.at("11/05 09:00");
   const sent = [];
   /** Time passes only for this sender, so the server's own finds nothing due. */
-  async function after(ms = 15 * MINUTE) {
+  async function after(ms = 15 * MINUTE, send = async (message) => void sent.push(message)) {
     const { sendDue, settled } = createDeliveries({
       ...server,
       clock: () => server.clock() + ms,
       dailyNoticeLimit: 100,
       origin: () => "",
-      senders: { channels: ["email", "sms"], send: async (message) => void sent.push(message) },
+      senders: { channels: ["email", "sms"], send },
     });
     await sendDue().then(settled);
     return sent.splice(0).filter(({ address }) => address === fc.p(2).contact);
@@ -58,6 +58,22 @@ describe("e-mail", () => {
     const page = await fc.follow(mail, "Pagar com Pix");
     expect((await page.press("Já paguei")).text).toMatch(/42,50/);
     expect((await fc.p(1).phone()).rows.where("charges", { state: "claimed" })).toHaveLength(2);
+  });
+
+  it("keeps no link of the tries that the mail server refused", async () => {
+    const fc = await tuesday();
+    const log = vi.spyOn(console, "error").mockReturnValue();
+    onTestFinished(() => log.mockRestore());
+    const count = async (table) =>
+      (await fc.server.database.query(`select from "${table}"`)).length;
+    const before = await count("messageLinks");
+    await fc.charge(3000);
+    const refuse = vi.fn().mockRejectedValue(new Error("421"));
+    for (const minutes of [15, 20]) await fc.after(minutes * MINUTE, refuse);
+    const [mail] = await fc.after(25 * MINUTE);
+    expect(refuse).toHaveBeenCalledTimes(2);
+    expect([await count("personLinks"), await count("messageLinks")]).toEqual([1, before + 1]);
+    expect((await fc.follow(mail, "Pagar com Pix")).text).toContain("30,00");
   });
 
   it("leaves out what was answered meanwhile, and stops at three a day from a group", async () => {

@@ -40,6 +40,10 @@ export async function findMessageLink(
   return link;
 }
 
+export async function endMessageLink({ orm }: Connection, secret: string): Promise<void> {
+  await orm.delete(messageLinks).where(eq(messageLinks.secretHash, digest(secret)));
+}
+
 export async function endMessageLinks({ orm }: Connection, userId: string): Promise<void> {
   await orm.delete(messageLinks).where(eq(messageLinks.userId, userId));
 }

@@ -6,7 +6,7 @@ import type { Connection, Database } from "../database/database";
 import { logFailure } from "../log";
 import { channelOf, type Senders } from "../senders/senders";
 import { fetchRows } from "../sync/reading";
-import { makeMessageLink } from "./message-links";
+import { endMessageLink, makeMessageLink } from "./message-links";
 
 const RETRY_AFTER = 5 * MINUTE;
 /**
@@ -128,10 +128,11 @@ export async function takeDue(
   });
 }
 
-/** A message that did not go counts against no limit, and is judged afresh at its next turn. */
+/** A message that did not go counts against no limit, keeps no link, and is judged afresh at its next turn. */
 export function putBack(database: Database, delivery: Delivery, now: number): Promise<void> {
   return database.transaction([LOCK], async (tx) => {
     await refund(tx, delivery.spent);
+    await endMessageLink(tx, delivery.secret);
     await tx.query(
       `insert into deliveries ("noticeId", "userId", source, urgent, "dueAt")
        select id, "userId", $2::uuid, urgent, $3::bigint from notices where id = any($1::uuid[])`,

@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { asEmail, asSms, ownPayLinkErrand, PAGES_ROOT, personPathOf } from "@pelada/core";
+import {
+  asEmail,
+  asSms,
+  ownPayLinkErrand,
+  PAGES_ROOT,
+  personPathOf,
+  unsentPayLinkErrand,
+} from "@pelada/core";
 import type { SyncService } from "@pelada/core";
 import type { Clock } from "../clock";
 import type { Database } from "../database/database";
@@ -31,32 +38,36 @@ export function createDeliveries(parts: DeliveryParts) {
   // Not p-limit or p-queue: what waits must stay in the database, where any process can take it.
   const underWay = new Set<Promise<void>>();
 
-  async function payLink({ source, userId, dispatch }: Delivery): Promise<string | undefined> {
+  /** Gives its secret, for an e-mail that asks for money. */
+  async function makePayLink({ source, userId, dispatch }: Delivery): Promise<string | undefined> {
     if (!dispatch.lines.some(({ action }) => action === "pay")) return undefined;
-    const linkId = randomUUID();
-    const refusal = await sync.attempt(ownPayLinkErrand(source, userId, linkId));
-    return refusal ? undefined : origin() + personPathOf("pay", linkId);
+    const secret = randomUUID();
+    return (await sync.attempt(ownPayLinkErrand(source, userId, secret))) ? undefined : secret;
   }
 
-  async function messageOf(delivery: Delivery): Promise<Message> {
-    const { address, dispatch, secret } = delivery;
+  function messageOf({ address, dispatch, secret }: Delivery, paySecret?: string): Message {
     const link = (page: keyof typeof MESSAGE_PAGES) =>
       `${origin()}${PAGES_ROOT}${MESSAGE_PAGES[page]}/${secret}`;
     if (channelOf(address) === "sms") {
       return { address, subject: "", text: asSms(dispatch, link("read")) };
     }
-    const links = { read: link("read"), stop: link("stop"), pay: await payLink(delivery) };
+    const pay = paySecret && origin() + personPathOf("pay", paySecret);
+    const links = { read: link("read"), stop: link("stop"), pay };
     return { address, ...asEmail(dispatch, links), unsubscribe: link("stopAtOnce") };
   }
 
   async function send(delivery: Delivery): Promise<void> {
+    let paySecret: string | undefined;
     try {
-      await senders.send(await messageOf(delivery));
+      paySecret = await makePayLink(delivery);
+      await senders.send(messageOf(delivery, paySecret));
     } catch (error) {
       logFailure("Sending a notice", error);
       // A gateway that only answered late may have sent it, and each repeat would be paid for.
       if (error instanceof Unconfirmed) return;
       await putBack(database, delivery, clock());
+      if (paySecret)
+        await sync.attempt(unsentPayLinkErrand(delivery.source, delivery.userId, paySecret));
     }
   }
 

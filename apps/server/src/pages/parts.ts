@@ -62,6 +62,10 @@ export async function pixCode({ language }: Visit, pix: PixCodeInput, afterPayin
 
 /** A secret that never was looks the same as one that was revoked. */
 export function gone({ language }: Pick<Visit, "language">): Page {
-  const { heading, text } = WORDS[language].gone;
-  return { heading, body: html`<p class="card">${text}</p>`, status: 404 };
+  const { heading, text, personal } = WORDS[language].gone;
+  const body = html`<section class="card">
+    <p>${text}</p>
+    <p class="muted">${personal}</p>
+  </section>`;
+  return { heading, body, status: 404 };
 }

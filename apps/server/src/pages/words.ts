@@ -7,6 +7,8 @@ const pt = {
   gone: {
     heading: "Este link não vale mais",
     text: "Ele foi trocado, venceu ou veio pela metade. Peça um novo a quem mandou. Se acabou de chegar, tente de novo em instantes.",
+    personal:
+      "Era o seu link pessoal? Peça outro a quem organiza a pelada. Enquanto isso, responda pelo link no fim da lista, no grupo do WhatsApp.",
   },
   trouble: "Não deu certo",
   back: "Voltar",
@@ -53,6 +55,8 @@ const en: typeof pt = {
   gone: {
     heading: "This link no longer works",
     text: "It was replaced, has expired or came cut short. Ask whoever sent it for a new one. If it has only just arrived, try again in a moment.",
+    personal:
+      "Was it your personal link? Ask whoever runs the game for another. Meanwhile, answer by the link at the end of the list, in the WhatsApp group.",
   },
   trouble: "That did not work",
   back: "Back",

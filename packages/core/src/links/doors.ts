@@ -7,6 +7,7 @@ import { actorWithNoAccount, membershipIdOf } from "../people/rows";
 import type { Group, Membership } from "../people/rows";
 import { currentGames, nextGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
+import { linkIdOf } from "./rows";
 import type { PersonLink } from "./rows";
 
 export const NAMES_SHOW_FOR = 7 * DAY;
@@ -28,7 +29,7 @@ export function linkBehind(
   kind: PersonLink["kind"],
 ) {
   const id = idOfSecret(secret);
-  const link = id === null ? undefined : db.get("personLinks", id);
+  const link = id === null ? undefined : db.get("personLinks", linkIdOf(id));
   return link?.kind === kind && now < (link.expiresAt ?? Infinity) ? link : null;
 }
 

@@ -15,6 +15,13 @@ export const linkNotices = kinds({
     en: ({ person, group }) =>
       `${person} joined ${group}, and says that one of the names with no account is theirs. Confirm it in Members.`,
   }),
+  links_ended: kind<OfGroup & { membershipId: string; lapsed: number }>({
+    actorToo: true,
+    pt: ({ person, group }, { lapsed }) =>
+      `${person} não é mais admin de ${group}, e os links pessoais e de cobrança que enviou pararam de funcionar.${lapsed ? " Veja em Membros quem precisa de outro." : ""}`,
+    en: ({ person, group }, { lapsed }) =>
+      `${person} is no longer an admin of ${group}, and the personal and payment links that they sent have ended.${lapsed ? " Members shows who needs another." : ""}`,
+  }),
   name_denied: kind<OfGroup & { membershipId: string }>({
     pt: ({ person, group }) =>
       `Um admin de ${group} disse que “${person}” é outra pessoa. Confira se você está na lista.`,

@@ -7,17 +7,20 @@ import { PAGES_ROOT, secretIdFrom, secretOf } from "../engine/secrets";
 import { DAY } from "../engine/time";
 import { timer, whenSaved } from "../engine/topic";
 import { MAX_CHARGES } from "../money/seen";
-import { groupCommand, ofGroup, personIn } from "../people/access";
+import { notify } from "../notices/notify";
+import { adminsOf, groupCommand, ofGroup, personIn } from "../people/access";
 import { whenErased } from "../people/erasure";
 import { onRoster } from "../people/members";
 import { isAdmin } from "../people/viewer";
+import { linkNotices } from "./notices";
+import { linkIdOf } from "./rows";
 import type { PersonLink } from "./rows";
 
 export const PERSON_PAGES = { answer: "/eu", pay: "/pix" };
 const PAY_LINK_LASTS = 60 * DAY;
 
-export const personPathOf = (kind: PersonLink["kind"], linkId: string) =>
-  `${PAGES_ROOT}${PERSON_PAGES[kind]}/${secretOf(linkId)}`;
+export const personPathOf = (kind: keyof typeof PERSON_PAGES, secretId: string) =>
+  `${PAGES_ROOT}${PERSON_PAGES[kind]}/${secretOf(secretId)}`;
 
 export const askedCharges = z
   .array(z.object({ chargeId: rowId, cents, payments: z.int().min(0) }))
@@ -35,19 +38,20 @@ function endLinks(ctx: Context, membershipId: string, kind: PersonLink["kind"]):
   }
 }
 
-/** Whoever has it answers as this person, from any browser. */
+/** Whoever has it answers as this person, from any browser. Their earlier ones go on working. */
 export const makeAnswerLink = groupCommand(
   { key: newRowId, membershipId: rowId },
   {
     kind: "request",
     rank: "admin",
     reads,
-    run(ctx, { groupId, key, membershipId }) {
+    run(ctx, { groupId, key, membershipId }, { me }) {
       const person = onRoster(ctx, groupId, membershipId);
       if (person.kind !== "nameOnly") refuse("already_linked");
-      const id = secretIdFrom(key);
+      endLinks(ctx, person.id, "lapsed");
+      const id = linkIdOf(secretIdFrom(key));
       const link = { id, groupId, membershipId: person.id, asked: [], expiresAt: null };
-      ctx.insert("personLinks", { ...link, kind: "answer" });
+      ctx.insert("personLinks", { ...link, kind: "answer", sentBy: me.id });
     },
   },
 );
@@ -64,10 +68,11 @@ export const makePayLink = groupCommand(
     rank: "admin",
     whenArchived: true,
     reads,
-    run(ctx, { groupId, key, membershipId, asked }) {
+    run(ctx, { groupId, key, membershipId, asked }, { me }) {
       const person = personIn(ctx, groupId, membershipId);
       if (person.name === null) refuse("person_left");
-      addPayLink(ctx, { id: secretIdFrom(key), groupId, membershipId: person.id, asked });
+      const id = linkIdOf(secretIdFrom(key));
+      addPayLink(ctx, { id, groupId, membershipId: person.id, asked, sentBy: me.id });
     },
   },
 );
@@ -87,6 +92,7 @@ export const endPayLinks = groupCommand(
 function free(ctx: Context, membershipId: string): void {
   ctx.remove("heldNames", membershipId);
   endLinks(ctx, membershipId, "answer");
+  endLinks(ctx, membershipId, "lapsed");
 }
 
 /** No browser or personal link answers for them any more. Their answers stay. */
@@ -116,12 +122,30 @@ export const linksFollowAccount = whenSaved("memberships", (ctx, { id, linkedTo 
   }
 });
 
-/** Their phone held every personal link, and these never expire. */
-export const linksEndWithRemovedAdmin = whenSaved("memberships", (ctx, person, before) => {
-  if (!person.barred || !before || !isAdmin(before)) return;
-  for (const { id } of ctx.where("personLinks", { groupId: person.groupId, kind: "answer" })) {
-    ctx.remove("personLinks", id);
-  }
+/** Says whether its person is left with no personal link. */
+function loseLink(ctx: Context, { groupId, membershipId, kind }: PersonLink): boolean {
+  // The browser that the link vouched for may be its sender's. It goes on answering, as any could.
+  if (ctx.get("heldNames", membershipId)?.how === "sent")
+    ctx.update("heldNames", membershipId, { how: "picked" });
+  const hasAnother = ctx.where("personLinks", { membershipId }).some((link) => link.kind !== "pay");
+  if (kind === "pay" || hasAnother || !ctx.get("memberships", membershipId)?.active) return false;
+  const nothing = { sentBy: null, asked: [], expiresAt: null };
+  ctx.append("personLinks", { groupId, membershipId, kind: "lapsed", ...nothing });
+  return true;
+}
+
+/** However someone stops being an admin, the links that they sent are still in their chats. */
+export const linksEndWithTheirSender = whenSaved("memberships", (ctx, person, before) => {
+  if (!before || !isAdmin(before) || isAdmin(person)) return;
+  const sent = [...ctx.where("personLinks", { sentBy: person.id })];
+  if (sent.length === 0) return;
+  ctx.preload(sent.flatMap((link) => [...reads(link), byId("heldNames", link.membershipId)]));
+  for (const { id } of sent) ctx.remove("personLinks", id);
+  const { groupId, id: membershipId } = person;
+  const admins = adminsOf(ctx, groupId);
+  if (admins.length === 0) return;
+  const lapsed = sent.filter((link) => loseLink(ctx, link)).length;
+  notify(ctx, admins, linkNotices.links_ended, { groupId, membershipId, lapsed, tab: "members" });
 });
 
 export function endPayLinksOf(ctx: Context, userId: string): void {

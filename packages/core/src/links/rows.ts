@@ -1,3 +1,4 @@
+import { idFromName } from "../engine/ids";
 import { toAdmins } from "../engine/table";
 import type { Table } from "../engine/table";
 import type { SeenCharge } from "../money/seen";
@@ -13,12 +14,15 @@ export interface HeldName {
   since: number;
 }
 
-/** What an admin sent to one person. Its id, which is random, is the secret. */
+/** What was sent to one person. Its id is a hash of the secret, which only its sender ever had. */
 export interface PersonLink {
   id: string;
   groupId: string;
   membershipId: string;
-  kind: "answer" | "pay";
+  /** A lapsed one opens nothing: it says that its person lost their link, and needs another. */
+  kind: "answer" | "pay" | "lapsed";
+  /** The admin's membership. Null for an e-mail's. */
+  sentBy: string | null;
   /** What the message with a payment link asked for, until they say that they paid. */
   asked: AskedCharge[];
   expiresAt: number | null;
@@ -36,6 +40,8 @@ declare module "../engine/table" {
   }
 }
 
+export const linkIdOf = (secretId: string) => idFromName(`link/${secretId}`);
+
 export const heldNames: Table<HeldName> = {
   scopes: ["groupId"],
   lookups: [["groupId"], ["browser"]],
@@ -45,7 +51,7 @@ export const heldNames: Table<HeldName> = {
 
 export const personLinks: Table<PersonLink> = {
   scopes: ["groupId"],
-  lookups: [["membershipId"], ["groupId", "kind"]],
+  lookups: [["membershipId"], ["groupId", "kind"], ["sentBy"]],
   current: {},
   show: toAdmins,
 };

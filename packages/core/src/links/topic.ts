@@ -4,7 +4,7 @@ import {
   erasePayLinks,
   expirePayLinks,
   freeName,
-  linksEndWithRemovedAdmin,
+  linksEndWithTheirSender,
   linksFollowAccount,
   makeAnswerLink,
   makePayLink,
@@ -15,6 +15,6 @@ import { giveNameBack, takeOverName } from "./take-name";
 export const links = {
   tables: { heldNames, personLinks },
   commands: { makeAnswerLink, makePayLink, endPayLinks, freeName, takeOverName, giveNameBack },
-  reactions: [linksFollowAccount, linksEndWithRemovedAdmin, erasePayLinks],
+  reactions: [linksFollowAccount, linksEndWithTheirSender, erasePayLinks],
   timers: [expirePayLinks],
 } satisfies Topic;

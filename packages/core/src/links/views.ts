@@ -1,6 +1,6 @@
 import { listView } from "../attendance/list-views";
 import type { Listed } from "../attendance/list-views";
-import type { Sight } from "../engine/query";
+import type { Reader, Sight } from "../engine/query";
 import { listPathOf } from "../lists/list-link";
 import { centsOf } from "../money/ledger";
 import { roster } from "../people/access";
@@ -9,6 +9,13 @@ import { nextGame } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import { NAMES_SHOW_FOR } from "./doors";
 import { asAsked, openChargesOf } from "./pay-page";
+import type { PersonLink } from "./rows";
+
+const peopleWith = (db: Reader, links: readonly PersonLink[]) =>
+  [...new Set(links.map(({ membershipId }) => membershipId))]
+    .flatMap((id) => db.get("memberships", id) ?? [])
+    .filter(({ active }) => active)
+    .sort(byName);
 
 /** For admins: how someone with no account answers, and which links of theirs work. */
 export function personLinksView({ db }: Sight, membershipId: string) {
@@ -17,7 +24,20 @@ export function personLinksView({ db }: Sight, membershipId: string) {
   return {
     enabled: !!person && !!db.get("listLinks", person.groupId)?.enabled,
     how: db.get("heldNames", membershipId)?.how ?? null,
-    answerLinkId: links.find(({ kind }) => kind === "answer")?.id ?? null,
+    hasAnswerLink: links.some(({ kind }) => kind === "answer"),
+    hasLapsed: links.some(({ kind }) => kind === "lapsed"),
+    hasPayLinks: links.some(({ kind }) => kind === "pay"),
+  };
+}
+
+/** What would end if this admin stopped being one: whose personal links, and any payment links. */
+export function linksSentByView({ db }: Sight, sentBy: string) {
+  const links = db.where("personLinks", { sentBy });
+  return {
+    answering: peopleWith(
+      db,
+      links.filter(({ kind }) => kind === "answer"),
+    ),
     hasPayLinks: links.some(({ kind }) => kind === "pay"),
   };
 }
@@ -32,6 +52,7 @@ export function groupLinksView({ db, now }: Sight, groupId: string) {
     games: [...db.where("sessions", { groupId })]
       .filter(isGoingRound)
       .sort((a, b) => b.startsAt - a.startsAt),
+    lapsed: peopleWith(db, db.where("personLinks", { groupId, kind: "lapsed" })),
     people: [...roster(db, groupId)].sort(byName).flatMap((person) => {
       const held = db.get("heldNames", person.id);
       return held ? { person, how: held.how } : [];

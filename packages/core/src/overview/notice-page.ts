@@ -12,6 +12,7 @@ import { errand } from "../links/errand";
 import { standingOf } from "../links/game-page";
 import { asAsked, openChargesOf } from "../links/pay-page";
 import { addPayLink } from "../links/person-links";
+import { linkIdOf } from "../links/rows";
 import type { Notice } from "../notices/rows";
 import { membershipIdOf } from "../people/rows";
 import { groupView } from "../people/views";
@@ -99,10 +100,14 @@ export function noticeAnswerErrand(
   );
 }
 
-/** Makes the payment link of an e-mail, for all that is open. `linkId` must be random. */
-export const ownPayLinkErrand = (groupId: string, userId: string, linkId: string) =>
+/** Makes the payment link of an e-mail, for all that is open. `secretId` must be random. */
+export const ownPayLinkErrand = (groupId: string, userId: string, secretId: string) =>
   errand(groupId, userId, (ctx) => {
     const membershipId = membershipIdOf(groupId, userId);
     const asked = openChargesOf(ctx, membershipId).map(asAsked);
-    addPayLink(ctx, { id: linkId, groupId, membershipId, asked });
+    addPayLink(ctx, { id: linkIdOf(secretId), groupId, membershipId, asked, sentBy: null });
   });
+
+/** For an e-mail that did not leave. */
+export const unsentPayLinkErrand = (groupId: string, userId: string, secretId: string) =>
+  errand(groupId, userId, (ctx) => ctx.remove("personLinks", linkIdOf(secretId)));

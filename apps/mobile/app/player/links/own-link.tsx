@@ -1,6 +1,6 @@
 import { personLinksView, personPathOf, secretIdFrom } from "@pelada/core";
 import type { Group, Membership } from "@pelada/core";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { askToConfirm } from "@/component/dialog";
@@ -13,20 +13,19 @@ import { newId } from "@/services/ids";
 import { serverAddress } from "@/services/server-address";
 import { shareText } from "@/services/sharing";
 
+export function sendOwnLink(group: Group, person: Membership): void {
+  const key = newId();
+  if (!act("makeAnswerLink", { groupId: group.id, membershipId: person.id, key })) return;
+  const link = serverAddress + personPathOf("answer", secretIdFrom(key));
+  void shareText(t("links.personalText", { name: nameOf(person), group: group.name, link }));
+}
+
 /** For an admin: how a member with no account answers by link. */
 export function OwnLink({ group, person }: { group: Group; person: Membership }) {
-  const { t } = useTranslation();
-  const { enabled, how, answerLinkId } = useView(personLinksView, person.id);
+  const { enabled, how, hasAnswerLink, hasLapsed } = useView(personLinksView, person.id);
   if (!enabled || person.kind !== "nameOnly") return null;
   const who = { groupId: group.id, membershipId: person.id };
   const name = nameOf(person);
-
-  function send() {
-    const key = newId();
-    if (!answerLinkId && !act("makeAnswerLink", { ...who, key })) return;
-    const link = serverAddress + personPathOf("answer", answerLinkId ?? secretIdFrom(key));
-    void shareText(t("links.personalText", { name, group: group.name, link }));
-  }
 
   async function free() {
     const sure = await askToConfirm({
@@ -37,19 +36,21 @@ export function OwnLink({ group, person }: { group: Group; person: Membership })
     if (sure && act("freeName", who)) showToast({ text: t("links.free.done") });
   }
 
-  const standing = how ? t(`links.how.${how}`) : answerLinkId && t("links.sentOnly");
+  const standing = how ? t(`links.how.${how}`) : hasAnswerLink && t("links.sentOnly");
   return (
     <Card>
-      <Text variant="strong">{standing ?? t("links.title")}</Text>
+      <Text variant="strong">
+        {hasLapsed ? t("links.lapsed.own") : standing || t("links.title")}
+      </Text>
       <Button
         small
         variant="outline"
         color="going"
         icon="logo-whatsapp"
         title={t("links.send")}
-        onPress={send}
+        onPress={() => sendOwnLink(group, person)}
       />
-      {!!standing && (
+      {(!!standing || hasLapsed) && (
         <Button
           small
           variant="text"

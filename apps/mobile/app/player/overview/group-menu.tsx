@@ -10,6 +10,7 @@ import { Sheet } from "@/component/sheet";
 import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { readView } from "@/data/views";
+import { linksThatEnd } from "../links/links-that-end";
 import { HandOver } from "../people/hand-over";
 import { useOpenGroups } from "@/app/shared/people/use-open-groups";
 
@@ -42,7 +43,8 @@ export function GroupMenu({ group, me }: { group: Group; me: Membership }) {
       : "";
     ask("archive", () => act("archiveGroup", { groupId, archived: true, feeSeenCents }), fee);
   };
-  const leave = () => ask("leave", () => act("leaveGroup", { groupId }) && openGroups());
+  const leave = () =>
+    ask("leave", () => act("leaveGroup", { groupId }) && openGroups(), linksThatEnd(me));
   const open = (screen: "Schedule" | "EditGroup" | "PlayingDays") => () => {
     close();
     navigation.navigate(screen, { groupId });

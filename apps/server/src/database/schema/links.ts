@@ -31,6 +31,7 @@ export const personLinks = pgTable(
     groupId: partOf(() => groups.id).notNull(),
     membershipId: uuid().notNull(),
     kind: text().$type<PersonLink["kind"]>().notNull(),
+    sentBy: uuid(),
     asked: jsonb().$type<PersonLink["asked"]>().notNull(),
     expiresAt: instant(),
     version: version().notNull(),
@@ -40,6 +41,7 @@ export const personLinks = pgTable(
     byVersion(table.groupId, table.version),
     index().on(table.groupId, table.kind),
     index().on(table.membershipId),
+    index().on(table.sentBy),
     byDueAt(table.dueAt),
   ],
 );

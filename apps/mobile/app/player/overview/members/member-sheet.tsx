@@ -13,6 +13,7 @@ import { act } from "@/data/ops";
 import { bothNamesOf, nameOf } from "@/locales/names";
 import { MonthChargeOffer } from "../../money/month-charge-offer";
 import { AttendanceRecord } from "../../attendance/attendance-record";
+import { linksThatEnd } from "../../links/links-that-end";
 import { OwnLink } from "../../links/own-link";
 import { LinkPerson } from "../../lists/link-person";
 import { ratingText, standingOf } from "./member-row";
@@ -46,13 +47,27 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
       showToast({ text: t("people.menu.linkReplaced") });
   }
 
+  async function demote() {
+    const text = linksThatEnd(person);
+    const question = {
+      title: t("links.ending.title", { name }),
+      text,
+      confirm: t("links.ending.action"),
+    };
+    if (!text || (await askToConfirm(question))) act("setRole", { ...who, role: "player" });
+  }
+
   async function remove() {
     const hasAccount = person.kind === "member";
     const confirmed = await askToConfirm({
       title: t("members.removeTitle", { name }),
-      text: [t("members.removeText"), ...(hasAccount ? [t("members.removeAccount")] : [])].join(
-        " ",
-      ),
+      text: [
+        t("members.removeText"),
+        hasAccount && t("members.removeAccount"),
+        linksThatEnd(person),
+      ]
+        .filter(Boolean)
+        .join(" "),
       confirm: t("common.remove"),
       danger: true,
     });
@@ -92,7 +107,7 @@ export function MemberSheet({ group, me, person, onClose }: Props) {
           label={t("members.coadmin")}
           hint={t("members.coadminHint")}
           value={person.role === "coadmin"}
-          onChange={(on) => act("setRole", { ...who, role: on ? "coadmin" : "player" })}
+          onChange={(on) => (on ? act("setRole", { ...who, role: "coadmin" }) : void demote())}
         />
       )}
       {admin && person.kind === "nameOnly" && (

@@ -14,6 +14,7 @@ import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { shareInvite } from "../../people/invite-message";
 import { GroupLinks } from "../../links/group-links";
+import { LapsedLinks } from "../../links/lapsed-links";
 import { ListedTwice } from "../../lists/listed-twice";
 import { RosterActions } from "../../lists/roster-actions";
 import { Takeovers } from "../../lists/takeovers";
@@ -59,6 +60,7 @@ export function MembersPane({ group, me }: { group: Group; me: Membership }) {
               }
             />
             <Takeovers groupId={group.id} />
+            {live && isAdmin(me) && <LapsedLinks group={group} />}
             {live && isAdmin(me) && (
               <RosterActions groupId={group.id}>
                 {canSelect && (
