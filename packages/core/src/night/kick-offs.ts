@@ -72,8 +72,9 @@ export function countedMatches(db: Reader, sessionId: string): Match[] {
   const ended = matchesOf(db, sessionId).filter(({ state }) => state === "ended");
   const areRivals = (one: Match, other: Match) =>
     rivalOf(db, one)?.id === other.id || rivalOf(db, other)?.id === one.id;
-  return ended.filter(
-    (match, turn) => !ended.some((later, next) => next > turn && areRivals(match, later)),
+  return ended.reduceRight<Match[]>(
+    (later, match) => (later.some((each) => areRivals(match, each)) ? later : [match, ...later]),
+    [],
   );
 }
 

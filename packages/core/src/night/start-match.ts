@@ -62,7 +62,7 @@ function place(ctx: Context, kicked: Match, seen: z.infer<typeof kickOffSeen>): 
   const taken = all.map(({ number }) => number);
   const number = taken.includes(kicked.number) ? Math.max(...taken) + 1 : kicked.number;
   if (number > MAX_MATCHES) refuse("invalid");
-  const rival = meanwhile.find(
+  const [rival, ...further] = meanwhile.filter(
     (each) => each.calledOffAt === null && compareTeams(ctx, each, kicked) === "clash",
   );
   // One of two rivals is taken for a false start, until a goal or its end shows that it was played.
@@ -76,6 +76,9 @@ function place(ctx: Context, kicked: Match, seen: z.infer<typeof kickOffSeen>): 
     rivalId: rival?.id ?? null,
     calledOffAt: rival && !rivalYields ? ctx.actedAt : null,
   });
+  // A long match can clash with several short ones.
+  for (const { id, rivalId } of further)
+    ctx.update("matches", id, { rivalId: rivalId ?? matchIdOf(sessionId, number) });
   if (matchesOf(ctx, sessionId).at(-1)?.number === number) followTeams(ctx, sessionId, seen.teams);
 }
 

@@ -102,6 +102,22 @@ describe.each([[[0, 1]], [[1, 0]]])("two phones with no signal, which sync as %j
     expect(counted()).toEqual([2, [1, 0]]);
   });
 
+  it("count two short matches, and not the long one that clashes with both", async () => {
+    const fc = await twoDraws();
+    fc.a.kickOff();
+    await fc.wait(1);
+    fc.b.kickOff();
+    for (const court of [fc.a, fc.b]) court.goal(fc.p(2).id);
+    await fc.wait(1);
+    fc.a.end();
+    await fc.wait(1);
+    await fc.play(fc.a, 2);
+    fc.b.end();
+    await fc.sync(order);
+    const { results } = nightSummaryView({ db: fc.db }, fc.sessionId);
+    expect([results.map(({ score }) => score.home), fc.rivals().length]).toEqual([[1, 1], 2]);
+  });
+
   it.each([
     ["P01", "123 1-0 456", ["123", "456"]],
     ["P02", "135 0-1 246", ["135", "246"]],
