@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import palette from "@/palette.json";
 
 export const colors = palette;
@@ -13,3 +14,8 @@ export const tones = {
   danger: { strong: "danger", soft: "danger-soft" },
 } as const satisfies Record<string, { strong: Color; soft: Color }>;
 export type Tone = keyof typeof tones;
+
+/** A browser would otherwise work out each text's colour again at every render. */
+export const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

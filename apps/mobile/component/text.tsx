@@ -1,5 +1,5 @@
-import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
-import { colors, type Color } from "./colors";
+import { Text as NativeText, type TextProps } from "react-native";
+import { INKS, type Color } from "./colors";
 
 const VARIANTS = {
   display: "text-3xl font-bold",
@@ -12,11 +12,6 @@ const VARIANTS = {
   caption: "text-sm",
   tiny: "text-xs font-semibold",
 };
-
-/** A browser would otherwise work out each text's colour again at every render. */
-const INKS = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
 
 type Props = TextProps & { variant?: keyof typeof VARIANTS; color?: Color };
 

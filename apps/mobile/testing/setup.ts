@@ -66,7 +66,7 @@ jest.mock("@/services/towns", () => ({
   loadTowns: async () => jest.requireActual("@pelada/core/towns"),
 }));
 // Icons would otherwise set state when their font arrives, after a test has ended.
-jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), useFonts: () => [true] }));
 
 // The default of one second is shorter than a first render on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
