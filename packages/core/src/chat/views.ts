@@ -11,7 +11,9 @@ import { moderates } from "./send";
 
 /** Unread messages are counted this far back, which is more than a badge can show. */
 const UNREAD_WITHIN = 120;
-/** More than a screenful: what a conversation opens with, and what "earlier" or "later" adds. */
+/** The tallest phone's screenful of one-line messages: what a conversation that was read opens with. */
+const LATEST = 14;
+/** What is drawn around the first unread message, and what "earlier" or "later" adds. */
 const SHOWN = 20;
 /** Of the chats of closed invites, which pile up for years, only the latest are looked into. */
 const CLOSED_WATCHED = 50;
@@ -110,7 +112,7 @@ export function conversationView(
   wanted: number | null,
   to: number | null = null,
 ) {
-  const from = wanted ?? countOf(sight.db, channelId) - SHOWN + 1;
+  const from = wanted ?? countOf(sight.db, channelId) - LATEST + 1;
   const messages = messagesFrom(sight.db, channelId, from - 1, to ?? undefined);
   const hasEarlier = messages[0]?.number === from - 1;
   const authors = new Map<string, string | null>();

@@ -1,5 +1,6 @@
 import { localDate, localTime } from "@pelada/core";
 import type { ChatLine } from "@pelada/core";
+import type { TFunction } from "i18next";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -13,12 +14,13 @@ import type { OpOf } from "@/data/ops";
 import { longDate } from "@/locales/dates";
 import type { Shown } from "./shown";
 
-type DayProps = { at: number; after: number | undefined; zone: string };
+/** Each row is handed its list's `t`, which costs less than a hook and changes with the language. */
+type Worded = { t: TFunction; zone: string };
+
+type DayProps = Worded & { at: number; after: number | undefined };
 
 /** The date, where it differs from that of the entry above. */
 export const NewDay = memo(function NewDay({ at, after, zone }: DayProps) {
-  // Dates are worded in the current language.
-  useTranslation();
   const day = localDate(at, zone);
   if (after !== undefined && localDate(after, zone) === day) return null;
   return (
@@ -47,10 +49,12 @@ export function UnreadLine({ onPlaced }: { onPlaced: (y: number) => void }) {
   );
 }
 
-interface Props extends ChatLine {
+/** A browser then moves the other rows without painting them again. The padding holds a focus ring. */
+const PAINTED_ALONE = "-m-1 p-1 web:[contain:content]";
+
+interface Props extends ChatLine, Worded {
   groupId: string;
   channelId: string;
-  zone: string;
   shown: Shown;
   unsent: boolean;
   deletable: boolean;
@@ -62,9 +66,9 @@ export const Bubble = memo(function Bubble({
   channelId,
   shown,
   deletable,
+  t,
   ...line
 }: Props) {
-  const { t } = useTranslation();
   const { id, number, mine, author, text, createdAt, unsent, zone } = line;
   const [picked, pick] = useState(false);
   const Frame = deletable ? Pressable : View;
@@ -84,7 +88,7 @@ export const Bubble = memo(function Bubble({
     <View
       ref={mine ? undefined : (view) => shown.hold(number, view)}
       collapsable={false}
-      className={`items-center ${mine ? "flex-row-reverse" : "flex-row"}`}
+      className={`items-center ${PAINTED_ALONE} ${mine ? "flex-row-reverse" : "flex-row"}`}
     >
       <Frame
         {...(deletable && {

@@ -75,7 +75,7 @@ function Messages({ groupId, channelId, zone, cards, empty, ref }: MessagesProps
     const { id, createdAt, mine, text } = message;
     const unsent = ops.some(({ input, state }) => input.id === id && state === "waiting");
     const deletable = text !== null && (mine || moderates);
-    const place = { groupId, channelId, zone, shown };
+    const place = { groupId, channelId, zone, shown, t };
     return { id, createdAt, node: <Bubble {...message} {...place} {...{ unsent, deletable }} /> };
   });
   // Messages keep the server's order even where an unsent one has an earlier time.
@@ -89,6 +89,7 @@ function Messages({ groupId, channelId, zone, cards, empty, ref }: MessagesProps
       <View ref={shown.holdFrame} collapsable={false} className="flex-1">
         <ScrollView
           ref={list}
+          className="web:[contain:strict]"
           tabIndex={KEYBOARD_SCROLLS}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", gap: 8, padding: 12 }}
@@ -99,7 +100,7 @@ function Messages({ groupId, channelId, zone, cards, empty, ref }: MessagesProps
             (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
           {entries.map(({ id, createdAt, node }, index) => (
             <Fragment key={id}>
-              <NewDay at={createdAt} after={entries[index - 1]?.createdAt} zone={zone} />
+              <NewDay at={createdAt} after={entries[index - 1]?.createdAt} {...{ zone, t }} />
               {id === belowLine && <UnreadLine key={line?.turn} onPlaced={restAt} />}
               {node}
             </Fragment>
