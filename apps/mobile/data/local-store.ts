@@ -54,6 +54,10 @@ const asList = (from: string) =>
 
 type OpTable = "outbox" | "kept";
 
+/** By number, since a record that is sent again goes before those that waited. */
+const opsIn = (table: OpTable) =>
+  `SELECT '[' || coalesce(group_concat(json ORDER BY json ->> 'seq', rowid), '') || ']' AS list FROM ${table}`;
+
 export interface Answer {
   response: SyncResponse;
   clockOffset: number;
@@ -119,7 +123,11 @@ export class LocalStore {
     const { sql, userId } = this;
     const rows = upgradeRows(from, await this.list<TableRow>(asList("SELECT json FROM rows")));
     const upgraded = async (table: OpTable) =>
-      upgradeOutbox(from, { userId, rows, outbox: await this.ops(table) }, reportCrash);
+      upgradeOutbox(
+        from,
+        { userId, rows, outbox: await this.list<QueuedOp>(opsIn(table)) },
+        reportCrash,
+      );
     const [outbox, kept] = [await upgraded("outbox"), await upgraded("kept")];
     await sql.execAsync("DELETE FROM rows; DELETE FROM outbox; DELETE FROM kept");
     await this.putRows(rows.map((entry) => ({ entry, scope: scopeFor(userId, entry) ?? "" })));
@@ -128,27 +136,28 @@ export class LocalStore {
     await sql.runAsync("UPDATE owner SET protocol = ?", PROTOCOL);
   }
 
-  /** By number, since a record that is sent again goes before those that waited. */
-  private async ops<Op extends QueuedOp>(table: OpTable): Promise<Op[]> {
-    const found = await this.sql.getAllAsync<{ json: string }>(
-      `SELECT json FROM ${table} ORDER BY json ->> 'seq', rowid`,
-    );
-    return found.map(({ json }) => JSON.parse(json) as Op);
-  }
-
-  /** The rows that are in no box, and the boxes' labels. */
+  /** The rows that are in no box, and the boxes' labels. One statement, since a start waits for it. */
   async loadCurrent(): Promise<SavedReplica & { clockOffset: number }> {
-    const rows = await this.list<TableRow>(asList("SELECT json FROM rows WHERE loads = 'current'"));
-    const boxes = await this.list<Box>(asList("SELECT json FROM boxes"));
-    const cursors = await this.list<Cursor>(asList("SELECT json FROM cursors"));
-    const outbox = await this.ops("outbox");
-    const kept = await this.ops<KeptOp>("kept");
-    const owner = await this.sql.getFirstAsync<{ clockOffset: number; progress: string | null }>(
-      "SELECT clockOffset, progress FROM owner",
+    const found = await this.sql.getFirstAsync<Record<string, string | null>>(
+      `SELECT progress, clockOffset,
+         (${asList("SELECT json FROM rows WHERE loads = 'current'")}) AS rows,
+         (${asList("SELECT json FROM boxes")}) AS boxes,
+         (${asList("SELECT json FROM cursors")}) AS cursors,
+         (${opsIn("outbox")}) AS outbox,
+         (${opsIn("kept")}) AS kept
+       FROM owner`,
     );
-    const progress = owner?.progress ? (JSON.parse(owner.progress) as Progress) : NO_PROGRESS;
+    const list = <T>(name: string) => JSON.parse(found?.[name] ?? "[]") as T[];
+    const [outbox, kept] = [list<QueuedOp>("outbox"), list<KeptOp>("kept")];
+    const progress = found?.progress ? (JSON.parse(found.progress) as Progress) : NO_PROGRESS;
     this.saved = { outbox, kept, progress };
-    return { rows, boxes, cursors, outbox, kept, progress, clockOffset: owner?.clockOffset ?? 0 };
+    return {
+      ...{ outbox, kept, progress },
+      rows: list<TableRow>("rows"),
+      boxes: list<Box>("boxes"),
+      cursors: list<Cursor>("cursors"),
+      clockOffset: Number(found?.clockOffset ?? 0),
+    };
   }
 
   rowsIn(boxes: readonly Box[]): Promise<TableRow[]> {

@@ -93,5 +93,7 @@ declare module "i18next" {
 }
 
 for (const language of ["pt", "en"] as const) {
-  i18next.addResourceBundle(language, "translation", texts(language));
+  i18next.addResourceBundle(language, "translation", texts(language), false, true, {
+    skipCopy: true,
+  });
 }
