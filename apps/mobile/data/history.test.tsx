@@ -2,6 +2,7 @@ import { kittyView } from "@pelada/core";
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { quitApp, renderApp, standInQuinta } from "@/testing/app";
 import { setOnline } from "@/testing/device";
+import { LocalStore } from "./local-store";
 import { dispatch } from "./ops";
 import { currentDevice } from "./status";
 import { readView } from "./views";
@@ -71,4 +72,40 @@ test("a tap on a row that is on the disk is guessed, kept through a restart and 
   await act(async () => setOnline(true));
   await act(() => currentDevice().syncNow());
   expect(fc.db.get("expenses", expenseId).deleted).toBe(true);
+});
+
+test("a profile shows no total until the earlier seasons have come from the disk", async () => {
+  await quitApp();
+  const [home, away] = [1, 3].map((n, shirt) => ({ shirt, playerIds: [fc.p(n).id] }));
+  const teams = [home.playerIds, away.playerIds];
+  const admin = fc.p(1);
+  for (const day of ["21/09", "01/03/2028"]) {
+    await fc.at(`${day} 10:00`);
+    await admin.do("openGroup");
+    const [game] = fc.db
+      .where("sessions", { groupId: fc.groupId, closed: false })
+      .toSorted((a, b) => a.startsAt - b.startsAt);
+    admin.defaults.sessionId = game.id;
+    await fc.at(game.startsAt);
+    await admin.do("checkInMany", { membershipIds: teams.flat(), checkedIn: true });
+    await admin.do("confirmDraw", { teams });
+    await admin.do("startMatch", { number: 1, home, away, regulationMin: 10 });
+    await admin.do("endMatch", { number: 1, queue: [0, 1] });
+  }
+  await renderApp(fc, null);
+  await quitApp();
+
+  let answer;
+  const asked = new Promise((resolve) => (answer = resolve));
+  const { rowsIn } = LocalStore.prototype;
+  jest.spyOn(LocalStore.prototype, "rowsIn").mockImplementationOnce(async function (boxes) {
+    await asked;
+    return rowsIn.call(this, boxes);
+  });
+  await renderApp(fc, null, `/g/${fc.groupId}/player/${admin.id}`);
+  expect(screen.getByText("Por noite, 2028")).toBeOnTheScreen();
+  expect(screen.queryByText(/partidas? em/)).toBeNull();
+  await act(async () => answer());
+  await screen.findByText("2 partidas em 2 noites");
+  expect(screen.getByText("Por noite, 2027–2028")).toBeOnTheScreen();
 });

@@ -290,7 +290,7 @@ describe("history", () => {
     await fc.end();
     await fc.p(1).do("linkPerson", { membershipId: guestId, memberId: fc.p(13).id });
     expect(fc.teams()[0]).toEqual(["P01", "P02", "P13"]);
-    expect(playerHistoryView(fc.sight(), fc.groupId, fc.p(13).id).totals).toMatchObject({
+    expect(playerHistoryView(fc.sight(), fc.groupId, fc.p(13).id, "all").totals).toMatchObject({
       goals: 1,
       wins: 1,
     });

@@ -74,9 +74,9 @@ function nightsPlayed(db: Reader, groupId: string): Session[] {
     .sort((a, b) => b.startsAt - a.startsAt);
 }
 
-const playIn = (match: { sessionId: string } | { groupId: string }) => [
-  query("matches", match),
-  query("matchEvents", match),
+const playIn = ({ id: sessionId }: Session) => [
+  query("matches", { sessionId }),
+  query("matchEvents", { sessionId }),
 ];
 
 const seasonOf = (game: Session) => Number(game.date.slice(0, 4));
@@ -130,7 +130,7 @@ export function rankingView(
   const nights = nightsPlayed(db, groupId).filter(
     (game) => seasonOf(game) === filter.season && (filter.sessionId ?? game.id) === game.id,
   );
-  preload?.(nights.flatMap(({ id }) => playIn({ sessionId: id })));
+  preload?.(nights.flatMap(playIn));
   return rank(db, nights, filter.category);
 }
 
@@ -155,23 +155,30 @@ export interface PlayerNight extends Tally {
 
 export interface PlayerHistory {
   person: Membership;
-  totals: Tally;
+  /** Null if earlier seasons were left out. */
+  totals: Tally | null;
   /** Newest first. */
   nights: PlayerNight[];
 }
 
+/** The latest season is the one that the ranking opens on, so a device has it at hand. */
 export function playerHistoryView(
   { db, preload }: Sight,
   groupId: string,
   membershipId: string,
+  seasons: "all" | "latest",
 ): PlayerHistory | null {
   const people = remembering(db);
   const person = whoIs(people, membershipId);
   if (person?.groupId !== groupId) return null;
-  preload?.(playIn({ groupId }));
-  const nights = nightsPlayed(db, groupId).flatMap(({ id, date }) => {
+  const all = nightsPlayed(db, groupId);
+  const latest = all[0] && seasonOf(all[0]);
+  const games = all.filter((game) => seasons === "all" || seasonOf(game) === latest);
+  preload?.(games.flatMap(playIn));
+  const nights = games.flatMap(({ id, date }) => {
     const tally = tallyNight(people, id).get(person);
     return tally ? [{ sessionId: id, date, ...tally }] : [];
   });
-  return { person, totals: nights.reduce<Tally>(sum, NOTHING), nights };
+  const totals = games.length === all.length ? nights.reduce<Tally>(sum, NOTHING) : null;
+  return { person, totals, nights };
 }

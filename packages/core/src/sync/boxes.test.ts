@@ -57,7 +57,7 @@ function viewsOf({ rows, userId }) {
       .where("memberships", { groupId })
       .flatMap(({ id }) => [
         (sight) => core.recordView(sight, groupId, id),
-        (sight) => core.playerHistoryView(sight, groupId, id),
+        (sight) => core.playerHistoryView(sight, groupId, id, "all"),
       ]),
     ...rows
       .where("sessions", { groupId, drawn: true })

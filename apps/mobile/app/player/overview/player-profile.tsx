@@ -1,5 +1,6 @@
 import { CATEGORIES, playerHistoryView } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "@/component/avatar";
@@ -31,7 +32,9 @@ export function PlayerProfileScreen({ route }: Props) {
 
 function Profile({ groupId, membershipId }: Props["route"]["params"]) {
   const { t } = useTranslation();
-  const history = useView(playerHistoryView, groupId, membershipId);
+  // The latest season is painted while the earlier ones come from the disk.
+  const seasons = useDeferredValue<"all" | "latest">("all", "latest");
+  const history = useView(playerHistoryView, groupId, membershipId, seasons);
   const partial = useStatus((status) => status.loadingHistory);
   const online = useStatus((status) => status.online);
 
@@ -51,10 +54,12 @@ function Profile({ groupId, membershipId }: Props["route"]["params"]) {
               {playerName(person)}
             </Text>
             <Text variant="caption" color="mist">
-              {t("night.profile.played", {
-                matches: t("night.matches", { count: totals.matches }),
-                nights: t("night.nights", { count: totals.nights }),
-              })}
+              {totals
+                ? t("night.profile.played", {
+                    matches: t("night.matches", { count: totals.matches }),
+                    nights: t("night.nights", { count: totals.nights }),
+                  })
+                : t("common.loading")}
             </Text>
           </View>
         </View>
@@ -63,12 +68,13 @@ function Profile({ groupId, membershipId }: Props["route"]["params"]) {
             <View
               key={category}
               accessible
+              aria-hidden={!totals}
               role="group"
-              aria-label={t(`night.${category}`, { count: totals[category] })}
+              aria-label={totals ? t(`night.${category}`, { count: totals[category] }) : undefined}
               className="flex-1 items-center rounded-xl bg-slate py-2"
             >
               <Text variant="headline" color="white">
-                {totals[category]}
+                {totals?.[category] ?? "…"}
               </Text>
               <Text variant="tiny" color="sky" maxFontSizeMultiplier={1.2}>
                 {t(`night.stats.totals.${category}`)}
@@ -77,16 +83,17 @@ function Profile({ groupId, membershipId }: Props["route"]["params"]) {
           ))}
         </View>
       </View>
-      {nights.length > 0 ? (
-        <NightChart nights={nights} />
-      ) : (
+      {nights.length > 0 && <NightChart nights={nights} />}
+      {totals?.nights === 0 && (
         <Text variant="caption" className="text-center">
           {t("night.profile.noNights")}
         </Text>
       )}
-      <UntilRead>
-        <AttendanceRecord groupId={groupId} membershipId={person.id} />
-      </UntilRead>
+      {totals && (
+        <UntilRead>
+          <AttendanceRecord groupId={groupId} membershipId={person.id} />
+        </UntilRead>
+      )}
     </>
   );
 }

@@ -26,7 +26,7 @@ export function NightChart({ nights }: { nights: PlayerNight[] }) {
   const { t } = useTranslation();
   const [skipped, setSkipped] = useState(0);
   const shown = nights.slice(skipped, skipped + NIGHTS_A_PAGE).reverse();
-  const top = Math.max(3, ...nights.flatMap(({ goals, assists }) => [goals, assists]));
+  const top = Math.max(3, ...shown.flatMap(({ goals, assists }) => [goals, assists]));
   const years = [...new Set(shown.map(({ date }) => date.slice(0, 4)))].join("–");
   const spoken = shown.map(
     ({ date, goals, assists, wins }) =>
