@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { createContext, use } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View } from "react-native";
 import { fullDate } from "@/locales/dates";
 import { colors, tones, type Tone } from "./colors";
@@ -19,10 +19,10 @@ export type Days = {
   max?: string;
 };
 
+/** Given anew at each render of the month, so its days also follow a change of language. */
 export const DaysContext = createContext<Days | null>(null);
 
 export function CalendarDay({ date }: { date?: { dateString: string; day: number } }) {
-  const { t } = useTranslation();
   const days = use(DaysContext);
   if (!date || !days) return null;
 

@@ -2,6 +2,7 @@ import { booksView, formatMoney, hasRank, kittyView, periodOf, type Dues } from 
 import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { BelowTheFold } from "@/component/below-the-fold";
 import { Button } from "@/component/button";
 import { IconButton } from "@/component/icon-button";
 import { useStatus } from "@/data/status";
@@ -49,19 +50,21 @@ export function AdminBooks({ dues, today }: { dues: Dues; today: string }) {
       {!incomplete && <ClosedMonth group={group} today={today} />}
       <Debtors groupId={groupId} onOpen={openIn(periodOf(today))} />
       {!incomplete && hasRank(me, "owner") && <UnchargedMonth groupId={groupId} />}
-      {dues.openCents > 0 && <DuesCard dues={dues} title={t("money.yourDues")} />}
-      <Creditors groupId={groupId} onOpen={openIn(periodOf(today))} />
-      {!incomplete && (
-        <>
-          <MonthPicker period={period} onChange={setPeriod} />
-          <MonthBooks
-            {...{ group, me, period }}
-            onOpen={openIn(period)}
-            onAddIncome={() => setForm("income")}
-          />
-        </>
-      )}
-      <ExportCsv group={group} />
+      <BelowTheFold>
+        {dues.openCents > 0 && <DuesCard dues={dues} title={t("money.yourDues")} />}
+        <Creditors groupId={groupId} onOpen={openIn(periodOf(today))} />
+        {!incomplete && (
+          <>
+            <MonthPicker period={period} onChange={setPeriod} />
+            <MonthBooks
+              {...{ group, me, period }}
+              onOpen={openIn(period)}
+              onAddIncome={() => setForm("income")}
+            />
+          </>
+        )}
+        <ExportCsv group={group} />
+      </BelowTheFold>
       {account && <AccountSheet groupId={groupId} {...account} onClose={() => setAccount(null)} />}
       {form === "charge" && <NewChargeSheet {...{ groupId, today, onClose }} />}
       {form === "settings" && books && <SettingsSheet {...{ books, onClose }} />}

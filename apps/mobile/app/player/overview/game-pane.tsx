@@ -1,7 +1,7 @@
 import { gameKeepers, listView, openCalls } from "@pelada/core";
 import type { GameList, Sight } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/component/card";
@@ -48,7 +48,8 @@ const isHiringView = (sight: Sight, sessionId: string) =>
       !!(booked ?? lost) || waiting.length + calledOff.length > 0 || nobodyCame,
   );
 
-function Game({ list }: { list: GameList }) {
+/** Not drawn again when another screen opens over it, or closes. */
+const Game = memo(function Game({ list }: { list: GameList }) {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const { game } = list;
   const ids = { groupId: game.groupId, sessionId: game.id };
@@ -71,7 +72,7 @@ function Game({ list }: { list: GameList }) {
       {chosen && <PersonSheet list={list} listed={chosen} onClose={() => setChosenId(null)} />}
     </Pane>
   );
-}
+});
 
 function findListed(list: GameList, membershipId: string | null) {
   const { confirmed, waitlist, sending, declined, silent } = list;

@@ -8,6 +8,7 @@ import {
 import type { Group, Membership } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/component/banner";
@@ -41,7 +42,6 @@ export function GroupHomeScreen({ route: { params } }: Props) {
   const navigation = useNavigation();
   const { groupId } = params;
   const place = useView(groupView, groupId);
-  const days = useView(playingDaysView, groupId);
   const unread = useUnreadMessages(groupId);
   const takeovers = useView(takeoversView, groupId);
   if (!place?.me.active) return <NoGroup />;
@@ -49,31 +49,7 @@ export function GroupHomeScreen({ route: { params } }: Props) {
   const { group, me } = place;
   const tab = TABS.find((name) => name === params.tab) ?? "game";
   return (
-    <Screen
-      panes
-      header={
-        <Header
-          title={group.name}
-          subtitle={group.archived ? t("people.isArchived") : weeklySlots(days)}
-          right={
-            <>
-              <SyncBadge />
-              <View className="-mr-2 flex-row">
-                {!group.archived && (
-                  <IconButton
-                    icon="share-social"
-                    color="primary"
-                    label={t("people.invite")}
-                    onPress={() => shareInvite(group)}
-                  />
-                )}
-                <GroupMenu group={group} me={me} />
-              </View>
-            </>
-          }
-        />
-      }
-    >
+    <Screen panes header={<GroupHeader group={group} me={me} />}>
       <Tabs
         value={tab}
         onChange={(chosen) => navigation.setParams({ tab: chosen })}
@@ -93,6 +69,33 @@ export function GroupHomeScreen({ route: { params } }: Props) {
     </Screen>
   );
 }
+
+const GroupHeader = memo(function GroupHeader({ group, me }: { group: Group; me: Membership }) {
+  const { t } = useTranslation();
+  const days = useView(playingDaysView, group.id);
+  return (
+    <Header
+      title={group.name}
+      subtitle={group.archived ? t("people.isArchived") : weeklySlots(days)}
+      right={
+        <>
+          <SyncBadge />
+          <View className="-mr-2 flex-row">
+            {!group.archived && (
+              <IconButton
+                icon="share-social"
+                color="primary"
+                label={t("people.invite")}
+                onPress={() => shareInvite(group)}
+              />
+            )}
+            <GroupMenu group={group} me={me} />
+          </View>
+        </>
+      }
+    />
+  );
+});
 
 function GameTab({ group, me }: { group: Group; me: Membership }) {
   const { t } = useTranslation();

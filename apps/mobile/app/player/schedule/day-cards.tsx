@@ -3,6 +3,7 @@ import type { Break, Day, DayGame } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/component/banner";
+import { BelowTheFold } from "@/component/below-the-fold";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { Pill } from "@/component/pill";
@@ -31,7 +32,11 @@ export function GameCard({ chosen: { game, kind } }: { chosen: DayGame }) {
   return (
     <Card outline={ahead ? "green" : "plain"}>
       {glance && <GameFacts glance={glance} corner={open} />}
-      {ahead && <AddToCalendar {...ids} />}
+      {ahead && (
+        <BelowTheFold>
+          <AddToCalendar {...ids} />
+        </BelowTheFold>
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { DayGame, ScheduleFrame, Session } from "@pelada/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { BelowTheFold } from "@/component/below-the-fold";
 import { ChoiceChips } from "@/component/chip";
 import { Header } from "@/component/header";
 import { Loading } from "@/component/loading";
@@ -126,7 +127,7 @@ function Schedule({ frame, sessionId }: { frame: ScheduleFrame; sessionId?: stri
           }
         />
       )}
-      {mayChange && gameActions && dayActions}
+      {mayChange && gameActions && <BelowTheFold>{dayActions}</BelowTheFold>}
       {target && overtaken && (
         <OvertakenSheet seen={target.game} game={overtaken} onClose={() => show(overtaken)} />
       )}
