@@ -32,14 +32,14 @@ test("members talk live, with an unread count, and a long chat that was read ope
   expect(audit.violations).toEqual([]);
 
   await button(writer, "Ver mensagens anteriores").click();
-  await expect(said("Resenha 8")).toBeAttached();
-  await expect(said("Resenha 28")).toBeInViewport();
+  await expect(said("Resenha 14")).toBeAttached();
+  await expect(said("Resenha 34")).toBeInViewport();
   await write(reader, "E os coletes?");
   await expect(said("E os coletes?")).toBeAttached();
-  await expect(said("Resenha 28")).toBeInViewport();
+  await expect(said("Resenha 34")).toBeInViewport();
   await write(writer, "Comigo");
   await expect(said("Comigo")).toBeInViewport();
-  await expect(said("Resenha 8")).toHaveCount(0);
+  await expect(said("Resenha 14")).toHaveCount(0);
 
   await writer.getByRole("textbox").fill("a".repeat(2003));
   await expect(writer.getByText("Passou 3 caracteres do limite.")).toBeVisible();

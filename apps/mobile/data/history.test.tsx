@@ -81,7 +81,7 @@ test("a profile shows no total until the earlier seasons have come from the disk
   const admin = fc.p(1);
   for (const day of ["21/09", "01/03/2028"]) {
     await fc.at(`${day} 10:00`);
-    await admin.do("openGroup");
+    await admin.do("wakeGroup");
     const [game] = fc.db
       .where("sessions", { groupId: fc.groupId, closed: false })
       .toSorted((a, b) => a.startsAt - b.startsAt);
@@ -92,7 +92,9 @@ test("a profile shows no total until the earlier seasons have come from the disk
     await admin.do("startMatch", { number: 1, home, away, regulationMin: 10 });
     await admin.do("endMatch", { number: 1, queue: [0, 1] });
   }
+  // One start fetches them, and the next puts the old ones away.
   await renderApp(fc, null);
+  await restart();
   await quitApp();
 
   let answer;

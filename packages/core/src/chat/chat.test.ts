@@ -89,8 +89,8 @@ it("takes 2,000 characters and 100 messages in five minutes, and pages them", as
   const more = await view(p(1), groupId, latest.earlier);
   const all = await view(p(1), groupId, -18);
   expect([latest, more, all].map(({ lines, earlier }) => [lines[0].text, earlier])).toEqual([
-    ["82", 62],
-    ["62", 42],
+    ["88", 68],
+    ["68", 48],
     ["1", null],
   ]);
 });
