@@ -49,9 +49,9 @@ test("a false start, an early leaver and a correction are mended with no signal"
   await goal(page, "P04");
   await endMatch(page);
 
-  await expect(button(page, "Encerrar a noite")).toBeInViewport({ ratio: 1 });
-  await button(page, "Encerrar a noite").click();
-  await confirm(page, "Acabou por hoje?", "Encerrar a noite");
+  await expect(button(page, "Encerrar a pelada")).toBeInViewport({ ratio: 1 });
+  await button(page, "Encerrar a pelada").click();
+  await confirm(page, "Acabou por hoje?", "Encerrar a pelada");
   await expect(page.getByRole("listitem")).toHaveText(["Azul2 × 0Vermelho"]);
   await button(page, "Corrigir gols").click();
   await button(page, "Apagar: Gol de P04").click();

@@ -71,8 +71,8 @@ test("a three-team night is played offline, and a second device finds the same s
     .getByRole("button", { name: `Gol de ${red[2]}` })
     .click();
   await endMatch(page);
-  await button(page, "Encerrar a noite").click();
-  await confirm(page, "Acabou por hoje?", "Encerrar a noite");
+  await button(page, "Encerrar a pelada").click();
+  await confirm(page, "Acabou por hoje?", "Encerrar a pelada");
 
   await expect(page.getByRole("listitem")).toHaveText([
     "Azul2 × 0Vermelho",

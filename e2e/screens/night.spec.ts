@@ -40,7 +40,7 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await button(page, "Encerrar").click();
   await look("night/result-sheet", shown(page, "Vitória do Azul."));
   await button(page, "Confirmar resultado").click();
-  await look("night/live-match between matches", button(page, "Encerrar a noite"));
+  await look("night/live-match between matches", button(page, "Encerrar a pelada"));
   await button(page, "Times").click();
   await button(page, /^Foi embora: /)
     .last()
@@ -50,8 +50,8 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
   await button(page, "Completar time").click();
   await look("night/borrow-sheet", dialog(page, "Completar o Verde"));
   await closeSheet(page);
-  await button(page, "Encerrar a noite").click();
-  await confirm(page, "Acabou por hoje?", "Encerrar a noite");
+  await button(page, "Encerrar a pelada").click();
+  await confirm(page, "Acabou por hoje?", "Encerrar a pelada");
   await look("night/night-summary", button(page, "Compartilhar imagem"));
   await button(page, "Corrigir gols").click();
   await look("night/correction-sheet", button(page, "Adicionar gol"));
@@ -67,11 +67,11 @@ test("the year's last game, from the draw to the archive", async ({ quinta, open
 
   await visit(page, statsPath(fc));
   await look("stats/stats-pane", button(page, /^1\. /));
-  await button(page, /^Noite:/).click();
+  await button(page, /^Jogo:/).click();
   await look("stats/period-picker", radio(page, "30/12"));
   await closeSheet(page);
   await button(page, /^1\. /).click();
-  await look("overview/player-profile", shown(page, "Por noite, 2027"));
+  await look("overview/player-profile", shown(page, "Por jogo, 2027"));
   await fc.at("02/01/2028 10:00");
   await fc.p(1).do("grantPro", { until: fc.backend.clock.now() + DAY });
   await visit(page, `/g/${fc.groupId}/seasons`);

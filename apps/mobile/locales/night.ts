@@ -17,9 +17,9 @@ export const pt = {
   matches_zero: "0 partidas",
   matches_one: "{{count}} partida",
   matches_other: "{{count}} partidas",
-  nights_zero: "0 noites",
-  nights_one: "{{count}} noite",
-  nights_other: "{{count}} noites",
+  nights_zero: "0 jogos",
+  nights_one: "{{count}} jogo",
+  nights_other: "{{count}} jogos",
   shirts: {
     blue: "Azul",
     red: "Vermelho",
@@ -61,7 +61,7 @@ export const pt = {
       text: "Os times ficam como estão. Quem chegar entra no time incompleto.",
     },
     over: {
-      title: "A noite acabou",
+      title: "A pelada acabou",
       text: "Os resultados estão em Números, no grupo.",
     },
     noResults: {
@@ -128,14 +128,14 @@ export const pt = {
     borrowByLot: "Sortear",
     borrowFor: "Completar o {{team}}",
     borrowHint: "De quem está esperando, só para esta partida",
-    endNight: "Encerrar a noite",
-    cancelledMeanwhile: "Cancelaram este jogo. Se esta partida terminar, a noite vale.",
-    movedMeanwhile: "Mudaram a data deste jogo. Se esta partida terminar, a noite de hoje vale.",
+    endNight: "Encerrar a pelada",
+    cancelledMeanwhile: "Cancelaram este jogo. Se esta partida terminar, o jogo vale.",
+    movedMeanwhile: "Mudaram a data deste jogo. Se esta partida terminar, o jogo de hoje vale.",
     endNightTitle: "Acabou por hoje?",
     endNightText: "Depois disso não dá para começar outra partida neste jogo.",
   },
   result: {
-    lastOne: "Foi a última: encerrar a noite",
+    lastOne: "Foi a última: encerrar a pelada",
     title: "Encerrar a partida?",
     timeUp: "Fim do tempo",
     won: "Vitória do {{team}}.",
@@ -178,7 +178,7 @@ export const pt = {
   summary: {
     toCollect: "Diárias a receber",
     addExpense: "Lançar quadra ou outra despesa",
-    title: "Resumo da noite",
+    title: "Resumo da pelada",
     goals: "Artilheiro",
     assists: "Garçom",
     wins: "Mais vitórias",
@@ -187,8 +187,8 @@ export const pt = {
   },
   stats: {
     season: "Temporada",
-    night: "Noite",
-    allNights: "Todas as noites",
+    night: "Jogo",
+    allNights: "Todas as jogos",
     category: "Categoria",
     player: "Jogador",
     totals: {
@@ -209,9 +209,9 @@ export const pt = {
   profile: {
     title: "Perfil do jogador",
     played: "{{matches}} em {{nights}}",
-    chart: "Por noite, {{years}}",
-    earlier: "Noites anteriores",
-    later: "Noites seguintes",
+    chart: "Por jogo, {{years}}",
+    earlier: "Jogos anteriores",
+    later: "Jogos seguintes",
     noNights: "O gráfico aparece depois da primeira partida.",
     missing: "Jogador não encontrado",
     missingText: "Volte ao grupo e escolha de novo.",
@@ -269,7 +269,7 @@ export const pt = {
     judgeRivalMatch: "Partida conferida",
     takeOverScore: "Assumir o placar",
     endMatch: "Fim da partida",
-    endNight: "Fim da noite",
+    endNight: "Fim da pelada",
   },
 };
 
@@ -292,9 +292,9 @@ export const en: typeof pt = {
   matches_zero: "0 matches",
   matches_one: "{{count}} match",
   matches_other: "{{count}} matches",
-  nights_zero: "0 nights",
-  nights_one: "{{count}} night",
-  nights_other: "{{count}} nights",
+  nights_zero: "0 games",
+  nights_one: "{{count}} game",
+  nights_other: "{{count}} games",
   shirts: {
     blue: "Blue",
     red: "Red",
@@ -336,7 +336,7 @@ export const en: typeof pt = {
       text: "The teams stand. Latecomers join the short team.",
     },
     over: {
-      title: "The night is over",
+      title: "The game is over",
       text: "The results are in the group's Stats.",
     },
     noResults: {
@@ -402,14 +402,14 @@ export const en: typeof pt = {
     borrowByLot: "By lot",
     borrowFor: "Borrow for {{team}}",
     borrowHint: "From those who are waiting, for this match only",
-    endNight: "End the night",
-    cancelledMeanwhile: "This game was cancelled. If this match is finished, the night stands.",
-    movedMeanwhile: "This game was moved. If this match is finished, tonight stands.",
-    endNightTitle: "Done for tonight?",
+    endNight: "End the game",
+    cancelledMeanwhile: "This game was cancelled. If this match is finished, it stands.",
+    movedMeanwhile: "This game was moved. If this match is finished, today's game stands.",
+    endNightTitle: "Done for today?",
     endNightText: "After this, no other match can be started in this game.",
   },
   result: {
-    lastOne: "That was the last: end the night",
+    lastOne: "That was the last: end the game",
     title: "End the match?",
     timeUp: "Time is up",
     won: "{{team}} wins.",
@@ -452,7 +452,7 @@ export const en: typeof pt = {
   summary: {
     toCollect: "Fees to collect",
     addExpense: "Add the court or another expense",
-    title: "Night summary",
+    title: "Game summary",
     goals: "Top scorer",
     assists: "Top assister",
     wins: "Most wins",
@@ -461,8 +461,8 @@ export const en: typeof pt = {
   },
   stats: {
     season: "Season",
-    night: "Night",
-    allNights: "All nights",
+    night: "Game",
+    allNights: "All games",
     category: "Category",
     player: "Player",
     totals: {
@@ -483,9 +483,9 @@ export const en: typeof pt = {
   profile: {
     title: "Player profile",
     played: "{{matches}} in {{nights}}",
-    chart: "By night, {{years}}",
-    earlier: "Earlier nights",
-    later: "Later nights",
+    chart: "By game, {{years}}",
+    earlier: "Earlier games",
+    later: "Later games",
     noNights: "The chart shows after their first match.",
     missing: "Player not found",
     missingText: "Go back to the group and pick again.",
@@ -541,6 +541,6 @@ export const en: typeof pt = {
     judgeRivalMatch: "Match checked",
     takeOverScore: "Take over the score",
     endMatch: "End of match",
-    endNight: "End of night",
+    endNight: "End of game",
   },
 };

@@ -5,6 +5,7 @@ import { aboutGame } from "../notices/facts";
 import { notify } from "../notices/notify";
 import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
+import { byName } from "../people/views";
 import { hasStarted, isDormant, isLive } from "../schedule/game";
 import { isRegular } from "../schedule/pattern";
 import type { Session } from "../schedule/rows";
@@ -136,7 +137,7 @@ function seatRegulars(ctx: Context, game: Session): string[] {
   );
   const silent = regulars
     .filter(({ id }) => !answered.has(id))
-    .sort((a, b) => a.joinedAt - b.joinedAt);
+    .sort((a, b) => a.joinedAt - b.joinedAt || byName(a, b));
   ctx.preload(silent.map(({ id }) => byId("attendances", attendanceIdOf(game.id, id))));
   return silent
     .filter((person) => !isHired(ctx, game, person))

@@ -62,6 +62,7 @@ export function standingOf(
   const wouldLose: "place" | "turn" | null = wouldLoseTurnView(sight, game.id, me.id);
   return {
     ...{ status, position, heldUntil, canConfirm, dropIsLate, byDefault, deadlineAt },
+    willBeSeated: own.willBeSeated,
     unseen: attendance ? unseenBy(attendance, game) : null,
     /** A promotion must not hide it, since one answer says that both were seen. */
     changed: !!attendance && unseenBy({ ...attendance, promotionUnseen: false }, game) !== null,

@@ -1,5 +1,5 @@
 export { MAX_LIST_PEOPLE, MAX_NAME_LENGTH } from "./limits";
-export { LIST_PAGE, listPathOf } from "./list-link";
+export { LIST_PAGE, listPathOf, listPathView } from "./list-link";
 export type { ListLinks } from "./list-link";
 export { personName } from "./name-only";
 export { MEANINGS } from "./parse";

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { newRowId, rowId } from "../engine/fields";
 import { idFromName } from "../engine/ids";
 import { byId } from "../engine/query";
-import type { Reader } from "../engine/query";
+import type { Reader, Sight } from "../engine/query";
 import { PAGES_ROOT, secretOf } from "../engine/secrets";
 import { toMembers } from "../engine/table";
 import type { Table } from "../engine/table";
@@ -56,6 +56,9 @@ export function listPathOf(db: Reader, group: Group, sessionId: string): string 
   const secret = listSecretOf(db, group, sessionId);
   return secret ? `${PAGES_ROOT}${LIST_PAGE}/${secret}` : invitePath(group.inviteCode, sessionId);
 }
+
+export const listPathView = ({ db }: Sight, group: Group, sessionId: string) =>
+  listPathOf(db, group, sessionId);
 
 export const makeListLinks = whenSaved("groups", (ctx, { id }, before) => {
   if (before) return;

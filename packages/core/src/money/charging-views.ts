@@ -6,10 +6,12 @@ import { roster } from "../people/access";
 import type { Membership } from "../people/rows";
 import { byName } from "../people/views";
 import { isDormant } from "../schedule/game";
+import { weekdayOf } from "../schedule/local-time";
 import { fineOf } from "./extras";
 import { newestFirst } from "./figures";
 import { periodAt } from "./ledger";
 import { addMonths, unchargedAmong } from "./monthly";
+import type { Expense } from "./rows";
 
 const RECENT_GAMES = 3;
 const USUAL_EXPENSES = 3;
@@ -90,7 +92,7 @@ export function nightFeesView({ db }: Sight, sessionId: string) {
 }
 
 /** The latest of this month and the last, each once, without those that repeat by themselves. */
-export function usualExpensesView({ db, now }: Sight, groupId: string) {
+export function usualExpensesView({ db, now }: Sight, groupId: string, date: string) {
   const group = db.get("groups", groupId);
   if (!group) return [];
   const month = periodAt(now, group.zone);
@@ -98,9 +100,11 @@ export function usualExpensesView({ db, now }: Sight, groupId: string) {
     db.where("fixedExpenses", { groupId }).map((each) => foldText(each.description)),
   );
   const isNew = (name: string) => !seen.has(name) && !!seen.add(name);
+  // Each playing day has its own court and price, often under the same name.
+  const otherDay = (expense: Expense) => Number(weekdayOf(expense.date) !== weekdayOf(date));
   return [month, addMonths(month, -1)]
     .flatMap((period) => db.where("expenses", { groupId, period }))
-    .sort(newestFirst)
+    .sort((a, b) => otherDay(a) - otherDay(b) || newestFirst(a, b))
     .filter(
       ({ kind, deleted, description }) =>
         kind === "typed" && !deleted && isNew(foldText(description)),

@@ -109,7 +109,7 @@ function DebtorRow({ debtor, tick, onOpen, onToggle }: RowProps) {
                 {notable}
               </Text>
             )}
-            {!paid && status !== "claimed" && person.name !== null && (
+            {!paid && status !== "claimed" && person.name !== null && person.role !== "owner" && (
               <ChargeButton person={person} />
             )}
           </View>

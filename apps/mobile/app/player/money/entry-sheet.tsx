@@ -64,7 +64,7 @@ export function EntrySheet({ kind, groupId, today, date, onSaved, onClose }: Pro
     >
       {kind === "expense" && (
         <Suspense>
-          <UsualExpenses groupId={groupId} onPick={repeat} />
+          <UsualExpenses groupId={groupId} date={date} onPick={repeat} />
         </Suspense>
       )}
       <DescriptionField

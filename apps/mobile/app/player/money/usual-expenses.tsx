@@ -8,13 +8,15 @@ import { useView } from "@/data/views";
 /** The court costs the same each week, so it is typed once. */
 export function UsualExpenses({
   groupId,
+  date,
   onPick,
 }: {
   groupId: string;
+  date: string;
   onPick: (expense: Expense) => void;
 }) {
   const { t } = useTranslation();
-  const usual = useView(usualExpensesView, groupId);
+  const usual = useView(usualExpensesView, groupId, date);
   if (usual.length === 0) return null;
   return (
     <FieldFrame label={t("money.expense.again")}>

@@ -7,10 +7,10 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/component/empty-state";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
-import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
 import { confirmGroupEdit } from "../schedule/confirm-group-edit";
+import { toastSaved } from "../schedule/days-news";
 import { GroupForm } from "../people/form/group-form";
 import { NoGroup } from "../people/no-group";
 
@@ -49,7 +49,7 @@ function Editing({
         if (Object.keys(changes).length > 0) {
           if (!(await confirmGroupEdit(group.id, changes))) return;
           if (!act("editGroup", { groupId: group.id, seriesId: before.seriesId, changes })) return;
-          showToast({ text: t("common.saved"), tone: "success" });
+          toastSaved(group.id, changes);
         }
         allowLeaving();
         navigation.goBack();

@@ -72,8 +72,8 @@ test("unticking someone who has played keeps their fee, which the summary collec
 
   await press(/ao vivo/i);
   await press("Encerrar");
-  await press("Foi a última: encerrar a noite");
-  await press("Encerrar a noite");
+  await press("Foi a última: encerrar a pelada");
+  await press("Encerrar a pelada");
   await screen.findByText("Diárias a receber");
   await press(/^P06 pagou/);
   expect(await screen.findByRole("button", { name: "P06, Pago" })).toBeOnTheScreen();

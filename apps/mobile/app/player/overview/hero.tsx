@@ -1,4 +1,4 @@
-import { nextStepView } from "@pelada/core";
+import { hasRank, nextStepView } from "@pelada/core";
 import type { OwnGroup } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -11,6 +11,7 @@ import { Text } from "@/component/text";
 import { Wordmark } from "@/component/wordmark";
 import { useView } from "@/data/views";
 import { AnswerButtons } from "../attendance/answer-buttons";
+import { shareList } from "../lists/list-actions";
 import { GameGlance } from "../schedule/game-glance";
 import { NearbyGames } from "../schedule/nearby-games";
 import { NoGame } from "../schedule/no-game";
@@ -59,7 +60,7 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
               <NextStepButton step={step} groupId={game.groupId} game={soonest.next} />
             )}
           </AnswerButtons>
-          <NearbyGames dark {...game} />
+          <NearbyGames dark {...game} onShare={hasRank(soonest.me, "admin") ? shareList : undefined} />
         </>
       ) : soonest ? (
         <>

@@ -15,14 +15,13 @@ import type { GroupFields } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
 import { ChoiceChips } from "@/component/chip";
 import { askToConfirm } from "@/component/dialog";
 import { SwitchRow } from "@/component/switch-row";
-import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { readView, useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
@@ -31,6 +30,7 @@ import { GroupForm } from "../people/form/group-form";
 import type { Part } from "../people/form/values";
 import { NoGroup } from "../people/no-group";
 import { confirmGroupEdit } from "../schedule/confirm-group-edit";
+import { offerDaysNews, toastSaved } from "../schedule/days-news";
 
 type Day = GroupFields & { id: string; seriesId: string };
 
@@ -70,23 +70,38 @@ function NewDay({ first }: { first: Day }) {
       }}
       more={({ control }) => (
         <Card>
-          <SwitchRow
-            label={t("schedule.days.monthlyToo")}
-            hint={t(monthlyToo ? "schedule.days.monthlyFree" : "schedule.days.monthlyPay")}
-            value={monthlyToo}
-            onChange={setMonthlyToo}
-          />
+          <MonthlyToo control={control} usual={first.placeRule} value={monthlyToo} onChange={setMonthlyToo} />
           <FirstDate control={control} groupId={first.id} value={startsOn} onChange={setStartsOn} />
         </Card>
       )}
       onSave={(fields, allowLeaving) => {
         const pattern = patternFields.parse(fields);
         if (!act("addDay", { groupId: first.id, id, pattern, monthlyToo, startsOn })) return;
-        showToast({ text: t("schedule.days.added"), tone: "success" });
+        offerDaysNews(first.id, t("schedule.days.added"));
         allowLeaving();
         navigation.goBack();
       }}
     />
+  );
+}
+
+type MonthlyProps = Part & { usual: GroupFields["placeRule"]; value: boolean; onChange: (on: boolean) => void };
+
+/** Monthly members whose fee covers the new day expect the place that they have on the first. */
+function MonthlyToo({ control, usual, value, onChange }: MonthlyProps) {
+  const { t } = useTranslation();
+  const { field: rule } = useController({ control, name: "placeRule" });
+  const hint = [
+    t(value ? "schedule.days.monthlyFree" : "schedule.days.monthlyPay"),
+    value && rule.value !== PLAIN_LIST.placeRule && t(`people.form.placeRule.${rule.value}.hint`),
+  ];
+  function toggle(on: boolean) {
+    const [from, to] = on ? [PLAIN_LIST.placeRule, usual] : [usual, PLAIN_LIST.placeRule];
+    if (rule.value === from) rule.onChange(to);
+    onChange(on);
+  }
+  return (
+    <SwitchRow label={t("schedule.days.monthlyToo")} hint={hint.filter(Boolean).join(" ")} value={value} onChange={toggle} />
   );
 }
 
@@ -126,7 +141,9 @@ function EditDay({ before }: { before: Day }) {
       confirm: t("schedule.days.endConfirm"),
       danger: true,
     });
-    if (sure && act("endDay", { groupId, seriesId, feeSeenCents })) navigation.goBack();
+    if (!sure || !act("endDay", { groupId, seriesId, feeSeenCents })) return;
+    offerDaysNews(groupId, t("common.saved"));
+    navigation.goBack();
   }
 
   return (
@@ -151,7 +168,7 @@ function EditDay({ before }: { before: Day }) {
         if (Object.keys(changes).length > 0) {
           if (!(await confirmGroupEdit(groupId, changes, seriesId))) return;
           if (!act("editGroup", { groupId, seriesId, changes })) return;
-          showToast({ text: t("common.saved"), tone: "success" });
+          toastSaved(groupId, changes);
         }
         allowLeaving();
         navigation.goBack();

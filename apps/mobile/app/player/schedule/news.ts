@@ -1,4 +1,4 @@
-import { headlineOf, invitePath, weekdayOf } from "@pelada/core";
+import { headlineOf, invitePath, listPathView, weekdayOf } from "@pelada/core";
 import type {
   Break,
   ChangePreview,
@@ -13,6 +13,7 @@ import type {
 import { t } from "i18next";
 import { showToast } from "@/component/toast";
 import { dispatch, refusalText } from "@/data/ops";
+import { readView } from "@/data/views";
 import { weekdayName } from "@/locales/dates";
 import { serverAddress } from "@/services/server-address";
 import { breakDates, detailsText, someDetails, whenText } from "@/app/shared/schedule/wording";
@@ -35,21 +36,24 @@ export interface ChangeProps {
   onDone: (news: News) => void;
 }
 
-type Told = Omit<News, "verdict" | "message"> & { lines: (string | false)[] };
+type Told = Omit<News, "verdict" | "message"> & { lines: (string | false)[]; aboutId?: string };
 
 /** Null, after a toast, if the rules refuse it. */
 function send<Name extends CommandName>(
   group: Group,
   command: Name,
   input: InputOf<Name>,
-  { lines, ...news }: Told,
+  { lines, aboutId, ...news }: Told,
 ): News | null {
   const { refusal, verdict } = dispatch(command, input);
   if (refusal) {
     showToast({ text: refusalText(refusal), tone: "error" });
     return null;
   }
-  const link = serverAddress + invitePath(group.inviteCode, news.game?.id);
+  // A game's own page, since whoever has no account must answer again there.
+  const gameId = aboutId ?? news.game?.id;
+  const path = gameId ? readView(listPathView, group, gameId) : invitePath(group.inviteCode);
+  const link = serverAddress + path;
   const message = [`*${group.name}*`, ...lines, link].filter(Boolean).join("\n");
   return { ...news, message, verdict };
 }
@@ -70,6 +74,7 @@ export function cancelGame(group: Group, game: Session, reason: string, feeSeenC
         reason && t("schedule.message.reason", { reason }),
       ],
       date: game.date,
+      aboutId: game.id,
       undo: () => restoreGame(group, game),
     },
   );

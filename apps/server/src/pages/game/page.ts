@@ -43,6 +43,7 @@ function standingNotes(visit: Visit, { standing, zone, takesAnswers }: Answerabl
   return [
     status === "confirmed" && note("good", unseen === "promotion" ? words.promoted : placed),
     status === "waitlist" && note("warn", `${words.waiting(position)} ${priority}`),
+    standing.willBeSeated && note("good", words.willBeSeated),
     status === "declined" && note("plain", words.declined),
     status === "hired" && note("good", words.hired),
     takesAnswers && standing.changed && note("warn", words.changed),

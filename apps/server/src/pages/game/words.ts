@@ -36,6 +36,7 @@ const pt = {
   confirmed: "Você está na lista.",
   fixedPlace: (deadline: string | null) =>
     `Você está na lista, com vaga fixa. Se não for, avise${deadline ? ` até ${deadline}` : ""}.`,
+  willBeSeated: "Sua vaga é fixa. Só avise se não for.",
   promoted: "Abriu uma vaga, e você entrou na lista! Toque em Vou para avisar que viu.",
   changed: "A data, a hora ou o local mudou. Confira e responda de novo.",
   waiting: (position: number) => `Você é o ${position}º da lista de espera.`,
@@ -77,7 +78,7 @@ const pt = {
   openApp: "Abrir no Pelada",
   refusals: {
     name_taken:
-      "Esse nome já tem dono. Se é você, entre com sua conta ou peça seu link a quem organiza. Se não é, ponha o sobrenome.",
+      "Esse nome já tem dono. Se é você, entre com sua conta ou use seu link pessoal: quem organiza manda. Se não é, ponha o sobrenome.",
     too_many_names: "Já entraram nomes demais por aqui hoje. Peça a quem organiza para pôr o seu.",
     already_exists: "Este navegador já responde por outro nome.",
     group_full: "O grupo está cheio. Fale com quem organiza.",
@@ -128,6 +129,7 @@ const en: typeof pt = {
   confirmed: "You are on the list.",
   fixedPlace: (deadline) =>
     `You are on the list, with a fixed place. If you cannot go, say so${deadline ? ` by ${deadline}` : ""}.`,
+  willBeSeated: "Your place is fixed. Only say if you cannot go.",
   promoted: "A place opened, and you are on the list! Tap Going to say that you saw this.",
   changed: "The date, time or venue has changed. Check it and answer again.",
   waiting: (position) => `You are number ${position} on the waitlist.`,
@@ -169,7 +171,7 @@ const en: typeof pt = {
   openApp: "Open in Pelada",
   refusals: {
     name_taken:
-      "Someone has that name. If it is you, sign in or ask the organizer for your link. If not, add your surname.",
+      "Someone has that name. If it is you, sign in or use your personal link, which the organizer sends. If not, add your surname.",
     too_many_names: "Too many names were added this way today. Ask the organizer to add yours.",
     already_exists: "This browser already answers for another name.",
     group_full: "The group is full. Talk to the organizer.",

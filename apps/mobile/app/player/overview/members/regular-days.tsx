@@ -3,9 +3,10 @@ import type { Membership } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "@/component/chip";
 import { FieldFrame } from "@/component/field-frame";
+import { showToast } from "@/component/toast";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
-import { weeklySlots } from "@/locales/dates";
+import { weekdayShort } from "@/locales/dates";
 
 /** In a group with several days: on which of them someone monthly or exempt is a regular. */
 export function RegularDays({ person }: { person: Membership }) {
@@ -17,6 +18,10 @@ export function RegularDays({ person }: { person: Membership }) {
 
   function toggle(id: string) {
     const days = chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id];
+    if (days.length === 0) {
+      showToast({ text: t("members.lastDay") });
+      return;
+    }
     act("setBilling", {
       groupId,
       membershipId: person.id,
@@ -34,9 +39,8 @@ export function RegularDays({ person }: { person: Membership }) {
         {all.map((day) => (
           <Chip
             key={day.id}
-            label={weeklySlots([day])}
+            label={t("people.weekly", { weekday: weekdayShort(day.weekday), time: day.startTime })}
             selected={chosen.includes(day.id)}
-            disabled={chosen.length === 1 && chosen[0] === day.id}
             onPress={() => toggle(day.id)}
           />
         ))}
