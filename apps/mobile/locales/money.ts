@@ -7,7 +7,7 @@ export const pt = {
   },
   cardStates: {
     open: "A pagar",
-    rejected: "Pix não encontrado",
+    rejected: "Não chegou",
     claimed: "Aguardando confirmação",
     paid: "Pago",
     nothingDue: "Nada a pagar",
@@ -19,7 +19,8 @@ export const pt = {
   confirmedText: "{{amount}} de {{name}} entrou no caixa.",
   reject: "Não recebi",
   rejectTitle: "O Pix não chegou?",
-  rejectText: "Confira antes no seu banco. {{name}} recebe um aviso e continua devendo {{amount}}.",
+  rejectText:
+    "Confira antes no seu banco. {{name}} continua devendo {{amount}}, e vê isso no app ou no link.",
   rejectFrom: "Não recebi o Pix de {{name}}",
   confirmFrom: "Confirmar o Pix de {{name}}",
   refusals: {
@@ -257,7 +258,7 @@ export const en: typeof pt = {
   },
   cardStates: {
     open: "To pay",
-    rejected: "Pix not found",
+    rejected: "Not received",
     claimed: "Awaiting confirmation",
     paid: "Paid",
     nothingDue: "Nothing to pay",
@@ -269,7 +270,8 @@ export const en: typeof pt = {
   confirmedText: "{{amount}} from {{name}} is in the books.",
   reject: "Not received",
   rejectTitle: "The Pix did not arrive?",
-  rejectText: "Check with your bank first. {{name}} is told, and still owes {{amount}}.",
+  rejectText:
+    "Check with your bank first. {{name}} still owes {{amount}}, and sees so in the app or at their link.",
   rejectFrom: "Not received from {{name}}",
   confirmFrom: "Confirm the Pix from {{name}}",
   refusals: {

@@ -178,6 +178,8 @@ export const pt = {
   summary: {
     toCollect: "Diárias a receber",
     addExpense: "Lançar quadra ou outra despesa",
+    spend: "Lançar {{expense}}",
+    spent: "Lançado: {{expense}}",
     title: "Resumo da pelada",
     goals: "Artilheiro",
     assists: "Garçom",
@@ -451,6 +453,8 @@ export const en: typeof pt = {
   },
   summary: {
     toCollect: "Fees to collect",
+    spend: "Enter {{expense}}",
+    spent: "Entered: {{expense}}",
     addExpense: "Add the court or another expense",
     title: "Game summary",
     goals: "Top scorer",

@@ -173,7 +173,12 @@ export function ownAnswerView(sight: Sight, groupId: string, sessionId: string) 
     canCheckIn: !off && !attendance?.checkedIn && isSelfCheckInOpen(group, game, now),
     dropIsLate: !!attendance && isLateToDrop(db, game, attendance, now),
     /** The list has yet to open, and will have them on it unless they say no. */
-    willBeSeated: status === "none" && !off && now < game.opensAt && hasFixedPlaces(game) && isRegular(me, game),
+    willBeSeated:
+      status === "none" &&
+      !off &&
+      now < game.opensAt &&
+      hasFixedPlaces(game) &&
+      isRegular(me, game),
     byDefault: canDecline && !!attendance?.byDefault,
     deadlineAt: game.deadlineAt !== null && now < game.deadlineAt ? game.deadlineAt : null,
   };

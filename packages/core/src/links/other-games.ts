@@ -1,4 +1,5 @@
 import { attendanceIdOf } from "../attendance/rows";
+import { unseenBy } from "../attendance/seen";
 import { byId } from "../engine/query";
 import type { ServerReader } from "../engine/query";
 import { secretOf } from "../engine/secrets";
@@ -8,7 +9,8 @@ import { currentGames, isDropped, isLive } from "../schedule/game";
 import type { Session } from "../schedule/rows";
 import type { Entrance } from "./doors";
 
-type Standing = "cancelled" | "confirmed" | "waitlist" | "declined" | "notOpen" | "none";
+type Standing =
+  "cancelled" | "promotion" | "change" | "confirmed" | "waitlist" | "declined" | "notOpen" | "none";
 
 /** What a personal link's address names a game by, when it is not for the next. */
 export const GAME_PARAMETER = "jogo";
@@ -33,7 +35,10 @@ export function otherGamesOf(db: ServerReader, now: number, door: Entrance) {
   db.preload(week.map(({ id }) => byId("attendances", attendanceIdOf(id, me.id))));
   const standingIn = (game: Session): Standing => {
     if (!isLive(game)) return "cancelled";
-    const status = db.get("attendances", attendanceIdOf(game.id, me.id))?.status ?? "none";
+    const attendance = db.get("attendances", attendanceIdOf(game.id, me.id));
+    const unseen = attendance && unseenBy(attendance, game);
+    if (unseen) return unseen;
+    const status = attendance?.status ?? "none";
     if (status === "declined" || status === "waitlist") return status;
     if (status !== "none") return "confirmed";
     return now < game.opensAt ? "notOpen" : "none";

@@ -9,7 +9,7 @@ import { isDormant } from "../schedule/game";
 import { weekdayOf } from "../schedule/local-time";
 import { fineOf } from "./extras";
 import { newestFirst } from "./figures";
-import { periodAt } from "./ledger";
+import { periodAt, periodOf } from "./ledger";
 import { addMonths, unchargedAmong } from "./monthly";
 import type { Expense } from "./rows";
 
@@ -110,4 +110,15 @@ export function usualExpensesView({ db, now }: Sight, groupId: string, date: str
         kind === "typed" && !deleted && isNew(foldText(description)),
     )
     .slice(0, USUAL_EXPENSES);
+}
+
+/** What was spent on a game's date, and its weekday's biggest usual expense if that is not among it. */
+export function courtRentView(sight: Sight, groupId: string, date: string) {
+  const spent = sight.db
+    .where("expenses", { groupId, period: periodOf(date) })
+    .filter((each) => each.kind === "typed" && !each.deleted && each.date === date);
+  const [usual] = usualExpensesView(sight, groupId, date)
+    .filter((each) => each.date <= date && weekdayOf(each.date) === weekdayOf(date))
+    .sort((a, b) => b.amountCents - a.amountCents);
+  return { spent, missing: usual && !spent.includes(usual) ? usual : null };
 }

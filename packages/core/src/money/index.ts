@@ -1,6 +1,7 @@
 export * from "./card-views";
 export {
   chargeableView,
+  courtRentView,
   missesView,
   monthOfferView,
   nightFeesView,

@@ -3,7 +3,7 @@ import fast from "fast-check";
 import { describe, expect, it } from "vitest";
 import { parseMoney } from "../input";
 import { quintaWithBooks } from "../testing/quinta-with-books";
-import { missesView } from "./charging-views";
+import { courtRentView, missesView } from "./charging-views";
 import { splitCents } from "./extras";
 import { kittyView, openBooksView, standingsView, statementView } from "./month-views";
 import { asSeen, spreadOver } from "./seen";
@@ -235,4 +235,21 @@ it("lets no older act of the owner's override a newer one", async () => {
   await tablet.sync();
   expect(fc.month()).toMatchObject({ expected: 3000, spent: 4590 });
   expect(fc.db.get("books", fc.groupId).open).toBe(false);
+});
+
+it("offers each playing day its own court's rent, until that is entered", async () => {
+  const fc = await quintaWithBooks();
+  await fc.at("22/05 11:00");
+  const add = (...terms) => fc.p(1).do("addExpense", spend(fc, ...terms));
+  const offered = (date) => courtRentView(fc.sight(), fc.groupId, date).missing?.amountCents;
+  await add("Quadra", 12_000, "2027-05-13");
+  await add("Bola", 9000, "2027-05-13");
+  await add("Quadra", 15_000, "2027-05-15");
+  expect(["2027-05-20", "2027-05-21", "2027-05-22"].map(offered)).toEqual([
+    12_000,
+    undefined,
+    15_000,
+  ]);
+  await add("quadra", 12_000, "2027-05-20");
+  expect(offered("2027-05-20")).toBeUndefined();
 });

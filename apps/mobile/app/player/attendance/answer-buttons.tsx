@@ -55,7 +55,9 @@ function standingOf(own: OwnAnswer, unsent: boolean): Standing {
     default: {
       const ask = t(own.canDecline ? "attendance.own.none" : "attendance.own.closed");
       const text = opens ? t("attendance.own.opens", { when: opens }) : ask;
-      const hint = own.willBeSeated ? t("attendance.own.sayNo") : !opens && by && t("attendance.own.answerBy", { when: by });
+      const hint = own.willBeSeated
+        ? t("attendance.own.sayNo")
+        : !opens && by && t("attendance.own.answerBy", { when: by });
       return {
         text,
         icon: opens || !own.canDecline ? "time" : "help-circle",

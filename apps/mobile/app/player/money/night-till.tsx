@@ -1,6 +1,6 @@
-import { groupTodayView, nightFeesView } from "@pelada/core";
+import { gameKeepers, groupTodayView, nightFeesView } from "@pelada/core";
 import type { Session } from "@pelada/core";
-import { useState } from "react";
+import { Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Card } from "@/component/card";
@@ -8,7 +8,9 @@ import { ListRow } from "@/component/list-row";
 import { SectionTitle } from "@/component/section-title";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
+import { BookingList } from "@/app/shared/keepers/booking-list";
 import { linesUnder } from "./charge-text";
+import { CourtRent } from "./court-rent";
 import { DebtAction } from "./debt-action";
 import { EntrySheet } from "./entry-sheet";
 
@@ -17,6 +19,8 @@ export function NightTill({ game: { groupId, id: sessionId, date } }: { game: Se
   const { t } = useTranslation();
   const today = useView(groupTodayView, groupId);
   const fees = useView(nightFeesView, sessionId);
+  const keepers =
+    useView(gameKeepers, sessionId)?.slots.flatMap(({ booked }) => booked ?? []) ?? [];
   const [paidBefore] = useState(() => fees.flatMap(({ person, owed }) => (owed ? [] : person.id)));
   const [spending, setSpending] = useState(false);
   const rows = fees.filter(({ person, owed }) => owed || !paidBefore.includes(person.id));
@@ -37,6 +41,10 @@ export function NightTill({ game: { groupId, id: sessionId, date } }: { game: Se
           </Card>
         </>
       )}
+      <BookingList details={keepers} title={t("keepers.game.hired")} />
+      <Suspense>
+        <CourtRent {...{ groupId, date }} />
+      </Suspense>
       <Button
         small
         variant="outline"

@@ -60,7 +60,11 @@ export function Hero({ soonest }: { soonest: OwnGroup | undefined }) {
               <NextStepButton step={step} groupId={game.groupId} game={soonest.next} />
             )}
           </AnswerButtons>
-          <NearbyGames dark {...game} onShare={hasRank(soonest.me, "admin") ? shareList : undefined} />
+          <NearbyGames
+            dark
+            {...game}
+            onShare={hasRank(soonest.me, "admin") ? shareList : undefined}
+          />
         </>
       ) : soonest ? (
         <>

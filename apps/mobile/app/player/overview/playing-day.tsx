@@ -70,7 +70,12 @@ function NewDay({ first }: { first: Day }) {
       }}
       more={({ control }) => (
         <Card>
-          <MonthlyToo control={control} usual={first.placeRule} value={monthlyToo} onChange={setMonthlyToo} />
+          <MonthlyToo
+            control={control}
+            usual={first.placeRule}
+            value={monthlyToo}
+            onChange={setMonthlyToo}
+          />
           <FirstDate control={control} groupId={first.id} value={startsOn} onChange={setStartsOn} />
         </Card>
       )}
@@ -85,7 +90,11 @@ function NewDay({ first }: { first: Day }) {
   );
 }
 
-type MonthlyProps = Part & { usual: GroupFields["placeRule"]; value: boolean; onChange: (on: boolean) => void };
+type MonthlyProps = Part & {
+  usual: GroupFields["placeRule"];
+  value: boolean;
+  onChange: (on: boolean) => void;
+};
 
 /** Monthly members whose fee covers the new day expect the place that they have on the first. */
 function MonthlyToo({ control, usual, value, onChange }: MonthlyProps) {
@@ -101,7 +110,12 @@ function MonthlyToo({ control, usual, value, onChange }: MonthlyProps) {
     onChange(on);
   }
   return (
-    <SwitchRow label={t("schedule.days.monthlyToo")} hint={hint.filter(Boolean).join(" ")} value={value} onChange={toggle} />
+    <SwitchRow
+      label={t("schedule.days.monthlyToo")}
+      hint={hint.filter(Boolean).join(" ")}
+      value={value}
+      onChange={toggle}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { Text } from "@/component/text";
 import { useView } from "@/data/views";
 import { nameOf } from "@/locales/names";
 import { nudgeSilent } from "../attendance/nudge";
+import { callOnWhatsApp } from "../links/call";
 import { shareList } from "../lists/list-actions";
 
 /** More would push the toolbar off a small phone. */
@@ -49,7 +50,9 @@ export function ToDoCard({ game, onChoose }: Props) {
   function take(item: ToDo): void {
     if (item.kind === "keepers") navigation.navigate("FindKeeper", { groupId, sessionId });
     else if (item.kind === "short") shareList(game);
-    else if (item.kind === "unseen") onChoose(item.person.id);
+    else if (item.kind === "unseen" && item.count === 1 && item.person.userId)
+      onChoose(item.person.id);
+    else if (item.kind === "unseen") callOnWhatsApp(game, "promoted");
     else if (item.kind === "silent") nudgeSilent(game);
     else navigation.navigate("GroupHome", { groupId, tab: "finance" }, { pop: true });
   }

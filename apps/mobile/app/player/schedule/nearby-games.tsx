@@ -8,7 +8,12 @@ import { IconButton } from "@/component/icon-button";
 import { useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
 
-type Props = { groupId: string; sessionId: string; dark?: boolean; onShare?: (game: Session) => void };
+type Props = {
+  groupId: string;
+  sessionId: string;
+  dark?: boolean;
+  onShare?: (game: Session) => void;
+};
 
 /** The way to the night that has just ended, and to another day whose list is open too. */
 export function NearbyGames({ groupId, sessionId, dark, onShare }: Props) {
@@ -28,14 +33,22 @@ export function NearbyGames({ groupId, sessionId, dark, onShare }: Props) {
         />
       )}
       {open && (
-        <View className="flex-row items-center gap-2"><Button
-          {...link}
-          className="flex-1"
-          icon="list"
-          title={t("schedule.glance.alsoOpen", { date: shortDate(open.date) })}
-          onPress={() => navigation.navigate("Game", { groupId, sessionId: open.id })}
-        />
-        {onShare && <IconButton icon="logo-whatsapp" color={dark ? "white" : "going"} label={t("schedule.glance.shareOpen", { date: shortDate(open.date) })} onPress={() => onShare(open)} />}
+        <View className="flex-row items-center gap-2">
+          <Button
+            {...link}
+            className="flex-1"
+            icon="list"
+            title={t("schedule.glance.alsoOpen", { date: shortDate(open.date) })}
+            onPress={() => navigation.navigate("Game", { groupId, sessionId: open.id })}
+          />
+          {onShare && (
+            <IconButton
+              icon="logo-whatsapp"
+              color={dark ? "white" : "going"}
+              label={t("schedule.glance.shareOpen", { date: shortDate(open.date) })}
+              onPress={() => onShare(open)}
+            />
+          )}
         </View>
       )}
     </View>

@@ -38,6 +38,7 @@ test("a cancellation whose keeper fee rose on the way is asked again, and can be
 
   await press("Desfazer cancelamento");
   expect(await screen.findByText(/encerrou o convite de: K1/)).toBeOnTheScreen();
+  expect(screen.getByText(/Vai ter jogo.*\/p\/lista\//s)).toBeOnTheScreen();
 });
 
 test("a break that was undone with no signal stays undone, though it is sent days later", async () => {

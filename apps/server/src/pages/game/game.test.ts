@@ -330,14 +330,14 @@ it("leads to the week's other game from either kind of link, and tells of one th
   const personal = await fc.personalPath(fc.ids.Tadeu);
   const tadeu = await visit(personal);
   for (const browser of [await asZe(), tadeu]) {
-    await (await browser.follow("sáb., 15/05 às 09:00 Responder")).press("Vou");
-    expect(browser.text).toMatch(/Sáb., 15\/05.*Você está na lista.*qui., 13\/05/);
+    await (await browser.follow("sáb 15/05 09:00 Responder")).press("Vou");
+    expect(browser.text).toMatch(/Sáb., 15\/05.*Você está na lista.*qui 13\/05/);
   }
   const saved = tadeu.path;
   expect((await visit()).text).not.toContain("15/05");
 
   await fc.owner.do("cancelGame", { reason: "Chuva" });
-  expect((await visit(personal)).text).toContain("Não tem jogo qui., 13/05. Chuva");
+  expect((await visit(personal)).text).toContain("Não tem jogo qui., 13/05. Motivo: Chuva");
   await fc.at("16/05 09:00");
   expect((await tadeu.open(saved)).path).toBe(personal);
 });

@@ -1,5 +1,5 @@
 import { html } from "hono/html";
-import { DATE_WORDS, localDate, localTime, type GamePage } from "@pelada/core";
+import { DATE_WORDS, localDate, localTime, type GamePage, type Language } from "@pelada/core";
 import type { Html, Page } from "../frame";
 import { field, form, note } from "../parts";
 import { duesCard } from "../pay/page";
@@ -22,7 +22,8 @@ export interface Trouble {
 const moment = ({ language }: Visit, instant: number, zone: string) =>
   DATE_WORDS[language].dateAndTime(localDate(instant, zone), localTime(instant, zone));
 
-const because = (news: string, reason: string | null) => (reason ? `${news} ${reason}` : news);
+const because = (language: Language, news: string, reason: string | null) =>
+  reason ? `${news} ${GAME_WORDS[language].reason}: ${reason}` : news;
 
 /** What the page showed, which the answer is about. */
 const shown = (game: Answerable) => ({
@@ -71,7 +72,8 @@ function nameChooser({ language }: Visit, { choices, game }: GamePage, typed?: s
 /** "Vou" and "Não vou" under a question, or why the game takes no answer. */
 export function answerCard(visit: Visit, game: Answerable, question: Html) {
   const words = GAME_WORDS[visit.language];
-  if (game.cancelled) return note("bad", because(words.cancelled, game.cancelReason));
+  if (game.cancelled)
+    return note("bad", because(visit.language, words.cancelled, game.cancelReason));
   if (!game.takesAnswers) return note("plain", words.started);
   const canConfirm = game.standing?.canConfirm ?? game.opensAt === null;
   // Both buttons keep their places, so that the tail of a double tap repeats the same answer.
@@ -111,7 +113,7 @@ function nextGame({ language }: Visit, { onward }: GamePage) {
 function skippedGame({ language }: Visit, { skipped }: GamePage) {
   if (!skipped) return null;
   const news = GAME_WORDS[language].skipped(DATE_WORDS[language].shortDate(skipped.date));
-  return note("bad", because(news, skipped.reason));
+  return note("bad", because(language, news, skipped.reason));
 }
 
 function otherGames({ language }: Visit, { others, onward }: GamePage) {
@@ -119,7 +121,7 @@ function otherGames({ language }: Visit, { others, onward }: GamePage) {
   const links = games.map(
     ({ path, date, startTime, standing }) =>
       html`<a class="row leads" href="${path}">
-        <b>${DATE_WORDS[language].dateAndTime(date, startTime)}</b>
+        <b>${DATE_WORDS[language].terseDateAndTime(date, startTime)}</b>
         <span>${GAME_WORDS[language].inOther[standing]}</span>
       </a>`,
   );
@@ -194,7 +196,7 @@ export function gamePage(
     body: html`${trouble} ${view.asksName && form(visit, signIn, { want: "signIn" })}
     ${skippedGame(visit, view)} ${askCaller(visit, view, game, typed)} ${nextGame(visit, view)}
     ${duesCard(visit, view.dues)} ${otherGames(visit, view)} ${guestCard(visit, view, guest)}
-    ${lists(visit, game)} ${accountOffer(visit, view)}`,
+    ${!game.cancelled && lists(visit, game)} ${accountOffer(visit, view)}`,
   };
 }
 
