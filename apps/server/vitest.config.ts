@@ -4,8 +4,8 @@ const shared = {
   include: ["src/**/*.test.ts"],
   // Files share their worker's modules, so the server and PGlite are loaded and compiled once.
   isolate: false,
-  // As cli.ts does.
-  setupFiles: ["zod/compile"],
+  // The first is as cli.ts does.
+  setupFiles: ["zod/compile", "src/testing/compiled-engine.ts"],
   restoreMocks: true,
   // Every wait is for a state, so these only end a test that has already failed.
   testTimeout: 120_000,
@@ -23,7 +23,6 @@ export default defineConfig({
           name: "pglite",
           exclude: ["**/*.postgres.test.ts"],
           globalSetup: "src/testing/pglite-setup.ts",
-          setupFiles: [...shared.setupFiles, "src/testing/compiled-engine.ts"],
         },
       },
       {

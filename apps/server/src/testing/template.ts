@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { cp, rm } from "node:fs/promises";
+import { cpSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import pg from "pg";
 import { openEmbedded } from "../database/embedded";
@@ -50,7 +51,7 @@ export async function copyOf(template: Template, { migrated = true } = {}): Prom
 
   if (template.driver === "pglite") {
     const folder = join(dirname(template.dataDir), name);
-    if (migrated) await cp(template.dataDir, folder, { recursive: true });
+    if (migrated) cpSync(template.dataDir, folder, { recursive: true });
     return {
       env: { DATA_DIR: folder },
       remove: () => rm(folder, { recursive: true, force: true }),
