@@ -28,7 +28,7 @@ const installed = requireProgram("PostgreSQL", "Caddy", ...BROWSERS);
 installed.catch(() => null); // The parts that wait for it report it.
 
 let building: Promise<void> | undefined;
-const webApp = () => (building ??= buildWebApp({ quick: true }));
+const webApp = () => (building ??= buildWebApp({ quick: true, oneCore: true }));
 
 // The longest parts come first, so that the lanes end together.
 const PARTS: Part[] = [

@@ -36,17 +36,20 @@ declare global {
 /** Runs in the page. Chromium keeps a core spinning for as long as an offline socket has a frame to send. */
 export function trackSockets(): void {
   const open = new Set<WebSocket>();
-  window.WebSocket = class extends WebSocket {
-    constructor(...parameters: ConstructorParameters<typeof WebSocket>) {
-      super(...parameters);
-      open.add(this);
-      this.addEventListener("close", () => open.delete(this));
-    }
-  };
-  const close = (socket: WebSocket) =>
-    new Promise((closed) => {
-      socket.addEventListener("close", closed);
-      socket.close();
-    });
-  window.closeSockets = () => Promise.all([...open].map(close));
+  // Nothing here is named, since tsx would name it with a helper that the page lacks.
+  window.WebSocket = new Proxy(WebSocket, {
+    construct(Real, parameters: ConstructorParameters<typeof WebSocket>) {
+      const socket = new Real(...parameters);
+      socket.addEventListener("close", () => open.delete(socket));
+      open.add(socket);
+      return socket;
+    },
+  });
+  window.closeSockets = () =>
+    Promise.all(
+      [...open].map((socket) => {
+        socket.close();
+        return new Promise((closed) => socket.addEventListener("close", closed));
+      }),
+    );
 }

@@ -41,9 +41,10 @@ async function compress(file: string, quick: boolean): Promise<void> {
 
 /**
  * Brings apps/mobile/dist up to date, doing only the steps that are missing. A quick build differs
- * from a full one only in how hard its .br and .gz copies are squeezed.
+ * from a full one only in how hard its .br and .gz copies are squeezed. On `oneCore` it takes
+ * longer and a quarter less CPU.
  */
-export async function buildWebApp({ quick = false } = {}): Promise<void> {
+export async function buildWebApp({ quick = false, oneCore = false } = {}): Promise<void> {
   const sources = hashOfSources();
   const built = existsSync(DIST) && existsSync(RECORD) ? readFileSync(RECORD, "utf8") : "";
   const wanted = `${sources} ${quick ? "quick" : "full"}`;
@@ -52,7 +53,8 @@ export async function buildWebApp({ quick = false } = {}): Promise<void> {
   console.log("Building the browser app…");
   await rm(RECORD, { force: true });
   if (!built.startsWith(sources)) {
-    await tool("expo", ["export", "--platform=web", `--output-dir=${DIST}`], { cwd: MOBILE });
+    const workers = oneCore ? ["--max-workers=1"] : [];
+    await tool({ cwd: MOBILE })`expo export --platform=web --output-dir=${DIST} ${workers}`;
     await writeServiceWorker(DIST);
   }
   const files = filesIn(DIST).filter((file) => COMPRESSIBLE.test(file));

@@ -10,7 +10,12 @@ export const tool = execa({
   preferLocal: true,
   localDir: ROOT,
   all: true,
-  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  env: {
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    // Compilers and linters make much short-lived garbage, which Node's default space is small for.
+    NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`,
+  },
 });
 
 /** Runs a tool in this terminal, and takes its exit code as this script's. */

@@ -59,7 +59,7 @@ export async function copyOf(template: Template, { migrated = true } = {}): Prom
   }
 
   const source = migrated ? "migrated" : "template0";
-  await administer(template.url, `create database ${name} template ${source}`);
+  await administer(template.url, `create database ${name} template ${source} strategy file_copy`);
   return {
     env: { DATABASE_URL: new URL(`/${name}`, template.url).href },
     remove: () => administer(template.url, `drop database ${name} with (force)`),

@@ -1,15 +1,19 @@
 import { DateTime } from "luxon";
+import { zoneNamed } from "./zones";
 
 export function instantOf(date: string, time: string, zone: string): number {
-  return DateTime.fromISO(`${date}T${time}`, { zone }).toMillis();
+  return DateTime.fromISO(`${date}T${time}`, { zone: zoneNamed(zone) }).toMillis();
 }
 
 export function localDate(instant: number, zone: string): string {
-  return DateTime.fromMillis(instant, { zone }).toISODate() as string;
+  return DateTime.fromMillis(instant, { zone: zoneNamed(zone) }).toISODate() as string;
 }
 
 export function localTime(instant: number, zone: string): string {
-  return (DateTime.fromMillis(instant, { zone }).toISOTime() as string).slice(0, 5);
+  return (DateTime.fromMillis(instant, { zone: zoneNamed(zone) }).toISOTime() as string).slice(
+    0,
+    5,
+  );
 }
 
 const plainDate = (date: string) => DateTime.fromISO(date, { zone: "utc" });
@@ -25,7 +29,7 @@ export function weekdayOf(date: string): number {
 
 /** The zone's distance from UTC at that moment: -240 and "UTC-4". */
 export function zoneOffset(instant: number, zone: string): { minutes: number; name: string } {
-  const moment = DateTime.fromMillis(instant, { zone });
+  const moment = DateTime.fromMillis(instant, { zone: zoneNamed(zone) });
   return { minutes: moment.offset, name: `UTC${moment.zone.formatOffset(instant, "narrow")}` };
 }
 

@@ -68,6 +68,21 @@ function serverWithTwin(accepted) {
   return { backend, twin };
 }
 
+/** Checks every topic's laws, unless neither a row nor the time has changed since it last did. */
+function lawsOf({ store, clock }) {
+  const write = store.write.bind(store);
+  let checkedAt = null;
+  store.write = (commit) => {
+    if (commit.changes.length > 0) checkedAt = null;
+    return write(commit);
+  };
+  return () => {
+    if (checkedAt === clock.now()) return;
+    checkedAt = clock.now();
+    for (const play of Object.values(PLAYS)) play.check?.(store.rows, checkedAt);
+  };
+}
+
 describe.each(Object.keys(PLAYS))("phones on a bad line, mostly busy with %s", (focus) => {
   it("end equal to the server, with every op applied exactly once, no record lost and no rule broken", async () => {
     const accepted = new Set();
@@ -82,9 +97,7 @@ describe.each(Object.keys(PLAYS))("phones on a bad line, mostly busy with %s", (
           turns: TURNS,
           dice: new Dice(() => numbers.next().value),
           onTap: (phone, op) => witness.tapped(phone, op),
-          afterTurn: () => {
-            for (const play of Object.values(PLAYS)) play.check?.(rows, backend.clock.now());
-          },
+          afterTurn: lawsOf(backend),
         });
 
         witness.check();
