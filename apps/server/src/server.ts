@@ -59,7 +59,10 @@ async function serve(database: Database, options: ServerOptions) {
   const app = await createApp(settings, { ...hooks, cookieName: credentials.cookieName });
   const sync = await createSync({
     ...{ database, clock, settings },
-    beforeCommit: (commit) => remember(revokedBy(commit)),
+    beforeCommit(commit) {
+      const revoked = revokedBy(commit);
+      return revoked.length > 0 ? () => remember(revoked) : undefined;
+    },
     afterRestore: (sync) => afterForeignRestore({ database, sync, clock }, dataDir),
   });
   const revokeAgain = revokingInEachEpoch({ database, sync, clock }, dataDir);

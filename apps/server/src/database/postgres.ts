@@ -1,10 +1,10 @@
-import { hash } from "node:crypto";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type pg from "pg";
 import { MIGRATIONS_DIR } from "../paths";
 import { reasonOf, StartupError } from "../startup-error";
 import type { Database } from "./connection";
+import { lockKey } from "./lock-key";
 import { databaseOver, DEADLINE_MS, lastingPool, PLAN_ONCE } from "./pool";
 
 const POOL_SIZE = 10;
@@ -22,10 +22,6 @@ export function createPool(connectionString: string, max: number, patient = fals
     // A process that vanishes mid-transaction must not keep a group locked.
     idle_in_transaction_session_timeout: patient ? undefined : 30_000,
   });
-}
-
-function lockKey(name: string): bigint {
-  return BigInt.asIntN(64, BigInt(`0x${hash("sha256", name).slice(0, 16)}`));
 }
 
 /** One round trip has no parameters, so the keys, which are only digits, go in the text. */

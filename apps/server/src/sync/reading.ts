@@ -23,32 +23,28 @@ import { LAYOUTS, quoted } from "./tables";
 
 type Sql = Pick<Connection, "query">;
 
-/** Queries whose answers the caller has, as they were at this version of their scope. */
-export interface Held {
-  scope: string;
-  version: number;
-  queries: Query[];
+export type Bind = (value: unknown) => string;
+
+/** For each table and set of columns, a FROM clause in which `found` is each row that matches. */
+export function matching(queries: Query[], bind: Bind) {
+  return alike(queries).map(({ table, columns, matches }) => {
+    const { name, fields } = LAYOUTS[table];
+    const same = columns.map(quoted).map((column) => `t.${column} = wanted.${column}`);
+    // OFFSET 0 keeps this one index probe for each match, whatever the planner thinks of the sizes.
+    const from = `from json_populate_recordset(null::${name}, ${bind(JSON.stringify(matches))}::text::json) wanted,
+      lateral (select ${fields} from ${name} t where ${same.join(" and ")} offset 0) found`;
+    return { table, from };
+  });
 }
 
-/** Rows, heads, a device and a standing, in one round trip. What is held comes only if outdated. */
-export async function fetchRows(sql: Sql, fetch: Fetch, held?: Held): Promise<Fetched> {
+/** Rows, heads, a device and a standing, in one round trip. */
+export async function fetchRows(sql: Sql, fetch: Fetch): Promise<Fetched> {
   const { queries, heads, device, results, standingOf, token } = fetch;
   const values: unknown[] = [];
-  const bind = (value: unknown) => `$${values.push(value)}`;
-  const rowsOf = (wanted: Query[]) =>
-    alike(wanted).map(({ table, columns, matches }) => {
-      const { name, fields } = LAYOUTS[table];
-      const same = columns.map(quoted).map((column) => `t.${column} = wanted.${column}`);
-      // OFFSET 0 keeps this one index probe for each match, whatever the planner thinks of the sizes.
-      return `select '${table}' as source, to_json(found) as row
-      from json_populate_recordset(null::${name}, ${bind(JSON.stringify(matches))}::text::json) wanted,
-      lateral (select ${fields} from ${name} t where ${same.join(" and ")} offset 0) found`;
-    });
-  const parts = rowsOf(queries);
-  if (held) {
-    parts.push(`select * from (${rowsOf(held.queries).join(" union all ")} offset 0) held where not exists (
-      select from scopes where id = ${bind(held.scope)}::uuid and version = ${bind(held.version)}::bigint)`);
-  }
+  const bind: Bind = (value) => `$${values.push(value)}`;
+  const parts = matching(queries, bind).map(
+    ({ table, from }) => `select '${table}' as source, to_json(found) as row ${from}`,
+  );
   if (standingOf && token) {
     parts.push(
       `select '#ended' as source, null::json as row where not ${tokenStands(bind(token), bind(standingOf))}`,
@@ -107,7 +103,7 @@ function alike(queries: Query[]) {
   return shapes.sort((a, b) => (a.key < b.key ? -1 : 1));
 }
 
-const selectStanding = (userId: string) => `
+export const selectStanding = (userId: string) => `
   with mine as (select ${LAYOUTS.memberships.fields} from memberships where "userId" = ${userId}::uuid)
   select ${SEALED_EPOCH} as epoch,
     (select coalesce(json_agg(mine), '[]') from mine) as memberships,

@@ -1,5 +1,5 @@
 import { createSyncService, hashNamesWith, SetAside } from "@pelada/core";
-import type { Commit, Gate, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
+import type { Gate, SyncRequest, SyncResponse, SyncService } from "@pelada/core";
 import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import manifest from "../../package.json" with { type: "json" };
 import type { Clock } from "../clock";
@@ -11,6 +11,7 @@ import { watchEpoch } from "./epoch";
 import { nativeV5In } from "./native-ids";
 import { Outage, Restored } from "./outage";
 import { openStore, storeOver } from "./store";
+import type { BeforeCommit } from "./store";
 
 /** Any release may change a `show` rule, and any migration may fill rows in without a version. */
 const EDITION = `${manifest.version}+${journal.entries.length}`;
@@ -38,7 +39,7 @@ export async function createSync(parts: {
   settings: Pick<Settings, "localBilling">;
   /** Undoes what a restore by PostgreSQL's own tools brought back, before any device is served. */
   afterRestore?: (sync: SyncService) => Promise<void>;
-  beforeCommit?: (commit: Commit) => Promise<void>;
+  beforeCommit?: BeforeCommit;
 }): Promise<SyncService & { onNewEpoch(listener: () => void): void }> {
   const { database, beforeCommit } = parts;
   const service = createSyncService({

@@ -1,10 +1,9 @@
-import type { Commit, Store } from "@pelada/core";
+import type { Commit, Store, UserStanding } from "@pelada/core";
 import type { Connection, Database, Session, Transaction } from "../database/database";
 import { beginFirstEpoch } from "./epoch";
-import { GameLists } from "./game-lists";
 import { Outage } from "./outage";
 import { fetchRows, readDue, readRange, readStanding } from "./reading";
-import { writeCommit } from "./writing";
+import { guardedWrite, writeCommit } from "./writing";
 
 /** The SQLSTATE classes of cardinality, bad data, broken constraints and statement limits. */
 const OWN_FAULT = /^(21|22|23|54)\w{3}$/;
@@ -21,8 +20,8 @@ function blaming(connection: Connection): Pick<Connection, "query"> {
   };
 }
 
-/** Sees each write under its locks, and fails it by throwing. */
-type BeforeCommit = (commit: Commit) => Promise<void>;
+/** Gives what must be done, if anything, once a write is certain and before it is committed. */
+export type BeforeCommit = (commit: Commit) => (() => Promise<void>) | undefined;
 
 export async function openStore(database: Database, beforeCommit?: BeforeCommit): Promise<Store> {
   await beginFirstEpoch(database);
@@ -31,37 +30,35 @@ export async function openStore(database: Database, beforeCommit?: BeforeCommit)
 
 export function storeOver(database: Session, beforeCommit?: BeforeCommit): Store {
   const sql = blaming(database);
-  const gameLists = new GameLists();
   return {
     fetch: (fetch) => fetchRows(sql, fetch),
     standing: (userId) => readStanding(sql, userId),
     range: (range) => readRange(sql, range),
     due: (...due) => readDue(sql, ...due),
-    async transaction(scopes, work) {
+    async writeIf(presumed, commit) {
+      if (beforeCommit?.(commit)) return undefined;
+      const statement = guardedWrite(presumed, commit);
+      const [written] = await sql.query<{ standing: UserStanding }>(...statement);
+      return written?.standing;
+    },
+    transaction(scopes, work) {
       let thrownByWork: unknown;
       async function locked(tx: Transaction) {
         let written: Commit | undefined;
-        const lists = gameLists.under(scopes[0] ?? "", (...read) =>
-          fetchRows(blaming(tx), ...read),
-        );
         const result = await work({
-          fetch: lists.fetch,
+          fetch: (fetch) => fetchRows(blaming(tx), fetch),
           inTheWay: database.inTheWay,
-          write: (commit) => writeCommit(tx, (written = commit)),
+          write: (commit) => writeCommit(tx, scopes, (written = commit)),
         }).catch((error: unknown) => {
           throw (thrownByWork = error);
         });
-        if (written) await beforeCommit?.(written);
-        return { result, written, lists };
+        if (written) await beforeCommit?.(written)?.();
+        return result;
       }
-      const { result, written, lists } = await database
-        .transaction(scopes, locked, { eager: true })
-        .catch((cause: unknown) => {
-          if (cause === thrownByWork) throw cause;
-          return blame(cause);
-        });
-      if (written) lists.committed(written);
-      return result;
+      return database.transaction(scopes, locked, { eager: true }).catch((cause: unknown) => {
+        if (cause === thrownByWork) throw cause;
+        return blame(cause);
+      });
     },
   };
 }

@@ -1,12 +1,11 @@
 import { dequal } from "dequal/lite";
 import { PROTOCOL } from "../engine/protocol";
-import type { Query } from "../engine/query";
 import { selfViewer } from "../engine/table";
 import type { TableName, TableRow, Viewer } from "../engine/table";
 import { viewerOf } from "../rulebook";
 import { EncodedRow } from "./encoded";
 import type { Cursor, Page, SyncRequest, SyncResponse } from "./protocol";
-import { definitionOf, scopeColumns, TABLE_NAMES, visibleRow } from "./scopes";
+import { currentIn, definitionOf, TABLE_NAMES, visibleRow } from "./scopes";
 import type { Commit, Head, UserStanding, Store, VersionedRow } from "./store";
 import { isAmong } from "./tombstones";
 import { rangeWrittenBy } from "./versions";
@@ -143,11 +142,7 @@ function touchedAfter(head: Head, version: number): TableName[] {
 
 async function currentRows(store: Store, head: Head): Promise<TableRow[]> {
   const tables = touchedAfter(head, 0);
-  const standalone = tables.flatMap((table): Query[] => {
-    const { current } = definitionOf(table);
-    if (typeof current !== "object") return [];
-    return scopeColumns(table).map((name) => ({ table, match: { ...current, [name]: head.id } }));
-  });
+  const standalone = tables.flatMap((table) => currentIn(head.id, table));
   const { rows } = await store.fetch({ queries: standalone });
   const games = rows.filter(({ table }) => table === "sessions");
   const ofGames = tables

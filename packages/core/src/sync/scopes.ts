@@ -1,3 +1,4 @@
+import type { Query } from "../engine/query";
 import { column, tableRow } from "../engine/table";
 import type { AnyRow, Table, TableName, TableRow, Viewer } from "../engine/table";
 import { tables } from "../rulebook";
@@ -16,6 +17,13 @@ export function scopeColumns(table: TableName): string[] {
 /** The row's scopes, one for each scope column of its table. */
 export function scopesOf(table: TableName, row: AnyRow): (string | null)[] {
   return scopeColumns(table).map((name) => column(row, name) as string | null);
+}
+
+/** Finds the scope's current rows of a table, unless that has none but a game's. */
+export function currentIn(scope: string, table: TableName): Query[] {
+  const { current } = definitionOf(table);
+  if (typeof current !== "object") return [];
+  return scopeColumns(table).map((name) => ({ table, match: { ...current, [name]: scope } }));
 }
 
 /** A row that two scopes carry reaches a user by one: their own, if it is among them. */

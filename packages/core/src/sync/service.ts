@@ -3,6 +3,8 @@ import { refuse } from "../engine/refusal";
 import type { Refusal } from "../engine/refusal";
 import { announce, roomsOf } from "./announce";
 import type { Rooms } from "./announce";
+import { BusyScopes } from "./busy-scopes";
+import type { Outcome, SentStep } from "./decide";
 import { inOrder, markAfterLoss, OutOfStep } from "./devices";
 import type { Gate } from "./gate";
 import { look } from "./look";
@@ -14,7 +16,6 @@ import type { Commit, Store, UserStanding } from "./store";
 import { createSweep, unhurriedOf } from "./sweep";
 import type { SweepOptions } from "./sweep";
 import { transact } from "./transact";
-import type { Outcome, SentStep } from "./transact";
 
 /** A request's later transactions wait for other people's, so a long batch slows only its sender. */
 const RUNS_AT_ONCE = 3;
@@ -34,9 +35,10 @@ export function createWritePath(options: SyncServiceOptions) {
   const { store, clock, report, isOutage, disabled = [], pageRows = 500, edition = "" } = options;
   const unhurried = unhurriedOf(options);
   const listeners = new Set<(commit: Commit) => void>();
+  const busy = new BusyScopes();
 
   async function commit(steps: SentStep[], on = store) {
-    const outcome = await transact(on, steps, clock);
+    const outcome = await transact(on, busy, steps, clock);
     if (outcome.commit.changes.length > 0) for (const listen of listeners) listen(outcome.commit);
     return outcome;
   }
@@ -98,9 +100,9 @@ export function createWritePath(options: SyncServiceOptions) {
     const ops = inOrder(request.ops);
     if (!ops[0]) return listen(request, gate?.token);
     const mark = request.device ?? { id: ops[0].id, seq: 0 };
-    const steps = ops.map((op) =>
+    const steps = ops.map((op, index) =>
       Object.assign(stepFor(op, userId, gate), {
-        sent: { mark, id: op.id, seq: op.seq, token: gate?.token },
+        sent: { mark, id: op.id, seq: op.seq, isFirst: index === 0, token: gate?.token },
       }),
     );
     const { results, correction, last } = await apply(ops, steps, gate);

@@ -22,7 +22,8 @@ export interface Step {
   isRecord?: boolean;
   tellsEveryone?: boolean;
   scopes: string[];
-  reads: Query[];
+  /** What to fetch with the lock. An op's are worked out only if there is a fetch. */
+  reads: Query[] | (() => Query[]);
   /** Run in order, each followed by the reactions to what it changed. */
   phases: ((ctx: Context) => void)[];
 }
@@ -62,7 +63,7 @@ export function stepOf(op: Op, userId: string): Step {
     isRecord: command?.kind === "record",
     tellsEveryone: command?.tellsEveryone,
     scopes: (valid && command.scopes?.(parsed.data, userId)) || [userId],
-    reads: valid ? readsOf(command, parsed.data, userId) : [],
+    reads: valid ? () => readsOf(command, parsed.data, userId) : [],
     phases: [
       (ctx) => (valid ? command.run(ctx as Context<string>, parsed.data) : refuse("invalid")),
     ],

@@ -2,7 +2,7 @@ import type { Query } from "../engine/query";
 import type { Change } from "../engine/row-set";
 import type { AnyRow, Rows, TableName, TableRow } from "../engine/table";
 import type { DeviceRecord } from "./devices";
-import type { OpResult } from "./protocol";
+import type { DeviceMark, OpResult } from "./protocol";
 
 /** A scope's latest version, and the latest that touched each table. */
 export interface Head {
@@ -57,6 +57,24 @@ export interface Fetched {
   standing?: UserStanding;
 }
 
+/** All that a decision took for granted, when it was made from held rows and with no lock. */
+export interface Presumed {
+  /** With these unchanged, every held row is as it was... */
+  epoch: string;
+  head: Head;
+  /** ...so if the queries find this many rows in all, they find no others. */
+  queries: Query[];
+  count: number;
+  userId: string;
+  /** The device's last op is the one that it has heard of. */
+  mark: DeviceMark;
+  /** None has a result in the device's record, nor any of the old ones in 0.1.0's. */
+  opIds: string[];
+  oldOpIds: string[];
+  /** It still signs the user in. */
+  token?: string;
+}
+
 export interface VersionRange {
   scope: string;
   tables: TableName[];
@@ -98,6 +116,11 @@ export interface LockedStore {
 export interface Store {
   /** The scopes are locked once the first fetch answers. Resolves only after the commit. */
   transaction<T>(scopes: string[], work: (store: LockedStore) => Promise<T>): Promise<T>;
+  /**
+   * Writes a commit that changes one scope and deletes nothing, under that scope's lock, if all is
+   * as presumed. Gives the user's standing from just before, or nothing if it wrote nothing.
+   */
+  writeIf(presumed: Presumed, commit: Commit): Promise<UserStanding | undefined>;
   fetch(fetch: Fetch): Promise<Fetched>;
   standing(userId: string): Promise<UserStanding>;
   range(range: VersionRange): Promise<VersionedRow[]>;

@@ -1,69 +1,86 @@
-import { Unloaded } from "../engine/query";
 import type { Query } from "../engine/query";
 import { QuerySet } from "../engine/query-set";
-import type { Refusal } from "../engine/refusal";
 import { RowSet } from "../engine/row-set";
+import type { BusyScopes, Reading } from "./busy-scopes";
+import { decide, oldQueueIds, sentOf } from "./decide";
+import type { Outcome, SentStep } from "./decide";
 import { checkStep, recordAfter } from "./devices";
-import { MAX_OPS_PER_REQUEST } from "./protocol";
-import type { DeviceMark, OpResult } from "./protocol";
-import { runStep } from "./step";
+import { presume } from "./presume";
 import type { Step } from "./step";
-import type { Commit, Fetch, LockedStore, UserStanding, Store } from "./store";
+import type { Fetch, LockedStore, Store } from "./store";
 import { scopesOfChange, standingAfter, versioned } from "./versions";
 
-/** A step that a device sent, which runs once however often it comes. */
-export interface SentStep extends Step {
-  sent?: { mark: DeviceMark; id: string; seq: number; token?: string };
+interface Work {
+  steps: SentStep[];
+  clock: () => number;
+  /** It grows from one attempt to the next, and so do the reads. */
+  locks: Set<string>;
 }
 
-export interface Outcome {
-  /** One for each step. */
-  refusals: (Refusal | null)[];
-  commit: Commit;
-  /** Of the user whose ops these were, just after the commit, if that is known without a read. */
-  standing?: UserStanding;
-}
-
-/**
- * Runs one user's steps in one transaction: lock, fetch, decide in memory, write. If they write to
- * scopes that were not locked, it starts again with those locked too.
- */
+/** Runs one user's steps in one transaction: from held rows if it can, and else under the locks. */
 export async function transact(
   store: Store,
+  busy: BusyScopes,
   steps: SentStep[],
   clock: () => number,
 ): Promise<Outcome> {
-  const locks = new Set<string>();
+  const locks = new Set(steps.flatMap(({ scopes }) => scopes));
+  const [scope = ""] = locks;
+  return busy.using(scope, async (held) => {
+    const canPresume = held && held.tables.size > 0 && locks.size === 1;
+    const outcome =
+      (canPresume && (await presume(store, held, steps, clock()))) ||
+      (await underLocks(store, busy, { steps, clock, locks }));
+    busy.follow(outcome.commit);
+    return outcome;
+  });
+}
+
+/**
+ * Lock, fetch, decide in memory, write. If the steps write to scopes that were not locked, it
+ * starts again with those locked too.
+ */
+async function underLocks(store: Store, busy: BusyScopes, work: Work): Promise<Outcome> {
+  const { steps, locks } = work;
   const reads = new QuerySet();
-  for (const step of steps) {
-    for (const scope of step.scopes) locks.add(scope);
-    reads.add(step.reads);
-  }
+  for (const step of steps) reads.add(Array.isArray(step.reads) ? step.reads : step.reads());
   if (steps.some((step) => step.tellsEveryone)) {
     const unlocked = { fetch: (wanted: Fetch) => store.fetch(wanted), write: () => undefined };
-    await attempt(unlocked, steps, locks, reads, clock);
+    await attempt(unlocked, busy, work, reads);
   }
   for (;;) {
-    const outcome = await store.transaction([...locks], (locked) =>
-      attempt(locked, steps, locks, reads, clock),
+    const done = await store.transaction([...locks], (locked) =>
+      attempt(locked, busy, work, reads),
     );
-    if (outcome) return outcome;
+    if (done?.reading) busy.learn(done.reading);
+    if (done) return done.outcome;
   }
 }
 
 async function attempt(
   store: LockedStore,
-  steps: SentStep[],
-  locks: Set<string>,
+  busy: BusyScopes,
+  { steps, clock, locks }: Work,
   reads: QuerySet,
-  clock: () => number,
-): Promise<Outcome | null> {
+): Promise<{ outcome: Outcome; reading?: Reading } | null> {
   const userId = steps[0]?.userId ?? null;
-  const sent = steps.map((step) => step.sent).filter((each) => each !== undefined);
+  const sent = sentOf(steps);
   const { mark, token } = sent[0] ?? {};
-  // The head of a queue that 0.1.0 left may have been run, and its answer lost.
-  const opIds = sent.filter(({ seq }) => seq <= MAX_OPS_PER_REQUEST).map(({ id }) => id);
-  const first = await store.fetch({
+  const opIds = oldQueueIds(sent);
+  const [scope = ""] = locks;
+  const teaches = mark && locks.size === 1;
+  const read: Pick<Reading, "tables" | "rows"> = { tables: [], rows: [] };
+  const rows = new RowSet();
+  async function fetch(wanted: Fetch) {
+    const more = busy.toLoad(scope, teaches ? wanted.queries : []);
+    const fetched = await store.fetch({ ...wanted, queries: wanted.queries.concat(more.queries) });
+    for (const { table, row } of fetched.rows) rows.put(table, row.id, row);
+    read.tables.push(...more.tables);
+    read.rows = read.rows.concat(fetched.rows);
+    return fetched;
+  }
+
+  const first = await fetch({
     queries: reads.all,
     heads: [...locks],
     ...(userId && mark && { device: { userId, id: mark.id }, standingOf: userId, token }),
@@ -77,50 +94,31 @@ async function attempt(
   const seeded = steps.map((step) =>
     step.opId ? step : { ...step, seed: `${step.seed}/${momentOf(step) ?? 0}/${now}` },
   );
-  const rows = new RowSet();
-  let fetched = first.rows;
+  const isLoaded = (query: Query) => reads.has(query);
   for (;;) {
-    for (const { table, row } of fetched) rows.put(table, row.id, row);
-    const { refusals, missing } = decide(seeded, rows, reads, recorded, now);
+    const { refusals, missing } = decide(seeded, rows, isLoaded, recorded, now);
     if (missing.length > 0) {
       rows.undo();
       reads.add(missing);
       // The next attempt fetches all that this one found, so it gets further.
       if (store.inTheWay?.()) return null;
-      fetched = (await store.fetch({ queries: missing })).rows;
+      await fetch({ queries: missing });
       continue;
     }
     const changes = rows.changes();
     const locked = locks.size;
     for (const change of changes) {
-      for (const scope of scopesOfChange(change)) if (scope) locks.add(scope);
+      for (const each of scopesOfChange(change)) if (each) locks.add(each);
     }
     if (locks.size > locked) return null;
     const answered = sent.map(({ id, seq }, at) => ({ id, seq, refusal: refusals[at] ?? null }));
     const device = mark && recordAfter(mark, answered, first.device);
     const commit = { now, userId, device, ...versioned(changes, first.heads) };
     if (changes.length > 0 || device) store.write(commit);
-    return { refusals, commit, standing: first.standing && standingAfter(commit, first.standing) };
+    const { standing, heads: [head] } = first;
+    return {
+      outcome: { refusals, commit, standing: standing && standingAfter(commit, standing) },
+      reading: teaches && standing && head ? { ...read, epoch: standing.epoch, head } : undefined,
+    };
   }
-}
-
-/** Goes on past a step that lacks rows, so that one fetch serves the whole run. */
-function decide(steps: Step[], rows: RowSet, reads: QuerySet, recorded: OpResult[], now: number) {
-  const isLoaded = (read: Query) => reads.has(read);
-  const known = new Map(recorded.map((result) => [result.id, result.refusal]));
-  const missing = new QuerySet();
-  const refusals = steps.map((step) => {
-    const earlier = step.opId ? known.get(step.opId) : undefined;
-    if (earlier !== undefined) return earlier;
-    try {
-      const refusal = runStep(step, rows, isLoaded, { now, guessing: false });
-      if (step.opId) known.set(step.opId, refusal);
-      return refusal;
-    } catch (error) {
-      if (error instanceof Unloaded) missing.add(error.queries);
-      else if (missing.all.length === 0) throw error;
-      return null;
-    }
-  });
-  return { refusals, missing: missing.all };
 }

@@ -10,6 +10,7 @@ import type {
   Fetched,
   Head,
   LockedStore,
+  Presumed,
   UserStanding,
   Store,
   VersionedRow,
@@ -64,6 +65,22 @@ export class MemoryStore implements Store, LockedStore {
     for (const { table, id, after } of changes) if (table === "groups" && !after) this.cascade(id);
     for (const head of heads) this.heads.set(head.id, head);
     if (userId && device) this.devices.set(userId + device.id, device);
+  }
+
+  writeIf(presumed: Presumed, commit: Commit): Promise<UserStanding | undefined> {
+    const { epoch, head, queries, count, userId, mark, opIds } = presumed;
+    return this.transaction([head.id], async () => {
+      const asked = { queries, device: { userId, id: mark.id }, standingOf: userId };
+      const { rows, device, standing } = await this.fetch(asked);
+      const holds =
+        epoch === this.epoch &&
+        head.version === this.heads.get(head.id)?.version &&
+        count === rows.length &&
+        mark.seq === (device?.seq ?? 0) &&
+        !device?.recent.some(({ id }) => opIds.includes(id));
+      if (holds) this.write(commit);
+      return holds ? standing : undefined;
+    });
   }
 
   standing(userId: string): Promise<UserStanding> {
