@@ -53,7 +53,10 @@ async function busyGroup(before = async (_fc) => {}) {
   };
   const queries = vi.spyOn(server.database, "query");
   const locked = vi.spyOn(server.database, "transaction");
-  const trips = () => ({ tries: queries.mock.calls.filter(([text]) => text.startsWith("with advanced")).length, locked: locked.mock.calls.length });
+  const trips = () => ({
+    tries: queries.mock.calls.filter(([text]) => text.startsWith("with advanced")).length,
+    locked: locked.mock.calls.length,
+  });
   return { ...fc, call, op, answer, requestFor, send, elsewhere, placesAt, trips };
 }
 
@@ -76,7 +79,9 @@ it("decides again when another process has changed a row that it holds", async (
 });
 
 it("decides again when there are rows that it does not hold", async () => {
-  const fc = await busyGroup((fc) => fc.p(1).do("answer", { sessionId: fc.weekly(2), going: true }));
+  const fc = await busyGroup((fc) =>
+    fc.p(1).do("answer", { sessionId: fc.weekly(2), going: true }),
+  );
   await fc.send(fc.answer(4, true, { sessionId: fc.weekly(2) }));
   expect(fc.trips()).toEqual({ tries: 1, locked: 1 });
   await fc.send(fc.answer(5, true, { sessionId: fc.weekly(2) }));
@@ -163,7 +168,8 @@ it.runIf(inject("template").driver === "postgres").each([
   let sending;
   await server.database.transaction(holdsLock ? [fc.groupId] : [], async (tx) => {
     await tx.query('update attendances set place = 7 where "groupId" = $1', [fc.groupId]);
-    if (!holdsLock) await tx.query("update scopes set version = version where id = $1", [fc.groupId]);
+    if (!holdsLock)
+      await tx.query("update scopes set version = version where id = $1", [fc.groupId]);
     sending = fc.send(fc.answer(4));
     await expect.poll(waiting).toHaveLength(1);
   });

@@ -141,7 +141,8 @@ export async function readRange(sql: Sql, range: VersionRange): Promise<Versione
   }
   // No JSON holds this separator.
   const [answer] = await sql.query<{ text: string | null }>(
-    `select string_agg("table" || E'\\x1e' || version || E'\\x1e' || piece.row, E'\\x1e') as text
+    `select string_agg("table" || E'\\x1e' || version
+       || E'\\x1e{"table":"' || "table" || '","row":' || piece.row || '}', E'\\x1e') as text
      from (select * from (${parts.join(" union all ")}) found ${order}) piece`,
     [scope, after, upTo, limit],
   );
@@ -153,17 +154,16 @@ export async function readRange(sql: Sql, range: VersionRange): Promise<Versione
       Number(pieces[at + 1]),
       pieces[at + 2] as string,
     ];
+    // A deletion has a list in place of its row.
     found.push(
-      json.startsWith("[")
-        ? deletionOf(table, version, json)
-        : new EncodedRow(table, version, json),
+      json.endsWith("]}") ? deletionOf(table, version, json) : new EncodedRow(table, version, json),
     );
   }
   return found;
 }
 
 function deletionOf(table: TableName, version: number, json: string): VersionedRow {
-  const [id, audience] = JSON.parse(json) as [string, string[] | null];
+  const [id, audience] = (JSON.parse(json) as { row: [string, string[] | null] }).row;
   return { table, id, version, row: null, audience: audience ?? undefined };
 }
 

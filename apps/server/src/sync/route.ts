@@ -8,6 +8,7 @@ import {
   syncResponseSchema,
 } from "@pelada/core";
 import type { SyncRequest, SyncResponse } from "@pelada/core";
+import type { FastifyReply } from "fastify";
 import type { App } from "../http/app";
 import { answers, SIGNED_IN } from "../http/openapi";
 import { logFailure } from "../log";
@@ -29,6 +30,14 @@ export async function answerSync(
     logFailure("Syncing", error);
     throw new ApiError({ error: "unavailable" });
   });
+}
+
+/** One copy of each row. Joining the pieces first would make three, of a page that is large. */
+function bytesOf(pieces: string[]): Buffer {
+  const bytes = Buffer.allocUnsafe(pieces.reduce((sum, each) => sum + Buffer.byteLength(each), 0));
+  let at = 0;
+  for (const piece of pieces) at += bytes.write(piece, at);
+  return bytes;
 }
 
 export function addSyncRoute(
@@ -54,9 +63,6 @@ export function addSyncRoute(
         body: syncRequestSchema,
         response: answers(syncResponseSchema),
       },
-      // The schema documents the answer; checking every row again would only slow the hot path.
-      serializerCompiler: ({ httpStatus }) =>
-        httpStatus === "200" ? encodeAnswer : JSON.stringify,
     },
     async (request, reply) => {
       const { userId, body, bearer } = request;
@@ -69,7 +75,9 @@ export function addSyncRoute(
       );
       bearer?.stillGood();
       await afterSync(request.body, request.headers);
-      return answer;
+      // The schema only documents the answer. Bytes are sent as they are.
+      const raw: FastifyReply = reply;
+      return raw.type("application/json; charset=utf-8").send(bytesOf(encodeAnswer(answer)));
     },
   );
 }

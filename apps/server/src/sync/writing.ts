@@ -90,7 +90,9 @@ export function writeCommit(tx: Transaction, locked: string[], commit: Commit): 
   const changed = new Set(commit.heads.map(({ id }) => id));
   const others = locked.filter((id) => !changed.has(id));
   if (others.length > 0)
-    saving.parts.push(`update scopes set version = version where id = any(${saving.bind(others)}::uuid[])`);
+    saving.parts.push(
+      `update scopes set version = version where id = any(${saving.bind(others)}::uuid[])`,
+    );
   saving.sendWith(tx);
 
   // Deleting comes last, so that its cascades also reach the rows just saved.
@@ -99,7 +101,9 @@ export function writeCommit(tx: Transaction, locked: string[], commit: Commit): 
   for (const table of deleted.length > 0 ? TABLE_NAMES : []) {
     const ids = deleted.filter((change) => change.table === table).map(({ id }) => id);
     if (ids.length > 0)
-      deleting.parts.push(`delete from ${LAYOUTS[table].name} where id = any(${deleting.bind(ids)}::uuid[])`);
+      deleting.parts.push(
+        `delete from ${LAYOUTS[table].name} where id = any(${deleting.bind(ids)}::uuid[])`,
+      );
   }
   deleting.sendWith(tx);
 }

@@ -5,7 +5,7 @@ import { memoryBackend, sampleGroup } from "../testing";
 import { encodeAnswer, EncodedRow } from "./encoded";
 import { scopesOf, visibleRow } from "./scopes";
 
-const encoded = ({ table, row }) => new EncodedRow(table, 1, JSON.stringify(row));
+const encoded = ({ table, row }) => new EncodedRow(table, 1, JSON.stringify({ table, row }));
 
 it("shows and sends an encoded row exactly as it does a plain one", async () => {
   const backend = memoryBackend();
@@ -29,7 +29,9 @@ it("shows and sends an encoded row exactly as it does a plain one", async () => 
       };
       return { more: false, pages: [page, { gone: [], rows: [] }] };
     };
-    expect(JSON.parse(encodeAnswer(answerOf(carried.map(encoded))))).toEqual(answerOf(carried));
+    expect(JSON.parse(encodeAnswer(answerOf(carried.map(encoded))).join(""))).toEqual(
+      answerOf(carried),
+    );
   }
 });
 

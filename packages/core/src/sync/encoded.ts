@@ -7,12 +7,13 @@ export class EncodedRow implements VersionedRow {
   constructor(
     readonly table: TableName,
     readonly version: number,
+    /** Of the table's name and the row together, as a page has them. */
     readonly json: string,
     private decoded?: AnyRow,
   ) {}
 
   get row(): AnyRow {
-    return (this.decoded ??= JSON.parse(this.json) as AnyRow);
+    return (this.decoded ??= (JSON.parse(this.json) as { row: AnyRow }).row);
   }
 
   get id(): string {
@@ -28,20 +29,17 @@ export class EncodedRow implements VersionedRow {
 const upToList = (fields: object, name: string) =>
   `${JSON.stringify(fields).slice(0, -1)},"${name}":[`;
 
-/** What `JSON.stringify` gives, without decoding rows only to encode them again. */
-export function encodeAnswer({ pages, ...answer }: SyncResponse): string {
-  // Joined once, since each join copies every row.
+/** The pieces of what `JSON.stringify` gives, without decoding rows only to encode them again. */
+export function encodeAnswer({ pages, ...answer }: SyncResponse): string[] {
   const pieces = [upToList(answer, "pages")];
   pages.forEach(({ rows, ...page }, at) => {
     pieces.push(at > 0 ? "," : "", upToList(page, "rows"));
     rows.forEach((entry, place) => {
       if (place > 0) pieces.push(",");
-      if (entry instanceof EncodedRow)
-        pieces.push('{"table":"', entry.table, '","row":', entry.json, "}");
-      else pieces.push(JSON.stringify(entry));
+      pieces.push(entry instanceof EncodedRow ? entry.json : JSON.stringify(entry));
     });
     pieces.push("]}");
   });
   pieces.push("]}");
-  return pieces.join("");
+  return pieces;
 }

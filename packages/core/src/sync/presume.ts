@@ -32,7 +32,12 @@ export async function presume(
 
   const { mark, token } = first;
   const answered = sent.map(({ id, seq }) => ({ id, seq, refusal: null }));
-  const commit = { now, userId, device: recordAfter(mark, answered), ...versioned(changes, [head]) };
+  const commit = {
+    now,
+    userId,
+    device: recordAfter(mark, answered),
+    ...versioned(changes, [head]),
+  };
   const queries = reads.all.filter(
     ({ table, match }) => !("id" in match && rows.get(table, match.id as string)),
   );

@@ -115,7 +115,10 @@ async function attempt(
     const device = mark && recordAfter(mark, answered, first.device);
     const commit = { now, userId, device, ...versioned(changes, first.heads) };
     if (changes.length > 0 || device) store.write(commit);
-    const { standing, heads: [head] } = first;
+    const {
+      standing,
+      heads: [head],
+    } = first;
     return {
       outcome: { refusals, commit, standing: standing && standingAfter(commit, standing) },
       reading: teaches && standing && head ? { ...read, epoch: standing.epoch, head } : undefined,

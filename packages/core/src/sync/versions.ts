@@ -67,7 +67,7 @@ export function rangeWrittenBy(commit: Commit, range: VersionRange): VersionedRo
     if (!version) continue;
     written.push(
       json
-        ? new EncodedRow(table, version, json, row)
+        ? new EncodedRow(table, version, `{"table":"${table}","row":${json}}`, row)
         : { table, id, version, row: row ?? null, audience },
     );
   }
