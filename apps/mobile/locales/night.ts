@@ -190,7 +190,7 @@ export const pt = {
   stats: {
     season: "Temporada",
     night: "Jogo",
-    allNights: "Todas as jogos",
+    allNights: "Todos os jogos",
     category: "Categoria",
     player: "Jogador",
     totals: {

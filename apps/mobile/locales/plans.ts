@@ -7,7 +7,7 @@ export const pt = {
   subscription: "Assinatura",
   seePro: "Um grupo seu. Conheça o Pro.",
   pitch:
-    "No plano grátis você organiza um grupo, com tudo. O Pro é para quem organiza mais de uma pelada.",
+    "No plano grátis você organiza um grupo, com tudo e com vários dias de jogo. O Pro é para quem organiza mais de uma turma.",
   benefits: {
     groups: "Quantos grupos quiser",
     export: "Exportar planilhas (CSV)",
@@ -99,7 +99,7 @@ export const en: typeof pt = {
   subscription: "Subscription",
   seePro: "One group of your own. See Pro.",
   pitch:
-    "The free plan has one group of your own, with everything. Pro is for those who run more than one.",
+    "The free plan has one group of your own, with everything and several playing days. Pro is for those who run more than one.",
   benefits: {
     groups: "As many groups as you like",
     export: "Spreadsheet export (CSV)",

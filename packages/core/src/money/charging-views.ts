@@ -112,13 +112,16 @@ export function usualExpensesView({ db, now }: Sight, groupId: string, date: str
     .slice(0, USUAL_EXPENSES);
 }
 
-/** What was spent on a game's date, and its weekday's biggest usual expense if that is not among it. */
-export function courtRentView(sight: Sight, groupId: string, date: string) {
+/** What was spent on a game's date, and its weekly day's biggest usual expense if not among that. */
+export function courtRentView(sight: Sight, groupId: string, date: string, weeklyDate = date) {
   const spent = sight.db
     .where("expenses", { groupId, period: periodOf(date) })
     .filter((each) => each.kind === "typed" && !each.deleted && each.date === date);
-  const [usual] = usualExpensesView(sight, groupId, date)
-    .filter((each) => each.date <= date && weekdayOf(each.date) === weekdayOf(date))
+  const [usual] = usualExpensesView(sight, groupId, weeklyDate)
+    .filter((each) => each.date <= date && weekdayOf(each.date) === weekdayOf(weeklyDate))
     .sort((a, b) => b.amountCents - a.amountCents);
-  return { spent, missing: usual && !spent.includes(usual) ? usual : null };
+  const isEntered = spent.some(
+    (each) => foldText(each.description) === foldText(usual?.description ?? ""),
+  );
+  return { spent, missing: usual && !isEntered ? usual : null };
 }

@@ -1,5 +1,5 @@
 import { courtRentView, formatMoney, groupView, hasRank } from "@pelada/core";
-import type { Expense } from "@pelada/core";
+import type { Expense, Session } from "@pelada/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/button";
 import { Text } from "@/component/text";
@@ -12,9 +12,9 @@ const wordsOf = ({ description, amountCents }: Expense) =>
   `${description} · ${formatMoney(amountCents)}`;
 
 /** Last week's rent again in one tap. What is entered shows, so that nobody enters it twice. */
-export function CourtRent({ groupId, date }: { groupId: string; date: string }) {
+export function CourtRent({ game: { groupId, date, weeklyDate } }: { game: Session }) {
   const { t } = useTranslation();
-  const { spent, missing } = useView(courtRentView, groupId, date);
+  const { spent, missing } = useView(courtRentView, groupId, date, weeklyDate ?? date);
   function add({ description, amountCents }: Expense) {
     const ids = { groupId, expenseId: newId() };
     if (!act("addExpense", { ...ids, description, amountCents, date })) return;

@@ -15,7 +15,8 @@ import { DebtAction } from "./debt-action";
 import { EntrySheet } from "./entry-sheet";
 
 /** What an admin settles before leaving the court. Whoever pays stays in place. */
-export function NightTill({ game: { groupId, id: sessionId, date } }: { game: Session }) {
+export function NightTill({ game }: { game: Session }) {
+  const { groupId, id: sessionId, date } = game;
   const { t } = useTranslation();
   const today = useView(groupTodayView, groupId);
   const fees = useView(nightFeesView, sessionId);
@@ -43,7 +44,7 @@ export function NightTill({ game: { groupId, id: sessionId, date } }: { game: Se
       )}
       <BookingList details={keepers} title={t("keepers.game.hired")} />
       <Suspense>
-        <CourtRent {...{ groupId, date }} />
+        <CourtRent game={game} />
       </Suspense>
       <Button
         small

@@ -1,14 +1,16 @@
-import { changedFields, groupFieldsView, groupView, hasRank } from "@pelada/core";
+import { changedFields, groupFieldsView, groupView, hasRank, playingDaysView } from "@pelada/core";
 import type { GroupFields } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Banner } from "@/component/banner";
 import { EmptyState } from "@/component/empty-state";
 import { Header } from "@/component/header";
 import { Screen } from "@/component/screen";
 import { act } from "@/data/ops";
 import { useView } from "@/data/views";
+import { weekdayName } from "@/locales/dates";
 import { confirmGroupEdit } from "../schedule/confirm-group-edit";
 import { toastSaved } from "../schedule/days-news";
 import { GroupForm } from "../people/form/group-form";
@@ -38,12 +40,24 @@ function Editing({
   const navigation = useNavigation();
   // Compared with what the form started from, so that what arrives meanwhile is not undone.
   const [before] = useState(group);
+  const hasOtherDays = useView(playingDaysView, group.id).length > 1;
   return (
     <GroupForm
       groupId={group.id}
       title={t("people.form.edit")}
       action={t("common.save")}
       draft={{ ...before, payeeName: before.payeeName ?? owner }}
+      first={
+        hasOtherDays && (
+          <Banner
+            text={t("schedule.days.onlyFirst", { day: weekdayName(before.weekday) })}
+            action={{
+              label: t("schedule.days.others"),
+              onPress: () => navigation.navigate("PlayingDays", { groupId: group.id }),
+            }}
+          />
+        )
+      }
       onSave={async (fields, allowLeaving) => {
         const changes = changedFields<GroupFields>(before, fields);
         if (Object.keys(changes).length > 0) {

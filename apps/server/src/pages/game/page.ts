@@ -194,9 +194,9 @@ export function gamePage(
     ...headOf(visit, view, game),
     status: error ? 409 : 200,
     body: html`${trouble} ${view.asksName && form(visit, signIn, { want: "signIn" })}
-    ${skippedGame(visit, view)} ${askCaller(visit, view, game, typed)} ${nextGame(visit, view)}
-    ${duesCard(visit, view.dues)} ${otherGames(visit, view)} ${guestCard(visit, view, guest)}
-    ${!game.cancelled && lists(visit, game)} ${accountOffer(visit, view)}`,
+    ${skippedGame(visit, view)} ${askCaller(visit, view, game, typed)}
+    ${guestCard(visit, view, guest)} ${nextGame(visit, view)} ${duesCard(visit, view.dues)}
+    ${otherGames(visit, view)} ${!game.cancelled && lists(visit, game)} ${accountOffer(visit, view)}`,
   };
 }
 

@@ -45,6 +45,7 @@ interface Props {
   groupId?: string;
   /** Makes it the form of this one of the group's days, or of a "new" one. */
   day?: string;
+  first?: ReactNode;
   /** Shown below the essentials. */
   more?: (part: Part) => ReactNode;
   last?: ReactNode;
@@ -58,6 +59,7 @@ export function GroupForm({
   draft,
   groupId = "new",
   day,
+  first,
   more,
   last,
   onSave,
@@ -97,6 +99,7 @@ export function GroupForm({
       header={<Header title={title} right={<SyncBadge />} />}
       footer={<Button title={action} onPress={() => void save()} />}
     >
+      {first}
       <Essentials {...part} />
       {more?.(part)}
       {pinLeftBehind && (
