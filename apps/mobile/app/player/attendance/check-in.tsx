@@ -1,4 +1,4 @@
-import { answersTo, DOOR_SECTIONS, doorView } from "@pelada/core";
+import { answersTo, checkInDoubtsView, DOOR_SECTIONS, doorView } from "@pelada/core";
 import { useNavigation } from "@react-navigation/native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
@@ -13,7 +13,7 @@ import { Screen } from "@/component/screen";
 import { Text } from "@/component/text";
 import { useScreenfulFirst } from "@/component/use-screenful";
 import { useRehearsal } from "@/data/rehearsal";
-import { useView } from "@/data/views";
+import { readView, useView } from "@/data/views";
 import { shortDate } from "@/locales/dates";
 import { SyncBadge } from "@/app/shared/sync/sync-badge";
 import { CheckInAll, CheckInFooter } from "./check-in-progress";
@@ -35,10 +35,12 @@ export function CheckInScreen({ route: { params } }: Props) {
     door?.rows.filter(({ person }) => answersTo(person, typed)) ?? [],
   );
   const first = door?.rows[0]?.person;
-  useRehearsal(
-    "checkIn",
-    first ? () => ({ ...ids, membershipId: first.id, checkedIn: true }) : null,
-  );
+  const arrivalOf = (membershipId: string) => {
+    // A tap asks this before its command, so it is rehearsed too.
+    readView(checkInDoubtsView, ids.sessionId, [membershipId]);
+    return { ...ids, membershipId, checkedIn: true };
+  };
+  useRehearsal("checkIn", first ? () => arrivalOf(first.id) : null);
   const header = (
     <Header
       title={t("attendance.door.title")}
