@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { sharedListView } from "../lists/share";
 import { toDoView } from "../overview/to-do";
 import { momentOf, weekTimeOf } from "../schedule/moments";
 import { QUINTA_FC, when } from "../testing";
@@ -249,4 +250,19 @@ describe("keeper places", () => {
     await fc.confirm(fc.p(13), fc.p(26));
     expect([fc.names("confirmed"), fc.names("waitlist")]).toEqual([["P26"], ["P13"]]);
   });
+});
+
+test("a phone that has not heard of the list's opening shares it with the fixed places", async () => {
+  const fc = await withRules({ placeRule: "monthlyIn" });
+  const sessionId = fc.weekly(2);
+  await fc.at("17/05 08:00");
+  await fc.p(2).do("answer", { sessionId, going: false });
+  const { rows, userId } = await fc.p(1).phone();
+  await fc.at("17/05 09:00");
+  const wording = { language: "pt", when: "", origin: "" } as const;
+  const shared = (db) =>
+    sharedListView({ db, userId, now: when("17/05 09:00") }, sessionId, wording);
+  expect(rows.where("attendances", { sessionId, status: "confirmed" })).toEqual([]);
+  expect(shared(rows)).toContain("(11/14)");
+  expect(shared(rows)).toBe(shared(fc.db));
 });

@@ -112,12 +112,28 @@ function seatedAsOf(ctx: Context, game: Session): number {
   return ctx.get("rollCalls", game.id)?.releaseAt === game.opensAt ? game.opensAt : ctx.now;
 }
 
+const isListOpen = (game: Session, now: number) =>
+  isLive(game) && !hasStarted(game, now) && now >= game.opensAt;
+
+/** Who has a fixed place on an open list, and is not on it yet, in the order that they go in. */
+export function regularsToSeat(db: Reader, game: Session, now: number): Membership[] {
+  if (!isListOpen(game, now) || !hasFixedPlaces(game) || isDormant(db, game.groupId)) return [];
+  const answered = new Set(
+    db
+      .where("attendances", { sessionId: game.id })
+      .flatMap((a) => (a.status === "none" ? [] : a.membershipId)),
+  );
+  return roster(db, game.groupId)
+    .filter((each) => isRegular(each, game) && !answered.has(each.id) && !isHired(db, game, each))
+    .sort((a, b) => a.joinedAt - b.joinedAt || byName(a, b));
+}
+
 /**
  * While a list with fixed places is open, every regular who has said nothing is on it, and nobody
  * else is there without having asked. Gives the attendances that it put on.
  */
 function seatRegulars(ctx: Context, game: Session): string[] {
-  if (!isLive(game) || hasStarted(game, ctx.now) || ctx.now < game.opensAt) return [];
+  if (!isListOpen(game, ctx.now)) return [];
   const defaulted = ctx.where("attendances", { sessionId: game.id }).filter((a) => a.byDefault);
   if (!hasFixedPlaces(game) && defaulted.length === 0) return [];
   const { groupId } = game;
@@ -129,25 +145,15 @@ function seatRegulars(ctx: Context, game: Session): string[] {
     if (each.checkedIn || regulars.some(({ id }) => id === each.membershipId)) continue;
     strike(ctx, each, "unseated");
   }
-  if (isDormant(ctx, groupId)) return [];
-  const answered = new Set(
-    ctx
-      .where("attendances", { sessionId: game.id })
-      .flatMap((a) => (a.status === "none" ? [] : a.membershipId)),
-  );
-  const silent = regulars
-    .filter(({ id }) => !answered.has(id))
-    .sort((a, b) => a.joinedAt - b.joinedAt || byName(a, b));
+  const silent = regularsToSeat(ctx, game, ctx.now);
   ctx.preload(silent.map(({ id }) => byId("attendances", attendanceIdOf(game.id, id))));
-  return silent
-    .filter((person) => !isHired(ctx, game, person))
-    .map(({ id }) => {
-      const attendance = attendanceOf(ctx, game, id);
-      enqueue(ctx, game, attendance, seatedAsOf(ctx, game));
-      ctx.update("attendances", attendance.id, { byDefault: true, seenRevision: game.revision });
-      log(ctx, attendance, "seated");
-      return attendance.id;
-    });
+  return silent.map(({ id }) => {
+    const attendance = attendanceOf(ctx, game, id);
+    enqueue(ctx, game, attendance, seatedAsOf(ctx, game));
+    ctx.update("attendances", attendance.id, { byDefault: true, seenRevision: game.revision });
+    log(ctx, attendance, "seated");
+    return attendance.id;
+  });
 }
 
 /** A member who is this game's hired keeper takes no place as a player too. */

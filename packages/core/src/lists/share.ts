@@ -1,9 +1,12 @@
-import { lineUp, seatingOf } from "../attendance/line-up";
+import { lineUp, seatingOf, withChanges } from "../attendance/line-up";
+import { regularsToSeat } from "../attendance/places";
 import { inOrder, sideOnList } from "../attendance/queues";
 import type { Side } from "../attendance/queues";
 import type { AttendanceStatus } from "../attendance/rows";
 import type { Sight } from "../engine/query";
 import type { Language } from "../input/language";
+import { isAdmin } from "../people/viewer";
+import { groupView } from "../people/views";
 import type { Session } from "../schedule/rows";
 import { GLOVE, labelsOf, peopleOfGame } from "./labels";
 import { MAX_LIST_PEOPLE } from "./limits";
@@ -38,8 +41,14 @@ export interface Wording {
 }
 
 /** The list's sections as they will be once every answer is placed. */
-function sectionsOf({ db, now }: Sight, game: Session) {
-  const seats = lineUp(seatingOf(db, game, now));
+function sectionsOf(sight: Sight, game: Session) {
+  const { db, now } = sight;
+  // An admin's phone may not have heard yet that the list opened, and knows who the regulars are.
+  const me = groupView(sight, game.groupId)?.me;
+  const regulars = (me && isAdmin(me) ? regularsToSeat(db, game, now) : []).map(
+    ({ id, position }) => ({ id, onList: true, inGoal: position === "GK", regular: true }),
+  );
+  const seats = lineUp(withChanges(seatingOf(db, game, now), regulars));
   const queue = (side: Side, confirmed: boolean) =>
     seats
       .filter((seat) => seat.confirmed === confirmed && sideOnList(game, seat) === side)

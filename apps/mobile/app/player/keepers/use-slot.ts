@@ -11,7 +11,7 @@ export function useSlot({ slots }: GameKeepers, open: OpenSlots) {
   const [wanted, choose] = useState(open[0].slot);
   const standing = open.find(({ slot }) => slot === wanted) ?? open[0];
   const moved = standing.slot !== wanted;
-  const takenBy = slots.find(({ slot }) => slot === wanted)?.booked?.invite.keeperName;
+  const takenBy = moved && slots.find(({ slot }) => slot === wanted)?.booked?.invite.keeperName;
 
   async function ifMeant(work: (slot: SlotStanding["slot"]) => void): Promise<void> {
     const question = {
