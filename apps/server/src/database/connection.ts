@@ -9,6 +9,8 @@ export interface Connection {
 export interface Transaction extends Connection {
   /** Keeps a statement to send with the commit, which saves its round trip and fails if it does. */
   withCommit(text: string, values: unknown[]): void;
+  /** Takes more locks, without waiting. Gives whether all were free. */
+  tryLocks(locks: readonly string[]): Promise<boolean>;
 }
 
 export interface Session extends Connection {

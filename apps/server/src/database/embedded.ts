@@ -102,6 +102,7 @@ export async function openCluster(dataDir: string): Promise<Database> {
   const database = databaseOver(pool, {
     // Transactions run one at a time here, so each already holds every lock.
     begin: () => "begin",
+    tryLocks: () => Promise.resolve(true),
     lanes: 1,
     around: (use) =>
       guarded(use).catch((error: unknown) => {

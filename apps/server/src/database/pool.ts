@@ -61,6 +61,7 @@ async function after<T>(first: Promise<unknown>, second: Promise<T>): Promise<T>
 interface Driving {
   /** The statement that begins a transaction and takes its locks. */
   begin: (locks: readonly string[]) => string;
+  tryLocks: (tx: Connection, locks: readonly string[]) => Promise<boolean>;
   /** How many pieces of unhurried work may run at once. */
   lanes: number;
   /** Wraps each use of a connection. */
@@ -73,7 +74,7 @@ type Use<T> = (client: pg.PoolClient, send: Send) => Promise<T>;
 
 export function databaseOver(
   pool: pg.Pool,
-  { begin, lanes, around = (use) => use() }: Driving,
+  { begin, tryLocks, lanes, around = (use) => use() }: Driving,
 ): Pick<Database, "orm" | "query" | "transaction" | "unhurried" | "lanes" | "whenIdle"> {
   const { first, giveWay, anyUnderWay } = createRightOfWay();
   const background = createRightOfWay();
@@ -132,6 +133,7 @@ export function databaseOver(
         const last: [string, unknown[]][] = [];
         const tx: Transaction = Object.assign(connectionOver(send), {
           withCommit: (text: string, values: unknown[]) => void last.push([text, values]),
+          tryLocks: (more: readonly string[]) => tryLocks(tx, more),
         });
         try {
           sendTogether(client);

@@ -39,6 +39,17 @@ test("a lock holds up only those who name it", async () => {
   expect(order).toEqual(["other lock", "holder", "same lock"]);
 });
 
+test("a transaction gets further locks only if all are free, and keeps them", async () => {
+  const [database] = await openFresh();
+  const areFree = (...locks) => database.transaction([], (tx) => tx.tryLocks(locks));
+  await database.transaction(["quinta"], async (tx) => {
+    expect(await areFree("domingo", "quinta")).toBe(false);
+    expect(await tx.tryLocks(["domingo", "sábado"])).toBe(true);
+    expect(await areFree("sábado")).toBe(false);
+  });
+  expect(await areFree("domingo", "quinta", "sábado")).toBe(true);
+});
+
 test("dropped connections fail the transaction under way, and nothing after it", async () => {
   const [database, operator] = await openFresh({ count: 2 });
   const attempt = database.transaction(["quinta"], async (tx) => {

@@ -3,7 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type pg from "pg";
 import { MIGRATIONS_DIR } from "../paths";
 import { reasonOf, StartupError } from "../startup-error";
-import type { Database } from "./connection";
+import type { Connection, Database } from "./connection";
 import { lockKey } from "./lock-key";
 import { databaseOver, DEADLINE_MS, lastingPool, PLAN_ONCE } from "./pool";
 
@@ -35,6 +35,14 @@ function beginWith(locks: readonly string[]): string {
   return `begin isolation level read committed; select ${lock}`;
 }
 
+async function tryLocks(tx: Connection, locks: readonly string[]): Promise<boolean> {
+  const [all] = await tx.query<{ free: boolean }>(
+    "select bool_and(pg_try_advisory_xact_lock(key)) as free from unnest($1::bigint[]) key",
+    [`{${locks.map(lockKey).join()}}`],
+  );
+  return all?.free === true;
+}
+
 async function migrateAlone(url: string): Promise<void> {
   const pool = createPool(url, 1, true);
   // pg reads the certificates that the address names as it connects, and throws if it cannot.
@@ -57,7 +65,7 @@ async function migrateAlone(url: string): Promise<void> {
 export async function openPostgres(url: string, patient = false): Promise<Database> {
   await migrateAlone(url);
   const pool = createPool(url, POOL_SIZE, patient);
-  const database = databaseOver(pool, { begin: beginWith, lanes: UNHURRIED_AT_ONCE });
+  const database = databaseOver(pool, { begin: beginWith, tryLocks, lanes: UNHURRIED_AT_ONCE });
   return {
     ...database,
     sweepBatch: SWEEP_BATCH,

@@ -47,6 +47,7 @@ export function storeOver(database: Session, beforeCommit?: BeforeCommit): Store
         let written: Commit | undefined;
         const result = await work({
           fetch: (fetch) => fetchRows(blaming(tx), fetch),
+          tryLocks: (more) => tx.tryLocks(more).catch(blame),
           inTheWay: database.inTheWay,
           write: (commit) => writeCommit(tx, scopes, (written = commit)),
         }).catch((error: unknown) => {

@@ -141,14 +141,15 @@ export const callTheRoll = timer("rollCalls", {
     remindAt !== null && releaseAt !== null
       ? Math.min(remindAt, releaseAt)
       : (remindAt ?? releaseAt),
+  reads: (id, groupId) => [
+    byId("sessions", id),
+    byId("groups", groupId),
+    byId("schedules", groupId),
+    query("attendances", { sessionId: id }),
+    query("memberships", { groupId, active: true }),
+  ],
   run(ctx, rollCall) {
-    const { id, groupId } = rollCall;
-    ctx.preload([
-      byId("sessions", id),
-      byId("groups", groupId),
-      query("attendances", { sessionId: id }),
-      query("memberships", { groupId, active: true }),
-    ]);
+    const { id } = rollCall;
     const game = ctx.get("sessions", id);
     if (!game) {
       ctx.remove("rollCalls", id);

@@ -1,4 +1,4 @@
-import type { Reader } from "./query";
+import type { Query, Reader } from "./query";
 import { isBy, RowIndex } from "./row-index";
 import { tableRow } from "./table";
 import type { AnyRow, Match, Rows, TableName, TableRow } from "./table";
@@ -99,3 +99,13 @@ export class RowSet implements Reader {
     return shelf;
   }
 }
+
+export function rowsFor(rows: Reader, { table, match }: Query): readonly AnyRow[] {
+  if (!("id" in match)) return rows.where(table, match);
+  const row = rows.get(table, match.id as string);
+  return row ? [row] : [];
+}
+
+/** As a store counts them: a row that two queries find, twice. */
+export const countFor = (rows: Reader, queries: Query[]) =>
+  queries.reduce((sum, query) => sum + rowsFor(rows, query).length, 0);

@@ -19,6 +19,8 @@ export interface Timer<Row = AnyRow> {
   table: TableName;
   /** Only tidies one row away. It waits for the other timers, and shares a transaction with many. */
   housekeeping?: true;
+  /** What to fetch together with the row. Any other read costs one more round trip. */
+  reads?(id: string, scope: string): Query[];
   dueAt(row: Row): number | null;
   run(ctx: Context, row: Row): void;
 }

@@ -1,5 +1,6 @@
 import type { Query } from "../engine/query";
 import { QuerySet } from "../engine/query-set";
+import { countFor, rowsFor } from "../engine/row-set";
 import type { Change } from "../engine/row-set";
 import type { Held } from "./busy-scopes";
 import { decide, oldQueueIds, sentOf } from "./decide";
@@ -38,13 +39,9 @@ export async function presume(
     device: recordAfter(mark, answered),
     ...versioned(changes, [head]),
   };
-  const queries = reads.all.filter(
-    ({ table, match }) => !("id" in match && rows.get(table, match.id as string)),
-  );
-  const count = queries.reduce(
-    (sum, { table, match }) => sum + ("id" in match ? 0 : rows.where(table, match).length),
-    0,
-  );
+  // The head vouches for a row that was found by its id.
+  const queries = reads.all.filter((read) => !("id" in read.match && rowsFor(rows, read)[0]));
+  const count = countFor(rows, queries);
   const opIds = sent.map(({ id }) => id);
   const sender = { userId, mark, token, opIds, oldOpIds: oldQueueIds(sent) };
   const standing = await store.writeIf({ epoch, head, queries, count, ...sender }, commit);

@@ -105,6 +105,8 @@ export interface LockedStore {
   /** Whether this work can wait, and someone is waiting for it to let go. */
   inTheWay?: () => boolean;
   fetch(fetch: Fetch): Promise<Fetched>;
+  /** Locks these scopes too, if all are free. Waiting for one could deadlock. */
+  tryLocks(scopes: string[]): Promise<boolean>;
   /**
    * The work's last act; if it fails, so does the transaction. Removing a group also removes every
    * row that only its scope carries.

@@ -146,16 +146,15 @@ function batchesOf(due: DueRow[], size: number): DueRow[][] {
 }
 
 function timerStep({ table, id, scope }: DueRow): Step {
+  const own = timers.filter((timer) => timer.table === table);
   return {
     seed: id,
     userId: null,
     scopes: [scope],
-    reads: [byId(table, id)],
-    phases: timers
-      .filter((timer) => timer.table === table)
-      .map((timer) => (ctx) => {
-        const row = ctx.get(table, id);
-        if (row && (timer.dueAt(row) ?? Infinity) <= ctx.now) timer.run(ctx, row);
-      }),
+    reads: [byId(table, id), ...own.flatMap((timer) => timer.reads?.(id, scope) ?? [])],
+    phases: own.map((timer) => (ctx) => {
+      const row = ctx.get(table, id);
+      if (row && (timer.dueAt(row) ?? Infinity) <= ctx.now) timer.run(ctx, row);
+    }),
   };
 }

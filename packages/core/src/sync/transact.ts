@@ -5,6 +5,7 @@ import type { BusyScopes, Reading } from "./busy-scopes";
 import { decide, oldQueueIds, sentOf } from "./decide";
 import type { Outcome, SentStep } from "./decide";
 import { checkStep, recordAfter } from "./devices";
+import { lockMore } from "./more-locks";
 import { presume } from "./presume";
 import type { Step } from "./step";
 import type { Fetch, LockedStore, Store } from "./store";
@@ -37,15 +38,19 @@ export async function transact(
 }
 
 /**
- * Lock, fetch, decide in memory, write. If the steps write to scopes that were not locked, it
- * starts again with those locked too.
+ * Lock, fetch, decide in memory, write. If the steps write to other scopes, which it cannot lock
+ * there and then, it starts again with those locked too.
  */
 async function underLocks(store: Store, busy: BusyScopes, work: Work): Promise<Outcome> {
   const { steps, locks } = work;
   const reads = new QuerySet();
   for (const step of steps) reads.add(Array.isArray(step.reads) ? step.reads : step.reads());
   if (steps.some((step) => step.tellsEveryone)) {
-    const unlocked = { fetch: (wanted: Fetch) => store.fetch(wanted), write: () => undefined };
+    const unlocked: LockedStore = {
+      fetch: (wanted) => store.fetch(wanted),
+      tryLocks: () => Promise.resolve(false),
+      write: () => undefined,
+    };
     await attempt(unlocked, busy, work, reads);
   }
   for (;;) {
@@ -95,33 +100,39 @@ async function attempt(
     step.opId ? step : { ...step, seed: `${step.seed}/${momentOf(step) ?? 0}/${now}` },
   );
   const isLoaded = (query: Query) => reads.has(query);
-  for (;;) {
-    const { refusals, missing } = decide(seeded, rows, isLoaded, recorded, now);
-    if (missing.length > 0) {
-      rows.undo();
-      reads.add(missing);
-      // The next attempt fetches all that this one found, so it gets further.
-      if (store.inTheWay?.()) return null;
-      await fetch({ queries: missing });
-      continue;
-    }
-    const changes = rows.changes();
-    const locked = locks.size;
-    for (const change of changes) {
-      for (const each of scopesOfChange(change)) if (each) locks.add(each);
-    }
-    if (locks.size > locked) return null;
-    const answered = sent.map(({ id, seq }, at) => ({ id, seq, refusal: refusals[at] ?? null }));
-    const device = mark && recordAfter(mark, answered, first.device);
-    const commit = { now, userId, device, ...versioned(changes, first.heads) };
-    if (changes.length > 0 || device) store.write(commit);
-    const {
-      standing,
-      heads: [head],
-    } = first;
-    return {
-      outcome: { refusals, commit, standing: standing && standingAfter(commit, standing) },
-      reading: teaches && standing && head ? { ...read, epoch: standing.epoch, head } : undefined,
-    };
+  let decided = decide(seeded, rows, isLoaded, recorded, now);
+  while (decided.missing.length > 0) {
+    rows.undo();
+    reads.add(decided.missing);
+    // The next attempt fetches all that this one found, so it gets further.
+    if (store.inTheWay?.()) return null;
+    await fetch({ queries: decided.missing });
+    decided = decide(seeded, rows, isLoaded, recorded, now);
   }
+
+  const { refusals } = decided;
+  const changes = rows.changes();
+  const locked = new Set(locks);
+  for (const change of changes) {
+    for (const each of scopesOfChange(change)) if (each) locks.add(each);
+  }
+  let { heads } = first;
+  if (locks.size > locked.size) {
+    rows.undo();
+    const more = [...locks].slice(locked.size);
+    const theirs = await lockMore(store, { locked, more }, reads.all, rows);
+    if (!theirs) return null;
+    heads = heads.concat(theirs);
+  }
+
+  const answered = sent.map(({ id, seq }, at) => ({ id, seq, refusal: refusals[at] ?? null }));
+  const device = mark && recordAfter(mark, answered, first.device);
+  const commit = { now, userId, device, ...versioned(changes, heads) };
+  if (changes.length > 0 || device) store.write(commit);
+  const { standing } = first;
+  const [head] = first.heads;
+  return {
+    outcome: { refusals, commit, standing: standing && standingAfter(commit, standing) },
+    reading: teaches && standing && head ? { ...read, epoch: standing.epoch, head } : undefined,
+  };
 }

@@ -14,10 +14,11 @@ export function scopesOfChange({ table, before, after }: Change): (string | null
 /** Versions are taken under the lock, so a late commit can never fall behind a cursor. */
 export function versioned(changes: Change[], stored: Head[]): Pick<Commit, "changes" | "heads"> {
   const heads = new Map<string, Head>();
+  const before = new Map(stored.map((head) => [head.id, head]));
   function advance(id: string, table: TableName): number {
     let head = heads.get(id);
     if (!head) {
-      const { version = 0, tables, forgotten } = stored.find((each) => each.id === id) ?? {};
+      const { version = 0, tables, forgotten } = before.get(id) ?? {};
       heads.set(id, (head = { id, version, tables: { ...tables }, forgotten }));
     }
     return (head.tables[table] = ++head.version);

@@ -46,6 +46,10 @@ export class MemoryStore implements Store, LockedStore {
     });
   }
 
+  tryLocks(): Promise<boolean> {
+    return Promise.resolve(true);
+  }
+
   write({ changes, heads, userId, device }: Commit): void {
     for (const change of changes) {
       const { table, id, after, versions, dueAt, audience } = change;
