@@ -105,9 +105,9 @@ test("a profile shows no total until the earlier seasons have come from the disk
     return rowsIn.call(this, boxes);
   });
   await renderApp(fc, null, `/g/${fc.groupId}/player/${admin.id}`);
-  expect(screen.getByText("Por noite, 2028")).toBeOnTheScreen();
+  expect(screen.getByText("Por jogo, 2028")).toBeOnTheScreen();
   expect(screen.queryByText(/partidas? em/)).toBeNull();
   await act(async () => answer());
-  await screen.findByText("2 partidas em 2 noites");
-  expect(screen.getByText("Por noite, 2027–2028")).toBeOnTheScreen();
+  await screen.findByText("2 partidas em 2 jogos");
+  expect(screen.getByText("Por jogo, 2027–2028")).toBeOnTheScreen();
 });
