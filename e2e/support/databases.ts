@@ -22,7 +22,9 @@ export default async function makeTemplates() {
 
 export async function databaseFor(specFile: string): Promise<TestDatabase> {
   const templates = JSON.parse(process.env.E2E_TEMPLATES ?? "") as [Template, Template];
-  const database = await copyOf(templates[ON_EMBEDDED.test(specFile) ? 0 : 1]);
+  const embedded = ON_EMBEDDED.test(specFile);
+  if (embedded) await import("../../apps/server/src/testing/compiled-engine");
+  const database = await copyOf(templates[embedded ? 0 : 1]);
   const env = withDataDir(database.env);
   return {
     env,
