@@ -95,10 +95,10 @@ export class LocalStore {
     // Erased names and messages must not linger in the file's free pages.
     await sql.execAsync("PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY");
     const format = await sql.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
-    for (const [index, migration] of MIGRATIONS.entries()) {
-      if (index < (format?.user_version ?? 0)) continue;
+    const due = MIGRATIONS.slice(format?.user_version ?? 0);
+    if (due.length > 0) {
       await sql.withTransactionAsync(() =>
-        sql.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
+        sql.execAsync([...due, `PRAGMA user_version = ${MIGRATIONS.length}`].join(";")),
       );
     }
     const owner = await sql.getFirstAsync<{ protocol: number }>(

@@ -71,6 +71,9 @@ jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), useFonts: ()
 // The default of one second is shorter than a first render on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 
+// React notes a stack for each element that it makes, and Jest would have that be 100 frames.
+Error.stackTraceLimit = 12;
+
 beforeEach(() => {
   resetDevice();
   setLanguage(null);
