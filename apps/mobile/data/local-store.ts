@@ -139,13 +139,14 @@ export class LocalStore {
   /** The rows that are in no box, and the boxes' labels. One statement, since a start waits for it. */
   async loadCurrent(): Promise<SavedReplica & { clockOffset: number }> {
     const found = await this.sql.getFirstAsync<Record<string, string | null>>(
-      `SELECT progress, clockOffset,
+      `SELECT
+         (SELECT progress FROM owner) AS progress,
+         (SELECT clockOffset FROM owner) AS clockOffset,
          (${asList("SELECT json FROM rows WHERE loads = 'current'")}) AS rows,
          (${asList("SELECT json FROM boxes")}) AS boxes,
          (${asList("SELECT json FROM cursors")}) AS cursors,
          (${opsIn("outbox")}) AS outbox,
-         (${opsIn("kept")}) AS kept
-       FROM owner`,
+         (${opsIn("kept")}) AS kept`,
     );
     const list = <T>(name: string) => JSON.parse(found?.[name] ?? "[]") as T[];
     const [outbox, kept] = [list<QueuedOp>("outbox"), list<KeptOp>("kept")];
