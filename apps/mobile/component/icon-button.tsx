@@ -16,6 +16,8 @@ type Props = {
   /** A word under the icon, where the icon alone would not be found. */
   caption?: string;
   onPress: () => void;
+  /** A finger has landed, which may yet move away. */
+  onTouchStart?: () => void;
   variant?: keyof typeof VARIANTS;
   color?: Color;
   /** Every tap counts, however quick, as on a stepper. Others ignore the tail of a double tap. */
@@ -28,6 +30,7 @@ export function IconButton({
   label,
   caption,
   onPress,
+  onTouchStart,
   variant = "plain",
   color,
   repeats,
@@ -41,6 +44,7 @@ export function IconButton({
       disabled={disabled}
       // A phone must see both taps land on the same view, and not one on the icon.
       pointerEvents={repeats ? "box-only" : undefined}
+      onTouchStart={onTouchStart}
       onPress={() => {
         if (repeats) takeNextTap();
         onPress();

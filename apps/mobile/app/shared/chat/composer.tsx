@@ -1,4 +1,5 @@
 import { cleanMultilineText, MAX_MESSAGE_LENGTH } from "@pelada/core";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { Chip, ChipRow } from "@/component/chip";
@@ -7,7 +8,7 @@ import { IconButton } from "@/component/icon-button";
 import { Text } from "@/component/text";
 import { useLastingDraft } from "@/data/drafts";
 import { act } from "@/data/ops";
-import { useRehearsal } from "@/data/rehearsal";
+import { rehearse, useRehearsal } from "@/data/rehearsal";
 import { newId } from "@/services/ids";
 
 export interface ChannelProps {
@@ -24,12 +25,16 @@ export function Composer({ groupId, channelId, quickReplies = [], onSent }: Prop
   const text = cleanMultilineText(draft);
   const excess = text.length - MAX_MESSAGE_LENGTH;
 
-  const inputFor = (message: string) => ({ id: newId(), groupId, channelId, text: message });
-  useRehearsal("sendMessage", text ? () => inputFor(text) : null);
+  // It has its id already, so that the message rehearsed as the finger lands is the one sent.
+  const typed = useMemo(
+    () => ({ id: newId(), groupId, channelId, text }),
+    [groupId, channelId, text],
+  );
+  useRehearsal("sendMessage", text ? () => typed : null);
 
-  function send(message: string): boolean {
+  function send(message: typeof typed): boolean {
     onSent();
-    return act("sendMessage", inputFor(message));
+    return act("sendMessage", message);
   }
 
   return (
@@ -37,7 +42,12 @@ export function Composer({ groupId, channelId, quickReplies = [], onSent }: Prop
       {draft === "" && quickReplies.length > 0 && (
         <ChipRow>
           {quickReplies.map((reply) => (
-            <Chip key={reply} tone="done" label={reply} onPress={() => send(reply)} />
+            <Chip
+              key={reply}
+              tone="done"
+              label={reply}
+              onPress={() => send({ ...typed, id: newId(), text: reply })}
+            />
           ))}
         </ChipRow>
       )}
@@ -65,7 +75,8 @@ export function Composer({ groupId, channelId, quickReplies = [], onSent }: Prop
           icon="send"
           label={t("chat.send")}
           disabled={text === "" || excess > 0}
-          onPress={() => send(text) && write("")}
+          onTouchStart={() => rehearse("sendMessage", typed)}
+          onPress={() => send(typed) && write("")}
         />
       </View>
     </>

@@ -1,5 +1,5 @@
 import { moderatesView } from "@pelada/core";
-import { Fragment, useImperativeHandle, useRef } from "react";
+import { Fragment, memo, useImperativeHandle, useRef } from "react";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -55,6 +55,8 @@ export function Conversation({ zone, cards, closed, empty, ...channel }: Props) 
   );
 }
 
+const SteadyButton = memo(Button);
+
 type MessagesProps = Props & { ref: Ref<Pick<Reading, "onSent">> };
 
 /** Apart from the pane around it, so that a new message redraws only the list. */
@@ -95,7 +97,9 @@ function Messages({ groupId, channelId, zone, cards, empty, ref }: MessagesProps
           contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", gap: 8, padding: 12 }}
           {...props}
         >
-          {showEarlier && <Button variant="text" title={t("chat.earlier")} onPress={showEarlier} />}
+          {showEarlier && (
+            <SteadyButton variant="text" title={t("chat.earlier")} onPress={showEarlier} />
+          )}
           {entries.length + ops.length === 0 &&
             (loading ? <Loading /> : <EmptyState title={t("chat.empty")} text={empty} />)}
           {entries.map(({ id, createdAt, node }, index) => (

@@ -2,6 +2,7 @@ import { conversationView, openingView, unreadView } from "@pelada/core";
 import { useIsFocused } from "@react-navigation/native";
 import {
   startTransition,
+  useCallback,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -42,6 +43,15 @@ export function useReading(groupId: string, channelId: string) {
     onLeaveEnd: () => draw((drawn) => (drawn.from === null ? { from, to: null } : drawn)),
     showLater,
   });
+
+  // The same function from one message to the next, so that its button is not drawn again.
+  const { holdPlace } = scrolling;
+  const showEarlier = useCallback(() => {
+    const { earlier: from } = readView(conversationView, channelId, stretch.from, stretch.to);
+    if (from === null) return;
+    holdPlace();
+    startTransition(() => draw({ from, to: stretch.to }));
+  }, [channelId, stretch, holdPlace]);
 
   function showUnread() {
     if (!unread) return;
@@ -99,13 +109,7 @@ export function useReading(groupId: string, channelId: string) {
     behind,
     showUnread,
     showLater,
-    showEarlier:
-      earlier === null
-        ? undefined
-        : () => {
-            scrolling.holdPlace();
-            startTransition(() => draw({ from: earlier, to: stretch.to }));
-          },
+    showEarlier: earlier === null ? undefined : showEarlier,
     onSent: () => {
       shown.setSkipped(behind);
       showLatest();

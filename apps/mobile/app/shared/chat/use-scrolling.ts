@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from "react";
+import { useCallback, useLayoutEffect, useRef } from "react";
 import type { ScrollView, ScrollViewProps } from "react-native";
 
 const NEAR_THE_END = 80;
@@ -71,7 +71,7 @@ export function useScrolling({ lastId, opensAtLine, onMove, onLeaveEnd, showLate
     list,
     props,
     isAtEnd: () => at.current.end,
-    toEnd: () => go({ end: true, line: null }),
+    toEnd: () => (at.current.end ? onMove() : go({ end: true, line: null })),
     awaitLine: () => go({ end: false, line: "awaited" }),
     restAt: (y: number) => {
       if (at.current.line !== null) go({ line: Math.max(y, 0) });
@@ -81,8 +81,8 @@ export function useScrolling({ lastId, opensAtLine, onMove, onLeaveEnd, showLate
       if (at.current.line !== null) Object.assign(at.current, { end: true, line: null });
     },
     /** Call it at the top, before adding earlier messages, so that those on screen do not move. */
-    holdPlace() {
+    holdPlace: useCallback(() => {
       Object.assign(at.current, { end: false, line: null, growingAbove: true });
-    },
+    }, []),
   };
 }
