@@ -193,3 +193,19 @@ it("tells three times a day of what one person does and takes back again and aga
     count(fc.p(1), "late_drop_out"),
   ]).toEqual([3, 3, 3, 3]);
 });
+
+it("tells afresh of an offer on a second call, after the first keeper has withdrawn", async () => {
+  const { fc, k1, k2, tap, inviteOf, told } = await atTwentyToSeven();
+  const first = await callFor(fc, { choosing: true });
+  for (const keeper of [k1, k2]) await first.offer(keeper);
+  await first.choose(k1);
+  await tap(k1, "withdrawBooking", inviteOf(k1).id);
+  await (await callFor(fc, { choosing: true })).offer(k2);
+  expect(told(fc.p(1)).filter((kind) => kind === "call_offered")).toHaveLength(3);
+});
+
+it("tells of every cancellation of a booking that the keeper had accepted", async () => {
+  const { fc, k1, book, tap, told } = await atTwentyToSeven();
+  for (let time = 0; time < 4; time++) await tap(fc.p(1), "cancelInvite", await book(k1));
+  expect(told(k1).filter((kind) => kind === "keeper_cancelled")).toHaveLength(4);
+});

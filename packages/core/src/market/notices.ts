@@ -18,6 +18,7 @@ export const marketNotices = kinds({
   }),
   call_offered: kind<OfCall & OfGame>({
     repeats: 1,
+    promptedBy: ({ callId }) => callId,
     pt: ({ when, amount }) => `Um goleiro se ofereceu para ${when}, por ${amount}.`,
     en: ({ when, amount }) => `A keeper has offered to play on ${when}, for ${amount}.`,
     urgent: {

@@ -43,6 +43,8 @@ interface Declaration<F> {
    * in a day. Further ones rewrite the last, and send no message.
    */
   repeats?: number;
+  /** What its person did that led to this one, by id. Repeats are counted afresh for each. */
+  promptedBy?(facts: F, at: Pick<Sight, "db" | "now">): string | null;
   /** Also reaches whoever is acting, who would not otherwise learn of it. */
   actorToo?: true;
   /** About an invite, but a tap leads to its game. */

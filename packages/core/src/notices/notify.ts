@@ -7,7 +7,12 @@ import type { Kind } from "./kind";
 import { settingsOf } from "./rows";
 import type { Notice } from "./rows";
 
-function addRepeat(ctx: Context, notice: Omit<Notice, "id">, most: number): void {
+function addRepeat(
+  ctx: Context,
+  notice: Omit<Notice, "id">,
+  most: number,
+  prompt?: string | null,
+): void {
   const { kind, userId, urgent, details } = notice;
   const { groupId, date, membershipId } = details;
   const matter = [
@@ -16,6 +21,7 @@ function addRepeat(ctx: Context, notice: Omit<Notice, "id">, most: number): void
     date,
     membershipId,
     urgent,
+    prompt,
     Math.floor(ctx.now / DAY),
   ].join();
   const idOf = (turn: number) => derivedId("notice", kind, userId, matter, turn);
@@ -44,12 +50,13 @@ export function notify<F extends Facts>(
     userIds = userIds.filter((userId) => !settingsOf(ctx, userId).muted.includes(name));
   }
   const urgent = !!kind.urgent && (kind.urgent.if?.(facts, { db: ctx, now: ctx.now }) ?? true);
+  const prompt = kind.promptedBy?.(facts, { db: ctx, now: ctx.now });
   const details = ctx.actedAt < ctx.now ? { ...facts, actedAt: ctx.actedAt } : facts;
   for (const userId of userIds) {
     if (userId === ctx.userId && !kind.actorToo) continue;
     const notice = { userId, kind: name, details, urgent, createdAt: ctx.now, seenAt: null };
     const id = kind.once && derivedId("notice", name, userId, JSON.stringify(facts));
-    if (kind.repeats) addRepeat(ctx, notice, kind.repeats);
+    if (kind.repeats) addRepeat(ctx, notice, kind.repeats, prompt);
     else if (!id) ctx.append("notices", notice);
     else if (!ctx.get("notices", id)) ctx.insert("notices", { id, ...notice });
   }
