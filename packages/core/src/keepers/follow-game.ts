@@ -72,13 +72,14 @@ function arrived(invite: Invite, now: number): Invite {
   return end(invite, "completed", now, { noShowReport: null, inDispute });
 }
 
-/** A check-in that syncs after the start still answers a change, unless the slot has been taken. */
+/** A check-in that syncs late still answers a change, or a no-show, unless the slot has been taken. */
 function reinstate(ctx: Context, sessionId: string, keeperId: string): void {
   const invites = invitesOf(ctx, sessionId, ctx.now);
   const [last] = invites
     .filter((each) => each.keeperId === keeperId && each.acceptedAt !== null)
     .sort((a, b) => b.sentAt - a.sentAt);
-  if (last?.reason !== "changeUnanswered" || isWrittenOff(last)) return;
+  if (!last || isWrittenOff(last)) return;
+  if (last.reason !== "changeUnanswered" && last.reason !== "replaced") return;
   const rivals = ctx
     .where("invites", { sessionId })
     .filter(
@@ -87,6 +88,10 @@ function reinstate(ctx: Context, sessionId: string, keeperId: string): void {
   if (rivals.some(holdsSlot)) return;
   for (const rival of rivals.map((each) => asOf(each, ctx.now))) {
     if (rival.booking === "sent") saveInvite(ctx, cancel(rival, "filled", ctx.now));
+  }
+  if (last.reason === "replaced") {
+    saveInvite(ctx, arrived({ ...last, booking: "noShow", reason: null }, ctx.now));
+    return;
   }
   const moved = { ...last, ...whenAndWhere(ctx.need("sessions", sessionId)) };
   const patch = { booking: "accepted", reason: null, endedAt: null, late: false } as const;

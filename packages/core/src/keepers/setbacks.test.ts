@@ -6,6 +6,7 @@ import { withKeepers } from "../testing/hiring";
 import { gameCancellationRefund } from "./game-fees";
 import { gameKeepers, hiringOverview } from "./group-views";
 import { keeperEarnings, keeperToReceive } from "./keeper-views";
+import { hiredMembershipIdOf } from "./rows";
 
 async function booked(terms = {}) {
   const fc = await quinta({ players: 2 });
@@ -182,6 +183,25 @@ it("gives a no-show's slot to a replacement when the other is booked, and keeps 
   await fc.book(fc.k3);
   expect(fc.slots()[0].booked.invite.keeperId).toBe(fc.k3.userId);
   expect(await fc.seenBy(fc.k1, fc.id)).toMatchObject({ state: "noShow", next: "contestNoShow" });
+});
+
+it.each([
+  ["invited", "completed", null],
+  ["booked", "cancelled", "contestable"],
+])("takes a no-show's late check-in after another is %s", async (other, booking, noShowReport) => {
+  const fc = await booked();
+  await fc.book(fc.k2, { slot: 2 });
+  await fc.at("13/05 20:00");
+  const offline = await fc.p(2).phone();
+  const membershipId = hiredMembershipIdOf(fc.groupId, fc.k1.userId);
+  offline.tap("checkIn", { membershipId, checkedIn: true });
+  await fc.at("13/05 20:20");
+  await fc.tap(fc.owner, "reportNoShow", fc.id);
+  await (other === "booked" ? fc.book(fc.k3) : fc.invite(fc.k3));
+  await offline.sync();
+  expect(fc.row()).toMatchObject({ booking, noShowReport });
+  expect(fc.slots()[0].booked.invite.keeperId).toBe((other === "booked" ? fc.k3 : fc.k1).userId);
+  expect(fc.db.where("invites", { booking: "sent" })).toEqual([]);
 });
 
 it("lets a replacement be called, and come, after a withdrawal during the game", async () => {
