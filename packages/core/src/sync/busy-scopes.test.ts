@@ -31,6 +31,16 @@ it("holds no more rows than it has room for, and lets the longest unused go", as
   expect(await heldOf(busy, "d")).toBeUndefined();
 });
 
+it("counts a long row as several", async () => {
+  const busy = new BusyScopes(7);
+  const long = (id: string) => ({ ...rowOf("a", id), text: "x".repeat(2000) });
+  load(busy, "a", []);
+  for (const version of [2, 3]) follow(busy, version, `${version}`, long(`${version}`));
+  expect(await heldOf(busy, "a")).toEqual(["2", "3"]);
+  follow(busy, 4, "4", long("4"));
+  expect(await heldOf(busy, "a")).toBeUndefined();
+});
+
 it("holds no row of another scope, whose changes its version would not show", async () => {
   const busy = new BusyScopes();
   load(busy, "a", ["1"], "b");

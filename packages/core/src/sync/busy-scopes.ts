@@ -6,6 +6,8 @@ import type { Commit, Head } from "./store";
 
 /** Rows in all, counting one for each scope. */
 const ROOM = 30_000;
+/** A row counts once more for each time that its JSON is this long. */
+const LONG_ROW = 1_000;
 /** Loading rows is wasted on a scope that is seldom written to, or that another process writes to. */
 const BUSY_AFTER = 3;
 
@@ -86,12 +88,12 @@ export class BusyScopes {
       const held = this.take(head.id);
       if (!held) continue;
       // What is deleted takes other rows with it, which are no changes of their own.
-      const saved = changes.flatMap(({ table, after }) =>
-        after && scopesOf(table, after).includes(head.id) ? { table, after } : [],
+      const saved = changes.flatMap(({ table, after, json }) =>
+        after && scopesOf(table, after).includes(head.id) ? { table, after, json } : [],
       );
       // Each change takes the next version, so this shows that there were no others.
       if (held.head.version + saved.length !== head.version) continue;
-      for (const { table, after } of saved) hold(held, table, after);
+      for (const { table, after, json } of saved) hold(held, table, after, json);
       this.keep({ ...held, head });
     }
   }
@@ -113,8 +115,10 @@ export class BusyScopes {
   }
 }
 
-function hold(held: Held, table: TableName, row: AnyRow): void {
+function hold(held: Held, table: TableName, row: AnyRow, json?: string): void {
   if (!held.tables.has(table)) return;
   if (!held.rows.get(table, row.id)) held.size++;
+  // Even if it replaces a long one, which only lets the scope go sooner.
+  held.size += Math.floor((json ?? JSON.stringify(row)).length / LONG_ROW);
   held.rows.put(table, row.id, row);
 }
