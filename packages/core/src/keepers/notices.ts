@@ -117,7 +117,8 @@ export const keeperNotices = kinds({
   }),
   keeper_cancelled: kind<OfInvite>({
     repeats: 3,
-    promptedBy: ({ inviteId }, { db }) => (db.get("invites", inviteId)?.acceptedAt ? inviteId : null),
+    promptedBy: ({ inviteId }, { db }) =>
+      db.get("invites", inviteId)?.acceptedAt ? inviteId : null,
     pt: ({ group, when }) => `${group} cancelou seu convite para ${when}.`,
     en: ({ group, when }) => `${group} cancelled your invite for ${when}.`,
     urgent: bookingOff,

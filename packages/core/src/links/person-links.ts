@@ -77,6 +77,12 @@ export const makePayLink = groupCommand(
   },
 );
 
+/** The browser that a link vouched for goes on answering, as any could, and sees no money. */
+function stopVouching(ctx: Context, membershipId: string): void {
+  if (ctx.get("heldNames", membershipId)?.how === "sent")
+    ctx.update("heldNames", membershipId, { how: "picked" });
+}
+
 export const endPayLinks = groupCommand(
   { membershipId: rowId },
   {
@@ -84,8 +90,12 @@ export const endPayLinks = groupCommand(
     rank: "admin",
     whenArchived: true,
     reads,
-    run: (ctx, { groupId, membershipId }) =>
-      endLinks(ctx, personIn(ctx, groupId, membershipId).id, "pay"),
+    run(ctx, { groupId, membershipId }) {
+      const { id } = personIn(ctx, groupId, membershipId);
+      endLinks(ctx, id, "pay");
+      const links = ctx.where("personLinks", { membershipId: id });
+      if (!links.some(({ kind }) => kind === "answer")) stopVouching(ctx, id);
+    },
   },
 );
 
@@ -124,9 +134,8 @@ export const linksFollowAccount = whenSaved("memberships", (ctx, { id, linkedTo 
 
 /** Says whether its person is left with no personal link. */
 function loseLink(ctx: Context, { groupId, membershipId, kind }: PersonLink): boolean {
-  // The browser that the link vouched for may be its sender's. It goes on answering, as any could.
-  if (ctx.get("heldNames", membershipId)?.how === "sent")
-    ctx.update("heldNames", membershipId, { how: "picked" });
+  // The browser that it vouched for may be its sender's.
+  stopVouching(ctx, membershipId);
   const hasAnother = ctx.where("personLinks", { membershipId }).some((link) => link.kind !== "pay");
   if (kind === "pay" || hasAnother || !ctx.get("memberships", membershipId)?.active) return false;
   const nothing = { sentBy: null, asked: [], expiresAt: null };

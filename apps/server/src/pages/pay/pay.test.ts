@@ -129,4 +129,7 @@ it("keeps a debt from a picked name, until that browser pays by the person's own
   await (await picker.open(path)).press("Já paguei");
   await charge(ze, "Bola", 500);
   expect((await picker.open(list)).text).toContain("Você deve R$ 5,00");
+
+  await fc.owner.do("endPayLinks", { membershipId: ze });
+  expect((await picker.open(list)).text).not.toContain("Você deve");
 });
