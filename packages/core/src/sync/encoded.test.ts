@@ -42,3 +42,10 @@ it("does not decode a row that the viewer sees whatever it holds", () => {
     expect(visibleRow(entry, "group", admin) === entry).toBe(true);
   }
 });
+
+it("does not decode another member's row to hide it from a player", () => {
+  const player = { ...selfViewer("someone"), access: "player", membershipId: "mine" };
+  for (const table of ["logLines", "charges"]) {
+    expect(visibleRow(new EncodedRow(table, 1, "not JSON"), "group", player)).toBeNull();
+  }
+});

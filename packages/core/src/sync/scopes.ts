@@ -36,35 +36,51 @@ function looked(): never {
   throw new Error("The rule looks at the row");
 }
 
+const UNSEEN = { get: looked, has: looked, ownKeys: looked, getOwnPropertyDescriptor: looked };
+
+const NAMING: PropertyKey[] = ["membershipId", "hostId", "payerId"];
+
 /** Stands for any row. A rule that gives it back has not looked at it, and so would give any back. */
-const ANY_ROW = new Proxy(
+const ANY_ROW = new Proxy({}, UNSEEN);
+
+/** Likewise, for any row whose columns that name a member all name others. */
+const ANOTHERS_ROW = new Proxy(
   {},
-  { get: looked, has: looked, ownKeys: looked, getOwnPropertyDescriptor: looked },
+  { ...UNSEEN, get: (_, name) => (NAMING.includes(name) ? "another" : looked()) },
 );
 
-const verdicts = new WeakMap<Viewer, Partial<Record<TableName, boolean>>>();
+/** Each row whole, whatever it holds; none that does not name them; or it depends. */
+type Sees = "all" | "own" | "some";
 
-function showsAll(table: TableName, viewer: Viewer): boolean {
+const verdicts = new WeakMap<Viewer, Partial<Record<TableName, Sees>>>();
+
+function gives(table: TableName, viewer: Viewer, row: typeof ANY_ROW, shown: object | null) {
   try {
-    return (
-      scopeColumns(table).length === 1 && definitionOf(table).show(ANY_ROW, viewer) === ANY_ROW
-    );
+    return definitionOf(table).show(row, viewer) === shown;
   } catch {
     return false;
   }
 }
 
-/** Whether the viewer sees each of the table's rows whole, whatever it holds. */
-function seesAll(table: TableName, viewer: Viewer): boolean {
+function judge(table: TableName, viewer: Viewer): Sees {
+  if (scopeColumns(table).length === 1 && gives(table, viewer, ANY_ROW, ANY_ROW)) return "all";
+  return gives(table, viewer, ANOTHERS_ROW, null) ? "own" : "some";
+}
+
+function sees(table: TableName, viewer: Viewer): Sees {
   let known = verdicts.get(viewer);
   if (!known) verdicts.set(viewer, (known = {}));
-  return (known[table] ??= showsAll(table, viewer));
+  return (known[table] ??= judge(table, viewer));
 }
 
 /** The one gate for rows that leave the server. An encoded row must come from the scope's range. */
 export function visibleRow(entry: TableRow, scope: string, viewer: Viewer): TableRow | null {
   const isEncoded = entry instanceof EncodedRow;
-  if (isEncoded && seesAll(entry.table, viewer)) return entry;
+  if (isEncoded) {
+    const seen = sees(entry.table, viewer);
+    if (seen === "all") return entry;
+    if (seen === "own" && !entry.json.includes(viewer.membershipId ?? "")) return null;
+  }
   if (scopeFor(viewer.userId, entry) !== scope) return null;
   const shown = definitionOf(entry.table).show(entry.row as AnyRow, viewer);
   if (isEncoded && shown === entry.row) return entry;

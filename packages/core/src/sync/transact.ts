@@ -11,12 +11,17 @@ import type { Step } from "./step";
 import type { Fetch, LockedStore, Store } from "./store";
 import { scopesOfChange, standingAfter, versioned } from "./versions";
 
+/** A longer run has paid for its round trip, and holding its rows would only slow it. */
+const FEW_STEPS = 10;
+
 interface Work {
   steps: SentStep[];
   clock: () => number;
   /** It grows from one attempt to the next, and so do the reads. */
   locks: Set<string>;
 }
+
+const isSmall = ({ steps, locks }: Work) => locks.size === 1 && steps.length <= FEW_STEPS;
 
 /** Runs one user's steps in one transaction: from held rows if it can, and else under the locks. */
 export async function transact(
@@ -27,11 +32,12 @@ export async function transact(
 ): Promise<Outcome> {
   const locks = new Set(steps.flatMap(({ scopes }) => scopes));
   const [scope = ""] = locks;
+  const work = { steps, clock, locks };
   return busy.using(scope, async (held) => {
-    const canPresume = held && held.tables.size > 0 && locks.size === 1;
+    const canPresume = held && held.tables.size > 0 && isSmall(work);
     const outcome =
       (canPresume && (await presume(store, held, steps, clock()))) ||
-      (await underLocks(store, busy, { steps, clock, locks }));
+      (await underLocks(store, busy, work));
     busy.follow(outcome.commit);
     return outcome;
   });
@@ -65,15 +71,16 @@ async function underLocks(store: Store, busy: BusyScopes, work: Work): Promise<O
 async function attempt(
   store: LockedStore,
   busy: BusyScopes,
-  { steps, clock, locks }: Work,
+  work: Work,
   reads: QuerySet,
 ): Promise<{ outcome: Outcome; reading?: Reading } | null> {
+  const { steps, clock, locks } = work;
   const userId = steps[0]?.userId ?? null;
   const sent = sentOf(steps);
   const { mark, token } = sent[0] ?? {};
   const opIds = oldQueueIds(sent);
   const [scope = ""] = locks;
-  const teaches = mark && locks.size === 1;
+  const teaches = mark && isSmall(work);
   const read: Pick<Reading, "tables" | "rows"> = { tables: [], rows: [] };
   const rows = new RowSet();
   async function fetch(wanted: Fetch) {
