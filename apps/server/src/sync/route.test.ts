@@ -106,6 +106,13 @@ it("has every device reconnect and reload when another process begins an epoch",
   expect((await phone.send()).pages.map(({ reload }) => reload)).toEqual([true, true]);
 });
 
+it("sends the answer as compressed JSON", async () => {
+  const { headers, body } = await (await senderFor(fc.p(1)))();
+  expect(headers.get("content-type")).toBe("application/json; charset=utf-8");
+  expect(headers.get("content-encoding")).toMatch(/^(br|gzip)$/);
+  expect(JSON.stringify(body)).toContain("São Paulo");
+});
+
 it("describes /sync in the OpenAPI document", async () => {
   const { body } = await server.call("GET", "/openapi.json");
   const { schema } = body.paths["/sync"].post.requestBody.content["application/json"];
