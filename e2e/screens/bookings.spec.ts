@@ -21,7 +21,7 @@ test("a keeper bargains, becomes a regular, and keeps a client of their own", as
   await look("invites/invitations with a weekly offer", shown(page, "São Paulo · a 4 km"));
   await button(page, "Propor outro valor").click();
   await field(page, "Seu valor").fill("55,5");
-  await look("keepers/typing-sheets counter-offer", button(page, "Enviar proposta"));
+  await look("keepers/price-sheet for a counter-offer", button(page, "Enviar proposta"));
   await button(page, "Enviar proposta").click();
   await shown(page, "Contraproposta").waitFor();
   await test.expect
@@ -32,7 +32,7 @@ test("a keeper bargains, becomes a regular, and keeps a client of their own", as
   await look("keepers/weekly", shown(page, "Abra um jogo para pular"));
   await button(page, "Mudar o preço").click();
   await field(page, "Novo preço por jogo").fill("60");
-  await look("keepers/weekly-price", button(page, "Enviar proposta"));
+  await look("keepers/price-sheet for every week", button(page, "Enviar proposta"));
   await button(page, "Enviar proposta").click();
   await shown(page, /Você propôs R\$ 60,00/).waitFor();
   await button(page, "Voltar").click();
@@ -70,6 +70,9 @@ test("an organizer takes a counter-offer, pays ahead and cancels late", async ({
   await button(page, "Aceitar R$ 45,93").click();
   await button(page, "Chamar para goleiro fixo").click();
   await look("keepers/offer-weekly", button(page, "Enviar convite"));
+  await closeSheet(page);
+  await button(page, "Passar meu WhatsApp").click();
+  await look("keepers/typing-sheets", button(page, "Passar o número"));
   await closeSheet(page);
   await tap(k1, "shareWhatsApp", inviteId, { phone: "+5511999990001" });
   await tab(page, "Conversa").click();

@@ -51,8 +51,11 @@ test("answers by link, for an admin", async ({ stage, open }) => {
 
   for (const name of [LONG, "Zé"])
     await fc.p(2).do("makeAnswerLink", { key: randomUUID(), membershipId: fc.ids[name] });
+  // Once the phone shows this, it has the links too.
+  await fc.owner.do("setRating", { membershipId: fc.p(2).id, rating: 5 });
   await visit(page, `/g/${fc.groupId}?tab=members`);
   await button(page, /Admin · /).click();
+  await expect(shown(page.getByRole("dialog"), "5,0")).toBeVisible();
   await toggle(page, /Admin do grupo/).click();
   await look("links/ending with an admin", shown(page, /enviou para 2 pessoas/));
   await button(page, "Tirar de admin").click();

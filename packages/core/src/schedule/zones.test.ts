@@ -1,6 +1,7 @@
 import { IANAZone } from "luxon";
 import { expect, it } from "vitest";
 import { DAY, MINUTE } from "../engine/time";
+import { localTime } from "./local-time";
 import { zoneNamed } from "./zones";
 
 it.each([
@@ -14,4 +15,8 @@ it.each([
   const offsetsIn = (zone) => instants.map((instant) => zone.offset(instant));
   expect(new Set(offsetsIn(zoneNamed(name))).size).toBe(2);
   expect(offsetsIn(zoneNamed(name))).toEqual(offsetsIn(IANAZone.create(name)));
+});
+
+it("reads the device's own zone, which in these tests is Tokyo's", () => {
+  expect(localTime(Date.parse("2027-05-13T23:00Z"), "system")).toBe("08:00");
 });

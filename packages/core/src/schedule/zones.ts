@@ -1,4 +1,5 @@
-import { IANAZone } from "luxon";
+import { IANAZone, Info } from "luxon";
+import type { Zone } from "luxon";
 import { DAY } from "../engine/time";
 
 const KEPT_DAYS = 20_000;
@@ -21,10 +22,14 @@ class RememberingZone extends IANAZone {
   }
 }
 
-const zones = new Map<string, IANAZone>();
+const zones = new Map<string, Zone>();
 
-export function zoneNamed(name: string): IANAZone {
-  const zone = zones.get(name) ?? new RememberingZone(name);
+/** Takes every name that Luxon does, such as "system" for the device's own zone. */
+export function zoneNamed(name: string): Zone {
+  const known = zones.get(name);
+  if (known) return known;
+  const plain = Info.normalizeZone(name);
+  const zone = plain instanceof IANAZone ? new RememberingZone(name) : plain;
   zones.set(name, zone);
   return zone;
 }
